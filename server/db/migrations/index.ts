@@ -1,0 +1,32 @@
+import accounts from "./001_accounts";
+import media from "./002_media";
+import addresses from "./003_addresses";
+import badges from "./004_badges";
+import stores from "./005_stores";
+import templates from "./006_templates";
+import documents from "./007_documents";
+import routes from "./008_routes";
+import visits from "./009_visits";
+import imports from "./010_imports";
+import schedules from "./011_schedules";
+import proposals from "./012_proposals";
+import reports from "./013_reports";
+import foundation from "./000_foundation";
+
+/** Applied in the order of their names. A released one never changes: add the next. */
+export const MIGRATIONS: Record<string, string> = {
+  "000_foundation": foundation,
+  "001_accounts": accounts,
+  "002_media": media,
+  "003_addresses": addresses,
+  "004_badges": badges,
+  "005_stores": stores,
+  "006_templates": templates,
+  "007_documents": documents,
+  "008_routes": routes,
+  "009_visits": visits,
+  "010_imports": imports,
+  "011_schedules": schedules,
+  "012_proposals": proposals,
+  "013_reports": reports,
+};

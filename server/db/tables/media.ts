@@ -1,0 +1,15 @@
+import type { MediaType } from "@shelftrail/domain/api/media";
+import type { CompanyRow, DefaultInstant } from "./columns";
+
+declare module "." {
+  interface Tables {
+    media: CompanyRow & {
+      id: string;
+      uploaderId: string;
+      mime: MediaType;
+      bytes: number;
+      sha256: string;
+      createdAt: DefaultInstant;
+    };
+  }
+}

@@ -1,0 +1,21 @@
+import type { RouteStatus } from "@shelftrail/domain/api/routes";
+import type { Generated } from "kysely";
+import type { CompanyRow } from "./columns";
+
+declare module "." {
+  interface Tables {
+    routes: CompanyRow & {
+      id: Generated<string>;
+      promoterId: string;
+      date: string;
+      status: Generated<RouteStatus>;
+      startLat: number;
+      startLon: number;
+      startTime: Generated<string>;
+      plannedKm: Generated<number>;
+      plannedMin: Generated<number>;
+      version: Generated<number>;
+      deleted: Generated<boolean>;
+    };
+  }
+}

@@ -1,0 +1,16 @@
+import type { Step } from "@shelftrail/domain/api/templates";
+import type { Generated } from "kysely";
+import type { CompanyRow, Json } from "./columns";
+
+declare module "." {
+  interface Tables {
+    templates: CompanyRow & {
+      id: Generated<string>;
+      name: string;
+      brand: string | null;
+      version: Generated<number>;
+      deleted: Generated<boolean>;
+    };
+    templateVersions: CompanyRow & { templateId: string; version: number; steps: Json<Step[]> };
+  }
+}

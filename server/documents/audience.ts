@@ -1,0 +1,9 @@
+import { sql } from "kysely";
+import type { Tx } from "../db/transaction";
+
+/** The documents that a promoter may open today. */
+export const documentsFor = ({ db }: Tx, promoter: { id: string; today: string }) =>
+  db
+    .selectFrom("documents")
+    .where(sql<boolean>`(audience = 'all' or ${promoter.id}::uuid = any (promoter_ids))`)
+    .where(sql<boolean>`(expires_at is null or expires_at >= ${promoter.today}::date)`);

@@ -1,0 +1,45 @@
+import type { Endpoint } from "@shelftrail/domain/api/endpoint";
+import { noSession } from "@shelftrail/domain/api/problems";
+import type { Role, UserStatus } from "@shelftrail/domain/api/users";
+import { checkAccess } from "@shelftrail/domain/rules/access";
+import { dayIn } from "@shelftrail/domain/rules/dates";
+import type { FastifyRequest } from "fastify";
+import { statement, type Tx } from "../db/transaction";
+import { FILES_COOKIE, type Claims, type Tokens } from "./tokens";
+
+/** Who is calling, read afresh on every request so that deactivation and sign-out hold at once. */
+export interface Actor extends Claims {
+  id: string;
+  role: Role;
+  status: UserStatus;
+  deactivatedAt: string | null;
+  lastContactAt: string | null;
+  timezone: string;
+  /** The company's date. */
+  today: string;
+}
+
+const findCaller = statement<Omit<Actor, keyof Claims | "today">>(`
+  select u.id, u.role, u.status, u.deactivated_at as "deactivatedAt", u.last_contact_at as "lastContactAt",
+    (select timezone from companies) as timezone
+  from users u where u.id = (select user_id from sessions where id = $1)`);
+
+export function readClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {
+  const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  if (bearer) return tokens.read("access", bearer);
+  const cookie = endpoint.download && request.cookies[FILES_COOKIE];
+  if (cookie) return tokens.read("files", cookie);
+  throw noSession();
+}
+
+export async function authorise(
+  tx: Tx,
+  { companyId, sessionId }: Claims,
+  endpoint: Endpoint,
+  now: Date,
+): Promise<Actor> {
+  const [caller] = await tx.run(findCaller, [sessionId]);
+  if (!caller) throw noSession();
+  checkAccess(caller, endpoint, now);
+  return { ...caller, companyId, sessionId, today: dayIn(caller.timezone, now) };
+}

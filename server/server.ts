@@ -1,0 +1,32 @@
+import { mkdir } from "node:fs/promises";
+import { buildApp, type AppOptions } from "./http/app";
+import { startJobs } from "./jobs/runner";
+import type { Services } from "./services";
+import { handlers, jobs } from "./subjects";
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests and jobs in flight, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  services: Services,
+  options: AppOptions = {},
+): Promise<RunningServer> {
+  const { settings, database, mailer } = services;
+  await mkdir(settings.MEDIA_DIR, { recursive: true });
+  const app = await buildApp(services, handlers, options);
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const runner = await startJobs(services, jobs);
+  return {
+    url,
+    async stop() {
+      // A connection that was busy at this moment would otherwise be kept alive after its reply.
+      const hangUp = setInterval(() => app.server.closeIdleConnections(), 50);
+      await Promise.all([app.close(), runner.stop()]).finally(() => clearInterval(hangUp));
+      mailer.close();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { existsSync } from "node:fs";
+import { z } from "zod";
+
+const strongSecret = z
+  .string()
+  .refine((secret) => secret.length >= 32 && new Set(secret).size >= 10, {
+    error: "needs 32 or more random characters; make one with `openssl rand -hex 32`",
+  });
+
+const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://");
+
+const environment = z.object({
+  DATABASE_URL: databaseUrl,
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  APP_SECRET: strongSecret,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  MEDIA_DIR: z.string(),
+  PUSH_URL: z.url().default("https://exp.host/--/api/v2/push/send"),
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+});
+
+export type Settings = z.infer<typeof environment>;
+
+function read<Schema extends z.ZodType>(schema: Schema, source: NodeJS.ProcessEnv) {
+  const given = Object.fromEntries(Object.entries(source).filter(([, value]) => value));
+  const result = schema.safeParse(given, {
+    error: (issue) => (issue.input === undefined ? "is not set" : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join(".")}: ${issue.message}`);
+  throw new Error(`Check these settings, in the environment or in .env:\n${lines.join("\n")}`);
+}
+
+/** The environment, with `.env` filling in what it leaves unset. */
+export function loadEnvironment(): NodeJS.ProcessEnv {
+  if (existsSync(".env")) process.loadEnvFile(".env");
+  return process.env;
+}
+
+export function readSettings(source: NodeJS.ProcessEnv): Settings {
+  const settings = read(environment, source);
+  return { ...settings, PUBLIC_URL: new URL(settings.PUBLIC_URL).origin };
+}
+
+export const readDatabaseUrl = (source: NodeJS.ProcessEnv) =>
+  read(environment.pick({ DATABASE_URL: true }), source).DATABASE_URL;

@@ -1,0 +1,32 @@
+import { accounts } from "./accounts";
+import { addresses } from "./addresses";
+import { badges } from "./badges";
+import { documents } from "./documents";
+import { media } from "./media";
+import { notices } from "./notices";
+import { planning } from "./planning";
+import { reports } from "./reports";
+import { routes } from "./routes";
+import { stores } from "./stores";
+import { team } from "./team";
+import { templates } from "./templates";
+import { visits } from "./visits";
+
+const subjects = [
+  notices,
+  media,
+  addresses,
+  badges,
+  accounts,
+  stores,
+  templates,
+  documents,
+  routes,
+  visits,
+  team,
+  planning,
+  reports,
+];
+
+export const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
+export const jobs = subjects.flatMap((subject) => subject.jobs ?? []);

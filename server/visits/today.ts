@@ -1,0 +1,48 @@
+import { DAYS_CACHED_AHEAD, getToday, type Today } from "@shelftrail/domain/api/today";
+import { statement } from "../db/transaction";
+import { handle } from "../http/handler";
+import { noteContact } from "./contact";
+import { ANSWERED_VISIT } from "./visitJson";
+
+export const selectToday = statement<Omit<Today, "date">>(`
+  with planned as (
+    select * from routes
+    where promoter_id = $1 and date between $2::date and $2::date + ${DAYS_CACHED_AHEAD}
+      and status <> 'draft' and not deleted
+  ), held as (
+    select * from (
+      select v.*, not cancelled and route_id in (select id from planned) as on_plan from visits v
+      where promoter_id = $1 and date between $2::date and $2::date + ${DAYS_CACHED_AHEAD} and published
+    ) ahead where on_plan or status <> 'pending'
+    union all
+    select v.*, false from visits v where promoter_id = $1 and status = 'checked_in' and date < $2::date
+  ), versions as (
+    select t.id, t.company_id as "companyId", t.name, t.brand, tv.version, tv.steps, tv.version = t.version as current
+    from templates t join template_versions tv on tv.template_id = t.id
+    where t.id = any (array(select distinct unnest(template_ids) from held))
+      and (tv.version = t.version or (t.id, tv.version) in (
+        select template_id, template_version from answers
+        where visit_id = any (array(select id from held where status not in ('done', 'skipped')))))
+  )
+  select
+    (select coalesce(json_agg(route), '[]') from (
+      select r.id, r.company_id as "companyId", r.promoter_id as "promoterId", r.date, r.status,
+        r.start_lat as "startLat", r.start_lon as "startLon", r.start_time as "startTime",
+        r.planned_km as "plannedKm", r.planned_min as "plannedMin", r.version,
+        array(select ${ANSWERED_VISIT} from held v where v.route_id = r.id and on_plan order by seq) as visits
+      from planned r order by r.date) route) as routes,
+    to_json(array(select ${ANSWERED_VISIT} from held v where not on_plan order by date, seq)) as "otherVisits",
+    (select coalesce(json_agg(store), '[]') from (
+      select id, company_id as "companyId", code, name, chain, address, lat, lon, pin_confirmed as "pinConfirmed",
+        radius_m as "radiusM", hours, active
+      from stores where id = any (array(select store_id from held))) store) as stores,
+    (select coalesce(json_agg(versions), '[]') from versions where current) as templates,
+    (select coalesce(json_agg(versions), '[]') from versions where not current) as "earlierTemplates"`);
+
+export const today = handle(getToday, async ({ tx, actor, now }) => {
+  const [[held]] = await Promise.all([
+    tx.run(selectToday, [actor.id, actor.today]),
+    noteContact(tx, actor, now),
+  ]);
+  return { date: actor.today, ...held };
+});
