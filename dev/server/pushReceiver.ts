@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import { createServer } from "node:http";
+import { json } from "node:stream/consumers";
+import { listen } from "./listen";
+
+export interface ReceivedPush {
+  to: string;
+  title: string;
+  body: string;
+  data?: Record<string, string>;
+  ticketId: string;
+  receivedAt: Date;
+}
+
+const MESSAGES_PER_REQUEST = 100;
+const NOT_REGISTERED = {
+  status: "error",
+  message: "Not registered",
+  details: { error: "DeviceNotRegistered" },
+};
+
+/** Answers as Expo's push service documents, and keeps the messages. */
+export async function startPushReceiver() {
+  const state = {
+    pushes: [] as ReceivedPush[],
+    down: false,
+    /** Tokens reported dead at once, in the ticket. */
+    deadInTicket: new Set<string>(),
+    /** Tokens reported dead later, in the receipt. */
+    deadInReceipt: new Set<string>(),
+  };
+
+  function ticketFor(message: ReceivedPush) {
+    if (state.deadInTicket.has(message.to)) return NOT_REGISTERED;
+    const ticketId = randomUUID();
+    state.pushes.push({ ...message, ticketId, receivedAt: new Date() });
+    return { status: "ok", id: ticketId };
+  }
+
+  const receiptsFor = (ids: string[]) =>
+    Object.fromEntries(
+      state.pushes
+        .filter(({ ticketId }) => ids.includes(ticketId))
+        .map(({ ticketId, to }) => [
+          ticketId,
+          state.deadInReceipt.has(to) ? NOT_REGISTERED : { status: "ok" },
+        ]),
+    );
+
+  function answer(path: string, body: unknown): [number, object] {
+    if (state.down) return [503, { errors: [{ code: "INTERNAL_SERVER_ERROR" }] }];
+    if (!body) return [400, { errors: [{ code: "VALIDATION_ERROR" }] }];
+    if (path.endsWith("/getReceipts"))
+      return [200, { data: receiptsFor((body as { ids: string[] }).ids) }];
+    const messages = [body].flat() as ReceivedPush[];
+    if (messages.length > MESSAGES_PER_REQUEST)
+      return [400, { errors: [{ code: "PUSH_TOO_MANY_NOTIFICATIONS" }] }];
+    return [200, { data: messages.map(ticketFor) }];
+  }
+
+  const server = createServer(async (request, response) => {
+    const [status, reply] = answer(request.url ?? "", await json(request).catch(() => null));
+    response.writeHead(status, { "content-type": "application/json" }).end(JSON.stringify(reply));
+  });
+  const port = await listen(server);
+  return Object.assign(state, {
+    url: `http://127.0.0.1:${port}/--/api/v2/push/send`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  });
+}
