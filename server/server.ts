@@ -30,3 +30,10 @@ export async function startServer(
     },
   };
 }
+
+export function stopOnSignal(server: RunningServer) {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ["SIGTERM", "SIGINT"]) {
+    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+  }
+}

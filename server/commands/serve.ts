@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { realServices } from "../realServices";
-import { startServer } from "../server";
+import { startServer, stopOnSignal } from "../server";
 import { loadEnvironment, readSettings } from "../settings";
 
 // From server/dist/commands/, where the build puts this file.
@@ -10,10 +10,7 @@ const webDir = fileURLToPath(new URL("../../../dist/web", import.meta.url));
 try {
   const services = await realServices(readSettings(loadEnvironment()));
   const server = await startServer(services, { webDir: existsSync(webDir) ? webDir : undefined });
-  let stopping: Promise<void> | undefined;
-  for (const signal of ["SIGTERM", "SIGINT"]) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
-  }
+  stopOnSignal(server);
 } catch (error) {
   const { message, code } = error as NodeJS.ErrnoException;
   console.error(`Shelftrail cannot start. ${message || code}`);

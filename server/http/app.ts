@@ -1,11 +1,10 @@
 import cookie from "@fastify/cookie";
-import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
-import fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import manifest from "../package.json" with { type: "json" };
 import type { Services } from "../services";
@@ -18,14 +17,14 @@ import { serveWebApp } from "./webApp";
 export interface AppOptions {
   /** The folder of the web build. Without it the server answers the API alone. */
   webDir?: string;
-  /** Other origins whose pages may call the API with the user's cookies. */
-  webOrigins?: (string | RegExp)[];
+  /** Lets an entry point add plugins and routes of its own. */
+  extend?: (app: FastifyInstance) => Promise<void>;
 }
 
 export async function buildApp(
   services: Services,
   handlers: readonly Handler[],
-  { webDir, webOrigins }: AppOptions,
+  { webDir, extend }: AppOptions,
 ) {
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
@@ -59,14 +58,7 @@ export async function buildApp(
       includeSubDomains: false,
     },
   });
-  if (webOrigins) {
-    await app.register(cors, {
-      origin: webOrigins,
-      credentials: true,
-      methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
-      exposedHeaders: ["content-disposition"],
-    });
-  }
+  await extend?.(app);
   await app.register(cookie);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.fileMb * MEGABYTE, files: 1, fields: 10, fieldSize: 100_000 },
