@@ -1,17 +1,18 @@
-import { metresBetween, type Point } from "@shelftrail/domain/rules/geo";
+import type { DayPlan } from "@shelftrail/domain/rules/schedule";
+import { runThread } from "../jobs/thread";
+import { orderDay } from "./orderDay";
+
+/** Positions in a day's `stops`, in visiting order. */
+export type Order = number[];
 
 export interface DayOptimizer {
-  orderStops(start: Point, stops: readonly Point[]): number[];
+  /** The order that meets the fewest closed stores, and the shortest of those. */
+  orderStops(day: DayPlan): Order;
+  /** The same for many days, without holding up other requests. */
+  orderMany(days: readonly DayPlan[]): Promise<Order[]>;
 }
 
 export const dayOptimizer: DayOptimizer = {
-  orderStops(start, stops) {
-    const left = stops.map((_, index) => index);
-    const order: number[] = [];
-    for (let at = start; left.length > 0; at = stops[order[order.length - 1]]) {
-      left.sort((a, b) => metresBetween(at, stops[a]) - metresBetween(at, stops[b]));
-      order.push(...left.splice(0, 1));
-    }
-    return order;
-  },
+  orderStops: orderDay,
+  orderMany: (days) => runThread("solver/orderDays", days),
 };
