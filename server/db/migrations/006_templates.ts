@@ -18,6 +18,9 @@ create table template_versions (
   template_id uuid not null,
   version int not null,
   steps jsonb not null,
+  -- Set when the template passes to another brand: work on this version stays with the one before.
+  former_brand text,
+  former_until date,
   primary key (company_id, template_id, version),
   foreign key (company_id, template_id) references templates on delete cascade
 );

@@ -11,6 +11,12 @@ declare module "." {
       version: Generated<number>;
       deleted: Generated<boolean>;
     };
-    templateVersions: CompanyRow & { templateId: string; version: number; steps: Json<Step[]> };
+    templateVersions: CompanyRow & {
+      templateId: string;
+      version: number;
+      steps: Json<Step[]>;
+      formerBrand: string | null;
+      formerUntil: string | null;
+    };
   }
 }

@@ -1,0 +1,37 @@
+import type { Step, StepInput } from "../api/templates";
+
+const folded = (brand: string) =>
+  brand
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** Letter case and accents do not make another brand. */
+export const isSameBrand = (a: string, b: string) => folded(a) === folded(b);
+
+/** Whether an edit takes a template away from the brand that it served. */
+export const leavesBrand = (before: string | null, after: string | null) =>
+  before !== null && !isSameBrand(before, after ?? "");
+
+/**
+ * The steps as they are stored. One that comes without an id takes that of the earlier step
+ * with its label and type, so that reports follow it from version to version.
+ */
+export function settleSteps(
+  given: readonly StepInput[],
+  earlier: readonly Step[],
+  newId: () => string,
+): Step[] {
+  const unclaimed = earlier.filter((old) => !given.some(({ id }) => id === old.id));
+  const inherit = ({ label, type }: StepInput) => {
+    const index = unclaimed.findIndex((old) => old.label === label && old.type === type);
+    return index < 0 ? newId() : unclaimed.splice(index, 1)[0].id;
+  };
+  return given.map((step) => ({
+    id: step.id ?? inherit(step),
+    label: step.label,
+    type: step.type,
+    required: step.required,
+    ...(step.type === "choice" && { options: step.options ?? [] }),
+  }));
+}
