@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { defineProblem } from "../problem";
+import { defineEndpoint } from "./endpoint";
+import { byId, day, id, instant, pageOf, pageQuery, queryFlag, text } from "./fields";
+import { answerValue, exceptionKind } from "./visits";
+
+/** What a promoter had entered in a change that the server refused, as far as it can be read. */
+const refusedChange = z.object({
+  type: z.enum(["checkin", "answer", "checkout", "skip", "read"]).nullable(),
+  at: instant.nullable(),
+  stepLabel: z.string().nullable(),
+  /** An answer, or the reason for a skip. */
+  value: answerValue,
+  /** Why it was refused, in the reader's language. */
+  refusal: z.string(),
+});
+export type RefusedChange = z.infer<typeof refusedChange>;
+
+export const exception = z.object({
+  id,
+  kind: exceptionKind,
+  /** Null, like the store, when a refused change named no visit of its promoter's. */
+  visitId: id.nullable(),
+  storeName: z.string().nullable(),
+  promoterId: id,
+  promoterName: z.string(),
+  date: day,
+  raisedAt: instant,
+  checkInDistM: z.int().nullable(),
+  skipReason: z.string().nullable(),
+  refused: refusedChange.nullable(),
+  closedAt: instant.nullable(),
+  /** Null on a closed exception when later work from the phone settled it. */
+  closedBy: id.nullable(),
+  closedByName: z.string().nullable(),
+  note: z.string().nullable(),
+});
+export type Exception = z.infer<typeof exception>;
+
+/** The kinds that a wrong pin can cause. */
+export const isAboutPin = ({ kind }: Pick<Exception, "kind">) =>
+  kind === "outside_radius" || kind === "pin_unconfirmed";
+
+export const listExceptions = defineEndpoint({
+  method: "GET",
+  path: "/exceptions",
+  summary: "List the open exceptions, or the closed ones, newest first",
+  access: "office",
+  query: pageQuery.extend({
+    closed: queryFlag.default(false),
+    kind: exceptionKind.optional(),
+    supervisorId: id.optional(),
+  }),
+  response: pageOf(exception),
+});
+
+export const closeException = defineEndpoint({
+  method: "POST",
+  path: "/exceptions/:id/close",
+  summary: "Close an exception; movePin also puts the store's pin where the check-in was",
+  access: "office",
+  params: byId,
+  body: z.object({ note: text(1000).optional(), movePin: z.boolean().optional() }),
+  response: exception,
+});
+
+export const exceptionClosed = defineProblem("exception_closed", 409, {
+  en: "This exception is already closed.",
+  pt: "Esta ocorrência já foi encerrada.",
+});
+
+export const noPinToMove = defineProblem("no_pin_to_move", 422, {
+  en: "Only a check-in outside the radius can move a store's pin.",
+  pt: "Só um check-in fora do raio pode mover o pino da loja.",
+});
