@@ -1,0 +1,87 @@
+import { SESSION_MODE_HEADER } from "@shelftrail/domain/api/accounts";
+import { pathOf, type Endpoint } from "@shelftrail/domain/api/endpoint";
+import type { Language } from "@shelftrail/domain/language";
+import { problemBody } from "@shelftrail/domain/problem";
+import { create, isAxiosError, isCancel } from "axios";
+import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from "axios";
+import { NoAnswer, Refusal } from "./errors";
+
+const TIMEOUT_MS = 30_000;
+
+export interface TransportOptions {
+  /** Empty in a browser that the API's own server serves. */
+  apiUrl: string;
+  language(): Language;
+  /** The browser keeps the refresh token, in an HttpOnly cookie. */
+  cookies?: boolean;
+  adapter?: AxiosAdapter;
+  onSilence?(): void;
+}
+
+export interface RequestParts {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+function judge(endpoint: Endpoint, reply: AxiosResponse): AxiosResponse {
+  const { status, data, headers } = reply;
+  const type = String(headers["content-type"]);
+  if (status >= 500) throw new NoAnswer("server", status);
+  if (status >= 300) {
+    const isBytes = endpoint.download && type.includes("json");
+    const problem = problemBody.safeParse(
+      isBytes ? JSON.parse(new TextDecoder().decode(data)) : data,
+    );
+    throw problem.success ? new Refusal(status, problem.data) : new NoAnswer("foreign", status);
+  }
+  if (type.includes("text/html") || (endpoint.response && typeof data !== "object")) {
+    throw new NoAnswer("foreign", status);
+  }
+  return reply;
+}
+
+/** Sends one request, with no session. It gives our server's reply, or throws `Refusal` or `NoAnswer`. */
+export function createTransport(options: TransportOptions) {
+  const { apiUrl, language, cookies = false, adapter, onSilence } = options;
+  const http = create({ baseURL: apiUrl, withCredentials: cookies, validateStatus: null, adapter });
+  const target = (endpoint: Endpoint, { params, query }: RequestParts) => ({
+    url: pathOf(endpoint, params as Record<string, unknown> | undefined),
+    params: query,
+  });
+
+  async function send(endpoint: Endpoint, parts: RequestParts, config: AxiosRequestConfig = {}) {
+    let reply: AxiosResponse;
+    try {
+      reply = await http.request({
+        ...target(endpoint, parts),
+        method: endpoint.method,
+        data: endpoint.method === "GET" ? undefined : (parts.body ?? {}),
+        signal: parts.signal,
+        timeout: parts.timeoutMs ?? TIMEOUT_MS,
+        ...config,
+        headers: {
+          "Accept-Language": language(),
+          ...(cookies && { [SESSION_MODE_HEADER]: "cookie" }),
+          ...config.headers,
+        },
+      });
+    } catch (error) {
+      if (isCancel(error)) throw new NoAnswer("cancelled");
+      onSilence?.();
+      const timedOut = isAxiosError(error) && error.code === "ECONNABORTED";
+      throw new NoAnswer(timedOut ? "timeout" : "network");
+    }
+    return judge(endpoint, reply);
+  }
+
+  return {
+    send,
+    language,
+    urlOf: (endpoint: Endpoint, parts: RequestParts) => http.getUri(target(endpoint, parts)),
+  };
+}
+
+export type Transport = ReturnType<typeof createTransport>;
