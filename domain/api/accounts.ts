@@ -1,7 +1,6 @@
-import { IANAZone } from "luxon";
 import { z } from "zod";
-import { explain } from "../validation";
-import { company } from "./company";
+import { defineProblem } from "../problem";
+import { company, timeZone } from "./company";
 import { defineEndpoint } from "./endpoint";
 import { email, filledText, id } from "./fields";
 import { user } from "./users";
@@ -12,16 +11,14 @@ import { user } from "./users";
  */
 export const SESSION_MODE_HEADER = "x-session-mode";
 
+export const ACCOUNT_LIMITS = {
+  failedSignIns: { most: 10, minutes: 15 },
+  mailedLinks: { most: 5, minutes: 60 },
+  unprovenInvitations: 200,
+} as const;
+
 export const newPassword = z.string().min(8).max(256);
 export const givenPassword = z.string().min(1).max(256);
-
-export const timeZone = filledText(64).refine(
-  (name) => /^(UTC|[A-Z][a-z]+\/[\w+/-]+)$/.test(name) && IANAZone.isValidZone(name),
-  explain({
-    en: "Choose a time zone such as America/Sao_Paulo.",
-    pt: "Escolha um fuso horário como America/Sao_Paulo.",
-  }),
-);
 
 const code = filledText(200);
 
@@ -118,4 +115,45 @@ export const registerDevice = defineEndpoint({
   summary: "Bind an Expo push token to this session",
   access: "member",
   body: z.object({ token: filledText(200) }),
+});
+
+export const wrongCredentials = defineProblem("wrong_credentials", 401, {
+  en: "Wrong e-mail or password",
+  pt: "E-mail ou senha incorretos",
+});
+
+export const chooseWorkspace = defineProblem<{ workspaces: { id: string; name: string }[] }>(
+  "choose_workspace",
+  409,
+  {
+    en: "You work for more than one company. Choose which one to open.",
+    pt: "Você trabalha para mais de uma empresa. Escolha qual abrir.",
+  },
+);
+
+export const linkNotValid = defineProblem("link_not_valid", 400, {
+  en: "This link has expired or was already used. Ask for a new one.",
+  pt: "Este link expirou ou já foi usado. Peça um novo.",
+});
+
+export const emailUnproven = defineProblem("email_unproven", 409, {
+  en: "This address has a workspace that is not confirmed yet. Confirm it first, or sign in to it with an e-mailed link.",
+  pt: "Este e-mail tem uma empresa ainda não confirmada. Confirme-a primeiro ou entre nela com um link por e-mail.",
+});
+
+const { failedSignIns, mailedLinks, unprovenInvitations } = ACCOUNT_LIMITS;
+
+export const tooManySignIns = defineProblem("too_many_sign_ins", 429, {
+  en: `The limit is ${failedSignIns.most} wrong passwords in ${failedSignIns.minutes} minutes. Wait, or sign in with an e-mailed link.`,
+  pt: `O limite é de ${failedSignIns.most} senhas erradas em ${failedSignIns.minutes} minutos. Aguarde ou entre com um link por e-mail.`,
+});
+
+export const tooManyLinks = defineProblem("too_many_links", 429, {
+  en: `The limit is ${mailedLinks.most} links an hour for one address. Use one that was already sent, or try later.`,
+  pt: `O limite é de ${mailedLinks.most} links por hora para um e-mail. Use um dos já enviados ou tente mais tarde.`,
+});
+
+export const tooManyInvitations = defineProblem("too_many_invitations", 409, {
+  en: `Until its admin's e-mail is confirmed, a workspace can invite ${unprovenInvitations} people at most. Use the link that we mailed.`,
+  pt: `Até o e-mail do administrador ser confirmado, a empresa pode convidar no máximo ${unprovenInvitations} pessoas. Use o link que enviamos.`,
 });

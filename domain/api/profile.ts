@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../language";
+import { defineProblem } from "../problem";
 import { givenPassword, newPassword } from "./accounts";
 import { company } from "./company";
 import { defineEndpoint } from "./endpoint";
@@ -43,4 +44,22 @@ export const eraseAccount = defineEndpoint({
   summary: "Delete one's own account; past visits stay under a pseudonym",
   access: "member",
   body: z.object({ password: givenPassword }),
+});
+
+export const resendConfirmation = defineEndpoint({
+  method: "POST",
+  path: "/me/confirmation",
+  summary: "Mail again the link that proves one's address",
+  access: "member",
+  status: 202,
+});
+
+export const wrongPassword = defineProblem("wrong_password", 422, {
+  en: "This is not your current password.",
+  pt: "Esta não é a sua senha atual.",
+});
+
+export const photoNotPicture = defineProblem("photo_not_picture", 415, {
+  en: "A photo must be a JPG or PNG picture.",
+  pt: "A foto precisa ser uma imagem JPG ou PNG.",
 });

@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { LANGUAGES } from "../language";
+import { defineProblem } from "../problem";
+import { badgeSummary } from "./badgeSummary";
 import { defineEndpoint } from "./endpoint";
-import { id, instant, pageOf, pageQuery, text, timeOfDay } from "./fields";
+import { byId, email, filledText, id, instant, latitude, longitude, pageOf, pageQuery, text, timeOfDay } from "./fields";
+import { mediaUrl } from "./media";
 
 export const role = z.enum(["admin", "supervisor", "promoter"]);
 export type Role = z.infer<typeof role>;
@@ -36,6 +39,14 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+/** A user as the office sees them. */
+export const member = user.extend({ badge: badgeSummary.nullable() });
+export type Member = z.infer<typeof member>;
+
+/** A photo to approve, or a badge that has expired or soon will. */
+export const attention = z.enum(["photo", "badge"]);
+export type Attention = z.infer<typeof attention>;
+
 export const listUsers = defineEndpoint({
   method: "GET",
   path: "/users",
@@ -46,6 +57,166 @@ export const listUsers = defineEndpoint({
     role: role.optional(),
     status: userStatus.optional(),
     supervisorId: id.optional(),
+    attention: attention.optional(),
   }),
-  response: pageOf(user),
+  response: pageOf(member),
+});
+
+export const getTeamSummary = defineEndpoint({
+  method: "GET",
+  path: "/users/summary",
+  summary: "Count the team by status, and those who need attention",
+  access: "office",
+  response: z.object({
+    status: z.record(userStatus, z.int()),
+    attention: z.record(attention, z.int()),
+  }),
+});
+
+export const getUser = defineEndpoint({
+  method: "GET",
+  path: "/users/:id",
+  summary: "One member of the team",
+  access: "office",
+  params: byId,
+  response: member,
+});
+
+/** What only an admin may set. */
+export const identityFields = z.object({
+  email,
+  name: filledText(120),
+  role,
+  supervisorId: id.nullish(),
+});
+
+/** What planning needs to know of a promoter. Supervisors may set it too. */
+export const workFields = z.object({
+  homeLat: latitude.nullable(),
+  homeLon: longitude.nullable(),
+  travelMode,
+  shiftStart: timeOfDay,
+  shiftEnd: timeOfDay,
+  workDays: z
+    .array(z.int().min(1).max(7))
+    .max(7)
+    .overwrite((days) => [...new Set(days)].sort()),
+});
+
+const userFields = identityFields.extend(workFields.partial().shape);
+
+export const inviteUser = defineEndpoint({
+  method: "POST",
+  path: "/users",
+  summary: "Create a pending user and mail the invitation",
+  access: "admin",
+  body: userFields,
+  response: member,
+  status: 201,
+});
+
+export const updateUser = defineEndpoint({
+  method: "PATCH",
+  path: "/users/:id",
+  summary: "Change a user; a supervisor may change only a promoter's home, travel mode and shift",
+  access: "office",
+  params: byId,
+  body: userFields.partial(),
+  response: member,
+});
+
+export const resendInvitation = defineEndpoint({
+  method: "POST",
+  path: "/users/:id/resend",
+  summary: "Mail a pending user a new invitation",
+  access: "admin",
+  params: byId,
+  status: 202,
+});
+
+export const deactivateUser = defineEndpoint({
+  method: "POST",
+  path: "/users/:id/deactivate",
+  summary: "End a user's access and badge; coming routes go to the successor, or are withdrawn",
+  access: "admin",
+  params: byId,
+  body: z.object({ successorId: id.nullish() }),
+  response: member,
+});
+
+export const reactivateUser = defineEndpoint({
+  method: "POST",
+  path: "/users/:id/reactivate",
+  summary: "Let a deactivated user back in, with a new badge",
+  access: "admin",
+  params: byId,
+  response: member,
+});
+
+export const deleteUser = defineEndpoint({
+  method: "DELETE",
+  path: "/users/:id",
+  summary: "Delete a user who has no past visits",
+  access: "admin",
+  params: byId,
+});
+
+export const reviewPhoto = defineEndpoint({
+  method: "POST",
+  path: "/users/:id/photo-review",
+  summary: "Approve or reject the changed photo that the reviewer saw",
+  access: "office",
+  params: byId,
+  body: z.object({ photoUrl: mediaUrl, approved: z.boolean() }),
+  response: member,
+});
+
+export const emailTaken = defineProblem("email_taken", 409, {
+  en: "Someone on the team already has this e-mail.",
+  pt: "Alguém da equipe já usa este e-mail.",
+});
+
+export const emailFixed = defineProblem("email_fixed", 409, {
+  en: "An e-mail can change only until the invitation is accepted.",
+  pt: "O e-mail só pode mudar enquanto o convite não for aceito.",
+});
+
+export const notPending = defineProblem("not_pending", 409, {
+  en: "This person has no open invitation.",
+  pt: "Esta pessoa não tem convite em aberto.",
+});
+
+export const lastAdmin = defineProblem("last_admin", 409, {
+  en: "The company needs an active admin. Make someone else an admin first.",
+  pt: "A empresa precisa de um administrador ativo. Torne outra pessoa administradora primeiro.",
+});
+
+export const supervisorNotValid = defineProblem("supervisor_not_valid", 422, {
+  en: "Choose another supervisor or admin of this company, who is not deactivated.",
+  pt: "Escolha outro supervisor ou administrador desta empresa, que não esteja desativado.",
+});
+
+export const homeIncomplete = defineProblem("home_incomplete", 422, {
+  en: "A home needs both its latitude and its longitude.",
+  pt: "A casa precisa de latitude e longitude.",
+});
+
+export const shiftBackwards = defineProblem("shift_backwards", 422, {
+  en: "The shift must end after it starts.",
+  pt: "A jornada precisa terminar depois de começar.",
+});
+
+export const userHasVisits = defineProblem("user_has_visits", 409, {
+  en: "This person has visits on record and cannot be deleted. Deactivate them instead.",
+  pt: "Esta pessoa tem visitas registradas e não pode ser excluída. Em vez disso, desative-a.",
+});
+
+export const accountErased = defineProblem("account_erased", 409, {
+  en: "This person deleted their account. Invite them anew.",
+  pt: "Esta pessoa excluiu a própria conta. Convide-a novamente.",
+});
+
+export const photoChanged = defineProblem("photo_changed", 409, {
+  en: "This photo no longer waits for approval.",
+  pt: "Esta foto não aguarda mais aprovação.",
 });

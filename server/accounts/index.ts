@@ -1,3 +1,27 @@
 import type { Subject } from "../subject";
+import { forgetExpired } from "./expiry";
+import { acceptInvitation } from "./invitations";
+import { mailConfirmation, mailInvitation, mailMagicLinks } from "./linkMail";
+import { askForMagicLink, signInByLink } from "./magicLinks";
+import { choosePassword, editProfile, showProfile } from "./profile";
+import { endSession, refresh } from "./sessions";
+import { signInByPassword } from "./signIn";
+import { askToConfirmAgain, foundWorkspace, proveAddress } from "./workspaces";
 
-export const accounts: Subject = { handlers: [] };
+export const accounts: Subject = {
+  handlers: [
+    foundWorkspace,
+    proveAddress,
+    askToConfirmAgain,
+    signInByPassword,
+    askForMagicLink,
+    signInByLink,
+    acceptInvitation,
+    refresh,
+    endSession,
+    showProfile,
+    editProfile,
+    choosePassword,
+  ],
+  jobs: [mailInvitation, mailConfirmation, mailMagicLinks, forgetExpired],
+};

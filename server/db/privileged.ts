@@ -1,11 +1,72 @@
+import { sql } from "kysely";
 import type { Db } from "./transaction";
 
+const liveAttempts = (now: Date) =>
+  sql<Date[]>`array(select expiry from unnest(attempts.expiries) expiry where expiry > ${now})`;
+const liveCount = (now: Date) => sql<number>`cardinality(${liveAttempts(now)})`;
+
 /**
- * Every query that sees across companies. Each one only finds out which company is meant;
- * the work itself then runs under row-level security.
+ * Every query that sees across companies. Each one finds out which company is meant, or keeps
+ * what belongs to none; the work itself then runs under row-level security.
  */
 export const privilegedLookups = (db: Db) => ({
   companies: () => db.selectFrom("companies").select(["id", "timezone"]).execute(),
+
+  accountsOf: (email: string) =>
+    db
+      .selectFrom("users")
+      .innerJoin("companies", "companies.id", "users.companyId")
+      .leftJoin("passwords", (join) =>
+        join
+          .onRef("passwords.companyId", "=", "users.companyId")
+          .onRef("passwords.userId", "=", "users.id"),
+      )
+      .select(["users.id", "users.companyId", "email", "status", "language", "hash"])
+      .select("companies.name as companyName")
+      .where("email", "=", email)
+      .where("email", "<>", sql.lit(""))
+      .orderBy(sql`fold_name(companies.name)`)
+      .execute(),
+
+  companyOfLink: (codeHash: string) =>
+    db.selectFrom("links").select(["companyId", "userId"]).where("codeHash", "=", codeHash).executeTakeFirst(),
+
+  companyOfBadge: (badgeId: string) =>
+    db.selectFrom("badges").select("companyId").where("id", "=", badgeId).executeTakeFirst(),
+
+  /** A push token names a phone, which may last have been signed in to any company. */
+  async forgetDevices(tokens: readonly string[]) {
+    if (tokens.length > 0) await db.deleteFrom("devices").where("token", "in", tokens).execute();
+  },
+
+  async countAttempts(key: string, now: Date): Promise<number> {
+    const row = await db
+      .selectFrom("attempts")
+      .select(liveCount(now).as("count"))
+      .where("key", "=", key)
+      .executeTakeFirst();
+    return row?.count ?? 0;
+  },
+
+  /** Counts one more attempt, unless there are `most` already. One statement, so races cannot pass it. */
+  async addAttempt(key: string, most: number, now: Date, expiry: Date): Promise<boolean> {
+    const added = await db
+      .insertInto("attempts")
+      .values({ key, expiries: [expiry] })
+      .onConflict((conflict) =>
+        conflict
+          .column("key")
+          .doUpdateSet({ expiries: sql`${liveAttempts(now)} || excluded.expiries` })
+          .where(liveCount(now), "<", most),
+      )
+      .returning("key")
+      .execute();
+    return added.length > 0;
+  },
+
+  async forgetAttempts(now: Date) {
+    await db.deleteFrom("attempts").where(liveCount(now), "=", 0).execute();
+  },
 });
 
 export type PrivilegedLookups = ReturnType<typeof privilegedLookups>;

@@ -1,6 +1,10 @@
 import { companyRowsOnly } from "../rowSecurity";
 
 export default `
+-- A name without case and accents, whatever the database's locale.
+create function fold_name(name text) returns text language sql immutable parallel safe
+  return lower(regexp_replace(normalize(name, nfkd), '[\\u0300-\\u036f]', '', 'g') collate "C");
+
 create table companies (
   id uuid primary key default current_company(),
   name text not null,
@@ -8,6 +12,7 @@ create table companies (
   -- Only the travel modes whose speeds differ from the defaults.
   speeds jsonb not null default '{}',
   holidays date[] not null default '{}',
+  invitations_sent int not null default 0,
   created_at timestamptz not null default now()
 );
 ${companyRowsOnly("companies", "id")}
@@ -16,7 +21,10 @@ create table users (
   company_id uuid not null default current_company() references companies on delete cascade,
   id uuid not null default gen_random_uuid(),
   name text not null,
+  name_key text collate "C" not null generated always as (fold_name(name)) stored,
   email text not null,
+  -- False only for the founder of a workspace, until they spend a link that was mailed to them.
+  email_proven boolean not null default true,
   role text not null check (role in ('admin', 'supervisor', 'promoter')),
   status text not null check (status in ('pending', 'active', 'inactive')),
   photo_url text,
@@ -35,7 +43,9 @@ create table users (
   foreign key (company_id, supervisor_id) references users
 );
 create unique index users_email on users (email, company_id) where email <> '';
-create index users_by_name on users (company_id, name, id);
+create unique index users_one_unproven on users (email) where not email_proven and status = 'active';
+create index users_by_name on users (company_id, name_key, id);
+create index users_of_supervisor on users (company_id, supervisor_id);
 ${companyRowsOnly("users")}
 
 create table passwords (
@@ -51,9 +61,42 @@ create table sessions (
   company_id uuid not null default current_company(),
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null,
+  token_hash text,
+  previous_token_hash text,
+  opened_by_link_at timestamptz,
   last_used_at timestamptz not null default now(),
   foreign key (company_id, user_id) references users on delete cascade
 );
 create index sessions_of_user on sessions (company_id, user_id);
 ${companyRowsOnly("sessions")}
+
+create table devices (
+  company_id uuid not null default current_company(),
+  token text not null,
+  user_id uuid not null,
+  session_id uuid not null references sessions on delete cascade,
+  primary key (token, company_id)
+);
+create index devices_of_user on devices (company_id, user_id);
+create index devices_of_session on devices (session_id);
+${companyRowsOnly("devices")}
+
+create table links (
+  company_id uuid not null default current_company(),
+  code_hash text primary key,
+  purpose text not null check (purpose in ('magic', 'invite', 'confirm')),
+  user_id uuid not null,
+  -- The link is void once its user has another address.
+  sent_to text not null,
+  expires_at timestamptz not null,
+  foreign key (company_id, user_id) references users on delete cascade
+);
+create index links_of_user on links (company_id, user_id);
+${companyRowsOnly("links")}
+
+-- Rate limits count what happens before any company is known.
+create table attempts (
+  key text primary key,
+  expiries timestamptz[] not null
+);
 `;

@@ -1,8 +1,11 @@
 import type { SpeedTable } from "@shelftrail/domain/api/speeds";
 import type { Role, TravelMode, UserStatus } from "@shelftrail/domain/api/users";
 import type { Language } from "@shelftrail/domain/language";
-import type { Generated } from "kysely";
+import type { Generated, GeneratedAlways } from "kysely";
 import type { CompanyRow, DefaultInstant, DefaultJson, Instant } from "./columns";
+
+/** Also the path of the screen that spends the link. */
+export type LinkPurpose = "magic" | "invite" | "confirm";
 
 declare module "." {
   interface Tables {
@@ -12,12 +15,15 @@ declare module "." {
       timezone: string;
       speeds: DefaultJson<Partial<SpeedTable>>;
       holidays: Generated<string[]>;
+      invitationsSent: Generated<number>;
       createdAt: DefaultInstant;
     };
     users: CompanyRow & {
       id: Generated<string>;
       name: string;
+      nameKey: GeneratedAlways<string>;
       email: string;
+      emailProven: Generated<boolean>;
       role: Role;
       status: UserStatus;
       photoUrl: string | null;
@@ -34,6 +40,22 @@ declare module "." {
       deactivatedAt: Instant | null;
     };
     passwords: CompanyRow & { userId: string; hash: string };
-    sessions: CompanyRow & { id: Generated<string>; userId: string; lastUsedAt: DefaultInstant };
+    sessions: CompanyRow & {
+      id: Generated<string>;
+      userId: string;
+      tokenHash: string | null;
+      previousTokenHash: string | null;
+      openedByLinkAt: Instant | null;
+      lastUsedAt: DefaultInstant;
+    };
+    devices: CompanyRow & { token: string; userId: string; sessionId: string };
+    links: CompanyRow & {
+      codeHash: string;
+      purpose: LinkPurpose;
+      userId: string;
+      sentTo: string;
+      expiresAt: Instant;
+    };
+    attempts: { key: string; expiries: Date[] };
   }
 }

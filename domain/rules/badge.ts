@@ -1,0 +1,29 @@
+import { DateTime } from "luxon";
+import type { BadgeStatus, BadgeSummary } from "../api/badgeSummary";
+import { addDays } from "./dates";
+
+export const BADGE_ID_LENGTH = 8;
+/** Without characters that are mistaken for others: 0 O Q, 1 I L, 2 Z, 5 S, 8 B, U V. */
+export const BADGE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
+
+const WARNING_DAYS = 30;
+
+type Validity = Pick<BadgeSummary, "status" | "validUntil">;
+
+/** Revoked outranks expired, and a badge holds through its last day. */
+export function badgeStatusOn(today: string, { status, validUntil }: Validity): BadgeStatus {
+  if (status !== "valid") return status;
+  return today <= validUntil ? "valid" : "expired";
+}
+
+export const aYearAfter = (day: string) =>
+  DateTime.fromISO(day, { zone: "utc" }).plus({ years: 1 }).toJSDate().toISOString().slice(0, 10);
+
+/** A badge that ends on or before this day is due for renewal. */
+export const renewalHorizon = (today: string) => addDays(today, WARNING_DAYS);
+
+export const expiresSoon = (today: string, badge: Validity) =>
+  badgeStatusOn(today, badge) === "valid" && badge.validUntil <= renewalHorizon(today);
+
+/** An id as it is stored, from one typed in any case and with spaces or dashes. */
+export const plainBadgeId = (typed: string) => typed.replace(/[\s-]/g, "").toUpperCase();

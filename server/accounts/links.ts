@@ -1,0 +1,61 @@
+import { linkNotValid } from "@shelftrail/domain/api/accounts";
+import { DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import type { LinkPurpose } from "../db/tables/accounts";
+import type { Tx } from "../db/transaction";
+import type { Services } from "../services";
+import { lockUser, type UserRow } from "./records";
+import { digestOf, newSecret } from "./secrets";
+
+export const MAGIC_LINK_MINUTES = 15;
+export const INVITATION_DAYS = 7;
+
+const LIFE_MS: Record<LinkPurpose, number> = {
+  magic: MAGIC_LINK_MINUTES * MINUTE_MS,
+  invite: INVITATION_DAYS * DAY_MS,
+  confirm: INVITATION_DAYS * DAY_MS,
+};
+
+export interface Link {
+  path: LinkPurpose;
+  code: string;
+}
+
+/** Makes a code that can be spent once, for one purpose. Only its digest is kept. */
+export async function createLink(
+  { db }: Tx,
+  purpose: LinkPurpose,
+  user: { id: string; email: string },
+  now: Date,
+): Promise<Link> {
+  const code = newSecret();
+  await db
+    .insertInto("links")
+    .values({
+      codeHash: digestOf(code),
+      purpose,
+      userId: user.id,
+      sentTo: user.email,
+      expiresAt: new Date(now.getTime() + LIFE_MS[purpose]),
+    })
+    .execute();
+  return { path: purpose, code };
+}
+
+/** Refuses an unknown code at once. The function that it gives spends the code, unless `work` throws. */
+export async function findLink({ database, clock }: Services, purpose: LinkPurpose, code: string) {
+  const codeHash = digestOf(code.toLowerCase());
+  const owner = await database.privileged.companyOfLink(codeHash);
+  if (!owner) throw linkNotValid();
+
+  return <Result>(work: (tx: Tx, user: UserRow) => Promise<Result>) =>
+    database.inCompany(owner.companyId, async (tx) => {
+      const user = await lockUser(tx, owner.userId);
+      const { numDeletedRows } = await tx.db
+        .deleteFrom("links")
+        .where((eb) => eb.and({ codeHash, purpose, sentTo: user.email }))
+        .where("expiresAt", ">", clock.now().toISOString())
+        .executeTakeFirst();
+      if (!numDeletedRows || user.status === "inactive") throw linkNotValid();
+      return work(tx, user);
+    });
+}

@@ -1,0 +1,32 @@
+import { lastAdmin } from "@shelftrail/domain/api/users";
+import { lockUser, type UserRow } from "../accounts/records";
+import type { Tx } from "../db/transaction";
+
+/**
+ * Locks the company and then the user. Changes to the team thus happen one at a time, and two
+ * admins cannot each remove the other.
+ */
+export async function lockMember(tx: Tx, userId: string): Promise<UserRow> {
+  await tx.db.selectFrom("companies").select("id").forNoKeyUpdate().execute();
+  return lockUser(tx, userId);
+}
+
+/** Throws if the company would have no active admin without this user. */
+export async function keepAnAdmin({ db }: Tx, leaving: UserRow) {
+  if (leaving.role !== "admin" || leaving.status !== "active") return;
+  await db
+    .selectFrom("users")
+    .select("id")
+    .where("role", "=", "admin")
+    .where("status", "=", "active")
+    .where("id", "<>", leaving.id)
+    .executeTakeFirstOrThrow(() => lastAdmin());
+}
+
+/** Those whom this user supervised are left without a supervisor. */
+export const releaseTeamOf = ({ db }: Tx, supervisorId: string) =>
+  db
+    .updateTable("users")
+    .set({ supervisorId: null })
+    .where("supervisorId", "=", supervisorId)
+    .execute();

@@ -1,0 +1,22 @@
+import { afterAll, expect, test } from "vitest";
+import { startTestServer } from "../support/testServer";
+import { lastCode } from "../support/mail";
+import { PASSWORD } from "../support/agency";
+import { announceRouteChanges } from "../../server/notices/routeNotices";
+const server = await startTestServer();
+afterAll(server.stop);
+test("x", async () => {
+  const a = await server.agency();
+  const post = async (p, b, c = server.nobody) => { const r = await c.send("POST", p, b); expect(r.status, p+JSON.stringify(r.body)).toBeLessThan(300); return r.body; };
+  const s = await post("/auth/login", { email: a.admin.email, password: PASSWORD });
+  await post("/auth/refresh", s);
+  await post("/workspaces", {companyName:"X", timezone:"UTC", name:"N", email:"a@b.test", password: PASSWORD});
+  const u = await post("/users", { email: "z@z.test", name: "Ângela", role: "promoter" }, a.admin);
+  const p = await post("/auth/set-password", { code: await lastCode(server, u), password: PASSWORD });
+  await post("/devices", { token: "T" }, server.withToken(p.accessToken));
+  await post("/auth/magic", u);
+  await post("/auth/magic/redeem", { code: await lastCode(server, u) });
+  await a.inCompany((tx) => announceRouteChanges(tx, [{ kind: "published", promoterId: u.id, routeId: u.id, date: a.today(), stops: 3 }]));
+  await server.jobsDone();
+  console.log(server.receiver.pushes, server.inbox.mails.at(-1).text, JSON.stringify([(await a.admin.send("GET", "/users?q=ANGÉ")).body, (await a.admin.send("GET", "/users/summary")).body, (await a.admin.send("GET", "/me")).status]), server.logLines);
+});
