@@ -1,5 +1,5 @@
-import type { Generated } from "kysely";
-import type { CompanyRow } from "./columns";
+import type { Generated, GeneratedAlways } from "kysely";
+import type { CompanyRow, Instant } from "./columns";
 
 declare module "." {
   interface Tables {
@@ -12,9 +12,11 @@ declare module "." {
       lat: number;
       lon: number;
       pinConfirmed: Generated<boolean>;
+      pinReviewedAt: Instant | null;
       radiusM: Generated<number>;
       hours: string | null;
       active: Generated<boolean>;
+      sortName: GeneratedAlways<string>;
     };
   }
 }
