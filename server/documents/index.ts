@@ -1,3 +1,5 @@
 import type { Subject } from "../subject";
+import { recordHandlers } from "./records";
+import { viewHandlers } from "./views";
 
-export const documents: Subject = { handlers: [] };
+export const documents: Subject = { handlers: [...viewHandlers, ...recordHandlers] };

@@ -7,12 +7,16 @@ create table documents (
   title text not null,
   file_url text not null,
   mime text not null,
+  bytes int not null default 0,
   audience text not null check (audience in ('all', 'selected')),
   promoter_ids uuid[] not null default '{}',
   expires_at date,
+  needed_at_door boolean not null default false,
   created_by uuid not null,
+  created_at timestamptz(3) not null default now(),
   primary key (company_id, id)
 );
+create index documents_by_age on documents (company_id, created_at, id);
 ${companyRowsOnly("documents")}
 
 create table document_reads (

@@ -1,6 +1,6 @@
 import type { MediaType } from "@shelftrail/domain/api/media";
 import type { Generated } from "kysely";
-import type { CompanyRow, Instant } from "./columns";
+import type { CompanyRow, DefaultInstant, Instant } from "./columns";
 
 declare module "." {
   interface Tables {
@@ -9,10 +9,13 @@ declare module "." {
       title: string;
       fileUrl: string;
       mime: MediaType;
+      bytes: Generated<number>;
       audience: "all" | "selected";
       promoterIds: Generated<string[]>;
       expiresAt: string | null;
+      neededAtDoor: Generated<boolean>;
       createdBy: string;
+      createdAt: DefaultInstant;
     };
     documentReads: CompanyRow & { documentId: string; userId: string; readAt: Instant };
   }
