@@ -3,7 +3,19 @@ import { LANGUAGES } from "../language";
 import { defineProblem } from "../problem";
 import { badgeSummary } from "./badgeSummary";
 import { defineEndpoint } from "./endpoint";
-import { byId, email, filledText, id, instant, latitude, longitude, pageOf, pageQuery, text, timeOfDay } from "./fields";
+import {
+  byId,
+  email,
+  filledText,
+  id,
+  instant,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  text,
+  timeOfDay,
+} from "./fields";
 import { mediaUrl } from "./media";
 
 export const role = z.enum(["admin", "supervisor", "promoter"]);

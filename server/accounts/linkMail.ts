@@ -36,7 +36,11 @@ export const mailInvitation = linkMail<Addressee & { inviter: string }>(
   (recipient, link, { inviter }) => invitationLetter(recipient, inviter, link),
 );
 
-export const mailConfirmation = linkMail("confirm", (user) => !user.emailProven, confirmationLetter);
+export const mailConfirmation = linkMail(
+  "confirm",
+  (user) => !user.emailProven,
+  confirmationLetter,
+);
 
 export const mailMagicLinks: Job<{ email: string }> = {
   name: "mail_magic_link",

@@ -31,7 +31,11 @@ async function sessionReply(
 ): Promise<Session> {
   const { tokens } = exchange;
   const refreshToken = [token.companyId, token.sessionId, token.secret].join(".");
-  const reply = { accessToken: tokens.issue("access", token), user, company: await loadCompany(tx) };
+  const reply = {
+    accessToken: tokens.issue("access", token),
+    user,
+    company: await loadCompany(tx),
+  };
   if (!usesCookies(exchange)) return { ...reply, refreshToken };
   setCookies(exchange, refreshToken, tokens.issue("files", token));
   return reply;
@@ -91,7 +95,11 @@ export const refresh = handlePublic(refreshSession, async (call) => {
       .digest("base64url");
     await tx.db
       .updateTable("sessions")
-      .set({ tokenHash: digestOf(secret), previousTokenHash: digestOf(held.secret), lastUsedAt: now })
+      .set({
+        tokenHash: digestOf(secret),
+        previousTokenHash: digestOf(held.secret),
+        lastUsedAt: now,
+      })
       .where("id", "=", session.id)
       .execute();
     return sessionReply(tx, call, user, { ...held, secret });

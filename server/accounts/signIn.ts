@@ -32,7 +32,10 @@ export const signInByPassword = handlePublic(signIn, async (call) => {
   if (active.length === 0) throw accountInactive();
   if (active.length > 1) {
     throw chooseWorkspace({
-      workspaces: active.map(({ companyId, companyName }) => ({ id: companyId, name: companyName })),
+      workspaces: active.map(({ companyId, companyName }) => ({
+        id: companyId,
+        name: companyName,
+      })),
     });
   }
 

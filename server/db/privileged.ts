@@ -29,7 +29,11 @@ export const privilegedLookups = (db: Db) => ({
       .execute(),
 
   companyOfLink: (codeHash: string) =>
-    db.selectFrom("links").select(["companyId", "userId"]).where("codeHash", "=", codeHash).executeTakeFirst(),
+    db
+      .selectFrom("links")
+      .select(["companyId", "userId"])
+      .where("codeHash", "=", codeHash)
+      .executeTakeFirst(),
 
   companyOfBadge: (badgeId: string) =>
     db.selectFrom("badges").select("companyId").where("id", "=", badgeId).executeTakeFirst(),

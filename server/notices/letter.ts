@@ -58,12 +58,16 @@ const STYLES = {
 function asHtml(letter: Letter, { language, linkTo }: Setting): string {
   const rows = letter.rows?.map(
     ({ label, value }) =>
-      html`<tr><th scope="row" align="left" style="${STYLES.cell}">${label}</th><td align="right" style="${STYLES.cell}">${value}</td></tr>`,
+      html`<tr>
+        <th scope="row" align="left" style="${STYLES.cell}">${label}</th>
+        <td align="right" style="${STYLES.cell}">${value}</td>
+      </tr>`,
   );
   const actions = letter.actions.map((action) => [
     html`<a href="${linkTo(action)}" style="${STYLES.button}">${action.label}</a>`,
     action.code &&
-      html`<p style="${STYLES.hint}">${PASTE_HINT[language]}</p><p style="${STYLES.code}">${action.code}</p>`,
+      html`<p style="${STYLES.hint}">${PASTE_HINT[language]}</p>
+        <p style="${STYLES.code}">${action.code}</p>`,
   ]);
   return html`<!doctype html>
     <html lang="${LOCALE_TAGS[language]}">
@@ -73,17 +77,32 @@ function asHtml(letter: Letter, { language, linkTo }: Setting): string {
         <title>${letter.subject}</title>
       </head>
       <body style="${STYLES.body}">
-        <table role="presentation" align="center" width="100%" cellspacing="0" style="max-width:520px">
-          <tr><td style="${STYLES.brand}">Shelftrail</td></tr>
+        <table
+          role="presentation"
+          align="center"
+          width="100%"
+          cellspacing="0"
+          style="max-width:520px"
+        >
+          <tr>
+            <td style="${STYLES.brand}">Shelftrail</td>
+          </tr>
           <tr>
             <td style="${STYLES.card}">
               <h1 style="${STYLES.heading}">${letter.heading}</h1>
               ${letter.paragraphs.map((text) => html`<p style="margin:12px 0 0">${text}</p>`)}
-              ${rows && html`<table width="100%" cellspacing="0" style="margin-top:8px">${rows}</table>`}
+              ${
+                rows &&
+                html`<table width="100%" cellspacing="0" style="margin-top:8px">
+                  ${rows}
+                </table>`
+              }
               ${actions}
             </td>
           </tr>
-          <tr><td style="${STYLES.footnote}">${letter.footnote}</td></tr>
+          <tr>
+            <td style="${STYLES.footnote}">${letter.footnote}</td>
+          </tr>
         </table>
       </body>
     </html>`.source;
