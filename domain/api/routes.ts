@@ -1,6 +1,13 @@
 import { z } from "zod";
-import { day, id, timeOfDay } from "./fields";
+import { LIMITS } from "../limits";
+import { explain } from "../validation";
+import { defineEndpoint } from "./endpoint";
+import { byId, day, id, latitude, longitude, pageOf, pageQuery, timeOfDay } from "./fields";
+import { store } from "./stores";
+import { user } from "./users";
 import { visit } from "./visits";
+
+export const DEFAULT_VISIT_MIN = 30;
 
 export const routeStatus = z.enum(["draft", "published", "in_progress", "done"]);
 export type RouteStatus = z.infer<typeof routeStatus>;
@@ -20,5 +27,216 @@ export const routeHead = z.object({
   version: z.int(),
 });
 
-export const route = routeHead.extend({ visits: z.array(visit) });
+export const route = routeHead.extend({
+  promoterName: z.string(),
+  /** False while the start follows the promoter's home, or else the first stop. */
+  customStart: z.boolean(),
+  visits: z.array(visit.extend({ storeName: z.string() })),
+});
 export type Route = z.infer<typeof route>;
+
+/** What planning needs to know of a promoter. */
+export const routePromoter = user.pick({
+  id: true,
+  name: true,
+  status: true,
+  homeLat: true,
+  homeLon: true,
+  travelMode: true,
+  shiftStart: true,
+  shiftEnd: true,
+  workDays: true,
+});
+export type RoutePromoter = z.infer<typeof routePromoter>;
+
+const routeDetail = route.extend({ promoter: routePromoter, stores: z.array(store) });
+export type RouteDetail = z.infer<typeof routeDetail>;
+
+export const visitMinutes = z.int().min(1).max(1440);
+const templateIds = z
+  .array(id)
+  .max(LIMITS.templatesPerStop)
+  .overwrite((ids) => [...new Set(ids)]);
+
+export const stopPlan = z.object({ storeId: id, templateIds, plannedMin: visitMinutes });
+export type StopPlan = z.infer<typeof stopPlan>;
+
+export const newStop = stopPlan.extend({
+  templateIds: templateIds.default([]),
+  plannedMin: visitMinutes.default(DEFAULT_VISIT_MIN),
+});
+
+/** A kept stop carries its visit's id, and keeps whatever it does not name. */
+const editedStop = stopPlan.partial().extend({ id: id.optional(), storeId: id });
+
+/** Without a start point, or with null, a day starts at home or else at its first stop. */
+export const startFields = {
+  startLat: latitude.nullish(),
+  startLon: longitude.nullish(),
+  startTime: timeOfDay.nullish(),
+};
+
+export const wholeStart = z.refine<{ startLat?: number | null; startLon?: number | null }>(
+  ({ startLat, startLon }) => typeof startLat === typeof startLon,
+  {
+    path: ["startLat"],
+    ...explain({
+      en: "Give both the latitude and the longitude of the start.",
+      pt: "Informe a latitude e a longitude do ponto de partida.",
+    }),
+  },
+);
+
+const version = z.int32();
+
+export const listRoutes = defineEndpoint({
+  method: "GET",
+  path: "/routes",
+  summary: "List routes by date and promoter's name; a promoter gets their own published ones",
+  access: "member",
+  query: pageQuery.extend(
+    z.object({ date: day, from: day, to: day, promoterId: id, supervisorId: id }).partial().shape,
+  ),
+  response: pageOf(route),
+});
+
+export const getRoute = defineEndpoint({
+  method: "GET",
+  path: "/routes/:id",
+  summary: "One route, with its promoter and stores",
+  access: "member",
+  params: byId,
+  response: routeDetail,
+});
+
+export const createRoute = defineEndpoint({
+  method: "POST",
+  path: "/routes",
+  summary: "Plan a promoter's day as a draft",
+  access: "office",
+  body: z
+    .object({
+      promoterId: id,
+      date: day,
+      ...startFields,
+      stops: z.array(newStop).max(LIMITS.stopsPerRoute).default([]),
+    })
+    .check(wholeStart),
+  response: routeDetail,
+  status: 201,
+});
+
+export const updateRoute = defineEndpoint({
+  method: "PATCH",
+  path: "/routes/:id",
+  summary: "Edit or reassign a route; worked stops stay behind when its promoter or date changes",
+  access: "office",
+  params: byId,
+  body: z
+    .object({
+      version,
+      promoterId: id.optional(),
+      date: day.optional(),
+      ...startFields,
+      stops: z.array(editedStop).max(LIMITS.stopsPerRoute).optional(),
+    })
+    .check(wholeStart),
+  response: routeDetail,
+});
+
+export const deleteRoute = defineEndpoint({
+  method: "DELETE",
+  path: "/routes/:id",
+  summary: "Delete a route on which no work was done",
+  access: "office",
+  params: byId,
+});
+
+export const routeLength = z.object({ km: z.number(), min: z.int() });
+
+export const optimizeRoute = defineEndpoint({
+  method: "POST",
+  path: "/routes/:id/optimize",
+  summary: "Put a draft's stops in the shortest order",
+  access: "office",
+  params: byId,
+  body: z.object({ keepHours: z.boolean().optional() }),
+  response: z.object({
+    route: routeDetail,
+    before: routeLength,
+    after: routeLength,
+    approximate: z.boolean(),
+    /** A longer order that meets fewer closed stores, which `keepHours` would apply. */
+    alternative: routeLength.extend({ extraKm: z.number(), closedStops: z.int() }).nullable(),
+  }),
+});
+
+export const publishRoute = defineEndpoint({
+  method: "POST",
+  path: "/routes/:id/publish",
+  summary: "Send a draft to its promoter",
+  access: "office",
+  params: byId,
+  body: z.object({ version: version.optional() }),
+  response: routeDetail,
+});
+
+export const unpublishRoute = defineEndpoint({
+  ...publishRoute,
+  path: "/routes/:id/unpublish",
+  summary: "Take a route back to draft, until its first check-in",
+});
+
+export const movedStops = z.object({
+  moved: z.int(),
+  /** Stops that nobody took, or for which the other route had no room. They stay where they were. */
+  unplaced: z.array(z.object({ routeId: id, date: day, storeId: id, storeName: z.string() })),
+});
+export type MovedStops = z.infer<typeof movedStops>;
+
+export const moveRoute = defineEndpoint({
+  method: "POST",
+  path: "/routes/:id/move",
+  summary: "Move a route's pending stops to another promoter or day, joining any route there",
+  access: "office",
+  params: byId,
+  body: z.object({ promoterId: id, date: day }),
+  /** `routeId` is the route that took them. */
+  response: movedStops.extend({ routeId: id }),
+});
+
+export const copyRoute = defineEndpoint({
+  ...moveRoute,
+  path: "/routes/:id/copy",
+  summary: "Copy a route to a free day, as a draft",
+  response: routeDetail,
+  status: 201,
+});
+
+export const addStop = defineEndpoint({
+  method: "POST",
+  path: "/visits",
+  summary: "Add a stop at the end of a route",
+  access: "office",
+  body: newStop.extend({ routeId: id }),
+  response: visit,
+  status: 201,
+});
+
+export const updateStop = defineEndpoint({
+  method: "PATCH",
+  path: "/visits/:id",
+  summary: "Change a pending stop; once published, another store or route makes it a new visit",
+  access: "office",
+  params: byId,
+  body: stopPlan.extend({ routeId: id }).partial(),
+  response: visit,
+});
+
+export const removeStop = defineEndpoint({
+  method: "DELETE",
+  path: "/visits/:id",
+  summary: "Take a pending stop off its route",
+  access: "office",
+  params: byId,
+});

@@ -1,3 +1,11 @@
 import type { Subject } from "../subject";
+import { editHandlers } from "./edit";
+import { optimize } from "./optimize";
+import { readHandlers } from "./read";
+import { retimeRoutes } from "./retime";
+import { stopHandlers } from "./stops";
 
-export const routes: Subject = { handlers: [] };
+export const routes: Subject = {
+  handlers: [...readHandlers, ...editHandlers, optimize, ...stopHandlers],
+  jobs: [retimeRoutes],
+};

@@ -11,6 +11,7 @@ declare module "." {
       status: Generated<RouteStatus>;
       startLat: number;
       startLon: number;
+      customStart: Generated<boolean>;
       startTime: Generated<string>;
       plannedKm: Generated<number>;
       plannedMin: Generated<number>;

@@ -1,0 +1,20 @@
+import type { RoutePromoter } from "../api/routes";
+import type { VisitStatus } from "../api/visits";
+import type { Point } from "./geo";
+
+/** A stop that the promoter has begun or ended. The plan can no longer change it. */
+export const isWorked = ({ status }: { status?: VisitStatus }) =>
+  status === "checked_in" || status === "done" || status === "skipped";
+
+export const pointOf = (lat?: number | null, lon?: number | null): Point | null =>
+  typeof lat === "number" && typeof lon === "number" ? { lat, lon } : null;
+
+/** Where a day starts: at the chosen point, or else at home, or else at its first stop. */
+export const startOf = (
+  chosen: Point | null,
+  promoter: Pick<RoutePromoter, "homeLat" | "homeLon"> | null,
+  stops: readonly Point[],
+): Point | null => chosen ?? pointOf(promoter?.homeLat, promoter?.homeLon) ?? stops.at(0) ?? null;
+
+export const sameIds = (a: readonly (string | undefined)[], b: readonly (string | undefined)[]) =>
+  a.length === b.length && a.every((id, index) => id === b[index]);

@@ -1,0 +1,61 @@
+import {
+  emptyRoute,
+  notADraft,
+  pastDay,
+  routeEnded,
+  routeStarted,
+  stopWorked,
+  tooManyStops,
+  unknownStop,
+} from "@shelftrail/domain/api/routeProblems";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { isWorked, sameIds } from "@shelftrail/domain/rules/routePlan";
+import { sameStop, slotKey, type Edit, type HeldRoute, type RoutePlan } from "./plan";
+import type { Setting } from "./setting";
+
+export function whyNotPublishable(plan: RoutePlan, setting: Setting, today: string) {
+  if (plan.stops.length === 0) return emptyRoute();
+  return plan.date < today ? pastDay() : setting.whyNotAssignable(plan.promoterId);
+}
+
+/** Throws the `Problem` that refuses an edit. */
+export function checkEdit({ before, after }: Edit, setting: Setting, today: string) {
+  const sameSlot = before && after && slotKey(before) === slotKey(after);
+  if (before) checkRecordStands(before, sameSlot ? after : undefined, setting, today);
+  if (!after) return;
+
+  if (after.promoterId !== before?.promoterId) setting.checkAssignable(after.promoterId);
+  checkStops(before, after, setting);
+  if (after.published && !(before?.published && sameSlot)) {
+    const problem = whyNotPublishable(after, setting, today);
+    if (problem) throw problem;
+  }
+}
+
+/** The plan never rewrites what happened. `staying` is what remains on that promoter's day. */
+function checkRecordStands(
+  before: HeldRoute,
+  staying: RoutePlan | undefined,
+  setting: Setting,
+  today: string,
+) {
+  if (before.published && before.date < today) throw routeEnded();
+  for (const worked of before.stops.filter(isWorked)) {
+    if (!staying?.stops.some((stop) => stop.id === worked.id && sameStop(stop, worked)))
+      throw stopWorked({ name: setting.store(worked.storeId).name });
+    if (worked.checkInAt && before.published && !staying.published) throw routeStarted();
+  }
+}
+
+function checkStops(before: HeldRoute | undefined, after: RoutePlan, setting: Setting) {
+  if (after.stops.length > LIMITS.stopsPerRoute) throw tooManyStops();
+  const held = before?.stops ?? [];
+  const keptIds = after.stops.flatMap(({ id }) => id ?? []);
+  const inFormerOrder = held.map(({ id }) => id).filter((id) => keptIds.includes(id));
+  if (inFormerOrder.length !== keptIds.length) throw unknownStop();
+  if (before?.published && !sameIds(keptIds, inFormerOrder)) throw notADraft();
+
+  for (const stop of after.stops) {
+    setting.checkStop(stop, stop.moved ? stop : held.find(({ id }) => id === stop.id));
+  }
+}

@@ -1,0 +1,50 @@
+import { statement, type Tx } from "../db/transaction";
+import { liveRoutes, startPlanning } from "./held";
+import { moveStops } from "./move";
+
+/**
+ * Gives a leaving promoter's pending stops, from `from` on, and their repeating days to a
+ * successor. What nobody takes stays as a draft, for a supervisor to move.
+ */
+export async function handOverRoutes(
+  tx: Tx,
+  today: string,
+  { promoterId, successorId, from = today }: HandOver,
+) {
+  const planning = await startPlanning(tx, today);
+  const routes = await liveRoutes(tx)
+    .select(["id", "date"])
+    .where("promoterId", "=", promoterId)
+    .where("date", ">=", from)
+    .orderBy("date")
+    .execute();
+  const moves = routes.map(({ id, date }) => ({
+    routeId: id,
+    to: successorId ? { promoterId: successorId, date } : null,
+  }));
+  return moveStops(planning, moves, { withdrawRest: true });
+}
+
+interface HandOver {
+  promoterId: string;
+  successorId?: string | null;
+  from?: string;
+}
+
+const lockOwn = statement("select from routes where promoter_id = $1 order by id for update");
+
+const deleteVisits = statement("delete from visits where promoter_id = $1");
+
+// A reassigned route still holds the cancelled visits of those who had it before.
+const returnToEarlierPromoter = statement(`
+  update routes r set deleted = true, promoter_id = v.promoter_id
+  from visits v where r.promoter_id = $1 and v.route_id = r.id`);
+
+const deleteRoutes = statement("delete from routes where promoter_id = $1");
+
+/** Clears the way for deleting a user who has no past visits, and leaves everyone else's alone. */
+export async function dropRoutesOf(tx: Tx, today: string, userId: string) {
+  await startPlanning(tx, today);
+  const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes];
+  await Promise.all(steps.map((step) => tx.run(step, [userId])));
+}

@@ -1,0 +1,32 @@
+import { notFound } from "@shelftrail/domain/api/problems";
+import { notADraft } from "@shelftrail/domain/api/routeProblems";
+import { optimizeRoute } from "@shelftrail/domain/api/routes";
+import { handle } from "../http/handler";
+import type { Order } from "../solver/dayOptimizer";
+import { optimizeDay } from "../solver/optimize";
+import { lockRoute, readRoutes, startPlanning } from "./held";
+import type { Edit, HeldRoute } from "./plan";
+import { routeDetail } from "./read";
+import { saveRoutes } from "./save";
+import { loadSetting } from "./setting";
+
+/** The edit that puts a route's stops in this order, unless they are in it already. */
+export const reordering = (before: HeldRoute, order: Order): Edit[] =>
+  order.every((from, to) => from === to)
+    ? []
+    : [{ before, after: { ...before, stops: order.map((index) => before.stops[index]) } }];
+
+export const optimize = handle(optimizeRoute, async ({ tx, actor, params, body, services }) => {
+  // Solving comes before the locks, so that nobody waits for it.
+  const draft = (await readRoutes(tx, [params.id])).at(0);
+  if (!draft) throw notFound();
+  if (draft.published) throw notADraft();
+  const day = (await loadSetting(tx, [draft])).dayOf(draft);
+  const { order, before, approximate, alternative } = optimizeDay(services, day, body.keepHours);
+
+  const planning = await startPlanning(tx, actor.today);
+  await saveRoutes(planning, reordering(await lockRoute(planning, draft.id, draft.version), order));
+  const route = await routeDetail(tx, draft.id);
+  const after = { km: route.plannedKm, min: route.plannedMin };
+  return { route, before, after, approximate, alternative };
+});

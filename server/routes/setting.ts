@@ -1,0 +1,107 @@
+import {
+  notAPromoter,
+  promoterInactive,
+  promoterNotFound,
+  storeInactive,
+  storeNotFound,
+  templateNotFound,
+} from "@shelftrail/domain/api/routeProblems";
+import type { RoutePromoter, StopPlan } from "@shelftrail/domain/api/routes";
+import type { Store } from "@shelftrail/domain/api/stores";
+import type { Role } from "@shelftrail/domain/api/users";
+import { startOf } from "@shelftrail/domain/rules/routePlan";
+import { dayPlanOf } from "@shelftrail/domain/rules/schedule";
+import { loadCompany } from "../accounts/records";
+import { statement, type Tx } from "../db/transaction";
+import { asNewStop, type RoutePlan } from "./plan";
+
+/** Stands in for the start of a draft that has no start point, no home and no stop yet. */
+const NOWHERE = { lat: 0, lon: 0 };
+
+const selectPromoters = statement<RoutePromoter & { role: Role }>(`
+  select id, name, role, status, home_lat as "homeLat", home_lon as "homeLon", travel_mode as "travelMode",
+    shift_start as "shiftStart", shift_end as "shiftEnd", work_days as "workDays"
+  from users where id = any ($1::uuid[])`);
+
+const selectStores = statement<
+  Pick<Store, "id" | "name" | "lat" | "lon" | "hours" | "active" | "pinConfirmed">
+>(`select id, name, lat, lon, hours, active, pin_confirmed as "pinConfirmed"
+  from stores where id = any ($1::uuid[])`);
+
+const selectTemplates = statement<{ id: string }>("select id from templates where not deleted");
+
+function finder<Row extends { id: string }>(rows: Row[], missing: () => Error) {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return (id: string) => {
+    const row = byId.get(id);
+    if (!row) throw missing();
+    return row;
+  };
+}
+
+export type Setting = Awaited<ReturnType<typeof loadSetting>>;
+
+/** The promoters, stores, templates and speeds on which these plans rest. */
+export async function loadSetting(
+  tx: Tx,
+  plans: readonly { promoterId: string; stops?: readonly StopPlan[] }[],
+) {
+  const storeIds = plans.flatMap(({ stops = [] }) => stops.map(({ storeId }) => storeId));
+  const [promoters, stores, liveTemplates, { speeds }] = await Promise.all([
+    tx.run(selectPromoters, [[...new Set(plans.map(({ promoterId }) => promoterId))]]),
+    tx.run(selectStores, [[...new Set(storeIds)]]),
+    tx.run(selectTemplates),
+    loadCompany(tx),
+  ]);
+  const promoter = finder(promoters, promoterNotFound);
+  const store = finder(stores, storeNotFound);
+  const activeStores = new Set(stores.flatMap(({ id, active }) => (active ? id : [])));
+  const templates = new Set(liveTemplates.map(({ id }) => id));
+
+  /** Why this person cannot be given work, if they cannot. */
+  function whyNotAssignable(id: string) {
+    const { name, role, status } = promoter(id);
+    if (role !== "promoter") return notAPromoter({ name });
+    return status === "inactive" ? promoterInactive({ name }) : undefined;
+  }
+
+  return {
+    promoter,
+    store,
+    whyNotAssignable,
+
+    checkAssignable(id: string) {
+      const problem = whyNotAssignable(id);
+      if (problem) throw problem;
+    },
+
+    /** A stop may keep a store or template that was retired since, but cannot gain one. */
+    checkStop({ storeId, templateIds }: StopPlan, was?: StopPlan) {
+      const { name, active } = store(storeId);
+      if (!active && storeId !== was?.storeId) throw storeInactive({ name });
+      if (!templateIds.every((id) => templates.has(id) || was?.templateIds.includes(id)))
+        throw templateNotFound();
+    },
+
+    /** These stops for another day, without the stores and templates that were retired since. */
+    stillUsable: (stops: readonly StopPlan[]) =>
+      stops
+        .filter(({ storeId }) => activeStores.has(storeId))
+        .map((stop) =>
+          asNewStop({ ...stop, templateIds: stop.templateIds.filter((id) => templates.has(id)) }),
+        ),
+
+    dayOf({ promoterId, date, start, startTime, stops }: RoutePlan) {
+      const person = promoter(promoterId);
+      const places = stops.map(({ storeId, plannedMin }) => ({ ...store(storeId), plannedMin }));
+      const { lat, lon } = startOf(start, person, places) ?? NOWHERE;
+      const head = {
+        date,
+        startLat: lat,
+        startLon: lon,
+        startTime: startTime ?? person.shiftStart,
+      };
+      return dayPlanOf(head, places, person, speeds);
+    },
+  };
+}
