@@ -1,7 +1,7 @@
 // SQL that builds API records, so that a hot path needs one query. `v` is a row of visits.
 
 /** The photos of answer `a` whose bytes have arrived from the visit's own promoter. */
-const PHOTO_URLS = `case when a.type = 'photo' and jsonb_typeof(a.value) = 'array' then array(
+export const PHOTO_URLS = `case when a.type = 'photo' and jsonb_typeof(a.value) = 'array' then array(
     select '/media/' || cited from jsonb_array_elements_text(a.value) cited
     where (select m.uploader_id from media m where m.id = cited::uuid) = v.promoter_id
   ) else '{}' end`;

@@ -45,6 +45,7 @@ create index visits_by_date on visits (company_id, date);
 create index visits_of_promoter on visits (company_id, promoter_id, date);
 create index visits_of_store on visits (company_id, store_id, date);
 create index visits_checked_in on visits (company_id, promoter_id) where status = 'checked_in';
+create index visits_off_pin on visits (company_id, date) where flags && '{outside_radius,pin_unconfirmed}';
 create index visits_to_sweep on visits (company_id, date) where status = 'pending' and published and not cancelled;
 ${companyRowsOnly("visits")}
 
