@@ -37,10 +37,6 @@ export const exception = z.object({
 });
 export type Exception = z.infer<typeof exception>;
 
-/** The kinds that a wrong pin can cause. */
-export const isAboutPin = ({ kind }: Pick<Exception, "kind">) =>
-  kind === "outside_radius" || kind === "pin_unconfirmed";
-
 export const listExceptions = defineEndpoint({
   method: "GET",
   path: "/exceptions",
@@ -57,19 +53,14 @@ export const listExceptions = defineEndpoint({
 export const closeException = defineEndpoint({
   method: "POST",
   path: "/exceptions/:id/close",
-  summary: "Close an exception; movePin also puts the store's pin where the check-in was",
+  summary: "Close an exception, with a note",
   access: "office",
   params: byId,
-  body: z.object({ note: text(1000).optional(), movePin: z.boolean().optional() }),
+  body: z.object({ note: text(1000).optional() }),
   response: exception,
 });
 
 export const exceptionClosed = defineProblem("exception_closed", 409, {
   en: "This exception is already closed.",
   pt: "Esta ocorrência já foi encerrada.",
-});
-
-export const noPinToMove = defineProblem("no_pin_to_move", 422, {
-  en: "Only a check-in outside the radius can move a store's pin.",
-  pt: "Só um check-in fora do raio pode mover o pino da loja.",
 });

@@ -54,7 +54,6 @@ export const getVisit = defineEndpoint({
   summary: "One visit with its answers, store and exceptions",
   access: "member",
   params: byId,
-  query: visitFilter.pick({ brand: true }),
   response: visitDetail,
 });
 
@@ -74,7 +73,7 @@ export type VisitPhoto = z.infer<typeof visitPhoto>;
 export const listPhotos = defineEndpoint({
   method: "GET",
   path: "/photos",
-  summary: "List the photos of visits, newest day first; limit counts visits",
+  summary: "List the photos of visits, newest day first; a page ends with a whole visit",
   access: "office",
   query: listVisits.query,
   response: pageOf(visitPhoto),

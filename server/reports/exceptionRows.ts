@@ -1,0 +1,39 @@
+import type { Exception } from "@shelftrail/domain/api/exceptions";
+import type { Language } from "@shelftrail/domain/language";
+import { sql, type InferResult } from "kysely";
+import type { Tx } from "../db/transaction";
+import { readRefusedChange } from "./refusedChange";
+
+type AboutVisit = Pick<Exception, "storeName" | "checkInDistM" | "skipReason">;
+
+const NO_VISIT: AboutVisit = { storeName: null, checkInDistM: null, skipReason: null };
+
+/** Exceptions as `e`, newest first. Subqueries, unlike joins, run only for the rows of a page. */
+export const exceptionRows = ({ db }: Tx) =>
+  db
+    .selectFrom("exceptions as e")
+    .selectAll("e")
+    .select([
+      sql<string>`(select name from users where id = e.promoter_id)`.as("promoterName"),
+      sql<string | null>`(select name from users where id = e.closed_by)`.as("closedByName"),
+      sql<AboutVisit | null>`(
+        select json_build_object('storeName', (select name from stores where id = v.store_id),
+          'checkInDistM', check_in_dist_m, 'skipReason', skip_reason)
+        from visits v where id = e.visit_id)`.as("visit"),
+    ])
+    .orderBy("e.raisedAt", "desc")
+    .orderBy("e.id", "desc");
+
+export const describeExceptions = (
+  tx: Tx,
+  rows: InferResult<ReturnType<typeof exceptionRows>>,
+  language: Language,
+): Promise<Exception[]> =>
+  Promise.all(
+    rows.map(async ({ visit, changeBody, refusal, ...row }) => ({
+      ...row,
+      ...(visit ?? NO_VISIT),
+      refused:
+        changeBody && refusal ? await readRefusedChange(tx, changeBody, refusal[language]) : null,
+    })),
+  );

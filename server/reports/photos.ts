@@ -1,0 +1,48 @@
+import { listPhotos } from "@shelftrail/domain/api/history";
+import { toPage } from "../db/paging";
+import type { Tx } from "../db/transaction";
+import { handle } from "../http/handler";
+import { termOfVersion } from "./brands";
+import { answerShown, inBatches, selectionOf, visitsAfter, type Selection } from "./matching";
+import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
+
+/** The received photos of these visits, in the visits' order. */
+export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly string[]) {
+  const answers = await namedVisits(tx, visitIds)
+    .innerJoin("answers as a", "a.visitId", "v.id")
+    .select(["a.visitId", "v.date", "v.flags", "a.label", "a.templateId", "a.templateVersion"])
+    .select(["a.answeredAt as takenAt", RECEIVED_PHOTOS.as("urls")])
+    .where("a.type", "=", "photo")
+    .where(answerShown(selection))
+    .orderBy("a.answeredAt")
+    .orderBy("a.position")
+    .execute();
+  return answers.flatMap(({ urls, flags, templateId, templateVersion, ...answer }) => {
+    const brand = termOfVersion(selection.terms, templateId, templateVersion)?.brand ?? null;
+    const afterDeactivation = flags.includes("after_deactivation");
+    return urls.map((url) => ({ ...answer, url, brand, afterDeactivation }));
+  });
+}
+
+export type PhotoRow = Awaited<ReturnType<typeof photoRows>>[number];
+
+/** A page looks at no more visits than this, so it may be empty and still have a next one. */
+const VISITS_SEARCHED = 3000;
+const VISITS_PER_LOOK = 150;
+
+export const gallery = handle(listPhotos, async ({ tx, query }) => {
+  const selection = await selectionOf(tx, query);
+  const visits = await visitsAfter(tx, selection, query, VISITS_SEARCHED + 1);
+  const ids = visits.slice(0, VISITS_SEARCHED).map(({ id }) => id);
+  const found: PhotoRow[] = [];
+  for (const batch of inBatches(ids, VISITS_PER_LOOK)) {
+    if (found.length < query.limit) found.push(...(await photoRows(tx, selection, batch)));
+  }
+
+  const lastId = found.at(query.limit - 1)?.visitId;
+  const items = lastId
+    ? found.slice(0, found.findLastIndex((photo) => photo.visitId === lastId) + 1)
+    : found;
+  const visitsCovered = lastId ? ids.indexOf(lastId) + 1 : VISITS_SEARCHED;
+  return { ...toPage(visits, { limit: visitsCovered }, (key) => key), items };
+});

@@ -1,0 +1,22 @@
+import { getVisit } from "@shelftrail/domain/api/history";
+import { MEMBER, OFFICE, OUR_OFFICE, OWNER_OR_OFFICE } from "../../support/accessRows";
+import { phoneOn } from "../../support/changes";
+
+async function skippedStop({ server, agency, admin, store }) {
+  const phone = phoneOn(server.clock);
+  const promoter = await agency.user("promoter");
+  const [visit] = (await agency.route(promoter, { stores: [store] })).visits;
+  await phone.send(promoter, phone.skip(visit));
+  return { params: (await admin.call(getVisit, { params: visit })).exceptions[0] };
+}
+
+export default {
+  "GET /visits": [MEMBER],
+  "GET /visits/:id": [OWNER_OR_OFFICE, ({ visit }) => ({ params: visit })],
+  "GET /dashboard": [OFFICE, skippedStop],
+  "GET /dashboard/trend": [OFFICE],
+  "GET /exceptions": [OFFICE, skippedStop],
+  "POST /exceptions/:id/close": [OUR_OFFICE, skippedStop],
+  "GET /photos": [OFFICE],
+  "GET /brands": [OFFICE],
+};
