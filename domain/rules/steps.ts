@@ -1,15 +1,17 @@
 import { id, storableText } from "../api/fields";
 import type { Step, Template } from "../api/templates";
 import type { Answer, AnswerValue } from "../api/visits";
+import type { Language } from "../language";
 import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
+import { parseTypedNumber } from "./numbers";
 
 const wrongKind = defineProblem("answer_wrong_kind", 422, {
   en: "This answer does not fit the step.",
   pt: "Esta resposta não corresponde ao tipo da etapa.",
 });
 
-export const numberRefused = defineProblem("number_refused", 422, {
+const numberRefused = defineProblem("number_refused", 422, {
   en: "Enter a number from 0 to 99,999, with at most 2 decimals.",
   pt: "Digite um número de 0 a 99.999, com no máximo 2 casas decimais.",
 });
@@ -49,6 +51,15 @@ export function checkAnswer(step: Step, value: AnswerValue): AnswerValue {
     case "photo":
       return checkPhotos(value);
   }
+}
+
+/** The answer that the text in a number or text field gives. Blank is no answer. */
+export function readTyped(step: Step, text: string, language: Language): AnswerValue {
+  if (text.trim() === "") return null;
+  return checkAnswer(
+    step,
+    step.type === "number" ? (parseTypedNumber(text, language) ?? NaN) : text.trim(),
+  );
 }
 
 const isAcceptedNumber = (value: number) =>

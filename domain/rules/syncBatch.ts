@@ -15,7 +15,7 @@ import { invalidInput } from "../validation";
 import { dayIn, MINUTE_MS } from "./dates";
 import { isFinished } from "./routeState";
 import type { TemplateSteps } from "./steps";
-import { applyChange, isOpen, withFlags, type WorkSetting } from "./visitWork";
+import { applyChange, barsCheckIn, isOpen, withFlags, type WorkSetting } from "./visitWork";
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -111,9 +111,7 @@ export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting):
     const open = change.type === "checkin" ? [...visits.values()].find(isOpen) : undefined;
     // The sweep cannot have seen a visit that was left open while the phone was offline.
     const overnight =
-      open !== undefined &&
-      open.date < before.date &&
-      open.date < dayIn(setting.timezone, setting.now);
+      open !== undefined && !barsCheckIn(open, before, dayIn(setting.timezone, setting.now));
     const after = applyChange(before, change, {
       store: entry.store,
       templates: templatesShown(change, { ...entry, visit: before }, setting.templates),

@@ -46,6 +46,13 @@ export interface WorkSetting {
 export const isOpen = (visit: Pick<Visit, "status" | "flags">) =>
   visit.status === "checked_in" && !visit.flags.includes("left_open");
 
+/** Whether being at `other` bars a check-in at `visit`. One left from an earlier day does not. */
+export const barsCheckIn = (
+  other: Pick<Visit, "status" | "flags" | "date">,
+  visit: Pick<Visit, "date">,
+  today: string,
+) => isOpen(other) && !(other.date < visit.date && other.date < today);
+
 export function withFlags<V extends Pick<Visit, "flags">>(
   visit: V,
   ...raised: (VisitFlag | false)[]

@@ -1,0 +1,119 @@
+import type { Today } from "@shelftrail/domain/api/today";
+import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
+import { addDays, dayIn, daysBetween, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { visitIdOf, type OutboxItem, type RecordOf } from "./format";
+import { layOver, newestOf, type Stop, type StopBasis } from "./stop";
+
+const CLOCK_SLACK_MS = 60 * MINUTE_MS;
+
+/** What the phone knows that the cached plan may not. */
+export interface OwnWork {
+  items: OutboxItem[];
+  started: RecordOf<"started">[];
+  confirmed: RecordOf<"confirmed">[];
+}
+
+export interface Agenda {
+  stops: ReadonlyMap<string, Stop>;
+  /** Visits whose records have served: all is sent, and a later day's plan no longer has them. */
+  spentIds: string[];
+}
+
+/** The company's date. A phone whose calendar is wrong counts the days since the server last gave it. */
+export function companyDay(zone: string, now: number, plan?: { date: string; fetchedAt: number }) {
+  const phoneDay = dayIn(zone, now);
+  if (!plan) return phoneDay;
+  const clockAgrees = [-CLOCK_SLACK_MS, CLOCK_SLACK_MS].some(
+    (slack) => dayIn(zone, plan.fetchedAt + slack) === plan.date,
+  );
+  const since = daysBetween(clockAgrees ? plan.date : dayIn(zone, plan.fetchedAt), phoneDay);
+  return addDays(plan.date, Math.max(0, since));
+}
+
+/** For a visit that was started elsewhere, the versions that its answers cite. */
+function templatesFor(visit: AnsweredVisit, plan: Today) {
+  return visit.templateIds.flatMap((id) => {
+    const cited = visit.answers.find((answer) => answer.templateId === id)?.templateVersion;
+    return (
+      plan.earlierTemplates.find((earlier) => earlier.id === id && earlier.version === cited) ??
+      plan.templates.find((current) => current.id === id) ??
+      []
+    );
+  });
+}
+
+function plannedStops(plan: Today | undefined) {
+  const planned = new Map<string, StopBasis>();
+  if (!plan) return planned;
+  const stores = new Map(plan.stores.map((store) => [store.id, store]));
+  for (const held of [...plan.routes.flatMap((route) => route.visits), ...plan.otherVisits]) {
+    const store = stores.get(held.storeId);
+    if (store) planned.set(held.id, { held, store, templates: templatesFor(held, plan) });
+  }
+  return planned;
+}
+
+/** In the order of each group's first item. Document reads are under null. */
+export function itemsByVisit(items: readonly OutboxItem[]) {
+  const groups = new Map<string | null, OutboxItem[]>();
+  for (const item of items) {
+    const group = groups.get(visitIdOf(item));
+    if (group) group.push(item);
+    else groups.set(visitIdOf(item), [item]);
+  }
+  return groups;
+}
+
+const sameList = (a: readonly unknown[], b: readonly unknown[]) =>
+  a.length === b.length && a.every((each, i) => each === b[i]);
+
+/**
+ * The server's last state with the outbox laid over it. A stop that has not changed since
+ * `previous` is the same object, so that its row need not be drawn again.
+ */
+export function buildAgenda(
+  plan: Today | undefined,
+  work: OwnWork,
+  zone: string,
+  previous?: Agenda,
+): Agenda {
+  const bases = plannedStops(plan);
+  const unsentOf = itemsByVisit(work.items);
+  const confirmed = new Map(work.confirmed.map((record) => [record.id, record]));
+  const spentIds = [];
+
+  for (const { id, at, visit, store, templates } of work.started) {
+    const planned = bases.get(id);
+    const planIsLater = plan && plan.date > dayIn(zone, confirmed.get(id)?.at ?? at);
+    if (planned) bases.set(id, { ...planned, held: newestOf(planned.held, visit), templates });
+    else if (planIsLater && !unsentOf.has(id)) spentIds.push(id);
+    else bases.set(id, { held: visit, store, templates });
+  }
+
+  const stops = new Map<string, Stop>();
+  for (const [id, basis] of bases) {
+    const held = newestOf(basis.held, confirmed.get(id)?.visit);
+    const unsent = unsentOf.get(id) ?? [];
+    const before = previous?.stops.get(id);
+    const unchanged =
+      before?.held === held &&
+      before.store === basis.store &&
+      sameList(before.templates, basis.templates) &&
+      sameList(before.unsent, unsent);
+    stops.set(id, unchanged ? before : layOver({ ...basis, held }, unsent));
+  }
+  return { stops, spentIds };
+}
+
+/** A day's route in order, and the visits that were worked that day but have left it. */
+export function stopsOn(date: string, plan: Today | undefined, { stops }: Agenda) {
+  const route = plan?.routes.find((each) => each.date === date);
+  const onRoute = route?.visits.flatMap(({ id }) => stops.get(id) ?? []) ?? [];
+  const offRoute = [...stops.values()].filter(
+    (stop) =>
+      stop.visit.date === date &&
+      !onRoute.includes(stop) &&
+      (stop.visit.status !== "pending" || stop.unsent.length > 0),
+  );
+  return { route, onRoute, offRoute };
+}
