@@ -7,6 +7,8 @@ export const addressHit = z.object({
   lat: z.number(),
   lon: z.number(),
   precision: z.enum(["exact", "interpolated", "street", "town"]),
+  /** The text fits loosely, or fits another place as well: not to be taken unseen. */
+  doubtful: z.boolean().optional(),
 });
 export type AddressHit = z.infer<typeof addressHit>;
 

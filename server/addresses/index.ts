@@ -1,3 +1,16 @@
+import { geocode } from "@shelftrail/domain/api/geocode";
+import { handleInSteps } from "../http/handler";
 import type { Subject } from "../subject";
+import { whereabouts } from "./whereabouts";
 
-export const addresses: Subject = { handlers: [] };
+const search = handleInSteps(
+  geocode,
+  async ({ query, actor, transact, services: { planner } }) => ({
+    items: await planner.findAddresses(
+      query.q,
+      await whereabouts(transact, planner, actor.timezone),
+    ),
+  }),
+);
+
+export const addresses: Subject = { handlers: [search] };

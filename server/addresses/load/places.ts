@@ -1,0 +1,99 @@
+import type { Point } from "@shelftrail/domain/rules/geo";
+import type { Place } from "../place";
+import { isTelling, soundOf, wordsOf, wordsOfName } from "../words/normalise";
+import {
+  cellTerm,
+  LONGEST_INDEXED_PREFIX,
+  prefixTerm,
+  surroundingsTerm,
+  wholeNameTerm,
+} from "../words/terms";
+import type { AddressPoint } from "./addressPoint";
+import { distinctSpots, doorsOf, groupBy, splitIntoStretches, type Door } from "./stretches";
+
+export interface NewPlace extends Place {
+  wordCount: number;
+  /** The keys of its name's words. */
+  keys: string[];
+  terms: string[];
+  doors: Door[];
+}
+
+/** The point nearest the middle, which unlike the middle itself lies on a curved street. */
+function middleOf(points: readonly AddressPoint[]): Point {
+  const mean = (axis: keyof Point) =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const middle = { lat: mean("lat"), lon: mean("lon") };
+  const offset = (point: Point) => (point.lat - middle.lat) ** 2 + (point.lon - middle.lon) ** 2;
+  const { lat, lon } = points.reduce((best, point) =>
+    offset(point) < offset(best) ? point : best,
+  );
+  return { lat, lon };
+}
+
+/** The values that the points give for one part, commonest first. */
+const valuesOf = (
+  points: readonly AddressPoint[],
+  part: "street" | "district" | "city" | "region" | "postcode",
+) =>
+  [...groupBy(points, (point) => point[part])]
+    .filter(([value]) => value !== "")
+    .sort(([, a], [, b]) => b.length - a.length);
+
+function toPlace(points: readonly AddressPoint[], shop: string): NewPlace {
+  const [street, city, region] = (["street", "city", "region"] as const).map(
+    (part) => valuesOf(points, part)[0]?.[0] ?? "",
+  );
+  const districts = valuesOf(points, "district").map(([name, own]) => ({ name, ...middleOf(own) }));
+  const postcodes = valuesOf(points, "postcode").flatMap(([code]) => wordsOf(code));
+  const doors = doorsOf(points);
+
+  const name = shop || street;
+  const words = wordsOfName(name);
+  // "Pan-Americana" is also typed as one word.
+  const spellings = name.includes("-") ? [...words, ...wordsOf(name.replaceAll("-", ""))] : words;
+  const keys = spellings.map((word) => word.key);
+  const beginnings = words.flatMap(({ text }) =>
+    Array.from({ length: LONGEST_INDEXED_PREFIX }, (_, i) => soundOf(text).slice(0, i + 1)),
+  );
+  const surroundings = [shop && street, city, region, ...districts.map((each) => each.name)]
+    .flatMap(wordsOfName)
+    .concat(postcodes);
+
+  return {
+    ...middleOf(points),
+    shop,
+    street,
+    city,
+    region,
+    districts,
+    postcodes: postcodes.map((word) => word.key).join(" "),
+    points: points.length,
+    firstNumber: doors[0]?.number ?? null,
+    wordCount: words.filter(isTelling).length,
+    keys,
+    terms: [
+      ...new Set([
+        ...keys,
+        wholeNameTerm(words),
+        ...beginnings.map(prefixTerm),
+        ...surroundings.map((word) => surroundingsTerm(word.key)),
+        cellTerm(points[0]),
+      ]),
+    ],
+    doors,
+  };
+}
+
+/** The stretches and shops among points that share a street's name. */
+export function placesOf(points: readonly AddressPoint[]): NewPlace[] {
+  const stretches = splitIntoStretches(points.filter((point) => point.street));
+  const shops = groupBy(
+    points.filter((point) => point.shop),
+    (point) => point.shop,
+  );
+  return [
+    ...stretches.map((stretch) => toPlace(stretch, "")),
+    ...[...shops.values()].flatMap(distinctSpots).map((point) => toPlace([point], point.shop)),
+  ];
+}

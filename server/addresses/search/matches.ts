@@ -1,0 +1,92 @@
+import { metresBetween, type Point } from "@shelftrail/domain/rules/geo";
+import { keyOf, wordsOfName } from "../words/normalise";
+import type { Candidate } from "./candidates";
+import { distanceCost, HOME_RANGE_KM, kmFrom } from "./distance";
+import { fitName, type NameFit } from "./nameFit";
+import type { QueryWord, Reading } from "./query";
+import type { TownMention } from "./towns";
+
+/** What is known of a query before any street is looked up. */
+export interface Search {
+  words: readonly QueryWord[];
+  readings: readonly Reading[];
+  towns: readonly TownMention[];
+  near: readonly Point[];
+}
+
+/** A place under the reading that fits it best. */
+export interface Match extends NameFit {
+  place: Candidate;
+  reading: Reading;
+  /** For everything but the house number. */
+  cost: number;
+  /** Nothing says that it is in the right town. */
+  townInDoubt: boolean;
+}
+
+const TOWN_RADIUS_M = 40_000;
+const COST = { otherTown: 2, perhapsOtherTown: 0.2, shop: 0.1, smallest: 0.12 };
+
+/** Towns that share a name with more than these, such as Bela Vista, also lend it to districts. */
+const FEW_NAMESAKES = 3;
+
+const isSameName = (a: string, b: string) => keyOf(wordsOfName(a)) === keyOf(wordsOfName(b));
+
+const liesIn = (place: Candidate, { town }: TownMention) =>
+  metresBetween(place, town) < TOWN_RADIUS_M &&
+  (!place.city || isSameName(place.city, town.name) || isSameName(place.city, town.county));
+
+/** The cost of a town in the query that is not the place's: Avenida Brasil is in every town. */
+function otherTownCost(
+  { towns, near }: Search,
+  { strays }: NameFit,
+  namesOwnTown: boolean,
+): number {
+  const other = towns.find(({ name }) => name.some((word) => strays.includes(word)));
+  if (!other) return 0;
+  const isQualified = other.qualifiers.length > 0;
+  const isClose = kmFrom(near, other.town) < HOME_RANGE_KM;
+  if (!namesOwnTown) {
+    return isQualified || isClose || other.namesakes <= FEW_NAMESAKES
+      ? COST.otherTown
+      : COST.perhapsOtherTown;
+  }
+  // In "Campinas, São Paulo" the city's name is the state's. But a district may be named as a town is.
+  const readsAsState =
+    isQualified &&
+    new Set(other.qualifiers.map((word) => word.part)).size === 1 &&
+    keyOf([...new Set(other.qualifiers)]) === keyOf(wordsOfName(other.town.region));
+  if (!readsAsState) return 0;
+  return isClose ? COST.otherTown : COST.perhapsOtherTown;
+}
+
+export function matchPlace(search: Search, place: Candidate): Match | undefined {
+  const own = search.towns.filter((mention) => liesIn(place, mention));
+  const townWords = own.flatMap(({ name, qualifiers }) => [...name, ...qualifiers]);
+  const cityKey = ` ${keyOf(wordsOfName(place.city))} `;
+  const sizeCost = place.shop
+    ? COST.shop
+    : COST.smallest * (1 - Math.min(1, Math.log10(place.points) / 3));
+
+  let best: Match | undefined;
+  for (const reading of search.readings) {
+    const fit = fitName(reading, place, townWords);
+    if (!fit) continue;
+    const others = search.words.filter((word) => !fit.named.includes(word));
+    const namesOwnTown =
+      own.some(({ name }) => others.includes(name[0])) ||
+      (place.city !== "" && ` ${keyOf(others)} `.includes(cityKey));
+    const townCost = otherTownCost(search, fit, namesOwnTown);
+    const cost =
+      fit.nameCost +
+      fit.restCost +
+      townCost +
+      sizeCost +
+      distanceCost(search.near, place) * (namesOwnTown ? 0.1 : 1);
+    if (best && best.cost <= cost) continue;
+    const townInDoubt =
+      townCost > 0 || (!namesOwnTown && kmFrom(search.near, place) > HOME_RANGE_KM);
+    best = { ...fit, place, reading, cost, townInDoubt };
+  }
+  return best;
+}
