@@ -1,3 +1,4 @@
+import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { visitFilter } from "./history";
 
@@ -25,3 +26,10 @@ const sheetReport = (name: string, summary: string) => ({
 export const exportVisits = sheetReport("visits", "One row a visit: planned against done");
 export const exportAnswers = sheetReport("answers", "One row an answer");
 export const exportPhotoBook = report("photos.pdf", "application/pdf", "A photo book for a client");
+
+export const PHOTOS_PER_BOOK = 10_000;
+
+export const tooManyPhotos = defineProblem("too_many_photos", 413, {
+  en: "A book holds at most 10,000 photos. Choose fewer days, or one brand or chain.",
+  pt: "Um book comporta no máximo 10.000 fotos. Escolha menos dias, ou uma só marca ou rede.",
+});

@@ -1,8 +1,4 @@
-import {
-  closeException,
-  exceptionClosed,
-  listExceptions,
-} from "@shelftrail/domain/api/exceptions";
+import { closeException, exceptionClosed, listExceptions } from "@shelftrail/domain/api/exceptions";
 import { id } from "@shelftrail/domain/api/fields";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { sql } from "kysely";

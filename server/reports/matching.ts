@@ -33,7 +33,10 @@ export function visitsMatching({ db }: Tx, selection: Selection) {
   if (status) visits = visits.where("v.status", "=", status);
   if (brand) visits = visits.where(visitIn(terms));
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
-  if (chain) visits = visits.where(sql<boolean>`v.store_id in (select id from stores where chain = ${chain}) is true`);
+  if (chain)
+    visits = visits.where(
+      sql<boolean>`v.store_id in (select id from stores where chain = ${chain}) is true`,
+    );
   return visits;
 }
 

@@ -19,4 +19,9 @@ export default {
   "POST /exceptions/:id/close": [OUR_OFFICE, skippedStop],
   "GET /photos": [OFFICE],
   "GET /brands": [OFFICE],
+  "GET /reports/visits.csv": [OFFICE],
+  "GET /reports/visits.xlsx": [OFFICE],
+  "GET /reports/answers.csv": [OFFICE],
+  "GET /reports/answers.xlsx": [OFFICE],
+  "GET /reports/photos.pdf": [OFFICE],
 };

@@ -1,0 +1,87 @@
+import { getVisit } from "@shelftrail/domain/api/history";
+import {
+  createTemplate,
+  deleteTemplate,
+  listTemplates,
+  updateTemplate,
+} from "@shelftrail/domain/api/templates";
+import { getToday } from "@shelftrail/domain/api/today";
+import { afterAll, expect, test } from "vitest";
+import { phoneOn } from "../support/changes";
+import { startTestServer } from "../support/testServer";
+
+const server = await startTestServer();
+afterAll(server.stop);
+const phone = phoneOn(server.clock);
+const agency = await server.agency();
+const { admin } = agency;
+
+const price = { label: "Price", type: "number", required: true };
+const tidy = { label: "Shelf is tidy", type: "checkbox", required: true };
+const create = (steps) => admin.call(createTemplate, { body: { name: "Audit", steps } });
+const update = (params, body) => admin.call(updateTemplate, { params, body });
+
+test("only other steps make a new version, and steps keep their ids", async () => {
+  const first = await create([price, price, tidy]);
+  const ids = first.steps.map(({ id }) => id);
+  expect(new Set(ids).size).toBe(3);
+  expect(
+    await update(first, { name: "Gôndola", brand: "Aurora", steps: [price, price, tidy] }),
+  ).toEqual({
+    ...first,
+    name: "Gôndola",
+    brand: "Aurora",
+  });
+
+  const second = await update(first, {
+    steps: [tidy, { ...first.steps[1], label: "Rival's price" }],
+  });
+  expect(second.version).toBe(2);
+  expect(second.steps.map(({ id }) => id)).toEqual([ids[2], ids[1]]);
+  await expect(update(first, { version: 1, steps: [tidy] })).rejects.toThrow("template_changed");
+});
+
+test.each([
+  ["no steps", []],
+  ["101 steps", Array(101).fill(price)],
+  ["a blank label", [{ ...price, label: " " }]],
+  ["a choice without options", [{ ...price, type: "choice" }]],
+  ["a repeated option", [{ ...price, type: "choice", options: ["Low", "Low "] }]],
+  ["a repeated id", Array(2).fill({ ...price, id: "a" })],
+])("a template with %s is refused", async (_, steps) => {
+  await expect(create(steps)).rejects.toThrow(/400.*steps/);
+});
+
+test("the list pages by name, whatever the case or accents", async () => {
+  const own = await server.agency();
+  for (const name of ["Zona fria", "éxito", "abastecimento"]) await own.template({ name });
+  const first = await own.admin.call(listTemplates, { query: { limit: 2 } });
+  const second = await own.admin.call(listTemplates, { query: { cursor: first.nextCursor } });
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual([
+    "abastecimento",
+    "éxito",
+    "Zona fria",
+  ]);
+});
+
+test("a template that was edited and deleted leaves the plan, and still takes offline work", async () => {
+  const shown = await create([price]);
+  const promoter = await agency.user("promoter");
+  const [visit] = (await agency.route(promoter, { stores: 2, templates: [shown] })).visits;
+  await update(shown, { steps: [tidy] });
+  await admin.call(deleteTemplate, { params: shown });
+  expect((await admin.send("GET", `/templates/${shown.id}`)).status).toBe(404);
+  expect((await promoter.call(getToday)).templates).toEqual([]);
+
+  await phone.send(
+    promoter,
+    phone.checkIn(visit),
+    phone.answer(visit, shown, shown.steps[0].id, 12.9),
+    phone.checkOut(visit, { templateVersions: { [shown.id]: 1 } }),
+  );
+  expect(await admin.call(getVisit, { params: visit })).toMatchObject({
+    status: "done",
+    answers: [{ label: "Price", value: 12.9 }],
+    templates: [shown],
+  });
+});
