@@ -3,30 +3,33 @@ import { enqueue, type Job } from "../jobs/job";
 import { sendLetter } from "./letter";
 import { queuePushes } from "./push";
 import { findRecipient } from "./recipient";
-import { destinationOf, routeLetter, summarise, type RouteChange } from "./routeWords";
+import {
+  destinationOf,
+  routeLetter,
+  summarise,
+  type Absence,
+  type RouteChange,
+  type RouteNotice,
+} from "./routeWords";
 
 export type { RouteChange };
 
-interface Notice {
-  userId: string;
-  changes: RouteChange[];
-}
-
-export const mailRouteNotice: Job<Notice & { companyId: string }> = {
+export const mailRouteNotice: Job<RouteNotice & { companyId: string }> = {
   name: "mail_route_notice",
   // Thousands are queued at once, and nobody sits waiting for one.
   priority: 10,
-  async run({ companyId, userId, changes }, services) {
+  async run({ companyId, ...notice }, services) {
     const recipient = await services.database.inCompany(companyId, (tx) =>
-      findRecipient(tx, userId),
+      findRecipient(tx, notice.userId),
     );
-    if (recipient) await sendLetter(services, recipient, routeLetter(recipient, changes));
+    if (recipient) await sendLetter(services, recipient, routeLetter(recipient, notice));
   },
 };
 
 /** One change a day for each promoter: a route that they now have outranks one that they lost. */
-function byPromoter(changes: readonly RouteChange[]): Notice[] {
-  const daysOf = new Map<string, Map<string, RouteChange>>();
+function byPromoter(changes: readonly RouteChange[], absence?: Absence): RouteNotice[] {
+  const parties = [absence?.absent, absence?.cover].flatMap((person) => person?.id ?? []);
+  const daysOf = new Map(parties.map((id) => [id, new Map<string, RouteChange>()]));
   for (const change of changes) {
     const days = daysOf.get(change.promoterId) ?? new Map<string, RouteChange>();
     if (change.kind !== "withdrawn" || !days.has(change.date)) days.set(change.date, change);
@@ -35,13 +38,18 @@ function byPromoter(changes: readonly RouteChange[]): Notice[] {
   return [...daysOf].map(([userId, days]) => ({
     userId,
     changes: [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1)),
+    absence: parties.includes(userId) ? absence : undefined,
   }));
 }
 
 /** Queues one mail and one push for each promoter, however many of their routes changed. */
-export async function announceRouteChanges(tx: Tx, changes: readonly RouteChange[]): Promise<void> {
-  if (changes.length === 0) return;
-  const notices = byPromoter(changes);
+export async function announceRouteChanges(
+  tx: Tx,
+  changes: readonly RouteChange[],
+  absence?: Absence,
+): Promise<void> {
+  const notices = byPromoter(changes, absence);
+  if (notices.length === 0) return;
   await enqueue(
     tx,
     mailRouteNotice,
@@ -49,10 +57,10 @@ export async function announceRouteChanges(tx: Tx, changes: readonly RouteChange
   );
   await queuePushes(
     tx,
-    notices.map(({ userId, changes: own }) => ({
-      userId,
-      words: { en: summarise(own, "en"), pt: summarise(own, "pt") },
-      data: destinationOf(own),
+    notices.map((notice) => ({
+      userId: notice.userId,
+      words: { en: summarise(notice, "en"), pt: summarise(notice, "pt") },
+      data: destinationOf(notice),
     })),
   );
 }
