@@ -27,3 +27,12 @@ export const expiresSoon = (today: string, badge: Validity) =>
 
 /** An id as it is stored, from one typed in any case and with spaces or dashes. */
 export const plainBadgeId = (typed: string) => typed.replace(/[\s-]/g, "").toUpperCase();
+
+/** What a badge's QR code holds: the address of its door page. */
+export const doorLink = (publicUrl: string, { id, token }: { id: string; token: string }) =>
+  `${publicUrl}/door/${id}?token=${token}`;
+
+export function readDoorLink(link: string) {
+  const found = /^https?:\/\/[^/]+\/door\/(\w{1,20})\?token=([\w.-]{1,100})$/.exec(link.trim());
+  return found && { id: found[1], token: found[2] };
+}
