@@ -16,7 +16,6 @@ import {
   text,
   timeOfDay,
 } from "./fields";
-import { mediaUrl } from "./media";
 
 export const role = z.enum(["admin", "supervisor", "promoter"]);
 export type Role = z.infer<typeof role>;
@@ -146,43 +145,6 @@ export const resendInvitation = defineEndpoint({
   status: 202,
 });
 
-export const deactivateUser = defineEndpoint({
-  method: "POST",
-  path: "/users/:id/deactivate",
-  summary: "End a user's access and badge; coming routes go to the successor, or are withdrawn",
-  access: "admin",
-  params: byId,
-  body: z.object({ successorId: id.nullish() }),
-  response: member,
-});
-
-export const reactivateUser = defineEndpoint({
-  method: "POST",
-  path: "/users/:id/reactivate",
-  summary: "Let a deactivated user back in, with a new badge",
-  access: "admin",
-  params: byId,
-  response: member,
-});
-
-export const deleteUser = defineEndpoint({
-  method: "DELETE",
-  path: "/users/:id",
-  summary: "Delete a user who has no past visits",
-  access: "admin",
-  params: byId,
-});
-
-export const reviewPhoto = defineEndpoint({
-  method: "POST",
-  path: "/users/:id/photo-review",
-  summary: "Approve or reject the changed photo that the reviewer saw",
-  access: "office",
-  params: byId,
-  body: z.object({ photoUrl: mediaUrl, approved: z.boolean() }),
-  response: member,
-});
-
 export const emailTaken = defineProblem("email_taken", 409, {
   en: "Someone on the team already has this e-mail.",
   pt: "Alguém da equipe já usa este e-mail.",
@@ -211,24 +173,4 @@ export const supervisorNotValid = defineProblem("supervisor_not_valid", 422, {
 export const homeIncomplete = defineProblem("home_incomplete", 422, {
   en: "A home needs both its latitude and its longitude.",
   pt: "A casa precisa de latitude e longitude.",
-});
-
-export const shiftBackwards = defineProblem("shift_backwards", 422, {
-  en: "The shift must end after it starts.",
-  pt: "A jornada precisa terminar depois de começar.",
-});
-
-export const userHasVisits = defineProblem("user_has_visits", 409, {
-  en: "This person has visits on record and cannot be deleted. Deactivate them instead.",
-  pt: "Esta pessoa tem visitas registradas e não pode ser excluída. Em vez disso, desative-a.",
-});
-
-export const accountErased = defineProblem("account_erased", 409, {
-  en: "This person deleted their account. Invite them anew.",
-  pt: "Esta pessoa excluiu a própria conta. Convide-a novamente.",
-});
-
-export const photoChanged = defineProblem("photo_changed", 409, {
-  en: "This photo no longer waits for approval.",
-  pt: "Esta foto não aguarda mais aprovação.",
 });

@@ -11,7 +11,7 @@ import { handle, handleInSteps, type Transact } from "../http/handler";
 import type { Services } from "../services";
 import { limitGuesses } from "./limits";
 import { hashPassword, passwordFits, storedHash, storeHash } from "./passwords";
-import { placePhoto } from "./photos";
+import { changePhotos, placePhoto } from "./photos";
 import { changeUser, loadCompany, loadUser, lockUser } from "./records";
 
 /** For this long after a magic link, its session may set a password without knowing the last. */
@@ -50,8 +50,8 @@ export const showProfile = handle(getProfile, async ({ tx, actor, now }) => {
 
 export const editProfile = handle(updateProfile, async ({ tx, actor, body }) => {
   const user = await lockUser(tx, actor.id);
-  const photo = body.photoUrl ? await placePhoto(tx, user, body.photoUrl) : {};
-  return changeUser(tx, user.id, { language: body.language, ...photo });
+  if (body.photoUrl) await changePhotos(tx, user, await placePhoto(tx, user, body.photoUrl));
+  return changeUser(tx, user.id, { language: body.language });
 });
 
 export const choosePassword = handleInSteps(changePassword, async (call) => {

@@ -1,6 +1,6 @@
+import { accountErased } from "@shelftrail/domain/api/membership";
 import { wrongRole } from "@shelftrail/domain/api/problems";
 import {
-  accountErased,
   emailFixed,
   emailTaken,
   homeIncomplete,
@@ -8,7 +8,6 @@ import {
   inviteUser,
   notPending,
   resendInvitation,
-  shiftBackwards,
   supervisorNotValid,
   updateUser,
 } from "@shelftrail/domain/api/users";
@@ -18,8 +17,9 @@ import { changeUser, loadUser, type UserRow } from "../accounts/records";
 import { onViolation } from "../db/errors";
 import type { Tx } from "../db/transaction";
 import { handle, handleInSteps } from "../http/handler";
+import { handOverRoutes } from "../routes/handOver";
 import { loadMember } from "./members";
-import { keepAnAdmin, lockMember, releaseTeamOf } from "./roster";
+import { keepAnAdmin, holdMember, releaseTeamOf } from "./roster";
 
 const onEmailTaken = onViolation("users_email", emailTaken);
 
@@ -38,11 +38,10 @@ async function checkSupervisor({ db }: Tx, supervisorId: string | null | undefin
 function checkSaved(user: UserRow) {
   if (user.supervisorId === user.id) throw supervisorNotValid();
   if ((user.homeLat === null) !== (user.homeLon === null)) throw homeIncomplete();
-  if (user.shiftEnd <= user.shiftStart) throw shiftBackwards();
 }
 
 export const invite = handle(inviteUser, async ({ tx, actor, body }) => {
-  await lockMember(tx, actor.id);
+  await holdMember(tx, actor.id);
   await checkSupervisor(tx, body.supervisorId);
   const user = await tx.db
     .insertInto("users")
@@ -66,21 +65,25 @@ export const inviteAgain = handleInSteps(
 );
 
 export const editMember = handle(updateUser, async ({ tx, actor, params, body }) => {
-  const user = await lockMember(tx, params.id);
+  const user = await holdMember(tx, params.id);
   const changed = identityFields
     .keyof()
     .options.filter((field) => body[field] !== undefined && body[field] !== user[field]);
 
   if (actor.role !== "admin" && (changed.length > 0 || user.role !== "promoter")) throw wrongRole();
   if (user.email === "") throw accountErased();
-  if (changed.includes("email") && user.status !== "pending") throw emailFixed();
   if (changed.includes("supervisorId")) await checkSupervisor(tx, body.supervisorId);
   if (changed.includes("role")) {
     await keepAnAdmin(tx, user);
     if (body.role === "promoter") await releaseTeamOf(tx, user.id);
+    if (user.role === "promoter") await handOverRoutes(tx, actor.today, { promoterId: user.id });
   }
 
-  checkSaved(await changeUser(tx, user.id, body).catch(onEmailTaken));
-  if (changed.includes("email")) await invitePeople(tx, actor.id, [user.id]);
+  const saved = await changeUser(tx, user.id, body).catch(onEmailTaken);
+  checkSaved(saved);
+  if (changed.includes("email")) {
+    if (saved.status !== "pending") throw emailFixed();
+    await invitePeople(tx, actor.id, [user.id]);
+  }
   return loadMember(tx, user.id, actor.today);
 });

@@ -2,7 +2,23 @@ import type { Subject } from "../subject";
 import { editCompany } from "./company";
 import { editMember, invite, inviteAgain } from "./edit";
 import { listMembers, showMember, summariseTeam } from "./members";
+import { judgePhoto } from "./photoReview";
+import { deleteMember, eraseOwnAccount } from "./removal";
+import { deactivate, reactivate } from "./status";
 
 export const team: Subject = {
-  handlers: [listMembers, summariseTeam, showMember, invite, inviteAgain, editMember, editCompany],
+  handlers: [
+    listMembers,
+    summariseTeam,
+    showMember,
+    invite,
+    inviteAgain,
+    editMember,
+    judgePhoto,
+    deactivate,
+    reactivate,
+    deleteMember,
+    eraseOwnAccount,
+    editCompany,
+  ],
 };

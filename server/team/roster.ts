@@ -1,14 +1,14 @@
 import { lastAdmin } from "@shelftrail/domain/api/users";
-import { lockUser, type UserRow } from "../accounts/records";
+import { loadUser, type UserRow } from "../accounts/records";
 import type { Tx } from "../db/transaction";
 
 /**
- * Locks the company and then the user. Changes to the team thus happen one at a time, and two
+ * Loads a user under the company's lock. Changes to the team thus happen one at a time, and two
  * admins cannot each remove the other.
  */
-export async function lockMember(tx: Tx, userId: string): Promise<UserRow> {
+export async function holdMember(tx: Tx, userId: string): Promise<UserRow> {
   await tx.db.selectFrom("companies").select("id").forNoKeyUpdate().execute();
-  return lockUser(tx, userId);
+  return loadUser(tx, userId);
 }
 
 /** Throws if the company would have no active admin without this user. */

@@ -1,0 +1,13 @@
+import { photoChanged, reviewPhoto } from "@shelftrail/domain/api/membership";
+import { changePhotos } from "../accounts/photos";
+import { lockUser } from "../accounts/records";
+import { handle } from "../http/handler";
+import { loadMember } from "./members";
+
+export const judgePhoto = handle(reviewPhoto, async ({ tx, actor, params, body }) => {
+  const user = await lockUser(tx, params.id);
+  if (user.pendingPhotoUrl !== body.photoUrl) throw photoChanged();
+  const photoUrl = body.approved ? body.photoUrl : user.photoUrl;
+  await changePhotos(tx, user, { photoUrl, pendingPhotoUrl: null });
+  return loadMember(tx, user.id, actor.today);
+});
