@@ -15,7 +15,7 @@ export default defineConfig({
     projects: [
       project(
         "node",
-        "{domain,server,dev/server,test/server,test/simulation}/**/*.test.ts",
+        "{domain,server,dev/server,test/server,test/outbox,test/simulation}/**/*.test.ts",
         120_000,
       ),
       project("browser", "test/browser/**/*.test.ts", 180_000),

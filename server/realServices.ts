@@ -1,5 +1,6 @@
 import { pino, type Logger } from "pino";
 import { indexedAddressSearch } from "./addresses/addressSearch";
+import type { TownSource } from "./addresses/towns/townTable";
 import { openDatabase } from "./db/database";
 import { smtpMailer } from "./notices/mailer";
 import { expoPushSender } from "./notices/pushSender";
@@ -22,6 +23,7 @@ export const createLog = (level = "info", destination?: { write(line: string): v
 export async function realServices(
   settings: Settings,
   log: Logger = createLog(),
+  towns?: TownSource,
 ): Promise<Services> {
   const database = await openDatabase(settings.DATABASE_URL, log);
   return {
@@ -29,7 +31,7 @@ export async function realServices(
     database,
     mailer: smtpMailer(settings),
     push: expoPushSender(settings.PUSH_URL),
-    planner: { ...indexedAddressSearch(database), ...dayOptimizer },
+    planner: { ...indexedAddressSearch(database, towns), ...dayOptimizer },
     clock: { now: () => new Date() },
     log,
   };

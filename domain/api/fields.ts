@@ -17,8 +17,10 @@ export const byId = z.object({ id });
 const inOurEra = (value: string) => value >= "1900" && value < "3000";
 const outOfEra = explain({ en: "Check the year.", pt: "Confira o ano." });
 
+/** A day that a reply works out from another, so it may fall outside the years that calls accept. */
+export const computedDay = z.iso.date();
 /** `YYYY-MM-DD`, in the company's time zone. */
-export const day = z.iso.date().refine(inOurEra, outOfEra);
+export const day = computedDay.refine(inOurEra, outOfEra);
 /** `HH:MM`. */
 export const timeOfDay = z.iso.time({ precision: -1 });
 /** An instant as a caller sends it, in any offset; it is read as UTC with milliseconds. */

@@ -1,11 +1,15 @@
-import { Logger, parseCronItems, run, type Task } from "graphile-worker";
+import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+import { Logger, parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
 import { createPool } from "../db/pool";
 import type { Services } from "../services";
 import type { Job } from "./job";
+import { orphanRecovery, proveAlive } from "./orphans";
 
 const JOBS_AT_ONCE = 6;
+const RESTART_AFTER_MS = 2000;
 
-export async function startJobs(services: Services, jobs: readonly Job<never>[]) {
+export async function startJobs(services: Services, subjectJobs: readonly Job<never>[]) {
   const { settings, log } = services;
   const pool = createPool(settings.DATABASE_URL, log, {
     max: JOBS_AT_ONCE,
@@ -13,32 +17,54 @@ export async function startJobs(services: Services, jobs: readonly Job<never>[])
   });
   const stopping = new AbortController();
   const context = { ...services, signal: stopping.signal };
+  const jobs = [...subjectJobs, orphanRecovery(pool)];
   const taskOf =
     (job: Job<never>): Task =>
     (payload) =>
       job.run(payload as never, context);
-  const recurring = jobs.flatMap(({ name, every }) =>
-    every ? [{ task: name, match: every, options: { jobKey: name, maxAttempts: 1 } }] : [],
+  const recurring = jobs.flatMap(({ name, every, priority }) =>
+    every ? [{ task: name, match: every, options: { jobKey: name, priority } }] : [],
   );
 
-  const runner = await run({
-    pgPool: pool,
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
-    parsedCronItems: parseCronItems(recurring),
-    // The message alone: what comes with it holds the job's payload.
-    logger: new Logger(() => (level, message) => {
-      if (level === "error" || level === "warning") log.warn(message);
-    }),
-  });
+  const events = new EventEmitter() as WorkerEvents;
+  const stopProving = proveAlive(events, settings.DATABASE_URL, log);
+
+  function startRunner() {
+    return run({
+      pgPool: pool,
+      events,
+      concurrency: JOBS_AT_ONCE,
+      noHandleSignals: true,
+      taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
+      parsedCronItems: parseCronItems(recurring),
+      // The message alone: what comes with it holds the job's payload.
+      logger: new Logger(() => (level, message) => {
+        if (level === "error" || level === "warning") log.warn(message);
+      }),
+    });
+  }
+
+  let runner = await startRunner();
   for (const { task, options } of recurring) await runner.addJob(task, {}, options);
+
+  // A runner gives up when the database goes away at the wrong moment, so another takes its place.
+  async function supervise() {
+    const stopped = new Promise((resolve) => stopping.signal.addEventListener("abort", resolve));
+    const report = (err: unknown) => log.warn({ err }, "Jobs are not running");
+    for (;;) {
+      await Promise.race([runner.promise.catch(report), stopped]);
+      if (stopping.signal.aborted) return runner.stop().catch(report);
+      await sleep(RESTART_AFTER_MS);
+      await startRunner().then((next) => (runner = next), report);
+    }
+  }
+  const supervising = supervise();
 
   return {
     async stop() {
       stopping.abort();
-      await runner.stop();
-      await pool.end();
+      await supervising;
+      await Promise.all([pool.end(), stopProving()]);
     },
   };
 }

@@ -45,6 +45,15 @@ const keepRefused = statement(`
 export const settleRefused = statement(`
   update exceptions set closed_at = coalesce(closed_at, $2) where promoter_id = $1 and change_key = any ($3)`);
 
+function bodyOf(change: unknown): string {
+  try {
+    return JSON.stringify(change);
+  } catch {
+    // JSON can be read to a depth at which it can no longer be written.
+    return "null";
+  }
+}
+
 /** Keeps the whole body of each refused change, and closes an earlier refusal whose retry went through. */
 export function followRefusals(tx: Tx, actor: Actor, { verdicts, visits }: JudgedBatch, now: Date) {
   const applied = verdicts.flatMap(({ sent, outcome }) =>
@@ -53,7 +62,7 @@ export function followRefusals(tx: Tx, actor: Actor, { verdicts, visits }: Judge
   const refused = verdicts.flatMap(({ sent, outcome }) => {
     if (!(outcome instanceof Problem)) return [];
     const visit = visits.get(sent.visitId ?? "");
-    const body = JSON.stringify(sent.raw);
+    const body = bodyOf(sent.raw);
     const key = id.safeParse(sent.clientId).data ?? createHash("sha256").update(body).digest("hex");
     return {
       visitId: visit?.id,

@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { apiClient } from "../../dev/server/apiClient";
 import { createDatabase, dropDatabase } from "../../dev/server/databases";
+import { fewTowns } from "../../dev/server/fewTowns";
 import { startMailInbox } from "../../dev/server/mailInbox";
 import { movableClock } from "../../dev/server/movableClock";
 import { startPushReceiver } from "../../dev/server/pushReceiver";
@@ -25,9 +26,10 @@ export async function startTestServer({
   now = TEST_NOW,
   planner = {},
   environment = {},
+  towns = fewTowns,
+  database: name = `shelftrail_test_${randomBytes(6).toString("hex")}`,
   ...appOptions
 } = {}) {
-  const name = `shelftrail_test_${randomBytes(6).toString("hex")}`;
   const [inbox, receiver, mediaDir, databaseUrl] = await Promise.all([
     startMailInbox(),
     startPushReceiver(),
@@ -54,7 +56,7 @@ export async function startTestServer({
   });
   const clock = movableClock();
   clock.set(now);
-  const real = await realServices(settings, log);
+  const real = await realServices(settings, log, towns);
   const services = { ...real, clock, planner: { ...real.planner, ...planner } };
   const running = await startServer(services, appOptions);
   settings.PUBLIC_URL = running.url;
