@@ -49,7 +49,9 @@ test("a job that a killed process held runs again, and one that a live process h
   );
   await expect.poll(() => slow.runs, { timeout: 20_000 }).toEqual([1]);
   await server.sql(
-    "update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() where key = 'orphan'",
+    `update graphile_worker._private_jobs
+     set locked_by = coalesce(locked_by, 'killed'), locked_at = now() - interval '1 hour'
+     where payload ->> 'n' is not null`,
   );
 
   const second = await startJobs(server.services, [slow, orphan]);
