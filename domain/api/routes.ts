@@ -31,6 +31,9 @@ export const route = routeHead.extend({
   promoterName: z.string(),
   /** False while the start follows the promoter's home, or else the first stop. */
   customStart: z.boolean(),
+  /** How many stops are expected to meet a closed store, and to end after the shift. */
+  closedStops: z.int(),
+  pastShiftStops: z.int(),
   visits: z.array(visit.extend({ storeName: z.string() })),
 });
 export type Route = z.infer<typeof route>;

@@ -1,6 +1,8 @@
+import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
 import { liveRoutes, startPlanning } from "./held";
 import { moveStops } from "./move";
+import { checkPromoter } from "./setting";
 
 /**
  * Gives a leaving promoter's pending stops, from `from` on, and their repeating days to a
@@ -12,6 +14,8 @@ export async function handOverRoutes(
   { promoterId, successorId, from = today }: HandOver,
 ) {
   const planning = await startPlanning(tx, today);
+  if (successorId) await checkPromoter(tx, successorId);
+  await passOnStandingPlans(tx, promoterId, successorId ?? null);
   const routes = await liveRoutes(tx)
     .select(["id", "date"])
     .where("promoterId", "=", promoterId)
@@ -23,6 +27,20 @@ export async function handOverRoutes(
     to: successorId ? { promoterId: successorId, date } : null,
   }));
   return moveStops(planning, moves, { withdrawRest: true });
+}
+
+async function passOnStandingPlans({ db }: Tx, promoterId: string, successorId: string | null) {
+  await db
+    .updateTable("absences")
+    .set({ coverId: sql`nullif(${successorId}::uuid, promoter_id)` })
+    .where("coverId", "=", promoterId)
+    .execute();
+  if (!successorId) return;
+  await db
+    .updateTable("schedules")
+    .set({ promoterId: successorId })
+    .where("promoterId", "=", promoterId)
+    .execute();
 }
 
 interface HandOver {
@@ -45,6 +63,7 @@ const deleteRoutes = statement("delete from routes where promoter_id = $1");
 /** Clears the way for deleting a user who has no past visits, and leaves everyone else's alone. */
 export async function dropRoutesOf(tx: Tx, today: string, userId: string) {
   await startPlanning(tx, today);
+  await passOnStandingPlans(tx, userId, null);
   const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes];
   await Promise.all(steps.map((step) => tx.run(step, [userId])));
 }

@@ -1,6 +1,7 @@
 import { notFound } from "@shelftrail/domain/api/problems";
 import { routeChanged } from "@shelftrail/domain/api/routeProblems";
 import { statement, type Tx } from "../db/transaction";
+import type { Absence } from "../notices/routeWords";
 import { slotKey, type HeldRoute, type Slot } from "./plan";
 
 /** A transaction that alone may change its company's plans. `startPlanning` makes it. */
@@ -8,6 +9,8 @@ export interface Planning {
   tx: Tx;
   today: string;
   exclusive: true;
+  /** The reason for a change, which its notices then give. */
+  absence?: Absence;
 }
 
 const lockPlans = statement(

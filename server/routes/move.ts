@@ -9,6 +9,7 @@ import {
   slotKey,
   type Edit,
   type HeldRoute,
+  type HeldStop,
   type PlannedStop,
   type RoutePlan,
   type Slot,
@@ -23,6 +24,12 @@ export interface Move {
 }
 
 const asMoved = (stop: StopPlan): PlannedStop => ({ ...asNewStop(stop), moved: true });
+
+/** Whether a stop still to come makes another needless. */
+const doesAllOf = (own: PlannedStop & Partial<HeldStop>, other: StopPlan) =>
+  own.storeId === other.storeId &&
+  !isWorked(own) &&
+  other.templateIds.every((id) => own.templateIds.includes(id));
 
 /** A start point and time belong to one promoter's day. Another starts from their own home and shift. */
 export const startFor = (route: RoutePlan, { promoterId }: Slot) =>
@@ -64,8 +71,9 @@ function withStops(plan: RoutePlan, added: StopPlan[], firstFree: number, settin
 
 /**
  * Moves the pending stops of routes to other promoters or days: for reassigning, deactivation and
- * absences alike. They join a route that is already there as far as it has room, and stops that
- * were published stay published. With `withdrawRest`, what is left behind goes back to draft.
+ * absences alike. They join a route that is already there as far as it has room, without
+ * doubling a stop that it has, and those that were published stay published.
+ * With `withdrawRest`, what is left behind goes back to draft.
  * No route may both give and take in one call.
  */
 export async function moveStops(
@@ -99,14 +107,16 @@ export async function moveStops(
       return null;
     }
 
-    const fitting = pending.slice(0, LIMITS.stopsPerRoute - taker.after.stops.length);
-    if (fitting.length === 0) return route.stops;
+    const wanted = pending.filter((stop) => !taker.after.stops.some((own) => doesAllOf(own, stop)));
+    const fitting = wanted.slice(0, LIMITS.stopsPerRoute - taker.after.stops.length);
+    const left = wanted.slice(fitting.length);
+    if (left.length === pending.length) return route.stops;
     const firstFree = (there?.stops.findLastIndex(isWorked) ?? -1) + 1;
     const stops = withStops(taker.after, fitting, firstFree, setting);
     const published = taker.after.published || route.published;
     takers.set(slotKey(to), { ...taker, after: { ...taker.after, stops, published } });
-    result.moved += fitting.length;
-    return route.stops.filter((stop) => !fitting.includes(stop));
+    result.moved += pending.length - left.length;
+    return route.stops.filter((stop) => isWorked(stop) || left.includes(stop));
   }
 
   for (const { routeId, to } of moves) {

@@ -11,7 +11,7 @@ import { saveRoutes } from "./save";
 import { loadSetting } from "./setting";
 
 /** The edit that puts a route's stops in this order, unless they are in it already. */
-export const reordering = (before: HeldRoute, order: Order): Edit[] =>
+export const reordering = (before: HeldRoute, order: Order): Required<Edit>[] =>
   order.every((from, to) => from === to)
     ? []
     : [{ before, after: { ...before, stops: order.map((index) => before.stops[index]) } }];

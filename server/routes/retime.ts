@@ -10,7 +10,7 @@ interface Scope {
   storeIds?: string[];
 }
 
-/** Triggers queue it when a pin, opening hours, a home, a travel mode or the speeds change. */
+/** Triggers queue it when a store's pin or hours, how a promoter works, or the speeds change. */
 export const retimeRoutes: Job<Scope> = {
   name: "retime_routes",
   run: ({ companyId, promoterId, storeIds }, { database, clock }) =>

@@ -22,13 +22,15 @@ const dropRoutes = statement(`
 
 const upsertRoutes = statement(`
   insert into routes (id, promoter_id, date, status, start_lat, start_lon, custom_start, start_time,
-    planned_km, planned_min)
+    planned_km, planned_min, closed_stops, past_shift_stops)
   select * from json_to_recordset($1) as plan (id uuid, "promoterId" uuid, date date, status text,
-    "startLat" float8, "startLon" float8, "customStart" boolean, "startTime" text, km float8, min int)
+    "startLat" float8, "startLon" float8, "customStart" boolean, "startTime" text, km float8, min int,
+    "closedStops" int, "pastShiftStops" int)
   on conflict (company_id, id) do update set promoter_id = excluded.promoter_id, date = excluded.date,
     status = excluded.status, start_lat = excluded.start_lat, start_lon = excluded.start_lon,
     custom_start = excluded.custom_start, start_time = excluded.start_time, planned_km = excluded.planned_km,
-    planned_min = excluded.planned_min, version = routes.version + $2`);
+    planned_min = excluded.planned_min, closed_stops = excluded.closed_stops,
+    past_shift_stops = excluded.past_shift_stops, version = routes.version + $2`);
 
 const upsertVisits = statement(`
   insert into visits (id, route_id, promoter_id, date, store_id, seq, planned_min, planned_arrival,
@@ -92,6 +94,8 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Settin
     startTime: clockTime(day.startMin),
     km: times.km,
     min: times.min,
+    closedStops: times.closedStops,
+    pastShiftStops: times.pastShiftStops,
   };
   return { route, visits, dropped: before?.stops.filter((was) => !kept.includes(was)) ?? [] };
 }

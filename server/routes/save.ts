@@ -41,8 +41,9 @@ const withdrawnIfEmptied = ({ before, after }: Edit): Edit =>
  * The one way in which plans change, for one route or thousands: checks every edit, writes them
  * all, and tells each promoter once. Each `before` must come from `lockRoutes`.
  */
-export async function saveRoutes({ tx, today }: Planning, wanted: Edit[], known?: Setting) {
-  if (wanted.length === 0) return;
+export async function saveRoutes(planning: Planning, wanted: Edit[], known?: Setting) {
+  const { tx, today, absence } = planning;
+  if (wanted.length === 0 && !absence) return;
   const edits = wanted.map(withdrawnIfEmptied);
   const plans = edits.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
   const setting = known ?? (await loadSetting(tx, plans));
@@ -51,7 +52,7 @@ export async function saveRoutes({ tx, today }: Planning, wanted: Edit[], known?
   await writeEdits(tx, edits, setting, { newVersion: true }).catch(
     onViolation("routes_one_a_day", dayTaken),
   );
-  await announceRouteChanges(tx, edits.flatMap(newsOf));
+  await announceRouteChanges(tx, edits.flatMap(newsOf), absence);
 }
 
 /** Creates a route on each of these days that has none, and returns those that it created. */

@@ -23,10 +23,11 @@ const selectPromoters = statement<RoutePromoter & { role: Role }>(`
     shift_start as "shiftStart", shift_end as "shiftEnd", work_days as "workDays"
   from users where id = any ($1::uuid[])`);
 
+// The lock keeps a store from being deleted between this check and the new visit.
 const selectStores = statement<
   Pick<Store, "id" | "name" | "lat" | "lon" | "hours" | "active" | "pinConfirmed">
 >(`select id, name, lat, lon, hours, active, pin_confirmed as "pinConfirmed"
-  from stores where id = any ($1::uuid[])`);
+  from stores where id = any ($1::uuid[]) for key share`);
 
 const selectTemplates = statement<{ id: string }>("select id from templates where not deleted");
 
@@ -104,4 +105,12 @@ export async function loadSetting(
       return dayPlanOf(head, places, person, speeds);
     },
   };
+}
+
+/** Throws unless this promoter can be given work, and these stops can be added to it. */
+export async function checkPromoter(tx: Tx, promoterId: string, stops: readonly StopPlan[] = []) {
+  const setting = await loadSetting(tx, [{ promoterId, stops }]);
+  setting.checkAssignable(promoterId);
+  for (const stop of stops) setting.checkStop(stop);
+  return { id: promoterId, name: setting.promoter(promoterId).name };
 }

@@ -14,6 +14,8 @@ create table routes (
   start_time text not null default '08:00',
   planned_km float8 not null default 0,
   planned_min int not null default 0,
+  closed_stops int not null default 0,
+  past_shift_stops int not null default 0,
   version int not null default 1,
   -- A deleted route stays, with every visit cancelled, if a phone may still hold work for it.
   deleted boolean not null default false,
@@ -47,8 +49,9 @@ begin
   perform queue_retiming(jsonb_build_object('companyId', new.company_id, 'promoterId', new.id));
   return null;
 end $$;
-create trigger retime_routes after update of home_lat, home_lon, travel_mode on users for each row
-  when ((old.home_lat, old.home_lon, old.travel_mode) is distinct from (new.home_lat, new.home_lon, new.travel_mode))
+create trigger retime_routes after update of home_lat, home_lon, travel_mode, shift_start, shift_end on users
+  for each row when ((old.home_lat, old.home_lon, old.travel_mode, old.shift_start, old.shift_end)
+    is distinct from (new.home_lat, new.home_lon, new.travel_mode, new.shift_start, new.shift_end))
   execute function retime_for_promoter();
 
 create function retime_for_company() returns trigger language plpgsql as $$

@@ -15,6 +15,8 @@ declare module "." {
       startTime: Generated<string>;
       plannedKm: Generated<number>;
       plannedMin: Generated<number>;
+      closedStops: Generated<number>;
+      pastShiftStops: Generated<number>;
       version: Generated<number>;
       deleted: Generated<boolean>;
     };

@@ -1,0 +1,123 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { defineProblem } from "../problem";
+import { defineEndpoint } from "./endpoint";
+import { byId, day, id, pageOf, pageQuery, queryFlag, timeOfDay } from "./fields";
+import { newStop, startFields, stopPlan, wholeStart } from "./routes";
+
+/** Drafts of repeating days appear this far ahead by themselves. */
+export const DAYS_GENERATED_AHEAD = 14;
+export const LONGEST_RANGE_DAYS = 366;
+const ROUTES_REPEATED_AT_ONCE = 20_000;
+
+export const endsBeforeStart = defineProblem("ends_before_start", 422, {
+  en: "The last day cannot come before the first.",
+  pt: "O último dia não pode vir antes do primeiro.",
+});
+
+export const rangeTooLong = defineProblem("range_too_long", 422, {
+  en: `Choose at most ${LONGEST_RANGE_DAYS} days at a time.`,
+  pt: `Escolha no máximo ${LONGEST_RANGE_DAYS} dias por vez.`,
+});
+
+export const REPEAT_WEEKS = [1, 2, 4] as const;
+export const everyWeeks = z.literal(REPEAT_WEEKS);
+export type EveryWeeks = z.infer<typeof everyWeeks>;
+
+/** A repeating day. It first falls on `weekday` (1 is Monday) on or after `startsOn`. */
+export const schedule = z.object({
+  id,
+  companyId: id,
+  promoterId: id,
+  promoterName: z.string(),
+  weekday: z.int(),
+  everyWeeks,
+  startsOn: day,
+  endsOn: day.nullable(),
+  startLat: z.number().nullable(),
+  startLon: z.number().nullable(),
+  startTime: timeOfDay.nullable(),
+  /** `storeName` is null once the store is inactive or gone, and the stop is then left out. */
+  stops: z.array(stopPlan.extend({ storeName: z.string().nullable() })),
+});
+export type Schedule = z.infer<typeof schedule>;
+
+const scheduleBody = z.object({
+  promoterId: id,
+  weekday: z.int().min(1).max(7),
+  everyWeeks,
+  startsOn: day,
+  endsOn: day.nullish(),
+  ...startFields,
+  stops: z.array(newStop).min(1).max(LIMITS.stopsPerRoute),
+});
+
+export const listSchedules = defineEndpoint({
+  method: "GET",
+  path: "/schedules",
+  summary: "List repeating days by promoter's name and weekday",
+  access: "office",
+  query: pageQuery.extend({ promoterId: id.optional(), supervisorId: id.optional() }),
+  response: pageOf(schedule),
+});
+
+export const getSchedule = defineEndpoint({
+  method: "GET",
+  path: "/schedules/:id",
+  summary: "One repeating day",
+  access: "office",
+  params: byId,
+  response: schedule,
+});
+
+export const createSchedule = defineEndpoint({
+  method: "POST",
+  path: "/schedules",
+  summary: "Repeat a day every 1, 2 or 4 weeks",
+  access: "office",
+  body: scheduleBody.check(wholeStart),
+  response: schedule,
+  status: 201,
+});
+
+export const updateSchedule = defineEndpoint({
+  ...getSchedule,
+  method: "PATCH",
+  summary: "Change a repeating day, and with it the drafts of it that nobody has touched",
+  body: scheduleBody.partial().check(wholeStart),
+});
+
+export const deleteSchedule = defineEndpoint({
+  method: "DELETE",
+  path: "/schedules/:id",
+  summary: "Stop repeating a day; `removeDrafts` also removes its drafts that nobody has touched",
+  access: "office",
+  params: byId,
+  query: z.object({ removeDrafts: queryFlag.optional() }),
+});
+
+/** How many repeating days were made, and how many drafts they have given so far. */
+export const repeated = z.object({ schedules: z.int(), created: z.int() });
+
+export const repeatRoutes = defineEndpoint({
+  method: "POST",
+  path: "/schedules/from-routes",
+  summary: "Make a repeating day of each route, in place of any that falls on the same days",
+  access: "office",
+  body: z.object({
+    routeIds: z.array(id).min(1).max(ROUTES_REPEATED_AT_ONCE),
+    /** By default the shortest cycle that holds all of the routes. */
+    everyWeeks: everyWeeks.optional(),
+  }),
+  response: repeated,
+  status: 201,
+});
+
+export const generateDrafts = defineEndpoint({
+  method: "POST",
+  path: "/schedules/generate",
+  summary: "Make the drafts of repeating days; a day that has a route is left alone",
+  access: "office",
+  body: z.object({ from: day, to: day }),
+  response: z.object({ created: z.int() }),
+});

@@ -1,0 +1,323 @@
+import { createAbsence, deleteAbsence, listAbsences } from "@shelftrail/domain/api/absences";
+import { deleteRoute, updateRoute } from "@shelftrail/domain/api/routes";
+import {
+  createSchedule,
+  deleteSchedule,
+  generateDrafts,
+  listSchedules,
+  repeatRoutes,
+  updateSchedule,
+} from "@shelftrail/domain/api/schedules";
+import {
+  copyLastWeek,
+  getBoard,
+  getWeekSummary,
+  listUnvisitedStores,
+  optimizeWeek,
+  publishWeek,
+  repeatWeek,
+} from "@shelftrail/domain/api/week";
+import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { generateAhead } from "../../server/planning/generate";
+import { mailsTo } from "../support/mail";
+import { idsOf, planningOffice, stopsAt, storeIdsOn } from "../support/planning";
+import { startTestServer, TEST_NOW } from "../support/testServer";
+
+const [MONDAY, TUESDAY, WEDNESDAY] = ["2026-03-16", "2026-03-17", "2026-03-18"];
+const NEXT_WEEK = { from: MONDAY };
+/** Beyond the reach of the recurring job. Its Mondays are the 4th, 11th, 18th and 25th. */
+const MAY = { from: "2026-05-01", to: "2026-05-31" };
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+let agency, supervisor, ana, bruno, stores, draft, published, reread, routesOf, refusal;
+beforeEach(async () => {
+  server.clock.set(TEST_NOW);
+  ({ agency, supervisor, ana, bruno, stores, draft, published, reread, routesOf, refusal } =
+    await planningOffice(server));
+});
+
+const post = (endpoint, body) => supervisor.call(endpoint, { body });
+const get = (endpoint, query = {}) => supervisor.call(endpoint, { query });
+const daysOf = async (promoter) => (await routesOf(promoter)).map(({ date }) => date.slice(5));
+const setHolidays = (...holidays) => agency.admin.send("PATCH", "/company", { holidays });
+const mondays = (promoter, fields = {}) =>
+  post(createSchedule, {
+    promoterId: promoter.id,
+    weekday: 1,
+    everyWeeks: 1,
+    startsOn: MAY.from,
+    stops: stopsAt(stores),
+    ...fields,
+  });
+
+describe("the week board", () => {
+  test("it shows promoters by days, overloaded days and stores that nobody visits", async () => {
+    await draft(ana, [], { date: MONDAY, stops: stopsAt(stores.slice(0, 2), { plannedMin: 400 }) });
+    await published(bruno, [stores[2]], { date: TUESDAY });
+    await agency.user("promoter", { status: "inactive" });
+
+    const first = await get(getBoard, { ...NEXT_WEEK, limit: 1 });
+    const second = await get(getBoard, { ...NEXT_WEEK, cursor: first.nextCursor });
+    expect([...first.items, ...second.items]).toMatchObject([
+      { name: "Ana", days: [{ date: MONDAY, stops: 2, plannedKm: 2.224, pastShiftStops: 1 }] },
+      { name: "Bruno", days: [{ date: TUESDAY, stops: 1, status: "published" }] },
+    ]);
+    expect(await get(getWeekSummary, NEXT_WEEK)).toMatchObject({
+      routes: 2,
+      drafts: 1,
+      overloaded: 1,
+      unvisitedStores: 1,
+    });
+    expect(idsOf((await get(listUnvisitedStores, NEXT_WEEK)).items)).toEqual([stores[3].id]);
+    expect(idsOf((await get(getBoard, { ...NEXT_WEEK, q: "BRÚ" })).items)).toEqual([bruno.id]);
+    const mine = { ...NEXT_WEEK, supervisorId: supervisor.id };
+    expect(idsOf((await get(getBoard, mine)).items)).toEqual([ana.id]);
+    expect((await get(getWeekSummary, mine)).routes).toBe(1);
+  });
+
+  test("copying last week leaves out holidays, planned days, and retired stores and templates", async () => {
+    const retired = {
+      stores: [stores[0], await agency.store({ active: false })],
+      templates: [await agency.template({ deleted: true })],
+    };
+    for (const date of ["2026-03-09", "2026-03-10", "2026-03-11"])
+      await agency.route(ana, { date, ...retired });
+    await agency.route(await agency.user("promoter", { status: "inactive" }));
+    await setHolidays(TUESDAY);
+    const own = await draft(ana, stores, { date: WEDNESDAY });
+
+    expect(await post(copyLastWeek, NEXT_WEEK)).toEqual({ created: 1, skipped: 3 });
+    expect((await post(copyLastWeek, NEXT_WEEK)).created).toBe(0);
+    expect((await routesOf(ana)).slice(3)).toMatchObject([
+      { date: MONDAY, status: "draft", visits: [{ storeId: stores[0].id, templateIds: [] }] },
+      { id: own.id, version: 1 },
+    ]);
+  });
+
+  test("optimizing all reorders only drafts, and keeps the hours", async () => {
+    const early = await agency.store({ lat: stores[3].lat, hours: "Mo-Su 08:00-09:00" });
+    const scattered = await draft(ana, stores.toReversed(), { date: MONDAY });
+    const closing = await draft(ana, [...stores, early], { date: TUESDAY });
+    const sent = await published(ana, stores.toReversed(), { date: WEDNESDAY });
+
+    const result = await post(optimizeWeek, NEXT_WEEK);
+    const after = await Promise.all([scattered, closing, sent].map(reread));
+    expect(result).toMatchObject({ routes: 2, reordered: 2, approximate: false });
+    expect(result.after.km).toBeCloseTo(after[0].plannedKm + after[1].plannedKm);
+    expect(after).toMatchObject([
+      { plannedKm: 4.448 },
+      { closedStops: 0 },
+      { version: sent.version },
+    ]);
+  });
+
+  test("publishing all tells each promoter once, and names what it refused", async () => {
+    const guessed = await agency.store({ pinConfirmed: false });
+    for (const date of [MONDAY, TUESDAY, WEDNESDAY]) await draft(ana, [guessed], { date });
+    await draft(bruno, [], { date: MONDAY });
+    await draft(bruno, stores, { date: TUESDAY });
+    await agency.insert("absences", { promoterId: bruno.id, startsOn: TUESDAY, endsOn: TUESDAY });
+
+    expect(await post(publishWeek, NEXT_WEEK)).toMatchObject({
+      published: 3,
+      promoters: 1,
+      pinsToConfirm: 1,
+      refused: [
+        { message: expect.stringMatching(/one stop/) },
+        { message: "Bruno is absent on that day." },
+      ],
+    });
+    expect(await mailsTo(server, ana)).toHaveLength(1);
+    expect(await mailsTo(server, bruno)).toEqual([]);
+  });
+});
+
+describe("repeating days", () => {
+  test.each([
+    [{ everyWeeks: 1 }, ["05-04", "05-11", "05-18", "05-25"]],
+    [{ everyWeeks: 2 }, ["05-04", "05-18"]],
+    [{ everyWeeks: 4, startsOn: "2026-04-13" }, ["05-11"]],
+    [{ endsOn: "2026-05-11" }, ["05-04", "05-11"]],
+  ])("%o falls on %j", async (rhythm, days) => {
+    await mondays(ana, rhythm);
+    expect(await post(generateDrafts, MAY)).toEqual({ created: days.length });
+    expect(await daysOf(ana)).toEqual(days);
+  });
+
+  test("drafts appear two weeks ahead by themselves, and leave a new holiday", async () => {
+    await mondays(ana, { startsOn: "2026-01-01" });
+    await Promise.all([server.runJob(generateAhead), server.runJob(generateAhead)]);
+    expect(await daysOf(ana)).toEqual(["03-16", "03-23"]);
+    await setHolidays("2026-03-23");
+    server.clock.set("2026-03-16T13:00:00Z");
+    await server.runJob(generateAhead);
+    expect(await daysOf(ana)).toEqual(["03-16", "03-30"]);
+  });
+
+  test("generating at once makes no doubles, and a deleted draft stays deleted", async () => {
+    await mondays(ana);
+    const runs = await Promise.all([1, 2, 3].map(() => post(generateDrafts, MAY)));
+    expect(runs.map(({ created }) => created).sort()).toEqual([0, 0, 4]);
+    await supervisor.call(deleteRoute, { params: (await routesOf(ana))[0] });
+    expect(await post(generateDrafts, MAY)).toEqual({ created: 0 });
+  });
+
+  test("holidays, planned days, and inactive stores and promoters are left out", async () => {
+    await Promise.all([mondays(ana), mondays(bruno), setHolidays("2026-05-11", "2026-05-18")]);
+    await server.sql("update users set status = 'inactive' where id = $1", [bruno.id]);
+    await supervisor.send("PATCH", `/stores/${stores[0].id}`, { active: false });
+    await supervisor.send("DELETE", `/stores/${stores[1].id}`);
+    await draft(ana, [stores[3]], { date: "2026-05-25" });
+    expect(await post(generateDrafts, MAY)).toEqual({ created: 1 });
+    expect((await routesOf(ana)).map(storeIdsOn)).toEqual([idsOf(stores.slice(2)), [stores[3].id]]);
+  });
+
+  test("two that fall on one date share its route", async () => {
+    await mondays(ana, { everyWeeks: 4, stops: stopsAt([stores[1]]) });
+    await mondays(ana, { stops: stopsAt([stores[0]]) });
+    await post(generateDrafts, MAY);
+    expect((await routesOf(ana)).map(({ visits }) => visits.length)).toEqual([2, 1, 1, 1]);
+  });
+
+  test("a change or a stop reaches only the drafts that nobody has touched", async () => {
+    const params = await mondays(ana);
+    await post(generateDrafts, MAY);
+    await supervisor.call(updateRoute, {
+      params: (await routesOf(ana))[1],
+      body: { version: 1, startTime: "09:00" },
+    });
+    await supervisor.call(updateSchedule, { params, body: { everyWeeks: 2 } });
+    expect(await daysOf(ana)).toEqual(["05-04", "05-11", "05-18"]);
+    await supervisor.call(deleteSchedule, { params, query: { removeDrafts: true } });
+    expect(await daysOf(ana)).toEqual(["05-11"]);
+  });
+
+  test("a route becomes a repeating day in one call, replacing the one before", async () => {
+    const route = await draft(ana, stores, { startTime: "07:30" });
+    expect(await post(repeatRoutes, { routeIds: [route.id] })).toEqual({
+      schedules: 1,
+      created: 2,
+    });
+    await supervisor.call(updateRoute, {
+      params: route,
+      body: { version: 1, stops: stopsAt([stores[2]]) },
+    });
+    await post(repeatWeek, { from: "2026-03-09" });
+
+    expect((await get(listSchedules)).items).toMatchObject([
+      { promoterName: "Ana", weekday: 3, everyWeeks: 1, stops: [{ storeName: stores[2].name }] },
+    ]);
+    expect(await routesOf(ana)).toMatchObject(
+      Array(3).fill({ startTime: "07:30", visits: [{ storeId: stores[2].id }] }),
+    );
+  });
+
+  test("routes of two weeks repeat every two weeks", async () => {
+    const routes = [await draft(ana), await draft(ana, [stores[0]], { date: WEDNESDAY })];
+    await post(repeatRoutes, { routeIds: idsOf(routes) });
+    const first = await get(listSchedules, { limit: 1 });
+    const second = await get(listSchedules, { cursor: first.nextCursor });
+    expect([...first.items, ...second.items]).toMatchObject(Array(2).fill({ everyWeeks: 2 }));
+    expect((await routesOf(ana)).map(({ visits }) => visits.length)).toEqual([4, 1, 4]);
+  });
+
+  test("they pass to a deactivated promoter's successor", async () => {
+    await mondays(ana);
+    await agency.admin.send("POST", `/users/${ana.id}/deactivate`, { successorId: bruno.id });
+    await post(generateDrafts, MAY);
+    expect(await daysOf(bruno)).toHaveLength(4);
+  });
+
+  test("backward and endless ranges are refused", async () => {
+    const { id } = await mondays(ana);
+    expect(await refusal("PATCH", `/schedules/${id}`, { endsOn: MONDAY })).toBe(
+      "422 ends_before_start",
+    );
+    expect(await refusal("PATCH", `/schedules/${id}`, { everyWeeks: 3 })).toBe("400 invalid_input");
+    expect(await refusal("POST", "/schedules/generate", { ...MAY, to: "2126-01-01" })).toBe(
+      "422 range_too_long",
+    );
+  });
+});
+
+describe("absences", () => {
+  const away = (promoter, cover, days = { from: MONDAY, to: TUESDAY }) => ({
+    promoterId: promoter.id,
+    coverId: cover?.id,
+    ...days,
+  });
+
+  test("stops move or merge, and both are told once", async () => {
+    for (const date of [MONDAY, TUESDAY, WEDNESDAY])
+      await agency.route(ana, { date, stores: stores.slice(0, 2) });
+    await agency.route(bruno, { date: MONDAY, stores: stores.slice(2) });
+    expect(await post(createAbsence, away(ana, bruno))).toMatchObject({
+      coverName: "Bruno",
+      moved: 4,
+      unplaced: [],
+    });
+    expect(await daysOf(ana)).toEqual(["03-18"]);
+    expect((await routesOf(bruno)).map(storeIdsOn)).toEqual([
+      idsOf(stores),
+      idsOf(stores.slice(0, 2)),
+    ]);
+    for (const promoter of [ana, bruno]) expect(await mailsTo(server, promoter)).toHaveLength(1);
+    expect((await get(getBoard, NEXT_WEEK)).items[0].absences).toEqual([
+      { from: MONDAY, to: TUESDAY, coverName: "Bruno" },
+    ]);
+  });
+
+  test("without a cover the routes wait as drafts, until one is named", async () => {
+    const route = await published(ana, stores, { date: MONDAY });
+    expect((await post(createAbsence, away(ana))).unplaced).toHaveLength(4);
+    expect((await reread(route)).status).toBe("draft");
+    expect((await post(createAbsence, away(ana, bruno))).moved).toBe(4);
+    expect((await get(listAbsences)).items).toMatchObject([{ coverId: bruno.id }]);
+  });
+
+  test("days generated later follow the cover, and the cover's cover", async () => {
+    const carla = await agency.user("promoter");
+    await mondays(ana, { stops: stopsAt([stores[0]]) });
+    await mondays(bruno, { stops: stopsAt([stores[1]]) });
+    await post(createAbsence, away(ana, bruno, { from: "2026-05-04", to: "2026-05-11" }));
+    await post(createAbsence, away(bruno, carla, { from: "2026-05-11", to: "2026-05-11" }));
+    const calledOff = await post(
+      createAbsence,
+      away(ana, carla, { from: "2026-05-25", to: "2026-05-25" }),
+    );
+    await supervisor.call(deleteAbsence, { params: calledOff });
+    await post(generateDrafts, MAY);
+
+    const stopCounts = async (promoter) =>
+      (await routesOf(promoter)).map(({ visits }) => visits.length);
+    expect(await daysOf(ana)).toEqual(["05-18", "05-25"]);
+    expect(await stopCounts(bruno)).toEqual([2, 1, 1]);
+    expect(await stopCounts(carla)).toEqual([2]);
+  });
+
+  test("the cover keeps a repeating day that was not generated yet", async () => {
+    await mondays(bruno, { stops: stopsAt([stores[0]]) });
+    await draft(ana, [stores[1]], { date: "2026-05-04" });
+    await post(createAbsence, away(ana, bruno, MAY));
+    expect((await routesOf(bruno)).map(storeIdsOn)).toEqual([idsOf(stores.slice(0, 2))]);
+  });
+
+  test("copying last week follows the cover, however often it is asked", async () => {
+    await agency.route(ana, { date: "2026-03-09", stores });
+    await post(createAbsence, away(ana, bruno));
+    for (let time = 0; time < 2; time++) await post(copyLastWeek, NEXT_WEEK);
+    expect((await routesOf(bruno)).map(storeIdsOn)).toEqual([idsOf(stores)]);
+  });
+
+  test("an impossible absence is refused", async () => {
+    const refused = (...absence) => refusal("POST", "/absences", away(...absence));
+    await post(createAbsence, away(bruno));
+    expect(await refused(ana, bruno)).toBe("409 already_absent");
+    expect(await refused(ana, ana)).toBe("422 covers_self");
+    expect(await refused(ana, supervisor)).toBe("422 not_a_promoter");
+    expect(await refused(ana, null, { from: TUESDAY, to: MONDAY })).toBe("422 ends_before_start");
+    expect(await refused(ana, null, { from: "2026-03-01", to: "2026-03-02" })).toBe("409 past_day");
+  });
+});
