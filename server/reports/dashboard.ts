@@ -13,22 +13,23 @@ import { ofTeam, teamOf, type Team } from "./team";
 const asList = <Row>(rows: RawBuilder<Row>) =>
   sql<Row[]>`(select coalesce(json_agg(listed), '[]') from (${rows}) listed)`;
 
+// Each `limit 1` fixes a join as one look-up a row: statistics know nothing of today's rows.
 const progress = (date: string, team: Team) => sql<RouteProgress>`
   select r.id as "routeId", r.status, u.id as "promoterId", u.name as "promoterName",
     u.photo_url as "promoterPhotoUrl", iso(u.last_contact_at) as "lastContactAt",
-    case when at_store is not null then (select name from stores where id = at_store) end as "atStoreName",
+    (select name from stores where at_store is not null and id = at_store) as "atStoreName",
     done, "inProgress", missed, skipped, pending
-  from routes r,
-    lateral (select * from users where id = r.promoter_id limit 1) u,
-    lateral (
-      select count(*) filter (where status = 'done') as done,
-        count(*) filter (where status = 'checked_in') as "inProgress",
-        count(*) filter (where status = 'missed') as missed,
-        count(*) filter (where status = 'skipped') as skipped,
-        count(*) filter (where status = 'pending') as pending,
-        (array_agg(store_id) filter (where status = 'checked_in' and not 'left_open' = any (flags)))[1] as at_store
-      from visits where route_id = r.id and not cancelled) counts
-  where r.date = ${date} and r.status <> 'draft' and not r.deleted and ${ofTeam("r", team)}
+  from (
+    select route_id, count(*) filter (where status = 'done') as done,
+      count(*) filter (where status = 'checked_in') as "inProgress",
+      count(*) filter (where status = 'missed') as missed,
+      count(*) filter (where status = 'skipped') as skipped,
+      count(*) filter (where status = 'pending') as pending,
+      (min(store_id::text) filter (where status = 'checked_in' and not 'left_open' = any (flags)))::uuid as at_store
+    from visits v where date = ${date} and not cancelled and ${ofTeam("v", team)} group by route_id) counts,
+    lateral (select * from routes where id = route_id limit 1) r,
+    lateral (select * from users where id = r.promoter_id limit 1) u
+  where r.status <> 'draft'
   order by u.name collate "und-x-icu", u.id`;
 
 const checkIns = (date: string, team: Team) => sql<CheckInPoint>`

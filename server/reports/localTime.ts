@@ -1,15 +1,21 @@
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
-import { IANAZone } from "luxon";
+import { DateTime } from "luxon";
 
-/** Spells instants as `YYYY-MM-DD HH:MM` in a zone. Its offset is slow to find, and changes only on a quarter hour. */
-export function localTimeIn(timezone: string) {
-  const zone = IANAZone.create(timezone);
-  const offsets = new Map<number, number>();
+/**
+ * Spells instants as `YYYY-MM-DD HH:MM` in a zone. Zone look-ups are slow and zones differ by
+ * whole quarter hours, so there is one look-up a quarter.
+ */
+export function localTimeIn(zone: string) {
+  const quarters = new Map<number, { hour: string; minute: number }>();
   return (instant: string) => {
-    const ms = Date.parse(instant);
-    const quarter = Math.floor(ms / (15 * MINUTE_MS));
-    const offset = offsets.get(quarter) ?? zone.offset(ms);
-    offsets.set(quarter, offset);
-    return new Date(ms + offset * MINUTE_MS).toISOString().slice(0, 16).replace("T", " ");
+    const minutes = Math.floor(Date.parse(instant) / MINUTE_MS);
+    const start = Math.floor(minutes / 15) * 15;
+    let quarter = quarters.get(start);
+    if (!quarter) {
+      const local = DateTime.fromMillis(start * MINUTE_MS, { zone, locale: "en-US" });
+      quarter = { hour: local.toFormat("yyyy-MM-dd HH:"), minute: local.minute };
+      quarters.set(start, quarter);
+    }
+    return quarter.hour + String(quarter.minute + minutes - start).padStart(2, "0");
   };
 }

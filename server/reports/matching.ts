@@ -6,6 +6,7 @@ import { cursorText, readCursor } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
 import { answerIn, loadTerms, visitIn, type BrandTerm } from "./brands";
+import { workAhead } from "./workAhead";
 
 /** A filter with the terms of its brand, or of every brand when it names none. */
 export interface Selection extends VisitFilter {
@@ -78,31 +79,25 @@ export const inBatches = <Item>(items: readonly Item[], size: number) =>
     items.slice(i * size, (i + 1) * size),
   );
 
-/**
- * Reads a selection from its first day on, a batch of visits at a time. No connection is held
- * between batches, however slowly they are consumed.
- */
-export async function* readInBatches<Row>(
-  transact: Transact,
-  selection: Selection,
-  size: number,
-  read: (tx: Tx, selection: Selection, visitIds: string[]) => Promise<Row[]>,
-) {
+async function* idsInBatches(transact: Transact, selection: Selection, size: number) {
   const days = await transact((tx) =>
     visitsMatching(tx, selection).select("v.date").distinct().orderBy("v.date").execute(),
   );
   for (const { date } of days) {
     const visits = await transact((tx) =>
-      visitsMatching(tx, selection)
-        .select("v.id")
-        .where("v.date", "=", date)
-        .orderBy(WITHIN_DAY)
-        .execute(),
+      visitsMatching(tx, { ...selection, from: date, to: date }).select("v.id").orderBy(WITHIN_DAY).execute(),
     );
-    for (const ids of inBatches(
-      visits.map((visit) => visit.id),
-      size,
-    ))
-      yield await transact((tx) => read(tx, selection, ids));
+    yield* inBatches(visits.map((visit) => visit.id), size);
   }
 }
+
+/**
+ * Reads a selection from its first day on, a batch of visits at a time. No connection is held
+ * between batches, however slowly they are consumed.
+ */
+export const readInBatches = <Row>(
+  transact: Transact,
+  selection: Selection,
+  size: number,
+  read: (tx: Tx, selection: Selection, visitIds: string[]) => Promise<Row[]>,
+) => workAhead(idsInBatches(transact, selection, size), 2, (ids) => transact((tx) => read(tx, selection, ids)));

@@ -9,7 +9,9 @@ import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
 /** The received photos of these visits, in the visits' order. */
 export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly string[]) {
   const answers = await namedVisits(tx, visitIds)
-    .innerJoin("answers as a", "a.visitId", "v.id")
+    .crossJoinLateral((eb) =>
+      eb.selectFrom("answers").selectAll().whereRef("answers.visitId", "=", "v.id").offset(0).as("a"),
+    )
     .select(["a.visitId", "v.date", "v.flags", "a.label", "a.templateId", "a.templateVersion"])
     .select(["a.answeredAt as takenAt", RECEIVED_PHOTOS.as("urls")])
     .where("a.type", "=", "photo")

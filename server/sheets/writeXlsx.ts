@@ -2,13 +2,14 @@ import { PassThrough, Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { ZipArchive } from "archiver-node";
 import type { SheetLayout } from "./layout";
-import { rowXml, sheetEnd, sheetPath, sheetStart, workbookFiles } from "./xlsxParts";
+import { rowWriter, sheetEnd, sheetPath, sheetStart, workbookFiles } from "./xlsxParts";
 
 /** Excel opens 1,048,576 rows a sheet, so a batch that starts past this goes on the next. */
 const ROWS_PER_SHEET = 1_000_000;
 
 async function fill<Row>(zip: ZipArchive, sheet: SheetLayout<Row>, rowsPerSheet: number) {
   const { name, language, columns } = sheet;
+  const rowXml = rowWriter(columns);
   const batches = (async function* () {
     yield* sheet.batches;
   })();
@@ -18,7 +19,7 @@ async function fill<Row>(zip: ZipArchive, sheet: SheetLayout<Row>, rowsPerSheet:
     let count = 1;
     yield sheetStart(columns);
     for (; !next.done && count <= rowsPerSheet; next = await batches.next())
-      yield next.value.map((row) => rowXml(columns, row, (count += 1))).join("");
+      yield next.value.map((row) => rowXml(row, (count += 1))).join("");
     yield sheetEnd(columns.length, count);
   }
 

@@ -35,25 +35,34 @@ const letterOf = (index: number): string =>
   (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : "") +
   String.fromCharCode(65 + (index % 26));
 
-const textCell = (place: string, text: string, style = "") =>
-  `<c r="${place}"${style} t="inlineStr"><is><t${text === text.trim() ? "" : ' xml:space="preserve"'}>${escaped(text)}</t></is></c>`;
+/** A cell from after its place on. */
+function cellEnd(value: string | number, kind?: keyof typeof STYLE) {
+  if (typeof value === "number") return `><v>${value}</v></c>`;
+  const style = kind ? ` s="${STYLE[kind]}"` : "";
+  if (kind === "day" || kind === "moment") {
+    // A fraction of a millisecond keeps a rounded-down serial from showing as the minute before.
+    const ms = kind === "day" ? Date.parse(value) : Date.parse(`${value.replace(" ", "T")}Z`) + 0.4;
+    return `${style}><v>${ms / DAY_MS + SERIAL_OF_1970}</v></c>`;
+  }
+  const space = /^\s|\s$|\n/.test(value) ? ' xml:space="preserve"' : "";
+  return `${style} t="inlineStr"><is><t${space}>${escaped(value)}</t></is></c>`;
+}
 
-export function rowXml<Row>(columns: readonly SheetColumn<Row>[], row: Row, number: number) {
-  let cells = "";
-  columns.forEach(({ value: read, kind }, index) => {
-    const value = read(row);
-    if (value === null || value === "") return;
-    const place = letterOf(index) + number;
-    if (typeof value === "number") cells += `<c r="${place}"><v>${value}</v></c>`;
-    else if (!kind) cells += textCell(place, value);
-    else {
-      const ms = Date.parse(kind === "day" ? value : `${value.replace(" ", "T")}Z`);
-      // A fraction of a millisecond keeps a rounded-down serial from showing as the minute before.
-      const serial = (kind === "day" ? ms : ms + 0.4) / DAY_MS + SERIAL_OF_1970;
-      cells += `<c r="${place}" s="${STYLE[kind]}"><v>${serial}</v></c>`;
+/** Makes the XML of rows. A value like the one above it, as most in a report are, is spelled only once. */
+export function rowWriter<Row>(columns: readonly SheetColumn<Row>[]) {
+  const lanes = columns.map((column, i) => ({ column, start: `<c r="${letterOf(i)}`, above: null as unknown, end: "" }));
+  return (row: Row, number: number) => {
+    const place = `${number}"`;
+    let xml = `<row r="${place}>`;
+    for (const lane of lanes) {
+      const value = lane.column.value(row);
+      if (value === null || value === "") continue;
+      if (value !== lane.above) lane.end = cellEnd(value, lane.column.kind);
+      lane.above = value;
+      xml += lane.start + place + lane.end;
     }
-  });
-  return `<row r="${number}">${cells}</row>`;
+    return `${xml}</row>`;
+  };
 }
 
 /** Column widths, and a title row that stays in view. */
@@ -63,7 +72,7 @@ export function sheetStart(columns: readonly SheetColumn<never>[]) {
       `<col min="${i + 1}" max="${i + 1}" width="${Math.max(width, title.length + 4)}" customWidth="1"/>`,
   );
   const titles = columns.map(({ title }, i) =>
-    textCell(`${letterOf(i)}1`, title, ` s="${STYLE.title}"`),
+    `<c r="${letterOf(i)}1"${cellEnd(title, "title")}`,
   );
   return (
     `${PROLOG}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">` +

@@ -1,5 +1,6 @@
 import { EXCEPTION_NAMES } from "@shelftrail/domain/visitWords";
 import sharp from "sharp";
+import { workAhead } from "../workAhead";
 import type { Book, BookPhoto } from "./contents";
 import { dayFormat, INK, PAGE, TEXT_WIDTH, write, type Paper } from "./paper";
 
@@ -10,26 +11,30 @@ const HEIGHTS = { upright: 305, wide: 184, caption: 56, heading: 28 };
 /** 216 dots an inch, at which a price tag can be read. */
 const PIXELS_PER_POINT = 3;
 
-/** Pairs of photos, each of one day. */
-function rowsOf(photos: readonly BookPhoto[]) {
-  const rows: BookPhoto[][] = [];
-  for (const photo of photos) {
-    const last = rows.at(-1);
-    if (last?.length === 1 && last[0].date === photo.date) last.push(photo);
-    else rows.push([photo]);
-  }
-  return rows;
-}
-
 const shrink = ({ path }: BookPhoto) =>
   sharp(path, { autoOrient: true, failOn: "none" })
     .resize(Math.round(CELL_WIDTH * PIXELS_PER_POINT), HEIGHTS.upright * PIXELS_PER_POINT, {
-      fit: "inside",
+      fit: "inside", kernel: "cubic",
       withoutEnlargement: true,
     })
     .flatten({ background: INK.white })
     .jpeg({ quality: 72 })
     .toBuffer({ resolveWithObject: true });
+
+const withPicture = async (photo: BookPhoto) => ({ ...photo, ...(await shrink(photo)) });
+
+/** Pairs of photos, each of one day. Three are shrunk at a time, which leaves a thread for uploads. */
+async function* rowsOf(photos: readonly BookPhoto[]) {
+  let row: Awaited<ReturnType<typeof withPicture>>[] = [];
+  for await (const photo of workAhead(photos, 2, withPicture)) {
+    if (row.length === 2 || row.some(({ date }) => date !== photo.date)) {
+      yield row;
+      row = [];
+    }
+    row.push(photo);
+  }
+  if (row.length > 0) yield row;
+}
 
 /** Lays the photos out day by day, uncropped. It pauses after each row, for the pages to be sent. */
 export async function* drawPhotos(paper: Paper, book: Book, turnPage: () => void) {
@@ -54,9 +59,8 @@ export async function* drawPhotos(paper: Paper, book: Book, turnPage: () => void
 
   let y = PAGE.bottom;
   let day = "";
-  for (const row of rowsOf(book.photos)) {
-    const pictures = await Promise.all(row.map(shrink));
-    const height = pictures.some(({ info }) => info.height > info.width)
+  for await (const row of rowsOf(book.photos)) {
+    const height = row.some(({ info }) => info.height > info.width)
       ? HEIGHTS.upright
       : HEIGHTS.wide;
     const newDay = row[0].date !== day;
@@ -75,7 +79,7 @@ export async function* drawPhotos(paper: Paper, book: Book, turnPage: () => void
     row.forEach((photo, i) => {
       const x = PAGE.margin + i * (CELL_WIDTH + GAP);
       paper.rect(x, y, CELL_WIDTH, height).fill(INK.ground);
-      paper.image(pictures[i].data, x, y, {
+      paper.image(photo.data, x, y, {
         fit: [CELL_WIDTH, height],
         align: "center",
         valign: "center",
