@@ -31,7 +31,7 @@ function judge(endpoint: Endpoint, reply: AxiosResponse): AxiosResponse {
   const type = String(headers["content-type"]);
   if (status >= 500) throw new NoAnswer("server", status);
   if (status >= 300) {
-    const isBytes = endpoint.download && type.includes("json");
+    const isBytes = type.includes("json") && data?.byteLength > 0;
     const problem = problemBody.safeParse(
       isBytes ? JSON.parse(new TextDecoder().decode(data)) : data,
     );

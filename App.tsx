@@ -1,0 +1,45 @@
+import { focusManager, QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider as StoreProvider } from "react-redux";
+import AppSurface from "./components/frame/AppSurface";
+import ConfirmProvider from "./components/overlays/ConfirmProvider";
+import { paperTheme } from "./constants/libraryThemes";
+import { ServicesContext } from "./hooks/useServices";
+import RootNavigator from "./navigation/RootNavigator";
+import type { Services } from "./services";
+import { openStore, type AppStore } from "./store";
+
+focusManager.setEventListener((setFocused) => {
+  const watch = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => watch.remove();
+});
+
+export default function App({ services }: { services: Services }) {
+  const [store, setStore] = useState<AppStore>();
+  useEffect(() => void openStore(services).then(setStore), [services]);
+  if (!store) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <QueryClientProvider client={services.queries.client}>
+              <PaperProvider theme={paperTheme}>
+                <ConfirmProvider>
+                  <AppSurface>
+                    <RootNavigator />
+                  </AppSurface>
+                </ConfirmProvider>
+              </PaperProvider>
+            </QueryClientProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { sharedStyles } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+
+interface Props extends ViewProps {
+  gap?: number;
+  /** Takes the room that is left. */
+  fill?: boolean;
+}
+
+interface RowProps extends Props {
+  wrap?: boolean;
+  /** Pushes its children apart. */
+  spread?: boolean;
+  top?: boolean;
+}
+
+export function Row({ gap = spacing.sm, fill, wrap, spread, top, style, ...view }: RowProps) {
+  return (
+    <View
+      {...view}
+      style={[
+        sharedStyles.row,
+        { gap },
+        fill && sharedStyles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Column({ gap = spacing.md, fill, style, ...view }: Props) {
+  return <View {...view} style={[{ gap }, fill && sharedStyles.fill, style]} />;
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+  top: { alignItems: "flex-start" },
+});

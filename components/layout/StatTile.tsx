@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+import type { Tone } from "../../constants/theme";
+import AppText from "../basics/AppText";
+import Card from "./Card";
+
+interface Props {
+  label: string;
+  value: string | number;
+  hint?: string;
+  tone?: Tone;
+  /** A smaller figure, so that three tiles fit across a phone. */
+  compact?: boolean;
+  onPress?(): unknown;
+}
+
+/** Put several in a `<Row wrap>`: they share its width. */
+export default function StatTile({ label, value, hint, tone, compact, onPress }: Props) {
+  return (
+    <Card onPress={onPress} gap={0} style={[styles.tile, compact && styles.compact]}>
+      <AppText variant={compact ? "heading" : "count"} tone={tone}>
+        {value}
+      </AppText>
+      <AppText variant={compact ? "caption" : "small"} muted={!hint}>
+        {label}
+      </AppText>
+      {hint ? (
+        <AppText variant="caption" muted>
+          {hint}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignSelf: "stretch", flexBasis: 130, flexGrow: 1, paddingVertical: 12 },
+  compact: { flexBasis: 84, paddingHorizontal: 10, paddingVertical: 8 },
+});

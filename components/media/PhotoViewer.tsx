@@ -1,0 +1,135 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { sharedStyles } from "../../constants/styles";
+import { colors, spacing } from "../../constants/theme";
+import { useTexts } from "../../hooks";
+import type { Action } from "../../types/ui";
+import AppText from "../basics/AppText";
+import Button from "../basics/Button";
+import IconButton from "../basics/IconButton";
+import { Column, Row } from "../layout/Flow";
+import Overlay from "../overlays/Overlay";
+import MediaImage from "./MediaImage";
+import Zoomable, { MOST_ZOOM } from "./Zoomable";
+
+export interface ViewedPhoto {
+  url: string;
+  caption?: string;
+  detail?: string;
+  /** Such as "Open the visit". The viewer closes first. */
+  action?: Action;
+}
+
+interface Props {
+  photos: readonly ViewedPhoto[];
+  startAt?: number;
+  onClose(): void;
+  /** Called on reaching the last photo, so that more can load. */
+  onEndReached?(): void;
+}
+
+const ARROW_KEYS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached }: Props) {
+  const t = useTexts("common");
+  const { top, bottom } = useSafeAreaInsets();
+  const zoom = useSharedValue(1);
+  const [wanted, setWanted] = useState(startAt);
+  const last = photos.length - 1;
+  const index = Math.min(wanted, last);
+
+  function step(by: number) {
+    zoom.set(1);
+    setWanted(Math.max(0, Math.min(last, index + by)));
+    if (index + by >= last) onEndReached?.();
+  }
+  const zoomBy = (factor: number) => () =>
+    zoom.set(withTiming(Math.max(1, Math.min(MOST_ZOOM, zoom.get() * factor))));
+
+  const onKey = useEffectEvent(
+    ({ key }: KeyboardEvent) => key in ARROW_KEYS && step(ARROW_KEYS[key]),
+  );
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    const listener = (event: KeyboardEvent) => onKey(event);
+    window.addEventListener("keydown", listener);
+    return () => window.removeEventListener("keydown", listener);
+  }, []);
+
+  if (index < 0) return null;
+  const { url, caption, detail, action } = photos[index];
+  const label = t("media.photo", { number: index + 1 });
+
+  return (
+    <Overlay label={label} onClose={onClose} ground={colors.viewer}>
+      <View style={[sharedStyles.fill, { paddingBottom: bottom, paddingTop: top }]}>
+        <Row gap={0} style={styles.top}>
+          <AppText variant="small" onFill style={sharedStyles.fill}>
+            {t("media.position", { number: index + 1, total: photos.length })}
+          </AppText>
+          <IconButton
+            onFill
+            icon="magnify-minus-outline"
+            label={t("media.zoomOut")}
+            onPress={zoomBy(0.5)}
+          />
+          <IconButton
+            onFill
+            icon="magnify-plus-outline"
+            label={t("media.zoomIn")}
+            onPress={zoomBy(2)}
+          />
+          <IconButton onFill icon="close" label={t("close")} onPress={onClose} />
+        </Row>
+        <Zoomable key={url} zoom={zoom} onSwipe={step}>
+          <MediaImage url={url} label={caption ?? label} whole style={sharedStyles.fill} />
+        </Zoomable>
+        <Row style={styles.bottom}>
+          <IconButton
+            onFill
+            icon="chevron-left"
+            label={t("previous")}
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
+          <Column fill gap={spacing.xs} style={sharedStyles.centred}>
+            {caption ? (
+              <AppText bold centred onFill numberOfLines={2}>
+                {caption}
+              </AppText>
+            ) : null}
+            {detail ? (
+              <AppText variant="small" centred onFill numberOfLines={3}>
+                {detail}
+              </AppText>
+            ) : null}
+            {action && (
+              <Button
+                {...action}
+                compact
+                onPress={() => {
+                  onClose();
+                  action.onPress();
+                }}
+              />
+            )}
+          </Column>
+          <IconButton
+            onFill
+            icon="chevron-right"
+            label={t("next")}
+            disabled={index === last}
+            onPress={() => step(1)}
+          />
+        </Row>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { padding: spacing.xs, paddingLeft: spacing.lg },
+  bottom: { padding: spacing.sm },
+});

@@ -1,0 +1,121 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { sharedStyles } from "../../constants/styles";
+import { colors, radii, shadows, spacing } from "../../constants/theme";
+import { useIsWide, useTexts } from "../../hooks";
+import type { Action } from "../../types/ui";
+import AppText from "../basics/AppText";
+import Button from "../basics/Button";
+import IconButton from "../basics/IconButton";
+import Note from "../feedback/Note";
+import ScrollArea from "../frame/ScrollArea";
+import { Column, Row } from "../layout/Flow";
+import Overlay from "./Overlay";
+
+export interface DialogProps extends PropsWithChildren {
+  visible?: boolean;
+  onClose(): void;
+  title: string;
+  message?: string;
+  /** Before the title. */
+  leading?: ReactNode;
+  action?: Action | false;
+  /** Beside the action. By default Cancel; `false` for none. */
+  secondAction?: Action | false;
+  failure?: string;
+  /** Nearly the whole window, for a list or a map that scrolls by itself. */
+  large?: boolean;
+}
+
+export default function Dialog({
+  visible = true,
+  onClose,
+  title,
+  message,
+  leading,
+  action,
+  secondAction,
+  failure,
+  large,
+  children,
+}: DialogProps) {
+  const t = useTexts("common");
+  const wide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+
+  const second = secondAction ?? (action && { label: t("cancel"), onPress: onClose });
+  const buttonStyle = !wide && styles.shared;
+  const body = (
+    <>
+      {message ? <AppText>{message}</AppText> : null}
+      {children}
+    </>
+  );
+
+  return (
+    <Overlay label={title} onClose={onClose} ground={colors.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <View
+          style={[
+            styles.dialog,
+            large && styles.large,
+            { marginBottom: bottom + spacing.md, marginTop: top + spacing.md },
+          ]}
+        >
+          <Row gap={12} style={styles.head}>
+            {leading}
+            <AppText variant="heading" role="heading" aria-level={2} style={sharedStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="neutral" label={t("close")} onPress={onClose} />
+          </Row>
+          {large ? (
+            <View style={[styles.body, sharedStyles.fill]}>{body}</View>
+          ) : (
+            <ScrollArea contentContainerStyle={styles.body}>{body}</ScrollArea>
+          )}
+          {action || second || failure ? (
+            <Column gap={spacing.sm} style={styles.foot}>
+              {failure ? <Note tone="error" message={failure} /> : null}
+              <Row style={styles.buttons}>
+                {second && <Button {...second} variant="outlined" style={buttonStyle} />}
+                {action && <Button {...action} style={buttonStyle} />}
+              </Row>
+            </Column>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    alignItems: "center",
+    flex: 1,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  dialog: {
+    backgroundColor: colors.card,
+    borderRadius: radii.dialog,
+    boxShadow: shadows.floating,
+    flexShrink: 1,
+    maxWidth: 480,
+    width: "100%",
+  },
+  large: { flexGrow: 1, flexBasis: 0, maxHeight: 860, maxWidth: 1100 },
+  head: { padding: spacing.sm, paddingLeft: spacing.lg },
+  body: {
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 2,
+  },
+  foot: { paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+  buttons: { flexWrap: "wrap-reverse", justifyContent: "flex-end" },
+  shared: { flexGrow: 1 },
+});

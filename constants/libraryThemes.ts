@@ -1,0 +1,46 @@
+import { DefaultTheme, type Theme } from "@react-navigation/native";
+import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { colors, tones } from "./theme";
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  roundness: 1,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.actionText,
+    primaryContainer: tones.info.tint,
+    onPrimaryContainer: colors.heading,
+    secondary: colors.heading,
+    secondaryContainer: tones.info.tint,
+    onSecondaryContainer: colors.heading,
+    background: colors.screen,
+    surface: colors.card,
+    surfaceVariant: colors.faintLine,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    outlineVariant: colors.line,
+    error: colors.error,
+    backdrop: colors.scrim,
+    elevation: {
+      level0: "transparent",
+      level1: colors.card,
+      level2: colors.card,
+      level3: colors.card,
+      level4: colors.card,
+      level5: colors.card,
+    },
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.actionText,
+    background: colors.screen,
+    card: colors.card,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.error,
+  },
+};

@@ -1,0 +1,14 @@
+export { useApiForm } from "./useApiForm";
+export { useApiMutation, useDownload } from "./useApiMutation";
+export { apiQueryOptions, useApiQuery, usePagedQuery, useWholeList } from "./useApiQuery";
+export { useConfirm } from "./useConfirm";
+export { useDebounced } from "./useDebounced";
+export { useFormat, useToday } from "./useFormat";
+export { useIsShown } from "./useIsShown";
+export { useIsWide } from "./useIsWide";
+export { useLeaveGuard } from "./useLeaveGuard";
+export { useIsOnline, useServices } from "./useServices";
+export { useIdentity, useSession } from "./useSession";
+export { useSignOut } from "./useSignOut";
+export { useAppDispatch, useAppSelector } from "./useStore";
+export { useLanguage, useTexts } from "./useTexts";

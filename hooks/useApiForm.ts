@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { describeIssue } from "@shelftrail/domain/validation";
+import { useState } from "react";
+import { useForm, type DefaultValues, type FieldValues } from "react-hook-form";
+import type { z } from "zod";
+import { currentLanguage, i18n } from "../locales";
+import { errorMessage } from "../services/api/errorMessage";
+import { useLeaveGuard } from "./useLeaveGuard";
+
+interface Options<Typed, Sent> {
+  defaultValues: NoInfer<DefaultValues<Typed>>;
+  /** What it throws becomes the form's `failure`. It may leave the screen without a question. */
+  onSubmit(values: Sent): unknown;
+  /** Whether leaving with unsaved edits asks first. */
+  guard?: boolean;
+}
+
+/** A react-hook-form that is checked by the same schema as the server's, in the user's language. */
+export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
+  schema: z.ZodType<Sent, Typed>,
+  { defaultValues, onSubmit, guard = true }: Options<Typed, Sent>,
+) {
+  const form = useForm<Typed, unknown, Sent>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: (issue) => describeIssue(issue)[currentLanguage()] }),
+  });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const [refusal, setRefusal] = useState<string>();
+  const allowLeaving = useLeaveGuard(guard && isDirty && !isSubmitting);
+
+  const send = form.handleSubmit(async (values) => {
+    try {
+      allowLeaving();
+      await onSubmit(values);
+      form.reset(form.getValues(), { keepValues: true });
+    } catch (error) {
+      setRefusal(errorMessage(error));
+    }
+  });
+
+  async function submit() {
+    if (isSubmitting) return;
+    setRefusal(undefined);
+    await send();
+  }
+
+  const invalid = Object.keys(errors).length > 0;
+  return {
+    ...form,
+    submit,
+    saving: isSubmitting,
+    /** Why the last `submit` saved nothing, as a sentence. */
+    failure: invalid ? i18n.t("failure.checkFields") : refusal,
+    allowLeaving,
+  };
+}

@@ -1,0 +1,110 @@
+import type { Endpoint, RequestOf, ResponseOf } from "@shelftrail/domain/api/endpoint";
+import type { Page } from "@shelftrail/domain/api/fields";
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import type { QueryKey, UseQueryOptions } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { ApiClient } from "../services/api/client";
+import type { RequestParts } from "../services/api/transport";
+import { queryKeyOf } from "../services/queryService";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { useIsShown } from "./useIsShown";
+import { useServices } from "./useServices";
+
+interface CommonOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  /** Keeps the answer on the device, for use offline and after a restart. */
+  persist?: boolean;
+  /** Goes on showing the last answer while that of a changed request loads. */
+  keepPrevious?: boolean;
+}
+
+type Options<Data> = CommonOptions & Pick<UseQueryOptions<Data>, "refetchInterval">;
+type ItemOf<E> = ResponseOf<E> extends { items: (infer Item)[] } ? Item : never;
+
+const settingsOf = <Given extends CommonOptions>({ persist, keepPrevious, ...rest }: Given) => ({
+  ...(persist && { meta: { persist }, gcTime: Infinity }),
+  ...(keepPrevious && { placeholderData: keepPreviousData }),
+  ...rest,
+});
+
+const ask = <Reply>(api: ApiClient, endpoint: Endpoint, request: RequestParts) =>
+  api.call(endpoint, request) as Promise<Reply>;
+
+const withQuery = (request: RequestParts | undefined, more: object) => ({
+  ...request,
+  query: { ...(request?.query as object), ...more },
+});
+
+/** What `useApiQuery` runs, for prefetching or setting the same query. */
+export const apiQueryOptions = <E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  request?: RequestOf<E> & RequestParts,
+  options: Options<ResponseOf<E>> = {},
+) =>
+  queryOptions<ResponseOf<E>, Error, ResponseOf<E>, QueryKey>({
+    queryKey: queryKeyOf(endpoint, request),
+    queryFn: ({ signal }) => ask(api, endpoint, { ...request, signal }),
+    ...settingsOf(options),
+  });
+
+/** Reads an endpoint. It rests while its screen is hidden, and refetches if stale on return. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request?: RequestOf<E> & RequestParts,
+  options?: Options<ResponseOf<E>>,
+) {
+  const { api } = useServices();
+  return useQuery({
+    ...apiQueryOptions(api, endpoint, request, options),
+    subscribed: useIsShown(),
+  });
+}
+
+/** Reads a list a page at a time. `items` holds all that have loaded. */
+export function usePagedQuery<E extends Endpoint>(
+  endpoint: E,
+  request?: RequestOf<E> & RequestParts,
+  options?: CommonOptions & { refetchInterval?: number },
+) {
+  type Reply = ResponseOf<E> & Page<ItemOf<E>>;
+  const { api } = useServices();
+  const query = useInfiniteQuery({
+    queryKey: [...queryKeyOf(endpoint, request), "pages"],
+    queryFn: ({ signal, pageParam: cursor }) =>
+      ask<Reply>(api, endpoint, { ...withQuery(request, { cursor }), signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Reply) => page.nextCursor,
+    ...settingsOf({ keepPrevious: true, ...options }),
+    subscribed: useIsShown(),
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page): ItemOf<E>[] => page.items) ?? [], [pages]);
+  return { ...query, items };
+}
+
+/** Reads every page of a list that is known to be short, such as the choices of a field. */
+export function useWholeList<E extends Endpoint>(
+  endpoint: E,
+  request?: RequestOf<E> & RequestParts,
+  options: CommonOptions = {},
+) {
+  const { api } = useServices();
+  return useQuery<ItemOf<E>[]>({
+    queryKey: [...queryKeyOf(endpoint, request), "whole"],
+    async queryFn({ signal }) {
+      const items: ItemOf<E>[] = [];
+      let cursor: string | undefined;
+      do {
+        const paging = withQuery(request, { limit: LIMITS.pageSize, cursor });
+        const page = await ask<Page<ItemOf<E>>>(api, endpoint, { ...paging, signal });
+        items.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return items;
+    },
+    ...settingsOf(options),
+    subscribed: useIsShown(),
+  });
+}

@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useCallback, useEffect, useRef } from "react";
+import { Platform } from "react-native";
+import { useConfirm } from "./useConfirm";
+import { useTexts } from "./useTexts";
+
+/**
+ * Asks before edits are lost to Back, another section or a reload. Call the function that it
+ * gives just before leaving on purpose, such as after a save.
+ */
+export function useLeaveGuard(edited: boolean) {
+  const t = useTexts("common");
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const released = useRef(false);
+
+  usePreventRemove(edited, async ({ data }) => {
+    const leave =
+      released.current ||
+      (await confirm({
+        title: t("leave.title"),
+        message: t("leave.message"),
+        confirmLabel: t("leave.discard"),
+        cancelLabel: t("leave.stay"),
+        danger: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    released.current = false;
+    if (!edited || Platform.OS !== "web") return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, [edited]);
+
+  return useCallback(() => {
+    released.current = true;
+  }, []);
+}

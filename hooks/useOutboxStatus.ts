@@ -1,0 +1,7 @@
+import { useAppSelector } from "./useStore";
+
+/** What the app's frame needs of the outbox: the offline strip, the sync button and sign-out. */
+export function useOutboxStatus() {
+  const waiting = useAppSelector((state) => state.outbox.waiting);
+  return { waiting, sendNow: async () => {} };
+}

@@ -1,0 +1,6 @@
+export default {
+  version: "Version {{version}}",
+  signIn: "Sign in",
+  email: "E-mail",
+  password: "Password",
+};

@@ -1,0 +1,29 @@
+import account from "./account";
+import badge from "./badge";
+import common from "./common";
+import documents from "./documents";
+import field from "./field";
+import imports from "./imports";
+import proposals from "./proposals";
+import reports from "./reports";
+import routes from "./routes";
+import stores from "./stores";
+import team from "./team";
+import templates from "./templates";
+import week from "./week";
+
+export default {
+  account,
+  badge,
+  common,
+  documents,
+  field,
+  imports,
+  proposals,
+  reports,
+  routes,
+  stores,
+  team,
+  templates,
+  week,
+};

@@ -1,0 +1,3 @@
+import type english from "../en/badge";
+
+export default {} satisfies typeof english;

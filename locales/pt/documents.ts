@@ -1,0 +1,3 @@
+import type english from "../en/documents";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/field";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/imports";
+
+export default {} satisfies typeof english;

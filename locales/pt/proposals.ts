@@ -1,0 +1,3 @@
+import type english from "../en/proposals";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/reports";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/routes";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/stores";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/team";
+
+export default {} satisfies typeof english;

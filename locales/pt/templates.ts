@@ -1,0 +1,3 @@
+import type english from "../en/templates";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from "../en/week";
+
+export default {} satisfies typeof english;

@@ -1,0 +1,93 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState, type ComponentType, type ReactNode } from "react";
+import { APP_NAME } from "../constants/env";
+import { navigationTheme } from "../constants/libraryThemes";
+import { useAppSelector, useIdentity, useSession } from "../hooks";
+import AppFrame from "./AppFrame";
+import { linkingFor, pathOfState, stateOf } from "./links";
+import MoreScreen from "./MoreScreen";
+import { navigationRef, redirectToSection } from "./navigationRef";
+import { companionsFor, screenNamed, screensFor, type Viewer } from "./registry";
+import ScreenBoundary from "./ScreenBoundary";
+import { homeOf, isKeptSection } from "./sections";
+import TabBar from "./TabBar";
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+const withBoundary = ({ children }: { children: ReactNode }) => (
+  <ScreenBoundary>{children}</ScreenBoundary>
+);
+
+function Sections() {
+  const { role } = useSession().user;
+  return (
+    <Tabs.Navigator
+      initialRouteName={homeOf(role)}
+      backBehavior="fullHistory"
+      screenOptions={NO_HEADER}
+      screenLayout={withBoundary}
+      tabBar={(bar) => <TabBar {...bar} />}
+    >
+      {screensFor(role)
+        .filter(({ name }) => isKeptSection(name))
+        .map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      <Tabs.Screen name="MoreScreen" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+/** The path that the previous viewer leaves to the next: a link's target, or an interrupted screen. */
+function pathLeftBehind(signedOutOnPurpose: boolean) {
+  const spentLink = screenNamed(navigationRef.getCurrentRoute()?.name)?.access === "public";
+  return signedOutOnPurpose || spentLink ? "/" : pathOfState(navigationRef.getRootState());
+}
+
+function ViewerNavigator({ viewer }: { viewer: Viewer }) {
+  const signedOut = useAppSelector((state) => state.session.lastEnd === "signedOut");
+  const [ready, setReady] = useState(false);
+  const [start] = useState(() => ({
+    linking: linkingFor(viewer),
+    initialState: navigationRef.isReady() ? stateOf(pathLeftBehind(signedOut), viewer) : undefined,
+  }));
+
+  return (
+    <NavigationContainer
+      {...start}
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setReady(true)}
+      onUnhandledAction={redirectToSection}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
+      }}
+    >
+      <Stack.Navigator
+        initialRouteName={viewer ? "Sections" : homeOf(viewer)}
+        screenOptions={NO_HEADER}
+        screenLayout={withBoundary}
+        layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+      >
+        {viewer && <Stack.Screen name="Sections" component={Sections} />}
+        {screensFor(viewer)
+          .filter(({ name }) => !isKeptSection(name))
+          .map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+      </Stack.Navigator>
+      {ready &&
+        companionsFor(viewer).map(({ component: Companion }, index) => <Companion key={index} />)}
+    </NavigationContainer>
+  );
+}
+
+/** Holds only the screens that the signed-in role may open, and starts afresh when that changes. */
+export default function RootNavigator() {
+  const user = useIdentity()?.user;
+  return <ViewerNavigator key={`${user?.id} ${user?.role}`} viewer={user?.role ?? null} />;
+}

@@ -1,0 +1,63 @@
+import { findFocusedRoute, getPathFromState, getStateFromPath } from "@react-navigation/native";
+import type { InitialState, LinkingOptions } from "@react-navigation/native";
+import { Platform } from "react-native";
+import { APP_SCHEME, WEB_BASE_PATH } from "../constants/env";
+import type { StackParams } from "../types/navigation";
+import { ADDRESSES, mayOpen, screenNamed, type Viewer } from "./registry";
+import { homeOf, isKeptSection } from "./sections";
+
+export interface Place {
+  name: string;
+  params?: object;
+}
+
+const PATHS = { screens: Object.fromEntries(ADDRESSES.map(({ name, path }) => [name, path])) };
+const BASE = new RegExp(`^${WEB_BASE_PATH}(?=[/?]|$)`);
+
+const pathOfPlace = ({ name, params }: Place) =>
+  getPathFromState({ routes: [{ name, params }] }, PATHS);
+
+export function pathOfState(state: InitialState | undefined) {
+  const place = state && findFocusedRoute(state);
+  return place && screenNamed(place.name) ? pathOfPlace(place) : "/";
+}
+
+function readPath(path: string): Place | undefined {
+  try {
+    return getStateFromPath(path.replace(BASE, ""), PATHS)?.routes[0];
+  } catch {
+    // A broken percent-escape.
+    return undefined;
+  }
+}
+
+/** Where a path leads this viewer: there, to sign-in and then there, or else home. */
+export function placeOf(path: string, viewer: Viewer): Place {
+  const asked = readPath(path);
+  const screen = asked && screenNamed(asked.name);
+  if (!screen) return { name: homeOf(viewer) };
+  if (mayOpen(viewer, screen.access)) return { name: asked.name, params: asked.params };
+  if (!viewer) return { name: homeOf(viewer), params: { next: pathOfPlace(asked) } };
+  const { next = "/" } = (asked.params ?? {}) as { next?: unknown };
+  return placeOf(String(next), viewer);
+}
+
+/** The navigation state that shows a path, with somewhere for Back to lead. */
+export function stateOf(path: string, viewer: Viewer) {
+  const place = placeOf(path, viewer);
+  const home = homeOf(viewer);
+  if (!viewer) return { routes: place.name === home ? [place] : [{ name: home }, place] };
+
+  const sections = (shown: Place) => ({ name: "Sections", state: { routes: [shown] } });
+  if (isKeptSection(place.name)) return { routes: [sections(place)] };
+  const parent = screenNamed(screenNamed(place.name)?.parent);
+  const beneath =
+    parent && isKeptSection(parent.name) && mayOpen(viewer, parent.access) ? parent.name : home;
+  return { routes: [sections({ name: beneath }), place] };
+}
+
+export const linkingFor = (viewer: Viewer): LinkingOptions<StackParams> => ({
+  prefixes: [APP_SCHEME],
+  getStateFromPath: (path) => stateOf(path, viewer),
+  getPathFromState: (state) => (Platform.OS === "web" ? WEB_BASE_PATH : "") + pathOfState(state),
+});

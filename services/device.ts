@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+import { Platform } from "react-native";
+import type { Device } from ".";
+import { API_URL } from "../constants/env";
+import { deviceFiles } from "./fileService";
+import { createOnlineService } from "./onlineService";
+import { devicePhotos } from "./photos";
+import { devicePosition } from "./position";
+import type { KeyValueStore } from "./session/sessionStorage";
+
+/** The background task reads the tokens while the phone is locked. */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const secureStore: KeyValueStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+};
+
+export const realDevice = (apiUrl = API_URL): Device => ({
+  apiUrl,
+  storage: AsyncStorage,
+  secrets: Platform.OS === "web" ? undefined : secureStore,
+  online: createOnlineService(apiUrl),
+  files: deviceFiles,
+  position: devicePosition,
+  photos: devicePhotos,
+});

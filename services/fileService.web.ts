@@ -1,0 +1,15 @@
+import type { DownloadedFile, LocalFile } from "./api/client";
+
+const DOWNLOAD_START_MS = 60_000;
+
+export const deviceFiles = {
+  formPart: async ({ uri }: LocalFile) => (await fetch(uri)).blob(),
+
+  async save({ bytes, name, mime }: DownloadedFile) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mime }));
+    link.download = name;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  },
+};

@@ -1,0 +1,44 @@
+import type { AxiosAdapter } from "axios";
+import { currentLanguage } from "../locales";
+import { createApiClient } from "./api/client";
+import { createTransport } from "./api/transport";
+import type { FileService } from "./fileService";
+import type { OnlineService } from "./onlineService";
+import type { PhotoService } from "./photos";
+import type { PositionService } from "./position";
+import { createQueryService } from "./queryService";
+import { createSessionService } from "./session/sessionService";
+import type { KeyValueStore } from "./session/sessionStorage";
+
+/** All that the app takes from the phone or browser on which it runs. */
+export interface Device {
+  apiUrl: string;
+  /** Carries requests in place of the platform's own HTTP. */
+  adapter?: AxiosAdapter;
+  storage: KeyValueStore;
+  /** Absent in a browser, where an HttpOnly cookie holds the session. */
+  secrets?: KeyValueStore;
+  online: OnlineService;
+  files: FileService;
+  position: PositionService;
+  photos: PhotoService;
+}
+
+/** Built once by the entry point, for the app and the background task alike. */
+export function createServices(device: Device) {
+  const { apiUrl, adapter, storage, secrets, online, files } = device;
+  const transport = createTransport({
+    apiUrl,
+    adapter,
+    language: currentLanguage,
+    cookies: !secrets,
+    onSilence: online.recheck,
+  });
+  const session = createSessionService({ transport, storage, secrets });
+  const api = createApiClient({ transport, session, formPart: files.formPart });
+  const queries = createQueryService({ session, online, storage });
+
+  return { ...device, session, api, queries };
+}
+
+export type Services = ReturnType<typeof createServices>;

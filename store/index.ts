@@ -1,0 +1,37 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { i18n } from "../locales";
+import type { Services } from "../services";
+import { outboxSlice } from "./outboxSlice";
+import { preferencesChanged, preferencesSlice } from "./preferencesSlice";
+import { mirrorSession, sessionSlice } from "./sessionSlice";
+
+const PREFERENCES_KEY = "shelftrail.preferences";
+
+const reducer = combineSlices(sessionSlice, preferencesSlice, outboxSlice);
+
+/** Reads what the device remembers, and gives a store that follows the services from then on. */
+export async function openStore(services: Services) {
+  const { session, queries, storage } = services;
+  const store = configureStore({ reducer });
+  await Promise.allSettled([
+    storage
+      .getItem(PREFERENCES_KEY)
+      .then((saved) => store.dispatch(preferencesChanged(JSON.parse(saved ?? "{}")))),
+    session.restore().then(queries.restored),
+  ]);
+
+  let saved = store.getState().preferences;
+  store.subscribe(() => {
+    const { preferences } = store.getState();
+    const { language = i18n.language } = preferences;
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+    if (preferences === saved) return;
+    saved = preferences;
+    void Promise.allSettled([storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences))]);
+  });
+  mirrorSession(services, store.dispatch);
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof openStore>>;
+export type StoreState = ReturnType<typeof reducer>;

@@ -1,0 +1,53 @@
+import { jest } from "@jest/globals";
+
+export function memoryStore(values = new Map()) {
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+function switchableOnline() {
+  const listeners = new Set();
+  let online = true;
+  return {
+    isOnline: () => online,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    recheck() {},
+    set(next) {
+      online = next;
+      listeners.forEach((listener) => listener(next));
+    },
+  };
+}
+
+/** A phone that a test controls. */
+export const fakeDevice = () => ({
+  apiUrl: "",
+  storage: memoryStore(),
+  secrets: memoryStore(),
+  online: switchableOnline(),
+  files: { formPart: async ({ uri }) => new Blob([uri]), save: jest.fn(async () => {}) },
+  position: {
+    locate: jest.fn(async (near = { lat: -23.5614, lon: -46.6559 }) => ({
+      status: "found",
+      fix: { lat: near.lat, lon: near.lon, accuracyM: 10, mocked: false },
+      approximate: false,
+    })),
+    isAllowed: jest.fn(async () => true),
+    openSettings: jest.fn(async () => {}),
+  },
+  photos: {
+    pick: jest.fn(async () => [{ uri: "file:///cache/photo.jpg", width: 1600, height: 1200 }]),
+    recover: jest.fn(async () => []),
+  },
+});

@@ -1,0 +1,32 @@
+import "react-native-gesture-handler/jestSetup";
+import { jest } from "@jest/globals";
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Node has these and a phone's engine does not.
+for (const missing of [
+  "PluralRules",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "Locale",
+  "supportedValuesOf",
+]) {
+  delete Intl[missing];
+}
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/lib/module/mock"),
+);
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

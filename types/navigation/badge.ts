@@ -1,0 +1,4 @@
+export type BadgeParams = {
+  BadgeScreen: undefined;
+  BadgeCheckScreen: undefined;
+};

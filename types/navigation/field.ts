@@ -1,0 +1,6 @@
+export type FieldParams = {
+  TodayScreen: undefined;
+  VisitScreen: { visitId: string };
+  UnsentWorkScreen: undefined;
+  MyVisitsScreen: undefined;
+};

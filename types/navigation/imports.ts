@@ -1,0 +1,3 @@
+export type ImportsParams = {
+  SheetImportScreen: { kind: "stores" | "team" };
+};

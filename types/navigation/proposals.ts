@@ -1,0 +1,3 @@
+export type ProposalsParams = {
+  TeamPlannerScreen: { proposalId?: string } | undefined;
+};

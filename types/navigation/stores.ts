@@ -1,0 +1,5 @@
+export type StoresParams = {
+  StoresScreen: undefined;
+  StoreEditorScreen: { storeId?: string } | undefined;
+  PinReviewScreen: undefined;
+};

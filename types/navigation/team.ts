@@ -1,0 +1,6 @@
+export type TeamParams = {
+  TeamScreen: undefined;
+  InviteScreen: undefined;
+  MemberScreen: { userId: string };
+  CompanySettingsScreen: undefined;
+};

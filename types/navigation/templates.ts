@@ -1,0 +1,4 @@
+export type TemplatesParams = {
+  TemplatesScreen: undefined;
+  TemplateEditorScreen: { templateId?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type WeekParams = {
+  WeekBoardScreen: undefined;
+  SchedulesScreen: undefined;
+  AbsenceScreen: { promoterId?: string } | undefined;
+};
