@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { exception } from "./exceptions";
-import { day, id, instant } from "./fields";
+import { computedDay, day, id, instant } from "./fields";
 import { routeStatus } from "./routes";
 import { visitStatus } from "./visits";
 
@@ -74,7 +74,7 @@ export const getDashboard = defineEndpoint({
   response: dashboard,
 });
 
-const dayTally = z.object({ date: day, planned: z.int(), done: z.int(), skipped: z.int() });
+const dayTally = z.object({ date: computedDay, planned: z.int(), done: z.int(), skipped: z.int() });
 export type DayTally = z.infer<typeof dayTally>;
 
 export const getTrend = defineEndpoint({

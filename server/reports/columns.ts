@@ -29,12 +29,12 @@ export const amongVisitColumns = <Row extends AnyRow>(
   { title: words.storeCode, value: (row) => row.storeCode },
   { title: words.store, width: 34, value: (row) => row.storeName },
   { title: words.chain, width: 20, value: (row) => row.storeChain },
-  { title: words.status, value: (row) => STATUS_NAMES[row.status][language] },
+  { title: words.status, value: (row) => STATUS_NAMES[language][row.status] },
   ...own,
   {
     title: words.flags,
     width: 34,
-    value: (row) => row.flags.map((flag) => EXCEPTION_NAMES[flag][language]).join(", "),
+    value: (row) => row.flags.map((flag) => EXCEPTION_NAMES[language][flag]).join(", "),
   },
   { title: words.visitId, width: 38, value: (row) => row.id },
 ];

@@ -43,7 +43,7 @@ export async function drawCover(paper: Paper, book: Book) {
     [words.store, selection.storeId && photos.at(0)?.storeName],
     [words.chain, selection.chain],
     [words.promoter, selection.promoterId && photos.at(0)?.promoterName],
-    [words.status, selection.status && STATUS_NAMES[selection.status][language]],
+    [words.status, selection.status && STATUS_NAMES[language][selection.status]],
   ].filter((fact): fact is string[] => Boolean(fact[1]));
   facts.forEach(([label, value], i) => {
     const x = margin + ((i % 3) * TEXT_WIDTH) / 3;

@@ -14,7 +14,8 @@ const PIXELS_PER_POINT = 3;
 const shrink = ({ path }: BookPhoto) =>
   sharp(path, { autoOrient: true, failOn: "none" })
     .resize(Math.round(CELL_WIDTH * PIXELS_PER_POINT), HEIGHTS.upright * PIXELS_PER_POINT, {
-      fit: "inside", kernel: "cubic",
+      fit: "inside",
+      kernel: "cubic",
       withoutEnlargement: true,
     })
     .flatten({ background: INK.white })
@@ -44,7 +45,7 @@ export async function* drawPhotos(paper: Paper, book: Book, turnPage: () => void
   function caption(photo: BookPhoto, x: number, y: number) {
     const [day, time] = localTime(photo.takenAt).split(" ");
     const small = { size: 8.5, color: INK.muted, width: CELL_WIDTH };
-    const mark = photo.afterDeactivation && EXCEPTION_NAMES.after_deactivation[language];
+    const mark = photo.afterDeactivation && EXCEPTION_NAMES[language].after_deactivation;
     const about = [mark, !selection.brand && photo.brand, photo.label].filter(Boolean).join(" · ");
     write(paper, photo.storeName, x, y + 6, { bold: true, color: INK.heading, width: CELL_WIDTH });
     write(
