@@ -1,9 +1,12 @@
 // SQL that builds API records, so that a hot path needs one query. `v` is a row of visits.
 
-/** The photos of answer `a` whose bytes have arrived from the visit's own promoter. */
+/**
+ * The photos of answer `a` whose bytes have arrived from the visit's own promoter. The cast stands
+ * outside the comparison, where under row security it would keep the index from being used.
+ */
 export const PHOTO_URLS = `case when a.type = 'photo' and jsonb_typeof(a.value) = 'array' then array(
-    select '/media/' || cited from jsonb_array_elements_text(a.value) cited
-    where (select m.uploader_id from media m where m.id = cited::uuid) = v.promoter_id
+    select '/media/' || cited from unnest(array(select jsonb_array_elements_text(a.value))::uuid[]) cited
+    where (select m.uploader_id from media m where m.id = cited) = v.promoter_id
   ) else '{}' end`;
 
 const ANSWERS = `(

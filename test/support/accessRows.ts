@@ -32,9 +32,9 @@ export const OWNER_OR_OFFICE = { ...OWNER, admin: OK, supervisor: OK, foreignAdm
 export const OUR_MARK = "Zebrawood";
 
 /** A company with one of everything; `route` is `promoter`'s, published for today. */
-export async function createWorld(server) {
+export async function createWorld(server, companyId = undefined) {
   const named = { name: OUR_MARK };
-  const agency = await server.agency(named);
+  const agency = await server.agency({ ...named, id: companyId });
   const [supervisor, promoter, otherPromoter] = await Promise.all(
     ["supervisor", "promoter", "promoter"].map((role) => agency.user(role, named)),
   );

@@ -27,16 +27,15 @@ let serial = 0;
 /** A company whose rows are put straight into the database, for tests of something else. */
 export async function createAgency(
   server,
-  { name = "Vitrine Trade", timezone = "America/Sao_Paulo" } = {},
+  { id = randomUUID(), name = "Vitrine Trade", timezone = "America/Sao_Paulo" } = {},
 ) {
-  const id = randomUUID();
   const tokens = createTokens(server.services);
   const inCompany = (work) => server.services.database.inCompany(id, work);
   const insertAll = (table, rows) =>
     inCompany(({ db }) => db.insertInto(table).values(rows).returningAll().execute());
   const insert = async (table, row) => (await insertAll(table, row))[0];
   const today = () => dayIn(timezone, server.clock.now());
-  await insert("companies", { name, timezone });
+  await inCompany(({ db }) => db.insertInto("companies").values({ name, timezone }).onConflict((existing) => existing.doNothing()).execute());
 
   /** An active user with `PASSWORD`, and a client (`call`, `send`, `upload`) whose token is always fresh. */
   async function user(role, fields = {}) {
