@@ -13,6 +13,7 @@ import {
   longitude,
   pageOf,
   pageQuery,
+  queryFlag,
   text,
   timeOfDay,
 } from "./fields";
@@ -51,7 +52,10 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 /** A user as the office sees them. */
-export const member = user.extend({ badge: badgeSummary.nullable() });
+export const member = user.extend({
+  supervisorName: z.string().nullable(),
+  badge: badgeSummary.nullable(),
+});
 export type Member = z.infer<typeof member>;
 
 /** A photo to approve, or a badge that has expired or soon will. */
@@ -69,6 +73,7 @@ export const listUsers = defineEndpoint({
     status: userStatus.optional(),
     supervisorId: id.optional(),
     attention: attention.optional(),
+    withInactive: queryFlag.default(true),
   }),
   response: pageOf(member),
 });

@@ -51,7 +51,7 @@ export const invite = handle(inviteUser, async ({ tx, actor, body }) => {
     .catch(onEmailTaken);
   checkSaved(user);
   await invitePeople(tx, actor.id, [user.id]);
-  return { ...(await loadUser(tx, user.id)), badge: null };
+  return loadMember(tx, user.id, actor.today);
 });
 
 export const inviteAgain = handleInSteps(

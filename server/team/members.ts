@@ -20,8 +20,15 @@ const currentBadge = sql<BadgeSummary | null>`(
   select json_build_object('id', b.id, 'issuedAt', issued_at, 'validUntil', valid_until, 'status', b.status)
   from badges b where user_id = users.id and not replaced)`;
 
+const supervisorName = sql<
+  string | null
+>`(select s.name from users s where s.id = users.supervisor_id)`;
+
 const selectMembers = ({ db }: Tx) =>
-  db.selectFrom("users").selectAll().select(currentBadge.as("badge"));
+  db
+    .selectFrom("users")
+    .selectAll()
+    .select([currentBadge.as("badge"), supervisorName.as("supervisorName")]);
 
 const asOf = (today: string, { badge, ...user }: Member): Member => ({
   ...user,
@@ -49,6 +56,7 @@ export const showMember = handle(getUser, ({ tx, actor, params }) =>
 export const listMembers = handle(listUsers, async ({ tx, actor: { today }, query }) => {
   const { role, status, supervisorId, attention } = query;
   let select = selectMembers(tx).where((eb) => eb.and({ role, status, supervisorId }));
+  if (!query.withInactive) select = select.where("status", "<>", "inactive");
   if (attention) select = select.where(needs(today)[attention]);
   for (const word of query.q?.match(/\S+/g) ?? [])
     select = select.where(sql`strpos(name_key || ' ' || email, fold_name(${word}))`, ">", 0);
