@@ -1,10 +1,5 @@
 import type { Step, StepInput } from "../api/templates";
-
-const folded = (brand: string) =>
-  brand
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+import { folded } from "./folded";
 
 /** Letter case and accents do not make another brand. */
 export const isSameBrand = (a: string, b: string) => folded(a) === folded(b);

@@ -1,0 +1,7 @@
+/** Text without letter case or accents, for comparing and searching names. */
+export const folded = (text: string) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
