@@ -24,6 +24,7 @@ export const realDevice = (apiUrl = API_URL): Device => ({
   secrets: Platform.OS === "web" ? undefined : secureStore,
   online: createOnlineService(apiUrl),
   files: deviceFiles,
+  mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   position: devicePosition,
   photos: devicePhotos,
 });

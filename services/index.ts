@@ -20,6 +20,8 @@ export interface Device {
   secrets?: KeyValueStore;
   online: OnlineService;
   files: FileService;
+  /** Without one, maps are drawn as a plain plot. */
+  mapboxToken?: string;
   position: PositionService;
   photos: PhotoService;
 }

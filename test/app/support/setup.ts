@@ -30,3 +30,12 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+jest.mock("@rnmapbox/maps", () => ({
+  ...Object.fromEntries(
+    ["MapView", "Camera", "MarkerView", "PointAnnotation", "ShapeSource"]
+      .concat(["CircleLayer", "FillLayer", "LineLayer", "SymbolLayer"])
+      .map((name) => [name, name]),
+  ),
+  setAccessToken: jest.fn(async (token) => token),
+  setTelemetryEnabled: jest.fn(),
+}));

@@ -1,0 +1,196 @@
+import {
+  listStorePoints,
+  listStores,
+  MOST_STORE_POINTS,
+  type Store,
+  type StoreFilter,
+  type StorePoint,
+} from "@shelftrail/domain/api/stores";
+import type { Point } from "@shelftrail/domain/rules/geo";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { sharedStyles } from "../constants/styles";
+import { spacing } from "../constants/theme";
+import { useApiMutation, useIsWide, usePagedQuery, useTexts } from "../hooks";
+import { useStorePoints } from "../hooks/useStores";
+import {
+  Button,
+  CheckboxField,
+  Column,
+  Dialog,
+  errorMessage,
+  IconButton,
+  PagedList,
+  Row,
+  SearchBox,
+} from ".";
+import ChainSelect from "./ChainSelect";
+import { TrailMap } from "./map";
+
+interface Props {
+  visible?: boolean;
+  onClose(): void;
+  /** The stores in the order in which they were chosen. `onClose` follows. */
+  onPick(stores: StorePoint[]): void;
+  /** Already added: shown as such, and not offered again. */
+  takenIds?: Iterable<string>;
+  /** How many more may be chosen. */
+  most?: number;
+  /** The route so far, drawn to help choose stores along it. */
+  near?: readonly Point[];
+}
+
+function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, near }: Props) {
+  const t = useTexts("stores");
+  const wide = useIsWide();
+  const [filter, setFilter] = useState<StoreFilter>({});
+  const [onMap, setOnMap] = useState(false);
+  const [chosen, setChosen] = useState<StorePoint[]>([]);
+  const [failure, setFailure] = useState<string>();
+  const list = usePagedQuery(listStores, { query: filter });
+  const points = useStorePoints(filter);
+  const fetchAll = useApiMutation(listStorePoints, { invalidates: [] });
+  const [taken] = useState(() => new Set(takenIds));
+  const ticked = useMemo(() => new Set([...taken, ...chosen.map(({ id }) => id)]), [taken, chosen]);
+  const total = points.query.data?.total ?? 0;
+
+  function choose(stores: StorePoint[]) {
+    setFailure(stores.length > most ? t("picker.tooMany", { count: most }) : undefined);
+    if (stores.length <= most) setChosen(stores);
+  }
+  function toggle(store: StorePoint | undefined) {
+    if (store)
+      choose(
+        ticked.has(store.id) ? chosen.filter(({ id }) => id !== store.id) : [...chosen, store],
+      );
+  }
+  const chooseAll = (within?: StoreFilter) =>
+    fetchAll.mutate(
+      {
+        query: { ...filter, ...within, limit: Math.min(MOST_STORE_POINTS, most + taken.size + 1) },
+      },
+      {
+        onSuccess: ({ items }) => choose([...chosen, ...items.filter(({ id }) => !ticked.has(id))]),
+        onError: (error) => setFailure(errorMessage(error)),
+      },
+    );
+  function finish() {
+    onPick(chosen);
+    onClose();
+  }
+
+  const row = (store: Store) => (
+    <CheckboxField
+      label={store.name}
+      hint={
+        taken.has(store.id)
+          ? t("picker.taken")
+          : [store.code, store.chain, store.address].filter(Boolean).join(" · ")
+      }
+      disabled={taken.has(store.id)}
+      value={ticked.has(store.id)}
+      onChange={() => toggle(store)}
+    />
+  );
+  const bulk = { variant: "text", compact: true, disabled: fetchAll.isPending } as const;
+
+  return (
+    <Dialog
+      large
+      title={t("picker.title")}
+      onClose={onClose}
+      failure={failure}
+      action={{
+        label: chosen.length ? t("picker.add", { count: chosen.length }) : t("common:add"),
+        disabled: chosen.length === 0,
+        onPress: finish,
+      }}
+    >
+      <Column fill gap={spacing.xs}>
+        <Row wrap>
+          <SearchBox
+            label={t("search")}
+            autoFocus={wide}
+            value={filter.q}
+            onChange={(q) => setFilter({ ...filter, q })}
+            style={styles.search}
+          />
+          <ChainSelect
+            value={filter.chain}
+            onChange={(chain) => setFilter({ ...filter, chain })}
+            style={styles.chain}
+          />
+          {!wide && (
+            <IconButton
+              tone="info"
+              icon={onMap ? "format-list-bulleted" : "map-outline"}
+              label={t(onMap ? "showList" : "showMap")}
+              onPress={() => setOnMap(!onMap)}
+            />
+          )}
+        </Row>
+        <Row spread gap={0}>
+          <Row gap={0}>
+            {total > 1 && (wide || !onMap) && (
+              <Button
+                {...bulk}
+                label={t("picker.allMatching", { count: total })}
+                onPress={() => chooseAll()}
+              />
+            )}
+            {total > 1 && (wide || onMap) && (
+              <Button
+                {...bulk}
+                label={t("picker.allInView")}
+                onPress={() => chooseAll(points.area)}
+              />
+            )}
+          </Row>
+          {chosen.length > 0 && (
+            <Button {...bulk} label={t("picker.none")} onPress={() => choose([])} />
+          )}
+        </Row>
+        <View style={styles.panes}>
+          {(wide || !onMap) && (
+            <View style={sharedStyles.fill}>
+              <PagedList
+                query={list}
+                keyOf={(store) => store.id}
+                renderCard={row}
+                filtered={Boolean(filter.q || filter.chain)}
+                empty={{
+                  icon: "storefront-outline",
+                  title: t("empty.title"),
+                  message: t("picker.empty"),
+                }}
+              />
+            </View>
+          )}
+          {(wide || onMap) && (
+            <TrailMap
+              {...points.map}
+              fills
+              label={t("mapOfStores")}
+              routes={near && [{ id: "near", points: near }]}
+              selectedIds={ticked}
+              onPress={(id) => toggle(points.map.stores.find((store) => store.id === id))}
+              style={styles.map}
+            />
+          )}
+        </View>
+      </Column>
+    </Dialog>
+  );
+}
+
+/** A dialog for choosing many stores by search, chain or map. It opens empty each time. */
+export default function StorePicker({ visible = true, ...props }: Props) {
+  return visible ? <OpenPicker {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  search: { flexBasis: 240, flexGrow: 3 },
+  chain: { flexBasis: 180, flexGrow: 1 },
+  panes: { flex: 1, flexDirection: "row", gap: spacing.lg },
+  map: { flex: 1.3 },
+});

@@ -1,0 +1,2 @@
+export { routeColor } from "../../constants/mapTheme";
+export { default as TrailMap } from "./TrailMap";
