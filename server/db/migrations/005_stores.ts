@@ -1,14 +1,7 @@
 import { companyRowsOnly } from "../rowSecurity";
 
-export default String.raw`
+export default `
 create extension if not exists pg_trgm;
-
--- Lower-case words without accents or punctuation, the same under every database locale.
-create function plain_words(written text) returns text language sql immutable parallel safe
-  return btrim(regexp_replace(
-    regexp_replace(
-      lower(normalize(written, nfkd) collate "und-x-icu") collate "C", '[\u0300-\u036f''\u2019]', '', 'g'),
-    '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u206f]+', ' ', 'g'));
 
 create table stores (
   company_id uuid not null default current_company() references companies on delete cascade,
