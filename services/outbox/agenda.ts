@@ -67,16 +67,14 @@ export function itemsByVisit(items: readonly OutboxItem[]) {
 const sameList = (a: readonly unknown[], b: readonly unknown[]) =>
   a.length === b.length && a.every((each, i) => each === b[i]);
 
+const lastAgendaOf = new WeakMap<Today, Agenda>();
+
 /**
- * The server's last state with the outbox laid over it. A stop that has not changed since
- * `previous` is the same object, so that its row need not be drawn again.
+ * The server's last state with the outbox laid over it. A stop that has not changed since the
+ * last call is the same object, so that its row need not be drawn again.
  */
-export function buildAgenda(
-  plan: Today | undefined,
-  work: OwnWork,
-  zone: string,
-  previous?: Agenda,
-): Agenda {
+export function buildAgenda(plan: Today | undefined, work: OwnWork, zone: string): Agenda {
+  const previous = plan && lastAgendaOf.get(plan);
   const bases = plannedStops(plan);
   const unsentOf = itemsByVisit(work.items);
   const confirmed = new Map(work.confirmed.map((record) => [record.id, record]));
@@ -102,7 +100,9 @@ export function buildAgenda(
       sameList(before.unsent, unsent);
     stops.set(id, unchanged ? before : layOver({ ...basis, held }, unsent));
   }
-  return { stops, spentIds };
+  const agenda = { stops, spentIds };
+  if (plan) lastAgendaOf.set(plan, agenda);
+  return agenda;
 }
 
 /** A day's route in order, and the visits that were worked that day but have left it. */

@@ -54,10 +54,23 @@ export function createAnswers(journal: Journal, queue: Queue, files: PhotoFiles)
     return unfit;
   }
 
+  const noteCamera = (stop: StopBasis, step: StepRef, photoIds: string[]) =>
+    journal.put("camera", [{ ...CAMERA, ...placeOf(stop, step), photoIds }]);
+
+  /** Cites the photos whose files were kept just before the app was killed. */
+  async function finishAttaching(stop: StopBasis, camera: RecordOf<"camera">) {
+    const before = photoIdsOf(queue.current(stop).visit, camera);
+    const ids = [];
+    for (const id of camera.photoIds)
+      if (!before.includes(id) && (await files.uriOf(id))) ids.push(id);
+    if (ids.length > 0) await give(stop, camera, [...before, ...ids], ids);
+  }
+
   async function attach(stop: StopBasis, step: StepRef, photos: { uri: string }[]) {
     const before = photoIdsOf(queue.current(stop).visit, step);
     const ids = photos.slice(0, LIMITS.photosPerStep - before.length).map(() => uuid());
     if (ids.length === 0) return;
+    await noteCamera(stop, step, ids);
     try {
       for (const [i, id] of ids.entries()) await files.keep(id, photos[i].uri);
       await give(stop, step, [...before, ...ids], ids);
@@ -100,16 +113,21 @@ export function createAnswers(journal: Journal, queue: Queue, files: PhotoFiles)
     async addPhotos(stop: StopBasis, step: StepRef, picking: Picking) {
       await queue.save(async () => {
         await queue.markStarted(stop);
-        await journal.put("camera", [{ ...CAMERA, ...placeOf(stop, step) }]);
+        await noteCamera(stop, step, []);
       });
       await receive(stop, step, picking);
     },
 
     /** Gives the step for which the camera was open the photo that the system kept. */
     async recoverPhotos(recovering: Picking) {
-      const step = await queue.save(async () => journal.get("camera", CAMERA.id));
-      const started = step && journal.get("started", step.visitId);
-      if (started) await receive({ ...started, held: started.visit }, step, recovering);
+      const camera = await queue.save(async () => journal.get("camera", CAMERA.id));
+      const started = camera && journal.get("started", camera.visitId);
+      if (!started) return;
+      const stop = { ...started, held: started.visit };
+      await receive(stop, camera, async () => {
+        await queue.save(() => finishAttaching(stop, camera));
+        return recovering();
+      });
     },
 
     removePhoto: (stop: StopBasis, step: StepRef, id: string) =>

@@ -77,8 +77,8 @@ export const RECORDS = {
   confirmed: heldVisit,
   /** What is typed in a field that has not been left yet. */
   draft: stepOfVisit.extend({ id: z.string(), text: z.string(), language: z.enum(LANGUAGES) }),
-  /** The step for which the camera is open. */
-  camera: stepOfVisit.extend({ id: z.string() }),
+  /** The step for which the camera is open, and then the photos that are being filed under it. */
+  camera: stepOfVisit.extend({ id: z.string(), photoIds: z.array(z.string()) }),
   /** A photo that the server has. Its file stays, to be shown, until the visit ends. */
   copy: z.object({ id: z.string(), visitId: z.string() }),
 };

@@ -1,6 +1,6 @@
 import type { ChangeOf } from "@shelftrail/domain/api/sync";
 import { missingSteps } from "@shelftrail/domain/rules/steps";
-import { stepsMissing } from "@shelftrail/domain/rules/visitWork";
+import { anotherVisitOpen, stepsMissing } from "@shelftrail/domain/rules/visitWork";
 import type { OwnWork } from "./agenda";
 import { createAnswers } from "./answers";
 import { stateOf, visitIdOf, type OutboxItem } from "./format";
@@ -104,8 +104,12 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
     ...answers.actions,
     state: () => state,
 
-    checkIn: (stop: StopBasis, position: Position | null) =>
-      queue.save(() => queue.add({ type: "checkin", ...about(stop), ...position }, { stop })),
+    /** `isBarred` is asked at the last moment, since finding a position takes long enough for another check-in. */
+    checkIn: (stop: StopBasis, position: Position | null, isBarred = () => false) =>
+      queue.save(async () => {
+        if (isBarred()) throw anotherVisitOpen();
+        await queue.add({ type: "checkin", ...about(stop), ...position }, { stop });
+      }),
 
     /** Rejects with `details.missing` while a step is unanswered or its typed text does not fit. */
     checkOut: (stop: StopBasis) =>

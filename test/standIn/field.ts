@@ -1,0 +1,160 @@
+import { getDocument, listDocuments, markDocumentRead } from "@shelftrail/domain/api/documents";
+import { getVisit, listVisits } from "@shelftrail/domain/api/history";
+import {
+  downloadMedia,
+  mediaIdTaken,
+  mediaType,
+  mediaUrlOf,
+  uploadMedia,
+} from "@shelftrail/domain/api/media";
+import { notFound } from "@shelftrail/domain/api/problems";
+import { checkIn, checkOut, saveAnswer, skipVisit, sync } from "@shelftrail/domain/api/sync";
+import { getToday } from "@shelftrail/domain/api/today";
+import { Problem } from "@shelftrail/domain/problem";
+import { hasExpired } from "@shelftrail/domain/rules/documents";
+import { judgeBatch, readBatch, resultOf } from "@shelftrail/domain/rules/syncBatch";
+import { page } from "./rows";
+
+const SINGLE_CALLS = { checkin: checkIn, answer: saveAnswer, checkout: checkOut, skip: skipVisit };
+
+function withId(list, id) {
+  const found = list.find((row) => row.id === id);
+  if (!found) throw notFound();
+  return found;
+}
+
+export function fieldRoutes(rows, clock) {
+  const isOnPlan = (visit) =>
+    !visit.cancelled && rows.routes.need(visit.routeId).published === true;
+  const photosIn = ({ value }) => (Array.isArray(value) ? value : []);
+
+  function detailOf(visit) {
+    const store = rows.stores.need(visit.storeId);
+    const answers = visit.answers.map((answer) => ({
+      ...answer,
+      photoUrls: photosIn(answer)
+        .filter((id) => rows.media.has(id))
+        .map(mediaUrlOf),
+    }));
+    return {
+      ...visit,
+      answers,
+      store,
+      storeName: store.name,
+      storeChain: store.chain,
+      storeAddress: store.address,
+      promoterName: rows.users.need(visit.promoterId).name,
+      photosTaken: answers.flatMap(photosIn).length,
+      photosReceived: answers.flatMap(({ photoUrls }) => photoUrls).length,
+      templates: rows.templates.where(({ id }) => visit.templateIds.includes(id)),
+      exceptions: [],
+    };
+  }
+
+  const visitsFor = (user) =>
+    rows.visits
+      .where(({ promoterId }) => user.role !== "promoter" || promoterId === user.id)
+      .map(detailOf);
+
+  const documentsFor = (user) =>
+    rows.documents
+      .where(
+        (document) =>
+          user.role !== "promoter" ||
+          (!hasExpired(document, rows.today()) &&
+            (document.audience === "all" || document.promoterIds.includes(user.id))),
+      )
+      .map((document) => ({
+        ...document,
+        readAt: document.reads.find(({ userId }) => userId === user.id)?.readAt ?? null,
+      }));
+
+  function markRead(user, id, at = clock.now().toISOString()) {
+    const { readAt, reads } = withId(documentsFor(user), id);
+    if (!readAt) rows.documents.edit(id, { reads: [...reads, { userId: user.id, readAt: at }] });
+  }
+
+  function takeBatch(user, changes, sentAt) {
+    const held = rows.visits.where(({ promoterId }) => promoterId === user.id);
+    const { verdicts, visits, reads } = judgeBatch(readBatch(changes), {
+      now: clock.now(),
+      sentAt,
+      timezone: rows.company.timezone,
+      deactivatedAt: null,
+      ledger: rows.ledger,
+      visits: held.map((visit) => ({
+        visit,
+        store: rows.stores.need(visit.storeId),
+        onPlan: isOnPlan(visit),
+        editedTemplateIds: [],
+      })),
+      templates: rows.templateVersions,
+      documentIds: documentsFor(user).map(({ id }) => id),
+      mediaIds: [],
+    });
+    for (const { sent, outcome } of verdicts)
+      if (outcome === "applied") rows.ledger.push(sent.clientId);
+    for (const [id, visit] of visits) if (!held.includes(visit)) rows.editVisit(id, visit);
+    for (const { documentId, at } of reads) markRead(user, documentId, at);
+    const named = verdicts.map(({ sent }) => sent.visitId);
+    return { verdicts, visits: visitsFor(user).filter(({ id }) => named.includes(id)) };
+  }
+
+  function wholeBatch({ user, body, language }) {
+    const { verdicts, visits } = takeBatch(user, body.changes, body.sentAt);
+    return { results: verdicts.map((verdict) => resultOf(verdict, language)), visits };
+  }
+
+  const batchOfOne = ([type, endpoint]) => [
+    endpoint,
+    ({ user, params, body }) => {
+      const { verdicts, visits } = takeBatch(user, [{ ...body, type, visitId: params.id }]);
+      if (verdicts[0].outcome instanceof Problem) throw verdicts[0].outcome;
+      return visits[0];
+    },
+  ];
+
+  function today({ user }) {
+    const date = rows.today();
+    const isShown = (visit) =>
+      visit.date < date
+        ? visit.status === "checked_in"
+        : !isOnPlan(visit) && visit.status !== "pending";
+    return {
+      date,
+      routes: rows.routes
+        .where((route) => route.promoterId === user.id && route.published && route.date >= date)
+        .map(({ id }) => rows.routeDetail(id))
+        .map((route) => ({ ...route, visits: route.visits.map(detailOf) })),
+      otherVisits: visitsFor(user).filter(isShown),
+      stores: rows.stores.where(),
+      templates: rows.templates.where(),
+      earlierTemplates: rows.templateVersions.filter((old) => rows.templates.get(old.id) !== old),
+    };
+  }
+
+  function upload({ body, file }) {
+    const stored =
+      rows.media.get(body.id) ??
+      rows.media.add({
+        id: body.id,
+        bytes: file.buffer,
+        mime: mediaType.catch("image/jpeg").parse(file.mimetype),
+      });
+    if (!stored.bytes.equals(file.buffer)) throw mediaIdTaken();
+    return { ...stored, url: mediaUrlOf(stored.id) };
+  }
+
+  return [
+    [getToday, today],
+    [sync, wholeBatch],
+    ...Object.entries(SINGLE_CALLS).map(batchOfOne),
+    [listVisits, ({ user }) => page(visitsFor(user).sort((a, b) => b.date.localeCompare(a.date)))],
+    [getVisit, ({ user, params }) => withId(visitsFor(user), params.id)],
+    [uploadMedia, upload],
+    [downloadMedia, ({ params }) => rows.media.need(params.id).bytes],
+    [listDocuments, ({ user }) => page(documentsFor(user))],
+    [getDocument, ({ user, params }) => withId(documentsFor(user), params.id)],
+    [markDocumentRead, ({ user, params, body }) => markRead(user, params.id, body.at)],
+  ];
+}
