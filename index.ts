@@ -4,7 +4,9 @@ import { createElement } from "react";
 import App from "./App";
 import { createServices } from "./services";
 import { realDevice } from "./services/device";
+import { sendInBackground } from "./services/outbox/background";
 
 const services = createServices(realDevice());
+sendInBackground(services);
 
 registerRootComponent(() => createElement(App, { services }));

@@ -5,6 +5,7 @@ import type { Device } from ".";
 import { API_URL } from "../constants/env";
 import { deviceFiles } from "./fileService";
 import { createOnlineService } from "./onlineService";
+import { photoFiles } from "./outbox/photoFiles";
 import { devicePhotos } from "./photos";
 import { devicePosition } from "./position";
 import type { KeyValueStore } from "./session/sessionStorage";
@@ -27,4 +28,5 @@ export const realDevice = (apiUrl = API_URL): Device => ({
   mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   position: devicePosition,
   photos: devicePhotos,
+  photoFiles,
 });

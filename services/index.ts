@@ -4,6 +4,9 @@ import { createApiClient } from "./api/client";
 import { createTransport } from "./api/transport";
 import type { FileService } from "./fileService";
 import type { OnlineService } from "./onlineService";
+import { createOutboxService } from "./outbox/outboxService";
+import type { KeyValueStorage, PhotoFiles } from "./outbox/ports";
+import { tabs } from "./outbox/tabs";
 import type { PhotoService } from "./photos";
 import type { PositionService } from "./position";
 import { createQueryService } from "./queryService";
@@ -15,7 +18,7 @@ export interface Device {
   apiUrl: string;
   /** Carries requests in place of the platform's own HTTP. */
   adapter?: AxiosAdapter;
-  storage: KeyValueStore;
+  storage: KeyValueStore & KeyValueStorage;
   /** Absent in a browser, where an HttpOnly cookie holds the session. */
   secrets?: KeyValueStore;
   online: OnlineService;
@@ -24,6 +27,7 @@ export interface Device {
   mapboxToken?: string;
   position: PositionService;
   photos: PhotoService;
+  photoFiles: PhotoFiles;
 }
 
 /** Built once by the entry point, for the app and the background task alike. */
@@ -39,8 +43,16 @@ export function createServices(device: Device) {
   const session = createSessionService({ transport, storage, secrets });
   const api = createApiClient({ transport, session, formPart: files.formPart });
   const queries = createQueryService({ session, online, storage });
+  const outbox = createOutboxService({
+    session,
+    api,
+    online,
+    storage,
+    files: device.photoFiles,
+    tabs,
+  });
 
-  return { ...device, session, api, queries };
+  return { ...device, session, api, queries, outbox };
 }
 
 export type Services = ReturnType<typeof createServices>;

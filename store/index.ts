@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { i18n } from "../locales";
 import type { Services } from "../services";
-import { outboxSlice } from "./outboxSlice";
+import { mirrorOutbox, outboxSlice } from "./outboxSlice";
 import { preferencesChanged, preferencesSlice } from "./preferencesSlice";
 import { mirrorSession, sessionSlice } from "./sessionSlice";
 
@@ -30,6 +30,7 @@ export async function openStore(services: Services) {
     void Promise.allSettled([storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences))]);
   });
   mirrorSession(services, store.dispatch);
+  mirrorOutbox(services, store.dispatch);
   return store;
 }
 

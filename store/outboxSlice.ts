@@ -1,7 +1,15 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type Dispatch, type PayloadAction } from "@reduxjs/toolkit";
+import type { Services } from "../services";
+import { NO_OUTBOX, type OutboxState } from "../services/outbox/outbox";
 
 export const outboxSlice = createSlice({
   name: "outbox",
-  initialState: { waiting: 0 },
-  reducers: {},
+  initialState: NO_OUTBOX,
+  reducers: { changed: (_, { payload }: PayloadAction<OutboxState>) => payload },
 });
+
+export function mirrorOutbox({ outbox }: Services, dispatch: Dispatch) {
+  const mirror = () => dispatch(outboxSlice.actions.changed(outbox.state()));
+  mirror();
+  return outbox.subscribe(mirror);
+}

@@ -1,5 +1,5 @@
 export type FieldParams = {
-  TodayScreen: undefined;
+  TodayScreen: { date?: string } | undefined;
   VisitScreen: { visitId: string };
   UnsentWorkScreen: undefined;
   MyVisitsScreen: undefined;

@@ -30,6 +30,14 @@ function switchableOnline() {
   };
 }
 
+function memoryPhotoFiles(uris = new Map()) {
+  return {
+    keep: async (id) => void uris.set(id, `file:///documents/${id}.jpg`),
+    uriOf: async (id) => uris.get(id) ?? null,
+    remove: async (id) => void uris.delete(id),
+  };
+}
+
 /** A phone that a test controls. */
 export const fakeDevice = () => ({
   apiUrl: "",
@@ -46,6 +54,7 @@ export const fakeDevice = () => ({
     isAllowed: jest.fn(async () => true),
     openSettings: jest.fn(async () => {}),
   },
+  photoFiles: memoryPhotoFiles(),
   photos: {
     pick: jest.fn(async () => [{ uri: "file:///cache/photo.jpg", width: 1600, height: 1200 }]),
     recover: jest.fn(async () => []),

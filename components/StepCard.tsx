@@ -1,0 +1,124 @@
+import type { Step } from "@shelftrail/domain/api/templates";
+import type { AnswerValue } from "@shelftrail/domain/api/visits";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { isAnswered } from "@shelftrail/domain/rules/steps";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { sharedStyles } from "../constants/styles";
+import { spacing, tones } from "../constants/theme";
+import { useTexts } from "../hooks";
+import { useTypedAnswer, type Typing } from "../hooks/useTypedAnswer";
+import { AppText, Card, CheckboxField, Icon, RadioField, Row, SourceTiles, TextField } from ".";
+
+const KEYBOARDS = {
+  number: { inputMode: "decimal", enterKeyHint: "done", maxLength: 12 },
+  text: { multiline: true, maxLength: LIMITS.textAnswerLength },
+} as const;
+
+interface Props {
+  step: Step;
+  value: AnswerValue;
+  onAnswer(value: AnswerValue): unknown;
+  /** Takes over from `onAnswer` for what is typed. */
+  typing?: Typing;
+  /** Highlights the step until it has an answer that fits. */
+  blocking?: boolean;
+  /** Why the last answer was not saved. */
+  failure?: string;
+  /** A photo step's pictures and controls. Without them it shows its sources, switched off. */
+  photos?: ReactNode;
+}
+
+/** One step of a task template, as the promoter fills it in. */
+export default function StepCard({
+  step,
+  value,
+  onAnswer,
+  typing,
+  blocking,
+  failure,
+  photos,
+}: Props) {
+  const t = useTexts("field");
+  const { label, type } = step;
+  const typed = useTypedAnswer(step, value, typing ?? { onLeave: onAnswer });
+  const missing = blocking && step.required && !isAnswered(typed.value);
+  const error =
+    failure ??
+    (blocking || !typed.editing ? typed.error : undefined) ??
+    (missing ? t(`step.missing.${type}`) : undefined);
+
+  const mark =
+    isAnswered(value) && !typed.unsaved ? (
+      <Row gap={3} style={styles.mark}>
+        <Icon name="check-circle" size={16} tone="success" />
+        <AppText variant="caption" tone="success" bold>
+          {t("common:saved")}
+        </AppText>
+      </Row>
+    ) : (
+      <Row style={styles.mark}>
+        <AppText
+          variant="caption"
+          muted
+          bold={step.required}
+          tone={step.required ? "waiting" : undefined}
+        >
+          {t(step.required ? "step.required" : "step.optional")}
+        </AppText>
+      </Row>
+    );
+
+  return (
+    <Card
+      tone={error ? "error" : undefined}
+      gap={type === "checkbox" ? 0 : spacing.sm}
+      style={[type === "checkbox" && styles.slim, error !== undefined && styles.wrong]}
+    >
+      {type === "checkbox" ? (
+        <Row>
+          <CheckboxField
+            label={label}
+            value={value === true}
+            onChange={onAnswer}
+            style={sharedStyles.fill}
+          />
+          {mark}
+        </Row>
+      ) : (
+        <Row top>
+          <AppText style={sharedStyles.fill}>{label}</AppText>
+          {mark}
+        </Row>
+      )}
+      {(type === "number" || type === "text") && (
+        <TextField label={label} hideLabel {...KEYBOARDS[type]} {...typed.field} />
+      )}
+      {type === "choice" && (
+        <RadioField
+          label={label}
+          hideLabel
+          options={step.options?.map((option) => ({ value: option, label: option })) ?? []}
+          value={value}
+          onChange={(chosen) => onAnswer(chosen === value && !step.required ? null : chosen)}
+          style={styles.options}
+        />
+      )}
+      {type === "photo" &&
+        (photos ?? <SourceTiles sources={["camera", "library"]} onPick={onAnswer} disabled />)}
+      {error ? (
+        <AppText variant="small" tone="error" bold role="alert">
+          {error}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  slim: { paddingVertical: 8 },
+  wrong: { backgroundColor: tones.error.tint },
+  // As wide as its longest word, so that saving moves nothing under the thumb.
+  mark: { justifyContent: "flex-end", minHeight: 22, minWidth: 70 },
+  options: { marginVertical: -spacing.xs },
+});
