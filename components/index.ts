@@ -30,6 +30,7 @@ export { default as SearchBox } from "./fields/SearchBox";
 export { default as SelectField } from "./fields/SelectField";
 export { default as TextField } from "./fields/TextField";
 export { default as TimeField } from "./fields/TimeField";
+export { default as TimeZoneField } from "./fields/TimeZoneField";
 export { CheckboxField, SwitchField } from "./fields/ToggleFields";
 
 export { default as Screen } from "./frame/Screen";

@@ -8,13 +8,15 @@ function isKnown(timeZone: string) {
   }
 }
 
+const zoneNamed = (name: string) => rawTimeZones.find(({ group }) => group.includes(name));
+
 const usable = new Map<string, string>();
 
 /** An old phone may not know a zone's name. It then gets an older name, or a zone with that offset. */
 export function usableZone(name: string): string {
   let found = usable.get(name);
   if (!found) {
-    const zone = rawTimeZones.find(({ group }) => group.includes(name));
+    const zone = zoneNamed(name);
     const alike = rawTimeZones.filter(
       (other) => other.rawOffsetInMinutes === zone?.rawOffsetInMinutes,
     );
@@ -23,4 +25,35 @@ export function usableZone(name: string): string {
     usable.set(name, found);
   }
   return found;
+}
+
+/** Such as "Sao Paulo (UTC−03:00)", in standard time. */
+export function zoneLabel(name: string) {
+  const city = name.replace(/.*\//, "").replaceAll("_", " ");
+  const offset = zoneNamed(name)?.rawFormat.split(" ")[0].replace("-", "−");
+  return offset ? `${city} (UTC${offset})` : city;
+}
+
+const plain = (text: string) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** The list names places in English, and Brazilians look for their own by these. */
+const LOCAL_NAMES: Record<string, string> = { BR: "Brasil", PT: "Lisboa" };
+
+/** The zones whose name, country or cities hold every word, with the `chosen` one first. */
+export function findZones(search: string, chosen?: string | null) {
+  const words = plain(search).split(/\s+/);
+  return rawTimeZones
+    .filter(({ name, rawFormat, countryName, countryCode }) => {
+      const text = plain([name, rawFormat, countryName, LOCAL_NAMES[countryCode]].join(" "));
+      return words.every((word) => text.includes(word));
+    })
+    .sort((a, b) => Number(b.name === chosen) - Number(a.name === chosen))
+    .map(({ name, countryName, mainCities }) => ({
+      name,
+      places: `${countryName} · ${mainCities.slice(0, 3).join(", ")}`,
+    }));
 }

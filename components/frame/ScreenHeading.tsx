@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   wide: { minHeight: sizes.control },
   wideWords: { flexBasis: 200, flexGrow: 1 },
   shared: { flexGrow: 1 },
-  main: { paddingHorizontal: spacing.lg },
+  main: { minWidth: 120, paddingHorizontal: spacing.lg },
 });

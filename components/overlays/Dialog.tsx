@@ -26,6 +26,8 @@ export interface DialogProps extends PropsWithChildren {
   failure?: string;
   /** Nearly the whole window, for a list or a map that scrolls by itself. */
   large?: boolean;
+  /** As high as `large`, at the usual width. */
+  tall?: boolean;
 }
 
 export default function Dialog({
@@ -38,6 +40,7 @@ export default function Dialog({
   secondAction,
   failure,
   large,
+  tall = large,
   children,
 }: DialogProps) {
   const t = useTexts("common");
@@ -60,6 +63,7 @@ export default function Dialog({
         <View
           style={[
             styles.dialog,
+            tall && styles.tall,
             large && styles.large,
             { marginBottom: bottom + spacing.md, marginTop: top + spacing.md },
           ]}
@@ -71,7 +75,7 @@ export default function Dialog({
             </AppText>
             <IconButton icon="close" tone="neutral" label={t("close")} onPress={onClose} />
           </Row>
-          {large ? (
+          {tall ? (
             <View style={[styles.body, sharedStyles.fill]}>{body}</View>
           ) : (
             <ScrollArea contentContainerStyle={styles.body}>{body}</ScrollArea>
@@ -107,7 +111,8 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     width: "100%",
   },
-  large: { flexGrow: 1, flexBasis: 0, maxHeight: 860, maxWidth: 1100 },
+  tall: { flexBasis: 0, flexGrow: 1, maxHeight: 860 },
+  large: { maxWidth: 1100 },
   head: { padding: spacing.sm, paddingLeft: spacing.lg },
   body: {
     gap: spacing.md,

@@ -92,6 +92,9 @@ export default {
     nextDay: "Next day",
     previousWeek: "Previous week",
     nextWeek: "Next week",
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    searchZones: "Search by city or country",
     thisWeek: "This week",
   },
   media: {

@@ -94,6 +94,9 @@ export default {
     nextDay: "Próximo dia",
     previousWeek: "Semana anterior",
     nextWeek: "Próxima semana",
+    previousMonth: "Mês anterior",
+    nextMonth: "Próximo mês",
+    searchZones: "Buscar por cidade ou país",
     thisWeek: "Esta semana",
   },
   media: {
