@@ -10,6 +10,7 @@ const HEMISPHERES: Record<Axis, Record<string, number>> = {
   lon: { E: 1, L: 1, W: -1, O: -1 },
 };
 
+const PLAIN = /^-?\d+\.\d+$/;
 const PART = String.raw`(\d+(?:[.,]\d+)?)`;
 const DECIMAL = /^(\d+(?:[.,]\d*)?|[.,]\d+)(E[-+]?\d+)? ?°?$/;
 const SEXAGESIMAL = new RegExp(`^(\\d+)(?: ?[°:] ?| )${PART}(?:(?: ?[':] ?| )${PART} ?"?| ?')?$`);
@@ -38,6 +39,8 @@ function readDegrees(text: string): number | null {
 
 /** Reads `-23.56`, `-23,56`, `23.56 S` or `23°33'41"S`. Null for anything else, or out of range. */
 export function parseCoordinate(text: string, axis: Axis): number | null {
+  // An address file holds millions, all of them plain.
+  if (PLAIN.test(text)) return Math.abs(Number(text)) <= LIMIT[axis] ? Number(text) + 0 : null;
   const parts = /^([A-Z]?) ?([-+]?) ?(.*?) ?([A-Z]?)$/.exec(withPlainMarks(text));
   if (!parts) return null;
   const [, before, sign, body, after] = parts;

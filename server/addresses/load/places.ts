@@ -1,6 +1,6 @@
 import type { Point } from "@shelftrail/domain/rules/geo";
 import type { Place } from "../place";
-import { isTelling, soundOf, wordsOf, wordsOfName } from "../words/normalise";
+import { isTelling, toWord, wordsOfName } from "../words/normalise";
 import {
   cellTerm,
   LONGEST_INDEXED_PREFIX,
@@ -45,23 +45,28 @@ function toPlace(points: readonly AddressPoint[], shop: string): NewPlace {
     (part) => valuesOf(points, part)[0]?.[0] ?? "",
   );
   const districts = valuesOf(points, "district").map(([name, own]) => ({ name, ...middleOf(own) }));
-  const postcodes = valuesOf(points, "postcode").flatMap(([code]) => wordsOf(code));
+  const postcodes = valuesOf(points, "postcode").flatMap(([code]) => wordsOfName(code));
   const doors = doorsOf(points);
 
-  const name = shop || street;
-  const words = wordsOfName(name);
-  // "Pan-Americana" is also typed as one word.
-  const spellings = name.includes("-") ? [...words, ...wordsOf(name.replaceAll("-", ""))] : words;
-  const keys = spellings.map((word) => word.key);
-  const beginnings = words.flatMap(({ text }) =>
-    Array.from({ length: LONGEST_INDEXED_PREFIX }, (_, i) => soundOf(text).slice(0, i + 1)),
-  );
-  const surroundings = [shop && street, city, region, ...districts.map((each) => each.name)]
-    .flatMap(wordsOfName)
-    .concat(postcodes);
+  const words = wordsOfName(shop || street);
+  const telling = words.filter(isTelling);
+  const keys = words.map((word) => word.key);
+  const terms = new Set(keys).add(wholeNameTerm(words)).add(cellTerm(points[0]));
+  // "Pan-Americana" and "Bela Vista" are also typed as one word.
+  if (telling.length === 2) terms.add(toWord(telling[0].text + telling[1].text).key);
+  for (const { sound } of words) {
+    for (let length = 1; length <= LONGEST_INDEXED_PREFIX; length++)
+      terms.add(prefixTerm(sound.slice(0, length)));
+  }
+  const areas = [shop && street, city, region, ...districts.map((each) => each.name)];
+  for (const area of [...areas.map(wordsOfName), postcodes]) {
+    for (const { key } of area) terms.add(surroundingsTerm(key));
+  }
 
+  const { lat, lon } = middleOf(points);
   return {
-    ...middleOf(points),
+    lat,
+    lon,
     shop,
     street,
     city,
@@ -70,17 +75,9 @@ function toPlace(points: readonly AddressPoint[], shop: string): NewPlace {
     postcodes: postcodes.map((word) => word.key).join(" "),
     points: points.length,
     firstNumber: doors[0]?.number ?? null,
-    wordCount: words.filter(isTelling).length,
+    wordCount: telling.length,
     keys,
-    terms: [
-      ...new Set([
-        ...keys,
-        wholeNameTerm(words),
-        ...beginnings.map(prefixTerm),
-        ...surroundings.map((word) => surroundingsTerm(word.key)),
-        cellTerm(points[0]),
-      ]),
-    ],
+    terms: [...terms],
     doors,
   };
 }

@@ -14,7 +14,7 @@ import {
 } from "../words/terms";
 import { oneTypoAway } from "../words/typos";
 import { ask } from "./ask";
-import { completionsOf, type QueryWord, type Reading } from "./query";
+import { completionsOf, mayBeShortened, type QueryWord, type Reading } from "./query";
 
 export interface Candidate extends Place {
   sourceId: number;
@@ -23,19 +23,20 @@ export interface Candidate extends Place {
 
 // The limits bound the work for a word that thousands of names hold. The order is a rough one:
 // it only has to bring the right place among those that are then ranked word by word.
+// Words and map cells are separate conditions, so that the index can skip through a whole city's cell.
 const findPlaces = statement<Candidate>(`
   with found as (
-    (select * from address_places where terms @@ $1::tsquery limit 300)
-    union all (select * from address_places where terms @@ $2::tsquery limit 1000)
-    union all (select * from address_places where terms @@ $3::tsquery limit 300)
-    union all (select * from address_places where terms @@ $4::tsquery limit 300)
-    limit 1000)
+    (select * from address_places where terms @@ $1::tsquery and terms @@ $3::tsquery limit 300)
+    union all (select * from address_places where terms @@ $2::tsquery and terms @@ $3 and not terms @@ $1)
+    union all (select * from address_places where terms @@ $1 and not terms @@ $3 limit 200)
+    union all (select * from address_places where terms @@ $2 and not terms @@ $3 and not terms @@ $1 limit 200)
+    limit 600)
   select source_id as "sourceId", id, lat, lon, points, first_number as "firstNumber",
     shop, street, city, region, districts, postcodes
   from found
-  order by word_count - (length(terms) - length(ts_delete(terms, $5::text[]))) - ln(points) / 8
-    - (($6::int between first_number and last_number) is true)::int
-    + coalesce(ln(1 + 3 * (abs(lat - $7) + abs(lon - $8))), 0) * (case when terms @@ $9::tsquery then 0.2 else 1 end)
+  order by word_count - (length(terms) - length(ts_delete(terms, $4::text[]))) - ln(points) / 8
+    - (($5::int between first_number and last_number) is true)::int
+    + coalesce(ln(1 + 3 * (abs(lat - $6) + abs(lon - $7))), 0) * (case when terms @@ $3 then 0.2 else 1 end)
   limit 40`);
 
 const knownWords = statement<{ key: string }>(
@@ -78,13 +79,23 @@ function neededWords({ name }: Reading): readonly QueryWord[] {
 function withFewerWords(reading: Reading): string[] {
   const words = neededWords(reading);
   if (words.length < 2) return [];
-  const lessOne = words.length > 2 ? words.map((_, i) => words.toSpliced(i, 1)) : [];
+  const titles = reading.name.filter((word) => word.kind === "title");
+  const lessOne = words
+    .map((_, i) => [...words.toSpliced(i, 1), ...(words.length > 2 ? [] : titles)])
+    .filter((left) => left.length > 1);
   const typeAfterName = reading.name.find((word) => word.kind === "type" && word.at > words[0].at);
   const leading = words.filter((word, i) =>
     typeAfterName ? word.at < typeAfterName.at : i < Math.min(2, words.length - 1),
   );
   return [...lessOne, leading].map(withWords);
 }
+
+const withShortenedWords = (reading: Reading) =>
+  withWords(
+    neededWords(reading).map((word) =>
+      mayBeShortened(word) ? { ...word, beginning: word.key } : word,
+    ),
+  );
 
 const REACH_DEGREES = 0.4;
 
@@ -98,29 +109,29 @@ export function findCandidates(
   pool: pg.Pool,
   readings: readonly Reading[],
   focus: readonly Point[],
-  { leaveOut }: { leaveOut: boolean },
+  { loosely }: { loosely: boolean },
 ): Promise<Candidate[]> {
   const queries = readings.flatMap((reading) =>
-    leaveOut ? withFewerWords(reading) : withWords(neededWords(reading)),
+    loosely
+      ? [...withFewerWords(reading), withShortenedWords(reading)]
+      : withWords(neededWords(reading)),
   );
   if (queries.length === 0) return Promise.resolve([]);
   const worded = anyOf(queries);
-  const whole = anyOf(leaveOut ? [] : readings.map(({ name }) => quoted(wholeNameTerm(name))));
+  const whole = anyOf(loosely ? [] : readings.map(({ name }) => quoted(wholeNameTerm(name))));
   const nearby = anyOf(focus.flatMap(cellsAround).map(quoted));
   const hoped = readings.flatMap(({ name, rest }) => [
     ...name.flatMap((word) => (word.kind === "link" ? [] : [word.key, ...word.corrections])),
     ...[...name.slice(2), ...rest].filter(isTelling).map((word) => surroundingsTerm(word.key)),
   ]);
   return ask(pool, findPlaces, [
-    allOf([whole, nearby]),
-    allOf([worded, `!${whole}`, nearby]),
-    allOf([whole, `!${nearby}`]),
-    allOf([worded, `!${whole}`, `!${nearby}`]),
+    whole,
+    worded,
+    nearby,
     hoped,
     readings.find((reading) => reading.house)?.house?.key,
     focus[0]?.lat,
     focus[0]?.lon,
-    nearby,
   ]);
 }
 
@@ -133,7 +144,9 @@ export async function correctTypos(pool: pg.Pool, readings: readonly Reading[]):
     .slice(0, MOST_CORRECTED_WORDS)
     .map((word) => ({
       word,
-      keys: new Set(oneTypoAway(word.text).map((text) => toWord(text).key)),
+      keys: new Set(
+        [...new Set([word.text, word.key])].flatMap(oneTypoAway).map((text) => toWord(text).key),
+      ),
     }));
   if (guesses.length === 0) return false;
   const known = await ask(pool, knownWords, [guesses.flatMap(({ keys }) => [...keys]).join(" ")]);

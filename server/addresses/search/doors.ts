@@ -44,11 +44,14 @@ function between(doors: readonly KnownDoor[], number: number, extraCost: number)
       const metres = metresBetween(low, high);
       const share = (number - low.number) / (high.number - low.number);
       const gap = Math.max(metres, high.number - low.number);
+      // Where numbers count metres, as in Brazil, they show that the street runs straight.
+      const isStraight = Math.min(metres, high.number - low.number) > gap * 0.9;
       return {
         lat: low.lat + (high.lat - low.lat) * share,
         lon: low.lon + (high.lon - low.lon) * share,
         district: (share < 0.5 ? low : high).district,
-        precision: gap <= LONGEST_INTERPOLATION_M ? "interpolated" : "street",
+        precision:
+          gap <= LONGEST_INTERPOLATION_M * (isStraight ? 2 : 1) ? "interpolated" : "street",
         cost: 0.15 + extraCost + (0.3 * gap) / (gap + LONGEST_INTERPOLATION_M),
       };
     }),
@@ -63,7 +66,11 @@ function besideNearest(doors: readonly KnownDoor[], number: number): Spot {
   const metres = offset(nearest, number) * Math.max(1, metresANumber);
   return metres <= LONGEST_EXTRAPOLATION_M
     ? { ...nearest, precision: "interpolated", cost: 0.28 }
-    : { ...nearest, precision: "street", cost: UNKNOWN_NUMBER_COST - 10 / (metres + 40) };
+    : {
+        ...nearest,
+        precision: "street",
+        cost: 0.32 + 0.05 * Math.min(8, Math.log2(metres / LONGEST_EXTRAPOLATION_M)),
+      };
 }
 
 function spotsAmong(doors: readonly KnownDoor[], number: number): Spot[] {

@@ -18,7 +18,7 @@ export interface RankedHit extends AddressHit {
 const MOST_HITS = 8;
 const MOST_LOCATED = 16;
 const OTHER_DISTRICT_COST = 0.1;
-const LOOSE_NAME_COST = 0.62;
+
 /** What it costs to give up on the street and take the town. */
 const TOWN_INSTEAD_COST = 1.6;
 const TOWN_INSTEAD_WORD_COST = 0.15;
@@ -87,7 +87,7 @@ export async function placeHits(pool: pg.Pool, matches: readonly Match[]): Promi
       lat: spot.lat,
       lon: spot.lon,
       precision: spot.precision,
-      doubtful: match.townInDoubt || match.nameCost > LOOSE_NAME_COST,
+      doubtful: match.townInDoubt || match.isLoose,
       cost:
         match.cost +
         spot.cost +

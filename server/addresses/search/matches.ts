@@ -1,4 +1,5 @@
 import { metresBetween, type Point } from "@shelftrail/domain/rules/geo";
+import { NOTE_WORDS } from "../words/dictionary";
 import { keyOf, wordsOfName } from "../words/normalise";
 import type { Candidate } from "./candidates";
 import { distanceCost, HOME_RANGE_KM, kmFrom } from "./distance";
@@ -24,8 +25,9 @@ export interface Match extends NameFit {
   townInDoubt: boolean;
 }
 
+const CONTINENT_M = 3_500_000;
 const TOWN_RADIUS_M = 40_000;
-const COST = { otherTown: 2, perhapsOtherTown: 0.2, shop: 0.1, smallest: 0.12 };
+const COST = { otherTown: 2.8, perhapsOtherTown: 0.2, shop: 0.1, smallest: 0.12 };
 
 /** Towns that share a name with more than these, such as Bela Vista, also lend it to districts. */
 const FEW_NAMESAKES = 3;
@@ -36,27 +38,44 @@ const liesIn = (place: Candidate, { town }: TownMention) =>
   metresBetween(place, town) < TOWN_RADIUS_M &&
   (!place.city || isSameName(place.city, town.name) || isSameName(place.city, town.county));
 
+/** Whether the query ends in a state, such as "PR" or "VA 22201", that is not the place's. */
+function endsInOtherRegion({ words }: Search, place: Candidate, { strays }: NameFit) {
+  const spelled = words.filter((word) => word.text[0] > "9");
+  const [previous, last] = spelled.slice(-2);
+  return (
+    place.region.length === 2 &&
+    last?.text.length === 2 &&
+    last.part !== previous.part &&
+    strays.includes(last) &&
+    !NOTE_WORDS.has(last.text)
+  );
+}
+
 /** The cost of a town in the query that is not the place's: Avenida Brasil is in every town. */
 function otherTownCost(
-  { towns, near }: Search,
-  { strays }: NameFit,
+  search: Search,
+  place: Candidate,
+  fit: NameFit,
   namesOwnTown: boolean,
 ): number {
-  const other = towns.find(({ name }) => name.some((word) => strays.includes(word)));
-  if (!other) return 0;
-  const isQualified = other.qualifiers.length > 0;
-  const isClose = kmFrom(near, other.town) < HOME_RANGE_KM;
+  const other = search.towns.find(
+    ({ name, qualifiers, town }) =>
+      [...name, ...qualifiers].some((word) => fit.strays.includes(word)) &&
+      (qualifiers.length > 0 || metresBetween(place, town) < CONTINENT_M),
+  );
+  if (!other) return endsInOtherRegion(search, place, fit) ? COST.perhapsOtherTown : 0;
+  const isClose = kmFrom(search.near, other.town) < HOME_RANGE_KM;
   if (!namesOwnTown) {
-    return isQualified || isClose || other.namesakes <= FEW_NAMESAKES
-      ? COST.otherTown
-      : COST.perhapsOtherTown;
+    const isMeant = other.qualifiers.length > 0 || isClose || other.namesakes <= FEW_NAMESAKES;
+    return isMeant ? COST.otherTown : COST.perhapsOtherTown;
   }
+  if (
+    other.qualifiers.some((word) => fit.strays.includes(word) && !word.beginning) ||
+    endsInOtherRegion(search, place, fit)
+  )
+    return COST.otherTown;
   // In "Campinas, São Paulo" the city's name is the state's. But a district may be named as a town is.
-  const readsAsState =
-    isQualified &&
-    new Set(other.qualifiers.map((word) => word.part)).size === 1 &&
-    keyOf([...new Set(other.qualifiers)]) === keyOf(wordsOfName(other.town.region));
-  if (!readsAsState) return 0;
+  if (keyOf([...new Set(other.qualifiers)]) !== keyOf(wordsOfName(other.town.region))) return 0;
   return isClose ? COST.otherTown : COST.perhapsOtherTown;
 }
 
@@ -76,10 +95,11 @@ export function matchPlace(search: Search, place: Candidate): Match | undefined 
     const namesOwnTown =
       own.some(({ name }) => others.includes(name[0])) ||
       (place.city !== "" && ` ${keyOf(others)} `.includes(cityKey));
-    const townCost = otherTownCost(search, fit, namesOwnTown);
+    const townCost = otherTownCost(search, place, fit, namesOwnTown);
     const cost =
       fit.nameCost +
-      fit.restCost +
+      fit.leadCost +
+      fit.notesCost +
       townCost +
       sizeCost +
       distanceCost(search.near, place) * (namesOwnTown ? 0.1 : 1);

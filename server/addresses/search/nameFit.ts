@@ -1,8 +1,8 @@
 import type { Place } from "../place";
 import type { WordKind } from "../words/dictionary";
-import { isTelling, soundOf, wordsOfName, type Word } from "../words/normalise";
+import { isTelling, wordsOfName, type Word } from "../words/normalise";
 import { coreOf } from "../words/terms";
-import type { QueryWord, Reading } from "./query";
+import { mayBeShortened, type QueryWord, type Reading } from "./query";
 
 // Ranking adds up costs, and the cheapest place wins. A cost of 1 is one telling word that was
 // typed as part of the name and that the place does not have.
@@ -20,9 +20,12 @@ const COST = {
   otherSpelling: 0.02,
   unfinished: 0.08,
   typo: 0.3,
+  shortened: 0.33,
   initial: 0.25,
   outOfOrder: 0.15,
   postcodeAlone: 0.3,
+  longestLead: 0.9,
+  loose: 0.44,
   // Shares of a word's weight.
   notTyped: 0.45,
   notTypedYet: 0.15,
@@ -34,8 +37,11 @@ const COST = {
 export interface NameFit {
   /** For the name alone. */
   nameCost: number;
-  /** For the words around the name that the place does not account for. */
-  restCost: number;
+  /** For the words before the name, and after it, that the place does not account for. */
+  leadCost: number;
+  notesCost: number;
+  /** It may well be another street that is meant. */
+  isLoose: boolean;
   /** The words that the place's name accounts for. */
   named: QueryWord[];
   /** The words that nothing about the place accounts for. */
@@ -45,8 +51,10 @@ export interface NameFit {
 function wordCost(typed: QueryWord, word: Word): number {
   if (typed.key === word.key)
     return typed.text !== word.text && isTelling(word) ? COST.otherSpelling : 0;
-  if (typed.beginning && soundOf(word.text).startsWith(typed.beginning)) return COST.unfinished;
-  if (typed.corrections.includes(word.key)) return COST.typo;
+  if (typed.beginning && word.sound.startsWith(typed.beginning)) return COST.unfinished;
+  if (typed.corrections.includes(word.key))
+    return COST.typo + (word.kind === "number" ? COST.otherSpelling : 0);
+  if (mayBeShortened(typed) && word.key.startsWith(typed.key)) return COST.shortened;
   const [short, long] = typed.text.length < word.text.length ? [typed, word] : [word, typed];
   const abbreviates = short.text.length === 1 && short.kind !== "number" && long.kind !== "link";
   return abbreviates &&
@@ -119,10 +127,11 @@ export function fitName(
 
   const [first] = reading.name;
   const restStrays = reading.rest.filter((typed) => !isAround(typed));
-  const restCost = sum(
-    restStrays,
-    ({ kind, at }) => WEIGHT[kind] * (at < first.at ? COST.strayBefore : COST.strayAfter),
-  );
+  const leadWeight = sum(restStrays, ({ kind, at }) => (at < first.at ? WEIGHT[kind] : 0));
+  const around = {
+    leadCost: Math.min(COST.longestLead, leadWeight * COST.strayBefore),
+    notesCost: (sum(restStrays, ({ kind }) => WEIGHT[kind]) - leadWeight) * COST.strayAfter,
+  };
   if (first.kind === "postcode") {
     if (place.shop || !isAround(first)) return null;
     // A small town has one postcode for all its streets, so another street's name speaks against this one.
@@ -131,7 +140,8 @@ export function fitName(
     );
     return {
       nameCost: COST.postcodeAlone + otherName.length / 2,
-      restCost,
+      ...around,
+      isLoose: otherName.length > 0,
       named: [first],
       strays: restStrays,
     };
@@ -157,7 +167,11 @@ export function fitName(
     pairs.find(({ typed, index }) => index > 0 && typed.kind === "type" && typed !== first)?.typed
       .at ?? Infinity;
   const isNote = (typed: QueryWord) => typed.at > end && isTelling(typed);
-  if (strays.filter((typed) => isTelling(typed) && !isNote(typed)).length * 2 > sure.length)
+  const titles = pairs.filter(({ typed }) => typed.kind === "title" && typed.text.length > 2);
+  if (
+    strays.filter((typed) => isTelling(typed) && !isNote(typed)).length * 2 >
+    sure.length + titles.length / 2
+  )
     return null;
 
   const lastIndex = Math.max(...pairs.map((pair) => pair.index));
@@ -176,5 +190,6 @@ export function fitName(
         (last.typed.beginning && index > lastIndex ? COST.notTypedYet : COST.notTyped)
       );
     });
-  return { nameCost, restCost, named, strays: [...strays, ...restStrays] };
+  const isLoose = nameCost > COST.loose || sure.every(({ cost }) => cost >= COST.typo);
+  return { nameCost, ...around, isLoose, named, strays: [...strays, ...restStrays] };
 }

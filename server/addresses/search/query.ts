@@ -1,5 +1,5 @@
 import { DICTIONARY } from "../words/dictionary";
-import { soundOf, wordsOf, type Word } from "../words/normalise";
+import { wordsOf, type Word } from "../words/normalise";
 
 export interface QueryWord extends Word {
   /** Its place in the query. */
@@ -38,7 +38,10 @@ export function readQuery(text: string): QueryWord[] {
     .slice(0, MOST_WORDS)
     .map((word, at) => ({ ...word, at, corrections: [] }));
   const last = words.at(-1);
-  if (last && /\p{L}$/u.test(text) && last.text[0] > "9") last.beginning = soundOf(last.text);
+  // In "Belém, PA" the state is whole.
+  const isStateCode = last?.text.length === 2 && last.part > (words.at(-2)?.part ?? Infinity);
+  if (last && /\p{L}$/u.test(text) && last.text[0] > "9" && !isStateCode)
+    last.beginning = last.sound;
   return words;
 }
 
@@ -48,6 +51,10 @@ export const completionsOf = ({ text }: QueryWord) => [
     [...DICTIONARY].flatMap(([spelling, { key }]) => (spelling.startsWith(text) ? key : [])),
   ),
 ];
+
+/** People cut long names short, as in "Mass Ave". */
+export const mayBeShortened = ({ kind, text, key }: Word) =>
+  kind === "name" && text.length > 3 && key.length > 2;
 
 /** The name that goes with a house number: before it, as in Brazil, or after it, as in the USA. */
 function namesBeside(house: QueryWord, words: readonly QueryWord[]): QueryWord[][] {

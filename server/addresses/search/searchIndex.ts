@@ -13,7 +13,7 @@ const TOWNS_IN_FOCUS = 3;
 const BEATS_A_TYPO = 0.42;
 const BEATS_A_WORD_LEFT_OUT = 1;
 
-/** Tries the exact words, then corrected ones, then fewer, and stops as soon as a place fits. */
+/** Tries the exact words, then corrected ones, then fewer or shortened ones, and stops as soon as a place fits. */
 export async function searchIndex(
   pool: pg.Pool,
   text: string,
@@ -26,7 +26,7 @@ export async function searchIndex(
     words,
     readings,
     near,
-    towns: await findTowns(pool, words, near, { typos: false }),
+    towns: await findTowns(pool, words, near, { loosely: false }),
   };
   const focus = [
     ...search.towns
@@ -37,28 +37,32 @@ export async function searchIndex(
   ];
 
   const candidates = new Map<string, Candidate>();
-  let hits: RankedHit[] = [];
-  async function widen(options: { leaveOut: boolean }) {
-    const found = await findCandidates(pool, readings, focus, options);
-    if (found.length === 0) return;
-    for (const place of found) candidates.set(`${place.sourceId} ${place.id}`, place);
-    hits = await placeHits(
+  const rank = () =>
+    placeHits(
       pool,
       [...candidates.values()].flatMap((place) => matchPlace(search, place) ?? []),
     );
+  let hits: RankedHit[] = [];
+  async function widen(options: { loosely: boolean }) {
+    const found = await findCandidates(pool, readings, focus, options);
+    for (const place of found) candidates.set(`${place.sourceId} ${place.id}`, place);
+    if (found.length > 0) hits = await rank();
   }
   // Words after the address, such as "loja 2", cost every place the same.
-  const nothingBelow = (limit: number) =>
-    !hits.some(({ cost, match }) => cost - (match?.restCost ?? 0) < limit);
+  const matchesBelow = (limit: number) =>
+    hits.flatMap(({ cost, match }) => (match && cost - match.notesCost < limit ? match : []));
 
-  await widen({ leaveOut: false });
-  if (nothingBelow(BEATS_A_TYPO) && (await correctTypos(pool, readings)))
-    await widen({ leaveOut: false });
-  if (nothingBelow(BEATS_A_WORD_LEFT_OUT)) await widen({ leaveOut: true });
+  await widen({ loosely: false });
+  if (matchesBelow(BEATS_A_TYPO).length === 0 && (await correctTypos(pool, readings)))
+    await widen({ loosely: false });
+  if (matchesBelow(BEATS_A_WORD_LEFT_OUT).every((match) => match.isLoose))
+    await widen({ loosely: true });
 
-  const towns =
-    search.towns.length === 0 && nothingBelow(BEATS_A_TYPO)
-      ? await findTowns(pool, words, near, { typos: true })
-      : search.towns;
-  return shortlist([...hits, ...townHits(towns, text)]);
+  const isTownSure = search.towns.some(({ alone, qualifiers }) => alone || qualifiers.length > 0);
+  if (!isTownSure && matchesBelow(BEATS_A_WORD_LEFT_OUT).every((match) => match.townInDoubt)) {
+    const alike = await findTowns(pool, words, near, { loosely: true });
+    search.towns = [...search.towns, ...alike];
+    if (alike.some(({ qualifiers }) => qualifiers.length > 0)) hits = await rank();
+  }
+  return shortlist([...hits, ...townHits(search.towns, text.trim())]);
 }

@@ -2,6 +2,7 @@ import type { Point } from "@shelftrail/domain/rules/geo";
 import type pg from "pg";
 import { statement } from "../../db/transaction";
 import { townKey, type Town } from "../towns/townTable";
+import { NOTE_WORDS } from "../words/dictionary";
 import { isTelling, keyOf, wordsOfName } from "../words/normalise";
 import { oneTypoAway } from "../words/typos";
 import { ask } from "./ask";
@@ -36,8 +37,9 @@ const townsBeginning = statement<TownRow>(`
   order by coalesce(ln(1 + abs(lat - $2) + abs(lon - $3)), 0) - 2 * prominence limit 8`);
 
 const LONGEST_NAME = 6;
+const SHORTEST_POSTCODE = 4;
 const SHORTEST_BEGINNING = 3;
-const COST = { unfinished: 0.3, typo: 0.4, unqualified: 0.3, wordAfter: 0.35, obscure: 0.25 };
+const COST = { unfinished: 0.3, typo: 0.4, unqualified: 0.3, wordAfter: 0.3, obscure: 0.25 };
 
 const COUNTRY_NAMES = ["en", "pt", "es"].map(
   (language) => new Intl.DisplayNames(language, { type: "region" }),
@@ -57,6 +59,8 @@ function namesOfCountry(code: string): string[] {
 
 const isNumeric = ({ kind }: QueryWord) => kind === "number" || kind === "postcode";
 
+const isNoteOrNumber = (word: QueryWord) => isNumeric(word) || NOTE_WORDS.has(word.text);
+
 /** The runs of words that could be a town's name: not those that go on from "Rua" or "Doutor". */
 function spansOf(words: readonly QueryWord[]): QueryWord[][] {
   return words.flatMap((first, start) => {
@@ -66,7 +70,7 @@ function spansOf(words: readonly QueryWord[]): QueryWord[][] {
     const run = words.slice(start, start + LONGEST_NAME).filter((word) => word.part === first.part);
     return run
       .map((_, i) => run.slice(0, i + 1))
-      .filter((span) => !span.every(isNumeric) && span[span.length - 1].kind !== "link");
+      .filter((span) => !span.every(isNoteOrNumber) && span[span.length - 1].kind !== "link");
   });
 }
 
@@ -74,18 +78,14 @@ function spansOf(words: readonly QueryWord[]): QueryWord[][] {
 const wordsNaming = (names: readonly string[], words: readonly QueryWord[]) =>
   names.flatMap((name) => {
     const own = wordsOfName(name);
-    const typed = words.filter((word) => isAmong(word, own));
-    const isWhole = typed.length >= own.filter((word) => word.kind !== "link").length;
-    return isWhole ||
-      typed.some(
-        (word) =>
-          word.beginning &&
-          word.text.length > 2 &&
-          own.length > typed.length &&
-          isAmong(typed[0], own.slice(0, 1)),
-      )
-      ? typed
-      : [];
+    const isBegun = (word: QueryWord) => word.beginning && word.text.length >= SHORTEST_BEGINNING;
+    const typed = words.filter((word) =>
+      isBegun(word) ? isAmong(word, own) : own.some(({ key }) => key === word.key),
+    );
+    const isWhole = own.every(
+      ({ key, kind }) => kind === "link" || typed.some((word) => word.key === key),
+    );
+    return isWhole || (typed.some(isBegun) && isAmong(typed[0], own.slice(0, 1))) ? typed : [];
   });
 
 function mention(
@@ -102,7 +102,9 @@ function mention(
     ...wordsNaming([town.county, ...namesOfCountry(town.country)], after),
   ];
   const unexplained = after.filter((word) => !qualifiers.includes(word));
-  const strays = unexplained.filter((word) => !isNumeric(word));
+  const strays = unexplained.filter(
+    (word) => !isNumeric(word) || word.text.length < SHORTEST_POSTCODE,
+  );
   const alone = start === 0 && unexplained.every((word) => word.kind === "postcode");
 
   const previous = words[start - 1];
@@ -113,6 +115,9 @@ function mention(
   if (strays.some((word) => word.part === part) || (!standsApart && !isLikely)) return null;
   if (start === 0 && !alone && qualifiers.length === 0 && unexplained.some(isNumeric)) return null;
 
+  // "PA" is a state, and not the village in Burkina Faso.
+  if (!alone && name.length === 1 && name[0].text.length < SHORTEST_BEGINNING) return null;
+
   const cost =
     strays.length * COST.wordAfter +
     (alone || inRegion.length > 0 ? 0 : COST.unqualified) +
@@ -121,43 +126,58 @@ function mention(
   return { town, name, qualifiers, alone, cost };
 }
 
-/** The towns that a query names, the likeliest first. With `typos`, those one letter away instead. */
+interface Span {
+  name: QueryWord[];
+  key: string;
+}
+
+function plainGuesses(spans: readonly Span[], words: readonly QueryWord[]) {
+  const { beginning } = words[words.length - 1];
+  const begun = beginning ? `${keyOf(words.slice(0, -1))} ${beginning}`.trim() : "";
+  const whole = spans.filter(
+    ({ name }) =>
+      name.length === words.length && name[0].kind !== "type" && begun.length >= SHORTEST_BEGINNING,
+  );
+  return {
+    spellings: spans.map(({ name, key }) => ({ name, keys: [key] })),
+    beginnings: whole.map(({ name }) => ({ name, key: begun })),
+  };
+}
+
+/** Only for a name that stands between commas: "Curitba", or "Itapecuru" for Itapecuru Mirim. */
+function looseGuesses(spans: readonly Span[], words: readonly QueryWord[]) {
+  const apart = spans
+    .filter(({ name }) => words.every((word) => word.part !== name[0].part || name.includes(word)))
+    .filter(({ name, key }) => name[0].kind !== "type" && /^[a-z ]{5,30}$/.test(key))
+    .slice(-2);
+  return {
+    spellings: apart.map(({ name, key }) => ({ name, keys: oneTypoAway(key) })),
+    beginnings: apart.map(({ name, key }) => ({ name, key: `${key} ` })),
+  };
+}
+
+/** The towns that a query names, the likeliest first. `loosely` finds instead those with a typo or a longer name. */
 export async function findTowns(
   pool: pg.Pool,
   words: readonly QueryWord[],
   near: readonly Point[],
-  { typos }: { typos: boolean },
+  { loosely }: { loosely: boolean },
 ): Promise<TownMention[]> {
   const spans = spansOf(words).map((name) => ({ name, key: townKey(name) }));
-  const fillsPart = ({ name }: (typeof spans)[number]) =>
-    words.every((word) => word.part !== name[0].part || name.includes(word));
-  const guesses = typos
-    ? spans
-        .filter(
-          (span) =>
-            fillsPart(span) && span.name[0].kind !== "type" && /^[a-z ]{5,30}$/.test(span.key),
-        )
-        .slice(-2)
-        .map(({ name, key }) => ({ name, keys: oneTypoAway(key), extra: COST.typo }))
-    : spans.map(({ name, key }) => ({ name, keys: [key], extra: 0 }));
-  if (guesses.length === 0) return [];
-
-  const beginning =
-    !typos && spans.some(({ name }) => name.length === words.length) && words.at(-1)?.beginning;
-  const begun = beginning ? `${keyOf(words.slice(0, -1))} ${beginning}`.trim() : "";
-  const [named, unfinished] = await Promise.all([
-    ask(pool, townsNamed, [guesses.flatMap(({ keys }) => keys).join()]),
-    begun.length >= SHORTEST_BEGINNING
-      ? ask(pool, townsBeginning, [begun, near[0]?.lat, near[0]?.lon])
-      : [],
+  const { spellings, beginnings } = (loosely ? looseGuesses : plainGuesses)(spans, words);
+  if (spellings.length === 0) return [];
+  const [named, ...begun] = await Promise.all([
+    ask(pool, townsNamed, [spellings.flatMap(({ keys }) => keys).join()]),
+    ...beginnings.map(({ key }) => ask(pool, townsBeginning, [key, near[0]?.lat, near[0]?.lon])),
   ]);
 
   return [
-    ...guesses.map((guess) => ({
-      ...guess,
-      towns: named.filter(({ key }) => guess.keys.includes(key)),
+    ...spellings.map(({ name, keys }) => ({
+      name,
+      extra: loosely ? COST.typo : 0,
+      towns: named.filter(({ key }) => keys.includes(key)),
     })),
-    { name: [...words], extra: COST.unfinished, towns: unfinished },
+    ...beginnings.map(({ name }, i) => ({ name, extra: COST.unfinished, towns: begun[i] })),
   ]
     .flatMap(({ name, extra, towns }) =>
       towns.flatMap((town) => {

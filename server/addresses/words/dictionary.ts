@@ -75,3 +75,9 @@ export const DICTIONARY = new Map([
   ...UNITS.flatMap((group, i) => entries(group, "name", i + 1)),
   ...TENS.flatMap((group, i) => entries(group, "name", (i + 2) * 10)),
 ]);
+
+/** Words that say where in a building or town a door is. Some are also the names of towns. */
+export const NOTE_WORDS = new Set(
+  `loja lojas lj sala quadra qd lote lt bloco anexo terreo piso andar box galpao fundos frente casa
+   km centro local unit suite ste floor downtown`.split(/\s+/),
+);

@@ -5,6 +5,8 @@ export interface Word {
   text: string;
   /** What all its spellings have in common. */
   key: string;
+  /** Its text by `soundOf`, which an unfinished word is held against. */
+  sound: string;
   kind: WordKind;
 }
 
@@ -30,17 +32,18 @@ export const plainText = (text: string) =>
 const SAME_SOUND: Record<string, string> = { y: "i", z: "s", w: "v", th: "t", ph: "f" };
 
 /** Evens out what people spell by ear: Braz and Brás, Mattos and Matos. */
-export const soundOf = (text: string) =>
+const soundOf = (text: string) =>
   text.replace(/[yzw]|[tp]h/g, (letters) => SAME_SOUND[letters]).replace(/(\D)\1+/g, "$1");
 
 export function toWord(text: string): Word {
+  const sound = text[0] > "9" ? soundOf(text) : text;
   const known = DICTIONARY.get(text);
-  if (known) return { text, ...known };
-  if (text[0] > "9") return { text, key: text.length > 2 ? soundOf(text) : text, kind: "name" };
-  if (/^\d{7,8}$/.test(text)) return { text, key: text, kind: "postcode" };
+  if (known) return { text, sound, key: known.key, kind: known.kind };
+  if (text[0] > "9") return { text, sound, key: text.length > 2 ? sound : text, kind: "name" };
+  if (/^\d{7,8}$/.test(text)) return { text, sound, key: text, kind: "postcode" };
   const [, digits, ordinal] = /^(\d{1,6})(?:(st|nd|rd|th|o)|[a-z])?$/.exec(text) ?? [];
-  if (!digits) return { text, key: text, kind: "name" };
-  return { text, key: String(Number(digits)), kind: ordinal ? "name" : "number" };
+  if (!digits) return { text, sound, key: text, kind: "name" };
+  return { text, sound, key: String(Number(digits)), kind: ordinal ? "name" : "number" };
 }
 
 const isSpelled = (word: Word | undefined, value: RegExp) =>
@@ -53,7 +56,7 @@ function joinSpelledNumbers(words: Word[]): Word[] {
     const last = /^[ey]$/.test(words[i + 1].text) ? i + 2 : i + 1;
     if (!isSpelled(words[last], /^[1-9]$/)) continue;
     const key = words[i].key[0] + words[last].key;
-    words.splice(i, last - i + 1, { text: words[i].text + words[last].text, key, kind: "name" });
+    words.splice(i, last - i + 1, { ...toWord(words[i].text + words[last].text), key });
   }
   return words;
 }
