@@ -1,6 +1,9 @@
+import { importJob } from "../sheets/import/longImport";
+import { importHandler } from "../sheets/import/upload";
 import type { Subject } from "../subject";
 import { editCompany } from "./company";
 import { editMember, invite, inviteAgain } from "./edit";
+import { teamImporter } from "./import/teamImporter";
 import { listMembers, showMember, summariseTeam } from "./members";
 import { judgePhoto } from "./photoReview";
 import { deleteMember, eraseOwnAccount } from "./removal";
@@ -20,5 +23,7 @@ export const team: Subject = {
     deleteMember,
     eraseOwnAccount,
     editCompany,
+    importHandler(teamImporter),
   ],
+  jobs: [importJob(teamImporter)],
 };

@@ -1,0 +1,45 @@
+import { buffer } from "node:stream/consumers";
+import { IMPORT_CALLS, MOST_ROWS_AT_ONCE, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { handleInSteps } from "../../http/handler";
+import { readUpload } from "../../http/upload";
+import { runThread } from "../../jobs/thread";
+import type { ParsedSheet, SheetUpload } from "../read/parseSheet";
+import { prepareImport, reportOf, type Importer } from "./importer";
+import { queueImport } from "./longImport";
+
+const READER_HEAP_MB = 512;
+
+const parseOnThread = (thread: string, upload: SheetUpload) =>
+  runThread<SheetUpload, ParsedSheet>(thread, upload, { maxHeapMb: READER_HEAP_MB }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === "ERR_WORKER_OUT_OF_MEMORY" ? sheetTooLarge() : error;
+    },
+  );
+
+/** Answers a short sheet at once, and hands a long one to a job. */
+export function importHandler<Values>(importer: Importer<Values>) {
+  const endpoint = IMPORT_CALLS[importer.kind];
+  return handleInSteps(endpoint, async (call) => {
+    const { request, reply, services, transact, language, now } = call;
+    const { id, companyId, timezone, today } = call.actor;
+    const order = {
+      actor: { id, companyId, timezone, today },
+      language,
+      dryRun: call.query.dryRun,
+    };
+    const { content, fields } = await readUpload(request, endpoint, buffer);
+    const sheet = await parseOnThread(importer.thread, { ...fields, bytes: content, language });
+
+    if (sheet.outline.rows > MOST_ROWS_AT_ONCE) {
+      reply.status(202);
+      return transact((tx) => queueImport(tx, importer, sheet, order, now));
+    }
+    const store = await prepareImport(importer, sheet.batches, {
+      ...order,
+      services,
+      transact,
+      onProgress() {},
+    });
+    return reportOf(sheet.outline, order.dryRun, await transact(store));
+  });
+}

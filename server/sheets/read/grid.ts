@@ -1,0 +1,49 @@
+import { storableText } from "@shelftrail/domain/api/fields";
+import { MOST_COLUMNS, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { LIMITS } from "@shelftrail/domain/limits";
+
+/** A row that is not blank, with the number that a spreadsheet shows beside it. */
+export interface Line {
+  row: number;
+  cells: string[];
+}
+
+export interface Grid {
+  /** Only the sheets of a workbook have names. */
+  name?: string;
+  lines: Line[];
+}
+
+/** How many of the cells are known column titles. */
+export type TitleCounter = (cells: readonly string[]) => number;
+
+/** The header is looked for among this many lines at the top. */
+export const MOST_TOP_LINES = 30;
+export const MOST_LINES = LIMITS.importRows + MOST_TOP_LINES;
+
+/** What R, pandas, Excel and people write for "nothing". */
+const NO_VALUE = /^(NA|#?[Nn]\/[AaDd]|NaN|nan|NULL|null|[-–—]+)$/;
+
+export const tidyText = (text: string) =>
+  storableText(text)
+    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .normalize();
+
+export function toLine(row: number, written: readonly string[]): Line | null {
+  if (written.findLastIndex(Boolean) >= MOST_COLUMNS) throw sheetTooLarge();
+  const cells = written
+    .slice(0, MOST_COLUMNS)
+    .map((cell) => cell && tidyText(cell).replace(NO_VALUE, ""));
+  return cells.some(Boolean) ? { row, cells } : null;
+}
+
+export const titlesAtTop = (lines: readonly Pick<Line, "cells">[], countTitles: TitleCounter) =>
+  Math.max(0, ...lines.slice(0, MOST_TOP_LINES).map(({ cells }) => countTitles(cells)));
+
+/** The first of the items that score highest. */
+export function bestOf<Item>(items: readonly Item[], scoreOf: (item: Item) => number): Item {
+  const scores = items.map(scoreOf);
+  return items[scores.indexOf(Math.max(...scores))];
+}

@@ -1,0 +1,96 @@
+import {
+  columnsMissing,
+  type ImportField,
+  type ImportKind,
+  type SheetChoices,
+  type SheetOutline,
+} from "@shelftrail/domain/api/imports";
+import type { Language } from "@shelftrail/domain/language";
+import { inBatches } from "../batches";
+import { mapColumns, titleCounter, type Clues, type Mapping } from "./columns";
+import { readTable, type Table } from "./readTable";
+import { quote, RowRefusal, SheetRow, unlessRefused } from "./sheetRow";
+
+/** What one kind of import reads from a sheet. */
+export interface SheetReader<Kind extends ImportKind, Values> {
+  kind: Kind;
+  clues: Clues<ImportField<Kind>>;
+  hasEnough(mapping: Mapping<ImportField<Kind>>): boolean;
+  readRow(row: SheetRow<ImportField<Kind>>): Values;
+}
+
+export interface SheetUpload extends SheetChoices {
+  bytes: Uint8Array;
+  language: Language;
+}
+
+export type ReadRow<Values> = Values & {
+  row: number;
+  notes: string[];
+  /** An earlier row with the very same cells. */
+  repeats?: number;
+};
+
+export interface ParsedSheet {
+  outline: SheetOutline;
+  /** JSON arrays of `ReadRow` and `RefusedRow`. As text they leave the thread without holding up the server. */
+  batches: string[];
+}
+
+const SAMPLES = 3;
+const SAMPLED_LINES = 200;
+
+const outlineOf = (
+  { sheets, sheet, titles, lines }: Table,
+  mapping: Mapping<string>,
+): SheetOutline => ({
+  sheets,
+  sheet,
+  columns: titles.map((title, i) => {
+    const values = new Set(
+      lines.slice(0, SAMPLED_LINES).map(({ cells }) => cells[i]?.slice(0, 80)),
+    );
+    return { title: title.slice(0, 200), samples: [...values].filter(Boolean).slice(0, SAMPLES) };
+  }),
+  mapping: mapping as SheetOutline["mapping"],
+  rows: lines.length,
+});
+
+const tooManyCells = (extra: string) =>
+  new RowRefusal({
+    en: `There are more cells than columns, from ${quote(extra)} on. Put quotes around any value that holds the separator.`,
+    pt: `Há mais células do que colunas, a partir de ${quote(extra)}. Ponha entre aspas os valores que contêm o separador.`,
+  });
+
+export async function parseSheet<Kind extends ImportKind, Values>(
+  { kind, clues, hasEnough, readRow }: SheetReader<Kind, Values>,
+  { bytes, language, ...chosen }: SheetUpload,
+): Promise<ParsedSheet> {
+  const table = await readTable(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    titleCounter(clues),
+    chosen.sheet,
+  );
+  const mapping = mapColumns(table, clues, chosen.mapping);
+  const outline = outlineOf(table, mapping);
+  if (!hasEnough(mapping)) throw columnsMissing({ ...outline, kind });
+
+  const firstSeen = new Map<string, number>();
+  const rows = table.lines.map(({ row, cells }) => {
+    const content = cells.join("\t").trimEnd();
+    const repeats = firstSeen.get(content);
+    firstSeen.set(content, repeats ?? row);
+    return unlessRefused(row, language, (): ReadRow<Values> => {
+      const extra = cells.slice(table.mostCells).find(Boolean);
+      if (extra) throw tooManyCells(extra);
+      const reading = new SheetRow(cells, table.titles, mapping);
+      return {
+        ...readRow(reading),
+        row,
+        repeats,
+        notes: reading.notes.map((note) => note[language]),
+      };
+    });
+  });
+  return { outline, batches: inBatches(rows).map((batch) => JSON.stringify(batch)) };
+}

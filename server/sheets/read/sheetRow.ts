@@ -1,0 +1,91 @@
+import type { Language, Translated } from "@shelftrail/domain/language";
+import { describeIssue } from "@shelftrail/domain/validation";
+import type { z } from "zod";
+import { keysIn, titleKey, type Mapping } from "./columns";
+
+/** Why one row cannot be stored. The rest of its sheet goes on. */
+export class RowRefusal {
+  constructor(readonly text: Translated) {}
+}
+
+export interface RefusedRow {
+  row: number;
+  problem: string;
+}
+
+export function unlessRefused<Result>(
+  row: number,
+  language: Language,
+  work: () => Result,
+): Result | RefusedRow {
+  try {
+    return work();
+  } catch (error) {
+    if (!(error instanceof RowRefusal)) throw error;
+    return { row, problem: error.text[language] };
+  }
+}
+
+const LONGEST_QUOTE = 80;
+
+export const quote = (value: string) =>
+  `"${value.length > LONGEST_QUOTE ? `${[...value.slice(0, LONGEST_QUOTE)].slice(0, -1).join("")}…` : value}"`;
+
+/** Reads a cell. Undefined means that it cannot, and `fix` then says what to write instead. */
+export interface CellParser<Value> {
+  parse(text: string): Value | undefined;
+  fix: Translated;
+}
+
+/** A parser of words, given each value's spellings with commas between. */
+export function oneOf<Value>(spellings: [Value, string][], fix: Translated): CellParser<Value> {
+  const values = new Map(
+    spellings.flatMap(([value, list]) => keysIn(list).map((key) => [key, value] as const)),
+  );
+  return { parse: (text) => values.get(titleKey(text)), fix };
+}
+
+/** One row, read field by field. A blank cell gives undefined, and a wrong one a `RowRefusal`. */
+export class SheetRow<Field extends string> {
+  /** What the user should know if the row is stored. */
+  readonly notes: Translated[] = [];
+
+  constructor(
+    private readonly cells: readonly string[],
+    private readonly titles: readonly string[],
+    private readonly mapping: Mapping<Field>,
+  ) {}
+
+  hasColumn(field: Field) {
+    return this.mapping[field] !== undefined;
+  }
+
+  text(field: Field): string {
+    return this.cells[this.mapping[field] ?? this.cells.length] ?? "";
+  }
+
+  /** The cell's text, or `value` made from it, as the API's own schema takes it. */
+  checked<Value>(
+    field: Field,
+    schema: z.ZodType<Value>,
+    value: unknown = this.text(field),
+  ): Value | undefined {
+    if (value === "") return undefined;
+    const result = schema.safeParse(value);
+    if (!result.success) throw this.refusal(field, describeIssue(result.error.issues[0]));
+    return result.data;
+  }
+
+  parsed<Value>(field: Field, { parse, fix }: CellParser<Value>): Value | undefined {
+    if (!this.text(field)) return undefined;
+    const value = parse(this.text(field));
+    if (value === undefined) throw this.refusal(field, fix);
+    return value;
+  }
+
+  private refusal(field: Field, fix: Translated) {
+    const cell =
+      `${this.titles[this.mapping[field] ?? -1] ?? ""} ${quote(this.text(field))}`.trim();
+    return new RowRefusal({ en: `${cell}: ${fix.en}`, pt: `${cell}: ${fix.pt}` });
+  }
+}
