@@ -1,6 +1,7 @@
 import type { Today } from "@shelftrail/domain/api/today";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { addDays, dayIn, daysBetween, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { barsCheckIn } from "@shelftrail/domain/rules/visitWork";
 import { visitIdOf, type OutboxItem, type RecordOf } from "./format";
 import { layOver, newestOf, type Stop, type StopBasis } from "./stop";
 
@@ -20,8 +21,11 @@ export interface Agenda {
 }
 
 /** The company's date. A phone whose calendar is wrong counts the days since the server last gave it. */
-export function companyDay(zone: string, now: number, plan?: { date: string; fetchedAt: number }) {
-  const phoneDay = dayIn(zone, now);
+export function companyDay(
+  zone: string,
+  phoneDay: string,
+  plan?: { date: string; fetchedAt: number },
+) {
   if (!plan) return phoneDay;
   const clockAgrees = [-CLOCK_SLACK_MS, CLOCK_SLACK_MS].some(
     (slack) => dayIn(zone, plan.fetchedAt + slack) === plan.date,
@@ -117,3 +121,9 @@ export function stopsOn(date: string, plan: Today | undefined, { stops }: Agenda
   );
   return { route, onRoute, offRoute };
 }
+
+/** The open visit that must end before a check-in at this stop. */
+export const stopInTheWay = ({ visit }: Stop, { stops }: Agenda, today: string) =>
+  [...stops.values()].find(
+    (other) => other.visit.id !== visit.id && barsCheckIn(other.visit, visit, today),
+  );

@@ -7,11 +7,13 @@ import { unknownStep } from "@shelftrail/domain/rules/visitWork";
 import { v4 as uuid } from "uuid";
 import type { RecordOf } from "./format";
 import type { Journal } from "./journal";
-import type { PhotoFiles } from "./ports";
+import type { OutboxPorts } from "./ports";
 import type { Queue } from "./queue";
 import { photoIdsOf, stepOf, valueOf, type StopBasis } from "./stop";
 
 const CAMERA = { id: "open" };
+/** An old browser never says that its file chooser was closed. */
+const PHOTO_PATIENCE_MS = 20_000;
 
 type Picking = () => Promise<{ uri: string }[]>;
 
@@ -23,7 +25,9 @@ const placeOf = (stop: StopBasis, { templateId, stepId }: StepRef) => ({
 const draftIdOf = (stop: StopBasis, step: StepRef) => Object.values(placeOf(stop, step)).join(".");
 
 /** The answering of steps: taps, typing and photos. */
-export function createAnswers(journal: Journal, queue: Queue, files: PhotoFiles) {
+export function createAnswers(journal: Journal, queue: Queue, { files, clock }: OutboxPorts) {
+  let receiving: Promise<unknown> = Promise.resolve();
+
   async function give(stop: StopBasis, step: StepRef, value: AnswerValue, newIds: string[] = []) {
     const { visit, templates } = queue.current(stop);
     if (value === valueOf(visit, step)) return;
@@ -115,7 +119,9 @@ export function createAnswers(journal: Journal, queue: Queue, files: PhotoFiles)
         await queue.markStarted(stop);
         await noteCamera(stop, step, []);
       });
-      await receive(stop, step, picking);
+      const received = receive(stop, step, picking);
+      receiving = Promise.allSettled([receiving, received]);
+      await received;
     },
 
     /** Gives the step for which the camera was open the photo that the system kept. */
@@ -139,5 +145,14 @@ export function createAnswers(journal: Journal, queue: Queue, files: PhotoFiles)
       }),
   };
 
-  return { actions, commitAll };
+  /** Ends a visit once it has all that is under way: a photo being made smaller, and typed text. */
+  async function conclude(stop: StopBasis, end: (unfit: StepRef[]) => Promise<void>) {
+    await new Promise<void>((resolve) => {
+      const cancel = clock.after(PHOTO_PATIENCE_MS, resolve);
+      void receiving.then(cancel).then(resolve);
+    });
+    await queue.save(async () => end(await commitAll(stop)));
+  }
+
+  return { actions, conclude };
 }

@@ -1,5 +1,5 @@
 import type { ChangeOf } from "@shelftrail/domain/api/sync";
-import { missingSteps } from "@shelftrail/domain/rules/steps";
+import { isSameStep, missingSteps } from "@shelftrail/domain/rules/steps";
 import { anotherVisitOpen, stepsMissing } from "@shelftrail/domain/rules/visitWork";
 import type { OwnWork } from "./agenda";
 import { createAnswers } from "./answers";
@@ -8,7 +8,7 @@ import { createJournal } from "./journal";
 import type { OutboxPorts } from "./ports";
 import { createQueue } from "./queue";
 import { createRunner, IDLE, type Activity } from "./runner";
-import type { StopBasis } from "./stop";
+import { stepsOf, type StopBasis } from "./stop";
 
 export interface OutboxState extends OwnWork, Activity {
   /** False until storage has been read. */
@@ -53,7 +53,7 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
   );
   const runner = createRunner(`shelftrail.outbox.${userId}`, journal, ports, publish);
   const queue = createQueue(journal, ports.clock, runner.nudge);
-  const answers = createAnswers(journal, queue, ports.files);
+  const answers = createAnswers(journal, queue, ports);
 
   /** For upkeep that loses nothing when storage fails, and is done again later. */
   const tryInTurn = (work: () => Promise<void>) => journal.inTurn(work).catch(() => undefined);
@@ -113,11 +113,13 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
 
     /** Rejects with `details.missing` while a step is unanswered or its typed text does not fit. */
     checkOut: (stop: StopBasis) =>
-      queue.save(async () => {
-        const unfit = await answers.commitAll(stop);
+      answers.conclude(stop, async (unfit) => {
         const { visit, templates } = queue.current(stop);
-        if (unfit.length > 0)
-          throw stepsMissing({ missing: [...unfit, ...missingSteps(templates, visit.answers)] });
+        const blocking = [...unfit, ...missingSteps(templates, visit.answers)];
+        const missing = stepsOf(templates).filter((step) =>
+          blocking.some((each) => isSameStep(each, step)),
+        );
+        if (missing.length > 0) throw stepsMissing({ missing });
         const templateVersions = Object.fromEntries(
           templates.map(({ id, version }) => [id, version]),
         );
@@ -125,10 +127,7 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
       }),
 
     skip: (stop: StopBasis, reason: string) =>
-      queue.save(async () => {
-        await answers.commitAll(stop);
-        await queue.add({ type: "skip", ...about(stop), reason }, { stop });
-      }),
+      answers.conclude(stop, () => queue.add({ type: "skip", ...about(stop), reason }, { stop })),
 
     markRead: (documentId: string, title: string) =>
       queue.save(() => queue.add({ type: "read", documentId, at: queue.now() }, { title })),

@@ -1,7 +1,7 @@
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { Problem } from "@shelftrail/domain/problem";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
-import { isSameStep, type StepRef } from "@shelftrail/domain/rules/steps";
+import { isAnswered, isSameStep, missingSteps, type StepRef } from "@shelftrail/domain/rules/steps";
 import { applyChange } from "@shelftrail/domain/rules/visitWork";
 import { stateOf, type OutboxItem, type ShownStore, type ShownTemplate } from "./format";
 
@@ -54,6 +54,19 @@ export function photoIdsOf(visit: AnsweredVisit, step: StepRef) {
 
 export const stepOf = (templates: readonly ShownTemplate[], { templateId, stepId }: StepRef) =>
   templates.find(({ id }) => id === templateId)?.steps.find(({ id }) => id === stepId);
+
+/** Every step of these templates, in the order that they are shown. */
+export const stepsOf = (templates: readonly ShownTemplate[]): StepRef[] =>
+  templates.flatMap(({ id, steps }) => steps.map((step) => ({ templateId: id, stepId: step.id })));
+
+export function progressOf({ visit, templates }: Stop) {
+  const steps = stepsOf(templates);
+  return {
+    total: steps.length,
+    answered: steps.filter((step) => isAnswered(valueOf(visit, step))).length,
+    missing: missingSteps(templates, visit.answers).length,
+  };
+}
 
 export type Receipt = "received" | "waiting" | "attention";
 

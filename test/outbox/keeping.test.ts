@@ -1,4 +1,4 @@
-import { DAY_MS } from "@shelftrail/domain/rules/dates";
+import { DAY_MS, dayIn } from "@shelftrail/domain/rules/dates";
 import { describe, expect, test } from "vitest";
 import { companyDay, stopsOn } from "../../services/outbox/agenda";
 import { photoIdsOf, valueOf } from "../../services/outbox/stop";
@@ -222,5 +222,6 @@ test.each([
   ["on a phone that was reset", "2026-03-11T13:00Z", "2020-01-01T00:00Z", "2026-03-11"],
 ])("the company's date, %s", (_, fetchedAt, now, date) => {
   const plan = { date: "2026-03-11", fetchedAt: Date.parse(fetchedAt) };
-  expect(companyDay("America/Sao_Paulo", Date.parse(now), plan)).toBe(date);
+  const zone = "America/Sao_Paulo";
+  expect(companyDay(zone, dayIn(zone, now), plan)).toBe(date);
 });

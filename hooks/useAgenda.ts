@@ -1,0 +1,59 @@
+import { getToday, type Today } from "@shelftrail/domain/api/today";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { useMemo } from "react";
+import { shallowEqual } from "react-redux";
+import { buildAgenda, companyDay } from "../services/outbox/agenda";
+import { queryKeyOf } from "../services/queryService";
+import type { StoreState } from "../store";
+import { usableZone } from "../utils/timeZones";
+import { useApiQuery } from "./useApiQuery";
+import { useToday } from "./useFormat";
+import { useIsShown } from "./useIsShown";
+import { useServices } from "./useServices";
+import { useSession } from "./useSession";
+import { useAppSelector } from "./useStore";
+
+const SPARING = { staleTime: 5 * MINUTE_MS };
+const WATCHFUL = { refetchInterval: 5 * MINUTE_MS };
+
+const ownWork = ({ outbox: { ready, items, started, confirmed } }: StoreState) => ({
+  ready,
+  items,
+  started,
+  confirmed,
+});
+const neverChanged = () => true;
+
+const useZone = () => usableZone(useSession().company.timezone);
+
+/**
+ * The promoter's stops: the cached plan with the outbox laid over it. It rests while its screen is
+ * covered. Only a screen that must `watch` the plan for changes asks for it on each showing.
+ */
+export function useAgenda({ watch = false } = {}) {
+  const zone = useZone();
+  const query = useApiQuery(getToday, undefined, {
+    persist: true,
+    ...(watch ? WATCHFUL : SPARING),
+  });
+  const work = useAppSelector(ownWork, useIsShown() ? shallowEqual : neverChanged);
+  // Until the outbox is read, the plan alone would show finished work as still to do.
+  const plan = work.ready ? query.data : undefined;
+  const { error, fetchStatus, refetch, dataUpdatedAt: fetchedAt } = query;
+  return {
+    query: { data: plan, error, fetchStatus, refetch },
+    plan,
+    fetchedAt,
+    work,
+    today: companyDay(zone, useToday(), plan && { date: plan.date, fetchedAt }),
+    agenda: useMemo(() => buildAgenda(plan, work, zone), [plan, work, zone]),
+  };
+}
+
+/** Reads the agenda as it stands when it is called, for an action that outlasts its render. */
+export function useAgendaReader() {
+  const { queries, outbox } = useServices();
+  const zone = useZone();
+  return () =>
+    buildAgenda(queries.client.getQueryData<Today>(queryKeyOf(getToday)), outbox.state(), zone);
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { AppText, Icon, Row, type IconName } from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import type { Tone } from "../../constants/theme";
+import { useTexts } from "../../hooks";
+import { receiptOf, type Receipt, type Stop } from "../../services/outbox/stop";
+
+interface Props {
+  icon: IconName;
+  /** Those that are there are joined on one line. */
+  parts: (string | false | null)[];
+  tone?: Tone;
+}
+
+export default function Fact({ icon, parts, tone }: Props) {
+  const text = parts.filter(Boolean).join(" · ");
+  if (!text) return null;
+  return (
+    <Row top gap={6}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} tone={tone ?? "neutral"} />
+      </View>
+      <AppText variant="small" tone={tone} style={sharedStyles.fill}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const RECEIPT_LOOKS: Record<Receipt, Pick<Props, "icon" | "tone">> = {
+  received: { icon: "check-all", tone: "success" },
+  waiting: { icon: "cloud-clock-outline", tone: "waiting" },
+  attention: { icon: "alert-circle-outline", tone: "error" },
+};
+
+/** Whether the office has the work done at a stop. */
+export function ReceiptFact({ stop }: { stop: Stop }) {
+  const t = useTexts("field");
+  const receipt = receiptOf(stop);
+  return receipt && <Fact {...RECEIPT_LOOKS[receipt]} parts={[t(`receipt.${receipt}`)]} />;
+}
+
+const styles = StyleSheet.create({ icon: { paddingTop: 2 } });

@@ -1,0 +1,50 @@
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { listVisits } from "@shelftrail/domain/api/history";
+import { isOpen } from "@shelftrail/domain/rules/visitWork";
+import { use, useEffect, useEffectEvent } from "react";
+import { Platform } from "react-native";
+import { errorMessage, toast } from "../../components";
+import { useServices } from "../../hooks";
+import { useAgenda } from "../../hooks/useAgenda";
+import { useOnForeground } from "../../hooks/useOnForeground";
+import { useOutbox } from "../../hooks/useOutbox";
+
+/** Long enough for the plan that made a record needless to reach storage first. */
+const FORGET_AFTER_MS = 10_000;
+
+/** Keeps a promoter's plan cached and their outbox moving, whichever screen they are on. */
+export default function FieldCompanion() {
+  const { photos, queries } = useServices();
+  const navigation = use(NavigationContainerRefContext);
+  const outbox = useOutbox();
+  const { agenda, today, work } = useAgenda({ watch: true });
+
+  useOnForeground(outbox.sendAll);
+
+  const resume = useEffectEvent(() => {
+    outbox.recoverPhotos(photos.recover).catch((error) => toast.error(errorMessage(error)));
+    const open = [...agenda.stops.values()].find(
+      ({ visit }) => isOpen(visit) && visit.date >= today,
+    );
+    const shown = navigation?.getCurrentRoute();
+    // A browser keeps its own place, and a link or a notice decides where it leads.
+    if (open && Platform.OS !== "web" && shown?.name === "TodayScreen" && !shown.params)
+      navigation?.navigate("VisitScreen", { visitId: open.visit.id });
+  });
+  useEffect(() => {
+    if (work.ready) resume();
+  }, [work.ready]);
+
+  useEffect(() => {
+    if (agenda.spentIds.length === 0) return;
+    const timer = setTimeout(() => outbox.forget(agenda.spentIds), FORGET_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [agenda, outbox]);
+
+  const allSent = work.items.length === 0;
+  useEffect(() => {
+    if (allSent) void queries.invalidate([listVisits.path]);
+  }, [allSent, queries]);
+
+  return null;
+}

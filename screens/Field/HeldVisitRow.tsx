@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ListedVisit } from "@shelftrail/domain/api/history";
+import { minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { ListRow, VisitPill } from "../../components";
+import { useFormat, useTexts } from "../../hooks";
+import { timesOf } from "./timesOf";
+
+export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
+  const t = useTexts("field");
+  const format = useFormat();
+  const navigation = useNavigation();
+  const minutes = minutesInStore(visit);
+  const { photosTaken: taken, photosReceived: received } = visit;
+  const lines = [
+    [timesOf(visit, format), minutes !== null && format.duration(minutes), visit.skipReason],
+    [received < taken && t("history.photosPartly", { received, taken })],
+    visit.flags.map((flag) => flag !== "skipped" && t(`common:exceptionKind.${flag}`)),
+  ].map((parts) => parts.filter(Boolean).join(" · "));
+
+  return (
+    <ListRow
+      title={visit.storeName}
+      detail={lines.filter(Boolean).join("\n")}
+      trailing={<VisitPill status={visit.status} />}
+      onPress={() => navigation.navigate("VisitScreen", { visitId: visit.id })}
+    />
+  );
+}

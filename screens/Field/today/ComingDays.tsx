@@ -1,0 +1,27 @@
+import type { Today } from "@shelftrail/domain/api/today";
+import { ListGroup, ListRow } from "../../../components";
+import { useFormat, useTexts } from "../../../hooks";
+
+interface Props {
+  routes: Today["routes"];
+  onPick(date: string): void;
+}
+
+export default function ComingDays({ routes, onPick }: Props) {
+  const t = useTexts("field");
+  const format = useFormat();
+  if (routes.length === 0) return null;
+  return (
+    <ListGroup title={t("today.comingDays")}>
+      {routes.map(({ id, date, visits, plannedKm }) => (
+        <ListRow
+          key={id}
+          icon="calendar-blank-outline"
+          title={format.nearDay(date, "long")}
+          detail={`${t("common:stops", { count: visits.length })} · ${format.km(plannedKm)}`}
+          onPress={() => onPick(date)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Route } from "@shelftrail/domain/api/routes";
+import type { VisitStatus } from "@shelftrail/domain/api/visits";
+import { AppText, Column, Meter, Note, Row } from "../../../components";
+import { useFormat, useTexts } from "../../../hooks";
+import type { Stop } from "../../../services/outbox/stop";
+
+interface Props {
+  route: Pick<Route, "plannedKm" | "plannedMin">;
+  stops: Stop[];
+  isToday: boolean;
+}
+
+export default function DayProgress({ route, stops, isToday }: Props) {
+  const t = useTexts("field");
+  const format = useFormat();
+  const count = (status: VisitStatus) =>
+    stops.filter(({ visit }) => visit.status === status).length;
+  const total = stops.length;
+  const finished = count("done") + count("skipped");
+  const progress = t("today.progress", { finished, total });
+  const received = stops.every(({ unsent }) => unsent.length === 0);
+
+  return (
+    <>
+      <Column gap={6}>
+        <Row spread wrap gap={0}>
+          <AppText variant="small" bold>
+            {isToday ? progress : t("common:stops", { count: total })}
+          </AppText>
+          <AppText variant="small" muted>
+            {t("today.estimate", {
+              km: format.km(route.plannedKm),
+              time: format.duration(route.plannedMin),
+            })}
+          </AppText>
+        </Row>
+        {isToday && (
+          <Meter
+            thin
+            label={progress}
+            tone="success"
+            value={count("done") / total}
+            more={[{ value: count("skipped") / total, tone: "warning" }]}
+          />
+        )}
+      </Column>
+      {total > 0 && finished === total && (
+        <Note
+          tone={received ? "success" : "waiting"}
+          icon="flag-checkered"
+          title={t("today.finished")}
+          message={t(received ? "today.finishedReceived" : "today.finishedWaiting")}
+        />
+      )}
+    </>
+  );
+}

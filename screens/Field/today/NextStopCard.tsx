@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { Button, Row } from "../../../components";
+import { useTexts } from "../../../hooks";
+import type { Stop } from "../../../services/outbox/stop";
+import PlanFacts from "../PlanFacts";
+import { useCheckIn } from "../useCheckIn";
+import { useDirections } from "../useDirections";
+import LeadCard from "./LeadCard";
+
+interface Props {
+  stop: Stop;
+  number: number;
+  today: string;
+}
+
+export default function NextStopCard({ stop, number, today }: Props) {
+  const t = useTexts("field");
+  const navigation = useNavigation();
+  const directions = useDirections(stop.store);
+  const checkIn = useCheckIn(stop, today, () => {
+    // They may have turned to their badge while the position was being found.
+    if (navigation.isFocused()) navigation.navigate("VisitScreen", { visitId: stop.visit.id });
+  });
+
+  return (
+    <LeadCard
+      label={t("today.nextStop", { number })}
+      tone="info"
+      store={stop.store}
+      facts={<PlanFacts stop={stop} />}
+    >
+      <Row wrap>
+        <Button {...directions} variant="outlined" compact style={styles.navigate} />
+        <Button {...checkIn.action} compact style={styles.checkIn} />
+      </Row>
+      {checkIn.dialog}
+    </LeadCard>
+  );
+}
+
+const styles = StyleSheet.create({ navigate: { flexGrow: 1 }, checkIn: { flexGrow: 4 } });

@@ -1,0 +1,74 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { Card, ListGroup, ListRow, Note, Screen, VisitPill } from "../../../components";
+import { useFormat, useTexts } from "../../../hooks";
+import { stopInTheWay, type Agenda } from "../../../services/outbox/agenda";
+import type { Stop } from "../../../services/outbox/stop";
+import Fact, { ReceiptFact } from "../Fact";
+import PlanFacts from "../PlanFacts";
+import { useCheckIn } from "../useCheckIn";
+import { useDirections } from "../useDirections";
+import { useSkip } from "./useSkip";
+
+interface Props {
+  stop: Stop;
+  agenda: Agenda;
+  today: string;
+}
+
+/** A stop before its check-in. */
+export default function PlannedVisit({ stop, agenda, today }: Props) {
+  const t = useTexts("field");
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { visit, store, templates } = stop;
+  const directions = useDirections(store);
+  const checkIn = useCheckIn(stop, today);
+  const skip = useSkip(stop);
+  const isDue = visit.date <= today;
+  const inTheWay = isDue && stopInTheWay(stop, agenda, today);
+  const goThere = inTheWay && {
+    label: t("visit.goToOpen"),
+    onPress: () =>
+      navigation.dispatch(StackActions.replace("VisitScreen", { visitId: inTheWay.visit.id })),
+  };
+
+  return (
+    <Screen
+      narrow
+      title={store.name}
+      subtitle={store.address}
+      actions={[directions, isDue && skip.action]}
+      mainAction={isDue && (goThere || checkIn.action)}
+    >
+      {!isDue && <Note message={t("visit.comingDay")} />}
+      {inTheWay && (
+        <Note tone="warning" message={t("visit.anotherOpen", { store: inTheWay.store.name })} />
+      )}
+      <Card
+        gap={6}
+        title={format.nearDay(visit.date, "long")}
+        trailing={<VisitPill status={visit.date < today ? "missed" : visit.status} />}
+      >
+        <PlanFacts stop={stop} />
+        <Fact icon="store-outline" parts={[store.chain]} />
+        <ReceiptFact stop={stop} />
+      </Card>
+      {templates.length > 0 && (
+        <ListGroup title={t("visit.tasks")}>
+          {templates.map(({ id, name, brand, steps }) => (
+            <ListRow
+              key={id}
+              icon="clipboard-list-outline"
+              title={name}
+              detail={[brand, t("visit.steps", { count: steps.length })]
+                .filter(Boolean)
+                .join(" · ")}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {checkIn.dialog}
+      {skip.dialog}
+    </Screen>
+  );
+}

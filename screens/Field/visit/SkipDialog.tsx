@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { skipVisit } from "@shelftrail/domain/api/sync";
+import { StyleSheet } from "react-native";
+import { Chip, Dialog, Row, TextField, toast } from "../../../components";
+import { useApiForm, useTexts } from "../../../hooks";
+import { useOutbox } from "../../../hooks/useOutbox";
+import type { Stop } from "../../../services/outbox/stop";
+
+const USUAL_REASONS = ["closed", "refused", "noStock", "noTime"] as const;
+const reasonOnly = skipVisit.body.pick({ reason: true });
+
+interface Props {
+  stop: Stop;
+  visible: boolean;
+  onClose(): void;
+}
+
+export default function SkipDialog({ stop, visible, onClose }: Props) {
+  const t = useTexts("field");
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const form = useApiForm(reasonOnly, {
+    defaultValues: { reason: "" },
+    guard: false,
+    async onSubmit({ reason }) {
+      await outbox.skip(stop, reason);
+      toast.info(t("skip.done", { store: stop.store.name }));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Dialog
+      visible={visible}
+      onClose={onClose}
+      title={t("skip.title")}
+      message={t(stop.visit.answers.length > 0 ? "skip.keepsAnswers" : "skip.message")}
+      failure={form.formState.errors.reason ? undefined : form.failure}
+      action={{ label: t("skip.action"), danger: true, busy: form.saving, onPress: form.submit }}
+    >
+      <Row wrap gap={8} style={styles.reasons}>
+        {USUAL_REASONS.map((key) => t(`skip.reasons.${key}`)).map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            onPress={() => form.setValue("reason", reason, { shouldValidate: true })}
+          />
+        ))}
+      </Row>
+      <TextField control={form.control} name="reason" label={t("skip.reason")} multiline />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { rowGap: 0 } });
