@@ -1,4 +1,4 @@
 export type TemplatesParams = {
-  TemplatesScreen: undefined;
-  TemplateEditorScreen: { templateId?: string } | undefined;
+  TemplatesScreen: { q?: string } | undefined;
+  TemplateEditorScreen: { templateId?: string; copyOf?: string } | undefined;
 };

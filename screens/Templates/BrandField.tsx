@@ -1,0 +1,47 @@
+import { listBrands } from "@shelftrail/domain/api/history";
+import { folded } from "@shelftrail/domain/rules/folded";
+import { leavesBrand } from "@shelftrail/domain/rules/templateEdits";
+import { useWatch } from "react-hook-form";
+import { Chip, Column, Row, SwitchField, TextField } from "../../components";
+import { spacing } from "../../constants/theme";
+import { useApiQuery, useTexts } from "../../hooks";
+import type { TemplateForm } from "./useTemplateForm";
+
+const SUGGESTED = 4;
+
+/** Suggests the brands in use, so that one brand keeps one spelling. */
+export default function BrandField({ form, saved }: { form: TemplateForm; saved: string | null }) {
+  const t = useTexts("templates");
+  const { control } = form;
+  const typed = useWatch({ control, name: "brand" }) ?? "";
+  const known = useApiQuery(listBrands).data?.items ?? [];
+  const alike = known.includes(typed)
+    ? []
+    : known.filter((brand) => folded(brand).includes(folded(typed)));
+
+  return (
+    <Column gap={spacing.xs}>
+      <TextField control={control} name="brand" label={t("brand")} optional hint={t("brandHint")} />
+      {alike.length > 0 && (
+        <Row wrap gap={spacing.xs}>
+          {alike.slice(0, SUGGESTED).map((brand) => (
+            <Chip
+              key={brand}
+              icon="tag-outline"
+              label={brand}
+              onPress={() => form.setValue("brand", brand, { shouldDirty: true })}
+            />
+          ))}
+        </Row>
+      )}
+      {leavesBrand(saved, typed) && (
+        <SwitchField
+          control={control}
+          name="rebrandPastWork"
+          label={t("rebrand")}
+          hint={t("rebrandHint", { brand: saved })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,142 @@
+import { stepType, type StepType } from "@shelftrail/domain/api/templates";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Button,
+  Column,
+  IconButton,
+  IconDisc,
+  Row,
+  SelectField,
+  SwitchField,
+  TextField,
+  Touchable,
+} from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { colors, spacing } from "../../constants/theme";
+import { useTexts } from "../../hooks";
+import OptionsField from "./OptionsField";
+import { STEP_ICONS } from "./stepIcons";
+import type { TemplateForm } from "./useTemplateForm";
+
+interface Props {
+  form: TemplateForm;
+  index: number;
+  last: boolean;
+  open: boolean;
+  onOpen(open: boolean): void;
+  onMove(by: number): void;
+  onRemove(): void;
+}
+
+export default function StepEditor({ form, index, last, open, onOpen, onMove, onRemove }: Props) {
+  const t = useTexts("templates");
+  const { control } = form;
+  const path = `steps.${index}` as const;
+  const step = useWatch({ control, name: path });
+  const number = index + 1;
+  if (!step) return null;
+
+  /** Another type makes it another step, so that reports never mix the two kinds of answer. */
+  const retype = (type: StepType) =>
+    form.setValue(
+      path,
+      { ...step, id: null, type, options: [] },
+      { shouldDirty: true, shouldValidate: form.formState.isSubmitted },
+    );
+
+  return (
+    <View style={[sharedStyles.card, open && styles.open]}>
+      <Row gap={0}>
+        <Touchable
+          aria-expanded={open}
+          onPress={() => onOpen(!open)}
+          style={[sharedStyles.row, styles.summary]}
+        >
+          <IconDisc name={STEP_ICONS[step.type]} size={36} />
+          <Column fill gap={0}>
+            <AppText bold muted={!step.label} numberOfLines={2}>
+              {number}. {step.label || t("untitled")}
+            </AppText>
+            <AppText variant="caption" muted>
+              {t(`common:stepType.${step.type}`)}
+              {step.required && ` · ${t("common:required")}`}
+            </AppText>
+          </Column>
+        </Touchable>
+        <IconButton
+          icon="arrow-up"
+          tone="neutral"
+          label={t("moveUp", { number })}
+          disabled={index === 0}
+          onPress={() => onMove(-1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          tone="neutral"
+          label={t("moveDown", { number })}
+          disabled={last}
+          onPress={() => onMove(1)}
+        />
+      </Row>
+      {open && (
+        <Column gap={spacing.sm} style={styles.fields}>
+          <Row wrap top>
+            <TextField
+              control={control}
+              name={`${path}.label`}
+              label={t("label")}
+              placeholder={t(`example.${step.type}`)}
+              onFocus={() => onOpen(true)}
+              style={styles.label}
+            />
+            <SelectField
+              label={t("type")}
+              hint={t(`typeHint.${step.type}`)}
+              options={stepType.options.map((value) => ({
+                value,
+                label: t(`common:stepType.${value}`),
+              }))}
+              value={step.type}
+              onChange={retype}
+              style={styles.type}
+            />
+          </Row>
+          {step.type === "choice" && (
+            <OptionsField control={control} index={index} onFocus={() => onOpen(true)} />
+          )}
+          <SwitchField
+            control={control}
+            name={`${path}.required`}
+            label={t("common:required")}
+            hint={t("requiredHint")}
+          />
+          <Button
+            variant="text"
+            compact
+            danger
+            icon="trash-can-outline"
+            label={t("removeStep")}
+            onPress={onRemove}
+            style={styles.remove}
+          />
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  open: { borderColor: colors.action },
+  summary: { flex: 1, padding: spacing.sm, paddingRight: 0 },
+  fields: {
+    borderColor: colors.faintLine,
+    borderTopWidth: 1,
+    padding: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  label: { flexBasis: 240, flexGrow: 3, flexShrink: 1 },
+  type: { flexBasis: 200, flexGrow: 1 },
+  remove: { alignSelf: "flex-end" },
+});

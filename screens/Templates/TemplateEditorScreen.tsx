@@ -1,0 +1,139 @@
+import { deleteTemplate, getTemplate } from "@shelftrail/domain/api/templates";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  Awaited,
+  Card,
+  Column,
+  Dialog,
+  Row,
+  Screen,
+  ScrollArea,
+  SectionTitle,
+  TextField,
+} from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { colors, spacing } from "../../constants/theme";
+import { useApiMutation, useApiQuery, useConfirm, useIsWide, useTexts } from "../../hooks";
+import type { ScreenProps } from "../../types/navigation";
+import BrandField from "./BrandField";
+import StepList from "./StepList";
+import TemplatePreview from "./TemplatePreview";
+import { useTemplateForm, type Draft } from "./useTemplateForm";
+
+type Props = ScreenProps<"TemplateEditorScreen">;
+
+function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigation">) {
+  const t = useTexts("templates");
+  const wide = useIsWide();
+  const confirm = useConfirm();
+  const form = useTemplateForm(draft);
+  const remove = useApiMutation(deleteTemplate, { success: t("deleted") });
+  const [previewing, setPreviewing] = useState(false);
+  const { id, name, version } = draft;
+
+  async function askToDelete(templateId: string) {
+    const question = { title: t("deleteTitle", { name }), message: t("deleteMessage") };
+    if (!(await confirm({ ...question, confirmLabel: t("common:delete"), danger: true }))) return;
+    const onSuccess = () => {
+      form.allowLeaving();
+      navigation.goBack();
+    };
+    remove.mutate({ params: { id: templateId } }, { onSuccess });
+  }
+
+  const preview = <TemplatePreview control={form.control} />;
+  const fields = (
+    <>
+      <Card>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t("name")}
+          placeholder={t("nameExample")}
+        />
+        <BrandField form={form} saved={id ? draft.brand : null} />
+      </Card>
+      <StepList form={form} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(id ? "editTitle" : "newTitle")}
+      subtitle={id && t("editHint", { version })}
+      scroll={!wide}
+      failure={form.failure}
+      mainAction={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
+      actions={[
+        !wide && { label: t("preview"), icon: "eye-outline", onPress: () => setPreviewing(true) },
+      ]}
+      menu={
+        id
+          ? [
+              {
+                label: t("duplicate"),
+                icon: "content-copy",
+                onPress: () => navigation.replace("TemplateEditorScreen", { copyOf: id }),
+              },
+              {
+                label: t("common:delete"),
+                icon: "trash-can-outline",
+                danger: true,
+                onPress: () => askToDelete(id),
+              },
+            ]
+          : []
+      }
+    >
+      {wide ? (
+        <Row fill gap={spacing.lg} style={styles.panes}>
+          <ScrollArea style={sharedStyles.fill} contentContainerStyle={styles.fields}>
+            {fields}
+          </ScrollArea>
+          <Column gap={spacing.sm} style={styles.preview}>
+            <SectionTitle title={t("previewTitle")} />
+            <ScrollArea style={styles.phone} contentContainerStyle={styles.display}>
+              {preview}
+            </ScrollArea>
+          </Column>
+        </Row>
+      ) : (
+        fields
+      )}
+      <Dialog visible={previewing} title={t("previewTitle")} onClose={() => setPreviewing(false)}>
+        {preview}
+      </Dialog>
+    </Screen>
+  );
+}
+
+export default function TemplateEditorScreen({ navigation, route }: Props) {
+  const t = useTexts("templates");
+  const { templateId, copyOf } = route.params ?? {};
+  const id = templateId ?? copyOf ?? "";
+  const query = useApiQuery(getTemplate, { params: { id } }, { enabled: id !== "", staleTime: 0 });
+  const [draft, setDraft] = useState<Draft | undefined>(
+    id ? undefined : { name: "", brand: null, steps: [] },
+  );
+
+  // A cached copy may be older than the last save, so the form starts from a fresh one.
+  if (!draft && query.isSuccess && query.fetchStatus === "idle") {
+    const { name, brand, steps } = query.data;
+    setDraft(templateId ? query.data : { name: t("copyName", { name }), brand, steps });
+  }
+  if (draft) return <Editor draft={draft} navigation={navigation} />;
+  return (
+    <Screen title={t(templateId ? "editTitle" : "newTitle")}>
+      <Awaited query={query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { alignItems: "stretch" },
+  fields: { gap: spacing.md, paddingBottom: spacing.lg },
+  preview: { maxWidth: 360, paddingBottom: spacing.lg, width: "40%" },
+  phone: { borderColor: colors.heading, borderRadius: 28, borderWidth: 6, flex: 1 },
+  display: { flexGrow: 1, padding: spacing.md },
+});
