@@ -9,7 +9,8 @@ export type VisitFilterParams = {
 };
 
 export type ReportsParams = {
-  DashboardScreen: undefined;
+  DashboardScreen: { date?: string; team?: string } | undefined;
+  ExceptionsScreen: { state?: string; kind?: string; team?: string } | undefined;
   VisitDetailScreen: { visitId: string };
   VisitHistoryScreen: VisitFilterParams | undefined;
   PhotoGalleryScreen: VisitFilterParams | undefined;

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { DASHBOARD_LIMITS, type Dashboard } from "@shelftrail/domain/api/dashboard";
+import { Button, IconDisc, ListRow, Pill } from "../../components";
+import { useFormat, useTexts } from "../../hooks";
+import { useCloseDialog } from "../Exceptions/CloseDialog";
+import ExceptionRow from "../Exceptions/ExceptionRow";
+import Panel from "./Panel";
+
+const SHOWN = 5;
+
+interface Props extends Pick<Dashboard, "exceptions" | "openExceptions"> {
+  team: string | undefined;
+}
+
+export default function ExceptionPanel({ exceptions, openExceptions: count, team }: Props) {
+  const t = useTexts("reports");
+  const navigation = useNavigation();
+  const closing = useCloseDialog();
+  const shown = useFormat().number(count) + (count < DASHBOARD_LIMITS.exceptionsCounted ? "" : "+");
+
+  return (
+    <>
+      <Panel
+        title={t("exceptions.title")}
+        trailing={
+          count > 0 && <Pill tone="warning" label={t("exceptions.openCount", { count, shown })} />
+        }
+      >
+        {count === 0 && (
+          <ListRow
+            leading={<IconDisc name="check" tone="success" />}
+            title={t("exceptions.noneTitle")}
+            detail={t("exceptions.noneMessage")}
+          />
+        )}
+        {exceptions.slice(0, SHOWN).map((exception) => (
+          <ExceptionRow key={exception.id} exception={exception} onClose={closing.ask} />
+        ))}
+        <Button
+          variant="text"
+          compact
+          label={t("exceptions.seeAll")}
+          onPress={() => navigation.navigate("ExceptionsScreen", team ? { team } : undefined)}
+        />
+      </Panel>
+      {closing.dialog}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { RouteProgress } from "@shelftrail/domain/api/dashboard";
+import type { VisitStatus } from "@shelftrail/domain/api/visits";
+
+/** In the order in which they fill a bar or the ring. */
+export const WORKED_STATUSES = ["done", "checked_in", "skipped", "missed"] as const;
+
+export type Tally = Record<VisitStatus | "planned", number>;
+
+export function tallyOf(routes: readonly RouteProgress[]): Tally {
+  const tally = { planned: 0, done: 0, checked_in: 0, skipped: 0, missed: 0, pending: 0 };
+  for (const route of routes) {
+    for (const status of [...WORKED_STATUSES, "pending"] as const) {
+      const count = route[status === "checked_in" ? "inProgress" : status];
+      tally[status] += count;
+      tally.planned += count;
+    }
+  }
+  return tally;
+}
+
+export const hasStarted = ({ done, inProgress, skipped }: RouteProgress) =>
+  done + inProgress + skipped > 0;

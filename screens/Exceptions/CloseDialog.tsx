@@ -1,0 +1,52 @@
+import { closeException, type Exception } from "@shelftrail/domain/api/exceptions";
+import { useState } from "react";
+import { AppText, Dialog, TextField } from "../../components";
+import { useApiForm, useApiMutation, useTexts } from "../../hooks";
+import ExceptionStory from "./ExceptionStory";
+import { useExceptionWords } from "./useExceptionWords";
+
+function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): void }) {
+  const t = useTexts("reports");
+  const { about } = useExceptionWords(exception);
+  const open = !exception.closedAt;
+  const close = useApiMutation(closeException, {
+    success: t("exceptions.wasClosed"),
+    onSuccess: onDone,
+  });
+  const form = useApiForm(closeException.body, {
+    defaultValues: { note: "" },
+    guard: false,
+    onSubmit: (body) => close.mutateAsync({ params: { id: exception.id }, body }),
+  });
+
+  return (
+    <Dialog
+      title={t(open ? "exceptions.close" : "exceptions.wasClosed")}
+      onClose={onDone}
+      failure={form.failure}
+      action={open && { label: t("exceptions.close"), onPress: form.submit, busy: form.saving }}
+    >
+      <AppText bold>{about}</AppText>
+      <ExceptionStory exception={exception} />
+      {open && (
+        <TextField
+          control={form.control}
+          name="note"
+          multiline
+          optional
+          label={t("exceptions.note")}
+          hint={t("exceptions.noteHint")}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+/** The dialog belongs to the list and not to a row, so a refresh cannot take a half-typed note away. */
+export function useCloseDialog() {
+  const [exception, ask] = useState<Exception>();
+  return {
+    ask,
+    dialog: exception && <CloseDialog exception={exception} onDone={() => ask(undefined)} />,
+  };
+}

@@ -1,0 +1,58 @@
+import { exportAnswers, exportPhotoBook, exportVisits } from "@shelftrail/domain/api/exports";
+import { Button, Column, Dialog, Row, SectionTitle } from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+import type { Filtering } from "./useVisitFilter";
+
+const sheets = ({ xlsx, csv }: typeof exportVisits) =>
+  [
+    { label: "Excel", icon: "file-excel-outline", report: xlsx },
+    { label: "CSV", icon: "file-delimited-outline", report: csv },
+  ] as const;
+
+const REPORTS = [
+  { key: "visits", files: sheets(exportVisits) },
+  { key: "answers", files: sheets(exportAnswers) },
+  {
+    key: "book",
+    files: [{ label: "PDF", icon: "book-open-page-variant-outline", report: exportPhotoBook }],
+  },
+] as const;
+
+interface Props extends Pick<Filtering, "filter"> {
+  onPick(report: typeof exportPhotoBook): void;
+  onClose(): void;
+}
+
+export default function ExportDialog({ filter, onPick, onClose }: Props) {
+  const t = useTexts("reports");
+  const period = useFormat().dayRange(filter.from, filter.to);
+  const about = [period, filter.brand ?? t("filter.allBrands"), filter.chain].filter(Boolean);
+
+  return (
+    <Dialog title={t("export.title")} message={about.join(" · ")} onClose={onClose}>
+      {REPORTS.map(({ key, files }) => (
+        <Column key={key} gap={spacing.sm}>
+          <SectionTitle title={t(`export.${key}`)} hint={t(`export.${key}Hint`)} />
+          <Row>
+            {files.map(({ report, ...look }) => (
+              <Button
+                key={look.label}
+                {...look}
+                compact
+                variant="outlined"
+                spokenLabel={`${t(`export.${key}`)}: ${look.label}`}
+                onPress={() => {
+                  onClose();
+                  onPick(report);
+                }}
+                style={sharedStyles.fill}
+              />
+            ))}
+          </Row>
+        </Column>
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Visit } from "@shelftrail/domain/api/visits";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { Column, Row, StatTile } from "../../components";
+import { spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+
+const NOTHING = "–";
+const WORTH_TELLING_MS = 5 * MINUTE_MS;
+
+export default function VisitFacts({ visit }: { visit: Visit }) {
+  const t = useTexts("reports");
+  const format = useFormat();
+  const { checkInDistM: distance, checkInAccuracyM: accuracy, plannedArrival, skippedAt } = visit;
+  const minutes = minutesInStore(visit);
+
+  /** The phone's time, with its day and the time of receipt where those differ. */
+  function moment(at: string | null, receivedAt: string | null, planned?: string | null) {
+    const late =
+      at && receivedAt && Math.abs(Date.parse(receivedAt) - Date.parse(at)) > WORTH_TELLING_MS;
+    const hints = [
+      at && format.dayOf(at) !== visit.date && format.day(format.dayOf(at), "dated"),
+      planned && t("visit.planned", { value: planned }),
+      late && t("visit.received", { when: format.dateTime(receivedAt) }),
+    ];
+    return { value: at ? format.time(at) : NOTHING, hint: hints.filter(Boolean).join("\n") };
+  }
+
+  return (
+    <Column gap={spacing.sm}>
+      <Row>
+        <StatTile
+          compact
+          label={t("visit.checkIn")}
+          {...moment(visit.checkInAt, visit.checkInReceivedAt, plannedArrival)}
+        />
+        <StatTile
+          compact
+          label={t(skippedAt ? "visit.skippedAt" : "visit.checkOut")}
+          {...moment(skippedAt ?? visit.checkOutAt, visit.endReceivedAt)}
+        />
+      </Row>
+      <Row>
+        <StatTile
+          compact
+          label={t("visit.inStore")}
+          value={minutes === null ? NOTHING : format.duration(minutes)}
+          hint={t("visit.planned", { value: format.duration(visit.plannedMin) })}
+        />
+        <StatTile
+          compact
+          label={t("visit.distance")}
+          value={distance === null ? NOTHING : format.metres(distance)}
+          tone={visit.outsideRadius ? "warning" : undefined}
+          hint={
+            accuracy === null ? undefined : t("visit.accuracy", { value: format.metres(accuracy) })
+          }
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import { listVisits, type ListedVisit } from "@shelftrail/domain/api/history";
+import { useState } from "react";
+import { PagedList, Screen } from "../../components";
+import { usePagedQuery, useTexts } from "../../hooks";
+import type { ScreenProps } from "../../types/navigation";
+import ExportDialog from "./ExportDialog";
+import FilterBar from "./FilterBar";
+import { useExport } from "./useExport";
+import { useVisitFilter } from "./useVisitFilter";
+import { useVisitColumns, VisitCard } from "./visitRows";
+
+export default function VisitHistoryScreen({
+  navigation,
+  route,
+}: ScreenProps<"VisitHistoryScreen">) {
+  const t = useTexts("reports");
+  const { filter, narrowedBy } = useVisitFilter(route.params);
+  const query = usePagedQuery(listVisits, { query: filter });
+  const columns = useVisitColumns();
+  const { start, busy } = useExport(filter);
+  const [choosing, setChoosing] = useState(false);
+  const open = ({ id }: ListedVisit) => navigation.navigate("VisitDetailScreen", { visitId: id });
+
+  return (
+    <Screen
+      title={t("common:sections.visits")}
+      scroll={false}
+      mainAction={
+        query.items.length > 0 && {
+          label: t("export.title"),
+          icon: "download",
+          busy,
+          onPress: () => setChoosing(true),
+        }
+      }
+      menu={[
+        {
+          label: t("history.asPhotos"),
+          icon: "image-multiple-outline",
+          onPress: () => navigation.navigate("PhotoGalleryScreen", { ...route.params }),
+        },
+      ]}
+    >
+      <PagedList
+        query={query}
+        keyOf={({ id }) => id}
+        header={
+          <FilterBar filter={filter} narrowedBy={narrowedBy} onChange={navigation.setParams} />
+        }
+        filtered={narrowedBy > 0}
+        empty={{
+          icon: "history",
+          title: t("history.emptyTitle"),
+          message: t("history.emptyMessage"),
+          action: {
+            label: t("start.routes.action"),
+            onPress: () => navigation.navigate("RoutePlannerScreen"),
+          },
+        }}
+        columns={columns}
+        onPressItem={open}
+        renderCard={(visit) => <VisitCard visit={visit} onPress={() => open(visit)} />}
+      />
+      {choosing && (
+        <ExportDialog filter={filter} onPick={start} onClose={() => setChoosing(false)} />
+      )}
+    </Screen>
+  );
+}

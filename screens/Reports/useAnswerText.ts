@@ -1,0 +1,13 @@
+import type { AnswerValue } from "@shelftrail/domain/api/visits";
+import { useFormat, useTexts } from "../../hooks";
+
+/** Puts an answer into words. No answer gives the empty text. */
+export function useAnswerText() {
+  const t = useTexts("common");
+  const format = useFormat();
+  return (value: AnswerValue) => {
+    if (typeof value === "boolean") return t(value ? "yes" : "no");
+    if (typeof value === "number") return format.number(value, 6);
+    return Array.isArray(value) ? t("photos", { count: value.length }) : (value?.trim() ?? "");
+  };
+}

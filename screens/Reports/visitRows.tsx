@@ -1,0 +1,131 @@
+import type { ListedVisit } from "@shelftrail/domain/api/history";
+import { minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Column,
+  ExceptionPill,
+  Icon,
+  Row,
+  TwoColumnCard,
+  VisitPill,
+  type TableColumn,
+} from "../../components";
+import { spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+import { timesOf } from "./visitTimes";
+
+/** The status says "skipped" already. */
+const flagPills = ({ flags }: ListedVisit) =>
+  flags
+    .filter((flag) => flag !== "skipped")
+    .map((flag) => <ExceptionPill key={flag} kind={flag} />);
+
+function PhotoCount({ photosTaken: count, photosReceived: received }: ListedVisit) {
+  const t = useTexts("reports");
+  if (count === 0) return null;
+  const tone = received < count ? "waiting" : "neutral";
+  return (
+    <Row accessible role="img" aria-label={t("visit.photosReceived", { received, count })} gap={4}>
+      <Icon name="camera-outline" size={16} tone={tone} />
+      <AppText variant="small" tone={tone}>
+        {received < count ? t("history.someOf", { received, count }) : count}
+      </AppText>
+    </Row>
+  );
+}
+
+function TwoLines({
+  first,
+  second,
+  bold,
+}: {
+  first: string;
+  second?: string | false;
+  bold?: boolean;
+}) {
+  return (
+    <Column gap={0}>
+      <AppText variant="small" bold={bold} numberOfLines={2}>
+        {first}
+      </AppText>
+      {second ? (
+        <AppText variant="caption" muted numberOfLines={1}>
+          {second}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+export function VisitCard({ visit, onPress }: { visit: ListedVisit; onPress(): void }) {
+  const format = useFormat();
+  const times = timesOf(visit, format);
+  return (
+    <TwoColumnCard
+      onPress={onPress}
+      left={
+        <>
+          <AppText variant="title">{format.day(visit.date, "short")}</AppText>
+          <VisitPill status={visit.status} />
+        </>
+      }
+    >
+      <AppText bold numberOfLines={2}>
+        {visit.storeName}
+      </AppText>
+      <AppText variant="small" muted numberOfLines={1}>
+        {visit.promoterName}
+      </AppText>
+      <Row wrap style={styles.facts}>
+        {times && <AppText variant="small">{times}</AppText>}
+        <PhotoCount {...visit} />
+        {flagPills(visit)}
+      </Row>
+    </TwoColumnCard>
+  );
+}
+
+export function useVisitColumns(): TableColumn<ListedVisit>[] {
+  const t = useTexts("reports");
+  const format = useFormat();
+  return [
+    {
+      title: t("history.date"),
+      width: 100,
+      render: ({ date }) => <TwoLines first={format.day(date)} />,
+    },
+    {
+      title: t("filter.store"),
+      flex: 2,
+      render: (visit) => <TwoLines bold first={visit.storeName} second={visit.storeAddress} />,
+    },
+    { title: t("filter.promoter"), flex: 1.2, render: (visit) => visit.promoterName },
+    {
+      title: t("history.time"),
+      width: 105,
+      render(visit) {
+        const minutes = minutesInStore(visit);
+        return (
+          <TwoLines
+            first={timesOf(visit, format) ?? "–"}
+            second={minutes !== null && format.duration(minutes)}
+          />
+        );
+      },
+    },
+    { title: t("common:sections.photos"), width: 70, render: (visit) => <PhotoCount {...visit} /> },
+    {
+      title: t("filter.status"),
+      flex: 1.7,
+      render: (visit) => (
+        <Row wrap gap={spacing.xs}>
+          <VisitPill status={visit.status} />
+          {flagPills(visit)}
+        </Row>
+      ),
+    },
+  ];
+}
+
+const styles = StyleSheet.create({ facts: { rowGap: spacing.xs } });
