@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import type { Device } from ".";
 import { API_URL } from "../constants/env";
 import { deviceFiles } from "./fileService";
+import { fileShelf } from "./keptFiles/fileShelf";
 import { createOnlineService } from "./onlineService";
 import { photoFiles } from "./outbox/photoFiles";
 import { devicePhotos } from "./photos";
@@ -25,6 +26,7 @@ export const realDevice = (apiUrl = API_URL): Device => ({
   secrets: Platform.OS === "web" ? undefined : secureStore,
   online: createOnlineService(apiUrl),
   files: deviceFiles,
+  fileShelf,
   mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   position: devicePosition,
   photos: devicePhotos,

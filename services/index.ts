@@ -3,6 +3,8 @@ import { currentLanguage } from "../locales";
 import { createApiClient } from "./api/client";
 import { createTransport } from "./api/transport";
 import type { FileService } from "./fileService";
+import { createKeptFiles } from "./keptFiles";
+import type { FileShelf } from "./keptFiles/fileShelf";
 import type { OnlineService } from "./onlineService";
 import { createOutboxService } from "./outbox/outboxService";
 import type { KeyValueStorage, PhotoFiles } from "./outbox/ports";
@@ -23,6 +25,7 @@ export interface Device {
   secrets?: KeyValueStore;
   online: OnlineService;
   files: FileService;
+  fileShelf: FileShelf;
   /** Without one, maps are drawn as a plain plot. */
   mapboxToken?: string;
   position: PositionService;
@@ -43,6 +46,7 @@ export function createServices(device: Device) {
   const session = createSessionService({ transport, storage, secrets });
   const api = createApiClient({ transport, session, formPart: files.formPart });
   const queries = createQueryService({ session, online, storage });
+  const keptFiles = createKeptFiles({ api, session, shelf: device.fileShelf });
   const outbox = createOutboxService({
     session,
     api,
@@ -52,7 +56,7 @@ export function createServices(device: Device) {
     tabs,
   });
 
-  return { ...device, session, api, queries, outbox };
+  return { ...device, session, api, queries, keptFiles, outbox };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -13,6 +13,15 @@ export function memoryStore(values = new Map()) {
   };
 }
 
+function memoryShelf(paths = new Set()) {
+  return {
+    names: async (userId) => [...paths].flatMap((path) => path.split(`${userId}/`).slice(1)),
+    uriOf: async (userId, name) => `file:///kept/${userId}/${name}`,
+    save: async (userId, name) => void paths.add(`${userId}/${name}`),
+    remove: async (userId, name) => void paths.delete(`${userId}/${name}`),
+  };
+}
+
 function switchableOnline() {
   const listeners = new Set();
   let online = true;
@@ -45,6 +54,7 @@ export const fakeDevice = () => ({
   secrets: memoryStore(),
   online: switchableOnline(),
   files: { formPart: async ({ uri }) => new Blob([uri]), save: jest.fn(async () => {}) },
+  fileShelf: memoryShelf(),
   position: {
     locate: jest.fn(async (near = { lat: -23.5614, lon: -46.6559 }) => ({
       status: "found",
