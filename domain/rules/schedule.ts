@@ -13,6 +13,8 @@ export interface DayStop extends Point {
 /** One promoter's day, with its stops in visiting order. Times are minutes from midnight. */
 export interface DayPlan {
   start: Point;
+  /** `start` is only the first stop's place, so another order starts elsewhere. */
+  startsAtFirstStop?: boolean;
   startMin: number;
   shiftEndMin: number;
   speeds: readonly SpeedBand[];

@@ -6,7 +6,8 @@ import {
 } from "@shelftrail/domain/rules/schedule";
 import type { Logger } from "pino";
 import type { DayOptimizer, Order } from "./dayOptimizer";
-import { EXACT_UP_TO, nearestFirst } from "./orderDay";
+import { EXACT_UP_TO } from "./day/solveDay";
+import { nearestFirst } from "./orderDay";
 
 interface Tools {
   planner: DayOptimizer;
@@ -45,7 +46,9 @@ export function optimizeDay(
     const { order, schedule } = noLonger(day, planner.orderStops(alwaysOpen));
     const { km, min, metres, closedStops } = inHours.after;
     const extraKm = kmOf(metres - schedule.metres);
-    return { ...inHours, order, after: schedule, alternative: { km, min, extraKm, closedStops } };
+    const alternative =
+      closedStops < schedule.closedStops ? { km, min, extraKm, closedStops } : null;
+    return { ...inHours, order, after: schedule, alternative };
   } catch (err) {
     log.warn({ err }, "The day solver failed");
     return withoutSolver(day);
@@ -99,5 +102,7 @@ function judged(day: DayPlan, order: Order): Candidate {
   const complete =
     order.length === day.stops.length && day.stops.every((_, i) => order.includes(i));
   if (!complete) throw new Error("The order does not hold each stop once");
-  return { order, schedule: scheduleDay({ ...day, stops: order.map((i) => day.stops[i]) }) };
+  const stops = order.map((index) => day.stops[index]);
+  const start = (day.startsAtFirstStop && stops.at(0)) || day.start;
+  return { order, schedule: scheduleDay({ ...day, start, stops }) };
 }

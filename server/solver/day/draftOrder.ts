@@ -1,0 +1,162 @@
+import {
+  ANY_TIME,
+  earliestStart,
+  END_OF_TIME,
+  latestArrival,
+  TOO_LATE,
+  type Openings,
+} from "../openings";
+import type { Random } from "../random";
+import { bitOf, CLOSED_COST, type DayMatrix } from "./dayMatrix";
+
+/** How often a better gap is overlooked, so that the same ruin can be mended in another way. */
+const BLINK = 0.01;
+
+/**
+ * An order that is being taken apart and put together again. It may be late at a price: the day
+ * then goes on as if the stop had been on time, so that each delay is paid for once.
+ */
+export class DraftOrder {
+  /** The stops in order, once all are in. */
+  readonly stops: Int32Array;
+  /** Metres, plus `CLOSED_COST` for each stop whose hours were given up. */
+  baseCost = 0;
+  secondsLate = 0;
+  /** Metres for each second late. */
+  price = 0.5;
+  /** Never late: a stop that cannot be on time has its hours given up. */
+  strict = false;
+
+  /** Node 0, the stops that are in, and node 0 again. */
+  private readonly nodes: Int32Array;
+  private length = 0;
+  /** By position: the soonest that it is left, and the seconds late up to there. */
+  private readonly leaves: Int32Array;
+  private readonly lateBefore: Int32Array;
+  /** By position: the last arrival that delays nothing more, and the seconds late from there on. */
+  private readonly latest: Int32Array;
+  private readonly lateAfter: Int32Array;
+  /** By node: the hours that it is held to. */
+  private readonly hours: Openings[];
+
+  constructor(
+    private readonly day: DayMatrix,
+    private readonly random: Random,
+  ) {
+    const column = () => new Int32Array(day.size + 1);
+    this.nodes = column();
+    this.stops = this.nodes.subarray(1, -1);
+    this.leaves = column().fill(day.departure);
+    this.lateBefore = column();
+    this.latest = column();
+    this.lateAfter = column();
+    this.hours = [...day.openings];
+  }
+
+  get cost(): number {
+    return this.baseCost + this.price * this.secondsLate;
+  }
+
+  /** Starts from an order without the set `out`, and gives the stops that are left to put in. */
+  load(order: Int32Array, out: number): number[] {
+    const { nodes } = this;
+    const { size, metres, openings } = this.day;
+    const left: number[] = [];
+    let length = 0;
+    let total = 0;
+    for (let i = 0; i < order.length; i++) {
+      const stop = order[i];
+      this.hours[stop] = openings[stop];
+      nodes[length + 1] = stop;
+      if (out & bitOf(stop) || (this.timeForwards(length + 1) > 0 && this.strict)) left.push(stop);
+      else total += metres[nodes[length++] * size + stop];
+    }
+    nodes[length + 1] = 0;
+    this.latest[length + 1] = END_OF_TIME;
+    this.lateAfter[length + 1] = 0;
+    for (let at = length; at > 0; at--) this.timeBackwards(at);
+    this.length = length;
+    this.baseCost = total + metres[nodes[length] * size];
+    this.secondsLate = this.lateBefore[length];
+    return left;
+  }
+
+  /** Puts a stop where it costs least. */
+  insert(stop: number): void {
+    const { nodes, latest, lateAfter } = this;
+    let gap = this.cheapestGap(stop);
+    if (this.strict && this.lateWith(stop, gap) > 0) {
+      this.hours[stop] = ANY_TIME;
+      this.baseCost += CLOSED_COST;
+      gap = this.cheapestGap(stop);
+    }
+    this.baseCost += this.detour(stop, gap);
+    this.secondsLate = this.lateWith(stop, gap);
+    for (let at = ++this.length; at > gap; at--) {
+      nodes[at + 1] = nodes[at];
+      latest[at + 1] = latest[at];
+      lateAfter[at + 1] = lateAfter[at];
+    }
+    nodes[gap + 1] = stop;
+    for (let at = gap + 1; at <= this.length; at++) this.timeForwards(at);
+    for (let at = gap + 1; at > 0; at--) this.timeBackwards(at);
+  }
+
+  /** A gap has the number of the position before it. */
+  private cheapestGap(stop: number): number {
+    const paidAlready = this.price * this.secondsLate;
+    let best = this.length;
+    let least = this.detour(stop, best) + this.price * this.lateWith(stop, best);
+    for (let gap = 0; gap < this.length; gap++) {
+      const detour = this.detour(stop, gap);
+      if (detour + paidAlready >= least) continue;
+      const cost = detour + this.price * this.lateWith(stop, gap);
+      if (cost >= least || this.random.chance(BLINK)) continue;
+      best = gap;
+      least = cost;
+    }
+    return best;
+  }
+
+  private detour(stop: number, gap: number): number {
+    const { size, metres } = this.day;
+    const before = this.nodes[gap] * size;
+    const after = this.nodes[gap + 1];
+    return metres[before + stop] + metres[stop * size + after] - metres[before + after];
+  }
+
+  private lateWith(stop: number, gap: number): number {
+    const { size, seconds, visitSeconds } = this.day;
+    const arrival = this.leaves[gap] + seconds[this.nodes[gap] * size + stop];
+    const start = this.startOf(stop, arrival);
+    const nextArrival = start + visitSeconds[stop] + seconds[stop * size + this.nodes[gap + 1]];
+    const added = Math.max(0, arrival - start) + Math.max(0, nextArrival - this.latest[gap + 1]);
+    return this.lateBefore[gap] + added + this.lateAfter[gap + 1];
+  }
+
+  private startOf(stop: number, arrival: number): number {
+    const hours = this.hours[stop];
+    const start = earliestStart(hours, arrival);
+    return start === TOO_LATE ? hours[hours.length - 1] : start;
+  }
+
+  /** Gives the seconds late so far. */
+  private timeForwards(at: number): number {
+    const { size, seconds, visitSeconds } = this.day;
+    const stop = this.nodes[at];
+    const arrival = this.leaves[at - 1] + seconds[this.nodes[at - 1] * size + stop];
+    const start = this.startOf(stop, arrival);
+    this.leaves[at] = start + visitSeconds[stop];
+    return (this.lateBefore[at] = this.lateBefore[at - 1] + Math.max(0, arrival - start));
+  }
+
+  private timeBackwards(at: number): void {
+    const { size, seconds, visitSeconds } = this.day;
+    const stop = this.nodes[at];
+    const hours = this.hours[stop];
+    const deadline =
+      this.latest[at + 1] - seconds[stop * size + this.nodes[at + 1]] - visitSeconds[stop];
+    this.latest[at] = latestArrival(hours, Math.max(deadline, hours[0]));
+    this.lateAfter[at] = this.lateAfter[at + 1] + Math.max(0, hours[0] - deadline);
+  }
+}

@@ -1,0 +1,84 @@
+import { Random } from "../random";
+import { CLOSED_COST, costOf, type DayMatrix } from "./dayMatrix";
+import { DraftOrder } from "./draftOrder";
+import { Ruin } from "./ruin";
+
+/** Temperatures and prices are in average legs, so that they suit a walk and a day's drive alike. */
+const HOT = 1.2;
+const COLD = 0.15;
+const FIRST_PRICE_AN_HOUR = 3;
+/** The price rises while the order is late and falls while it is not, to keep it near the edge. */
+const PRICE_RISE = 1.03;
+const PRICE_FALL = 1 / 1.01;
+const EVERY_STOP = -1;
+
+/**
+ * Local search by ruin and recreate. Each round anneals on its own, the first from the given
+ * order and the others from scratch, and the best order that any of them passed through wins.
+ */
+export function improveOrder(
+  day: DayMatrix,
+  first: number[],
+  rounds: number,
+  steps: number,
+): number[] {
+  if (first.length < 2) return first;
+  const search = new Search(day, first);
+  for (let round = 0; round < rounds; round++) search.anneal(round, steps);
+  return search.best;
+}
+
+class Search {
+  private bestCost: number;
+  private readonly averageLeg: number;
+  private readonly random = new Random();
+  private readonly draft: DraftOrder;
+  private readonly ruin: Ruin;
+
+  constructor(
+    private readonly day: DayMatrix,
+    public best: number[],
+  ) {
+    this.bestCost = costOf(day, best);
+    this.averageLeg = 1 + (this.bestCost % CLOSED_COST) / best.length;
+    this.draft = new DraftOrder(day, this.random);
+    this.ruin = new Ruin(day, this.random);
+  }
+
+  anneal(round: number, steps: number): void {
+    const { draft, random, averageLeg } = this;
+    const current = { order: Int32Array.from(this.best), baseCost: Infinity, secondsLate: 0 };
+    const trial = current.order.slice();
+    // Where the hours cannot all be kept, being least late is not the same as missing fewest.
+    draft.strict = this.bestCost >= CLOSED_COST && round % 3 > 0;
+    draft.price = draft.strict ? CLOSED_COST : (FIRST_PRICE_AN_HOUR * averageLeg) / 3600;
+    const cooling = (COLD / HOT) ** (1 / steps);
+    let temperature = HOT * averageLeg;
+
+    for (let step = 0; step < steps; step++, temperature *= cooling) {
+      if (!draft.strict) draft.price *= current.secondsLate > 0 ? PRICE_RISE : PRICE_FALL;
+      const limit =
+        current.baseCost + draft.price * current.secondsLate + random.tolerance(temperature);
+      trial.set(current.order);
+      const out = step === 0 && round > 0 ? EVERY_STOP : this.ruin.strike(trial);
+      if (!this.recreate(draft.load(trial, out), limit)) continue;
+      if (draft.secondsLate === 0 && draft.baseCost < this.bestCost) {
+        this.best = [...draft.stops];
+        this.bestCost = costOf(this.day, this.best);
+      }
+      if (draft.cost >= limit) continue;
+      current.order.set(draft.stops);
+      current.baseCost = draft.baseCost;
+      current.secondsLate = draft.secondsLate;
+    }
+  }
+
+  /** Puts stops back in random order, and gives up once the cost has passed the limit. */
+  private recreate(stops: number[], limit: number): boolean {
+    for (const stop of this.random.shuffle(stops)) {
+      if (this.draft.cost >= limit) return false;
+      this.draft.insert(stop);
+    }
+    return true;
+  }
+}
