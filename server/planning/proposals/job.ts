@@ -1,0 +1,110 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { Problem } from "@shelftrail/domain/problem";
+import { dayIn } from "@shelftrail/domain/rules/dates";
+import { loadCompany } from "../../accounts/records";
+import type { Tx } from "../../db/transaction";
+import { enqueue, type Job, type JobContext } from "../../jobs/job";
+import { runThread } from "../../jobs/thread";
+import { startPlanning } from "../../routes/held";
+import type { TeamPlan, TeamTask } from "../../solver/team/task";
+import { loadTask, resultOf } from "./task";
+
+/** In one process, so that mail and sweeps still find a free worker, and requests a free core. */
+const AT_ONCE = 2;
+const WAIT_FOR_TURN_MS = 1000;
+const REPORT_EVERY_MS = 500;
+/** A proposal whose process died this often is not tried again. */
+const MOST_ATTEMPTS = 3;
+
+interface Payload {
+  companyId: string;
+  id: string;
+}
+
+let solving = 0;
+
+export const workOutProposal: Job<Payload> = {
+  name: "work_out_proposal",
+  priority: 1,
+  async run(payload, context) {
+    const inCompany = (work: (tx: Tx) => Promise<unknown>) =>
+      context.database.inCompany(payload.companyId, work);
+    const later = (tx: Tx) =>
+      enqueue(tx, workOutProposal, [payload], { delayMs: WAIT_FOR_TURN_MS });
+    if (solving >= AT_ONCE) return void (await inCompany(later));
+
+    solving++;
+    try {
+      await solve(payload, context);
+    } catch (err) {
+      if (context.signal.aborted) {
+        await inCompany(async (tx) => {
+          await whileRunning(tx, payload.id).set({ attempts: 0 }).execute();
+          await later(tx);
+        });
+      } else if (err instanceof Problem || err instanceof Unsolvable) {
+        context.log.warn({ err }, "A proposal failed");
+        await inCompany((tx) => whileRunning(tx, payload.id).set({ status: "failed" }).execute());
+      } else throw err;
+    } finally {
+      solving--;
+    }
+  },
+};
+
+/** Another try would end the same way, unlike one after the database went away. */
+class Unsolvable extends Error {}
+
+const whileRunning = (tx: Tx, id: string) =>
+  tx.db.updateTable("proposals").where("id", "=", id).where("status", "=", "running");
+
+async function solve({ companyId, id }: Payload, { database, clock, signal }: JobContext) {
+  const begun = await database.inCompany(companyId, (tx) =>
+    whileRunning(tx, id)
+      .set((eb) => ({ attempts: eb("attempts", "+", 1), progress: 0 }))
+      .returning(["request", "attempts"])
+      .executeTakeFirst(),
+  );
+  if (!begun) return;
+  if (begun.attempts > MOST_ATTEMPTS) throw new Unsolvable("It was interrupted too often");
+
+  const task = await database.inCompany(companyId, async (tx) => {
+    const today = dayIn((await loadCompany(tx)).timezone, clock.now());
+    return loadTask(await startPlanning(tx, today), begun.request);
+  });
+  const plan = await planWhileWanted(task, signal, (progress) =>
+    database.inCompany(companyId, async (tx) => {
+      const { numUpdatedRows } = await whileRunning(tx, id).set({ progress }).executeTakeFirst();
+      return numUpdatedRows > 0;
+    }),
+  );
+  if (!plan) return;
+
+  const result = JSON.stringify(resultOf(begun.request, task, plan));
+  await database.inCompany(companyId, (tx) =>
+    whileRunning(tx, id).set({ status: "done", progress: 1, result }).execute(),
+  );
+}
+
+/**
+ * Runs the solver on a thread, and gives null as soon as `report` says that the proposal is gone.
+ * That is how a cancellation arrives, whichever process received it.
+ */
+async function planWhileWanted(
+  task: TeamTask,
+  stopping: AbortSignal,
+  report: (progress: number) => Promise<boolean>,
+) {
+  const over = new AbortController();
+  let progress = 0;
+  async function untilCancelled() {
+    do await sleep(REPORT_EVERY_MS, null, { signal: over.signal });
+    while (await report(progress).catch(() => true));
+    return null;
+  }
+  const planning = runThread<TeamTask, TeamPlan>("solver/planTeam", task, {
+    signal: AbortSignal.any([stopping, over.signal]),
+    onProgress: (share) => (progress = share),
+  }).catch((error: Error) => Promise.reject(new Unsolvable(error.stack)));
+  return Promise.race([planning, untilCancelled()]).finally(() => over.abort());
+}

@@ -1,0 +1,4 @@
+import { serveThread } from "../jobs/thread";
+import { planTeam } from "./team/planTeam";
+
+await serveThread(planTeam);

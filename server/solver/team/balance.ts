@@ -1,0 +1,90 @@
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import type { TeamPromoter } from "./task";
+import type { Tour, Worker } from "./tour";
+
+/** How far a promoter's workload, and one of their days, may stray from even at no cost. */
+const PERSON_LEEWAY = 0.07;
+const DAY_LEEWAY = 0.25;
+/** Even days matter less than even people. */
+const DAY_WEIGHT = 0.3;
+
+/** The seconds of visits that cost nothing. */
+interface Band {
+  least: number;
+  most: number;
+}
+
+/**
+ * Has every promoter work the same share of their shifts. Only visit time is priced, against a
+ * quota that allows for the travel so far. Pricing travel too would reward the idle for detours.
+ */
+export class Balance {
+  private readonly people: Band[] = [];
+  private readonly days: Band[] = [];
+
+  constructor(
+    private readonly workers: Worker[],
+    private readonly promoters: TeamPromoter[],
+    private readonly averageVisit: number,
+  ) {
+    this.setQuotas();
+  }
+
+  setQuotas(): void {
+    const level = this.evenLevel(this.workers.filter(({ tours }) => tours.length > 0));
+    for (const worker of this.workers) {
+      const share = level * this.capacity(worker);
+      const quota = Math.max(0, share - this.busy(worker) - travelOf(worker));
+      const daily = quota / worker.tours.length;
+      this.people[worker.index] = around(
+        quota,
+        Math.max(PERSON_LEEWAY * share, this.averageVisit / 2),
+      );
+      this.days[worker.index] = around(daily, Math.max(DAY_LEEWAY * daily, this.averageVisit));
+    }
+  }
+
+  /** The seconds of imbalance that one more visit adds to a promoter; negative where it helps. */
+  addedToPerson({ index, visitSeconds }: Worker, seconds: number): number {
+    return added(this.people[index], visitSeconds, seconds);
+  }
+
+  addedToDay({ worker, visitSeconds }: Tour, seconds: number): number {
+    return DAY_WEIGHT * added(this.days[worker.index], visitSeconds, seconds);
+  }
+
+  /** The share of their shifts that all would work, but for those whose routes exceed it already. */
+  private evenLevel(workers: Worker[]): number {
+    const work = sumOf(
+      workers,
+      (worker) => this.busy(worker) + worker.visitSeconds + travelOf(worker),
+    );
+    const level = work / sumOf(workers, (worker) => this.capacity(worker));
+    const withRoom = workers.filter((worker) => this.busy(worker) < level * this.capacity(worker));
+    return withRoom.length > 0 && withRoom.length < workers.length
+      ? this.evenLevel(withRoom)
+      : level;
+  }
+
+  private capacity({ index, tours, shiftStart, shiftEnd }: Worker): number {
+    return (shiftEnd - shiftStart) * (tours.length + this.promoters[index].busy.days);
+  }
+
+  private busy({ index }: Worker): number {
+    return this.promoters[index].busy.min * 60;
+  }
+}
+
+const travelOf = ({ tours }: Worker) => sumOf(tours, (tour) => tour.travelSeconds);
+
+const around = (middle: number, leeway: number): Band => ({
+  least: middle - leeway,
+  most: middle + leeway + 1,
+});
+
+const added = (band: Band, load: number, seconds: number) =>
+  outside(band, load + seconds) - outside(band, load);
+
+/** Overwork counts for more the larger it is, so that what cannot be avoided is shared. */
+const outside = ({ least, most }: Band, load: number) =>
+  load > most ? ((load - most) * load) / most : Math.max(0, least - load);
