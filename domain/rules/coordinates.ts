@@ -83,4 +83,4 @@ export function parsePoint(pasted: string): Point | null {
 }
 
 export const formatPoint = ({ lat, lon }: Point) =>
-  `${Number(lat.toFixed(6))}, ${Number(lon.toFixed(6))}`;
+  [lat, lon].map((degrees) => degrees.toFixed(6).replace(/0{1,5}$/, "")).join(", ");

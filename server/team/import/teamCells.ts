@@ -38,7 +38,7 @@ export const TRAVEL_MODE = oneOf<TravelMode>(
 
 export const TIME_OF_DAY: CellParser<string> = {
   parse(text) {
-    const parts = /^([01]?\d|2[0-3])(?:[:h.]([0-5]\d)(?::00)?)? ?(?:h|hs|([ap])\.? ?m\.?)?$/.exec(
+    const parts = /^([01]?\d|2[0-3])(?:[:h]([0-5]\d)(?::00)?)? ?(?:h|hs|([ap])\.? ?m\.?)?$/.exec(
       text.toLowerCase(),
     );
     if (!parts) return undefined;

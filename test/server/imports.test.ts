@@ -1,0 +1,227 @@
+import { getImport, importStores, importTeam } from "@shelftrail/domain/api/imports";
+import { listStores, updateStore } from "@shelftrail/domain/api/stores";
+import { listUsers } from "@shelftrail/domain/api/users";
+import { afterAll, expect, test } from "vitest";
+import { formWithFile } from "../../dev/server/apiClient";
+import { loadDemoStreets } from "../../dev/server/demoStreets";
+import { mailsTo } from "../support/mail";
+import { startTestServer } from "../support/testServer";
+
+const server = await startTestServer();
+afterAll(server.stop);
+await loadDemoStreets(server.services.database);
+
+const send = ({ admin }, content) => admin.upload(importStores, Buffer.from(content));
+const storesOf = async ({ admin }, query = {}) => (await admin.call(listStores, { query })).items;
+const problem = (row, words) => ({ row, message: expect.stringContaining(words) });
+
+test("every row is stored or reported, and importing again changes nothing, even after pins were moved", async () => {
+  const agency = await server.agency();
+  const sheet = `nome;rede;endereço;lat;lon
+A Porta;;Av. Paulista, 1000;;
+B Cidade;;Rua das Flores, 12, Campinas - SP;;
+C Gêmea;Sol;;-23,5;-46,6
+C Gêmea;Lua;;-23,5;-46,6
+C Gêmea;Lua;;-23,5;-46,6
+D Errada;;Rua Augusta, 500;-2.356.140;-4.665.590
+E Perdida;;Rua Desconhecida, 1;;`;
+
+  const dry = await agency.admin.send(
+    "POST",
+    "/stores/import?dryRun=true",
+    formWithFile(Buffer.from(sheet)),
+  );
+  expect(await storesOf(agency)).toEqual([]);
+  const report = await send(agency, sheet);
+  expect(dry.body).toEqual({ ...report, dryRun: true });
+  expect(report).toMatchObject({
+    created: 5,
+    toConfirm: 1,
+    problems: [problem(6, "copy of row 5"), problem(8, '"Rua Desconhecida, 1" was not found')],
+    notes: [problem(3, "Only the town"), problem(7, '"-2.356.140"')],
+  });
+  const stores = await storesOf(agency);
+  expect(stores.slice(0, 2)).toMatchObject([
+    { address: "Av. Paulista, 1000", lat: -23.565157, pinConfirmed: true },
+    { address: "Rua das Flores, 12, Campinas - SP", lat: -22.91, pinConfirmed: false },
+  ]);
+
+  for (const { id, lat } of stores)
+    await agency.admin.call(updateStore, { params: { id }, body: { lat: lat + 0.01 } });
+  const moved = await storesOf(agency);
+  expect(await send(agency, sheet)).toMatchObject({
+    created: 0,
+    updated: 0,
+    unchanged: 5,
+    problems: report.problems,
+  });
+  expect(await storesOf(agency)).toEqual(moved);
+});
+
+test("a code finds its store; blanks erase nothing, and a guess never moves a confirmed pin", async () => {
+  const agency = await server.agency();
+  const kept = await agency.store({ code: "á1", name: "A", chain: "Sol", hours: "24/7" });
+  await agency.store({ code: "B2", name: "B", pinConfirmed: false });
+  await agency.store({ code: "C3", name: "C" });
+  await agency.route(await agency.user("promoter"), {
+    stores: [await agency.store({ code: "D4", name: "D" })],
+  });
+
+  const report = await send(
+    agency,
+    `code;name;chain;address;lat;lon;active
+Á1;A;;Rua Augusta, 500;;;
+B2;B;;Av. Paulista, 1000;;;
+C3;C;Lua;;-23.1;-46.1;
+c3;Other;;;-23.2;-46.2;
+D4;D;;;;;no`,
+  );
+  expect(report).toMatchObject({
+    created: 0,
+    updated: 3,
+    problems: [problem(5, "Row 4 already has"), problem(6, "planned visits")],
+  });
+  expect(await storesOf(agency)).toMatchObject([
+    { address: "Rua Augusta, 500", lat: kept.lat, chain: "Sol", hours: "24/7" },
+    { lat: -23.565157, pinConfirmed: true },
+    { chain: "Lua", lat: -23.1, address: kept.address },
+    { active: true },
+  ]);
+});
+
+test.each([
+  ["csv", "pt"],
+  ["xlsx", "en"],
+])(
+  "an export as %s imports back unchanged, and whole into another company",
+  async (format, language) => {
+    const [agency, other] = [await server.agency(), await server.agency()];
+    await agency.store({
+      name: "=SUM(A1)",
+      code: "007",
+      chain: "+Mais",
+      hours: "Mo-Fr 08:00-18:00; Sa 08:00-13:00",
+      radiusM: 1500,
+    });
+    await agency.store({
+      name: 'Pão; "Quente"',
+      address: "",
+      lat: -23.60707315238858,
+      lon: 1e-7,
+      pinConfirmed: false,
+    });
+    await agency.store({ name: "Fechada", active: false });
+    const { body: file } = await agency.admin.send("GET", `/stores/export.${format}`, undefined, {
+      "accept-language": language,
+    });
+
+    expect(await send(agency, file)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 3,
+      problems: [],
+    });
+    await send(other, file);
+    const contents = async (company) =>
+      [...(await storesOf(company)), ...(await storesOf(company, { active: false }))].map(
+        (store) => ({ ...store, id: null, companyId: null }),
+      );
+    expect(await contents(other)).toEqual(await contents(agency));
+  },
+);
+
+const longSheet = (last) =>
+  formWithFile(
+    Buffer.from(
+      `name,lat,lon\n${Array.from({ length: 1000 }, (_, i) => `Loja ${i},-23.5,-46.6\n`).join("")}${last},-23.5,-46.6`,
+    ),
+  );
+
+test("above 1,000 rows an import is followed by id, and sent twice at once it stores once", async () => {
+  const { admin } = await server.agency();
+  const replies = await Promise.all(
+    [1, 2].map(() => admin.send("POST", "/stores/import", longSheet("Última"))),
+  );
+  expect(replies).toMatchObject(
+    [1, 2].map(() => ({ status: 202, body: { status: "running", rows: 1001 } })),
+  );
+  await server.jobsDone();
+  const reports = await Promise.all(
+    replies.map(({ body }) => admin.call(getImport, { params: body })),
+  );
+  expect(reports.sort((a, b) => a.created - b.created)).toMatchObject([
+    { status: "done", progress: 1, created: 0, unchanged: 1001 },
+    { status: "done", progress: 1, created: 1001, unchanged: 0 },
+  ]);
+});
+
+test("an import that fails at its last row stores nothing, and says so", async () => {
+  const agency = await server.agency();
+  await server.sql("alter table stores add constraint fault check (name <> 'Fault')");
+  const { body } = await agency.admin.send("POST", "/stores/import", longSheet("Fault"));
+  await server.jobsDone();
+  expect(await agency.admin.call(getImport, { params: body })).toMatchObject({
+    status: "failed",
+    error: { code: "import_interrupted" },
+  });
+  expect(await storesOf(agency)).toEqual([]);
+});
+
+test("a team's sheet invites each new person once, and updates the others", async () => {
+  const agency = await server.agency();
+  const known = await agency.user("promoter", { name: "Bia Reis" });
+  const sheet = Buffer.from(`Nome;E-mail;Cargo;Supervisor;Transporte;Entrada;Dias;Endereço
+Ana Lima; ANA@team.test ;Promotora;Rui Tavares;Moto;7h30;seg a sex;Av. Paulista, 1000
+Bia Reis;${known.email};;Ninguém;a pé;;;
+Rui Tavares;rui@team.test;Supervisor;;;;;
+Outra Ana;ana@team.test;;;;;;
+Caio;caio@;;;;;;
+Davi;davi@team.test;Gerente;;;;;
+Chefe;${agency.admin.email};Promotor;;;;;`);
+
+  expect(await agency.admin.upload(importTeam, sheet)).toMatchObject({
+    created: 2,
+    updated: 1,
+    problems: [
+      problem(5, "Row 2 already"),
+      problem(6, '"caio@": Enter a valid'),
+      problem(7, '"Gerente": Write promoter'),
+      problem(8, "your own role"),
+    ],
+    notes: [problem(3, '"Ninguém"')],
+  });
+  expect(await agency.admin.upload(importTeam, sheet)).toMatchObject({
+    created: 0,
+    updated: 0,
+    unchanged: 3,
+  });
+
+  const [ana, bia, admin, rui] = (await agency.admin.call(listUsers)).items;
+  expect(ana).toMatchObject({
+    email: "ana@team.test",
+    status: "pending",
+    supervisorId: rui.id,
+    travelMode: "motorcycle",
+    shiftStart: "07:30",
+    shiftEnd: known.shiftEnd,
+    workDays: [1, 2, 3, 4, 5],
+    homeLat: -23.565157,
+  });
+  expect([bia.travelMode, admin.role, rui.role]).toEqual(["walk", "admin", "supervisor"]);
+  expect(
+    await Promise.all(
+      [ana, bia, rui].map(async (person) => (await mailsTo(server, person)).length),
+    ),
+  ).toEqual([1, 0, 1]);
+});
+
+test("until its address is proven, a workspace's import invites only as many as it may", async () => {
+  const agency = await server.agency();
+  await server.sql("update users set email_proven = false where id = $1", [agency.admin.id]);
+  await server.sql("update companies set invitations_sent = 199 where id = $1", [agency.id]);
+  const report = await agency.admin.upload(
+    importTeam,
+    Buffer.from("name,email\nA,a@limit.test\nB,b@limit.test"),
+  );
+  expect(report).toMatchObject({ created: 1, problems: [problem(3, "200")] });
+});
