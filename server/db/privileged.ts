@@ -25,7 +25,7 @@ export const privilegedLookups = (db: Db) => ({
       .select("companies.name as companyName")
       .where("email", "=", email)
       .where("email", "<>", sql.lit(""))
-      .orderBy(sql`fold_name(companies.name)`)
+      .orderBy(sql`plain_words(companies.name) collate "C"`)
       .execute(),
 
   companyOfLink: (codeHash: string) =>

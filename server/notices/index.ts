@@ -1,6 +1,6 @@
 import type { Subject } from "../subject";
 import { bindDevice } from "./devices";
 import { pushJobs } from "./push";
-import { mailRouteNotice } from "./routeNotices";
+import { routeNoticeJobs } from "./routeNotices";
 
-export const notices: Subject = { handlers: [bindDevice], jobs: [mailRouteNotice, ...pushJobs] };
+export const notices: Subject = { handlers: [bindDevice], jobs: [...routeNoticeJobs, ...pushJobs] };

@@ -14,7 +14,7 @@ import {
 
 export type { RouteChange };
 
-export const mailRouteNotice: Job<RouteNotice & { companyId: string }> = {
+const mailRouteNotice: Job<RouteNotice & { companyId: string }> = {
   name: "mail_route_notice",
   // Thousands are queued at once, and nobody sits waiting for one.
   priority: 10,
@@ -25,6 +25,29 @@ export const mailRouteNotice: Job<RouteNotice & { companyId: string }> = {
     if (recipient) await sendLetter(services, recipient, routeLetter(recipient, notice));
   },
 };
+
+/** The action queues this one job, and so does not wait while thousands are queued. */
+const spreadRouteNotices: Job<{ companyId: string; notices: RouteNotice[] }> = {
+  name: "spread_route_notices",
+  run: ({ companyId, notices }, { database }) =>
+    database.inCompany(companyId, async (tx) => {
+      await enqueue(
+        tx,
+        mailRouteNotice,
+        notices.map((notice) => ({ ...notice, companyId })),
+      );
+      await queuePushes(
+        tx,
+        notices.map((notice) => ({
+          userId: notice.userId,
+          words: { en: summarise(notice, "en"), pt: summarise(notice, "pt") },
+          data: destinationOf(notice),
+        })),
+      );
+    }),
+};
+
+export const routeNoticeJobs = [spreadRouteNotices, mailRouteNotice];
 
 /** One change a day for each promoter: a route that they now have outranks one that they lost. */
 function byPromoter(changes: readonly RouteChange[], absence?: Absence): RouteNotice[] {
@@ -50,17 +73,5 @@ export async function announceRouteChanges(
 ): Promise<void> {
   const notices = byPromoter(changes, absence);
   if (notices.length === 0) return;
-  await enqueue(
-    tx,
-    mailRouteNotice,
-    notices.map((notice) => ({ ...notice, companyId: tx.companyId })),
-  );
-  await queuePushes(
-    tx,
-    notices.map((notice) => ({
-      userId: notice.userId,
-      words: { en: summarise(notice, "en"), pt: summarise(notice, "pt") },
-      data: destinationOf(notice),
-    })),
-  );
+  await enqueue(tx, spreadRouteNotices, [{ companyId: tx.companyId, notices }]);
 }

@@ -59,7 +59,9 @@ export const listMembers = handle(listUsers, async ({ tx, actor: { today }, quer
   if (!query.withInactive) select = select.where("status", "<>", "inactive");
   if (attention) select = select.where(needs(today)[attention]);
   for (const word of query.q?.match(/\S+/g) ?? [])
-    select = select.where(sql`strpos(name_key || ' ' || email, fold_name(${word}))`, ">", 0);
+    select = select.where(
+      sql<boolean>`(strpos(name_key, plain_words(${word})) > 0 or strpos(email, ${word.toLowerCase()}) > 0)`,
+    );
   const after = readCursor(query, z.tuple([cursorText, id]));
   if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
 

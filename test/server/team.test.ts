@@ -7,7 +7,6 @@ import {
   revokeBadge,
 } from "@shelftrail/domain/api/badges";
 import { updateCompany } from "@shelftrail/domain/api/company";
-import { uploadMedia } from "@shelftrail/domain/api/media";
 import {
   deactivateUser,
   deleteUser,
@@ -27,7 +26,7 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { PASSWORD } from "../support/agency";
 import { phoneOn } from "../support/changes";
 import { mailsTo } from "../support/mail";
-import { jpeg } from "../support/pictures";
+import { choosePhoto } from "../support/portraits";
 import { startTestServer, TEST_NOW } from "../support/testServer";
 
 const TOMORROW = "2026-03-12";
@@ -47,12 +46,6 @@ const on = ({ id }, body = undefined) => ({ params: { id }, body });
 const erase = (user, password = PASSWORD) => user.call(eraseAccount, { body: { password } });
 const statusOf = async (badge) => (await admin.call(checkBadge, on(badge))).status;
 const isStored = async (url) => (await admin.send("GET", url)).status === 200;
-
-async function choosePhoto(user) {
-  const file = await user.upload(uploadMedia, await jpeg());
-  await user.call(updateProfile, { body: { photoUrl: file.url } });
-  return file;
-}
 
 async function workAVisit(user, photoIds = undefined) {
   const template = await agency.template();

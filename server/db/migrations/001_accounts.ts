@@ -28,7 +28,7 @@ create table users (
   company_id uuid not null default current_company() references companies on delete cascade,
   id uuid not null default gen_random_uuid(),
   name text not null,
-  name_key text collate "C" not null generated always as (fold_name(name)) stored,
+  name_key text collate "C" not null generated always as (left(plain_words(name), 200)) stored,
   email text not null,
   -- False only for the founder of a workspace, until they spend a link that was mailed to them.
   email_proven boolean not null default true,
