@@ -31,7 +31,7 @@ function PromoterDialog({ title, onPick, onClose, exceptId, withInactive }: Dial
   const search = usePromoterSearch(withInactive);
   const query = usePagedQuery(listUsers, { query: search.query });
   return (
-    <Dialog large title={title} onClose={onClose}>
+    <Dialog tall title={title} onClose={onClose}>
       <PromoterSearch {...search} />
       <PagedList
         query={{ ...query, items: query.items.filter(({ id }) => id !== exceptId) }}

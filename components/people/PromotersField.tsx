@@ -35,7 +35,7 @@ function PromotersDialog({ title, ids, onChange, onClose }: DialogProps) {
 
   return (
     <Dialog
-      large
+      tall
       title={title}
       onClose={onClose}
       action={{ label: t("common:done"), onPress: onClose }}

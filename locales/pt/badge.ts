@@ -1,3 +1,40 @@
 import type english from "../en/badge";
 
-export default {} satisfies typeof english;
+export default {
+  id: "Código do crachá",
+  issued: "Emitido em",
+  validUntil: "Válido até",
+  verified: "Verificado em {{when}}",
+  photoOf: "Foto de {{name}}",
+  qr: "QR code",
+  enlarge: "Ampliar o QR code",
+  qrHint: "A equipe da loja pode lê-lo com a câmera de qualquer celular.",
+  status: { valid: "Válido", expired: "Vencido", revoked: "Revogado", unknown: "Não existe" },
+  advice: {
+    expiring: "Seu crachá vence em breve. Peça a renovação ao administrador.",
+    expired: "Seu crachá venceu. Peça a renovação ao administrador.",
+    revoked: "Este crachá foi revogado. Fale com o administrador.",
+    noPhoto: "Com uma foto, as lojas confirmam que este crachá é seu.",
+    addPhoto: "Adicionar foto",
+    photoWaiting: "Sua nova foto aguarda a aprovação de um supervisor.",
+  },
+  check: {
+    action: "Verificar",
+    title: "Este crachá está em dia?",
+    hint: "Leia o QR code ou digite o código para ver a situação dele agora.",
+    length: "O código do crachá tem {{length}} letras e números.",
+    valid: "Até {{day}}",
+    expired: "Venceu em {{day}}",
+    foreign: "Este crachá é de outra empresa, por isso o portador não aparece.",
+    mistyped: "Nenhum crachá tem este código. Confira o que você digitou.",
+    forged: "Este QR code não é de um crachá verdadeiro. Não o aceite.",
+  },
+  scan: {
+    action: "Ler QR code",
+    aim: "Aponte a câmera para o QR code do crachá.",
+    notABadge: "Este QR code não é de um crachá Shelftrail.",
+    denied: "O Shelftrail está sem acesso à câmera. Permita nos ajustes ou digite o código.",
+    noCamera: "Não foi possível abrir a câmera. Digite o código.",
+    settings: "Abrir ajustes",
+  },
+} satisfies typeof english;

@@ -1,5 +1,7 @@
+export type TeamFilterParams = { q?: string; role?: string; status?: string; attention?: string };
+
 export type TeamParams = {
-  TeamScreen: undefined;
+  TeamScreen: TeamFilterParams | undefined;
   InviteScreen: undefined;
   MemberScreen: { userId: string };
   CompanySettingsScreen: undefined;

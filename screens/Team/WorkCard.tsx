@@ -1,0 +1,89 @@
+import { travelMode } from "@shelftrail/domain/api/users";
+import { useController, useWatch } from "react-hook-form";
+import {
+  AppText,
+  Button,
+  Card,
+  ChipsField,
+  Column,
+  Row,
+  SelectField,
+  TimeField,
+} from "../../components";
+import PlacePicker from "../../components/PlacePicker";
+import { sharedStyles } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+import type { MemberControl } from "./memberForm";
+
+const WEEK = [1, 2, 3, 4, 5, 6, 7];
+
+function HomeField({ control }: { control: MemberControl }) {
+  const t = useTexts("team");
+  const { field: lat } = useController({ control, name: "homeLat" });
+  const { field: lon } = useController({ control, name: "homeLon" });
+  const home =
+    typeof lat.value === "number" && typeof lon.value === "number"
+      ? { lat: lat.value, lon: lon.value }
+      : null;
+
+  function move(place: typeof home) {
+    lat.onChange(place?.lat ?? null);
+    lon.onChange(place?.lon ?? null);
+  }
+
+  return (
+    <Column gap={spacing.xs}>
+      <PlacePicker label={t("work.home")} value={home} onChange={move} />
+      <Row>
+        <AppText variant="caption" muted style={sharedStyles.fill}>
+          {t("work.homeHint")}
+        </AppText>
+        {home && (
+          <Button variant="text" compact label={t("work.clearHome")} onPress={() => move(null)} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+export default function WorkCard({ control }: { control: MemberControl }) {
+  const t = useTexts("team");
+  const format = useFormat();
+  const [start, end] = useWatch({ control, name: ["shiftStart", "shiftEnd"] });
+  return (
+    <Card title={t("work.title")}>
+      <SelectField
+        control={control}
+        name="travelMode"
+        label={t("work.travelMode")}
+        options={travelMode.options.map((value) => ({
+          value,
+          label: t(`common:travelMode.${value}`),
+        }))}
+      />
+      <Row top>
+        <TimeField
+          control={control}
+          name="shiftStart"
+          label={t("work.shiftStart")}
+          style={sharedStyles.fill}
+        />
+        <TimeField
+          control={control}
+          name="shiftEnd"
+          label={t("work.shiftEnd")}
+          hint={start && end && end <= start ? t("work.overnight") : undefined}
+          style={sharedStyles.fill}
+        />
+      </Row>
+      <ChipsField
+        control={control}
+        name="workDays"
+        label={t("work.workDays")}
+        options={WEEK.map((value) => ({ value, label: format.weekday(value, "short") }))}
+      />
+      <HomeField control={control} />
+    </Card>
+  );
+}
