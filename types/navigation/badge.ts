@@ -1,4 +1,5 @@
 export type BadgeParams = {
   BadgeScreen: undefined;
-  BadgeCheckScreen: undefined;
+  /** A scanned code brings its `token`. */
+  BadgeCheckScreen: { id?: string; token?: string } | undefined;
 };
