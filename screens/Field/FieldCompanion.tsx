@@ -17,7 +17,7 @@ export default function FieldCompanion() {
   const { photos, queries } = useServices();
   const navigation = use(NavigationContainerRefContext);
   const outbox = useOutbox();
-  const { agenda, today, work } = useAgenda({ watch: true });
+  const { query, plan, agenda, today, work } = useAgenda({ watch: true });
 
   useOnForeground(outbox.sendAll);
 
@@ -40,6 +40,12 @@ export default function FieldCompanion() {
     const timer = setTimeout(() => outbox.forget(agenda.spentIds), FORGET_AFTER_MS);
     return () => clearTimeout(timer);
   }, [agenda, outbox]);
+
+  const { refetch } = query;
+  const planIsOld = plan !== undefined && plan.date < today;
+  useEffect(() => {
+    if (planIsOld) void refetch({ cancelRefetch: false });
+  }, [planIsOld, refetch]);
 
   const allSent = work.items.length === 0;
   useEffect(() => {

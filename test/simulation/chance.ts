@@ -1,14 +1,9 @@
-import { createHash } from "node:crypto";
+import { chance } from "../../dev/server/demo/chance";
 
 /** The same names give the same draws. */
 export function chanceOf(...names) {
   let draws = 0;
-  const next = () =>
-    createHash("sha1")
-      .update(`${names}:${(draws += 1)}`)
-      .digest()
-      .readUInt32BE() /
-    2 ** 32;
+  const next = () => chance(...names, (draws += 1));
   const below = (count) => Math.floor(next() * count);
   return {
     below,
