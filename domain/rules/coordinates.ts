@@ -11,6 +11,7 @@ const HEMISPHERES: Record<Axis, Record<string, number>> = {
 };
 
 const PLAIN = /^-?\d+\.\d+$/;
+const ACCOUNTANTS_MINUS = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const PART = String.raw`(\d+(?:[.,]\d+)?)`;
 const DECIMAL = /^(\d+(?:[.,]\d*)?|[.,]\d+)(E[-+]?\d+)? ?°?$/;
 const SEXAGESIMAL = new RegExp(`^(\\d+)(?: ?[°:] ?| )${PART}(?:(?: ?[':] ?| )${PART} ?"?| ?')?$`);
@@ -21,6 +22,7 @@ const withPlainMarks = (text: string) =>
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(/[−–—]/g, "-")
+    .normalize("NFKC")
     .replace(/\s+/g, " ")
     .trim()
     .toUpperCase();
@@ -41,7 +43,9 @@ function readDegrees(text: string): number | null {
 export function parseCoordinate(text: string, axis: Axis): number | null {
   // An address file holds millions, all of them plain.
   if (PLAIN.test(text)) return Math.abs(Number(text)) <= LIMIT[axis] ? Number(text) + 0 : null;
-  const parts = /^([A-Z]?) ?([-+]?) ?(.*?) ?([A-Z]?)$/.exec(withPlainMarks(text));
+  const parts = /^([A-Z]?) ?([-+]?) ?(.*?) ?([A-Z]?)$/.exec(
+    withPlainMarks(text).replace(ACCOUNTANTS_MINUS, "-$1$2"),
+  );
   if (!parts) return null;
   const [, before, sign, body, after] = parts;
   const hemisphere = before + after;

@@ -22,11 +22,11 @@ export const MOST_TOP_LINES = 30;
 export const MOST_LINES = LIMITS.importRows + MOST_TOP_LINES;
 
 /** What R, pandas, Excel and people write for "nothing". */
-const NO_VALUE = /^(NA|#?[Nn]\/[AaDd]|NaN|nan|NULL|null|[-–—]+)$/;
+const NO_VALUE = /^(NA|#?[Nn]\/[AaDd]|NaN|nan|NULL|null|#[A-Z/0]+[!?]|[-–—]+)$/;
 
 export const tidyText = (text: string) =>
   storableText(text)
-    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, "")
     .replace(/\s+/g, " ")
     .trim()
     .normalize();

@@ -35,7 +35,11 @@ const YES_OR_NO = oneOf(
 /** "1.500" is refused: it is one and a half to some readers, and fifteen hundred to others. */
 export const METRES: CellParser<number> = {
   parse: (text) =>
-    Number(/^(\d{1,9})(?:[.,]00?)? ?(?:m|metros|meters|metres)?$/i.exec(text)?.[1]) || undefined,
+    Number(
+      /^(\d{1,9})(?:[.,]00?)? ?(?:m|metros|meters|metres)?$/i.exec(
+        text.replace(/ (?=\d{3})/, ""),
+      )?.[1],
+    ) || undefined,
   fix: {
     en: "Write whole metres with no separators, such as 150 or 1500.",
     pt: "Escreva metros inteiros, sem separadores, como 150 ou 1500.",
