@@ -1,3 +1,5 @@
+import type { ImportKind } from "@shelftrail/domain/api/imports";
+
 export type ImportsParams = {
-  SheetImportScreen: { kind: "stores" | "team" };
+  SheetImportScreen: { kind: ImportKind; importId?: string };
 };

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
+import { useEffect, useState } from "react";
+import { Button, DataList, Dialog, Note, ResultDialog } from "../../components";
+import { useServices, useTexts } from "../../hooks";
+import RemarkCard from "./RemarkCard";
+import { useTotals } from "./useTotals";
+
+export default function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
+  const t = useTexts("imports");
+  const navigation = useNavigation();
+  const { queries } = useServices();
+  const totals = useTotals(kind, report).filter(({ count }) => count > 0);
+  const [showingProblems, setShowingProblems] = useState(false);
+  const { problems, toConfirm, created } = report;
+  useEffect(() => void queries.invalidate(["/stores", "/users"]), [queries]);
+
+  const openList = () => navigation.navigate(kind === "stores" ? "StoresScreen" : "TeamScreen");
+  function confirmPins() {
+    openList();
+    navigation.navigate("PinReviewScreen");
+  }
+
+  if (showingProblems) {
+    return (
+      <Dialog large title={t("result.problems")} onClose={() => setShowingProblems(false)}>
+        <DataList
+          items={problems}
+          keyOf={({ row }) => String(row)}
+          renderCard={(problem) => <RemarkCard {...problem} tone="error" />}
+        />
+      </Dialog>
+    );
+  }
+  return (
+    <ResultDialog
+      title={t(problems.length > 0 ? "result.partly" : "result.title")}
+      tone={problems.length > 0 ? "warning" : "success"}
+      totals={totals}
+      onClose={openList}
+      action={toConfirm > 0 && { label: t("result.confirmPins"), onPress: confirmPins }}
+    >
+      {toConfirm > 0 && (
+        <Note
+          tone="waiting"
+          icon="map-marker-question-outline"
+          message={t("result.pins", { count: toConfirm })}
+        />
+      )}
+      {kind === "team" && created > 0 && (
+        <Note icon="email-fast-outline" message={t("result.invited", { count: created })} />
+      )}
+      {problems.length > 0 && (
+        <Button
+          variant="text"
+          label={t("result.seeProblems")}
+          onPress={() => setShowingProblems(true)}
+        />
+      )}
+    </ResultDialog>
+  );
+}

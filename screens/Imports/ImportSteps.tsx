@@ -1,0 +1,141 @@
+import {
+  columnsMissing,
+  sheetOutline,
+  type ImportKind,
+  type SheetChoices,
+} from "@shelftrail/domain/api/imports";
+import { tooLarge } from "@shelftrail/domain/api/problems";
+import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
+import { getDocumentAsync } from "expo-document-picker";
+import { useState } from "react";
+import { errorMessage, Note, Screen, toast } from "../../components";
+import { useLanguage, useLeaveGuard, useTexts } from "../../hooks";
+import { useSheetImport } from "../../hooks/useSheetImport";
+import type { LocalFile } from "../../services/api/client";
+import { isRefusal } from "../../services/api/errors";
+import ColumnsDialog from "./ColumnsDialog";
+import FileCard from "./FileCard";
+import ImportProgress from "./ImportProgress";
+import ImportResult from "./ImportResult";
+import SheetReview from "./SheetReview";
+import SheetSource from "./SheetSource";
+
+interface Props {
+  kind: ImportKind;
+  /** A long import under way. It lives in the address, so that a reload goes on following it. */
+  importId?: string;
+  onImportId(importId: string | undefined): void;
+}
+
+/** Choose a file, check a dry run of it, then import it. */
+export default function ImportSteps({ kind, importId, onImportId }: Props) {
+  const t = useTexts("imports");
+  const language = useLanguage();
+  const [sheet, setSheet] = useState<SheetChoices & { file: LocalFile }>();
+  const [choosingColumns, setChoosingColumns] = useState(false);
+  const preview = useSheetImport(kind, { dryRun: true });
+  const saving = useSheetImport(kind, { dryRun: false, resumedId: importId, onQueued: onImportId });
+  useLeaveGuard(sheet?.mapping !== undefined && !saving.report && !saving.busy);
+
+  function check(next: NonNullable<typeof sheet>) {
+    setSheet(next);
+    setChoosingColumns(false);
+    saving.reset();
+    onImportId(undefined);
+    preview.start(next);
+  }
+
+  async function pickFile() {
+    try {
+      // Systems disagree on a CSV's media type, so every file can be picked and the server judges it.
+      const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
+      if (!picked) return;
+      const { uri, name, size = 0, mimeType } = picked;
+      if (size > LIMITS.fileMb * MEGABYTE)
+        toast.error(tooLarge({ limitMb: LIMITS.fileMb }).text[language]);
+      else check({ file: { uri, name, mime: mimeType || "application/octet-stream" } });
+    } catch (error) {
+      toast.error(errorMessage(error));
+    }
+  }
+
+  const title = t(`${kind}.title`);
+  if (preview.busy || saving.busy) {
+    return (
+      <Screen narrow title={title}>
+        <ImportProgress
+          fileName={sheet?.file.name}
+          run={saving.busy ? saving : preview}
+          saving={saving.busy}
+        />
+      </Screen>
+    );
+  }
+
+  const { report } = preview;
+  const result = saving.report && <ImportResult kind={kind} report={saving.report} />;
+  const outline = isRefusal(preview.error, columnsMissing)
+    ? sheetOutline.parse(preview.error.details)
+    : report;
+  if (!sheet || !outline) {
+    const failure = preview.failure ?? saving.failure;
+    const retry = sheet &&
+      !isRefusal(preview.error) && { label: t("common:retry"), onPress: () => check(sheet) };
+    return (
+      <Screen narrow title={title} subtitle={t(`${kind}.intro`)}>
+        {failure ? (
+          <Note tone="error" title={sheet?.file.name} message={failure} action={retry} />
+        ) : null}
+        <SheetSource kind={kind} onPick={pickFile} />
+        {result}
+      </Screen>
+    );
+  }
+
+  const chooseColumns = () => setChoosingColumns(true);
+  const fileCard = (
+    <FileCard
+      kind={kind}
+      name={sheet.file.name}
+      outline={outline}
+      onColumns={chooseColumns}
+      onOtherFile={pickFile}
+    />
+  );
+  const changes = report ? report.created + report.updated : 0;
+  const mainAction = report
+    ? changes > 0 && {
+        label: t(`${kind}.apply`, { count: changes }),
+        icon: "check" as const,
+        onPress: () => saving.start(sheet),
+      }
+    : { label: t("columns.choose"), onPress: chooseColumns };
+
+  return (
+    <Screen
+      title={title}
+      narrow={!report}
+      scroll={!report}
+      mainAction={mainAction}
+      failure={saving.failure}
+    >
+      {report ? (
+        <SheetReview kind={kind} report={report} fileCard={fileCard} />
+      ) : (
+        <>
+          <Note tone="warning" title={t("columns.notFound")} message={preview.failure} />
+          {fileCard}
+        </>
+      )}
+      {choosingColumns && (
+        <ColumnsDialog
+          kind={kind}
+          outline={outline}
+          onClose={() => setChoosingColumns(false)}
+          onChoose={(choices) => check({ file: sheet.file, ...choices })}
+        />
+      )}
+      {result}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
+import type { Tone } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+
+/** The four counts that add up to a sheet's rows. */
+export function useTotals(
+  kind: ImportKind,
+  { created, updated, unchanged, problems }: ImportReport,
+) {
+  const t = useTexts("imports");
+  const format = useFormat();
+  const total = (label: string, count: number, tone?: Tone) => ({
+    label,
+    count,
+    value: format.number(count),
+    tone: count > 0 ? tone : undefined,
+  });
+  return [
+    total(t(`${kind}.created`, { count: created }), created, "success"),
+    total(t("totals.updated", { count: updated }), updated, "info"),
+    total(t("totals.unchanged"), unchanged),
+    total(t("totals.leftOut"), problems.length, "error"),
+  ];
+}

@@ -1,0 +1,93 @@
+import { beforeEach, expect, jest, test } from "@jest/globals";
+import {
+  columnsMissing,
+  getImport,
+  importStores,
+  importTeam,
+  notASheet,
+} from "@shelftrail/domain/api/imports";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { renderApp } from "./support/renderApp";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+const IMPORT_ID = "6f1c2a9e-0b7d-4c53-9a11-2f4e5d6c7b80";
+const OUTLINE = {
+  sheets: [],
+  columns: ["Loja", "Cidade"].map((title) => ({ title, samples: [] })),
+  mapping: { name: 0, city: 1 },
+  rows: 2,
+};
+const ROW = {
+  row: 2,
+  outcome: "created",
+  name: "Mercado Sol",
+  detail: "Campinas",
+  lat: -22.9,
+  lon: -47.1,
+  pinConfirmed: false,
+};
+const REPORT = {
+  ...OUTLINE,
+  status: "done",
+  progress: 1,
+  dryRun: true,
+  created: 1,
+  updated: 0,
+  unchanged: 0,
+  toConfirm: 1,
+  problems: [{ row: 3, message: "There is no name or code." }],
+  notes: [],
+  preview: [ROW],
+  points: [ROW],
+};
+
+const press = async (text) => fireEvent.press(await screen.findByText(text));
+
+beforeEach(() => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: "file:///cache/1.csv", name: "lojas.csv" }],
+  });
+});
+
+test("a sheet is previewed with its problems, and imported only when asked", async () => {
+  const { server } = await renderApp({
+    role: "supervisor",
+    path: "import/stores",
+    answers: [[importStores, REPORT]],
+  });
+  await press("File");
+  await screen.findByText("Loja → Name");
+  screen.getByText("There is no name or code.");
+  await press("Preview");
+  screen.getByText("Campinas");
+
+  await press("Import 1 store");
+  await screen.findByText("Confirm pins");
+  expect(server.sentTo(importStores).map(({ query }) => query.dryRun)).toEqual([true, false]);
+});
+
+test("a refused file says why, and unknown columns can be chosen", async () => {
+  const refusals = [notASheet(), columnsMissing({ ...OUTLINE, mapping: {}, kind: "team" })];
+  const refuse = () => Promise.reject(refusals.shift());
+  await renderApp({ role: "admin", path: "import/team", answers: [[importTeam, refuse]] });
+  await press("File");
+  await screen.findByText(/not a CSV or XLSX file/);
+  await press("File");
+  await press("Choose the columns");
+  expect(screen.getByText("Which column holds what?")).toBeTruthy();
+});
+
+test("a long import is followed to its end after a reload", async () => {
+  const running = { ...REPORT, id: IMPORT_ID, status: "running", progress: 0.4 };
+  const { server } = await renderApp({
+    role: "supervisor",
+    path: `import/stores?importId=${IMPORT_ID}`,
+    answers: [[getImport, running]],
+  });
+  await screen.findByText("40%");
+  server.answer(getImport, { ...REPORT, id: IMPORT_ID });
+  await press("See the rows left out");
+  expect(screen.getByText("Row 3")).toBeTruthy();
+});
