@@ -52,6 +52,8 @@ export default {
   trend: {
     title: "Last 4 weeks",
     share: "{{percent}}% done",
+    emptyTitle: "No finished day yet",
+    emptyMessage: "Each day joins this chart once it is over.",
     notDone: "Not done",
     label: "Visits on each day from {{range}}: {{done, number}} of {{planned, number}} done",
   },

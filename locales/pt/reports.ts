@@ -54,6 +54,8 @@ export default {
   trend: {
     title: "Últimas 4 semanas",
     share: "{{percent}}% concluídas",
+    emptyTitle: "Ainda sem dias encerrados",
+    emptyMessage: "Cada dia entra neste gráfico quando termina.",
     notDone: "Não feitas",
     label: "Visitas por dia de {{range}}: {{done, number}} de {{planned, number}} concluídas",
   },

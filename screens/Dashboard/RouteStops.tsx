@@ -14,7 +14,7 @@ import {
 } from "../../components";
 import { colors, spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useTexts } from "../../hooks";
-import { timesOf } from "../Reports/visitTimes";
+import { timesOf } from "../../utils/visitTimes";
 import { KEPT_CURRENT } from "./refresh";
 
 export interface RouteDay {

@@ -2,7 +2,16 @@ import { getTrend, type DayTally } from "@shelftrail/domain/api/dashboard";
 import { percentDone } from "@shelftrail/domain/rules/completion";
 import { addDays, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { StyleSheet, View } from "react-native";
-import { AppText, Column, Pill, QueryView, Row, SkeletonBlock } from "../../components";
+import {
+  AppText,
+  Column,
+  IconDisc,
+  ListRow,
+  Pill,
+  QueryView,
+  Row,
+  SkeletonBlock,
+} from "../../components";
 import { colors, spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useTexts, useToday } from "../../hooks";
 import Panel from "./Panel";
@@ -77,7 +86,17 @@ export default function TrendPanel({
     { ...KEPT_CURRENT, refetchInterval: MINUTE_MS },
   );
   const total = totalOf(query.data?.days ?? []);
-  if (query.data && total.planned === 0) return null;
+  if (query.data && total.planned === 0) {
+    return (
+      <Panel title={t("trend.title")}>
+        <ListRow
+          leading={<IconDisc name="chart-bar" />}
+          title={t("trend.emptyTitle")}
+          detail={t("trend.emptyMessage")}
+        />
+      </Panel>
+    );
+  }
 
   return (
     <Panel

@@ -2,7 +2,7 @@ import type { Exception, RefusedChange } from "@shelftrail/domain/api/exceptions
 import { AppText, Column, ExceptionPill, Note, Row } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
-import { useAnswerText } from "../Reports/useAnswerText";
+import { useAnswerText } from "../../hooks/useAnswerText";
 import { useExceptionWords } from "./useExceptionWords";
 
 function Entered({ type, at, stepLabel, value }: RefusedChange) {

@@ -16,7 +16,7 @@ import {
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
-import { useAnswerText } from "./useAnswerText";
+import { useAnswerText } from "../../hooks/useAnswerText";
 
 function AnswerLine({
   label,

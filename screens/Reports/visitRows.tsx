@@ -13,7 +13,7 @@ import {
 } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
-import { timesOf } from "./visitTimes";
+import { timesOf } from "../../utils/visitTimes";
 
 /** The status says "skipped" already. */
 const flagPills = ({ flags }: ListedVisit) =>

@@ -1,5 +1,6 @@
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat } from "./useFormat";
+import { useTexts } from "./useTexts";
 
 /** Puts an answer into words. No answer gives the empty text. */
 export function useAnswerText() {

@@ -1,5 +1,5 @@
 import type { Visit } from "@shelftrail/domain/api/visits";
-import type { Format } from "../../utils/format";
+import type { Format } from "./format";
 
 /** "09:05 – 09:47", as far as the visit got. */
 export function timesOf({ checkInAt, checkOutAt, skippedAt }: Visit, format: Format) {

@@ -1,0 +1,192 @@
+import { expect, test } from "@jest/globals";
+import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
+import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
+import { getVisit, listBrands, listPhotos, listVisits } from "@shelftrail/domain/api/history";
+import { listChains } from "@shelftrail/domain/api/stores";
+import {
+  getTemplate,
+  listTemplates,
+  templateChanged,
+  updateTemplate,
+} from "@shelftrail/domain/api/templates";
+import { listUsers } from "@shelftrail/domain/api/users";
+import { daysOf } from "@shelftrail/domain/rules/dates";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderApp } from "./support/renderApp";
+
+const id = (n) => `00000000-0000-4000-8000-00000000000${n}`;
+const pageOf = (...items) => ({ items, nextCursor: null });
+const date = "2026-03-11";
+const at = "2026-03-11T12:05:00.000Z";
+const place = { lat: -23.56, lon: -46.65 };
+const names = {
+  promoterId: id(1),
+  promoterName: "Camila Duarte",
+  storeName: "Mercado Sol",
+  visitId: id(2),
+  date,
+};
+
+const steps = [
+  { id: "price", label: "Shelf price", type: "number", required: true },
+  { id: "shelf", label: "Shelf photo", type: "photo", required: false },
+  { id: "note", label: "Notes", type: "text", required: false },
+];
+const template = { id: id(3), name: "Shelf audit", brand: "Aurora", version: 1, steps };
+const exception = {
+  ...names,
+  id: id(4),
+  kind: "outside_radius",
+  checkInDistM: 400,
+  refused: null,
+  closedAt: null,
+};
+const answer = (step, value, photoUrls = []) => ({
+  ...step,
+  templateId: template.id,
+  stepId: step.id,
+  value,
+  photoUrls,
+  answeredAt: at,
+});
+const visit = {
+  ...names,
+  id: names.visitId,
+  seq: 1,
+  status: "done",
+  flags: ["after_deactivation"],
+  plannedMin: 30,
+  checkInAt: at,
+  checkInLat: place.lat,
+  checkInLon: place.lon,
+  checkInDistM: 400,
+  checkInAccuracyM: 12,
+  checkOutAt: "2026-03-11T12:47:00.000Z",
+  photosTaken: 2,
+  photosReceived: 1,
+  store: { id: id(5), name: names.storeName, address: "Rua Augusta, 900", radiusM: 150, ...place },
+  templates: [template],
+  answers: [answer(steps[0], 0), answer(steps[1], [id(6), id(7)], [`/media/${id(6)}`])],
+  exceptions: [
+    {
+      ...exception,
+      kind: "refused_change",
+      refused: { type: "answer", at, stepLabel: "Shelf price", value: 19.5, refusal: "Too late." },
+    },
+  ],
+};
+const dashboard = {
+  date,
+  routes: [
+    {
+      ...names,
+      routeId: id(8),
+      status: "in_progress",
+      lastContactAt: at,
+      done: 1,
+      inProgress: 0,
+      missed: 2,
+      skipped: 0,
+      pending: 0,
+    },
+  ],
+  draftRoutes: 0,
+  checkIns: [{ ...names, ...place, at, outsideRadius: true }],
+  exceptions: [exception],
+  openExceptions: 1,
+  setup: { stores: true, templates: true, promoters: true, routes: true },
+};
+
+const open = (path, ...more) =>
+  renderApp({
+    role: "supervisor",
+    path,
+    answers: [
+      ...new Map([
+        [listUsers, pageOf()],
+        [listChains, pageOf()],
+        [listBrands, pageOf("Aurora")],
+        [getDashboard, dashboard],
+        [
+          getTrend,
+          {
+            days: daysOf("2026-02-12", date).map((day) => ({
+              date: day,
+              planned: 4,
+              done: 3,
+              skipped: 0,
+            })),
+          },
+        ],
+        [listExceptions, pageOf(exception)],
+        [listVisits, pageOf(visit)],
+        [getVisit, visit],
+        [
+          listPhotos,
+          pageOf({ ...names, url: `/media/${id(6)}`, takenAt: at, label: "Shelf photo" }),
+        ],
+        [listTemplates, pageOf(template)],
+        [getTemplate, template],
+        ...more,
+      ]),
+    ],
+  });
+const press = async (name) =>
+  fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
+async function shows(...texts) {
+  for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+test("the Dashboard tells a silent phone apart, and an exception opens its visit", async () => {
+  await open("dashboard");
+  await shows("1 of 3 visits done", "No contact since Mar 11, 09:05", "75% done");
+  await press(/400 m from the store's pin/);
+  await shows("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.5");
+});
+
+test("a new workspace gets a list of first steps", async () => {
+  const setup = { stores: true, templates: false, promoters: false, routes: false };
+  await open("dashboard", [getDashboard, { ...dashboard, openExceptions: 0, setup }]);
+  await shows("An admin of your company sends the invitations.");
+  await press("Add a template");
+  await shows("Add a step");
+});
+
+test("an exception is closed with a note", async () => {
+  const { server } = await open("exceptions", [closeException, exception]);
+  await press("Close exception");
+  fireEvent.changeText(await screen.findByLabelText("Note"), "Called her");
+  await press("Close exception");
+  await shows("Exception closed");
+  expect(server.sentTo(closeException)[0].body).toEqual({ note: "Called her" });
+});
+
+test("history ignores a filter that cannot be read", async () => {
+  await open("visits?to=soon&status=lost&promoterId=7");
+  await shows("09:05 – 09:47", "After deactivation");
+});
+
+test("a photo of the gallery leads to its visit", async () => {
+  await open("photos");
+  await press(/Mercado Sol/);
+  await press("Open the visit");
+  await shows("Rua Augusta, 900");
+});
+
+test("saving over someone else's version of a template asks first", async () => {
+  const save = ({ body }) => {
+    if (body.version) throw templateChanged({ version: 2 });
+    return template;
+  };
+  const { server } = await open("templates", [updateTemplate, save]);
+  await press(/Shelf audit/);
+  await press("Move step 1 down");
+  await press("Save");
+  await press("Save mine");
+  await shows("Template saved");
+  expect(server.sentTo(updateTemplate)[1].body.steps.map((step) => step.id)).toEqual([
+    "shelf",
+    "price",
+    "note",
+  ]);
+});

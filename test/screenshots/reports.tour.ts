@@ -1,0 +1,140 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, writeFile } from "node:fs/promises";
+import { uploadMedia } from "@shelftrail/domain/api/media";
+import { createTemplate } from "@shelftrail/domain/api/templates";
+import { addDays, daysOf, instantIn, weekdayOf } from "@shelftrail/domain/rules/dates";
+import { afterAll, test } from "vitest";
+import { shelfPhoto } from "../../dev/server/demo/artwork";
+import { DEMO_STORES, DEMO_TEMPLATES, NOTES, SKIP_REASONS } from "../../dev/server/demo/catalogue";
+import { chance, pick } from "../../dev/server/demo/chance";
+import { midnightSweep } from "../../server/visits/sweep";
+import { startSite } from "../support/browser";
+import { phoneOn } from "../support/changes";
+import { photograph } from "../support/photograph";
+
+const site = await startSite();
+afterAll(site.stop);
+const { server } = site;
+const phone = phoneOn(server.clock);
+const agency = await server.agency();
+const { admin: user } = agency;
+const { admin: emptyUser } = await server.agency();
+const today = agency.today();
+
+const NAMES = [
+  "Camila Duarte",
+  "Maria Aparecida Figueiró de Albuquerque",
+  "Tiago Meireles",
+  "Wesley Tavares",
+];
+const promoters = await Promise.all(
+  NAMES.map((name, i) => agency.user("promoter", { name, supervisorId: i < 2 ? user.id : null })),
+);
+const stores = await Promise.all(DEMO_STORES.slice(0, 20).map(agency.store));
+const templates = await Promise.all(
+  DEMO_TEMPLATES.map((body) => user.call(createTemplate, { body })),
+);
+const [audit] = templates;
+const photos = await Promise.all(
+  promoters.map((promoter) =>
+    Promise.all(
+      [1, 2, 3].map(
+        async (n) => (await promoter.upload(uploadMedia, await shelfPhoto(promoter.name + n))).id,
+      ),
+    ),
+  ),
+);
+
+function workAt(visit, store, pictures, { astray = false } = {}) {
+  const at = (minute) =>
+    instantIn(
+      agency.timezone,
+      visit.date,
+      `${String(7 + visit.seq).padStart(2, "0")}:${minute}`,
+    ).toISOString();
+  const values = [true, 18.9, "Low", pictures, pick(NOTES, visit.id)];
+  return [
+    phone.checkIn(visit, {
+      at: at(12),
+      lat: store.lat + (astray ? 0.0036 : 0.0002),
+      lon: store.lon,
+      accuracyM: 12,
+    }),
+    ...audit.steps.map(({ id }, i) => ({
+      ...phone.answer(visit, audit, id, values[i]),
+      answeredAt: at(31),
+    })),
+    phone.checkOut(visit, { at: at(49) }),
+  ];
+}
+
+let shownVisit;
+for (const date of daysOf(addDays(today, -23), today).filter((day) => weekdayOf(day) < 7)) {
+  for (const [p, promoter] of promoters.entries()) {
+    server.clock.set(instantIn(agency.timezone, date, date < today ? "17:00" : "13:10"));
+    const own = stores.slice(p * 5, p * 5 + (weekdayOf(date) === 6 ? 2 : 5));
+    const { visits } = await agency.route(promoter, { date, stores: own, templates: [audit] });
+    const work = visits.map((visit, i) => {
+      const luck = date < today ? chance(date, p, i) : 1;
+      if (luck < 0.1) return luck < 0.04 ? [phone.skip(visit, SKIP_REASONS[0])] : [];
+      return workAt(visit, own[i], [photos[p][i % 3]]);
+    });
+    if (date === today && p === 0) {
+      shownVisit = visits[1];
+      work[1] = [
+        ...workAt(shownVisit, own[1], [...photos[0], randomUUID(), randomUUID()], { astray: true }),
+        phone.answer(shownVisit, audit, audit.steps[1].id, 19.5),
+      ];
+      work[4].length = 1;
+    }
+    if (date === today && p === 1) work.splice(2, 3, [phone.skip(visits[2], SKIP_REASONS[1])]);
+    if (date < today || p < 3) await phone.send(promoter, ...work.flat());
+  }
+}
+await server.runJob(midnightSweep);
+
+const press = (name) => (page) => page.getByRole("button", { name }).first().click();
+const reveal = (text) => (page) =>
+  page
+    .getByText(text)
+    .last()
+    .evaluate((node) => {
+      const show = () => node.scrollIntoView({ block: "center" });
+      show();
+      addEventListener("resize", () => setTimeout(show, 200));
+    });
+const shown = (act) => ({ act, states: ["full"] });
+const editor = `templates/edit/${audit.id}`;
+
+test.each([
+  ["dashboard", "dashboard", { emptyUser }],
+  ["dashboard-stops", "dashboard", shown(press(/^Wesley|WT/))],
+  ["dashboard-trend", "dashboard", shown(reveal(/Not done|Não feitas/))],
+  ["exceptions", "exceptions", { emptyUser }],
+  [
+    "exception-closing",
+    `visits/${shownVisit.id}`,
+    shown(press(/Close exception|Encerrar ocorrência/)),
+  ],
+  ["visit-detail", `visits/${shownVisit.id}`, {}],
+  ["visit-answers", `visits/${shownVisit.id}`, shown(reveal("Photo of the shelf"))],
+  ["history", "visits", { emptyUser }],
+  ["history-export", `visits?status=done&from=2026-03-02`, shown(press(/^Export/))],
+  ["gallery", "photos", { emptyUser }],
+  ["templates", "templates", { emptyUser }],
+  ["template-editor", editor, { act: press(/3\. Stock/) }],
+  ["template-new", "templates/edit", shown(press(/^(Choice|Escolha|Opção|Múltipla)/))],
+])("%s", (name, path, options) => photograph(site, name, { user, path, ...options }));
+
+test("exports", async () => {
+  await mkdir("test-results/exports", { recursive: true });
+  for (const file of ["photos.pdf", "visits.xlsx", "answers.xlsx"]) {
+    const { body } = await user.send(
+      "GET",
+      `/reports/${file}?from=2026-03-01&brand=${audit.brand}`,
+      undefined,
+      { "accept-language": "pt" },
+    );
+    await writeFile(`test-results/exports/${file}`, body);
+  }
+});
