@@ -1,5 +1,5 @@
 import { focusManager, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useState, type PropsWithChildren } from "react";
 import { AppState } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
@@ -10,6 +10,7 @@ import ConfirmProvider from "./components/overlays/ConfirmProvider";
 import { paperTheme } from "./constants/libraryThemes";
 import { ServicesContext } from "./hooks/useServices";
 import RootNavigator from "./navigation/RootNavigator";
+import LockCover from "./screens/Account/Lock/LockCover";
 import type { Services } from "./services";
 import { openStore, type AppStore } from "./store";
 
@@ -18,7 +19,8 @@ focusManager.setEventListener((setFocused) => {
   return () => watch.remove();
 });
 
-export default function App({ services }: { services: Services }) {
+/** `children` are drawn beneath the screens, inside every provider. */
+export default function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [store, setStore] = useState<AppStore>();
   useEffect(() => void openStore(services).then(setStore), [services]);
   if (!store) return null;
@@ -32,7 +34,10 @@ export default function App({ services }: { services: Services }) {
               <PaperProvider theme={paperTheme}>
                 <ConfirmProvider>
                   <AppSurface>
-                    <RootNavigator />
+                    <LockCover>
+                      <RootNavigator />
+                    </LockCover>
+                    {children}
                   </AppSurface>
                 </ConfirmProvider>
               </PaperProvider>

@@ -5,7 +5,9 @@ import App from "./App";
 import { createServices } from "./services";
 import { realDevice } from "./services/device";
 import { sendInBackground } from "./services/outbox/background";
+import { preparePage } from "./utils/preparePage";
 
+preparePage();
 const services = createServices(realDevice());
 sendInBackground(services);
 

@@ -2,5 +2,4 @@ export const APP_NAME = "Shelftrail";
 export const APP_SCHEME = "shelftrail://";
 export const WEB_BASE_PATH = "/app";
 
-/** Empty in the web app, which calls the server that served it. */
 export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/+$/, "");

@@ -51,6 +51,8 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
     saving: isSubmitting,
     /** Why the last `submit` saved nothing, as a sentence. */
     failure: invalid ? i18n.t("failure.checkFields") : refusal,
+    /** As `failure`, for a form so short that its wrong fields are all in view. */
+    refusal,
     allowLeaving,
   };
 }

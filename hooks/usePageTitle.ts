@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect } from "react";
 
 /** Names the screen in a browser's tab and history. */
 export function usePageTitle(title: string) {
-  const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 }

@@ -1,5 +1,5 @@
 import "intl-pluralrules";
-import { pickLanguage } from "@shelftrail/domain/language";
+import { pickLanguage, type Translated } from "@shelftrail/domain/language";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -17,6 +17,8 @@ function withEverydayPlurals<Texts extends object>(texts: Texts): Texts {
     }),
   ) as Texts;
 }
+
+export const LANGUAGE_NAMES: Translated = { en: "English", pt: "Português" };
 
 export const i18n = createInstance();
 

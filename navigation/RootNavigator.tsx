@@ -5,6 +5,8 @@ import { useState, type ComponentType, type ReactNode } from "react";
 import { APP_NAME } from "../constants/env";
 import { navigationTheme } from "../constants/libraryThemes";
 import { useAppSelector, useIdentity, useSession } from "../hooks";
+import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
+import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
 import { linkingFor, pathOfState, stateOf } from "./links";
 import MoreScreen from "./MoreScreen";
@@ -43,17 +45,20 @@ function Sections() {
 }
 
 /** The path that the previous viewer leaves to the next: a link's target, or an interrupted screen. */
-function pathLeftBehind(signedOutOnPurpose: boolean) {
+function pathLeftBehind(lastEnd: SessionEnd | null) {
+  const state = navigationRef.getRootState();
+  const signIn = state?.routes.find(({ name }) => name === "SignInScreen");
+  if (signIn) return pathOfState({ routes: [{ name: signIn.name, params: signIn.params }] });
   const spentLink = screenNamed(navigationRef.getCurrentRoute()?.name)?.access === "public";
-  return signedOutOnPurpose || spentLink ? "/" : pathOfState(navigationRef.getRootState());
+  return lastEnd === "signedOut" || (spentLink && !lastEnd) ? "/" : pathOfState(state);
 }
 
 function ViewerNavigator({ viewer }: { viewer: Viewer }) {
-  const signedOut = useAppSelector((state) => state.session.lastEnd === "signedOut");
+  const lastEnd = useAppSelector((state) => state.session.lastEnd);
   const [ready, setReady] = useState(false);
   const [start] = useState(() => ({
     linking: linkingFor(viewer),
-    initialState: navigationRef.isReady() ? stateOf(pathLeftBehind(signedOut), viewer) : undefined,
+    initialState: navigationRef.isReady() ? stateOf(pathLeftBehind(lastEnd), viewer) : undefined,
   }));
 
   return (
@@ -89,5 +94,7 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
 /** Holds only the screens that the signed-in role may open, and starts afresh when that changes. */
 export default function RootNavigator() {
   const user = useIdentity()?.user;
-  return <ViewerNavigator key={`${user?.id} ${user?.role}`} viewer={user?.role ?? null} />;
+  const era = useAppSelector((state) => state.session.era);
+  if (user?.status === "inactive") return <DeactivatedScreen />;
+  return <ViewerNavigator key={`${era} ${user?.id} ${user?.role}`} viewer={user?.role ?? null} />;
 }

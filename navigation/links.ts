@@ -1,15 +1,11 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from "@react-navigation/native";
-import type { InitialState, LinkingOptions } from "@react-navigation/native";
+import type { getActionFromState, InitialState, LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { APP_SCHEME, WEB_BASE_PATH } from "../constants/env";
 import type { StackParams } from "../types/navigation";
+import { actionFor, type Place } from "./navigationRef";
 import { ADDRESSES, mayOpen, screenNamed, type Viewer } from "./registry";
 import { homeOf, isKeptSection } from "./sections";
-
-export interface Place {
-  name: string;
-  params?: object;
-}
 
 const PATHS = { screens: Object.fromEntries(ADDRESSES.map(({ name, path }) => [name, path])) };
 const BASE = new RegExp(`^${WEB_BASE_PATH}(?=[/?]|$)`);
@@ -59,5 +55,10 @@ export function stateOf(path: string, viewer: Viewer) {
 export const linkingFor = (viewer: Viewer): LinkingOptions<StackParams> => ({
   prefixes: [APP_SCHEME],
   getStateFromPath: (path) => stateOf(path, viewer),
+  // A link that arrives while the app runs adds to what is open, and resets nothing.
+  getActionFromState: (state) => {
+    const place = findFocusedRoute(state);
+    return place && (actionFor(place) as ReturnType<typeof getActionFromState>);
+  },
   getPathFromState: (state) => (Platform.OS === "web" ? WEB_BASE_PATH : "") + pathOfState(state),
 });

@@ -5,8 +5,12 @@ import {
 } from "@react-navigation/native";
 import type { NavigationAction } from "@react-navigation/native";
 import type { StackParams } from "../types/navigation";
-import type { Place } from "./links";
 import { isKeptSection } from "./sections";
+
+export interface Place {
+  name: string;
+  params?: object;
+}
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
@@ -14,15 +18,18 @@ const isUnderDetail = (name: string) =>
   isKeptSection(name) && navigationRef.getRootState()?.index !== 0;
 
 /** Shows any screen from anywhere. A section closes the details that are open above it. */
-export function openPlace({ name, params }: Place) {
-  if (isUnderDetail(name)) {
-    navigationRef.dispatch(
-      StackActions.popTo("Sections", { screen: name, params, merge: !params }),
-    );
-  } else {
-    navigationRef.dispatch(CommonActions.navigate(name, params, { merge: !params }));
-  }
+export function actionFor({ name, params }: Place) {
+  const merge = !params;
+  if (isUnderDetail(name)) return StackActions.popTo("Sections", { screen: name, params, merge });
+  const shown = navigationRef.getCurrentRoute();
+  // A link to the screen that is open, such as a mailed one to "Check your e-mail", starts it afresh.
+  const afresh = shown?.name === name && params && !isKeptSection(name);
+  return afresh
+    ? StackActions.replace(name, params)
+    : CommonActions.navigate(name, params, { merge });
 }
+
+export const openPlace = (place: Place) => navigationRef.dispatch(actionFor(place));
 
 /**
  * Lets a detail name a section as it would any screen, although the tabs lie beneath it. With

@@ -1,26 +1,55 @@
 import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { gzip } from "node:zlib";
+import { brotliCompress, constants, gzip } from "node:zlib";
+import { cutIconFont } from "./web/iconFont";
 
 const OUTPUT = "dist/web";
-const COMPRESSIBLE = /\.(html|m?js|css|json|ttf|wasm|svg)$/;
+const ICON_FONT = "icons.woff2";
+const COMPRESSIBLE = /\.(html|m?js|css|wasm|txt)$/;
+/** The two levels above this one take ten times as long. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
-const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
-execFileSync(process.execPath, [expo, "export", "--platform", "web", "--output-dir", OUTPUT], {
-  stdio: ["ignore", "ignore", "inherit"],
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
-});
+const built = async () =>
+  (await readdir(OUTPUT, { recursive: true })).map((file) => join(OUTPUT, file));
 
-const files = await readdir(OUTPUT, { recursive: true });
-await Promise.all(
-  files
-    .filter((file) => COMPRESSIBLE.test(file))
-    .map(async (file) => {
-      const path = join(OUTPUT, file);
-      await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path)));
-    }),
-);
+function exportApp() {
+  const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
+  execFileSync(process.execPath, [expo, "export", "--platform", "web", "--output-dir", OUTPUT], {
+    stdio: ["ignore", "ignore", "inherit"],
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+  });
+}
+
+async function addIconFont() {
+  const wholeFont = (await built()).find((path) => /MaterialCommunityIcons.*\.ttf$/.test(path));
+  if (!wholeFont) throw new Error("The export holds no icon font.");
+  await writeFile(join(OUTPUT, ICON_FONT), await cutIconFont(await readFile(wholeFont)));
+}
+
+async function addServiceWorker() {
+  const page = await readFile(join(OUTPUT, "index.html"), "utf8");
+  const linked = [...page.matchAll(/(?:src|href)="([^"]+)"/g)].map(([, url]) => url);
+  const lines = [
+    `const RELEASE = "${createHash("sha256").update(page).digest("hex")}";`,
+    `const FIRST_LOAD = ${JSON.stringify([...new Set(linked), ICON_FONT])};`,
+    await readFile(new URL("web/worker.js", import.meta.url), "utf8"),
+  ];
+  await writeFile(join(OUTPUT, "worker.js"), lines.join("\n"));
+}
+
+async function compress(path: string) {
+  const content = await readFile(path);
+  await Promise.all([
+    promisify(gzip)(content).then((packed) => writeFile(`${path}.gz`, packed)),
+    promisify(brotliCompress)(content, BROTLI).then((packed) => writeFile(`${path}.br`, packed)),
+  ]);
+}
+
+exportApp();
+await Promise.all([addIconFont(), addServiceWorker()]);
+await Promise.all((await built()).filter((path) => COMPRESSIBLE.test(path)).map(compress));
 console.log(`The web app is in ${OUTPUT}.`);

@@ -3,12 +3,14 @@ import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import type { Device } from ".";
 import { API_URL } from "../constants/env";
+import { deviceBiometrics } from "./biometricService";
 import { deviceFiles } from "./fileService";
 import { fileShelf } from "./keptFiles/fileShelf";
 import { createOnlineService } from "./onlineService";
 import { photoFiles } from "./outbox/photoFiles";
 import { devicePhotos } from "./photos";
 import { devicePosition } from "./position";
+import { createPushService } from "./pushService";
 import type { KeyValueStore } from "./session/sessionStorage";
 
 /** The background task reads the tokens while the phone is locked. */
@@ -20,13 +22,16 @@ const secureStore: KeyValueStore = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
 };
 
-export const realDevice = (apiUrl = API_URL): Device => ({
+/** The web app calls the server that served it. */
+export const realDevice = (apiUrl = Platform.OS === "web" ? "" : API_URL): Device => ({
   apiUrl,
   storage: AsyncStorage,
   secrets: Platform.OS === "web" ? undefined : secureStore,
   online: createOnlineService(apiUrl),
   files: deviceFiles,
   fileShelf,
+  biometrics: deviceBiometrics,
+  push: createPushService(process.env.EXPO_PUBLIC_PUSH_PROJECT_ID),
   mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   position: devicePosition,
   photos: devicePhotos,

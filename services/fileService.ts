@@ -1,4 +1,5 @@
 import { File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 import type { DownloadedFile, LocalFile } from "./api/client";
 
@@ -13,6 +14,10 @@ export const deviceFiles = {
     file.create({ overwrite: true });
     file.write(new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  },
+
+  async forgetPictures() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
 

@@ -12,4 +12,7 @@ export const deviceFiles = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
   },
+
+  /** A page has no say over the pictures in the browser's cache. */
+  async forgetPictures() {},
 };

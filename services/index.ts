@@ -2,15 +2,18 @@ import type { AxiosAdapter } from "axios";
 import { currentLanguage } from "../locales";
 import { createApiClient } from "./api/client";
 import { createTransport } from "./api/transport";
+import type { BiometricService } from "./biometricService";
 import type { FileService } from "./fileService";
 import { createKeptFiles } from "./keptFiles";
 import type { FileShelf } from "./keptFiles/fileShelf";
+import { createLockService } from "./lockService";
 import type { OnlineService } from "./onlineService";
 import { createOutboxService } from "./outbox/outboxService";
 import type { KeyValueStorage, PhotoFiles } from "./outbox/ports";
 import { tabs } from "./outbox/tabs";
 import type { PhotoService } from "./photos";
 import type { PositionService } from "./position";
+import type { PushService } from "./pushService";
 import { createQueryService } from "./queryService";
 import { createSessionService } from "./session/sessionService";
 import type { KeyValueStore } from "./session/sessionStorage";
@@ -26,6 +29,9 @@ export interface Device {
   online: OnlineService;
   files: FileService;
   fileShelf: FileShelf;
+  biometrics: BiometricService;
+  /** Absent in a browser. */
+  push?: PushService;
   /** Without one, maps are drawn as a plain plot. */
   mapboxToken?: string;
   position: PositionService;
@@ -45,6 +51,9 @@ export function createServices(device: Device) {
   });
   const session = createSessionService({ transport, storage, secrets });
   const api = createApiClient({ transport, session, formPart: files.formPart });
+  const lock = createLockService({ session, storage, secrets });
+  online.subscribe((isOnline) => isOnline && session.sendFarewell());
+  session.onSignOut(files.forgetPictures);
   const queries = createQueryService({ session, online, storage });
   const keptFiles = createKeptFiles({ api, session, shelf: device.fileShelf });
   const outbox = createOutboxService({
@@ -56,7 +65,7 @@ export function createServices(device: Device) {
     tabs,
   });
 
-  return { ...device, session, api, queries, keptFiles, outbox };
+  return { ...device, session, api, lock, queries, keptFiles, outbox };
 }
 
 export type Services = ReturnType<typeof createServices>;

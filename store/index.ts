@@ -11,14 +11,16 @@ const reducer = combineSlices(sessionSlice, preferencesSlice, outboxSlice);
 
 /** Reads what the device remembers, and gives a store that follows the services from then on. */
 export async function openStore(services: Services) {
-  const { session, queries, storage } = services;
+  const { session, queries, lock, storage } = services;
   const store = configureStore({ reducer });
   await Promise.allSettled([
     storage
       .getItem(PREFERENCES_KEY)
       .then((saved) => store.dispatch(preferencesChanged(JSON.parse(saved ?? "{}")))),
-    session.restore().then(queries.restored),
+    session.restore().then(() => Promise.all([queries.restored(), lock.restore()])),
   ]);
+
+  void session.sendFarewell();
 
   let saved = store.getState().preferences;
   store.subscribe(() => {

@@ -6,9 +6,11 @@ import type { Identity } from "../services/session/sessionStorage";
 interface SessionState {
   identity: Identity | null;
   lastEnd: SessionEnd | null;
+  /** Rises at each sign-in and sign-out. */
+  era: number;
 }
 
-const initialState: SessionState = { identity: null, lastEnd: null };
+const initialState: SessionState = { identity: null, lastEnd: null, era: 0 };
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -19,7 +21,11 @@ export const sessionSlice = createSlice({
 export function mirrorSession({ session }: Services, dispatch: Dispatch) {
   const mirror = () =>
     dispatch(
-      sessionSlice.actions.changed({ identity: session.current(), lastEnd: session.lastEnd() }),
+      sessionSlice.actions.changed({
+        identity: session.current(),
+        lastEnd: session.lastEnd(),
+        era: session.era(),
+      }),
     );
   mirror();
   return session.subscribe(mirror);

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Badge } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, sizes, tones, type Tone } from "../../constants/theme";
 import type { Action, IconName } from "../../types/ui";
-import AppText from "./AppText";
 import Icon from "./Icon";
 import Spinner from "./Spinner";
 import Touchable from "./Touchable";
@@ -45,11 +45,9 @@ export default function IconButton({
         />
       )}
       {count > 0 && (
-        <View aria-hidden style={styles.count}>
-          <AppText variant="caption" bold centred onFill allowFontScaling={false}>
-            {count > 99 ? "99+" : count}
-          </AppText>
-        </View>
+        <Badge aria-hidden size={22} style={styles.count}>
+          {count > 99 ? "99+" : count}
+        </Badge>
       )}
     </Touchable>
   );
@@ -60,12 +58,10 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.35 },
   count: {
     backgroundColor: colors.warning,
-    borderRadius: radii.round,
-    minWidth: 18,
-    paddingHorizontal: 4,
-    paddingVertical: 1,
+    color: colors.onFill,
+    fontWeight: "600",
     position: "absolute",
     right: 0,
-    top: 3,
+    top: 0,
   },
 });

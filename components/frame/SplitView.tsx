@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactNode, Ref } from "react";
+import { StyleSheet, View, type ScrollView } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useIsWide } from "../../hooks";
@@ -12,15 +12,24 @@ interface Props extends PropsWithChildren {
   lead?: ReactNode;
   /** On a phone. */
   asideHeight?: number;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?(): unknown;
 }
 
 /** Scrolling content with a map that stands beside it at a desk, and scrolls with it on a phone. */
-export default function SplitView({ aside, lead, asideHeight = 220, onRefresh, children }: Props) {
+export default function SplitView({
+  aside,
+  lead,
+  asideHeight = 220,
+  scrollRef,
+  onRefresh,
+  children,
+}: Props) {
   const wide = useIsWide();
   return (
     <View style={styles.split}>
       <ScrollArea
+        ref={scrollRef}
         onRefresh={onRefresh}
         style={wide && styles.pane}
         contentContainerStyle={styles.content}

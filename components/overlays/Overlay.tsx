@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from "react";
+import { use, useEffect, useId, type PropsWithChildren } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { LayersContext } from "./layers";
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -11,8 +12,13 @@ interface Props extends PropsWithChildren {
 
 /** A layer above the whole app that holds the keyboard's focus while it is mounted. */
 export default function Overlay({ label, onClose, ground, children }: Props) {
+  const id = useId();
+  const { open, topmost, above, hidden } = use(LayersContext) ?? {};
+  useEffect(() => open?.(id), [open, id]);
+
   return (
     <Modal
+      visible={!hidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -26,6 +32,7 @@ export default function Overlay({ label, onClose, ground, children }: Props) {
           style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
         />
         {children}
+        {topmost === id && above}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,3 +1,5 @@
+import { EXCEPTION_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
+
 export default {
   add: "Add",
   all: "All",
@@ -130,13 +132,7 @@ export default {
   sectionGroups: { follow: "Follow", plan: "Plan", manage: "Manage", account: "Account" },
   role: { admin: "Admin", supervisor: "Supervisor", promoter: "Promoter" },
   userStatus: { pending: "Pending", active: "Active", inactive: "Inactive" },
-  visitStatus: {
-    pending: "Pending",
-    checked_in: "Checked in",
-    done: "Done",
-    skipped: "Skipped",
-    missed: "Missed",
-  },
+  visitStatus: STATUS_NAMES.en,
   routeStatus: {
     draft: "Draft",
     published: "Published",
@@ -144,19 +140,7 @@ export default {
     done: "Done",
     ended: "Ended",
   },
-  exceptionKind: {
-    outside_radius: "Outside the radius",
-    pin_unconfirmed: "Pin to confirm",
-    skipped: "Skipped",
-    no_position: "No position",
-    mock_location: "Simulated position",
-    clock_wrong: "Phone clock wrong",
-    synced_late: "Sent late",
-    off_plan: "Off plan",
-    left_open: "Left open",
-    after_deactivation: "After deactivation",
-    refused_change: "Change refused",
-  },
+  exceptionKind: EXCEPTION_NAMES.en,
   travelMode: {
     car: "Car",
     motorcycle: "Motorcycle",

@@ -1,3 +1,4 @@
+import { EXCEPTION_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
 import type english from "../en/common";
 
 export default {
@@ -132,13 +133,7 @@ export default {
   sectionGroups: { follow: "Acompanhar", plan: "Planejar", manage: "Gerenciar", account: "Conta" },
   role: { admin: "Administrador", supervisor: "Supervisor", promoter: "Promotor" },
   userStatus: { pending: "Pendente", active: "Ativo", inactive: "Inativo" },
-  visitStatus: {
-    pending: "Pendente",
-    checked_in: "Em loja",
-    done: "Concluída",
-    skipped: "Pulada",
-    missed: "Perdida",
-  },
+  visitStatus: STATUS_NAMES.pt,
   routeStatus: {
     draft: "Rascunho",
     published: "Publicado",
@@ -146,19 +141,7 @@ export default {
     done: "Concluído",
     ended: "Encerrado",
   },
-  exceptionKind: {
-    outside_radius: "Fora do raio",
-    pin_unconfirmed: "Pino a confirmar",
-    skipped: "Parada pulada",
-    no_position: "Sem localização",
-    mock_location: "Localização simulada",
-    clock_wrong: "Relógio errado",
-    synced_late: "Enviada com atraso",
-    off_plan: "Fora do roteiro",
-    left_open: "Sem check-out",
-    after_deactivation: "Após a desativação",
-    refused_change: "Alteração recusada",
-  },
+  exceptionKind: EXCEPTION_NAMES.pt,
   travelMode: { car: "Carro", motorcycle: "Moto", transit: "Transporte público", walk: "A pé" },
   stepType: {
     checkbox: "Confirmação",

@@ -1,23 +1,36 @@
-import Constants from "expo-constants";
-import type { PropsWithChildren, ReactNode } from "react";
+import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, Card, Column, Logo, ScrollArea } from "../../components";
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  Logo,
+  Row,
+  ScrollArea,
+  type Action,
+} from "../../components";
 import { APP_NAME } from "../../constants/env";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useIsWide, useTexts } from "../../hooks";
+import { useAppDispatch, useIdentity, useIsWide, useLanguage } from "../../hooks";
 import { usePageTitle } from "../../hooks/usePageTitle";
+import { LANGUAGE_NAMES } from "../../locales";
+import { preferencesChanged } from "../../store/preferencesSlice";
+import VersionLine from "./VersionLine";
 
 interface Props extends PropsWithChildren {
   title: string;
   message?: string;
-  /** Beneath the card. */
-  footer?: ReactNode;
+  /** The way to another screen, beneath the card. */
+  exit?: Action;
 }
 
 /** The page of every screen that can be seen without signing in. */
-export default function GuestFrame({ title, message, footer, children }: Props) {
-  const t = useTexts("account");
+export default function GuestFrame({ title, message, exit, children }: Props) {
+  const dispatch = useAppDispatch();
+  const signedIn = useIdentity() !== null;
+  const language = useLanguage() === "en" ? "pt" : "en";
   const wide = useIsWide();
   usePageTitle(title);
   return (
@@ -25,9 +38,7 @@ export default function GuestFrame({ title, message, footer, children }: Props) 
       <Column gap={2} style={sharedStyles.centred}>
         <Logo size={64} />
         <AppText variant="count">{APP_NAME}</AppText>
-        <AppText variant="caption" muted>
-          {t("version", { version: Constants.expoConfig?.version })}
-        </AppText>
+        <VersionLine />
       </Column>
       <Card style={wide ? styles.roomyCard : styles.card}>
         <Column gap={spacing.xs}>
@@ -42,7 +53,18 @@ export default function GuestFrame({ title, message, footer, children }: Props) 
         </Column>
         {children}
       </Card>
-      {footer}
+      <Row wrap gap={0} style={sharedStyles.centred}>
+        {exit && <Button {...exit} variant="text" compact />}
+        {!signedIn && (
+          <Button
+            variant="text"
+            compact
+            icon="translate"
+            label={LANGUAGE_NAMES[language]}
+            onPress={() => dispatch(preferencesChanged({ language }))}
+          />
+        )}
+      </Row>
     </ScrollArea>
   );
 }

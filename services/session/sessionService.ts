@@ -79,11 +79,14 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
     const started = era;
     try {
       const body = { refreshToken: tokens?.refreshToken };
-      const { data } = await transport.send(refreshSession, { body });
+      const ask = () => transport.send(refreshSession, { body });
+      // A browser's tabs share one cookie, so they take turns to trade it.
+      const locks = secrets ? undefined : globalThis.navigator?.locks;
+      const { data } = await (locks ? locks.request("shelftrail.session", ask) : ask());
       if (era === started) await adopt(data);
     } catch (error) {
-      if (era === started && isRefusal(error) && [401, 403].includes(error.status)) {
-        await end(error.code === accountInactive.code ? "deactivated" : "expired");
+      if (era === started && isRefusal(error, noSession)) {
+        await end(identity?.user.status === "inactive" ? "deactivated" : "expired");
       }
       throw error;
     } finally {
@@ -116,10 +119,20 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
     }
   }
 
+  async function leave(userId: string) {
+    const cleaning = [...cleaners];
+    await Promise.allSettled([
+      loadTokens().then((held) => saved.farewell.write({ refreshToken: held?.refreshToken })),
+    ]);
+    await end("signedOut");
+    await Promise.allSettled(cleaning.map(async (clean) => clean(userId)));
+  }
+
   return {
     current: () => identity,
     /** Why nobody is signed in, if someone was since the app started. */
     lastEnd: () => lastEnd,
+    era: () => era,
 
     subscribe(listener: () => void) {
       listeners.add(listener);
@@ -138,10 +151,13 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
         () => (restoring = undefined),
       )),
 
-    /** Starts the session that a sign-in call gave. */
-    begin(session: Session) {
+    /** Starts the session that a sign-in call gave, in place of any other. */
+    async begin(session: Session) {
+      if (identity && identity.user.id !== session.user.id) await leave(identity.user.id);
       newEra();
-      return adopt(session);
+      identity = null;
+      await adopt(session);
+      void sendFarewell();
     },
 
     /** Takes a newer copy of the signed-in user or their company. */
@@ -176,13 +192,8 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
     /** Works offline too: the server is then told by a later `sendFarewell`. */
     async signOut() {
       if (!identity) return;
-      const userId = identity.user.id;
-      const cleaning = [...cleaners];
-      await Promise.allSettled([
-        loadTokens().then((held) => saved.farewell.write({ refreshToken: held?.refreshToken })),
-      ]);
-      await end("signedOut");
-      await Promise.allSettled([sendFarewell(), ...cleaning.map(async (clean) => clean(userId))]);
+      await leave(identity.user.id);
+      await sendFarewell();
     },
 
     sendFarewell,

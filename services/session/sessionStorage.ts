@@ -15,7 +15,7 @@ export interface Tokens extends Pick<Session, "accessToken" | "refreshToken"> {
 /** A sign-out that the server has not heard of yet. */
 export type Farewell = Pick<Session, "refreshToken">;
 
-function slot<Value>(store: KeyValueStore | undefined, name: string) {
+export function slot<Value>(store: KeyValueStore | undefined, name: string) {
   const key = `shelftrail.session.${name}`;
   return {
     read: async (): Promise<Value | null> => JSON.parse((await store?.getItem(key)) ?? "null"),

@@ -53,8 +53,13 @@ export const fakeDevice = () => ({
   storage: memoryStore(),
   secrets: memoryStore(),
   online: switchableOnline(),
-  files: { formPart: async ({ uri }) => new Blob([uri]), save: jest.fn(async () => {}) },
   fileShelf: memoryShelf(),
+  files: {
+    formPart: async ({ uri }) => new Blob([uri]),
+    save: jest.fn(async () => {}),
+    forgetPictures: jest.fn(),
+  },
+  biometrics: { isReady: async () => true, check: jest.fn(async () => true) },
   position: {
     locate: jest.fn(async (near = { lat: -23.5614, lon: -46.6559 }) => ({
       status: "found",

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from "react";
+import { useServices } from "./useServices";
+
+export function useLock() {
+  const { lock } = useServices();
+  return useSyncExternalStore(lock.subscribe, lock.state);
+}

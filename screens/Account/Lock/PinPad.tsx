@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
+import { AppText, Column, errorMessage, IconButton, Row, Touchable } from "../../../components";
+import { sharedStyles } from "../../../constants/styles";
+import { colors, radii, spacing, tones } from "../../../constants/theme";
+import { useTexts } from "../../../hooks";
+import { PIN_LENGTH } from "../../../services/lockService";
+
+const KEY = 70;
+
+interface Props {
+  prompt: string;
+  /** Takes a whole PIN, and gives what is wrong with it, if anything. */
+  onEnter(pin: string): Promise<string | undefined>;
+  /** Left of the zero. */
+  extraKey?: ReactNode;
+}
+
+export default function PinPad({ prompt, onEnter, extraKey }: Props) {
+  const t = useTexts("account");
+  const [digits, setDigits] = useState("");
+  const [complaint, setComplaint] = useState<string>();
+  const offset = useSharedValue(0);
+  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  async function press(digit: string) {
+    const pin = digits + digit;
+    if (pin.length > PIN_LENGTH) return;
+    setDigits(pin);
+    if (pin.length < PIN_LENGTH) return;
+    const wrong = await onEnter(pin).catch(errorMessage);
+    setDigits("");
+    setComplaint(wrong);
+    if (wrong)
+      offset.set(withSequence(...[-10, 10, -6, 6, 0].map((x) => withTiming(x, { duration: 50 }))));
+  }
+
+  const digitKey = (digit: string) => (
+    <Touchable
+      key={digit}
+      onPress={() => press(digit)}
+      style={[sharedStyles.centred, styles.key, styles.digit]}
+    >
+      <AppText variant="count" maxFontSizeMultiplier={1.3}>
+        {digit}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Column gap={spacing.sm} style={sharedStyles.centred}>
+      <AppText variant="title" centred>
+        {prompt}
+      </AppText>
+      <Animated.View
+        accessible
+        aria-label={t("lock.typed", { count: digits.length })}
+        style={[styles.dots, shaken]}
+      >
+        {Array.from({ length: PIN_LENGTH }, (_, place) => (
+          <View key={place} style={[styles.dot, place < digits.length && styles.filled]} />
+        ))}
+      </Animated.View>
+      <AppText variant="small" tone="error" centred aria-live="assertive">
+        {complaint ?? " "}
+      </AppText>
+      <Row wrap gap={spacing.md} style={styles.keys}>
+        {[..."123456789"].map(digitKey)}
+        <View style={[sharedStyles.centred, styles.key]}>{extraKey}</View>
+        {digitKey("0")}
+        <View style={[sharedStyles.centred, styles.key]}>
+          <IconButton
+            icon="backspace-outline"
+            label={t("lock.erase")}
+            onPress={() => setDigits(digits.slice(0, -1))}
+          />
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: "row", gap: spacing.md, paddingTop: spacing.xs },
+  dot: {
+    borderColor: colors.action,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    height: 16,
+    width: 16,
+  },
+  filled: { backgroundColor: colors.action },
+  keys: { justifyContent: "center", width: 3 * (KEY + spacing.md) },
+  key: { height: KEY, width: KEY },
+  digit: { backgroundColor: tones.info.tint, borderRadius: radii.round },
+});

@@ -1,0 +1,76 @@
+import { getProfile, resendConfirmation, updateProfile } from "@shelftrail/domain/api/profile";
+import { LANGUAGES } from "@shelftrail/domain/language";
+import { Card, ListGroup, ListRow, Note, Screen, SegmentedField } from "../../components";
+import {
+  useApiMutation,
+  useApiQuery,
+  useServices,
+  useSession,
+  useSignOut,
+  useTexts,
+} from "../../hooks";
+import { LANGUAGE_NAMES } from "../../locales";
+import type { ScreenProps } from "../../types/navigation";
+import LockSettings from "./Lock/LockSettings";
+import ProfileCard from "./ProfileCard";
+import VersionLine from "./VersionLine";
+
+export default function ProfileScreen({ navigation }: ScreenProps<"ProfileScreen">) {
+  const t = useTexts("account");
+  const { user } = useSession();
+  const { session, lock } = useServices();
+  const signOut = useSignOut();
+  const profile = useApiQuery(getProfile).data;
+  const resend = useApiMutation(resendConfirmation, { success: t("confirmEmail.resent") });
+  const save = useApiMutation(updateProfile, {
+    onSuccess: (saved) => session.update({ user: saved }),
+  });
+
+  return (
+    <Screen narrow title={t("common:sections.profile")}>
+      {profile?.emailProven === false && user.role === "admin" && (
+        <Note
+          tone="waiting"
+          icon="email-outline"
+          title={t("confirmEmail.title")}
+          message={t("confirmEmail.waiting", { email: user.email })}
+          action={{
+            label: t("confirmEmail.resend"),
+            busy: resend.isPending,
+            onPress: () => resend.mutate({}),
+          }}
+        />
+      )}
+      <ProfileCard />
+      <Card>
+        <SegmentedField
+          label={t("profile.language")}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          value={save.isPending ? save.variables.body?.language : user.language}
+          onChange={(language) => save.mutate({ body: { language } })}
+        />
+      </Card>
+      {lock.available && <LockSettings />}
+      <ListGroup>
+        <ListRow
+          icon="key-outline"
+          title={t("changePassword.title")}
+          onPress={() => navigation.navigate("ChangePasswordScreen")}
+        />
+        <ListRow
+          icon="logout"
+          title={t("common:signOut.action")}
+          trailing={false}
+          onPress={signOut}
+        />
+        <ListRow
+          danger
+          icon="account-remove-outline"
+          title={t("erase.title")}
+          onPress={() => navigation.navigate("DeleteAccountScreen")}
+        />
+      </ListGroup>
+      <VersionLine />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser gets its notices by mail. */
+export const createPushService = () => undefined;

@@ -1,0 +1,2 @@
+/** Only the web app has a page to prepare. */
+export function preparePage() {}

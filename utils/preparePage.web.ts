@@ -1,0 +1,12 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { loadAsync } from "expo-font";
+import { WEB_BASE_PATH } from "../constants/env";
+
+/** Takes up the two files that scripts/buildWeb.ts adds: the cut-down icon font and the worker. */
+export function preparePage() {
+  void Promise.allSettled([
+    loadAsync(MaterialCommunityIcons.getFontFamily(), `${WEB_BASE_PATH}/icons.woff2`),
+    // Browsers offer no service workers to a page without HTTPS.
+    navigator.serviceWorker?.register(`${WEB_BASE_PATH}/worker.js`),
+  ]);
+}
