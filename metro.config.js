@@ -4,8 +4,8 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder ships as one of our own files.
 config.resolver.assetExts.push("wasm");
 // Public settings are written into the code, so a changed one must not meet a cached transform.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")),
-);
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+  .join();
 
 module.exports = config;
