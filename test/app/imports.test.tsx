@@ -6,7 +6,7 @@ import {
   importTeam,
   notASheet,
 } from "@shelftrail/domain/api/imports";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { renderApp } from "./support/renderApp";
 
@@ -43,7 +43,10 @@ const REPORT = {
   points: [ROW],
 };
 
-const press = async (text) => fireEvent.press(await screen.findByText(text));
+async function press(text) {
+  const control = await screen.findByText(text);
+  await act(async () => fireEvent.press(control));
+}
 
 beforeEach(() => {
   getDocumentAsync.mockResolvedValue({

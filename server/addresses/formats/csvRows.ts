@@ -15,7 +15,13 @@ const EXPLANATIONS: Record<string, string> = {
 
 async function* textOf(bytes: AsyncIterable<Buffer>) {
   const decoder = new TextDecoder("utf-8", { fatal: true });
-  for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
+  let afterReturn = false;
+  for await (const chunk of bytes) {
+    const text = decoder.decode(chunk, { stream: true });
+    // Files that were joined together mix their line ends, and one may fall across two chunks.
+    yield text.slice(afterReturn && text[0] === "\n" ? 1 : 0).replace(/\r\n?/g, "\n");
+    afterReturn = text.endsWith("\r");
+  }
 }
 
 /** Every format has a street column, so the mark beside that title is the separator. */
@@ -40,6 +46,7 @@ export async function* csvRows(
   batches.on("drain", () => text.resume());
   Papa.parse<string[]>(text, {
     delimiter: separatorIn,
+    newline: "\n",
     chunk({ data, errors }) {
       barrenChunks = data.length > 0 ? 0 : barrenChunks + 1;
       const unclosed = errors.find(({ code }) => code === "MissingQuotes");

@@ -21,5 +21,5 @@ export interface AddressSource {
 
 /** The 12 of "12", "12-A" or "12;14". Null for "s/n", and for the 0 that registers write for none. */
 export const houseNumberIn = (text: string) =>
-  Number(/^\D{0,3}(\d{1,6})(?!\d)/.exec(text.replace(/(?<=^\d{1,3})[.,](?=\d{3}\b)/, ""))?.[1]) ||
+  Number(/^\D{0,3}(\d{1,6})(?!\d)/.exec(text.replace(/(?<=^\d{1,3})[.,\s](?=\d{3}\b)/, ""))?.[1]) ||
   null;
