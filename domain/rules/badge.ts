@@ -3,8 +3,8 @@ import type { BadgeStatus, BadgeSummary } from "../api/badgeSummary";
 import { addDays } from "./dates";
 
 export const BADGE_ID_LENGTH = 8;
-/** Without characters that are mistaken for others: 0 O Q, 1 I L, 2 Z, 5 S, 8 B, U V. */
-export const BADGE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
+/** Without characters that are mistaken for others: 0 O Q, 1 I L, 2 Z, 5 S, 8 B, U V, G. */
+export const BADGE_ALPHABET = "34679ACDEFHJKMNPRTWXY";
 
 const WARNING_DAYS = 30;
 

@@ -87,7 +87,7 @@ export default {
   },
   badge: {
     until: "Until {{day}}",
-    dates: "Issued {{issued}} · valid until {{until}}",
+    dates: "Issued {{issued}}\nValid until {{until}}",
     issued: "Issued {{issued}}",
     expires: "Badge expires {{day}}",
     expired: "Badge expired",

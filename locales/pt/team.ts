@@ -90,9 +90,9 @@ export default {
   },
   badge: {
     until: "Até {{day}}",
-    dates: "Emitido em {{issued}} · válido até {{until}}",
+    dates: "Emitido em {{issued}}\nVálido até {{until}}",
     issued: "Emitido em {{issued}}",
-    expires: "Crachá vence {{day}}",
+    expires: "Crachá vence em {{day}}",
     expired: "Crachá vencido",
     revoked: "Crachá revogado",
     renew: "Renovar",

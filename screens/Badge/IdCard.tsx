@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   holder: { padding: spacing.sm },
   role: { letterSpacing: 1.5, textTransform: "uppercase" },
   proof: { borderColor: colors.faintLine, borderTopWidth: 1, justifyContent: "center" },
-  facts: { paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  facts: { paddingRight: spacing.md, paddingVertical: spacing.sm },
   status: { justifyContent: "center", paddingHorizontal: spacing.sm, paddingVertical: 8 },
 });

@@ -44,7 +44,8 @@ function Holder({
 }) {
   const t = useTexts("badge");
   const format = useFormat();
-  if (!name || !role || !validUntil) return <Note tone="waiting" message={t("check.foreign")} />;
+  if (!name || !role || !validUntil)
+    return <Note tone="waiting" icon="domain" message={t("check.foreign")} />;
   return (
     <Row gap={spacing.md}>
       <Avatar name={name} url={photoUrl} size={88} />

@@ -48,7 +48,7 @@ const STYLES = {
   brand: `padding:0 4px 14px;color:${LOOK.heading};font-size:20px;font-weight:700`,
   card: `padding:24px;background:${LOOK.card};border:1px solid ${LOOK.line};border-top:5px solid ${LOOK.action};border-radius:8px;overflow-wrap:anywhere`,
   heading: `margin:0;color:${LOOK.heading};font-size:22px;line-height:1.3`,
-  cell: `padding:10px 0;border-bottom:1px solid ${LOOK.line};font-size:14px`,
+  row: `margin:0;padding:12px 0;border-bottom:1px solid ${LOOK.line}`,
   button: `display:block;margin-top:24px;padding:13px 20px;border-radius:5px;background:${LOOK.action};color:${LOOK.card};font-weight:600;text-align:center;text-decoration:none`,
   hint: `margin:14px 0 6px;color:${LOOK.muted};font-size:14px`,
   code: `margin:0;padding:10px 4px;background:${LOOK.ground};border:1px solid ${LOOK.line};border-radius:5px;font:13px ${LOOK.monospace};text-align:center`,
@@ -58,10 +58,7 @@ const STYLES = {
 function asHtml(letter: Letter, { language, linkTo }: Setting): string {
   const rows = letter.rows?.map(
     ({ label, value }) =>
-      html`<tr>
-        <th scope="row" align="left" style="${STYLES.cell}">${label}</th>
-        <td align="right" style="${STYLES.cell}">${value}</td>
-      </tr>`,
+      html`<p style="${STYLES.row}"><strong>${label}</strong><br />${value}</p>`,
   );
   const actions = letter.actions.map((action) => [
     html`<a href="${linkTo(action)}" style="${STYLES.button}">${action.label}</a>`,
@@ -91,13 +88,7 @@ function asHtml(letter: Letter, { language, linkTo }: Setting): string {
             <td style="${STYLES.card}">
               <h1 style="${STYLES.heading}">${letter.heading}</h1>
               ${letter.paragraphs.map((text) => html`<p style="margin:12px 0 0">${text}</p>`)}
-              ${
-                rows &&
-                html`<table width="100%" cellspacing="0" style="margin-top:8px">
-                  ${rows}
-                </table>`
-              }
-              ${actions}
+              ${rows} ${actions}
             </td>
           </tr>
           <tr>

@@ -1,0 +1,188 @@
+import { beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { badgeUnknown, checkBadge, getMyBadge } from "@shelftrail/domain/api/badges";
+import { updateCompany } from "@shelftrail/domain/api/company";
+import { accountInactive, serverFault } from "@shelftrail/domain/api/problems";
+import {
+  emailTaken,
+  getTeamSummary,
+  getUser,
+  inviteUser,
+  listUsers,
+  updateUser,
+} from "@shelftrail/domain/api/users";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Brightness from "expo-brightness";
+import { Camera } from "expo-camera";
+import { AppState, Platform } from "react-native";
+import { aUser, COMPANY, renderApp } from "./support/renderApp";
+
+jest.mock("expo-brightness", () => {
+  const display = { level: 0.3, automatic: true };
+  return {
+    display,
+    getBrightnessAsync: async () => display.level,
+    setBrightnessAsync: async (level) => Object.assign(display, { level, automatic: false }),
+    restoreSystemBrightnessAsync: async () =>
+      Object.assign(display, { level: 0.3, automatic: true }),
+  };
+});
+jest.mock("expo-camera", () => ({
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+  CameraView: "CameraView",
+}));
+
+const BADGE = {
+  id: "K7M3XA9C",
+  issuedAt: "2026-03-11",
+  validUntil: "2099-03-11",
+  status: "valid",
+  name: "Marina Duarte",
+  role: "promoter",
+  photoUrl: null,
+  companyName: COMPANY.name,
+  qr: "https://trade.example/door/K7M3XA9C?token=2099-03-11.signature",
+  checkedAt: "2026-03-11T13:00:00.000Z",
+};
+
+async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+describe("the badge", () => {
+  const openBadge = (badge = BADGE) =>
+    renderApp({ role: "promoter", path: "badge", answers: [[getMyBadge, badge]] });
+  const expectLevel = (level) => waitFor(() => expect(Brightness.display.level).toBe(level));
+  const turnApp = (state) =>
+    act(async () => {
+      for (const [event, listener] of AppState.addEventListener.mock.calls)
+        if (event === "change") listener(state);
+    });
+  beforeEach(() => void AppState.addEventListener.mockClear());
+
+  test("is at full brightness only while it is in front", async () => {
+    await openBadge();
+    await screen.findByText(BADGE.id);
+    await expectLevel(1);
+    await turnApp("background");
+    await expectLevel(0.3);
+    await turnApp("active");
+    await turnApp("active");
+    await expectLevel(1);
+    await press("Today", "tab");
+    await expectLevel(0.3);
+    expect(Brightness.display.automatic).toBe(Platform.OS === "android");
+  });
+
+  test("outlasts a failed refetch, but not its holder's deactivation", async () => {
+    const { server, services } = await openBadge();
+    async function refetchWith(problem) {
+      server.answer(getMyBadge, () => Promise.reject(problem()));
+      await act(() => services.queries.invalidate([getMyBadge.path]));
+    }
+    await screen.findByText("Valid");
+    await refetchWith(serverFault);
+    expect(screen.getByText("Verified as of Mar 11, 2026, 10:00")).toBeTruthy();
+    await refetchWith(accountInactive);
+    await waitFor(() => expect(screen.queryAllByText("Valid")).toHaveLength(0));
+  });
+
+  test("expires by the phone's own calendar", async () => {
+    await openBadge({ ...BADGE, validUntil: "2020-01-01" });
+    expect(await screen.findByText("Expired")).toBeTruthy();
+  });
+
+  test("is checked by scanning or by id, and an old verdict never answers a new check", async () => {
+    const { server, setOnline } = await renderApp({
+      role: "promoter",
+      path: "badge-check",
+      answers: [[checkBadge, BADGE]],
+    });
+    jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValueOnce({ granted: false });
+    await press("Scan a QR code");
+    await screen.findByText("Open settings");
+    await press("Close");
+
+    await press("Scan a QR code");
+    const camera = await waitFor(() => screen.UNSAFE_getByType("CameraView"));
+    fireEvent(camera, "barcodeScanned", { data: "https://menu.example" });
+    await screen.findByText("This QR code is not a Shelftrail badge.");
+    fireEvent(camera, "barcodeScanned", { data: BADGE.qr });
+    await screen.findByText("Valid");
+    expect(server.sentTo(checkBadge)[0]).toMatchObject({
+      params: { id: BADGE.id },
+      query: { token: "2099-03-11.signature" },
+    });
+
+    await press("Check");
+    await screen.findByText("Valid");
+    await setOnline(false);
+    await press("Check");
+    await screen.findByText("You're offline");
+    server.answer(checkBadge, () => Promise.reject(badgeUnknown()));
+    await setOnline(true);
+    await screen.findByText("Not found");
+  });
+});
+
+describe("the team", () => {
+  const renata = aUser("promoter", {
+    id: "00000000-0000-4000-8000-0000000000b2",
+    name: "Renata Lopes",
+    supervisorName: null,
+    badge: { ...BADGE, status: "expired" },
+  });
+  const answers = [
+    [
+      listUsers,
+      ({ query }) => ({ items: query.role ? [] : [aUser("admin"), renata], nextCursor: null }),
+    ],
+    [
+      getTeamSummary,
+      { status: { active: 2, pending: 0, inactive: 0 }, attention: { photo: 0, badge: 1 } },
+    ],
+    [getUser, renata],
+    [updateUser, ({ body }) => ({ ...renata, ...body })],
+    [inviteUser, () => Promise.reject(emailTaken())],
+    [updateCompany, ({ body }) => ({ ...COMPANY, ...body })],
+  ];
+
+  test("a supervisor opens a promoter and saves only what they changed", async () => {
+    const { server } = await renderApp({ role: "supervisor", path: "team", answers });
+    await screen.findByText("1 badge to renew");
+    await press(/Renata Lopes/);
+    await press("Sat", "checkbox");
+    expect(screen.queryAllByText(/^(Deactivate|Renew)$/)).toHaveLength(0);
+    await press("Save");
+    await waitFor(() =>
+      expect(server.sentTo(updateUser)[0]?.body).toEqual({ workDays: [1, 2, 3, 4, 5] }),
+    );
+  });
+
+  test("a refused invitation keeps what was typed", async () => {
+    await renderApp({ role: "admin", path: "team/invite", answers });
+    fireEvent.changeText(await screen.findByLabelText("Name"), "Renata Lopes");
+    fireEvent.changeText(screen.getByLabelText("E-mail"), "renata@vitrine.test");
+    await press("Send invitation");
+    await screen.findByText(emailTaken().message);
+    expect(screen.getByDisplayValue("Renata Lopes")).toBeTruthy();
+  });
+
+  test("a speed table is checked before it is saved", async () => {
+    const { services } = await renderApp({ role: "admin", path: "company", answers });
+    const firstLeg = await screen.findByLabelText("Car, row 1: Up to");
+    fireEvent.changeText(firstLeg, "40");
+    await press("Save");
+    await screen.findByText(/Distances must rise/);
+    fireEvent.changeText(firstLeg, "3.5");
+    await press("Remove Car, row 2");
+    await press("Add a row: On foot");
+    await press("Save");
+    await waitFor(() =>
+      expect(services.session.current().company.speeds).toMatchObject({
+        car: [{ upToKm: 3.5 }, { upToKm: null, kmh: 50 }],
+        walk: [{ upToKm: 2, kmh: 4 }, { upToKm: null }],
+      }),
+    );
+  });
+});
