@@ -47,6 +47,8 @@ export type CheckInPoint = z.infer<typeof checkInPoint>;
 
 const dashboard = z.object({
   date: day,
+  /** The server's time, against which last contacts are judged. */
+  now: instant,
   /** The day's published routes, by promoter name. */
   routes: z.array(routeProgress),
   draftRoutes: z.int(),

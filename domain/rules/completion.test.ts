@@ -23,6 +23,6 @@ test.each([
   ["never heard from", "2026-03-11", "published", null, true],
   ["not due until tomorrow", "2026-03-12", "published", null, false],
 ])("a phone %s", (_, date, status, lastContactAt, expected) => {
-  const setting = { date, timezone: "America/Sao_Paulo", now: Date.parse("2026-03-11T18:00Z") };
+  const setting = { date, timezone: "America/Sao_Paulo", now: "2026-03-11T18:00Z" };
   expect(isOutOfTouch({ status, lastContactAt }, setting)).toBe(expected);
 });

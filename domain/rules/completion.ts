@@ -12,11 +12,12 @@ export function percentDone({ done, planned }: { done: number; planned: number }
 /** Whether an unfinished route's phone has been silent, so that work may be waiting on it. */
 export function isOutOfTouch(
   { status, lastContactAt }: Pick<RouteProgress, "status" | "lastContactAt">,
-  { date, timezone, now }: { date: string; timezone: string; now: number },
+  { date, timezone, now }: { date: string; timezone: string; now: string },
 ) {
   if (status === "done" || date > dayIn(timezone, now)) return false;
   if (!lastContactAt) return true;
   return (
-    dayIn(timezone, lastContactAt) <= date && now - Date.parse(lastContactAt) > SILENT_AFTER_MS
+    dayIn(timezone, lastContactAt) <= date &&
+    Date.parse(now) - Date.parse(lastContactAt) > SILENT_AFTER_MS
   );
 }

@@ -43,6 +43,7 @@ export default {
     never: "No contact yet",
     silentCount: "No contact ({{count, number}})",
     silentHint: "Work done without signal shows here once the phone reconnects.",
+    checked_in: "{{count}} in progress",
     skipped_one: "{{count}} skipped",
     skipped_other: "{{count}} skipped",
     missed_one: "{{count}} missed",

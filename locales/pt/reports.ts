@@ -45,6 +45,7 @@ export default {
     never: "Ainda sem contato",
     silentCount: "Sem contato ({{count, number}})",
     silentHint: "O trabalho feito sem sinal aparece aqui quando o celular se reconectar.",
+    checked_in: "{{count}} em aberto",
     skipped_one: "{{count}} pulada",
     skipped_other: "{{count}} puladas",
     missed_one: "{{count}} perdida",

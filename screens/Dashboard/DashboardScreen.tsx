@@ -1,29 +1,14 @@
-import { getDashboard, type Dashboard } from "@shelftrail/domain/api/dashboard";
+import { getDashboard } from "@shelftrail/domain/api/dashboard";
 import { day } from "@shelftrail/domain/api/fields";
-import {
-  Card,
-  Column,
-  DateStepper,
-  EmptyState,
-  Note,
-  Pill,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonBlock,
-} from "../../components";
+import { StyleSheet } from "react-native";
+import { DateStepper, Pill, QueryView, Row, Screen, SkeletonBlock } from "../../components";
 import TeamScopeSwitch from "../../components/TeamScopeSwitch";
-import { spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useIsWide, useServices, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
-import DaySummary from "./DaySummary";
-import ExceptionPanel from "./ExceptionPanel";
+import DayBoard from "./DayBoard";
 import GettingStarted from "./GettingStarted";
-import MapPanel from "./MapPanel";
-import PromoterPanel from "./PromoterPanel";
 import { KEPT_CURRENT } from "./refresh";
-import TrendPanel from "./TrendPanel";
 
 const SKELETON = [120, 78, 78, 78].map((height, index) => (
   <SkeletonBlock key={index} height={height} />
@@ -46,90 +31,49 @@ export default function DashboardScreen({ navigation, route }: ScreenProps<"Dash
   );
   const isNew = query.data?.setup.routes === false && query.data.openExceptions === 0;
 
-  function board({ routes, checkIns, draftRoutes, ...shown }: Dashboard) {
-    const plan = {
-      label: t("start.routes.action"),
-      onPress: () => navigation.navigate("RoutePlannerScreen", { date }),
-    };
-    const review = { label: t("day.review"), onPress: () => navigation.navigate("RoutesScreen") };
-    const promoters =
-      routes.length > 0 ? (
-        <PromoterPanel routes={routes} date={shown.date} now={query.dataUpdatedAt} />
-      ) : (
-        <Card>
-          <EmptyState
-            icon="map-marker-path"
-            title={t("day.emptyTitle")}
-            message={t("day.emptyMessage")}
-            action={date >= today && plan}
-          />
-        </Card>
-      );
-    const map = routes.length + checkIns.length > 0 && <MapPanel checkIns={checkIns} />;
-    const exceptions = <ExceptionPanel {...shown} team={team} />;
-    const trend = <TrendPanel date={date} supervisorId={supervisorId} />;
-
-    return (
-      <>
-        {draftRoutes > 0 && date >= today && (
-          <Note tone="waiting" message={t("day.drafts", { count: draftRoutes })} action={review} />
-        )}
-        {routes.length > 0 && <DaySummary routes={routes} />}
-        {wide ? (
-          <Row top gap={spacing.md}>
-            <Column fill>
-              {promoters}
-              {trend}
-            </Column>
-            <Column fill>
-              {map}
-              {exceptions}
-            </Column>
-          </Row>
-        ) : (
-          <>
-            {promoters}
-            {exceptions}
-            {map}
-            {trend}
-          </>
-        )}
-      </>
-    );
-  }
+  const updated = !isNew && query.dataUpdatedAt > 0 && (
+    <Pill
+      soft
+      icon="autorenew"
+      label={t("day.updated", { time: format.time(query.dataUpdatedAt) })}
+    />
+  );
+  const controls = !isNew && (
+    <Row wrap style={wide && styles.besideHeading}>
+      <DateStepper
+        value={date}
+        onChange={(chosen) => navigation.setParams({ date: chosen === today ? undefined : chosen })}
+      />
+      <TeamScopeSwitch
+        scope={scope}
+        onChange={(chosen) => navigation.setParams({ team: chosen })}
+      />
+    </Row>
+  );
 
   return (
     <Screen
       title={t("common:sections.dashboard")}
       badge={
-        !isNew &&
-        query.dataUpdatedAt > 0 && (
-          <Pill
-            soft
-            icon="autorenew"
-            label={t("day.updated", { time: format.time(query.dataUpdatedAt) })}
-          />
-        )
+        <>
+          {updated}
+          {wide && controls}
+        </>
       }
       onRefresh={() => queries.invalidate()}
     >
-      {!isNew && (
-        <Row wrap>
-          <DateStepper
-            value={date}
-            onChange={(chosen) =>
-              navigation.setParams({ date: chosen === today ? undefined : chosen })
-            }
-          />
-          <TeamScopeSwitch
-            scope={scope}
-            onChange={(chosen) => navigation.setParams({ team: chosen })}
-          />
-        </Row>
-      )}
+      {!wide && controls}
       <QueryView query={query} skeleton={SKELETON}>
-        {(data) => (isNew ? <GettingStarted setup={data.setup} /> : board(data))}
+        {(data) =>
+          isNew ? (
+            <GettingStarted setup={data.setup} />
+          ) : (
+            <DayBoard day={data} team={team} supervisorId={supervisorId} />
+          )
+        }
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ besideHeading: { flex: 1, justifyContent: "flex-end" } });

@@ -1,15 +1,19 @@
 import type { Dashboard } from "@shelftrail/domain/api/dashboard";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, Column, Row } from "../../components";
+import { AppText, Card, Column, Icon, Row, Touchable } from "../../components";
 import { VISIT_TONES } from "../../constants/statusTones";
 import { colors, radii, spacing, tones } from "../../constants/theme";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
 import ProgressRing from "./ProgressRing";
-import { hasStarted, tallyOf } from "./tally";
+import { countedAs, hasStarted, tallyOf } from "./tally";
 
 const STATUSES = ["done", "checked_in", "pending", "skipped", "missed"] as const;
 
-export default function DaySummary({ routes }: Pick<Dashboard, "routes">) {
+interface Props extends Pick<Dashboard, "routes" | "openExceptions"> {
+  onSeeExceptions(): void;
+}
+
+export default function DaySummary({ routes, openExceptions, onSeeExceptions }: Props) {
   const t = useTexts("reports");
   const format = useFormat();
   const wide = useIsWide();
@@ -29,6 +33,17 @@ export default function DaySummary({ routes }: Pick<Dashboard, "routes">) {
                 started: routes.filter(hasStarted).length,
                 count: routes.length,
               })}
+              {!wide && (
+                <Touchable onPress={onSeeExceptions} style={[styles.count, styles.link]}>
+                  <Row spread gap={0}>
+                    <AppText variant="heading" tone={openExceptions > 0 ? "warning" : "neutral"}>
+                      {countedAs(openExceptions)}
+                    </AppText>
+                    <Icon name="chevron-right" size={18} tone="neutral" />
+                  </Row>
+                  <AppText variant="caption">{t("exceptions.title")}</AppText>
+                </Touchable>
+              )}
             </AppText>
           </Column>
         </Row>
@@ -68,5 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
   },
+  link: { borderColor: colors.line, borderWidth: 1, paddingRight: 2, paddingVertical: 5 },
   roomy: { paddingHorizontal: 12, paddingVertical: 14 },
 });

@@ -1,22 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
-import { DASHBOARD_LIMITS, type Dashboard } from "@shelftrail/domain/api/dashboard";
+import type { Dashboard } from "@shelftrail/domain/api/dashboard";
 import { Button, IconDisc, ListRow, Pill } from "../../components";
-import { useFormat, useTexts } from "../../hooks";
+import { useTexts } from "../../hooks";
 import { useCloseDialog } from "../Exceptions/CloseDialog";
 import ExceptionRow from "../Exceptions/ExceptionRow";
 import Panel from "./Panel";
+import { countedAs } from "./tally";
 
 const SHOWN = 5;
 
 interface Props extends Pick<Dashboard, "exceptions" | "openExceptions"> {
-  team: string | undefined;
+  onSeeAll(): void;
 }
 
-export default function ExceptionPanel({ exceptions, openExceptions: count, team }: Props) {
+export default function ExceptionPanel({ exceptions, openExceptions: count, onSeeAll }: Props) {
   const t = useTexts("reports");
-  const navigation = useNavigation();
   const closing = useCloseDialog();
-  const shown = useFormat().number(count) + (count < DASHBOARD_LIMITS.exceptionsCounted ? "" : "+");
+  const shown = countedAs(count);
 
   return (
     <>
@@ -36,12 +35,7 @@ export default function ExceptionPanel({ exceptions, openExceptions: count, team
         {exceptions.slice(0, SHOWN).map((exception) => (
           <ExceptionRow key={exception.id} exception={exception} onClose={closing.ask} />
         ))}
-        <Button
-          variant="text"
-          compact
-          label={t("exceptions.seeAll")}
-          onPress={() => navigation.navigate("ExceptionsScreen", team ? { team } : undefined)}
-        />
+        <Button variant="text" compact label={t("exceptions.seeAll")} onPress={onSeeAll} />
       </Panel>
       {closing.dialog}
     </>

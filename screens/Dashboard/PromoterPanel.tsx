@@ -15,7 +15,7 @@ export default function PromoterPanel({
   routes,
   date,
   now,
-}: Pick<Dashboard, "routes" | "date"> & { now: number }) {
+}: Pick<Dashboard, "routes" | "date" | "now">) {
   const t = useTexts("reports");
   const { timezone } = useSession().company;
   const [search, setSearch] = useState("");

@@ -53,8 +53,10 @@ export default function PromoterRow({ route, date, silent }: RouteDay) {
     if (!hasStarted(route)) return t("promoters.notStarted");
     return t(date < today ? "promoters.ended" : "promoters.between");
   }
-  const losses = (["skipped", "missed"] as const).flatMap((status) =>
-    tally[status] > 0 ? t(`promoters.${status}`, { count: tally[status] }) : [],
+  const counts = (["checked_in", "skipped", "missed"] as const).flatMap((status) =>
+    tally[status] > (status === "checked_in" && route.atStoreName ? 1 : 0)
+      ? t(`promoters.${status}`, { count: tally[status] })
+      : [],
   );
 
   return (
@@ -81,13 +83,13 @@ export default function PromoterRow({ route, date, silent }: RouteDay) {
             {...first}
             more={more}
           />
-          <Row wrap spread style={styles.facts}>
+          <Row wrap spread style={{ rowGap: 2 }}>
             <AppText
               variant="caption"
               tone={route.atStoreName ? "info" : undefined}
               style={sharedStyles.shrink}
             >
-              {[whereabouts(), ...losses].join(" · ")}
+              {[whereabouts(), ...counts].join(" · ")}
             </AppText>
             <LastContact at={route.lastContactAt} silent={silent} />
           </Row>
@@ -109,5 +111,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  facts: { rowGap: 2 },
 });

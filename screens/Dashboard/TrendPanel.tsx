@@ -119,6 +119,6 @@ export default function TrendPanel({
 const styles = StyleSheet.create({
   body: { padding: spacing.md },
   week: { borderColor: colors.line, borderLeftWidth: 1, paddingLeft: 6 },
-  legend: { marginTop: spacing.xs, rowGap: 2 },
+  legend: { marginTop: spacing.xs },
   swatch: { borderRadius: 2, height: 10, width: 10 },
 });

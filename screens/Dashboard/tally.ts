@@ -1,4 +1,4 @@
-import type { RouteProgress } from "@shelftrail/domain/api/dashboard";
+import { DASHBOARD_LIMITS, type RouteProgress } from "@shelftrail/domain/api/dashboard";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
 
 /** In the order in which they fill a bar or the ring. */
@@ -20,3 +20,7 @@ export function tallyOf(routes: readonly RouteProgress[]): Tally {
 
 export const hasStarted = ({ done, inProgress, skipped }: RouteProgress) =>
   done + inProgress + skipped > 0;
+
+/** The server stops counting open exceptions at its limit. */
+export const countedAs = (open: number) =>
+  open < DASHBOARD_LIMITS.exceptionsCounted ? `${open}` : `${open - 1}+`;

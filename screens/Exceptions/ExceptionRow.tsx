@@ -11,43 +11,45 @@ interface Props {
   onClose(exception: Exception): void;
 }
 
-/** Opens its visit. One that has no visit opens in the closing dialog. */
-export default function ExceptionRow({ exception, onClose }: Props) {
-  const t = useTexts("reports");
+/** Opens an exception's visit. One that has no visit opens in the closing dialog. */
+export function useOpenException(onClose: Props["onClose"]) {
   const navigation = useNavigation();
-  const wide = useIsWide();
-  const { visitId, closedAt } = exception;
-  const close = { icon: "check-circle-outline", onPress: () => onClose(exception) } as const;
+  return (exception: Exception) =>
+    exception.visitId
+      ? navigation.navigate("VisitDetailScreen", { visitId: exception.visitId })
+      : onClose(exception);
+}
 
+export function CloseButton({ exception, onClose }: Props) {
+  const t = useTexts("reports");
+  const wide = useIsWide();
+  if (exception.closedAt) return null;
+  const close = { icon: "check-circle-outline", onPress: () => onClose(exception) } as const;
+  if (!wide) return <IconButton {...close} tone="info" label={t("exceptions.close")} />;
   return (
-    <Row gap={0}>
-      <Touchable
-        onPress={
-          visitId ? () => navigation.navigate("VisitDetailScreen", { visitId }) : close.onPress
-        }
-        hoverColor={colors.hover}
-        style={styles.story}
-      >
+    <Button
+      {...close}
+      variant="text"
+      compact
+      label={t("exceptions.closeShort")}
+      spokenLabel={t("exceptions.close")}
+    />
+  );
+}
+
+export default function ExceptionRow({ exception, onClose }: Props) {
+  const open = useOpenException(onClose);
+  return (
+    <Row gap={0} style={styles.row}>
+      <Touchable onPress={() => open(exception)} hoverColor={colors.hover} style={styles.story}>
         <ExceptionStory exception={exception} brief />
       </Touchable>
-      {!closedAt &&
-        (wide ? (
-          <Button
-            {...close}
-            variant="text"
-            compact
-            label={t("exceptions.closeShort")}
-            spokenLabel={t("exceptions.close")}
-            style={styles.close}
-          />
-        ) : (
-          <IconButton {...close} tone="info" label={t("exceptions.close")} />
-        ))}
+      <CloseButton exception={exception} onClose={onClose} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  story: { flex: 1, outlineOffset: -2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  close: { marginHorizontal: spacing.xs },
+  row: { paddingRight: spacing.xs },
+  story: { flex: 1, outlineOffset: -2, padding: spacing.sm, paddingLeft: spacing.md },
 });

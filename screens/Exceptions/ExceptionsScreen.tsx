@@ -8,7 +8,8 @@ import { usePagedQuery, useTexts } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import { useCloseDialog } from "./CloseDialog";
-import ExceptionRow from "./ExceptionRow";
+import { useExceptionColumns } from "./exceptionColumns";
+import ExceptionRow, { useOpenException } from "./ExceptionRow";
 
 export default function ExceptionsScreen({
   navigation,
@@ -18,6 +19,8 @@ export default function ExceptionsScreen({
   const closing = useCloseDialog();
   const scope = useTeamScope(params?.team);
   const closed = params?.state === "closed";
+  const columns = useExceptionColumns(closed, closing.ask);
+  const open = useOpenException(closing.ask);
   const kind = exceptionKind.safeParse(params?.kind).data;
   const query = usePagedQuery(
     listExceptions,
@@ -59,6 +62,8 @@ export default function ExceptionsScreen({
         query={query}
         keyOf={({ id }) => id}
         header={filters}
+        columns={columns}
+        onPressItem={open}
         filtered={kind !== undefined}
         empty={{
           icon: "check-circle-outline",

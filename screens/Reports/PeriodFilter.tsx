@@ -39,7 +39,7 @@ export default function PeriodFilter({
 
   return (
     <>
-      <Row wrap role="group" aria-label={t("filter.period")} style={styles.chips}>
+      <Row wrap role="group" aria-label={t("filter.period")} style={{ columnGap: 6, rowGap: 0 }}>
         {presets.map((preset) => (
           <Chip
             key={preset.label}
@@ -79,6 +79,5 @@ export default function PeriodFilter({
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: 6, rowGap: 0 },
   date: { flex: 1, maxWidth: 220 },
 });

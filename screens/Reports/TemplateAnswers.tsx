@@ -40,7 +40,7 @@ function AnswerLine({
 
   return (
     <Column gap={spacing.sm} style={styles.line}>
-      <Row wrap spread style={styles.words}>
+      <Row wrap spread style={{ rowGap: 2 }}>
         <AppText variant="small" muted style={sharedStyles.shrink}>
           {label}
         </AppText>
@@ -105,5 +105,4 @@ export default function TemplateAnswers({
 
 const styles = StyleSheet.create({
   line: { borderColor: colors.faintLine, borderTopWidth: 1, paddingTop: spacing.sm },
-  words: { rowGap: 2 },
 });

@@ -1,6 +1,5 @@
 import type { ListedVisit } from "@shelftrail/domain/api/history";
 import { minutesInStore } from "@shelftrail/domain/rules/routeState";
-import { StyleSheet } from "react-native";
 import {
   AppText,
   Column,
@@ -77,7 +76,7 @@ export function VisitCard({ visit, onPress }: { visit: ListedVisit; onPress(): v
       <AppText variant="small" muted numberOfLines={1}>
         {visit.promoterName}
       </AppText>
-      <Row wrap style={styles.facts}>
+      <Row wrap style={{ rowGap: spacing.xs }}>
         {times && <AppText variant="small">{times}</AppText>}
         <PhotoCount {...visit} />
         {flagPills(visit)}
@@ -127,5 +126,3 @@ export function useVisitColumns(): TableColumn<ListedVisit>[] {
     },
   ];
 }
-
-const styles = StyleSheet.create({ facts: { rowGap: spacing.xs } });

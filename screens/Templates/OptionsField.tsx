@@ -25,7 +25,6 @@ export default function OptionsField({ control, index, onFocus }: Props) {
       multiline
       label={t("options")}
       hint={t("optionsHint")}
-      placeholder={t("optionsExample")}
       value={typed}
       onChange={change}
       onFocus={onFocus}

@@ -61,7 +61,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
             </AppText>
             <AppText variant="caption" muted>
               {t(`common:stepType.${step.type}`)}
-              {step.required && ` · ${t("common:required")}`}
+              {step.required && ` · ${t("isRequired")}`}
             </AppText>
           </Column>
         </Touchable>
@@ -87,7 +87,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
               control={control}
               name={`${path}.label`}
               label={t("label")}
-              placeholder={t(`example.${step.type}`)}
+              placeholder={t("forExample", { text: t(`example.${step.type}`) })}
               onFocus={() => onOpen(true)}
               style={styles.label}
             />
@@ -109,7 +109,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
           <SwitchField
             control={control}
             name={`${path}.required`}
-            label={t("common:required")}
+            label={t("isRequired")}
             hint={t("requiredHint")}
           />
           <Button

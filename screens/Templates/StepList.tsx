@@ -59,7 +59,7 @@ export default function StepList({ form }: { form: TemplateForm }) {
           hint={full ? t("stepsFull", { count: LIMITS.stepsPerTemplate }) : undefined}
           error={errors.steps && fields.length === 0 ? t("noSteps") : undefined}
         >
-          <Row wrap role="group" aria-label={t("addStep")} style={styles.types}>
+          <Row wrap role="group" aria-label={t("addStep")} style={{ columnGap: 8, rowGap: 0 }}>
             {stepType.options.map((type) => (
               <Chip
                 key={type}
@@ -78,5 +78,4 @@ export default function StepList({ form }: { form: TemplateForm }) {
 
 const styles = StyleSheet.create({
   adder: { borderStyle: "dashed" },
-  types: { columnGap: 8, rowGap: 0 },
 });

@@ -50,7 +50,7 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
           control={form.control}
           name="name"
           label={t("name")}
-          placeholder={t("nameExample")}
+          placeholder={t("forExample", { text: t("nameExample") })}
         />
         <BrandField form={form} saved={id ? draft.brand : null} />
       </Card>

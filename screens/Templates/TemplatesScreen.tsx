@@ -78,7 +78,7 @@ export default function TemplatesScreen({ navigation, route }: ScreenProps<"Temp
           { title: t("name"), flex: 3, render: ({ name }) => name },
           { title: t("brand"), flex: 2, render: ({ brand }) => brand ?? "–" },
           { title: t("stepsTitle"), flex: 2.3, render: sizeOf },
-          { title: t("asks"), flex: 5, render: ({ steps }) => <StepTypes steps={steps} /> },
+          { title: t("asks"), flex: 7, render: ({ steps }) => <StepTypes steps={steps} /> },
         ]}
         renderCard={(template) => (
           <Card gap={spacing.sm} onPress={() => open(template)}>

@@ -41,7 +41,7 @@ export function answerColumns(edition: Edition) {
     { title: words.template, width: 26, value: ({ term }) => term?.templateName ?? null },
     { title: words.stepNumber, width: 8, value: ({ answer }) => answer.position + 1 },
     { title: words.step, width: 34, value: ({ answer }) => answer.label },
-    { title: words.answer, width: 24, value: cellOf },
+    { title: words.answer, width: 40, value: cellOf },
     {
       title: words.answeredAt,
       kind: "moment",

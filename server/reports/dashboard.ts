@@ -53,7 +53,7 @@ const SETUP = sql<Dashboard["setup"]>`json_build_object(
   'promoters', exists (select from users where role = 'promoter'),
   'routes', (select min(date) from routes where status <> 'draft') is not null)`;
 
-export const dashboard = handle(getDashboard, async ({ tx, actor, query, language }) => {
+export const dashboard = handle(getDashboard, async ({ tx, actor, query, language, now }) => {
   const date = query.date ?? actor.today;
   const team = await teamOf(tx, query.supervisorId);
   const [day, open] = await Promise.all([
@@ -72,5 +72,10 @@ export const dashboard = handle(getDashboard, async ({ tx, actor, query, languag
       .limit(DASHBOARD_LIMITS.exceptions)
       .execute(),
   ]);
-  return { date, ...day, exceptions: await describeExceptions(tx, open, language) };
+  return {
+    date,
+    now: now.toISOString(),
+    ...day,
+    exceptions: await describeExceptions(tx, open, language),
+  };
 });

@@ -11,7 +11,7 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PART_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml";
 
 /** Places in the list of cell formats. */
-const STYLE = { title: 1, day: 2, moment: 3 };
+const STYLE = { title: 1, day: 2, moment: 3, number: 4 };
 const DAY_FORMAT: Translated = { en: "yyyy\\-mm\\-dd", pt: "dd/mm/yyyy" };
 const SERIAL_OF_1970 = 25_569;
 const DEFAULT_WIDTH = 14;
@@ -37,7 +37,7 @@ const letterOf = (index: number): string =>
 
 /** A cell from after its place on. */
 function cellEnd(value: string | number, kind?: keyof typeof STYLE) {
-  if (typeof value === "number") return `><v>${value}</v></c>`;
+  if (typeof value === "number") return ` s="${STYLE.number}"><v>${value}</v></c>`;
   const style = kind ? ` s="${STYLE[kind]}"` : "";
   if (kind === "day" || kind === "moment") {
     // A fraction of a millisecond keeps a rounded-down serial from showing as the minute before.
@@ -50,7 +50,12 @@ function cellEnd(value: string | number, kind?: keyof typeof STYLE) {
 
 /** Makes the XML of rows. A value like the one above it, as most in a report are, is spelled only once. */
 export function rowWriter<Row>(columns: readonly SheetColumn<Row>[]) {
-  const lanes = columns.map((column, i) => ({ column, start: `<c r="${letterOf(i)}`, above: null as unknown, end: "" }));
+  const lanes = columns.map((column, i) => ({
+    column,
+    start: `<c r="${letterOf(i)}`,
+    above: null as unknown,
+    end: "",
+  }));
   return (row: Row, number: number) => {
     const place = `${number}"`;
     let xml = `<row r="${place}>`;
@@ -71,9 +76,7 @@ export function sheetStart(columns: readonly SheetColumn<never>[]) {
     ({ title, width = DEFAULT_WIDTH }, i) =>
       `<col min="${i + 1}" max="${i + 1}" width="${Math.max(width, title.length + 4)}" customWidth="1"/>`,
   );
-  const titles = columns.map(({ title }, i) =>
-    `<c r="${letterOf(i)}1"${cellEnd(title, "title")}`,
-  );
+  const titles = columns.map(({ title }, i) => `<c r="${letterOf(i)}1"${cellEnd(title, "title")}`);
   return (
     `${PROLOG}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">` +
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>' +
@@ -83,6 +86,10 @@ export function sheetStart(columns: readonly SheetColumn<never>[]) {
 
 export const sheetEnd = (columns: number, rows: number) =>
   `</sheetData><autoFilter ref="A1:${letterOf(columns - 1)}${rows}"/></worksheet>`;
+
+const underTitle = (numberFormat: number) =>
+  `<xf numFmtId="${numberFormat}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1">
+    <alignment horizontal="left"/></xf>`;
 
 const styles = (language: Language) => `<styleSheet xmlns="${MAIN}">
   <numFmts count="2">
@@ -100,11 +107,10 @@ const styles = (language: Language) => `<styleSheet xmlns="${MAIN}">
   </fills>
   <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
   <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-  <cellXfs count="4">
+  <cellXfs count="5">
     <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
     <xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1"/>
-    <xf numFmtId="164" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
-    <xf numFmtId="165" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+    ${[164, 165, 0].map(underTitle).join("")}
   </cellXfs>
   <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;

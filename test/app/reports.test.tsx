@@ -76,6 +76,7 @@ const visit = {
   ],
 };
 const dashboard = {
+  now: "2026-03-13T12:00:00.000Z",
   date,
   routes: [
     {
@@ -132,7 +133,7 @@ const open = (path, ...more) =>
     ],
   });
 const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
+  void fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
 async function shows(...texts) {
   for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
 }

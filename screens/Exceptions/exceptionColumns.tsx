@@ -1,0 +1,49 @@
+import type { Exception } from "@shelftrail/domain/api/exceptions";
+import { AppText, Column, ExceptionPill, type TableColumn } from "../../components";
+import { useFormat, useTexts } from "../../hooks";
+import { CloseButton } from "./ExceptionRow";
+import { useExceptionWords } from "./useExceptionWords";
+
+function Account({ exception }: { exception: Exception }) {
+  const { what, closing } = useExceptionWords(exception);
+  return (
+    <Column gap={2}>
+      <AppText variant="small" numberOfLines={2}>
+        {what}
+      </AppText>
+      {closing && (
+        <AppText variant="caption" tone="success" bold>
+          {closing}
+        </AppText>
+      )}
+      {exception.note && (
+        <AppText variant="caption" muted numberOfLines={2}>
+          {exception.note}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export function useExceptionColumns(closed: boolean, onClose: (exception: Exception) => void) {
+  const t = useTexts("reports");
+  const format = useFormat();
+  const columns: TableColumn<Exception>[] = [
+    { title: t("exceptions.kind"), flex: 1.1, render: ({ kind }) => <ExceptionPill kind={kind} /> },
+    { title: t("history.date"), width: 90, render: ({ date }) => format.nearDay(date) },
+    { title: t("filter.promoter"), render: ({ promoterName }) => promoterName },
+    { title: t("filter.store"), render: ({ storeName }) => storeName ?? "–" },
+    {
+      title: t("exceptions.what"),
+      flex: 1.8,
+      render: (exception) => <Account exception={exception} />,
+    },
+  ];
+  if (closed) return columns;
+  return columns.concat({
+    title: "",
+    width: 130,
+    controls: true,
+    render: (exception) => <CloseButton exception={exception} onClose={onClose} />,
+  });
+}
