@@ -1,5 +1,5 @@
 export type StoresParams = {
-  StoresScreen: undefined;
+  StoresScreen: { q?: string; chain?: string; status?: string; view?: string } | undefined;
   StoreEditorScreen: { storeId?: string } | undefined;
-  PinReviewScreen: undefined;
+  PinReviewScreen: { storeId?: string } | undefined;
 };

@@ -1,0 +1,110 @@
+import { createStore, deleteStore, updateStore, type Store } from "@shelftrail/domain/api/stores";
+import { useState } from "react";
+import { Awaited, Column, Note, Row, Screen } from "../../components";
+import { spacing } from "../../constants/theme";
+import { useApiForm, useApiMutation, useConfirm, useIsWide, useTexts } from "../../hooks";
+import { useStore } from "../../hooks/useStores";
+import type { ScreenProps } from "../../types/navigation";
+import DetailsCard from "./DetailsCard";
+import HoursCard from "./HoursCard";
+import LocationCard from "./LocationCard";
+import { bodyOf, editsTo, formOf, storeForm } from "./storeForm";
+import StoreHistory from "./StoreHistory";
+
+function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
+  const t = useTexts("stores");
+  const wide = useIsWide();
+  const confirm = useConfirm();
+  const [original] = useState(store);
+  const create = useApiMutation(createStore, { success: t("editor.saved") });
+  const update = useApiMutation(updateStore, { success: t("editor.saved") });
+  const remove = useApiMutation(deleteStore, { success: t("editor.deleted") });
+  const { control, ...form } = useApiForm(storeForm, {
+    defaultValues: formOf(original),
+    async onSubmit(values) {
+      if (original)
+        await update.mutateAsync({ params: { id: original.id }, body: editsTo(original, values) });
+      else await create.mutateAsync({ body: bodyOf(values) });
+      onDone();
+    },
+  });
+
+  async function askToDelete({ id, name }: Store) {
+    const title = t("editor.deleteTitle", { name });
+    if (
+      !(await confirm({
+        title,
+        message: t("editor.deleteMessage"),
+        confirmLabel: t("common:delete"),
+        danger: true,
+      }))
+    )
+      return;
+    const leave = () => {
+      form.allowLeaving();
+      onDone();
+    };
+    remove.mutate({ params: { id } }, { onSuccess: leave });
+  }
+
+  const location = <LocationCard control={control} />;
+  const history = store && <StoreHistory storeId={store.id} />;
+  return (
+    <Screen
+      title={store?.name ?? t("editor.newTitle")}
+      failure={form.failure}
+      mainAction={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
+      menu={
+        store?.active
+          ? [
+              {
+                label: t("editor.delete"),
+                icon: "trash-can-outline",
+                danger: true,
+                onPress: () => askToDelete(store),
+              },
+            ]
+          : []
+      }
+    >
+      {store?.active === false && (
+        <Note
+          tone="neutral"
+          message={t("editor.inactive")}
+          action={{
+            label: t("editor.reactivate"),
+            onPress: () => update.mutate({ params: { id: store.id }, body: { active: true } }),
+          }}
+        />
+      )}
+      <Row top gap={spacing.md}>
+        <Column fill>
+          <DetailsCard control={control} />
+          {!wide && location}
+          <HoursCard control={control} />
+          {!wide && history}
+        </Column>
+        {wide && (
+          <Column fill>
+            {location}
+            {history}
+          </Column>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+export default function StoreEditorScreen({ navigation, route }: ScreenProps<"StoreEditorScreen">) {
+  const t = useTexts("stores");
+  const id = route.params?.storeId;
+  const query = useStore(id);
+  // A form keeps the values that it starts with, so it waits for a copy that is being refreshed.
+  const current = query.data && (query.isFetchedAfterMount || !query.isFetching);
+  if (!id || current) return <StoreEditor key={id} store={query.data} onDone={navigation.goBack} />;
+  return (
+    <Screen title={t("store")}>
+      <Awaited query={query} />
+    </Screen>
+  );
+}
