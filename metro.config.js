@@ -3,6 +3,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder ships as one of our own files.
 config.resolver.assetExts.push("wasm");
+// So does pdf.js, which a page loads only when it shows a PDF.
+config.resolver.assetExts.push("min.mjs");
 // Public settings are written into the code, so a changed one must not meet a cached transform.
 config.cacheVersion += Object.entries(process.env)
   .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))

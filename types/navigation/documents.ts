@@ -3,5 +3,5 @@ export type DocumentsParams = {
   DocumentViewerScreen: { documentId: string };
   DocumentsScreen: undefined;
   DocumentEditorScreen: { documentId?: string } | undefined;
-  DocumentDetailScreen: { documentId: string };
+  DocumentDetailScreen: { documentId: string; read?: string };
 };

@@ -1,0 +1,22 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useServices } from "../../hooks";
+import { useDocumentReads } from "../../hooks/useDocumentReads";
+import { myDocumentsQuery, stockDocuments } from "../../services/documents";
+
+/** Keeps a promoter's list, and the files that are needed at the door, ready for when there is no signal. */
+export default function DocumentsAhead() {
+  const services = useServices();
+  const { data, dataUpdatedAt } = useQuery(myDocumentsQuery(services));
+  useEffect(() => {
+    if (data) void stockDocuments(services, data);
+  }, [services, data, dataUpdatedAt]);
+
+  // A list that was fetched while a read was on its way does not have that read yet.
+  const sending = useDocumentReads().unsentReads.size > 0;
+  useEffect(() => {
+    if (sending)
+      return () => void services.queries.client.invalidateQueries(myDocumentsQuery(services));
+  }, [services, sending]);
+  return null;
+}

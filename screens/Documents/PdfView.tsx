@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform, View } from "react-native";
+import { EmptyState } from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { useTexts } from "../../hooks";
+import PdfReader from "./pdf/PdfReader";
+import type { PdfFailure } from "./pdf/types";
+import ViewerBar from "./ViewerBar";
+
+const ZOOM = { least: 0.4, most: 4 };
+
+export default function PdfView({ uri, onShown }: { uri: string; onShown(): void }) {
+  const t = useTexts("documents");
+  const [zoom, setZoom] = useState(1);
+  const [page, setPage] = useState<{ number: number; total: number }>();
+  const [failure, setFailure] = useState<PdfFailure>();
+  const native = Platform.OS === "ios";
+  const opened = native || page !== undefined;
+  const shown = useEffectEvent(onShown);
+  useEffect(() => {
+    if (opened) shown();
+  }, [opened]);
+
+  if (failure) {
+    const cause = failure === "noReader" && Platform.OS === "android" ? "oldWebView" : failure;
+    return (
+      <EmptyState
+        icon="file-alert-outline"
+        tone="error"
+        title={t("viewer.failedTitle")}
+        message={t(`viewer.${cause}`)}
+        action={{ label: t("common:retry"), icon: "refresh", onPress: () => setFailure(undefined) }}
+      />
+    );
+  }
+
+  function zoomBy(factor: number) {
+    if (zoom * factor >= ZOOM.least && zoom * factor <= ZOOM.most) setZoom(zoom * factor);
+  }
+  return (
+    <>
+      <View style={sharedStyles.fill}>
+        <PdfReader
+          uri={uri}
+          zoom={zoom}
+          onPage={(number, total) => setPage({ number, total })}
+          onFailure={setFailure}
+        />
+      </View>
+      {!native && (
+        <ViewerBar caption={page ? t("viewer.page", page) : t("common:loading")} onZoom={zoomBy} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { mediaUrl, uploadMedia } from "@shelftrail/domain/api/media";
+import { useEffect, useRef, useState } from "react";
+import { useServices } from "../../hooks";
+import type { LocalFile } from "../../services/api/client";
+
+/** Sends a file once, however often its form is saved. Leaving the screen stops it. */
+export function useUpload() {
+  const { api } = useServices();
+  const [progress, setProgress] = useState<number>();
+  const sent = useRef(new Map<string, string>());
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function urlOf(file: LocalFile) {
+    const known = mediaUrl.safeParse(file.uri).data ?? sent.current.get(file.uri);
+    if (known) return known;
+    running.current = new AbortController();
+    setProgress(0);
+    const { url } = await api
+      .upload(uploadMedia, file, {}, { onProgress: setProgress, signal: running.current.signal })
+      .finally(() => setProgress(undefined));
+    sent.current.set(file.uri, url);
+    return url;
+  }
+
+  return { urlOf, progress };
+}

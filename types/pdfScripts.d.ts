@@ -1,0 +1,4 @@
+declare module "*.min.mjs" {
+  const asset: number;
+  export default asset;
+}
