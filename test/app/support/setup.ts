@@ -39,3 +39,7 @@ jest.mock("@rnmapbox/maps", () => ({
   setAccessToken: jest.fn(async (token) => token),
   setTelemetryEnabled: jest.fn(),
 }));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+// The bundler makes assets of these two.
+jest.mock("pdfjs-dist/legacy/build/pdf.min.mjs", () => 1);
+jest.mock("pdfjs-dist/legacy/build/pdf.worker.min.mjs", () => 2);
