@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useServices } from "../../hooks";
 import { useDocumentReads } from "../../hooks/useDocumentReads";
 import { myDocumentsQuery, stockDocuments } from "../../services/documents";
+import { fetchPdfScriptsAhead } from "./pdf/scripts";
 
 /** Keeps a promoter's list, and the files that are needed at the door, ready for when there is no signal. */
 export default function DocumentsAhead() {
@@ -10,6 +11,7 @@ export default function DocumentsAhead() {
   const { data, dataUpdatedAt } = useQuery(myDocumentsQuery(services));
   useEffect(() => {
     if (data) void stockDocuments(services, data);
+    if (data?.some(({ mime }) => mime === "application/pdf")) fetchPdfScriptsAhead();
   }, [services, data, dataUpdatedAt]);
 
   // A list that was fetched while a read was on its way does not have that read yet.

@@ -1,0 +1,96 @@
+import { expect, test } from "@jest/globals";
+import { listVisits } from "@shelftrail/domain/api/history";
+import {
+  createStore,
+  dismissPinSuggestion,
+  getStore,
+  listChains,
+  listPinSuggestions,
+  listStorePoints,
+  listStores,
+  countStores,
+  storeCodeTaken,
+  updateStore,
+} from "@shelftrail/domain/api/stores";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { aStore, pageOf } from "./support/places";
+import { renderApp } from "./support/renderApp";
+
+const press = async (name, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const open = (path, store = aStore(), ...answers) =>
+  renderApp({
+    role: "supervisor",
+    path,
+    answers: [
+      [listStores, ({ query }) => (query.pinConfirmed === false ? pageOf() : pageOf(store))],
+      [listStorePoints, pageOf(store)],
+      [countStores, { active: 1, inactive: 0, toConfirm: 0 }],
+      ...[listChains, listPinSuggestions, listVisits].map((list) => [list, pageOf()]),
+      ...[getStore, updateStore].map((call) => [call, store]),
+      ...answers,
+    ],
+  });
+
+test("hours that planning cannot use are marked, and the grid replaces them", async () => {
+  const { server } = await open("stores", aStore({ hours: "ask at the door" }));
+  await press(/Mercado Sol/);
+  await screen.findByText("Not used for planning");
+  await press("Set weekly hours");
+  await press("Wednesday", "checkbox");
+  await type("Saturday: closes", "");
+  await press("Save");
+  await screen.findByText("Give each open day an opening and a closing time.");
+
+  await type("Saturday: closes", "13");
+  await press("Save");
+  await screen.findByText("Store saved");
+  expect(server.sentTo(updateStore).map((sent) => sent.body)).toEqual([
+    { hours: "Mo-Tu,Th-Fr 08:00-18:00; Sa 08:00-13:00" },
+  ]);
+});
+
+test("a store needs a pin, pasted coordinates keep its address, and a refusal loses nothing", async () => {
+  const { server } = await open("stores/edit", aStore(), [
+    createStore,
+    () => Promise.reject(storeCodeTaken()),
+  ]);
+  await type("Name", "Quitanda Lua");
+  await press("Save");
+  await screen.findByText(/^Place the pin/);
+
+  await press("Use my position");
+  await screen.findByDisplayValue(/^-23\.5614/);
+  await type("Address", "Estrada Velha, km 4");
+  await type("Address", "-22.9, -47.06");
+  await press(/^Put the pin at/);
+  await press("Save");
+  await screen.findByText(storeCodeTaken().message);
+  expect(server.sentTo(createStore)[0].body).toMatchObject({
+    address: "Estrada Velha, km 4",
+    lat: -22.9,
+    lon: -47.06,
+    pinConfirmed: true,
+  });
+  expect(screen.getByDisplayValue("Quitanda Lua")).toBeTruthy();
+});
+
+test.each([
+  ["Move the pin here", updateStore, { lat: -23.5578, lon: -46.6559, pinConfirmed: true }],
+  ["Keep the present pin", dismissPinSuggestion, {}],
+])("a suggested spot: %s", async (choice, call, body) => {
+  const spot = { lat: -23.5578, lon: -46.6559 };
+  const suggestions = pageOf({ store: aStore(), spot, checkIns: [spot, spot, spot], promoters: 2 });
+  const { server } = await open(
+    "stores/pins",
+    aStore(),
+    [listPinSuggestions, suggestions],
+    [dismissPinSuggestion, {}],
+  );
+  await screen.findByText(/3 check-ins agree on a spot 400\sm from the pin/);
+  await press(choice);
+  await screen.findByText("Every pin is confirmed");
+  expect(server.sentTo(call)[0].body).toEqual(body);
+});

@@ -1,0 +1,117 @@
+import { markDocumentRead } from "@shelftrail/domain/api/documents";
+import { afterAll, beforeAll, test } from "vitest";
+import { loadDemoStreets } from "../../dev/server/demoStreets";
+import { startSite } from "../support/browser";
+import { phoneOn } from "../support/changes";
+import { shareDocument } from "../support/documents";
+import { manual } from "../support/pdfs";
+import { photograph } from "../support/photograph";
+
+const CHAINS = ["Bom Preço", "Empório Aurora", "Supermercados Estrela do Sul"];
+const DISTRICTS = [
+  "Aclimação",
+  "Bela Vista",
+  "Consolação",
+  "Itaim Bibi",
+  "Jardim Paulista",
+  "Liberdade",
+  "Moema",
+  "Perdizes",
+  "Pinheiros",
+  "Vila Nova Conceição",
+];
+const PROMOTERS = [
+  "Ana Lima",
+  "Bruno Reis",
+  "Maria Aparecida dos Santos Albuquerque",
+  "Tiago Nunes",
+];
+
+let site, office, promoter, newcomer, busyStore, guide, letter;
+beforeAll(async () => {
+  site = await startSite();
+  await loadDemoStreets(site.server.services.database);
+  const [agency, empty] = await Promise.all([site.server.agency(), site.server.agency()]);
+  office = {
+    user: await agency.user("supervisor", { name: "Marina Duarte" }),
+    emptyUser: empty.admin,
+  };
+  newcomer = await empty.user("promoter");
+  const stores = await Promise.all(
+    CHAINS.flatMap((chain) => DISTRICTS.map((district) => [chain, district])).map(
+      ([chain, district], i) =>
+        agency.store({
+          chain,
+          name: `${chain} ${district}`,
+          code: `SP-${101 + i}`,
+          address: `Avenida Brigadeiro Luís Antônio, ${120 + 97 * i}, ${district}, São Paulo`,
+          lat: -23.56 + 0.006 * Math.sqrt(i) * Math.sin(i * i),
+          lon: -46.66 + 0.006 * Math.sqrt(i) * Math.cos(i * i),
+          pinConfirmed: i % 9 !== 1,
+          hours: "Mo-Fr 08:00-20:00; Sa 08:00-12:00,14:00-18:00",
+        }),
+    ),
+  );
+  [busyStore] = stores;
+  const phone = phoneOn(site.server.clock);
+  const team = await Promise.all(PROMOTERS.map((name) => agency.user("promoter", { name })));
+  [promoter] = team;
+  for (const [i, member] of team.entries()) {
+    const [visit] = (await agency.route(member, { stores: [busyStore] })).visits;
+    const spot = {
+      lat: busyStore.lat + 0.002 + 0.0003 * Math.sin(i * 2),
+      lon: busyStore.lon + 0.003 + 0.0003 * Math.cos(i * 2),
+    };
+    await phone.send(member, phone.checkIn(visit, spot), phone.checkOut(visit));
+  }
+  const share = (fields) => shareDocument(office.user, fields);
+  await share({ title: "Campanha de Carnaval", expiresAt: "2026-02-18" });
+  letter = await share({
+    title: "Carta de apresentação para a rede Supermercados Estrela do Sul",
+    promoters: team.slice(0, 2),
+    neededAtDoor: true,
+    expiresAt: "2026-12-31",
+  });
+  guide = await share({
+    title: "Manual de gôndola 2026",
+    file: await manual({ pages: 12, bytes: 2e6 }),
+  });
+  for (const member of team.slice(0, 3)) await member.call(markDocumentRead, { params: guide });
+});
+afterAll(() => site.stop());
+
+const full = { states: ["full"] };
+
+test("stores", () => photograph(site, "stores", { ...office, path: "stores" }));
+test("store editor", () =>
+  photograph(site, "store-editor", { user: office.user, path: `stores/edit/${busyStore.id}` }));
+test("store hours", () =>
+  photograph(site, "store-hours", {
+    ...office,
+    ...full,
+    path: `stores/edit/${busyStore.id}`,
+    act: (page) => page.getByRole("button", { name: /^Remover? ho/ }).scrollIntoViewIfNeeded(),
+  }));
+test("new store", () =>
+  photograph(site, "store-new", {
+    ...office,
+    states: ["full", "empty"],
+    path: "stores/edit",
+    act: (page) => page.getByLabel(/^(Address|Endereço)$/).fill("av paulista 1"),
+  }));
+test("pins", () => photograph(site, "pins", { ...office, path: "stores/pins" }));
+test("office documents", () => photograph(site, "documents", { ...office, path: "documents" }));
+test("document detail", () =>
+  photograph(site, "document-detail", { user: office.user, path: `documents/${guide.id}` }));
+test("new document", () =>
+  photograph(site, "document-new", { ...office, ...full, path: "documents/edit" }));
+test("document editor", () =>
+  photograph(site, "document-editor", { ...office, ...full, path: `documents/edit/${letter.id}` }));
+test("my documents", () =>
+  photograph(site, "my-documents", { user: promoter, emptyUser: newcomer, path: "my-documents" }));
+test("viewer", () =>
+  photograph(site, "document-viewer", {
+    user: promoter,
+    emptyUser: newcomer,
+    path: `read/${guide.id}`,
+  }));
