@@ -4,6 +4,7 @@ export { toast } from "../utils/toast";
 
 export { default as AppText } from "./basics/AppText";
 export { default as Button } from "./basics/Button";
+export { default as CountBadge } from "./basics/CountBadge";
 export { default as Icon } from "./basics/Icon";
 export { default as IconButton } from "./basics/IconButton";
 export { default as IconDisc } from "./basics/IconDisc";

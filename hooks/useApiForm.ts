@@ -30,9 +30,10 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
 
   const send = form.handleSubmit(async (values) => {
     try {
+      const typed = form.getValues();
       allowLeaving();
       await onSubmit(values);
-      form.reset(form.getValues(), { keepValues: true });
+      form.reset(typed, { keepValues: true });
     } catch (error) {
       setRefusal(errorMessage(error));
     }

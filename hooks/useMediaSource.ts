@@ -1,5 +1,4 @@
 import { downloadMedia, mediaIdOf, mediaUrl } from "@shelftrail/domain/api/media";
-import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import { useServices } from "./useServices";
@@ -18,7 +17,6 @@ export function useMediaSource(url: string, size: "full" | "thumb"): ImageSource
     networkMode: "always",
     refetchOnReconnect: true,
     staleTime: 0,
-    gcTime: MINUTE_MS,
   });
 
   if (!stored) return { uri: url };

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.faintLine,
     borderTopWidth: 1,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
   entry: { borderRadius: radii.control, gap: 14, paddingHorizontal: 14 },
   selected: { backgroundColor: tones.info.tint },

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useSyncExternalStore } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { AppText, Icon, Touchable } from "../components";
+import { AppText, CountBadge, Icon, Touchable } from "../components";
 import { sharedStyles } from "../constants/styles";
 import { colors, radii, sizes, tones } from "../constants/theme";
 import { useIsWide, useSession, useTexts } from "../hooks";
+import { useMyDocuments } from "../hooks/useMyDocuments";
 import { tabsFor } from "./sections";
 
 function watchKeyboard(onChange: () => void) {
@@ -13,6 +14,11 @@ function watchKeyboard(onChange: () => void) {
     Keyboard.addListener("keyboardDidHide", onChange),
   ];
   return () => watches.forEach((watch) => watch.remove());
+}
+
+function UnreadDocuments() {
+  const unread = useMyDocuments().documents.filter((each) => each.unread);
+  return <CountBadge count={unread.length} style={styles.count} />;
 }
 
 export default function TabBar({ state, navigation }: BottomTabBarProps) {
@@ -37,6 +43,7 @@ export default function TabBar({ state, navigation }: BottomTabBarProps) {
           >
             <View style={[sharedStyles.centred, styles.mark, selected && styles.selected]}>
               <Icon name={tab.icon} tone={tone} />
+              {tab.name === "MyDocumentsScreen" && <UnreadDocuments />}
             </View>
             <AppText
               variant="caption"
@@ -63,5 +70,6 @@ const styles = StyleSheet.create({
   },
   tab: { flexGrow: 1, flexShrink: 1, gap: 2, minHeight: sizes.bar + 4, minWidth: 64 },
   mark: { borderRadius: radii.card, height: 28, width: 52 },
+  count: { right: -2, top: -5 },
   selected: { backgroundColor: tones.info.tint },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionMenu, AppText, IconButton, Logo, toast, Touchable } from "../components";
 import { sharedStyles } from "../constants/styles";
 import { colors, shadows, sizes, spacing } from "../constants/theme";
-import { useIsWide, useServices, useSession, useSignOut, useTexts } from "../hooks";
+import { useIsOnline, useIsWide, useServices, useSession, useSignOut, useTexts } from "../hooks";
 import { useOutboxStatus } from "../hooks/useOutboxStatus";
 import { openPlace } from "./navigationRef";
 import { homeOf } from "./sections";
@@ -17,6 +17,7 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
   const { user, company } = useSession();
   const { queries, online } = useServices();
   const { waiting, sendNow } = useOutboxStatus();
+  const connected = useIsOnline();
   const inField = user.role === "promoter";
 
   const sync = useMutation({
@@ -61,7 +62,7 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
           icon="sync"
           label={t(inField ? "frame.sync" : "frame.refresh")}
           count={waiting}
-          busy={sync.isPending}
+          busy={sync.isPending && connected}
           onPress={() => sync.mutate()}
         />
         <ActionMenu

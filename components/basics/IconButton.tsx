@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { Badge } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, sizes, tones, type Tone } from "../../constants/theme";
 import type { Action, IconName } from "../../types/ui";
+import CountBadge from "./CountBadge";
 import Icon from "./Icon";
 import Spinner from "./Spinner";
 import Touchable from "./Touchable";
@@ -44,11 +44,7 @@ export default function IconButton({
           color={onFill ? colors.onFill : undefined}
         />
       )}
-      {count > 0 && (
-        <Badge aria-hidden size={22} style={styles.count}>
-          {count > 99 ? "99+" : count}
-        </Badge>
-      )}
+      <CountBadge count={count} />
     </Touchable>
   );
 }
@@ -56,12 +52,4 @@ export default function IconButton({
 const styles = StyleSheet.create({
   button: { borderRadius: radii.round, width: sizes.control },
   disabled: { opacity: 0.35 },
-  count: {
-    backgroundColor: colors.warning,
-    color: colors.onFill,
-    fontWeight: "600",
-    position: "absolute",
-    right: 0,
-    top: 0,
-  },
 });

@@ -6,10 +6,19 @@ import { sharedStyles } from "../../constants/styles";
 import { colors, sizes } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import type { Option } from "../../types/ui";
+import Icon from "../basics/Icon";
 import Dialog from "../overlays/Dialog";
 import Bound, { type Binding, type FieldState } from "./Bound";
 import FieldFrame, { type FieldLook } from "./FieldFrame";
 import PickerField from "./PickerField";
+
+const inBrowser = Platform.OS === "web";
+const OWN_ARROW: object = {
+  appearance: "none",
+  paddingLeft: 12,
+  paddingRight: 36,
+  textOverflow: "ellipsis",
+};
 
 interface Look<Value> extends FieldLook {
   options: readonly Option<Value>[];
@@ -36,7 +45,12 @@ function Select<Value>({
       selectedValue={String(index)}
       onValueChange={(chosen) => Number(chosen) >= 0 && onChange(options[Number(chosen)].value)}
       itemStyle={sharedStyles.inputText}
-      style={[sharedStyles.inputText, styles.picker, index < 0 && styles.unset]}
+      style={[
+        sharedStyles.inputText,
+        styles.picker,
+        index < 0 && styles.unset,
+        inBrowser && OWN_ARROW,
+      ]}
     >
       {index < 0 && <Picker.Item value="-1" label={placeholder ?? t("choose")} />}
       {options.map(({ label }, place) => (
@@ -78,6 +92,11 @@ function Select<Value>({
         ]}
       >
         {picker}
+        {inBrowser && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" size={20} tone="neutral" />
+          </View>
+        )}
       </View>
     </FieldFrame>
   );
@@ -94,7 +113,8 @@ export default function SelectField<const Value, Form extends FieldValues, Sent>
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: Platform.OS === "web" ? 8 : 0 },
+  box: { justifyContent: "center", paddingHorizontal: 0 },
+  arrow: { pointerEvents: "none", position: "absolute", right: 12 },
   picker: {
     backgroundColor: "transparent",
     borderWidth: 0,

@@ -75,7 +75,7 @@ export const SwitchField = bindable<boolean, FieldLook>((props) => (
 ));
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: 12, minWidth: 48, paddingVertical: 2 },
+  row: { alignItems: "center", flexDirection: "row", gap: 12, minWidth: 48, paddingVertical: 6 },
   reversed: { flexDirection: "row-reverse" },
   disabled: { opacity: 0.45 },
   track: { backgroundColor: colors.outline, borderRadius: radii.round, padding: 3, width: 48 },

@@ -58,7 +58,12 @@ export default function Dialog({
   );
 
   return (
-    <Overlay label={title} onClose={onClose} ground={colors.scrim}>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      firm={Boolean(action && children)}
+      ground={colors.scrim}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View
           style={[

@@ -1,5 +1,5 @@
 import { use, useEffect, useId, type PropsWithChildren } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LayersContext } from "./layers";
 
@@ -7,18 +7,22 @@ interface Props extends PropsWithChildren {
   label: string;
   /** On Escape, Android's Back and a tap outside. */
   onClose(): void;
+  /** Ignores a tap outside, so that a slip of the thumb loses nothing typed. */
+  firm?: boolean;
   ground?: string;
 }
 
 /** A layer above the whole app that holds the keyboard's focus while it is mounted. */
-export default function Overlay({ label, onClose, ground, children }: Props) {
+export default function Overlay({ label, onClose, firm, ground, children }: Props) {
   const id = useId();
   const { open, topmost, above, hidden } = use(LayersContext) ?? {};
+  const covered = topmost === id ? Boolean(above) : topmost !== undefined;
   useEffect(() => open?.(id), [open, id]);
 
   return (
     <Modal
       visible={!hidden}
+      aria-hidden={covered && Platform.OS === "web"}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -28,7 +32,7 @@ export default function Overlay({ label, onClose, ground, children }: Props) {
       <GestureHandlerRootView>
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={firm ? undefined : onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
         />
         {children}

@@ -77,6 +77,13 @@ export async function renderApp({
   device.online.set(online);
   const services = createServices({ ...device, adapter: server.adapter });
   running.push(services);
+  // The timers that forget old answers would keep Jest running for minutes.
+  services.queries.client.setQueryDefaults([], { gcTime: Infinity });
+  const defaults = services.queries.client.getDefaultOptions();
+  services.queries.client.setDefaultOptions({
+    ...defaults,
+    mutations: { ...defaults.mutations, gcTime: Infinity },
+  });
 
   await i18n.changeLanguage("en");
   if (session) await services.session.begin(session);

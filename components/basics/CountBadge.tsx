@@ -1,0 +1,30 @@
+import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
+import { Badge } from "react-native-paper";
+import { colors } from "../../constants/theme";
+
+/** A number on the corner of its parent. Nothing for zero. */
+export default function CountBadge({
+  count,
+  style,
+}: {
+  count: number;
+  style?: StyleProp<TextStyle>;
+}) {
+  if (count === 0) return null;
+  return (
+    <Badge aria-hidden size={22} style={[styles.badge, style]}>
+      {count > 99 ? "99+" : count}
+    </Badge>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: colors.warning,
+    color: colors.onFill,
+    fontWeight: "600",
+    position: "absolute",
+    right: 0,
+    top: 0,
+  },
+});
