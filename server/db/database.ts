@@ -17,7 +17,13 @@ export interface Database {
 
 export async function openDatabase(url: string, log: Logger): Promise<Database> {
   const role = await migrate(url, log);
-  const pool = createPool(url, log, { max: 16, pipeline: true });
+  const pool = createPool(url, log, {
+    max: 16,
+    pipeline: true,
+    // So that even a statement outside a transaction sees no company's rows.
+    onConnect: (client) => client.query(`set role ${client.escapeIdentifier(role)}`),
+  });
+  const ownerPool = createPool(url, log, { max: 2 });
   const addressPool = createPool(url, log, {
     max: 4,
     // Planning a search takes longer than running it, and a common word would tempt a scan of every street.
@@ -26,10 +32,10 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
   });
   return {
     inCompany: (companyId, work) => transact(pool, role, companyId, work),
-    privileged: privilegedLookups(queryBuilder(pool)),
+    privileged: privilegedLookups(queryBuilder(ownerPool)),
     addressPool,
     async close() {
-      await Promise.all([pool.end(), addressPool.end()]);
+      await Promise.all([pool.end(), ownerPool.end(), addressPool.end()]);
     },
   };
 }

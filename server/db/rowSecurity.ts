@@ -1,9 +1,12 @@
 import type pg from "pg";
 
-/** The SQL that confines a table's rows to the transaction's company. */
+/**
+ * The SQL that confines a table's rows to the transaction's company. The subquery runs once a
+ * statement, and keeps a plan that is cached for a tiny company from being used on a large one.
+ */
 export const companyRowsOnly = (table: string, column = "company_id") => `
   alter table ${table} enable row level security;
-  create policy own_company on ${table} using (${column} = current_company());`;
+  create policy own_company on ${table} using (${column} = (select current_company()));`;
 
 const ALREADY_THERE = ["42710", "23505"];
 

@@ -24,12 +24,17 @@ export const statement = <Row>(text: string): Statement<Row> => ({
   text,
 });
 
+/** A list of ids whose length the planner cannot see, since it would plan a statement anew for each. */
+export const idList = (parameter: string) => `(select ${parameter}::uuid[])::uuid[]`;
+
 /** One transaction in which row-level security shows a single company. */
 export interface Tx {
   companyId: string;
   db: Db;
   /** Statements that are started together travel in one round trip, and run in that order. */
   run<Row>(statement: Statement<Row>, values?: unknown[]): Promise<Row[]>;
+  /** Sends the commit along with these statements, already started, instead of after their replies. */
+  commitWith(statements: Promise<unknown>): void;
 }
 
 export const queryBuilder = <Schema = Tables>(pool: PostgresPool) =>
@@ -37,6 +42,20 @@ export const queryBuilder = <Schema = Tables>(pool: PostgresPool) =>
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+const enterCompany = statement(
+  "select set_config('role', $1, true), set_config('app.company_id', $2, true)",
+);
+
+/** Gathers what is sent in one turn of the event loop into one write. */
+function send(client: pg.PoolClient, config: pg.QueryConfig) {
+  const { stream } = client.connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client.query(config);
+}
 
 /** Runs `work` as the row-secured role, and commits unless it throws. */
 export async function transact<Result>(
@@ -48,28 +67,32 @@ export async function transact<Result>(
   const client = await pool.connect();
   let open = true;
   let broken = false;
+  let db: Db | undefined;
+  const unanswered: Promise<unknown>[] = [];
   // The connection serves another company next, so a query that comes too late must not reach it.
   const query = (config: pg.QueryConfig) =>
-    open ? client.query(config) : Promise.reject(new Error("This transaction has ended"));
+    open ? send(client, config) : Promise.reject(new Error("This transaction has ended"));
   const connection = {
     query: (text: string, values: unknown[]) => query({ text, values }),
     release() {},
   } as unknown as PostgresPoolClient;
-  let db: Db | undefined;
+
+  const tx: Tx = {
+    companyId,
+    get db() {
+      return (db ??= queryBuilder({ connect: async () => connection, end: async () => {} }));
+    },
+    run: async ({ name, text }, values) => (await query({ name, text, values })).rows,
+    commitWith(statements) {
+      statements.catch(() => {});
+      unanswered.push(statements);
+    },
+  };
 
   try {
-    await client.query(
-      `begin; set local role ${client.escapeIdentifier(role)};
-       set local app.company_id = ${client.escapeLiteral(companyId)}`,
-    );
-    const result = await work({
-      companyId,
-      get db() {
-        return (db ??= queryBuilder({ connect: async () => connection, end: async () => {} }));
-      },
-      run: async ({ name, text }, values) => (await query({ name, text, values })).rows,
-    }).finally(() => (open = false));
-    const { command } = await client.query("commit");
+    tx.commitWith(Promise.all([query({ text: "begin" }), tx.run(enterCompany, [role, companyId])]));
+    const result = await work(tx).finally(() => (open = false));
+    const [{ command }] = await Promise.all([send(client, { text: "commit" }), ...unanswered]);
     if (command !== "COMMIT") throw new Error("A failed statement rolled the transaction back");
     return result;
   } catch (error) {

@@ -3,7 +3,7 @@ import type { RouteStatus } from "@shelftrail/domain/api/routes";
 import type { Visit } from "@shelftrail/domain/api/visits";
 import { Problem } from "@shelftrail/domain/problem";
 import type { BatchSetting, SentChange } from "@shelftrail/domain/rules/syncBatch";
-import { statement, type Tx } from "../db/transaction";
+import { idList, statement, type Tx } from "../db/transaction";
 import { ANSWERED_VISIT } from "./visitJson";
 
 export interface HeldRoute {
@@ -22,24 +22,22 @@ export type Held = Pick<
 
 /** Of promoter $1: the visits named in $2, and those that are checked in. */
 const VISITS_CONCERNED = `
-  select * from (select * from visits where id = any ($2::uuid[]) offset 0) named
+  select * from (select * from visits where id = any (${idList("$2")}) offset 0) named
   where promoter_id = $1 and published and status <> 'checked_in'
   union all
   select * from visits where promoter_id = $1 and status = 'checked_in'`;
 
-export const lockPromoter = statement(
-  "select pg_advisory_xact_lock(hashtextextended($1::text, 0))",
-);
+const lockPromoter = statement("select pg_advisory_xact_lock(hashtextextended($1::text, 0))");
 
-export const lockRoutes = statement(`
+const lockRoutes = statement(`
   select from routes where id = any (array(select route_id from (${VISITS_CONCERNED}) v))
   order by id for no key update`);
 
-export const selectHeld = statement<Held>(`
+const selectHeld = statement<Omit<Held, "documentIds" | "mediaIds">>(`
   with concerned as (${VISITS_CONCERNED}),
   their_routes as (select id, status from routes where id = any (array(select route_id from concerned)))
   select
-    to_json(array(select client_id from ledger where user_id = $1 and client_id = any ($3::uuid[]))) as ledger,
+    to_json(array(select client_id from ledger where user_id = $1 and client_id = any (${idList("$3")}))) as ledger,
     to_json(array(
       select json_build_object(
         'visit', ${ANSWERED_VISIT},
@@ -61,10 +59,11 @@ export const selectHeld = statement<Held>(`
       select json_build_object('id', r.id, 'status', r.status, 'visits', array(
         select json_build_object('id', id, 'status', status, 'checkInAt', check_in_at)
         from visits where route_id = r.id and not cancelled))
-      from their_routes r where r.status <> 'draft')) as routes,
-    to_json(array(select id from documents where $5::uuid[] <> '{}' and id = any ($5::uuid[]))) as "documentIds",
-    to_json(array(
-      select id from media where $6::uuid[] <> '{}' and id = any ($6::uuid[]) and uploader_id = $1)) as "mediaIds"`);
+      from their_routes r where r.status <> 'draft')) as routes`);
+
+const selectCited = statement<Pick<Held, "documentIds" | "mediaIds">>(`
+  select array(select id from documents where id = any ($2)) as "documentIds",
+    array(select id from media where id = any ($3) and uploader_id = $1) as "mediaIds"`);
 
 const idsAmong = (values: (string | null)[]) =>
   [...new Set(values)].filter((value) => id.safeParse(value).success);
@@ -90,17 +89,14 @@ export async function loadHeld(
   }
 
   const clientIds = changes.map((change) => change.clientId);
-  const [, , [held]] = await Promise.all([
+  const citesAny = documentIds.length + mediaIds.length > 0;
+  const [, , [held], [cited]] = await Promise.all([
     tx.run(lockPromoter, [promoterId]),
     tx.run(lockRoutes, [promoterId, visitIds]),
-    tx.run(selectHeld, [
-      promoterId,
-      visitIds,
-      clientIds,
-      [...versions],
-      documentIds,
-      idsAmong(mediaIds),
-    ]),
+    tx.run(selectHeld, [promoterId, visitIds, clientIds, [...versions]]),
+    citesAny
+      ? tx.run(selectCited, [promoterId, documentIds, idsAmong(mediaIds)])
+      : [{ documentIds, mediaIds }],
   ]);
-  return held;
+  return { ...held, ...cited };
 }

@@ -1,16 +1,16 @@
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
-import { statement, type Tx } from "../db/transaction";
+import { idList, statement, type Tx } from "../db/transaction";
 import { recordReads } from "../documents/reads";
 import type { Held } from "./batchLoad";
 import { followFlags } from "./exceptions";
 
-export const insertLedger = statement(
-  "insert into ledger (user_id, client_id) select $1, unnest($2::uuid[])",
+const insertLedger = statement(
+  `insert into ledger (user_id, client_id) select $1, unnest(${idList("$2")})`,
 );
 
-export const updateVisits = statement(`
+const updateVisits = statement(`
   update visits v set (status, flags, check_in_at, check_in_lat, check_in_lon, check_in_accuracy_m,
     check_in_dist_m, outside_radius, check_out_at, skipped_at, skip_reason, check_in_received_at, end_received_at
   ) = (
@@ -18,9 +18,9 @@ export const updateVisits = statement(`
       "checkInAt" timestamptz, "checkInLat" float8, "checkInLon" float8, "checkInAccuracyM" float8,
       "checkInDistM" int, "outsideRadius" boolean, "checkOutAt" timestamptz, "skippedAt" timestamptz,
       "skipReason" text, "checkInReceivedAt" timestamptz, "endReceivedAt" timestamptz)
-  ) where v.id = any ($1::uuid[])`);
+  ) where v.id = any (${idList("$1")})`);
 
-export const upsertAnswers = statement(`
+const upsertAnswers = statement(`
   insert into answers (id, visit_id, template_id, template_version, step_id, label, type, position, value,
     answered_at, client_id)
   select * from json_to_recordset($1) as given (id uuid, "visitId" uuid, "templateId" uuid, "templateVersion" int,
@@ -29,16 +29,10 @@ export const upsertAnswers = statement(`
     label = excluded.label, type = excluded.type, position = excluded.position, value = excluded.value,
     answered_at = excluded.answered_at, client_id = excluded.client_id`);
 
-export const updateRouteStatus = statement("update routes set status = $2 where id = $1");
+const updateRouteStatus = statement("update routes set status = $2 where id = $1");
 
-/** Writes what a batch changed, in one round trip. Returns the held visits as they now stand. */
-export async function storeBatch(
-  tx: Tx,
-  promoterId: string,
-  held: Held,
-  judged: JudgedBatch,
-  now: Date,
-) {
+/** Writes what a batch changed, in the commit's round trip. Returns the held visits as they now stand. */
+export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: JudgedBatch, now: Date) {
   const standing = new Map<string, AnsweredVisit>(judged.visits);
   const changed = held.visits.flatMap(({ visit: before }) => {
     const after = standing.get(before.id) ?? before;
@@ -58,14 +52,16 @@ export async function storeBatch(
     return status === route.status ? [] : { id: route.id, status };
   });
 
-  await Promise.all([
-    applied.length && tx.run(insertLedger, [promoterId, applied]),
-    changed.length && tx.run(updateVisits, [Object.keys(worked), JSON.stringify(worked)]),
-    answers.length && tx.run(upsertAnswers, [JSON.stringify(answers)]),
-    judged.reads.length && recordReads(tx, promoterId, judged.reads, now),
-    ...routes.map(({ id, status }) => tx.run(updateRouteStatus, [id, status])),
-    followFlags(tx, changed, now),
-  ]);
+  tx.commitWith(
+    Promise.all([
+      applied.length && tx.run(insertLedger, [promoterId, applied]),
+      changed.length && tx.run(updateVisits, [Object.keys(worked), JSON.stringify(worked)]),
+      answers.length && tx.run(upsertAnswers, [JSON.stringify(answers)]),
+      judged.reads.length && recordReads(tx, promoterId, judged.reads, now),
+      ...routes.map(({ id, status }) => tx.run(updateRouteStatus, [id, status])),
+      followFlags(tx, changed, now),
+    ]),
+  );
 
   for (const { after } of changed)
     standing.set(after.id, { ...after, revision: after.revision + 1 });

@@ -42,7 +42,7 @@ const keepRefused = statement(`
     as refused ("visitId" uuid, date date, key text, body text, refusal jsonb)
   on conflict do nothing`);
 
-export const settleRefused = statement(`
+const settleRefused = statement(`
   update exceptions set closed_at = coalesce(closed_at, $2) where promoter_id = $1 and change_key = any ($3)`);
 
 function bodyOf(change: unknown): string {

@@ -19,11 +19,9 @@ async function takeBatch(
   const held = await loadHeld(tx, actor.id, batch);
   const { timezone, deactivatedAt } = actor;
   const judged = judgeBatch(batch, { ...held, now, sentAt, timezone, deactivatedAt });
-  const [standing] = await Promise.all([
-    storeBatch(tx, actor.id, held, judged, now),
-    sentAt && followRefusals(tx, actor, judged, now),
-    noteContact(tx, actor, now),
-  ]);
+  const standing = storeBatch(tx, actor.id, held, judged, now);
+  if (sentAt) tx.commitWith(followRefusals(tx, actor, judged, now));
+  tx.commitWith(noteContact(tx, actor, now));
   const named = new Set(batch.map((sent) => sent.visitId ?? ""));
   return { verdicts: judged.verdicts, visits: [...named].flatMap((id) => standing.get(id) ?? []) };
 }

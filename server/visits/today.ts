@@ -4,7 +4,7 @@ import { handle } from "../http/handler";
 import { noteContact } from "./contact";
 import { ANSWERED_VISIT } from "./visitJson";
 
-export const selectToday = statement<Omit<Today, "date">>(`
+const selectToday = statement<Omit<Today, "date">>(`
   with planned as (
     select * from routes
     where promoter_id = $1 and date between $2::date and $2::date + ${DAYS_CACHED_AHEAD}

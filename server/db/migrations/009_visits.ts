@@ -85,10 +85,17 @@ create table ledger (
   company_id uuid not null default current_company(),
   user_id uuid not null,
   client_id uuid not null,
-  primary key (user_id, client_id),
-  foreign key (company_id, user_id) references users on delete cascade
+  primary key (user_id, client_id)
 );
 ${companyRowsOnly("ledger")}
+
+-- In place of a foreign key, which would look the caller up again for every change.
+create function clear_ledger() returns trigger language plpgsql as $$
+begin
+  delete from ledger where user_id = old.id;
+  return null;
+end $$;
+create trigger clear_ledger after delete on users for each row execute function clear_ledger();
 
 create table exceptions (
   company_id uuid not null default current_company(),
