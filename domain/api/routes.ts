@@ -156,6 +156,7 @@ export const deleteRoute = defineEndpoint({
 });
 
 export const routeLength = z.object({ km: z.number(), min: z.int() });
+export type RouteLength = z.infer<typeof routeLength>;
 
 export const optimizeRoute = defineEndpoint({
   method: "POST",

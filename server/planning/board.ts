@@ -55,7 +55,7 @@ const board = handle(getBoard, async ({ tx, query }) => {
       sql<boolean>`(role = 'promoter' and status <> 'inactive' or exists (select from ${theirRoutes}))`,
     );
   for (const word of query.q?.match(/\S+/g) ?? [])
-    promoters = promoters.where(sql`strpos(name_key, fold_name(${word}))`, ">", 0);
+    promoters = promoters.where(sql`strpos(name_key, plain_words(${word}))`, ">", 0);
   const after = readCursor(query, byNameAndId);
   if (after) promoters = promoters.where(sql<boolean>`(name_key, id) > (${sql.join(after)})`);
 

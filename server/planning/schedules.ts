@@ -20,6 +20,7 @@ import { onViolation } from "../db/errors";
 import { cursorText, readCursor, toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { FROM_HOME_AT_SHIFT_START } from "../routes/handOver";
 import { readRoutes, startPlanning, type Planning } from "../routes/held";
 import { checkPromoter } from "../routes/setting";
 import { generate, retract, untouchedDrafts } from "./generate";
@@ -92,10 +93,11 @@ const update = handle(updateSchedule, async ({ tx, actor, params, body }) => {
   const { promoterId = before.promoterId, stops } = body;
   await checkPromoter(tx, promoterId, stops);
 
+  const start = promoterId === before.promoterId ? {} : FROM_HOME_AT_SHIFT_START;
   const to = await retractDraftsOf(planning, before.id);
   await tx.db
     .updateTable("schedules")
-    .set({ ...body, promoterId, stops: stops && JSON.stringify(stops) })
+    .set({ ...start, ...body, promoterId, stops: stops && JSON.stringify(stops) })
     .where("id", "=", before.id)
     .execute()
     .catch(backwards);

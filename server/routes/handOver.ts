@@ -4,6 +4,8 @@ import { liveRoutes, startPlanning } from "./held";
 import { moveStops } from "./move";
 import { checkPromoter } from "./setting";
 
+export const FROM_HOME_AT_SHIFT_START = { startLat: null, startLon: null, startTime: null };
+
 /**
  * Gives a leaving promoter's pending stops, from `from` on, and their repeating days to a
  * successor. What nobody takes stays as a draft, for a supervisor to move.
@@ -38,7 +40,7 @@ async function passOnStandingPlans({ db }: Tx, promoterId: string, successorId: 
   if (!successorId) return;
   await db
     .updateTable("schedules")
-    .set({ promoterId: successorId })
+    .set({ promoterId: successorId, ...FROM_HOME_AT_SHIFT_START })
     .where("promoterId", "=", promoterId)
     .execute();
 }

@@ -31,8 +31,8 @@ const lockRows = statement(
 );
 
 const selectRoutes = statement<HeldRoute>(`
-  select r.id, r.promoter_id as "promoterId", r.date, r.start_time as "startTime", r.version,
-    r.status <> 'draft' as published,
+  select r.id, r.promoter_id as "promoterId", r.date, r.version, r.status <> 'draft' as published,
+    case when r.custom_time then r.start_time end as "startTime",
     case when r.custom_start then json_build_object('lat', r.start_lat, 'lon', r.start_lon) end as start,
     (select coalesce(json_agg(stop order by seq), '[]') from (
       select id, seq, store_id as "storeId", template_ids as "templateIds", planned_min as "plannedMin",

@@ -33,7 +33,6 @@ export type HeldStop = StopPlan &
 
 /** A route as it is stored. It is also a plan: the one that changes nothing. */
 export interface HeldRoute extends RoutePlan {
-  startTime: string;
   version: number;
   stops: readonly HeldStop[];
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import type { RouteStatus, StopPlan } from "@shelftrail/domain/api/routes";
-import { clockTime } from "@shelftrail/domain/rules/hours";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import { scheduleDay } from "@shelftrail/domain/rules/schedule";
 import { statement, type Tx } from "../db/transaction";
@@ -22,14 +21,14 @@ const dropRoutes = statement(`
 
 const upsertRoutes = statement(`
   insert into routes (id, promoter_id, date, status, start_lat, start_lon, custom_start, start_time,
-    planned_km, planned_min, closed_stops, past_shift_stops)
+    custom_time, planned_km, planned_min, closed_stops, past_shift_stops)
   select * from json_to_recordset($1) as plan (id uuid, "promoterId" uuid, date date, status text,
-    "startLat" float8, "startLon" float8, "customStart" boolean, "startTime" text, km float8, min int,
-    "closedStops" int, "pastShiftStops" int)
+    "startLat" float8, "startLon" float8, "customStart" boolean, "startTime" text, "customTime" boolean,
+    km float8, min int, "closedStops" int, "pastShiftStops" int)
   on conflict (company_id, id) do update set promoter_id = excluded.promoter_id, date = excluded.date,
     status = excluded.status, start_lat = excluded.start_lat, start_lon = excluded.start_lon,
-    custom_start = excluded.custom_start, start_time = excluded.start_time, planned_km = excluded.planned_km,
-    planned_min = excluded.planned_min, closed_stops = excluded.closed_stops,
+    custom_start = excluded.custom_start, start_time = excluded.start_time, custom_time = excluded.custom_time,
+    planned_km = excluded.planned_km, planned_min = excluded.planned_min, closed_stops = excluded.closed_stops,
     past_shift_stops = excluded.past_shift_stops, version = routes.version + $2`);
 
 const upsertVisits = statement(`
@@ -83,6 +82,7 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Settin
   const status: RouteStatus = after.published
     ? publishedStatusOf(kept.map((was) => was ?? UNTOUCHED))
     : "draft";
+  const startTime = setting.startTimeOf(after);
   const route = {
     id: routeId,
     promoterId,
@@ -91,7 +91,8 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Settin
     startLat: day.start.lat,
     startLon: day.start.lon,
     customStart: after.start !== null,
-    startTime: clockTime(day.startMin),
+    startTime,
+    customTime: startTime !== setting.promoter(promoterId).shiftStart,
     km: times.km,
     min: times.min,
     closedStops: times.closedStops,

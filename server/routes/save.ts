@@ -15,18 +15,18 @@ const told = (kind: RouteChange["kind"], route: RoutePlan): RouteChange => ({
   stops: route.stops.length,
 });
 
-const sameToPromoter = (a: RoutePlan, b: RoutePlan) =>
-  a.startTime === b.startTime &&
+const sameToPromoter = (a: RoutePlan, b: RoutePlan, { startTimeOf }: Setting) =>
+  startTimeOf(a) === startTimeOf(b) &&
   a.start?.lat === b.start?.lat &&
   a.start?.lon === b.start?.lon &&
   a.stops.length === b.stops.length &&
   a.stops.every((stop, index) => sameStop(stop, b.stops[index]));
 
-function newsOf({ before, after }: Edit): RouteChange[] {
+function newsOf({ before, after }: Edit, setting: Setting): RouteChange[] {
   if (!after?.published) return before?.published ? [told("withdrawn", before)] : [];
   if (!before?.published) return [told("published", after)];
   if (slotKey(before) === slotKey(after))
-    return sameToPromoter(before, after) ? [] : [told("changed", after)];
+    return sameToPromoter(before, after, setting) ? [] : [told("changed", after)];
   const kind = before.promoterId === after.promoterId ? "published" : "taken_over";
   return [told("withdrawn", before), told(kind, after)];
 }
@@ -52,7 +52,8 @@ export async function saveRoutes(planning: Planning, wanted: Edit[], known?: Set
   await writeEdits(tx, edits, setting, { newVersion: true }).catch(
     onViolation("routes_one_a_day", dayTaken),
   );
-  await announceRouteChanges(tx, edits.flatMap(newsOf), absence);
+  const news = edits.flatMap((edit) => newsOf(edit, setting));
+  await announceRouteChanges(tx, news, absence);
 }
 
 /** Creates a route on each of these days that has none, and returns those that it created. */

@@ -66,9 +66,12 @@ export async function loadSetting(
     return status === "inactive" ? promoterInactive({ name }) : undefined;
   }
 
+  const startTimeOf = (plan: RoutePlan) => plan.startTime ?? promoter(plan.promoterId).shiftStart;
+
   return {
     promoter,
     store,
+    startTimeOf,
     whyNotAssignable,
 
     checkAssignable(id: string) {
@@ -92,17 +95,14 @@ export async function loadSetting(
           asNewStop({ ...stop, templateIds: stop.templateIds.filter((id) => templates.has(id)) }),
         ),
 
-    dayOf({ promoterId, date, start, startTime, stops }: RoutePlan) {
+    dayOf(plan: RoutePlan) {
+      const { promoterId, date, start, stops } = plan;
       const person = promoter(promoterId);
       const places = stops.map(({ storeId, plannedMin }) => ({ ...store(storeId), plannedMin }));
       const { lat, lon } = startOf(start, person, places) ?? NOWHERE;
-      const head = {
-        date,
-        startLat: lat,
-        startLon: lon,
-        startTime: startTime ?? person.shiftStart,
-      };
-      return dayPlanOf(head, places, person, speeds);
+      const head = { date, startLat: lat, startLon: lon, startTime: startTimeOf(plan) };
+      const startsAtFirstStop = startOf(start, person, []) === null;
+      return { ...dayPlanOf(head, places, person, speeds), startsAtFirstStop };
     },
   };
 }

@@ -160,6 +160,14 @@ describe("planning a day", () => {
   });
 });
 
+test("a start time follows the shift unless it was chosen", async () => {
+  await draft(ana);
+  await draft(ana, stores, { date: TOMORROW, startTime: "10:00" });
+  await supervisor.send("PATCH", `/users/${ana.id}`, { shiftStart: "07:00" });
+  await server.jobsDone();
+  expect(await routesOf(ana)).toMatchObject([{ startTime: "07:00" }, { startTime: "10:00" }]);
+});
+
 describe("optimizing", () => {
   test("a scattered draft gets the shortest order and keeps its visits", async () => {
     const route = await draft(ana, [stores[3], stores[0], stores[2], stores[1]]);

@@ -12,6 +12,8 @@ create table routes (
   -- False while the start follows the promoter's home, or else the first stop.
   custom_start boolean not null default true,
   start_time text not null default '08:00',
+  -- False while the start time follows the promoter's shift.
+  custom_time boolean not null default true,
   planned_km float8 not null default 0,
   planned_min int not null default 0,
   closed_stops int not null default 0,

@@ -13,6 +13,7 @@ declare module "." {
       startLon: number;
       customStart: Generated<boolean>;
       startTime: Generated<string>;
+      customTime: Generated<boolean>;
       plannedKm: Generated<number>;
       plannedMin: Generated<number>;
       closedStops: Generated<number>;
