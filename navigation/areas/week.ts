@@ -1,3 +1,18 @@
+import AbsenceScreen from "../../screens/Week/AbsenceScreen";
+import SchedulesScreen from "../../screens/Week/SchedulesScreen";
+import WeekBoardScreen from "../../screens/Week/WeekBoardScreen";
 import type { Area } from "../area";
 
-export const week: Area = { screens: [] };
+export const week: Area = {
+  screens: [
+    { name: "WeekBoardScreen", component: WeekBoardScreen, path: "week", access: "office" },
+    { name: "SchedulesScreen", component: SchedulesScreen, path: "schedules", access: "office" },
+    {
+      name: "AbsenceScreen",
+      component: AbsenceScreen,
+      path: "absence",
+      access: "office",
+      parent: "WeekBoardScreen",
+    },
+  ],
+};

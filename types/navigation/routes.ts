@@ -1,4 +1,4 @@
 export type RoutesParams = {
-  RoutesScreen: undefined;
+  RoutesScreen: { date?: string; team?: string } | undefined;
   RoutePlannerScreen: { routeId?: string; promoterId?: string; date?: string } | undefined;
 };

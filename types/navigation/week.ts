@@ -1,5 +1,5 @@
 export type WeekParams = {
-  WeekBoardScreen: undefined;
-  SchedulesScreen: undefined;
-  AbsenceScreen: { promoterId?: string } | undefined;
+  WeekBoardScreen: { from?: string; team?: string; q?: string } | undefined;
+  SchedulesScreen: { promoterId?: string; team?: string } | undefined;
+  AbsenceScreen: { promoterId?: string; from?: string } | undefined;
 };

@@ -24,7 +24,14 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
-jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+// Reanimated's own mock lacks these, which react-native-sortables needs.
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  isSharedValue: (held) => held?.value !== undefined,
+  isWorkletFunction: () => false,
+  makeMutable: (value) => ({ value }),
+  useFrameCallback: () => ({ setActive() {} }),
+}));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

@@ -1,0 +1,32 @@
+import { Note } from "../../components";
+import { useTexts } from "../../hooks";
+import { stopsNotIn, type PlanForm } from "./planForm";
+import type { PlanEditor } from "./usePlanForm";
+
+const namesOnlyIn = (form: PlanForm, other: PlanForm) =>
+  stopsNotIn(form, other)
+    .map(({ store }) => store.name)
+    .join(", ");
+
+export default function ClashNote({ editor: { clash, edited, discard } }: { editor: PlanEditor }) {
+  const t = useTexts("routes");
+  if (!clash) return null;
+  if (clash.kind === "deleted")
+    return <Note tone="error" title={t("clash.deleted")} message={t("clash.saveAnew")} />;
+
+  const added = clash.kind === "changed" && namesOnlyIn(clash.now, clash.was);
+  const removed = clash.kind === "changed" && namesOnlyIn(clash.was, clash.now);
+  const sentences = [
+    added && t("clash.added", { names: added }),
+    removed && t("clash.removed", { names: removed }),
+    t(edited ? "clash.kept" : "clash.latest"),
+  ];
+  return (
+    <Note
+      tone="error"
+      title={t(`clash.${clash.kind}`)}
+      message={sentences.filter(Boolean).join(" ")}
+      action={edited && { label: t("clash.discard"), onPress: discard }}
+    />
+  );
+}

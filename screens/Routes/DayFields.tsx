@@ -1,0 +1,136 @@
+import type { RoutePromoter } from "@shelftrail/domain/api/routes";
+import type { Point } from "@shelftrail/domain/rules/geo";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  Avatar,
+  ContextCard,
+  IconButton,
+  Card,
+  DateField,
+  Dialog,
+  PickerField,
+  Row,
+  TimeField,
+} from "../../components";
+import PlacePicker from "../../components/PlacePicker";
+import PromoterField from "../../components/people/PromoterField";
+import { spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+import type { ShownStatus } from "./planForm";
+import type { PlanEditor } from "./usePlanForm";
+
+interface Props {
+  editor: PlanEditor;
+  promoter?: RoutePromoter;
+  status: ShownStatus;
+  showErrors: boolean;
+}
+
+export default function DayFields({
+  editor: { form, route, change },
+  promoter,
+  status,
+  showErrors,
+}: Props) {
+  const t = useTexts("routes");
+  const [choosing, setChoosing] = useState<{ place: (Point & { address?: string }) | null }>();
+  const format = useFormat();
+  const [unfolded, setUnfolded] = useState(false);
+  const [address, setAddress] = useState<string>();
+  const automatic = t(promoter?.homeLat === null ? "start.firstStop" : "start.home");
+  const startsFrom = form.start ? address || t("start.chosen") : automatic;
+  const close = () => setChoosing(undefined);
+
+  function applyPlace() {
+    if (choosing?.place) {
+      change({ start: { lat: choosing.place.lat, lon: choosing.place.lon } });
+      setAddress(choosing.place.address);
+    }
+    close();
+  }
+
+  // Once it is saved, the day is a line to read, which leaves the room to its stops.
+  if (route && promoter && !unfolded) {
+    const ended = status === "ended";
+    return (
+      <ContextCard
+        leading={<Avatar name={promoter.name} size={40} />}
+        title={promoter.name}
+        detail={`${format.day(form.date)} · ${form.startTime} · ${startsFrom}`}
+        trailing={
+          !ended && (
+            <IconButton
+              icon="pencil-outline"
+              tone="info"
+              label={t("editDay")}
+              onPress={() => setUnfolded(true)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  const ownTime = form.startTime === promoter?.shiftStart ? null : form.startTime;
+  return (
+    <Card gap={spacing.sm}>
+      <Row wrap top>
+        <PromoterField
+          label={t("promoter")}
+          value={form.promoterId}
+          onChange={(promoterId) => change({ promoterId, startTime: ownTime })}
+          error={showErrors && !form.promoterId ? t("choosePromoter") : undefined}
+          disabled={status !== "draft"}
+          style={styles.promoter}
+        />
+        <DateField
+          label={t("date")}
+          value={form.date}
+          onChange={(date) => change({ date })}
+          disabled={status !== "draft"}
+          style={styles.date}
+        />
+      </Row>
+      <Row top>
+        <PickerField
+          label={t("start.label")}
+          icon="map-marker-outline"
+          text={startsFrom}
+          onPress={() => setChoosing({ place: form.start })}
+          onClear={form.start ? () => change({ start: null }) : undefined}
+          disabled={status === "ended"}
+          style={styles.start}
+        />
+        <TimeField
+          label={t("start.time")}
+          placeholder={t("start.shift")}
+          value={form.startTime ?? promoter?.shiftStart}
+          onChange={(startTime) => change({ startTime })}
+          disabled={status === "ended"}
+          style={styles.time}
+        />
+      </Row>
+      {choosing && (
+        <Dialog
+          title={t("start.title")}
+          onClose={close}
+          action={{ label: t("start.use"), onPress: applyPlace, disabled: !choosing.place }}
+        >
+          <PlacePicker
+            label={t("start.address")}
+            value={choosing.place}
+            onChange={(place) => setChoosing({ place })}
+          />
+        </Dialog>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  promoter: { flexBasis: 200, flexGrow: 100 },
+  date: { flexBasis: 160, flexGrow: 1 },
+  start: { flex: 1 },
+  time: { maxWidth: 160, width: "38%" },
+});

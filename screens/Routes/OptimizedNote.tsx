@@ -1,0 +1,36 @@
+import { Note } from "../../components";
+import { useFormat, useTexts } from "../../hooks";
+import BeforeAfter from "./BeforeAfter";
+import type { Optimized } from "./usePlanActions";
+
+interface Props {
+  result: Optimized;
+  onKeepHours(): void;
+}
+
+export default function OptimizedNote({ result, onKeepHours }: Props) {
+  const t = useTexts("routes");
+  const format = useFormat();
+  const { before, after, alternative } = result;
+  const distance = (km: number) => ({ distance: format.metres(Math.abs(km) * 1000) });
+  const gain = before.km - after.km;
+  const outcome = gain > 0 ? "shorter" : gain < 0 ? "longer" : "same";
+
+  return (
+    <>
+      <Note tone="success" title={t(`optimized.${outcome}`, distance(gain))}>
+        <BeforeAfter {...result} />
+      </Note>
+      {alternative && (
+        <Note
+          icon="store-clock-outline"
+          message={t(
+            alternative.closedStops === 0 ? "optimized.offer" : "optimized.partOffer",
+            distance(alternative.extraKm),
+          )}
+          action={{ label: t("optimized.keepHours"), onPress: onKeepHours }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,156 @@
+import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
+import type { StorePoint } from "@shelftrail/domain/api/stores";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { isWorked } from "@shelftrail/domain/rules/routePlan";
+import { useState, type PropsWithChildren } from "react";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Row,
+  SectionTitle,
+  type Action,
+} from "../../components";
+import StorePicker from "../../components/StorePicker";
+import { useTexts } from "../../hooks";
+import { useTemplates } from "../../hooks/useTemplates";
+import { withStops, type FormStop, type Tasks } from "./planForm";
+import StopList, { type StopListProps } from "./StopList";
+import TasksDialog from "./TasksDialog";
+
+interface Props extends StopListProps, PropsWithChildren {
+  /** The stop whose tasks are being edited. */
+  openKey?: string;
+  onClose(): void;
+  optimizing: boolean;
+  onOptimize(): void;
+}
+
+/** The stops, and the buttons that act on all of them. Children stand above the list. */
+export default function StopsSection({
+  openKey,
+  onClose,
+  optimizing,
+  onOptimize,
+  children,
+  ...list
+}: Props) {
+  const t = useTexts("routes");
+  const templates = useTemplates().data;
+  const [dialog, setDialog] = useState<"stores" | "allTasks">();
+  const { editor, view, status } = list;
+  const { stops } = editor.form;
+  const room = LIMITS.stopsPerRoute - stops.length;
+  const open = view.stops.find(({ key }) => key === openKey);
+  const close = () => setDialog(undefined);
+
+  // A new stop is most often like the one before it.
+  const usual: Tasks = {
+    templateIds: stops.at(-1)?.templateIds ?? (templates?.length === 1 ? [templates[0].id] : []),
+    plannedMin: stops.at(-1)?.plannedMin ?? DEFAULT_VISIT_MIN,
+  };
+
+  function addStores(stores: StorePoint[]) {
+    const added = stores.map((store) => ({ ...usual, store }));
+    editor.change({ stops: withStops(stops, added) });
+  }
+
+  const setTasks = (applies: (stop: FormStop) => boolean) => (tasks: Partial<Tasks>) =>
+    editor.change({ stops: stops.map((stop) => (applies(stop) ? { ...stop, ...tasks } : stop)) });
+
+  const add: Action = {
+    label: t("stops.add"),
+    icon: "plus",
+    disabled: room <= 0,
+    onPress: () => setDialog("stores"),
+  };
+  const tools: (Action | false)[] = [
+    add,
+    status === "draft" && {
+      label: t("optimize"),
+      icon: "auto-fix",
+      busy: optimizing,
+      onPress: onOptimize,
+    },
+    stops.length > 1 && {
+      label: t("tasks.forAll"),
+      icon: "clipboard-edit-outline",
+      onPress: () => setDialog("allTasks"),
+    },
+  ];
+
+  return (
+    <>
+      {stops.length === 0 ? (
+        <Card>
+          <EmptyState
+            icon="store-marker-outline"
+            title={t("stops.none")}
+            message={t("stops.noneHint")}
+            action={add}
+          />
+        </Card>
+      ) : (
+        <>
+          <SectionTitle
+            title={t("common:stops", { count: stops.length })}
+            hint={room <= 0 ? t("stops.full", { most: LIMITS.stopsPerRoute }) : undefined}
+            trailing={
+              <AppText variant="caption" muted>
+                {t("stops.estimates")}
+              </AppText>
+            }
+          />
+          {status !== "ended" && (
+            <Row wrap>
+              {tools.map(
+                (tool) =>
+                  tool && (
+                    <Button
+                      key={tool.label}
+                      {...tool}
+                      variant="outlined"
+                      compact
+                      style={styles.tool}
+                    />
+                  ),
+              )}
+            </Row>
+          )}
+          {children}
+          <StopList {...list} />
+        </>
+      )}
+      <StorePicker
+        visible={dialog === "stores"}
+        onClose={close}
+        onPick={addStores}
+        takenIds={stops.filter((stop) => !isWorked(stop)).map(({ store }) => store.id)}
+        most={room}
+        near={[...(view.start ? [view.start] : []), ...stops.map(({ store }) => store)]}
+      />
+      {dialog === "allTasks" && (
+        <TasksDialog
+          title={t("tasks.allTitle")}
+          message={t("tasks.allHint")}
+          tasks={usual}
+          onApply={setTasks((stop) => !isWorked(stop))}
+          onClose={close}
+        />
+      )}
+      {open && (
+        <TasksDialog
+          title={open.store.name}
+          message={open.store.address}
+          tasks={open}
+          onApply={setTasks(({ key }) => key === open.key)}
+          onClose={onClose}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tool: { flexGrow: 1 } });

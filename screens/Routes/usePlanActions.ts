@@ -1,0 +1,111 @@
+import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
+import {
+  createRoute,
+  deleteRoute,
+  optimizeRoute,
+  publishRoute,
+  unpublishRoute,
+} from "@shelftrail/domain/api/routes";
+import { useState } from "react";
+import { errorMessage, toast } from "../../components";
+import { useConfirm, useServices, useTexts } from "../../hooks";
+import { bodyOf } from "./planForm";
+import type { PlanEditor } from "./usePlanForm";
+
+type Step = "save" | "optimize" | "publish" | "unpublish" | "delete";
+
+export type Optimized = ResponseOf<typeof optimizeRoute>;
+
+/** What can be done with the route in the planner. Each step first saves what was typed. */
+export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
+  const t = useTexts("routes");
+  const { api, queries } = useServices();
+  const confirm = useConfirm();
+  const [busy, setBusy] = useState<Step>();
+  const [failure, setFailure] = useState<string>();
+  const [tried, setTried] = useState(false);
+  const [optimized, setOptimized] = useState<Optimized>();
+  const valid = createRoute.body.safeParse(bodyOf(editor.form)).success;
+
+  async function run(step: Step, work: () => Promise<unknown>) {
+    if (busy) return;
+    setTried(true);
+    setFailure(undefined);
+    if (!valid && step !== "delete") return;
+    setBusy(step);
+    try {
+      await work();
+    } catch (error) {
+      if (!(await editor.reconcile(error).catch(() => false))) setFailure(errorMessage(error));
+    }
+    setBusy(undefined);
+  }
+
+  async function send(endpoint: typeof publishRoute | typeof unpublishRoute) {
+    const { id, version } = await editor.save();
+    return editor.adopt(await api.call(endpoint, { params: { id }, body: { version } }));
+  }
+
+  function agreeToPins() {
+    const names = editor.form.stops.flatMap(({ store }) => (store.pinConfirmed ? [] : store.name));
+    if (names.length === 0 || !valid) return true;
+    return confirm({
+      title: t("pins.title", { count: names.length }),
+      message: t("pins.message", { count: names.length, names: names.join(", ") }),
+      confirmLabel: t("pins.publish"),
+    });
+  }
+
+  const current = !editor.edited && optimized?.route.version === editor.route?.version;
+
+  return {
+    busy,
+    tried,
+    failure: tried && !valid ? t("common:failure.checkFields") : failure,
+    /** The last optimization, for as long as the route is as it left it. */
+    optimized: current ? optimized : undefined,
+
+    save: () =>
+      run("save", async () => {
+        const { status, promoterName: name } = await editor.save();
+        toast.success(status === "draft" ? t("draftSaved") : t("changesSent", { name }));
+      }),
+
+    optimize: (keepHours: boolean) =>
+      run("optimize", async () => {
+        const { id } = await editor.save();
+        const result = await api.call(optimizeRoute, { params: { id }, body: { keepHours } });
+        await editor.adopt(result.route);
+        setOptimized(result);
+      }),
+
+    publish: async () =>
+      (await agreeToPins()) &&
+      run("publish", async () => {
+        toast.success(t("published", { name: (await send(publishRoute)).promoterName }));
+      }),
+
+    unpublish: async (name: string) =>
+      (await confirm({
+        title: t("unpublish.title"),
+        message: t("unpublish.message", { name }),
+        confirmLabel: t("unpublish.action"),
+      })) && run("unpublish", () => send(unpublishRoute)),
+
+    async remove({ id, status, promoterName: name }: Optimized["route"]) {
+      const agreed = await confirm({
+        title: t("delete.title"),
+        message: status === "draft" ? t("delete.draft") : t("delete.published", { name }),
+        confirmLabel: t("common:delete"),
+        danger: true,
+      });
+      if (!agreed) return;
+      await run("delete", async () => {
+        await api.call(deleteRoute, { params: { id } });
+        toast.success(t("delete.done"));
+        onDeleted();
+        void queries.invalidate();
+      });
+    },
+  };
+}

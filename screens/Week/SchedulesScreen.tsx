@@ -1,0 +1,175 @@
+import { id } from "@shelftrail/domain/api/fields";
+import { deleteSchedule, listSchedules, type Schedule } from "@shelftrail/domain/api/schedules";
+import { nextOccurrence } from "@shelftrail/domain/rules/repeating";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Column,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  TwoColumnCard,
+  type TableColumn,
+} from "../../components";
+import PromoterField from "../../components/people/PromoterField";
+import TeamScopeSwitch from "../../components/TeamScopeSwitch";
+import {
+  useApiMutation,
+  useConfirm,
+  useFormat,
+  useIsWide,
+  usePagedQuery,
+  useTexts,
+  useToday,
+} from "../../hooks";
+import { useTeamScope } from "../../hooks/useTeamScope";
+import type { ScreenProps } from "../../types/navigation";
+import ScheduleDialog from "./ScheduleDialog";
+
+const PAGE_SIZE = 50;
+
+const storesOf = ({ stops }: Schedule) => stops.flatMap(({ storeName }) => storeName ?? []);
+
+export default function SchedulesScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"SchedulesScreen">) {
+  const t = useTexts("week");
+  const words = useTexts("routes");
+  const format = useFormat();
+  const confirm = useConfirm();
+  const today = useToday();
+  const wide = useIsWide();
+  const [editing, setEditing] = useState<Schedule>();
+
+  const scope = useTeamScope(params?.team);
+  const promoterId = id.safeParse(params?.promoterId).data;
+  const filter = promoterId ? { promoterId } : { supervisorId: scope.supervisorId };
+  const query = usePagedQuery(
+    listSchedules,
+    { query: { ...filter, limit: PAGE_SIZE } },
+    { enabled: scope.ready },
+  );
+  const removal = useApiMutation(deleteSchedule, { success: t("schedules.stopped") });
+
+  async function stopRepeating(schedule: Schedule) {
+    setEditing(undefined);
+    const agreed = await confirm({
+      title: t("schedules.stopQuestion"),
+      message: `${schedule.promoterName}, ${format.weekday(schedule.weekday)}. ${t("schedules.stopHint")}`,
+      confirmLabel: t("schedules.stop"),
+      danger: true,
+    });
+    if (agreed) removal.mutate({ params: { id: schedule.id }, query: { removeDrafts: true } });
+  }
+
+  const rhythmOf = ({ everyWeeks }: Schedule) => words("repeat.every", { count: everyWeeks });
+  function nextOf(schedule: Schedule) {
+    const next = nextOccurrence(schedule, today);
+    return next ? format.nearDay(next, "short") : t("schedules.ended");
+  }
+  const stopsOf = (schedule: Schedule) => (
+    <Column gap={2}>
+      <AppText variant="small">{t("common:stops", { count: storesOf(schedule).length })}</AppText>
+      <AppText variant="caption" muted numberOfLines={1}>
+        {storesOf(schedule).join(", ")}
+      </AppText>
+    </Column>
+  );
+
+  const columns: TableColumn<Schedule>[] = [
+    { title: t("common:role.promoter"), flex: 2, render: ({ promoterName }) => promoterName },
+    { title: t("schedules.weekday"), width: 84, render: ({ weekday }) => format.weekday(weekday) },
+    { title: t("schedules.rhythm"), flex: 1.2, render: rhythmOf },
+    { title: words("columns.stops"), flex: 3, render: stopsOf },
+    { title: t("schedules.next"), width: 76, render: nextOf },
+    {
+      title: "",
+      controls: true,
+      width: 48,
+      render: (schedule) => (
+        <IconButton
+          icon="repeat-off"
+          tone="neutral"
+          label={`${t("schedules.stop")}: ${schedule.promoterName}, ${format.weekday(schedule.weekday)}`}
+          onPress={() => stopRepeating(schedule)}
+        />
+      ),
+    },
+  ];
+
+  return (
+    <Screen
+      scroll={false}
+      title={t("common:sections.schedules")}
+      subtitle={t("schedules.subtitle")}
+    >
+      <Row wrap>
+        <TeamScopeSwitch
+          scope={scope}
+          onChange={(team) => navigation.setParams({ team, promoterId: undefined })}
+        />
+        {(promoterId !== undefined || query.items.length > 0) && (
+          <PromoterField
+            hideLabel
+            withInactive
+            label={t("common:role.promoter")}
+            placeholder={t("schedules.anyPromoter")}
+            value={promoterId}
+            onChange={(chosen) => navigation.setParams({ promoterId: chosen })}
+            onClear={() => navigation.setParams({ promoterId: undefined })}
+            style={wide ? styles.wideFilter : styles.filter}
+          />
+        )}
+      </Row>
+      <PagedList<Schedule>
+        query={query}
+        keyOf={(schedule) => schedule.id}
+        filtered={promoterId !== undefined}
+        columns={columns}
+        onPressItem={setEditing}
+        empty={{
+          icon: "repeat",
+          title: t("schedules.none"),
+          message: t("schedules.noneHint"),
+          action: {
+            label: t("schedules.openBoard"),
+            icon: "calendar-week",
+            onPress: () => navigation.navigate("WeekBoardScreen"),
+          },
+        }}
+        renderCard={(schedule) => (
+          <TwoColumnCard
+            onPress={() => setEditing(schedule)}
+            left={
+              <>
+                <AppText variant="heading">{format.weekday(schedule.weekday, "short")}</AppText>
+                <AppText variant="caption" muted centred>
+                  {rhythmOf(schedule)}
+                </AppText>
+              </>
+            }
+          >
+            <AppText variant="title">{schedule.promoterName}</AppText>
+            {stopsOf(schedule)}
+            <AppText
+              variant="caption"
+              tone="info"
+            >{`${t("schedules.next")}: ${nextOf(schedule)}`}</AppText>
+          </TwoColumnCard>
+        )}
+      />
+      {editing && (
+        <ScheduleDialog
+          schedule={editing}
+          onStop={() => stopRepeating(editing)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wideFilter: { width: 300 }, filter: { width: "100%" } });

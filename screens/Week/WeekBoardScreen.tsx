@@ -1,0 +1,108 @@
+import { day } from "@shelftrail/domain/api/fields";
+import { getBoard, getWeekSummary, type BoardRow } from "@shelftrail/domain/api/week";
+import { mondayOf } from "@shelftrail/domain/rules/dates";
+import { holdsDay } from "@shelftrail/domain/rules/repeating";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { DateStepper, Row, Screen, SearchBox, type Action } from "../../components";
+import TeamScopeSwitch from "../../components/TeamScopeSwitch";
+import { useApiQuery, useIsWide, usePagedQuery, useTexts, useToday } from "../../hooks";
+import { useTeamScope } from "../../hooks/useTeamScope";
+import type { ScreenProps } from "../../types/navigation";
+import Board from "./Board";
+import DayDialog from "./DayDialog";
+import { useWeekActions } from "./useWeekActions";
+import WeekTotals from "./WeekTotals";
+
+const PAGE_SIZE = 40;
+
+export default function WeekBoardScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"WeekBoardScreen">) {
+  const t = useTexts("week");
+  const today = useToday();
+  const wide = useIsWide();
+  const [opened, setOpened] = useState<{ routeId: string; name: string }>();
+
+  const scope = useTeamScope(params?.team);
+  const from = mondayOf(day.safeParse(params?.from).data ?? today);
+  const week = { from, supervisorId: scope.supervisorId };
+  const options = { enabled: scope.ready, keepPrevious: false };
+  const board = usePagedQuery(
+    getBoard,
+    { query: { ...week, q: params?.q, limit: PAGE_SIZE } },
+    options,
+  );
+  const summary = useApiQuery(getWeekSummary, { query: week }, options).data;
+  const actions = useWeekActions(week, summary);
+  const nobody = board.data !== undefined && board.items.length === 0 && !params?.q;
+
+  function openDay({ id: promoterId, name, days, absences }: BoardRow, date: string) {
+    const planned = days.find((each) => each.date === date);
+    if (planned) setOpened({ routeId: planned.id, name });
+    else if (absences.some((absence) => holdsDay(absence, date)))
+      navigation.navigate("AbsenceScreen");
+    else navigation.navigate("RoutePlannerScreen", { promoterId, date });
+  }
+
+  const absence: Action = {
+    label: t("absence.record"),
+    icon: "account-clock-outline",
+    onPress: () => navigation.navigate("AbsenceScreen"),
+  };
+  // What was started from the menu shows its progress on the main button.
+  const running = [actions.copy, ...(wide ? [] : [actions.optimize])].find(({ busy }) => busy);
+  const filters = (
+    <>
+      <TeamScopeSwitch scope={scope} onChange={(team) => navigation.setParams({ team })} />
+      {(wide || board.hasNextPage || params?.q !== undefined) && (
+        <SearchBox
+          label={t("search")}
+          value={params?.q}
+          onChange={(q) => navigation.setParams({ q: q || undefined })}
+          style={wide && styles.search}
+        />
+      )}
+    </>
+  );
+  const totals = summary && !nobody && (
+    <WeekTotals from={from} summary={summary} copy={actions.copy} />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t("common:sections.week")}
+      mainAction={!nobody && (running ?? actions.publish)}
+      actions={wide && !nobody ? [absence, actions.optimize] : []}
+      menu={
+        nobody ? [] : [!wide && actions.optimize, actions.copy, actions.repeat, !wide && absence]
+      }
+    >
+      <Row wrap>
+        <DateStepper week value={from} onChange={(next) => navigation.setParams({ from: next })} />
+        {wide && !nobody && filters}
+      </Row>
+      {wide && totals}
+      <Board
+        from={from}
+        query={board}
+        filtered={Boolean(params?.q)}
+        onOpenDay={openDay}
+        header={
+          wide || nobody ? undefined : (
+            <>
+              {filters}
+              {totals}
+            </>
+          )
+        }
+      />
+      {opened && <DayDialog {...opened} onClose={() => setOpened(undefined)} />}
+      {actions.dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flexBasis: 200, flexGrow: 1 } });

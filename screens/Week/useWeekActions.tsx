@@ -1,0 +1,102 @@
+import {
+  copyLastWeek,
+  optimizeWeek,
+  publishWeek,
+  repeatWeek,
+  type Week,
+  type WeekSummary,
+} from "@shelftrail/domain/api/week";
+import { addDays } from "@shelftrail/domain/rules/dates";
+import { useState } from "react";
+import { ResultDialog, toast, type Action } from "../../components";
+import { useApiMutation, useConfirm, useTexts, useToday } from "../../hooks";
+import BeforeAfter from "../Routes/BeforeAfter";
+import RepeatDialog from "../Routes/RepeatDialog";
+import PublishedDialog from "./PublishedDialog";
+
+/** What can be done with a whole week, and the dialog that one of those has opened. */
+export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
+  const t = useTexts("week");
+  const confirm = useConfirm();
+  const over = addDays(week.from, 6) < useToday();
+  const [repeating, setRepeating] = useState(false);
+  const { routes = 0, drafts = 0, overloaded = 0 } = summary ?? {};
+
+  const copying = useApiMutation(copyLastWeek, {
+    onSuccess({ created, skipped }) {
+      if (created === 0) toast.info(t("copy.nothing"));
+      else toast.success(t(skipped > 0 ? "copy.partly" : "copy.done", { count: created }));
+    },
+  });
+  const optimizing = useApiMutation(optimizeWeek);
+  const publishing = useApiMutation(publishWeek);
+  const repeat = useApiMutation(repeatWeek);
+
+  async function publish() {
+    const warning = overloaded > 0 ? ` ${t("publish.overloaded", { count: overloaded })}` : "";
+    const agreed = await confirm({
+      title: t("publish.question", { count: drafts }),
+      message: t("publish.hint") + warning,
+      confirmLabel: t("publish.confirm"),
+    });
+    if (agreed) publishing.mutate({ body: week });
+  }
+
+  const actions = {
+    copy: {
+      label: t("copy.action"),
+      icon: "content-copy",
+      busy: copying.isPending,
+      disabled: over || !summary?.lastWeekPlanned,
+      onPress: () => copying.mutate({ body: week }),
+    },
+    optimize: {
+      label: optimizing.isPending ? t("optimize.started", { count: drafts }) : t("optimize.action"),
+      icon: "auto-fix",
+      busy: optimizing.isPending,
+      disabled: drafts === 0,
+      onPress: () => optimizing.mutate({ body: week }),
+    },
+    publish: {
+      label: t("publish.action"),
+      icon: "send-outline",
+      busy: publishing.isPending,
+      disabled: drafts === 0 || optimizing.isPending,
+      onPress: publish,
+    },
+    repeat: {
+      label: t("repeat.action"),
+      icon: "repeat",
+      disabled: routes === 0,
+      onPress: () => setRepeating(true),
+    },
+  } satisfies Record<string, Action>;
+
+  const dialog = (
+    <>
+      {optimizing.data && (
+        <ResultDialog
+          title={t("optimize.done", { count: optimizing.data.routes })}
+          message={
+            optimizing.data.reordered > 0
+              ? t("optimize.reordered", { count: optimizing.data.reordered })
+              : t("optimize.unchanged")
+          }
+          onClose={optimizing.reset}
+        >
+          <BeforeAfter {...optimizing.data} />
+        </ResultDialog>
+      )}
+      {publishing.data && <PublishedDialog result={publishing.data} onClose={publishing.reset} />}
+      {repeating && (
+        <RepeatDialog
+          title={t("repeat.action")}
+          message={t("repeat.message", { count: routes })}
+          repeat={(everyWeeks) => repeat.mutateAsync({ body: { ...week, everyWeeks } })}
+          onClose={() => setRepeating(false)}
+        />
+      )}
+    </>
+  );
+  return { ...actions, dialog };
+}

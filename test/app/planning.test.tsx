@@ -1,0 +1,195 @@
+import { describe, expect, test } from "@jest/globals";
+import { createAbsence, listAbsences } from "@shelftrail/domain/api/absences";
+import { getRoute, listRoutes, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
+import { deleteSchedule, listSchedules, repeatRoutes } from "@shelftrail/domain/api/schedules";
+import { listUsers } from "@shelftrail/domain/api/users";
+import { getBoard } from "@shelftrail/domain/api/week";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { formOf, mergePlans } from "../../screens/Routes/planForm";
+import { aUser, COMPANY, renderApp } from "./support/renderApp";
+
+const MONDAY = "2099-01-05";
+const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
+const pageOf = (...items) => ({ items, nextCursor: null });
+const nulls = (names) => Object.fromEntries(names.split(" ").map((name) => [name, null]));
+
+const ana = aUser("promoter", { id: idOf(1), name: "Ana Teixeira" });
+const own = { companyId: COMPANY.id, promoterId: ana.id, promoterName: ana.name };
+const stores = [
+  { name: "Aurora", hours: "Mo-Fr 09:00-18:00" },
+  { name: "Bandeira", hours: "Sa 08:00-12:00" },
+  { name: "Cristal", pinConfirmed: false },
+  { name: "Dourado" },
+].map((fields, index) => ({
+  ...nulls("code chain hours"),
+  id: idOf(10 + index),
+  companyId: COMPANY.id,
+  address: "Rua Augusta, 100",
+  lat: -23.56 + index / 100,
+  lon: -46.65,
+  pinConfirmed: true,
+  radiusM: 150,
+  active: true,
+  ...fields,
+}));
+
+/** A route through the stores with these initials; `changes` are by initial. */
+const routeThrough = (initials, changes = {}) => ({
+  ...own,
+  id: idOf(2),
+  date: MONDAY,
+  status: "draft",
+  startLat: 0,
+  startLon: 0,
+  customStart: false,
+  startTime: "08:00",
+  plannedKm: 2.2,
+  plannedMin: 99,
+  closedStops: 1,
+  pastShiftStops: 0,
+  version: 1,
+  promoter: ana,
+  stores,
+  visits: [...initials].map((initial, index) => {
+    const store = stores.find(({ name }) => name[0] === initial);
+    return {
+      ...nulls(
+        "checkInAt checkInLat checkInLon checkInAccuracyM checkInDistM checkOutAt skippedAt",
+      ),
+      ...nulls("skipReason checkInReceivedAt endReceivedAt plannedArrival"),
+      id: idOf(initial.charCodeAt(0)),
+      routeId: idOf(2),
+      promoterId: ana.id,
+      date: MONDAY,
+      storeId: store.id,
+      storeName: store.name,
+      seq: index + 1,
+      plannedMin: 30,
+      templateIds: [],
+      status: "pending",
+      cancelled: false,
+      outsideRadius: false,
+      flags: [],
+      revision: 1,
+      ...changes[initial],
+    };
+  }),
+});
+const route = routeThrough("ABC");
+
+const open = (path, ...answers) =>
+  renderApp({
+    role: "supervisor",
+    path,
+    answers: [
+      [listUsers, pageOf()],
+      [listRoutes, pageOf(route)],
+      [getRoute, route],
+      [listAbsences, pageOf()],
+      ...answers,
+    ],
+  });
+const press = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
+
+test("a route opens in the planner, which shows what does not fit and publishes an edit", async () => {
+  const edited = { ...routeThrough("AC"), version: 2 };
+  const { server } = await open(
+    "routes",
+    [updateRoute, edited],
+    [publishRoute, { ...edited, status: "published" }],
+  );
+  await press("Aurora, Bandeira, Cristal");
+  await screen.findByText("Waits 1 h, opens at 09:00");
+  expect(screen.getByText("Stop 2 would be closed.")).toBeTruthy();
+
+  fireEvent.press(screen.getByLabelText("More actions: Bandeira"));
+  await press("Remove");
+  expect(screen.queryByText("Stop 2 would be closed.")).toBeNull();
+  await press("Publish");
+  await screen.findByText(/The pin of Cristal is only a guess/);
+  await press("Publish anyway");
+  await screen.findByText("Published. Ana Teixeira will be notified.");
+  expect(server.sentTo(updateRoute)[0].body).toMatchObject({
+    version: 1,
+    stops: edited.visits.map(({ id }) => ({ id })),
+  });
+  expect(server.sentTo(publishRoute)[0].body).toEqual({ version: 2 });
+});
+
+test("a day on the week board is made to repeat", async () => {
+  const { server } = await open(
+    `week?from=${MONDAY}`,
+    [getBoard, pageOf({ ...ana, days: [{ ...route, stops: 3 }], absences: [] })],
+    [repeatRoutes, { schedules: 1, created: 1 }],
+  );
+  fireEvent.press(await screen.findByLabelText(/^Ana Teixeira, Mon.*3 stops.*Store closed/));
+  await press("Repeat this day");
+  await press("Every 2 weeks");
+  await screen.findByText("This day now repeats");
+  expect(server.sentTo(repeatRoutes)[0].body).toEqual({ routeIds: [route.id], everyWeeks: 2 });
+});
+
+test("a repeating day shows its next dates, and can be stopped", async () => {
+  const rhythm = {
+    weekday: 1,
+    everyWeeks: 2,
+    startsOn: MONDAY,
+    ...nulls("endsOn startLat startLon startTime"),
+  };
+  const { server } = await open(
+    "schedules",
+    [listSchedules, pageOf({ ...own, ...rhythm, id: idOf(3), stops: route.visits })],
+    [deleteSchedule, null],
+  );
+  await press("Ana Teixeira");
+  await screen.findByText("Next: Jan 5, Jan 19, Feb 2");
+  await press("Stop repeating");
+  await screen.findByText("Stop repeating this day?");
+  await press("Stop repeating");
+  await screen.findByText("This day no longer repeats");
+  expect(server.sentTo(deleteSchedule)).toMatchObject([{ query: { removeDrafts: true } }]);
+});
+
+test("an absence that nobody covers names the stops that are left", async () => {
+  const days = { from: MONDAY, to: MONDAY, coverId: null };
+  const unplaced = [
+    { routeId: route.id, date: MONDAY, storeId: stores[0].id, storeName: "Aurora" },
+  ];
+  const { server } = await open(`absence?promoterId=${ana.id}&from=${MONDAY}`, [
+    createAbsence,
+    { ...own, ...days, id: idOf(4), coverName: null, moved: 0, unplaced },
+  ]);
+  await screen.findByText("Mon, Jan 5 · 3 stops");
+  await press("Save absence");
+  await screen.findByText("1 stop still needs someone");
+  expect(server.sentTo(createAbsence)[0].body).toEqual({ promoterId: ana.id, ...days });
+});
+
+describe("laying my edits over someone else's", () => {
+  const merge = (mine, theirs, mayReorder = true) =>
+    mergePlans(formOf(route), formOf(mine), formOf(theirs), { mayReorder });
+  const initialsOf = ({ stops }) => stops.map(({ store }) => store.name[0]).join("");
+
+  test.each([
+    ["ADBC", "AB", "ADB"],
+    ["CBA", "ABCD", "CBAD"],
+    ["BC", "CBA", "CB"],
+    ["ABCD", "ABCD", "ABCD"],
+  ])("my %s and their %s give %s", (mine, theirs, merged) => {
+    expect(initialsOf(merge(routeThrough(mine), routeThrough(theirs)))).toBe(merged);
+  });
+
+  test("each keeps the fields that they changed, even of a stop that the other removed", () => {
+    const mine = routeThrough("ABC", { A: { plannedMin: 50 }, C: { plannedMin: 70 } });
+    const theirs = { ...routeThrough("AB", { A: { templateIds: [idOf(5)] } }), startTime: "09:00" };
+    expect(merge(mine, theirs)).toMatchObject({
+      startTime: "09:00",
+      stops: [{ plannedMin: 50, templateIds: [idOf(5)] }, {}, { plannedMin: 70, id: undefined }],
+    });
+  });
+
+  test("a worked stop comes back, and a published route keeps its order", () => {
+    const theirs = routeThrough("ABC", { A: { status: "checked_in" } });
+    expect(initialsOf(merge(routeThrough("CB"), theirs, false))).toBe("ABC");
+  });
+});
