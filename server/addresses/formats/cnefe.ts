@@ -16,10 +16,12 @@ export const cnefe: CsvFormat = {
     const municipalities = brazilianMunicipalities(await readDivisions("admin2"));
     const byCode = new Map(municipalities.map((each) => [each.ibgeCode, each]));
     return (cell) => {
-      if (VAGUE_LEVELS.includes(cell("NV_GEO_COORD"))) return null;
-      const municipality = byCode.get(cell("COD_MUNICIPIO"));
+      // A spreadsheet takes codes for numbers, and may add separators or a ".0".
+      const code = (title: string) => cell(title).replace(/[.,]00?$|\D/g, "");
+      if (VAGUE_LEVELS.includes(code("NV_GEO_COORD"))) return null;
+      const municipality = byCode.get(code("COD_MUNICIPIO"));
       const street = ["NOM_TIPO_SEGLOGR", "NOM_TITULO_SEGLOGR", "NOM_SEGLOGR"].map(cell);
-      const isShop = cell("COD_ESPECIE") === OTHER_ESTABLISHMENT;
+      const isShop = code("COD_ESPECIE") === OTHER_ESTABLISHMENT;
       return {
         lat: cell("LATITUDE"),
         lon: cell("LONGITUDE"),
@@ -29,7 +31,7 @@ export const cnefe: CsvFormat = {
         district: readableCase(cell("DSC_LOCALIDADE")),
         city: municipality?.name ?? "",
         region: municipality?.state ?? "",
-        postcode: cell("CEP") && cell("CEP").padStart(POSTCODE_DIGITS, "0"),
+        postcode: code("CEP") && code("CEP").padStart(POSTCODE_DIGITS, "0"),
       };
     };
   },

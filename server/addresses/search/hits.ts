@@ -17,13 +17,15 @@ export interface RankedHit extends AddressHit {
 
 const MOST_HITS = 8;
 const MOST_LOCATED = 16;
-const OTHER_DISTRICT_COST = 0.1;
-
-/** What it costs to give up on the street and take the town. */
-const TOWN_INSTEAD_COST = 1.6;
-const TOWN_INSTEAD_WORD_COST = 0.15;
-const CLOSE_RIVAL_COST = 0.1;
-const OUT_OF_THE_RUNNING_COST = 1.5;
+const COST = {
+  otherDistrict: 0.1,
+  // Giving up on the street and taking the town, and each word of a long address given up with it.
+  townInstead: 1.6,
+  wordGivenUp: 0.15,
+  // Margins over another hit.
+  closeRival: 0.1,
+  outOfTheRunning: 1.5,
+};
 const SAME_PLACE_M = 150;
 
 const joined = (parts: readonly (string | undefined)[]) => parts.filter(Boolean).join(", ");
@@ -91,7 +93,7 @@ export async function placeHits(pool: pg.Pool, matches: readonly Match[]): Promi
       cost:
         match.cost +
         spot.cost +
-        (votes[spot.district] < Math.max(...votes) ? OTHER_DISTRICT_COST : 0),
+        (votes[spot.district] < Math.max(...votes) ? COST.otherDistrict : 0),
       name: keyOf(wordsOfName(match.place.shop || match.place.street)),
       match,
     }));
@@ -105,8 +107,7 @@ export const townHits = (mentions: readonly TownMention[], typed: string): Ranke
     lat: town.lat,
     lon: town.lon,
     precision: "town",
-    cost:
-      cost + (alone ? 0 : TOWN_INSTEAD_COST + TOWN_INSTEAD_WORD_COST * Math.max(0, name[0].at - 4)),
+    cost: cost + (alone ? 0 : COST.townInstead + COST.wordGivenUp * Math.max(0, name[0].at - 4)),
     name: town.name,
   }));
 
@@ -120,11 +121,11 @@ export function shortlist(hits: readonly RankedHit[]): AddressHit[] {
     (hit.name === earlier.name && isClose(hit, earlier)) ||
     (hit.label === earlier.label && hit.precision !== "exact");
   const hasRival = (hit: RankedHit) =>
-    ranked.some((other) => other.cost < hit.cost + CLOSE_RIVAL_COST && !isClose(hit, other));
+    ranked.some((other) => other.cost < hit.cost + COST.closeRival && !isClose(hit, other));
 
   const kept: RankedHit[] = [];
   for (const hit of ranked) {
-    if (kept.length === MOST_HITS || hit.cost > ranked[0].cost + OUT_OF_THE_RUNNING_COST) break;
+    if (kept.length === MOST_HITS || hit.cost > ranked[0].cost + COST.outOfTheRunning) break;
     if (!kept.some((earlier) => repeats(hit, earlier))) kept.push(hit);
   }
   return kept.map((hit) => ({
