@@ -10,6 +10,8 @@ const FIRST_PRICE_AN_HOUR = 3;
 /** The price rises while the order is late and falls while it is not, to keep it near the edge. */
 const PRICE_RISE = 1.03;
 const PRICE_FALL = 1 / 1.01;
+/** The search ends early once so many rounds have each found the same best order. */
+const ENOUGH_AGREEING = 8;
 const EVERY_STOP = -1;
 
 /**
@@ -24,12 +26,16 @@ export function improveOrder(
 ): number[] {
   if (first.length < 2) return first;
   const search = new Search(day, first);
-  for (let round = 0; round < rounds; round++) search.anneal(round, steps);
+  for (let round = 0, agreeing = 0; round < rounds && agreeing < ENOUGH_AGREEING; round++) {
+    const known = search.bestCost;
+    const found = search.anneal(round, steps);
+    if (found <= known) agreeing = found < known ? 1 : agreeing + 1;
+  }
   return search.best;
 }
 
 class Search {
-  private bestCost: number;
+  bestCost: number;
   private readonly averageLeg: number;
   private readonly random = new Random();
   private readonly draft: DraftOrder;
@@ -45,7 +51,8 @@ class Search {
     this.ruin = new Ruin(day, this.random);
   }
 
-  anneal(round: number, steps: number): void {
+  /** Gives the cost of the best order that this round found. */
+  anneal(round: number, steps: number): number {
     const { draft, random, averageLeg } = this;
     const current = { order: Int32Array.from(this.best), baseCost: Infinity, secondsLate: 0 };
     const trial = current.order.slice();
@@ -53,6 +60,7 @@ class Search {
     draft.strict = this.bestCost >= CLOSED_COST && round % 3 > 0;
     draft.price = draft.strict ? CLOSED_COST : (FIRST_PRICE_AN_HOUR * averageLeg) / 3600;
     const cooling = (COLD / HOT) ** (1 / steps);
+    let found = Infinity;
     let temperature = HOT * averageLeg;
 
     for (let step = 0; step < steps; step++, temperature *= cooling) {
@@ -62,15 +70,20 @@ class Search {
       trial.set(current.order);
       const out = step === 0 && round > 0 ? EVERY_STOP : this.ruin.strike(trial);
       if (!this.recreate(draft.load(trial, out), limit)) continue;
-      if (draft.secondsLate === 0 && draft.baseCost < this.bestCost) {
-        this.best = [...draft.stops];
-        this.bestCost = costOf(this.day, this.best);
-      }
+      if (draft.secondsLate === 0 && draft.baseCost < found) found = Math.min(found, this.judge());
       if (draft.cost >= limit) continue;
       current.order.set(draft.stops);
       current.baseCost = draft.baseCost;
       current.secondsLate = draft.secondsLate;
     }
+    return found;
+  }
+
+  /** Gives the draft's true cost, and keeps it if it is the best so far. */
+  private judge(): number {
+    const cost = costOf(this.day, this.draft.stops);
+    if (cost < this.bestCost) [this.best, this.bestCost] = [[...this.draft.stops], cost];
+    return cost;
   }
 
   /** Puts stops back in random order, and gives up once the cost has passed the limit. */

@@ -89,5 +89,9 @@ export class Ruin {
 }
 
 function reverse(order: Int32Array, first: number, last: number): void {
-  order.subarray(first, last + 1).reverse();
+  for (; first < last; first++, last--) {
+    const stop = order[first];
+    order[first] = order[last];
+    order[last] = stop;
+  }
 }

@@ -1,9 +1,10 @@
-import { ANY_TIME } from "../openings";
 import { nearestNeighbour, type DayMatrix } from "./dayMatrix";
 import { exactOrder } from "./exactOrder";
 import { improveOrder } from "./improveOrder";
 
 export const EXACT_UP_TO = 12;
+const MOST_ROUNDS = 24;
+const STEPS_A_STOP = 12;
 
 /** The stops in the order that meets the fewest closed stores, and the shortest of those. */
 export function solveDay(day: DayMatrix): number[] {
@@ -12,6 +13,5 @@ export function solveDay(day: DayMatrix): number[] {
   // A good order to beat spares the exact search most of its work.
   if (stops <= EXACT_UP_TO) return exactOrder(day, improveOrder(day, first, 2, 5 * stops));
   // Effort is counted in steps, never in time, so that a busy machine gives the same order.
-  const hasHours = day.openings.some((openings) => openings !== ANY_TIME);
-  return improveOrder(day, first, Math.round(stops / 2), (hasHours ? 16 : 8) * stops);
+  return improveOrder(day, first, MOST_ROUNDS, STEPS_A_STOP * stops);
 }
