@@ -1,0 +1,45 @@
+import { pointOf } from "@shelftrail/domain/rules/routePlan";
+import { useMemo } from "react";
+import { routeColor, TrailMap } from "../../components/map";
+import { sharedStyles } from "../../constants/styles";
+import { useTexts } from "../../hooks";
+import type { MapStop } from "../../types/map";
+import type { StoresById, TeamView, Workload } from "./types";
+
+/** The whole team has a colour for each promoter, and one promoter has a colour for each day. */
+function drawingOf(workloads: Workload[], stores: StoresById, colorByDay: boolean) {
+  const routes = workloads.flatMap(({ id, homeLat, homeLon, color, routes: days }) =>
+    days.map(({ date, storeIds }, day) => {
+      const visited = storeIds.flatMap((storeId) => stores.get(storeId) ?? []);
+      const points = [pointOf(homeLat, homeLon) ?? [], visited].flat();
+      return { id: `${id} ${date}`, color: colorByDay ? routeColor(day) : color, points, visited };
+    }),
+  );
+  // A store is marked once, as the stop of its first visit.
+  const stops = new Map<string, MapStop>();
+  for (const { id, color, visited } of routes) {
+    for (const [index, { storeId, lat, lon, name }] of visited.entries()) {
+      if (stops.has(storeId)) continue;
+      stops.set(storeId, { id: `${id} ${index}`, lat, lon, number: index + 1, label: name, color });
+    }
+  }
+  return { routes, stops: [...stops.values()] };
+}
+
+export default function ProposalMap({ workloads, chosen, stores, onChoose }: TeamView) {
+  const t = useTexts("proposals");
+  const drawing = useMemo(
+    () => drawingOf(chosen ? [chosen] : workloads, stores, Boolean(chosen)),
+    [workloads, chosen, stores],
+  );
+  return (
+    <TrailMap
+      {...drawing}
+      label={t("result.map")}
+      style={sharedStyles.fill}
+      start={pointOf(chosen?.homeLat, chosen?.homeLon)}
+      fitKey={drawing.routes.map(({ id }) => id).join()}
+      onPress={(stopId) => onChoose(workloads.find(({ id }) => stopId.startsWith(id))?.id)}
+    />
+  );
+}

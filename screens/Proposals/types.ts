@@ -1,0 +1,18 @@
+import type { ProposalRequest, ProposedRoute } from "@shelftrail/domain/api/proposals";
+
+export type NamedNeed = ProposalRequest["needs"][number];
+export type StoresById = ReadonlyMap<string, NamedNeed>;
+
+/** A promoter with their proposed routes. */
+export type Workload = ProposalRequest["promoters"][number] & {
+  color: string;
+  routes: ProposedRoute[];
+};
+
+/** What the map and the list beside it both show. */
+export interface TeamView {
+  workloads: Workload[];
+  chosen?: Workload;
+  stores: StoresById;
+  onChoose(promoterId?: string): void;
+}

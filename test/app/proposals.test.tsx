@@ -1,0 +1,80 @@
+import { expect, test } from "@jest/globals";
+import {
+  createProposal,
+  discardProposal,
+  getProposal,
+  getProposalRequest,
+  listProposals,
+} from "@shelftrail/domain/api/proposals";
+import { listTemplates } from "@shelftrail/domain/api/templates";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderApp } from "./support/renderApp";
+
+const [id, ana, bruno, storeId] = [1, 2, 3, 4].map(
+  (n) => `00000000-0000-4000-8000-00000000000${n}`,
+);
+const range = { from: "2099-03-16", to: "2099-03-22" };
+const need = { storeId, times: 2, plannedMin: 45, templateIds: [] };
+const request = {
+  ...range,
+  balance: false,
+  promoters: [
+    { id: ana, name: "Ana Souza", homeLat: -23.5, homeLon: -46.6 },
+    { id: bruno, name: "Bruno Lima", homeLat: null, homeLon: null },
+  ],
+  needs: [{ ...need, name: "Mercado Sol", lat: -23.56, lon: -46.65 }],
+};
+const running = {
+  id,
+  ...range,
+  status: "running",
+  progress: 0.4,
+  promoterCount: 2,
+  storeCount: 1,
+  createdAt: "2026-03-11T13:00:00.000Z",
+  acceptedAt: null,
+  acceptance: null,
+  routes: [],
+  unplaced: [],
+  alreadyPlanned: 0,
+};
+const done = {
+  ...running,
+  status: "done",
+  routes: [
+    { promoterId: ana, date: range.from, storeIds: [storeId], plannedKm: 8.4, plannedMin: 65 },
+  ],
+  unplaced: [{ storeId, visits: 1, cause: "shifts_full", reason: "Every day is full." }],
+};
+const nothing = { items: [], nextCursor: null };
+
+test("cancelling keeps the choices, and planning again shows workloads and what does not fit", async () => {
+  let proposal = running;
+  const { server } = await renderApp({
+    role: "supervisor",
+    path: `team-planner/${id}`,
+    answers: [
+      [getProposal, () => proposal],
+      [getProposalRequest, request],
+      [discardProposal, () => undefined],
+      [createProposal, () => (proposal = done)],
+      [listProposals, nothing],
+      [listTemplates, nothing],
+    ],
+  });
+  await screen.findByText("40%");
+  fireEvent.press(screen.getByText("Cancel planning"));
+  await screen.findByText("Mercado Sol");
+  fireEvent.press(screen.getByText("Plan routes"));
+
+  await screen.findByText("1 visit does not fit");
+  expect(server.sentTo(createProposal)[0].body).toEqual({
+    ...range,
+    balance: false,
+    promoterIds: [ana, bruno],
+    needs: [need],
+  });
+  fireEvent.press(screen.getByText("Ana Souza"));
+  await screen.findByText("1. Mercado Sol");
+  expect(screen.getByText("No new routes")).toBeTruthy();
+});

@@ -1,0 +1,80 @@
+import { acceptProposal, createProposal } from "@shelftrail/domain/api/proposals";
+import { afterAll, beforeAll, test } from "vitest";
+import { Random } from "../../server/solver/random";
+import { AVENIDA_PAULISTA } from "../support/agency";
+import { startSite } from "../support/browser";
+import { photograph } from "../support/photograph";
+import { idsOf, stopsAt } from "../support/planning";
+
+const NAMES = ["Ana Souza", "Bruno Lima", "Maria Aparecida dos Santos Albuquerque", "Diego Rocha"];
+const CHAINS = ["Mercado Sol", "Supermercados Boa Compra", "Atacadão do Vale", "Drogaria Ipê"];
+const DISTRICTS = [
+  "Pinheiros",
+  "Vila Mariana",
+  "Mooca",
+  "Santana",
+  "Lapa",
+  "Jardim Anália Franco",
+  "Saúde",
+  "Brás",
+];
+
+let site, user, promoters, ready, accepted, running;
+beforeAll(async () => {
+  site = await startSite();
+  const agency = await site.server.agency();
+  const random = new Random();
+  const near = (degrees) => degrees + (random.fraction() - 0.5) / 8;
+  const { lat, lon } = AVENIDA_PAULISTA;
+  user = await agency.user("supervisor", { name: "Helena Prado" });
+  promoters = await Promise.all(
+    NAMES.map((name) => agency.user("promoter", { name, homeLat: near(lat), homeLon: near(lon) })),
+  );
+  const stores = await Promise.all(
+    CHAINS.flatMap((chain) => DISTRICTS.map((district) => `${chain} ${district}`)).map(
+      (name, index) =>
+        agency.store({
+          name,
+          lat: near(lat),
+          lon: near(lon),
+          hours: index % 13 ? null : "Su 08:00-13:00",
+        }),
+    ),
+  );
+  const needs = stopsAt(stores, {
+    times: 2,
+    plannedMin: 75,
+    templateIds: [(await agency.template()).id],
+  });
+  const propose = (from, to) =>
+    user.call(createProposal, { body: { from, to, promoterIds: idsOf(promoters), needs } });
+  accepted = await propose("2026-03-16", "2026-03-22");
+  ready = await propose("2026-03-23", "2026-03-29");
+  running = await propose("2026-03-30", "2026-04-05");
+  await site.server.jobsDone();
+  await site.server.jobsDone({ hurry: true });
+  await user.call(acceptProposal, { params: accepted });
+  await site.server.sql("update proposals set status = 'running', progress = 0.42 where id = $1", [
+    running.id,
+  ]);
+});
+afterAll(() => site.stop());
+
+const shoot = (name, path, options = {}) =>
+  photograph(site, `team-planner-${name}`, {
+    user,
+    path: `team-planner/${path}`,
+    states: ["full"],
+    ...options,
+  });
+
+test("a new proposal", () => shoot("new", ""));
+test("progress", () => shoot("running", running.id));
+test("a proposal", () =>
+  shoot("ready", ready.id, { states: ["loading", "failing", "full", "offline"] }));
+test("one promoter, accepted", () =>
+  shoot("accepted", `${accepted.id}?promoterId=${promoters[0].id}`));
+test("its choices", () =>
+  shoot("choices", ready.id, {
+    act: (page) => page.getByRole("button", { name: /Change choices|Mudar escolhas/ }).click(),
+  }));
