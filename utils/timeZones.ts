@@ -1,4 +1,4 @@
-import { rawTimeZones } from "@vvo/tzdb";
+import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 
 function isKnown(timeZone: string) {
   try {
@@ -8,7 +8,7 @@ function isKnown(timeZone: string) {
   }
 }
 
-const zoneNamed = (name: string) => rawTimeZones.find(({ group }) => group.includes(name));
+const zoneNamed = (name: string) => rawTimeZones.find((zone) => zone.name === name) ?? rawTimeZones.find(({ group }) => group.includes(name));
 
 const usable = new Map<string, string>();
 
@@ -43,15 +43,17 @@ const plain = (text: string) =>
 /** The list names places in English, and Brazilians look for their own by these. */
 const LOCAL_NAMES: Record<string, string> = { BR: "Brasil", PT: "Lisboa" };
 
-/** The zones whose name, country or cities hold every word, with the `chosen` one first. */
+/** The zones whose name, country or cities hold every word: first the `chosen` one and its country's. */
 export function findZones(search: string, chosen?: string | null) {
   const words = plain(search).split(/\s+/);
+  const home = zoneNamed(chosen ?? "");
+  const nearness = (zone: RawTimeZone) => Number(zone === home) + Number(zone.countryCode === home?.countryCode);
   return rawTimeZones
     .filter(({ name, rawFormat, countryName, countryCode }) => {
       const text = plain([name, rawFormat, countryName, LOCAL_NAMES[countryCode]].join(" "));
       return words.every((word) => text.includes(word));
     })
-    .sort((a, b) => Number(b.name === chosen) - Number(a.name === chosen))
+    .sort((a, b) => nearness(b) - nearness(a))
     .map(({ name, countryName, mainCities }) => ({
       name,
       places: `${countryName} · ${mainCities.slice(0, 3).join(", ")}`,

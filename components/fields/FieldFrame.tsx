@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import AppText from "../basics/AppText";
@@ -15,6 +16,8 @@ export interface FieldLook {
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+export const boxStyleOf = ({ error, disabled }: FieldLook) => [sharedStyles.input, Boolean(error) && sharedStyles.inputInvalid, disabled && sharedStyles.inputDisabled];
 
 /** A control with its label above and its hint or error below. */
 export default function FieldFrame({

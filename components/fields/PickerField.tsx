@@ -7,7 +7,7 @@ import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
-import FieldFrame, { type FieldLook } from "./FieldFrame";
+import FieldFrame, { boxStyleOf, type FieldLook } from "./FieldFrame";
 
 interface Props extends FieldLook, PropsWithChildren {
   text?: string | null;
@@ -33,12 +33,7 @@ export default function PickerField({
   return (
     <FieldFrame {...look}>
       <View
-        style={[
-          sharedStyles.input,
-          styles.box,
-          Boolean(look.error) && sharedStyles.inputInvalid,
-          look.disabled && sharedStyles.inputDisabled,
-        ]}
+        style={[boxStyleOf(look), styles.box]}
       >
         <View style={styles.controls}>
           <Touchable

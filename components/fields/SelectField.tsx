@@ -9,7 +9,7 @@ import type { Option } from "../../types/ui";
 import Icon from "../basics/Icon";
 import Dialog from "../overlays/Dialog";
 import Bound, { type Binding, type FieldState } from "./Bound";
-import FieldFrame, { type FieldLook } from "./FieldFrame";
+import FieldFrame, { boxStyleOf, type FieldLook } from "./FieldFrame";
 import PickerField from "./PickerField";
 
 const inBrowser = Platform.OS === "web";
@@ -84,12 +84,7 @@ function Select<Value>({
   return (
     <FieldFrame {...look}>
       <View
-        style={[
-          sharedStyles.input,
-          styles.box,
-          Boolean(look.error) && sharedStyles.inputInvalid,
-          look.disabled && sharedStyles.inputDisabled,
-        ]}
+        style={[boxStyleOf(look), styles.box]}
       >
         {picker}
         {inBrowser && (

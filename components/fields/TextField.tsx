@@ -6,7 +6,7 @@ import type { IconName } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import { bindable, type FieldState } from "./Bound";
-import FieldFrame, { type FieldLook } from "./FieldFrame";
+import FieldFrame, { boxStyleOf, type FieldLook } from "./FieldFrame";
 
 export interface TextLook
   extends
@@ -29,14 +29,7 @@ export function TextBox(props: TextLook & FieldState<string>) {
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style }}>
       <View
-        style={[
-          sharedStyles.input,
-          styles.box,
-          Boolean(trailing) && styles.flush,
-          focused && styles.focused,
-          Boolean(error) && sharedStyles.inputInvalid,
-          disabled && sharedStyles.inputDisabled,
-        ]}
+        style={[boxStyleOf(props), styles.box, Boolean(trailing) && styles.flush, focused && [styles.focused, !error && styles.active]]}
       >
         {icon && <Icon name={icon} size={20} tone="neutral" />}
         <TextInput
@@ -77,12 +70,8 @@ export default bindable<string, TextLook>(TextBox);
 const styles = StyleSheet.create({
   box: { alignItems: "center", flexDirection: "row", gap: 8 },
   flush: { paddingRight: 0 },
-  focused: {
-    borderColor: colors.action,
-    outlineColor: colors.action,
-    outlineStyle: "solid",
-    outlineWidth: 1,
-  },
+  focused: { outlineStyle: "solid", outlineWidth: 1 },
+ active: { borderColor: colors.action, outlineColor: colors.action },
   // The margins let a full-height input overlap the box's border.
   input: {
     flex: 1,

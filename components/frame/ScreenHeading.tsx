@@ -75,7 +75,7 @@ export default function ScreenHeading({
 }
 
 const styles = StyleSheet.create({
-  wide: { minHeight: sizes.control },
+  wide: { alignContent: "center", minHeight: sizes.control },
   wideWords: { flexBasis: 200, flexGrow: 1 },
   shared: { flexGrow: 1 },
   main: { minWidth: 120, paddingHorizontal: spacing.lg },

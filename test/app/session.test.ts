@@ -1,0 +1,156 @@
+import { expect, jest, test } from "@jest/globals";
+import NetInfo from "@react-native-community/netinfo";
+import { refreshSession, signOut } from "@shelftrail/domain/api/accounts";
+import { noSession, serverFault } from "@shelftrail/domain/api/problems";
+import { getProfile } from "@shelftrail/domain/api/profile";
+import { waitFor } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
+import { createServices } from "../../services";
+import { realDevice } from "../../services/device";
+import { fakeDevice } from "./support/fakeDevice";
+import { fakeServer } from "./support/fakeServer";
+
+jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 7,
+  setItemAsync: jest.fn(),
+}));
+
+const sessionOf = (id, turn = 1) => ({
+  accessToken: `${id}-access-${turn}`,
+  refreshToken: `${id}-refresh-${turn}`,
+  user: { id, role: "supervisor", status: "active" },
+  company: { timezone: "UTC" },
+});
+const onlyRenewed = ({ headers }) =>
+  headers.Authorization.endsWith("-2") ? {} : Promise.reject(noSession());
+const contentOf = (store) => [...store.values.values()].join();
+
+async function start(device = fakeDevice()) {
+  const server = fakeServer(
+    [
+      [getProfile, onlyRenewed],
+      [refreshSession, sessionOf("ana", 2)],
+      [signOut, undefined],
+    ],
+    device.online.isOnline,
+  );
+  const services = createServices({ adapter: server.adapter, ...device });
+  await services.session.restore();
+  await services.queries.restored();
+  return { ...services, server, device };
+}
+
+async function signedIn(device = undefined) {
+  const app = await start(device);
+  await app.session.begin(sessionOf("ana"));
+  await app.queries.restored();
+  return app;
+}
+
+test("many refused requests share one refresh, and tokens stay in the secure store", async () => {
+  const { api, server, storage, secrets } = await signedIn();
+  await Promise.all([1, 2, 3].map(() => api.call(getProfile)));
+  expect(server.sentTo(refreshSession)).toHaveLength(1);
+  expect(contentOf(secrets)).toContain("ana-refresh-2");
+  expect(contentOf(storage)).not.toMatch(/access|refresh/);
+});
+
+test.each([new Error("lost"), serverFault()])(
+  "a refresh that ends in %s signs nobody out",
+  async (failure) => {
+    const { api, server } = await signedIn();
+    server.answer(refreshSession, () => Promise.reject(failure));
+    await expect(api.call(getProfile)).rejects.toThrow("No answer");
+    server.answer(refreshSession, sessionOf("ana", 2));
+    await expect(api.call(getProfile)).resolves.toEqual({});
+  },
+);
+
+test.each([200, 401])("a Wi-Fi login page with status %i is no answer", async (status) => {
+  const adapter = async () => ({
+    status,
+    headers: { "content-type": "text/html" },
+    data: "<html>",
+  });
+  const { api, session } = await signedIn({ ...fakeDevice(), adapter });
+  await expect(api.call(getProfile)).rejects.toMatchObject({ reason: "foreign" });
+  expect(session.current()).not.toBeNull();
+});
+
+test("a locked keychain signs nobody out", async () => {
+  const { api, secrets } = await start((await signedIn()).device);
+  jest.spyOn(secrets, "getItem").mockRejectedValueOnce(new Error("locked"));
+  await expect(api.call(getProfile)).rejects.toThrow("locked");
+  await expect(api.call(getProfile)).resolves.toEqual({});
+});
+
+test("a reinstalled app drops the tokens that the keychain kept", async () => {
+  const { secrets } = await signedIn();
+  await start({ ...fakeDevice(), secrets });
+  expect(contentOf(secrets)).toBe("");
+});
+
+test("a request is never repeated as the next user", async () => {
+  const { api, server, session } = await signedIn();
+  server.answer(getProfile, async () => {
+    await session.begin(sessionOf("bia", 2));
+    throw noSession();
+  });
+  await expect(api.call(getProfile)).rejects.toMatchObject({ status: 401 });
+  expect(server.sentTo(getProfile)).toHaveLength(1);
+  expect(session.current().user.id).toBe("bia");
+});
+
+test("a sign-out with no signal reaches the server later", async () => {
+  const { online, server, session, secrets } = await signedIn();
+  online.set(false);
+  await session.signOut();
+  expect(session.current()).toBeNull();
+  online.set(true);
+  await waitFor(() => expect(contentOf(secrets)).toBe(""));
+  expect(server.sentTo(signOut)).toMatchObject([{ body: { refreshToken: "ana-refresh-1" } }]);
+});
+
+test("a kept query outlives a failed refetch and a restart, and only its user's sign-out clears it", async () => {
+  const { queries, storage, device } = await signedIn();
+  const ask = (name, queryFn, persist = true) =>
+    queries.client.prefetchQuery({
+      queryKey: [name],
+      queryFn,
+      staleTime: 0,
+      gcTime: Infinity,
+      meta: { persist },
+    });
+  await ask("badge", () => "the badge");
+  await ask("stores", () => "the stores", false);
+  await ask("badge", () => Promise.reject(new Error("lost")));
+  await ask("route", () => "the route");
+  await waitFor(() => expect(contentOf(storage)).toContain("the route"));
+  await storage.setItem("shelftrail.cache.bia", "another's");
+
+  const again = await start(device);
+  const kept = ["badge", "stores", "route"].map((name) =>
+    again.queries.client.getQueryData([name]),
+  );
+  expect(kept).toEqual(["the badge", undefined, "the route"]);
+  await again.session.signOut();
+  expect(contentOf(storage)).toBe("another's");
+  expect(again.queries.client.getQueryData(["badge"])).toBeUndefined();
+});
+
+test("the real device probes our own server, and keeps tokens readable while it is locked", async () => {
+  const { online, secrets } = realDevice("https://api.agency.test");
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: "https://api.agency.test/health" }),
+  );
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  const seen = [null, false, null, true].map((isInternetReachable) => {
+    report({ isConnected: true, isInternetReachable });
+    return online.isOnline();
+  });
+  expect(seen).toEqual([true, false, false, true]);
+
+  await secrets.setItem("key", "value");
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("key", "value", { keychainAccessible: 7 });
+});
