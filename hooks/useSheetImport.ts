@@ -64,7 +64,7 @@ export function useSheetImport(kind: ImportKind, { dryRun, resumedId, onQueued }
     /** Known only for a long import. */
     progress: id === undefined ? undefined : latest?.progress,
     /** The progress shown may be behind. */
-    unreachable: followed.isError,
+    unreachable: followed.failureCount > 0 || followed.errorUpdatedAt > followed.dataUpdatedAt,
     report: latest?.status === "done" ? latest : undefined,
     error,
     failure: error ? errorMessage(error) : latest?.error?.message,
