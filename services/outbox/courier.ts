@@ -3,13 +3,21 @@ import { sync, type ChangeResult } from "@shelftrail/domain/api/sync";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { problemBody } from "@shelftrail/domain/problem";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
-import { stateOf, type ChangeItem, type OutboxItem, type PhotoItem, type Trouble } from "./format";
+import {
+  FAILURES_BEFORE_FLAG,
+  stateOf,
+  type ChangeItem,
+  type OutboxItem,
+  type PhotoItem,
+  type Trouble,
+} from "./format";
 import type { Journal } from "./journal";
 import type { OutboxPorts, Reply } from "./ports";
 
 /** An expired token, a timeout and a rate limit say nothing about the work: it waits. */
 const TRY_LATER = [401, 408, 429];
 const FILE_REFUSALS = [409, 413, 415, 422];
+const PROOFS_OF_BLOCKING = 3;
 
 const reasonIn = (reply: Reply | null) => problemBody.safeParse(reply?.body).data?.message;
 
@@ -41,8 +49,8 @@ export function createCourier(
     return false;
   }
 
-  async function refuse(photo: PhotoItem, trouble: Trouble) {
-    await journal.inTurn(() => amend([photo], (item) => ({ ...item, trouble })));
+  async function refuse(refused: OutboxItem, trouble: Trouble) {
+    await journal.inTurn(() => amend([refused], (item) => ({ ...item, trouble })));
     return true;
   }
 
@@ -79,15 +87,40 @@ export function createCourier(
     await journal.remove("copy", spare);
   }
 
+  function post(batch: readonly ChangeItem[]) {
+    const changes = batch.map((item) => item.change);
+    return transport.sendChanges({ sentAt: clock.now().toISOString(), changes }).catch(() => null);
+  }
+
+  /**
+   * Whether this change alone is what fails, as when a firewall dislikes its text: time after time
+   * an empty batch passes and it does not. It would otherwise hold up all later work for good.
+   */
+  async function isBlocked(item: ChangeItem, reply: Reply | null) {
+    const lastTry = item.failures + 1 >= FAILURES_BEFORE_FLAG;
+    if (!lastTry || !reply || TRY_LATER.includes(reply.status)) return false;
+    // A server that cannot write passes an empty batch too, and fails every change alike.
+    if (troubleOf(reply).cause !== "foreign_reply") return false;
+    for (let proofs = 0; proofs < PROOFS_OF_BLOCKING; proofs++) {
+      if (!sync.response.safeParse((await post([]))?.body).success) return false;
+      const again = await post([item]);
+      if (again?.status !== reply.status || sync.response.safeParse(again.body).success)
+        return false;
+    }
+    return true;
+  }
+
   async function sendChanges(batch: readonly ChangeItem[]): Promise<boolean> {
-    const body = { sentAt: clock.now().toISOString(), changes: batch.map((item) => item.change) };
-    const reply = await transport.sendChanges(body).catch(() => null);
+    const reply = await post(batch);
     if (reply?.status === 413 && batch.length > 1)
       return sendChanges(batch.slice(0, Math.ceil(batch.length / 2)));
 
     const { results = [], visits = [] } = sync.response.safeParse(reply?.body).data ?? {};
     const named = new Map(results.map((result) => [result.clientId, result]));
-    if (!batch.some(({ id }) => named.has(id))) return fail(batch, reply);
+    if (!batch.some(({ id }) => named.has(id)))
+      return (await isBlocked(batch[0], reply))
+        ? refuse(batch[0], { cause: "blocked" })
+        : fail(batch, reply);
     for (const { id } of batch) {
       const verdict = named.get(id);
       if (verdict) verdicts.set(id, verdict);

@@ -10,9 +10,12 @@ import { z } from "zod";
 export const FORMAT = 1;
 export const FAILURES_BEFORE_FLAG = 5;
 
+/** Sending again would meet the same, so it is left to the user. */
+const LASTING_CAUSES = ["refused", "file_gone", "blocked"] as const;
+
 /** Why an item is still here. `message` is the server's own reason. */
 const trouble = z.object({
-  cause: z.enum(["no_reply", "server_error", "foreign_reply", "refused", "file_gone"]),
+  cause: z.enum(["no_reply", "server_error", "foreign_reply", ...LASTING_CAUSES]),
   message: z.string().optional(),
 });
 export type Trouble = z.infer<typeof trouble>;
@@ -88,7 +91,7 @@ export type RecordOf<K extends Kind> = z.infer<(typeof RECORDS)[K]>;
 export type ItemState = "waiting" | "flagged" | "refused";
 
 export function stateOf({ trouble, failures }: OutboxItem): ItemState {
-  if (trouble?.cause === "refused" || trouble?.cause === "file_gone") return "refused";
+  if (LASTING_CAUSES.some((cause) => cause === trouble?.cause)) return "refused";
   return failures >= FAILURES_BEFORE_FLAG ? "flagged" : "waiting";
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { DAY_MS, dayIn } from "@shelftrail/domain/rules/dates";
 import { describe, expect, test } from "vitest";
 import { companyDay, stopsOn } from "../../services/outbox/agenda";
@@ -177,6 +178,18 @@ describe("a visit under way", () => {
     await day.workWhole(visits[0]);
     await app.setOnline(true);
     expect(day.held(visits[0])).toMatchObject({ status: "done", flags: ["off_plan"] });
+  });
+
+  test("waits at check-out for a photo that is still being made smaller", async () => {
+    const day = await promoterDay();
+    const { app, stop } = day;
+    const slowCamera = () => sleep(20).then(app.snap(Buffer.from("shelf")));
+    await app.outbox.checkIn(stop, HERE);
+    await Promise.all([
+      app.outbox.addPhotos(stop, day.step("shelf"), slowCamera),
+      day.workWhole(stop.visit),
+    ]);
+    expect(photoIdsOf(app.stop(stop.visit).visit, day.step("shelf"))).toHaveLength(1);
   });
 
   test("cannot be checked out over a number that is not one, but can be skipped with its answers", async () => {

@@ -103,6 +103,23 @@ describe("replies", () => {
     expect(day.held(stop.visit).answers).toMatchObject([{ value: 2 }]);
   });
 
+  test("one change that a firewall always stops is set aside and kept, and the day goes on", async () => {
+    const day = await promoterDay();
+    const { app } = day;
+    await app.outbox.checkIn(day.stop, HERE);
+    await app.outbox.answer(day.stop, day.step("notes"), "<b>promo</b>");
+    for (const visit of day.visits) await day.workWhole(visit);
+    day.network = (request, pass) =>
+      request.data.includes("<b>") ? htmlReply(403) : pass(request);
+    await app.setOnline(true);
+    while (app.timers.size > 0) await app.fireTimers();
+
+    expect(day.visits.map(day.held)).toMatchObject([{ status: "done" }, { status: "done" }]);
+    expect(app.items).toMatchObject([
+      { trouble: { cause: "blocked" }, change: { stepId: "notes" } },
+    ]);
+  });
+
   test("a refused change keeps its reason, is not sent again unasked, and blocks nothing", async () => {
     const day = await promoterDay();
     const { app, visits } = day;

@@ -56,6 +56,11 @@ export function fieldRoutes(rows, clock) {
       .where(({ promoterId }) => user.role !== "promoter" || promoterId === user.id)
       .map(detailOf);
 
+  const historyOf = (user) =>
+    visitsFor(user)
+      .filter(({ cancelled, status }) => !cancelled || status !== "pending")
+      .sort((a, b) => b.date.localeCompare(a.date));
+
   const documentsFor = (user) =>
     rows.documents
       .where(
@@ -149,7 +154,7 @@ export function fieldRoutes(rows, clock) {
     [getToday, today],
     [sync, wholeBatch],
     ...Object.entries(SINGLE_CALLS).map(batchOfOne),
-    [listVisits, ({ user }) => page(visitsFor(user).sort((a, b) => b.date.localeCompare(a.date)))],
+    [listVisits, ({ user }) => page(historyOf(user))],
     [getVisit, ({ user, params }) => withId(visitsFor(user), params.id)],
     [uploadMedia, upload],
     [downloadMedia, ({ params }) => rows.media.need(params.id).bytes],

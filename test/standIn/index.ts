@@ -61,10 +61,10 @@ export async function startStandIn({ clock = movableClock() } = {}) {
   );
 
   app.use((_request, _response, next) => next(notFound()));
-  app.use((error, request, response, next) => {
+  app.use((error, request, response, _next) => {
     const problem =
       error.type === "entity.too.large" ? tooLarge({ limitMb: LIMITS.jsonMb }) : error;
-    if (!(problem instanceof Problem)) return next(error);
+    if (!(problem instanceof Problem)) return response.status(500).json({ message: error.message });
     response.status(problem.status).json(problem.toBody(languageOf(request)));
   });
 

@@ -3,7 +3,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
 import { DEFAULT_RADIUS_M, store } from "@shelftrail/domain/api/stores";
-import { user } from "@shelftrail/domain/api/users";
+import { member } from "@shelftrail/domain/api/users";
 import { visit } from "@shelftrail/domain/api/visits";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
@@ -48,7 +48,7 @@ export function emptyRows(clock) {
       holidays: [],
     },
     users: table({
-      ...blanks(user),
+      ...blanks(member),
       companyId,
       status: "active",
       language: "en",
@@ -56,7 +56,6 @@ export function emptyRows(clock) {
       shiftStart: "08:00",
       shiftEnd: "18:00",
       workDays: [1, 2, 3, 4, 5, 6],
-      badge: null,
     }),
     stores: table({
       ...blanks(store),
