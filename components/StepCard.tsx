@@ -92,7 +92,13 @@ export default function StepCard({
         </Row>
       )}
       {(type === "number" || type === "text") && (
-        <TextField label={label} hideLabel {...KEYBOARDS[type]} {...typed.field} />
+        <TextField
+          label={label}
+          hideLabel
+          placeholder={t(`step.placeholder.${type}`)}
+          {...KEYBOARDS[type]}
+          {...typed.field}
+        />
       )}
       {type === "choice" && (
         <RadioField

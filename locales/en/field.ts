@@ -97,6 +97,7 @@ export default {
   step: {
     required: "Required",
     optional: "Optional",
+    placeholder: { number: "Enter a number", text: "Write here" },
     missing: {
       checkbox: "Tick this to check out.",
       number: "Enter a number to check out.",
@@ -151,8 +152,8 @@ export default {
     left: "Not sent",
     dismiss: "Dismiss",
     dismissTitle: "Dismiss this item?",
-    dismissChange: "It leaves this phone. The office keeps a copy of what was refused.",
-    dismissPhoto: "The photo is deleted from this phone, and the office will not get it.",
+    dismissKept: "It leaves this phone. The office keeps a copy of what was refused.",
+    dismissLost: "It is deleted from this phone, and the office will not get it.",
     kind: {
       checkin: "Check-in",
       answer: "Answer",
@@ -167,6 +168,8 @@ export default {
       server_error: "The server had a problem.",
       foreign_reply: "This network is blocking the server. It may need a Wi-Fi sign-in.",
       refused: "The server refused this.",
+      blocked:
+        "The network blocks this one change. Retry on another network, or tell your supervisor.",
       file_gone: "The photo's file is no longer on this phone.",
     },
   },

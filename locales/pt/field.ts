@@ -77,7 +77,7 @@ export default {
     skipped: "Pulada {{when}}",
     at: "às {{time}}",
     on: "em {{day}} às {{time}}",
-    distance: "a {{distance}} da loja",
+    distance: "A {{distance}} da loja",
     inStore: "{{time}} na loja",
     outsideRadius: "Fora do raio da loja. Você pode continuar, e o escritório verá a distância.",
     noPosition: "Sem localização",
@@ -99,6 +99,7 @@ export default {
   step: {
     required: "Obrigatória",
     optional: "Opcional",
+    placeholder: { number: "Digite um número", text: "Escreva aqui" },
     missing: {
       checkbox: "Marque para fazer o check-out.",
       number: "Digite um número para fazer o check-out.",
@@ -153,8 +154,8 @@ export default {
     left: "Não enviadas",
     dismiss: "Descartar",
     dismissTitle: "Descartar este item?",
-    dismissChange: "Ele sai deste celular. O escritório guarda uma cópia do que foi recusado.",
-    dismissPhoto: "A foto é apagada deste celular, e o escritório não vai recebê-la.",
+    dismissKept: "Ele sai deste celular. O escritório guarda uma cópia do que foi recusado.",
+    dismissLost: "Ele é apagado deste celular, e o escritório não vai recebê-lo.",
     kind: {
       checkin: "Check-in",
       answer: "Resposta",
@@ -169,6 +170,7 @@ export default {
       server_error: "O servidor teve um problema.",
       foreign_reply: "Esta rede está bloqueando o servidor. O Wi-Fi pode estar pedindo login.",
       refused: "O servidor recusou este item.",
+      blocked: "A rede bloqueia só esta alteração. Reenvie em outra rede ou avise seu supervisor.",
       file_gone: "O arquivo da foto não está mais neste celular.",
     },
   },

@@ -3,7 +3,7 @@ import type { ListedVisit } from "@shelftrail/domain/api/history";
 import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import { ListRow, VisitPill } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
-import { timesOf } from "./timesOf";
+import { timesOf } from "../../utils/visitTimes";
 
 export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
   const t = useTexts("field");

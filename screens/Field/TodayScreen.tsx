@@ -1,6 +1,15 @@
 import { day } from "@shelftrail/domain/api/fields";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
-import { AppText, Awaited, Column, Note, Screen, SectionTitle, SplitView } from "../../components";
+import {
+  AppText,
+  Awaited,
+  Column,
+  Note,
+  Screen,
+  SectionTitle,
+  SkeletonBlock,
+  SplitView,
+} from "../../components";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
@@ -16,6 +25,10 @@ import OpenVisitCard from "./today/OpenVisitCard";
 import RouteMap from "./today/RouteMap";
 import StopCard from "./today/StopCard";
 import { useWhen } from "./useWhen";
+
+const SKELETON = [34, 210, 200, 100].map((height) => (
+  <SkeletonBlock key={height} height={height} />
+));
 
 export default function TodayScreen({ navigation, route: { params } }: ScreenProps<"TodayScreen">) {
   const t = useTexts("field");
@@ -129,7 +142,7 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
           {plan ? (
             <NoRoute date={date} today={today} notSynced={notSynced} query={query} />
           ) : (
-            <Awaited query={query} />
+            <Awaited query={query} skeleton={SKELETON} />
           )}
           {rest}
         </>

@@ -5,7 +5,7 @@ import { AppText, TwoColumnCard, VisitPill } from "../../../components";
 import { useFormat } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
 import { ReceiptFact } from "../Fact";
-import { timesOf } from "../timesOf";
+import { timesOf } from "../../../utils/visitTimes";
 
 const TASKS_NAMED = 3;
 

@@ -16,7 +16,7 @@ import { useOutbox } from "../../../hooks/useOutbox";
 import { usePhotoUrls } from "../../../hooks/usePhotoUrls";
 import { stateOf, type OutboxItem, type ShownTemplate } from "../../../services/outbox/format";
 import { stepOf } from "../../../services/outbox/stop";
-import { useAnswerText } from "../useAnswerText";
+import { useAnswerText } from "../../../hooks/useAnswerText";
 
 const ICONS = {
   checkin: "login",
@@ -49,14 +49,18 @@ export default function UnsentItem({
   const title =
     ("stepId" in what && stepOf(templates, what)?.label) || t(`unsent.kind.${what.type}`);
   const detail =
-    (what.type === "answer" && answerText(what.value)) ||
+    (what.type === "answer" && (answerText(what.value) || t("visit.notAnswered"))) ||
     (what.type === "skip" && what.reason) ||
     (what.type === "photo" ? t("unsent.kind.photo") : what.title);
 
   async function dismiss() {
     const agreed = await confirm({
       title: t("unsent.dismissTitle"),
-      message: t(item.kind === "photo" ? "unsent.dismissPhoto" : "unsent.dismissChange"),
+      message: t(
+        item.kind === "change" && item.trouble?.cause === "refused"
+          ? "unsent.dismissKept"
+          : "unsent.dismissLost",
+      ),
       confirmLabel: t("unsent.dismiss"),
       danger: true,
     });

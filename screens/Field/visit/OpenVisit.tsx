@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Problem } from "@shelftrail/domain/problem";
 import { isAnswered, type StepRef } from "@shelftrail/domain/rules/steps";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View, type ScrollView } from "react-native";
 import {
   Button,
@@ -21,6 +21,8 @@ import StepProgress from "./StepProgress";
 import { useSkip } from "./useSkip";
 import VisitStep from "./VisitStep";
 import WorkFacts from "./WorkFacts";
+
+const DOUBLE_TAP_MS = 600;
 
 const keyOf = ({ templateId, stepId }: StepRef) => `${templateId} ${stepId}`;
 const missingIn = (error: unknown) =>
@@ -43,6 +45,13 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
   const [refusal, setRefusal] = useState<unknown>();
   const missing = missingIn(refusal);
   const mended = missing.length > 0 && missing.every((step) => isAnswered(valueOf(visit, step)));
+
+  // "Check out" appears where "Check in" was, and a second tap on that must not end the visit.
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function scrollTo(step: StepRef | undefined) {
     if (!step || !content.current) return;
@@ -73,7 +82,13 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
       scrollRef={scroller}
       failure={refusal && !mended ? errorMessage(refusal) : undefined}
       footer={templates.length > 0 && <StepProgress stop={stop} />}
-      mainAction={{ label: t("visit.checkOut"), icon: "logout", busy: leaving, onPress: checkOut }}
+      mainAction={{
+        label: t("visit.checkOut"),
+        icon: "logout",
+        busy: leaving,
+        disabled: justOpened,
+        onPress: checkOut,
+      }}
     >
       <View ref={content} collapsable={false} style={styles.content}>
         <Card gap={3} style={styles.facts}>

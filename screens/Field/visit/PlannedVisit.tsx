@@ -1,5 +1,15 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { Card, ListGroup, ListRow, Note, Screen, VisitPill } from "../../../components";
+import {
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  Note,
+  Row,
+  Screen,
+  VisitPill,
+} from "../../../components";
+import { sharedStyles } from "../../../constants/styles";
 import { useFormat, useTexts } from "../../../hooks";
 import { stopInTheWay, type Agenda } from "../../../services/outbox/agenda";
 import type { Stop } from "../../../services/outbox/stop";
@@ -37,7 +47,14 @@ export default function PlannedVisit({ stop, agenda, today }: Props) {
       narrow
       title={store.name}
       subtitle={store.address}
-      actions={[directions, isDue && skip.action]}
+      footer={
+        <Row>
+          <Button {...directions} variant="outlined" compact style={sharedStyles.fill} />
+          {isDue && (
+            <Button {...skip.action} variant="outlined" compact style={sharedStyles.fill} />
+          )}
+        </Row>
+      }
       mainAction={isDue && (goThere || checkIn.action)}
     >
       {!isDue && <Note message={t("visit.comingDay")} />}

@@ -13,7 +13,7 @@ import {
 import { spacing } from "../../../constants/theme";
 import { useFormat, useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
-import { useAnswerText } from "../useAnswerText";
+import { useAnswerText } from "../../../hooks/useAnswerText";
 import StepPhotos from "./StepPhotos";
 import WorkFacts from "./WorkFacts";
 

@@ -1,0 +1,217 @@
+import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { getToday } from "@shelftrail/domain/api/today";
+import { addDays, DAY_MS } from "@shelftrail/domain/rules/dates";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { startStandIn } from "../standIn";
+import { fakeDevice } from "./support/fakeDevice";
+import { renderApp } from "./support/renderApp";
+
+const STEPS = [
+  { label: "Shelf is tidy", type: "checkbox", required: true },
+  { label: "Shelf price", type: "number", required: true },
+  { label: "Shelf photo", type: "photo", required: false },
+  { label: "Stock level", type: "choice", required: false, options: ["Full", "Low"] },
+  { label: "Notes", type: "text", required: false },
+];
+const PHOTO = { uri: "file:///cache/photo.jpg", width: 1600, height: 1200 };
+
+let server, user, visits, device, planRoute;
+
+beforeEach(async () => {
+  server = await startStandIn();
+  const { rows } = server;
+  user = rows.users.add({ name: "Ana Souza", email: "ana@agency.test", role: "promoter" });
+  const templateIds = [rows.saveTemplate({ name: "Shelf audit", steps: STEPS }).id];
+  const stops = ["Mercado Sol", "Padaria Lua"].map((name, i) => ({
+    storeId: rows.stores.add({ name, address: "Rua Augusta", lat: -23.56 + i / 100, lon: -46.65 })
+      .id,
+    templateIds,
+    plannedArrival: `0${8 + i}:30`,
+  }));
+  planRoute = (offset) =>
+    rows.addRoute({
+      promoterId: user.id,
+      date: addDays(rows.today(), offset),
+      published: true,
+      stops,
+    }).visits;
+  visits = planRoute(0);
+  device = { ...fakeDevice(), apiUrl: server.url };
+});
+afterEach(() => server.stop());
+
+const open = (path = "") => renderApp({ session: server.sessionOf(user), device, path });
+const press = async (name, role = "button") => {
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+  await act(async () => void fireEvent.press(control));
+};
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const expectHeld = (facts) =>
+  waitFor(() => expect(server.rows.visits.need(visits[0].id)).toMatchObject(facts));
+
+/** Kills the app once its plan is stored, and opens it again with no signal. */
+async function reopenOffline() {
+  await waitFor(() => expect([...device.storage.values.values()].join()).toContain("Padaria Lua"));
+  screen.unmount();
+  device.online.set(false);
+  device = { ...device, online: fakeDevice().online };
+  return renderApp({ device, online: false });
+}
+
+describe("a visit", () => {
+  test("is worked offline from Today, listed as unsent, and then held by the server", async () => {
+    const { setOnline } = await open();
+    await screen.findByText("Expected at 08:30 · 30 min");
+    await setOnline(false);
+    await press("Check in");
+
+    await press("Check out");
+    expect(screen.getByText("Tick this to check out.")).toBeVisible();
+    await press("Shelf is tidy", "checkbox");
+    await type("Shelf price", "1,2,3");
+    await press("Check out");
+    expect(screen.getByText(/^Enter a number from 0/)).toBeVisible();
+    await type("Shelf price", "0");
+    await press("Camera");
+    await press("Low", "radio");
+    await press("Check out");
+    await screen.findByText("1 of 2 finished");
+    expect(screen.getByText("Offline – 7 changes waiting")).toBeVisible();
+
+    await press("My visits", "tab");
+    await press("Review");
+    await screen.findByText("7 changes are safe on this phone");
+    server.switches.failWith = 503;
+    await setOnline(true);
+    await screen.findAllByText("The server had a problem.");
+    server.switches.failWith = 0;
+    await press("Retry Mercado Sol");
+    await screen.findByText("Everything is sent");
+    await expectHeld({
+      status: "done",
+      answers: [
+        { value: true },
+        { value: [...server.rows.media.keys()] },
+        { value: "Low" },
+        { value: 0 },
+      ],
+    });
+
+    await press("Back");
+    await screen.findByText("Today · 1 done");
+    await press(/Mercado Sol/);
+    await screen.findByText("Received by the office");
+    expect(screen.queryByRole("checkbox")).toBeNull();
+  });
+
+  test("reopens after a kill behind the camera, with its text and its photo", async () => {
+    await open();
+    await press("Check in");
+    await screen.findByText("Received by the office");
+    await type("Notes", "Two facings short");
+    device.photos.pick.mockReturnValue(new Promise(() => undefined));
+    await press("Camera");
+
+    device.photos.recover.mockResolvedValue([PHOTO]);
+    await reopenOffline();
+    await screen.findByText("1 of 5 photos");
+    expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Two facings short");
+  });
+
+  test("says so when storage is full, and is skipped only with a reason", async () => {
+    await open(`visit/${visits[0].id}`);
+    await press("Check in");
+    await screen.findByText("Received by the office");
+    const writes = jest.spyOn(device.storage, "multiSet").mockRejectedValue(new Error("disk full"));
+    await press("Shelf is tidy", "checkbox");
+    await screen.findByText(/^Not saved: this phone's storage/);
+    expect(screen.getByRole("checkbox")).not.toBeChecked();
+    writes.mockRestore();
+
+    await press("Skip stop");
+    await press("Skip stop");
+    await screen.findByText("Fill this in.");
+    await press("Store closed");
+    await press("Skip stop");
+    await expectHeld({ status: "skipped", skipReason: "Store closed" });
+  });
+});
+
+describe("check-in", () => {
+  test("is blocked without permission, and goes on after a visit to settings", async () => {
+    device.position.locate.mockResolvedValueOnce({ status: "denied" });
+    await open();
+    await screen.findByText("Next stop · 1");
+    AppState.addEventListener.mockClear();
+    await press("Check in");
+    await press("Open settings");
+    expect(device.position.openSettings).toHaveBeenCalled();
+    await expectHeld({ status: "pending" });
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, heard]) => heard("active")),
+    );
+    await expectHeld({ status: "checked_in", flags: [] });
+  });
+
+  test("is offered without a position when no fix comes, but not when location is off", async () => {
+    device.position.locate
+      .mockResolvedValueOnce({ status: "services_off" })
+      .mockResolvedValueOnce({ status: "no_fix" });
+    await open();
+    await press("Check in");
+    await screen.findByText("Location is turned off");
+    expect(screen.queryByText("Check in without a position")).toBeNull();
+    await press("Try again");
+    await press("Check in without a position");
+    await expectHeld({ status: "checked_in", flags: ["no_position"] });
+
+    await press("Back");
+    await press(/Padaria Lua/);
+    await screen.findByText(/^You are still checked in at Mercado Sol/);
+    expect(screen.queryByText("Check in")).toBeNull();
+  });
+});
+
+describe("Today", () => {
+  test("opens on the day that a notice names, and has a visit left open on top", async () => {
+    const [[left], [coming]] = [planRoute(-1), planRoute(1)];
+    server.rows.editVisit(left.id, {
+      status: "checked_in",
+      checkInAt: `${left.date}T19:40:00.000Z`,
+    });
+    await open(`today?date=${coming.date}`);
+    await screen.findByText("2 stops");
+    expect(screen.getByRole("heading", { name: "Tomorrow" })).toBeVisible();
+
+    await press("Back to today");
+    await screen.findByText(/^You checked in on .* at 16:40 and didn't check out/);
+    expect(screen.queryByText("Check in")).toBeNull();
+  });
+
+  test("draws from the cache without waiting for a slow server", async () => {
+    await open();
+    const { setOnline } = await reopenOffline();
+    await screen.findByText("0 of 2 finished");
+    expect(server.sentTo(getToday)).toHaveLength(1);
+
+    server.switches.slowMs = 300;
+    await setOnline(true);
+    await press("Check in");
+    expect(screen.getByText("Saved, waiting to send")).toBeVisible();
+    await screen.findByText("Received by the office");
+  });
+
+  test("does not say that there is no route when it only has not synced", async () => {
+    await open();
+    await screen.findByText("0 of 2 finished");
+    const realNow = Date.now;
+    const clock = jest.spyOn(Date, "now").mockImplementation(() => realNow() + DAY_MS);
+    await reopenOffline();
+    await screen.findByText(/^Not synced since/);
+    expect(screen.queryByText("No route for today")).toBeNull();
+    clock.mockRestore();
+  });
+});
