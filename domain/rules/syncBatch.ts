@@ -34,7 +34,7 @@ export interface SentChange {
 }
 
 /** A visit of this promoter's that was published at some time. */
-export interface HeldVisit {
+interface HeldVisit {
   visit: AnsweredVisit;
   store: WorkSetting["store"];
   /** False once it was cancelled or its route went back to draft. */

@@ -7,7 +7,7 @@ import { metresBetween } from "./geo";
 import { isFinished } from "./routeState";
 import { checkAnswer, isSameStep, missingSteps, type StepRef, type TemplateSteps } from "./steps";
 
-export const visitFinished = defineProblem("visit_finished", 409, {
+const visitFinished = defineProblem("visit_finished", 409, {
   en: "This visit is already finished.",
   pt: "Esta visita já foi encerrada.",
 });
@@ -17,7 +17,7 @@ export const anotherVisitOpen = defineProblem("another_visit_open", 409, {
   pt: "Faça primeiro o check-out da visita em aberto.",
 });
 
-export const notCheckedIn = defineProblem("not_checked_in", 409, {
+const notCheckedIn = defineProblem("not_checked_in", 409, {
   en: "Check in before you check out.",
   pt: "Faça o check-in antes do check-out.",
 });

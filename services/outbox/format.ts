@@ -88,7 +88,7 @@ export const RECORDS = {
 export type Kind = keyof typeof RECORDS;
 export type RecordOf<K extends Kind> = z.infer<(typeof RECORDS)[K]>;
 
-export type ItemState = "waiting" | "flagged" | "refused";
+type ItemState = "waiting" | "flagged" | "refused";
 
 export function stateOf({ trouble, failures }: OutboxItem): ItemState {
   if (LASTING_CAUSES.some((cause) => cause === trouble?.cause)) return "refused";

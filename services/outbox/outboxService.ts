@@ -60,5 +60,3 @@ export function createOutboxService(dependencies: Dependencies) {
     sendAll,
   };
 }
-
-export type OutboxService = ReturnType<typeof createOutboxService>;
