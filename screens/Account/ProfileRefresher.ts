@@ -5,9 +5,11 @@ import { useApiQuery, useServices } from "../../hooks";
 /** Brings the cached session up to date, so that a new role, name or time zone shows by itself. */
 export default function ProfileRefresher() {
   const { session } = useServices();
-  const { data, dataUpdatedAt } = useApiQuery(getProfile);
+  const { data, dataUpdatedAt, isSuccess, isFetchedAfterMount } = useApiQuery(getProfile);
+  // An answer from before, or one kept through a refusal, would undo a deactivation.
+  const fresh = isSuccess && isFetchedAfterMount ? data : undefined;
   useEffect(() => {
-    if (data) session.update({ user: data.user, company: data.company });
-  }, [session, data, dataUpdatedAt]);
+    if (fresh) session.update({ user: fresh.user, company: fresh.company });
+  }, [session, fresh, dataUpdatedAt]);
   return null;
 }

@@ -153,14 +153,19 @@ test("an ended session returns to sign-in", async () => {
   expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("marina@vitrine.test");
 });
 
-test("a deactivated promoter sees only a notice", async () => {
-  await renderApp({
-    role: "promoter",
-    path: "profile",
-    answers: [[getProfile, refusing(accountInactive())]],
-  });
+test("a promoter who is deactivated sees only a notice, until they are reactivated", async () => {
+  const user = aUser("promoter");
+  const { server, services } = await renderApp({ user, path: "profile" });
+  const askAgain = () => act(() => services.queries.invalidate(["/me"]));
+  await askAgain();
+  server.answer(getProfile, refusing(accountInactive()));
+  await askAgain();
   await see("Your account was deactivated");
   expect(screen.queryByRole("tab")).toBeNull();
+
+  server.answer(getProfile, { user, company: COMPANY });
+  await askAgain();
+  expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });
 
 test("push registers its token, and a tapped notice opens its screen", async () => {
