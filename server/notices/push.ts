@@ -11,7 +11,7 @@ const MESSAGES_PER_SECOND = 600;
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_ROUNDS = 4;
 
-export interface PushNotice {
+interface PushNotice {
   userId: string;
   words: Translated<Pick<PushMessage, "title" | "body">>;
   data: PushMessage["data"];

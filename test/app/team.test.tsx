@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { badgeUnknown, checkBadge, getMyBadge } from "@shelftrail/domain/api/badges";
 import { updateCompany } from "@shelftrail/domain/api/company";
 import { accountInactive, serverFault } from "@shelftrail/domain/api/problems";
+import { getProfile } from "@shelftrail/domain/api/profile";
 import {
   emailTaken,
   getTeamSummary,
@@ -77,7 +78,8 @@ describe("the badge", () => {
   test("outlasts a failed refetch, but not its holder's deactivation", async () => {
     const { server, services } = await openBadge();
     async function refetchWith(problem) {
-      server.answer(getMyBadge, () => Promise.reject(problem()));
+      for (const endpoint of [getMyBadge, getProfile])
+        server.answer(endpoint, () => Promise.reject(problem()));
       await act(() => services.queries.invalidate([getMyBadge.path]));
     }
     await screen.findByText("Valid");

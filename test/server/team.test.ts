@@ -199,6 +199,12 @@ describe("leaving", () => {
       );
 
     await agency.route(newcomer, { date: TOMORROW });
+    await agency.insert("absences", {
+      promoterId: promoter.id,
+      coverId: newcomer.id,
+      startsOn: TOMORROW,
+      endsOn: TOMORROW,
+    });
     await admin.call(deleteUser, on(newcomer));
     await expect(admin.call(getUser, on(newcomer))).rejects.toThrow("404");
   });

@@ -8,10 +8,6 @@ create function plain_words(written text) returns text language sql immutable pa
       lower(normalize(written, nfkd) collate "und-x-icu") collate "C", '[\u0300-\u036f''\u2019]', '', 'g'),
     '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u206f]+', ' ', 'g'));
 
--- A name without case and accents, whatever the database's locale.
-create function fold_name(name text) returns text language sql immutable parallel safe
-  return lower(regexp_replace(normalize(name, nfkd), '[\u0300-\u036f]', '', 'g') collate "C");
-
 create table companies (
   id uuid primary key default current_company(),
   name text not null,
