@@ -21,11 +21,12 @@ interface Props {
   text: string;
   onText(text: string): void;
   onPick(place: Place): void;
+  onFocus?(): void;
   error?: string;
 }
 
 /** An address field that suggests places as it is typed in. Its text is free to stay as typed. */
-export default function AddressSearch({ label, text, onText, onPick, error }: Props) {
+export default function AddressSearch({ label, text, onText, onPick, onFocus, error }: Props) {
   const t = useTexts("stores");
   const [searching, setSearching] = useState(false);
   /** Coordinates place the pin, but are no address: the one that they were typed over comes back. */
@@ -103,6 +104,7 @@ export default function AddressSearch({ label, text, onText, onPick, error }: Pr
         value={text}
         onChange={type}
         onSubmitEditing={() => open && (pasted || isCurrent) && hits.length > 0 && pick(hits[0])}
+        onFocus={onFocus}
         error={error}
         trailing={
           open && (

@@ -12,12 +12,22 @@ interface Props {
   onChange(place: Place): void;
   /** For a form that keeps the address as it is typed. */
   address?: { text: string; onText(text: string): void };
+  /** The address field was entered, and its suggestions will need room below it. */
+  onSearch?(): void;
   radiusM?: number;
   error?: string;
 }
 
 /** Chooses one point: by address, by coordinates, from the device, or on the map. */
-export default function PlacePicker({ label, value, onChange, address, radiusM, error }: Props) {
+export default function PlacePicker({
+  label,
+  value,
+  onChange,
+  address,
+  onSearch,
+  radiusM,
+  error,
+}: Props) {
   const t = useTexts("stores");
   const [text, onText] = useState("");
   const typed = address ?? { text, onText };
@@ -26,7 +36,7 @@ export default function PlacePicker({ label, value, onChange, address, radiusM, 
 
   return (
     <Column>
-      <AddressSearch label={label} {...typed} onPick={onChange} error={error} />
+      <AddressSearch label={label} {...typed} onPick={onChange} onFocus={onSearch} error={error} />
       <TrailMap
         label={t("place.map")}
         emptyMessage={t("place.noPin")}

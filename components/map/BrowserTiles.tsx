@@ -46,16 +46,8 @@ function Placed({ map, point, anchor = "center", onDrop, children }: PlacedProps
 }
 
 /** Mapbox in a browser. */
-export default function BrowserTiles({
-  token,
-  scene,
-  camera,
-  fills,
-  onReady,
-  onSettle,
-  onPress,
-  onPinMove,
-}: TilesProps) {
+export default function BrowserTiles(props: TilesProps) {
+  const { token, scene, camera, fills, onReady, onSettle, onPress, onPinMove } = props;
   const t = useTexts("stores");
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Mapbox>();

@@ -34,16 +34,8 @@ function useAuthorised(token: string) {
 }
 
 /** Mapbox on a phone. Its loading errors also come from maps that load, so only success is reported. */
-export default function Tiles({
-  token,
-  scene,
-  camera,
-  fills,
-  onReady,
-  onSettle,
-  onPress,
-  onPinMove,
-}: TilesProps) {
+export default function Tiles(props: TilesProps) {
+  const { token, scene, camera, fills, onReady, onSettle, onPress, onPinMove } = props;
   const sources = useMemo(() => sourcesOf(scene), [scene]);
   const { lat, lon, zoom } = camera;
   const view = useMemo(

@@ -8,7 +8,7 @@ interface Box extends Size {
   top: number;
 }
 
-export const LABEL = { height: 20, padding: 5, letterWidth: 6.6, widest: 170 };
+export const LABEL = { height: 20, padding: 5, letterWidth: 6.6, mostLetters: 27 };
 /** Among more dots than this, only the selected ones are named. */
 const MOST_DOTS_NAMED = 120;
 const SAME_DOT_PX = 3;
@@ -41,8 +41,38 @@ function clearOf(others: readonly Pixel[], wanted: Pixel): Pixel {
   }
 }
 
+function crosses({ left, top, width, height }: Box, from: Pixel, to: Pixel) {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const span = {
+    left: Math.min(from.x, to.x),
+    top: Math.min(from.y, to.y),
+    width: Math.abs(dx),
+    height: Math.abs(dy),
+  };
+  const offLine = Math.abs(dx * (top + height / 2 - from.y) - dy * (left + width / 2 - from.x));
+  return (
+    overlap(span, { left, top, width, height }) &&
+    2 * offLine < span.width * height + span.height * width
+  );
+}
+
+/** The stores of a chain differ in how their names end, so it is the middle that goes. */
+function shortened(name: string) {
+  const letters = [...name];
+  if (letters.length <= LABEL.mostLetters) return name;
+  return `${letters.slice(0, 9).join("").trimEnd()}…${letters
+    .slice(10 - LABEL.mostLetters)
+    .join("")
+    .replace(/^\S* /, " ")}`;
+}
+
 /** Puts each name beside, above or below its place, or leaves it out where it would cover something. */
-function placeLabels(places: readonly (Dot & Pixel)[], obstacles: readonly Box[], view: Size) {
+function placeLabels(
+  places: readonly (Dot & Pixel)[],
+  obstacles: readonly Box[],
+  lines: readonly { pixels: Pixel[] }[],
+  view: Size,
+) {
   const taken = [
     ...obstacles,
     { left: view.width - sizes.control, top: 0, width: sizes.control, height: 3 * sizes.control },
@@ -54,11 +84,16 @@ function placeLabels(places: readonly (Dot & Pixel)[], obstacles: readonly Box[]
     box.left + box.width < view.width &&
     box.top + box.height < view.height &&
     !taken.some((other) => overlap(box, other));
+  const coversNoLeg = (box: Box) =>
+    !lines.some(({ pixels }) =>
+      pixels.some((to, leg) => leg > 0 && crosses(box, pixels[leg - 1], to)),
+    );
 
   return places.flatMap(({ label, x, y, radius }) => {
     if (!label) return [];
     const { height } = LABEL;
-    const width = Math.min(LABEL.widest, label.length * LABEL.letterWidth + 3 * LABEL.padding);
+    const text = shortened(label);
+    const width = text.length * LABEL.letterWidth + 3 * LABEL.padding;
     const gap = radius + 3;
     const sides = [
       { left: x + gap, top: y - height / 2, alignItems: "flex-start" },
@@ -66,10 +101,11 @@ function placeLabels(places: readonly (Dot & Pixel)[], obstacles: readonly Box[]
       { left: x - width / 2, top: y + gap, alignItems: "center" },
       { left: x - width / 2, top: y - gap - height, alignItems: "center" },
     ] as const;
-    const box = sides.map((side) => ({ ...side, width, height })).find(isFree);
+    const free = sides.map((side) => ({ ...side, width, height })).filter(isFree);
+    const box = free.find(coversNoLeg) ?? free.at(0);
     if (!box) return [];
     taken.push(box);
-    return { text: label, box };
+    return { text, box };
   });
 }
 
@@ -86,6 +122,7 @@ export function layOut(scene: Scene, camera: Camera, size: Size) {
     if (inView(pixel)) cells.set(cell, { ...dot, ...pixel });
   }
   const dots = [...cells.values()];
+  const lines = scene.lines.map(({ points, color }) => ({ pixels: points.map(toPixel), color }));
 
   const pin = scene.pin && toPixel(scene.pin);
   const marked: Pixel[] = [];
@@ -107,12 +144,12 @@ export function layOut(scene: Scene, camera: Camera, size: Size) {
 
   return {
     ring: scene.ring.map(toPixel),
-    lines: scene.lines.map(({ points, color }) => ({ pixels: points.map(toPixel), color })),
+    lines,
     dots,
     markers,
     start,
     pin,
-    labels: placeLabels(named, obstacles, size),
+    labels: placeLabels(named, obstacles, lines, size),
   };
 }
 

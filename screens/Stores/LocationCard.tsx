@@ -5,7 +5,12 @@ import PlacePicker from "../../components/PlacePicker";
 import { useTexts } from "../../hooks";
 import type { StoreControl } from "./storeForm";
 
-export default function LocationCard({ control }: { control: StoreControl }) {
+interface Props {
+  control: StoreControl;
+  onSearch?(): void;
+}
+
+export default function LocationCard({ control, onSearch }: Props) {
   const t = useTexts("stores");
   const { value: text, onChange: onText } = useController({ control, name: "address" }).field;
   const {
@@ -19,6 +24,7 @@ export default function LocationCard({ control }: { control: StoreControl }) {
       <PlacePicker
         label={t("address")}
         address={{ text, onText }}
+        onSearch={onSearch}
         value={pin}
         radiusM={storeBody.shape.radiusM.safeParse(radiusM).data}
         onChange={({ lat, lon, confirmed }) => onChange({ lat, lon, pinConfirmed: confirmed })}

@@ -1,5 +1,6 @@
 import { createStore, deleteStore, updateStore, type Store } from "@shelftrail/domain/api/stores";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { View, type ScrollView } from "react-native";
 import { Awaited, Column, Note, Row, Screen } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useApiForm, useApiMutation, useConfirm, useIsWide, useTexts } from "../../hooks";
@@ -15,6 +16,8 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
   const t = useTexts("stores");
   const wide = useIsWide();
   const confirm = useConfirm();
+  const page = useRef<ScrollView>(null);
+  const [locationTop, setLocationTop] = useState(0);
   const [original] = useState(store);
   const create = useApiMutation(createStore, { success: t("editor.saved") });
   const update = useApiMutation(updateStore, { success: t("editor.saved") });
@@ -47,11 +50,11 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
     remove.mutate({ params: { id } }, { onSuccess: leave });
   }
 
-  const location = <LocationCard control={control} />;
   const history = store && <StoreHistory storeId={store.id} />;
   return (
     <Screen
       title={store?.name ?? t("editor.newTitle")}
+      scrollRef={page}
       failure={form.failure}
       mainAction={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
       menu={
@@ -80,13 +83,20 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
       <Row top gap={spacing.md}>
         <Column fill>
           <DetailsCard control={control} />
-          {!wide && location}
+          {!wide && (
+            <View onLayout={({ nativeEvent }) => setLocationTop(nativeEvent.layout.y)}>
+              <LocationCard
+                control={control}
+                onSearch={() => page.current?.scrollTo({ y: locationTop })}
+              />
+            </View>
+          )}
           <HoursCard control={control} />
           {!wide && history}
         </Column>
         {wide && (
           <Column fill>
-            {location}
+            <LocationCard control={control} />
             {history}
           </Column>
         )}

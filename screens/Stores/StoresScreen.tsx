@@ -167,6 +167,6 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
 const styles = StyleSheet.create({
   panes: { flex: 1, gap: spacing.sm },
   sideBySide: { flexDirection: "row", gap: spacing.lg },
-  chain: { width: 200 },
+  chain: { width: 180 },
   map: { flex: 1, marginBottom: spacing.md },
 });

@@ -99,6 +99,17 @@ test("new store", () =>
     path: "stores/edit",
     act: (page) => page.getByLabel(/^(Address|Endereço)$/).fill("av paulista 1"),
   }));
+test("store picker", () =>
+  photograph(site, "store-picker", {
+    ...office,
+    ...full,
+    path: `routes/plan?promoterId=${promoter.id}&date=2026-03-12`,
+    async act(page) {
+      await page.getByRole("button", { name: /^(Add stores|Incluir lojas)/ }).click();
+      for (const name of [/Preço Bela/, /Preço Itaim/])
+        await page.getByRole("checkbox", { name }).click();
+    },
+  }));
 test("pins", () => photograph(site, "pins", { ...office, path: "stores/pins" }));
 test("office documents", () => photograph(site, "documents", { ...office, path: "documents" }));
 test("document detail", () =>

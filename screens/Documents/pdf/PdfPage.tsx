@@ -2,23 +2,23 @@ import type { PDFDocumentProxy, PDFPageProxy, RenderTask } from "pdfjs-dist";
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
 import { colors, shadows } from "../../../constants/theme";
 
-/** At least enough to stay sharp when pinched, and at most what a cheap phone can hold. */
-const CANVAS = { leastWidth: 1200, mostPixels: 8_000_000 };
+/** A narrow page is drawn up to twice as wide, to stay sharp when pinched; none larger than a cheap phone can hold. */
+const CANVAS = { sharpWidth: 1400, mostPixels: 8_000_000 };
 
 interface Props {
   pdf: PDFDocumentProxy;
   number: number;
   /** Width over height, until the page's own is known. */
   likelyShape: number;
-  zoom: number;
   scroller: RefObject<HTMLElement | null>;
   onFailure(): void;
 }
 
 /** One page. It is drawn only while it is near the view, and gives its memory back afterwards. */
-export default function PdfPage({ pdf, number, likelyShape, zoom, scroller, onFailure }: Props) {
+export default function PdfPage({ pdf, number, likelyShape, scroller, onFailure }: Props) {
   const sheet = useRef<HTMLDivElement>(null);
   const [near, setNear] = useState(false);
+  const [pixelsWide, setPixelsWide] = useState(0);
   const [shape, setShape] = useState(likelyShape);
   const fail = useEffectEvent(onFailure);
 
@@ -30,15 +30,18 @@ export default function PdfPage({ pdf, number, likelyShape, zoom, scroller, onFa
         rootMargin: "50% 0px",
       },
     );
-    if (sheet.current) observer.observe(sheet.current);
-    return () => observer.disconnect();
+    const sizer = new ResizeObserver(([{ contentRect }]) =>
+      setPixelsWide(contentRect.width * devicePixelRatio),
+    );
+    for (const each of [observer, sizer]) if (sheet.current) each.observe(sheet.current);
+    return () => [observer, sizer].forEach((each) => each.disconnect());
   }, [scroller]);
 
   useEffect(() => {
     const holder = sheet.current;
-    if (!near || !holder) return;
+    if (!near || !pixelsWide || !holder) return;
     const canvas = document.createElement("canvas");
-    const wanted = Math.max(CANVAS.leastWidth, holder.clientWidth * devicePixelRatio);
+    const wanted = Math.max(pixelsWide, Math.min(CANVAS.sharpWidth, 2 * pixelsWide));
     let page: PDFPageProxy | undefined;
     let drawing: RenderTask | undefined;
 
@@ -66,7 +69,7 @@ export default function PdfPage({ pdf, number, likelyShape, zoom, scroller, onFa
       canvas.remove();
       canvas.width = 0;
     };
-  }, [pdf, number, near, zoom]);
+  }, [pdf, number, near, pixelsWide]);
 
   return (
     <div

@@ -100,7 +100,6 @@ export default function PdfPages(props: Props) {
               pdf={opened.pdf}
               number={index + 1}
               likelyShape={opened.shape}
-              zoom={zoom}
               scroller={scroller}
               onFailure={() => onFailure("damaged")}
             />
