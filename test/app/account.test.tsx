@@ -55,6 +55,7 @@ test("sign-in offers a retry, asks which workspace, and then follows the link th
   await type("Password", "secret");
   await press("Sign in");
   await see(/Check your connection and try again/);
+  expect(server.sentTo(accounts.signIn)[0].timeoutMs).toBe(10_000);
 
   const workspaces = [{ id: COMPANY.id, name: COMPANY.name }];
   server.answer(accounts.signIn, ({ body }) =>

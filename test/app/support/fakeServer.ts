@@ -61,6 +61,7 @@ export function fakeServer(answers, isOnline) {
       query: config.params ?? {},
       body,
       headers: config.headers,
+      timeoutMs: config.timeout,
     };
     requests.push(sent);
 
