@@ -42,9 +42,9 @@ const checkIns = (date: string, team: Team) => sql<CheckInPoint>`
 const draftRoutes = (date: string, team: Team) => sql<number>`(
   select count(*) from routes r where date = ${date} and status = 'draft' and not deleted and ${ofTeam("r", team)})`;
 
-const openExceptions = (team: Team) => sql<number>`(
+const openExceptions = (companyId: string, team: Team) => sql<number>`(
   select count(*) from (
-    select from exceptions e where closed_at is null and ${ofTeam("e", team)}
+    select from exceptions e where company_id = ${companyId} and closed_at is null and ${ofTeam("e", team)}
     order by raised_at desc limit ${DASHBOARD_LIMITS.exceptionsCounted}) counted)`;
 
 const SETUP = sql<Dashboard["setup"]>`json_build_object(
@@ -62,7 +62,7 @@ export const dashboard = handle(getDashboard, async ({ tx, actor, query, languag
         asList(progress(date, team)).as("routes"),
         asList(checkIns(date, team)).as("checkIns"),
         draftRoutes(date, team).as("draftRoutes"),
-        openExceptions(team).as("openExceptions"),
+        openExceptions(tx.companyId, team).as("openExceptions"),
         SETUP.as("setup"),
       ])
       .executeTakeFirstOrThrow(),

@@ -9,7 +9,7 @@ type AboutVisit = Pick<Exception, "storeName" | "checkInDistM" | "skipReason">;
 const NO_VISIT: AboutVisit = { storeName: null, checkInDistM: null, skipReason: null };
 
 /** Exceptions as `e`, newest first. Subqueries, unlike joins, run only for the rows of a page. */
-export const exceptionRows = ({ db }: Tx) =>
+export const exceptionRows = ({ db, companyId }: Tx) =>
   db
     .selectFrom("exceptions as e")
     .selectAll("e")
@@ -21,6 +21,7 @@ export const exceptionRows = ({ db }: Tx) =>
           'checkInDistM', check_in_dist_m, 'skipReason', skip_reason)
         from visits v where id = e.visit_id)`.as("visit"),
     ])
+    .where("e.companyId", "=", companyId)
     .orderBy("e.raisedAt", "desc")
     .orderBy("e.id", "desc");
 

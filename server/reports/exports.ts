@@ -84,13 +84,13 @@ const photoBook = handleInSteps(exportPhotoBook, async (call) => {
 export const exportHandlers = [
   ...inBothFormats(exportVisits, {
     title: "visits",
-    visitsPerBatch: 400,
+    visitsPerBatch: 150,
     rows: visitRows,
     columns: visitColumns,
   }),
   ...inBothFormats(exportAnswers, {
     title: "answers",
-    visitsPerBatch: 80,
+    visitsPerBatch: 60,
     rows: answerRows,
     columns: answerColumns,
   }),

@@ -24,9 +24,10 @@ export const IN_HISTORY = sql<boolean>`v.published and (
   or not v.cancelled and (select status <> 'draft' from routes where id = v.route_id)
   or exists (select from answers where visit_id = v.id offset 0))`;
 
-export function visitsMatching({ db }: Tx, selection: Selection) {
+export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   const { from, to, promoterId, storeId, chain, brand, status, terms } = selection;
-  let visits = db.selectFrom("visits as v").where(IN_HISTORY);
+  // Naming the company lets the planner see its real size, and so read by date instead of sorting.
+  let visits = db.selectFrom("visits as v").where("v.companyId", "=", companyId).where(IN_HISTORY);
   if (from) visits = visits.where("v.date", ">=", from);
   if (to) visits = visits.where("v.date", "<=", to);
   if (promoterId) visits = visits.where("v.promoterId", "=", promoterId);
@@ -85,9 +86,15 @@ async function* idsInBatches(transact: Transact, selection: Selection, size: num
   );
   for (const { date } of days) {
     const visits = await transact((tx) =>
-      visitsMatching(tx, { ...selection, from: date, to: date }).select("v.id").orderBy(WITHIN_DAY).execute(),
+      visitsMatching(tx, { ...selection, from: date, to: date })
+        .select("v.id")
+        .orderBy(WITHIN_DAY)
+        .execute(),
     );
-    yield* inBatches(visits.map((visit) => visit.id), size);
+    yield* inBatches(
+      visits.map((visit) => visit.id),
+      size,
+    );
   }
 }
 
@@ -100,4 +107,7 @@ export const readInBatches = <Row>(
   selection: Selection,
   size: number,
   read: (tx: Tx, selection: Selection, visitIds: string[]) => Promise<Row[]>,
-) => workAhead(idsInBatches(transact, selection, size), 2, (ids) => transact((tx) => read(tx, selection, ids)));
+) =>
+  workAhead(idsInBatches(transact, selection, size), 2, (ids) =>
+    transact((tx) => read(tx, selection, ids)),
+  );

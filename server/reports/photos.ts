@@ -10,7 +10,12 @@ import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
 export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly string[]) {
   const answers = await namedVisits(tx, visitIds)
     .crossJoinLateral((eb) =>
-      eb.selectFrom("answers").selectAll().whereRef("answers.visitId", "=", "v.id").offset(0).as("a"),
+      eb
+        .selectFrom("answers")
+        .selectAll()
+        .whereRef("answers.visitId", "=", "v.id")
+        .offset(0)
+        .as("a"),
     )
     .select(["a.visitId", "v.date", "v.flags", "a.label", "a.templateId", "a.templateVersion"])
     .select(["a.answeredAt as takenAt", RECEIVED_PHOTOS.as("urls")])
@@ -30,7 +35,7 @@ export type PhotoRow = Awaited<ReturnType<typeof photoRows>>[number];
 
 /** A page looks at no more visits than this, so it may be empty and still have a next one. */
 const VISITS_SEARCHED = 3000;
-const VISITS_PER_LOOK = 150;
+const VISITS_PER_LOOK = 250;
 
 export const gallery = handle(listPhotos, async ({ tx, query }) => {
   const selection = await selectionOf(tx, query);
