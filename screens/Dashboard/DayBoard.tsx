@@ -25,7 +25,10 @@ export default function DayBoard({ day, team, supervisorId }: Props) {
     label: t("start.routes.action"),
     onPress: () => navigation.navigate("RoutePlannerScreen", { date }),
   };
-  const review = { label: t("day.review"), onPress: () => navigation.navigate("RoutesScreen") };
+  const review = {
+    label: t("day.review"),
+    onPress: () => navigation.navigate("RoutesScreen", { date }),
+  };
   const seeExceptions = () => navigation.navigate("ExceptionsScreen", team ? { team } : undefined);
 
   const promoters =

@@ -33,17 +33,6 @@ export default function DaySummary({ routes, openExceptions, onSeeExceptions }: 
                 started: routes.filter(hasStarted).length,
                 count: routes.length,
               })}
-              {!wide && (
-                <Touchable onPress={onSeeExceptions} style={[styles.count, styles.link]}>
-                  <Row spread gap={0}>
-                    <AppText variant="heading" tone={openExceptions > 0 ? "warning" : "neutral"}>
-                      {countedAs(openExceptions)}
-                    </AppText>
-                    <Icon name="chevron-right" size={18} tone="neutral" />
-                  </Row>
-                  <AppText variant="caption">{t("exceptions.title")}</AppText>
-                </Touchable>
-              )}
             </AppText>
           </Column>
         </Row>
@@ -67,6 +56,17 @@ export default function DaySummary({ routes, openExceptions, onSeeExceptions }: 
               </View>
             );
           })}
+          {!wide && (
+            <Touchable onPress={onSeeExceptions} style={[styles.count, styles.link]}>
+              <Row spread gap={0}>
+                <AppText variant="heading" tone={openExceptions > 0 ? "warning" : "neutral"}>
+                  {countedAs(openExceptions)}
+                </AppText>
+                <Icon name="chevron-right" size={18} tone="neutral" />
+              </Row>
+              <AppText variant="caption">{t("exceptions.title")}</AppText>
+            </Touchable>
+          )}
         </Row>
       </Row>
     </Card>
