@@ -1,6 +1,6 @@
 export { useApiForm } from "./useApiForm";
 export { useApiMutation, useDownload } from "./useApiMutation";
-export { apiQueryOptions, useApiQuery, usePagedQuery, useWholeList } from "./useApiQuery";
+export { useApiQuery, usePagedQuery, useWholeList } from "./useApiQuery";
 export { useConfirm } from "./useConfirm";
 export { useDebounced } from "./useDebounced";
 export { useFormat, useToday } from "./useFormat";

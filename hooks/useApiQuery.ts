@@ -36,8 +36,7 @@ const withQuery = (request: RequestParts | undefined, more: object) => ({
   query: { ...(request?.query as object), ...more },
 });
 
-/** What `useApiQuery` runs, for prefetching or setting the same query. */
-export const apiQueryOptions = <E extends Endpoint>(
+const apiQueryOptions = <E extends Endpoint>(
   api: ApiClient,
   endpoint: E,
   request?: RequestOf<E> & RequestParts,

@@ -5,7 +5,6 @@ import { colors, shadows, sizes, spacing } from "../../constants/theme";
 import type { Actions, IconName } from "../../types/ui";
 import { offered } from "../../utils/actions";
 import AppText from "../basics/AppText";
-import Button from "../basics/Button";
 import Icon from "../basics/Icon";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
@@ -17,18 +16,10 @@ interface Props {
   label: string;
   actions: Actions | undefined;
   icon?: IconName;
-  /** Shows the label, on an outlined button. */
-  labelled?: boolean;
   busy?: boolean;
 }
 
-export default function ActionMenu({
-  label,
-  actions,
-  icon = "dots-vertical",
-  labelled,
-  busy,
-}: Props) {
+export default function ActionMenu({ label, actions, icon = "dots-vertical", busy }: Props) {
   const window = useWindowDimensions();
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
@@ -47,11 +38,10 @@ export default function ActionMenu({
     left: Math.max(spacing.sm, at.x + at.width - WIDTH),
     top: Math.max(spacing.sm, Math.min(at.y + at.height, lowest)),
   };
-  const button = { label, icon, busy, onPress: show };
 
   return (
     <View ref={anchor} collapsable={false}>
-      {labelled ? <Button {...button} variant="outlined" compact /> : <IconButton {...button} />}
+      <IconButton label={label} icon={icon} busy={busy} onPress={show} />
       {open && (
         <Overlay label={label} onClose={() => setOpen(false)}>
           <View role="menu" style={[sharedStyles.card, styles.menu, place ?? styles.unplaced]}>

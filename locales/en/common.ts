@@ -2,15 +2,12 @@ import { EXCEPTION_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
 
 export default {
   add: "Add",
-  all: "All",
   back: "Back",
   cancel: "Cancel",
   choose: "Choose…",
   clear: "Clear",
   clearField: "Clear {{label}}",
   close: "Close",
-  confirm: "Confirm",
-  continue: "Continue",
   delete: "Delete",
   done: "Done",
   edit: "Edit",
@@ -19,7 +16,6 @@ export default {
   next: "Next",
   no: "No",
   none: "None",
-  open: "Open",
   optional: "optional",
   previous: "Previous",
   remove: "Remove",

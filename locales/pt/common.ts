@@ -3,15 +3,12 @@ import type english from "../en/common";
 
 export default {
   add: "Adicionar",
-  all: "Todos",
   back: "Voltar",
   cancel: "Cancelar",
   choose: "Escolha…",
   clear: "Limpar",
   clearField: "Limpar {{label}}",
   close: "Fechar",
-  confirm: "Confirmar",
-  continue: "Continuar",
   delete: "Excluir",
   done: "Concluir",
   edit: "Editar",
@@ -20,7 +17,6 @@ export default {
   next: "Próximo",
   no: "Não",
   none: "Nenhum",
-  open: "Abrir",
   optional: "opcional",
   previous: "Anterior",
   remove: "Remover",
