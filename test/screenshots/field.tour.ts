@@ -1,5 +1,6 @@
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { addDays, instantIn } from "@shelftrail/domain/rules/dates";
+import { anotherVisitOpen } from "@shelftrail/domain/rules/visitWork";
 import { afterAll, beforeAll, test } from "vitest";
 import { shelfPhoto } from "../../dev/server/demo/artwork";
 import { midnightSweep } from "../../server/visits/sweep";
@@ -157,12 +158,12 @@ test.each([
 
 test("unsent work", async () => {
   const { user, visits } = await midMorning();
-  async function act(page) {
+  async function act(page, language) {
     await workOffline(page);
     await addPhotos(page);
     await page.route("**/sync", (route) => {
       const [{ clientId, type }] = route.request().postDataJSON().changes;
-      const error = { code: "visit_finished", message: "Esta visita já foi encerrada." };
+      const error = anotherVisitOpen().toBody(language);
       const json = { results: [{ clientId, status: "refused", error }], visits: [] };
       return route.fulfill(type === "checkin" ? { json } : { status: 502 });
     });

@@ -31,7 +31,8 @@ export async function simulate(server, { seed, promoters: count, days }) {
   const team = await times(count, async (i) => {
     const user = await agency.user("promoter");
     const stops = { stores: stores.slice(0, HOURS.length), templates: [templates[i % 2]] };
-    const routes = await times(days, (day) => agency.route(user, { ...stops, date: dates[day] }));
+    const routes = [];
+    for (const date of dates) routes.push(await agency.route(user, { ...stops, date }));
     const phone = await unluckyPhone(server, user, chanceOf(seed, "phone", i), tally);
     return { routes, ...promoterWith(phone, picture, chanceOf(seed, "promoter", i), tally) };
   });
