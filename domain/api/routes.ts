@@ -39,7 +39,7 @@ export const route = routeHead.extend({
 export type Route = z.infer<typeof route>;
 
 /** What planning needs to know of a promoter. */
-export const routePromoter = user.pick({
+const routePromoter = user.pick({
   id: true,
   name: true,
   status: true,
@@ -55,7 +55,7 @@ export type RoutePromoter = z.infer<typeof routePromoter>;
 const routeDetail = route.extend({ promoter: routePromoter, stores: z.array(store) });
 export type RouteDetail = z.infer<typeof routeDetail>;
 
-export const visitMinutes = z.int().min(1).max(1440);
+const visitMinutes = z.int().min(1).max(1440);
 const templateIds = z
   .array(id)
   .max(LIMITS.templatesPerStop)

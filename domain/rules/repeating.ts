@@ -1,7 +1,7 @@
 import { endsBeforeStart, LONGEST_RANGE_DAYS, rangeTooLong, type Schedule } from "../api/schedules";
 import { addDays, daysBetween, weekdayOf } from "./dates";
 
-export type Rhythm = Pick<Schedule, "weekday" | "everyWeeks" | "startsOn" | "endsOn">;
+type Rhythm = Pick<Schedule, "weekday" | "everyWeeks" | "startsOn" | "endsOn">;
 
 export interface DayRange {
   from: string;

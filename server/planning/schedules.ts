@@ -27,9 +27,9 @@ import { generate, retract, untouchedDrafts } from "./generate";
 import { repeat } from "./repeat";
 
 const namedStops = sql<Schedule["stops"]>`(
-  select jsonb_agg(stop || jsonb_build_object(
-    'storeName', (select name from stores where id = (stop ->> 'storeId')::uuid and active)) order by seq)
-  from jsonb_array_elements(stops) with ordinality as listed (stop, seq))`;
+  select json_agg(stop) from (
+    select listed.*, (select name from stores where id = listed."storeId" and active) as "storeName"
+    from jsonb_to_recordset(stops) as listed ("storeId" uuid, "templateIds" uuid[], "plannedMin" int)) stop)`;
 
 const selectSchedules = (tx: Tx) =>
   tx.db

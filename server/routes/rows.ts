@@ -6,6 +6,9 @@ import { statement, type Tx } from "../db/transaction";
 import { sameStop, slotKey, type Edit, type HeldRoute, type RoutePlan } from "./plan";
 import type { Setting } from "./setting";
 
+/** Few enough that other requests are answered in between. */
+const ROUTES_A_BATCH = 100;
+
 const UNTOUCHED = { status: "pending", checkInAt: null } as const;
 
 // A phone may hold work for any visit that was ever published, so such a visit and its route stay.
@@ -101,13 +104,24 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Settin
   return { route, visits, dropped: before?.stops.filter((was) => !kept.includes(was)) ?? [] };
 }
 
-/** Writes any number of edits in one round trip, touching only the visits that differ. */
+/** Writes any number of edits, touching only the visits that differ. */
 export async function writeEdits(
   tx: Tx,
   edits: readonly Edit[],
   setting: Setting,
   { newVersion }: { newVersion: boolean },
 ) {
+  // Each batch is worked out while the database writes the one before.
+  let writing: Promise<unknown> | undefined;
+  for (let first = 0; first < edits.length; first += ROUTES_A_BATCH) {
+    const batch = writeBatch(tx, edits.slice(first, first + ROUTES_A_BATCH), setting, newVersion);
+    await Promise.race([writing, batch]);
+    writing = batch;
+  }
+  await writing;
+}
+
+function writeBatch(tx: Tx, edits: readonly Edit[], setting: Setting, newVersion: boolean) {
   const written = edits.flatMap(({ before, after }) =>
     after ? rowsOf(before, after, setting) : [],
   );
@@ -119,7 +133,7 @@ export async function writeEdits(
   const routes = written.map(({ route }) => route);
   const visits = written.flatMap((rows) => rows.visits);
 
-  await Promise.all([
+  return Promise.all([
     dropped.length && tx.run(dropVisits, [dropped.map(({ id }) => id)]),
     deleted.length && tx.run(dropRoutes, [deleted.map(({ id }) => id)]),
     routes.length && tx.run(upsertRoutes, [JSON.stringify(routes), Number(newVersion)]),

@@ -17,8 +17,11 @@ import {
   publishWeek,
   repeatWeek,
 } from "@shelftrail/domain/api/week";
+import { addDays } from "@shelftrail/domain/rules/dates";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { generateAhead } from "../../server/planning/generate";
+import { startPlanning } from "../../server/routes/held";
+import { createRoutes } from "../../server/routes/save";
 import { mailsTo } from "../support/mail";
 import { idsOf, planningOffice, stopsAt, storeIdsOn } from "../support/planning";
 import { startTestServer, TEST_NOW } from "../support/testServer";
@@ -132,6 +135,24 @@ describe("the week board", () => {
     expect(await mailsTo(server, ana)).toHaveLength(1);
     expect(await mailsTo(server, bruno)).toEqual([]);
   });
+});
+
+test("a refusal late in a large change undoes all of it", async () => {
+  const days = Array.from({ length: 350 }, (_, i) => addDays(MONDAY, i === 150 ? 0 : i));
+  const create = (dates) =>
+    agency.inCompany(async (tx) => {
+      const drafts = dates.map((date) => ({
+        promoterId: ana.id,
+        date,
+        stops: stopsAt([stores[0]]),
+      }));
+      return createRoutes(await startPlanning(tx, agency.today()), drafts);
+    });
+  const stored = () => server.sql("select from visits where promoter_id = $1", [ana.id]);
+  await expect(create(days)).rejects.toMatchObject({ code: "day_taken" });
+  expect(await stored()).toHaveLength(0);
+  await create([...new Set(days)]);
+  expect(await stored()).toHaveLength(349);
 });
 
 describe("repeating days", () => {
