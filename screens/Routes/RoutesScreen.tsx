@@ -17,7 +17,7 @@ import {
 } from "../../components";
 import TeamScopeSwitch from "../../components/TeamScopeSwitch";
 import { sharedStyles } from "../../constants/styles";
-import { useApiQuery, useFormat, usePagedQuery, useTexts, useToday } from "../../hooks";
+import { useApiQuery, useFormat, useIsWide, usePagedQuery, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import RouteWarnings from "./RouteWarnings";
@@ -33,6 +33,7 @@ export default function RoutesScreen({
   const t = useTexts("routes");
   const format = useFormat();
   const today = useToday();
+  const wide = useIsWide();
   const date = day.safeParse(params?.date).data ?? today;
   const scope = useTeamScope(params?.team);
   const query = usePagedQuery(
@@ -48,6 +49,12 @@ export default function RoutesScreen({
     label: t("plan"),
     icon: "plus",
     onPress: () => navigation.navigate("RoutePlannerScreen", { date: date < today ? today : date }),
+  };
+  const board: Action = {
+    label: t("common:sections.week"),
+    icon: "calendar-week",
+    onPress: () =>
+      navigation.navigate("WeekBoardScreen", { from: mondayOf(date), team: params?.team }),
   };
   const open = ({ id }: Route) => navigation.navigate("RoutePlannerScreen", { routeId: id });
   const pill = (route: Route) => <RoutePill status={shownStatusOf(route, today)} />;
@@ -105,14 +112,8 @@ export default function RoutesScreen({
       scroll={false}
       title={t("common:sections.routes")}
       mainAction={!dayIsEmpty && plan}
-      actions={[
-        {
-          label: t("common:sections.week"),
-          icon: "calendar-week",
-          onPress: () =>
-            navigation.navigate("WeekBoardScreen", { from: mondayOf(date), team: params?.team }),
-        },
-      ]}
+      actions={[wide && board]}
+      menu={[!wide && board]}
     >
       <Row wrap>
         <DateStepper value={date} onChange={(next) => navigation.setParams({ date: next })} />

@@ -87,6 +87,8 @@ export default function StopList({ editor, view, status, scrollRef, onOpen }: St
       scrollableRef={scrollRef}
       rowGap={8}
       dragActivationDelay={0}
+      // A handle does nothing else, so a quick pull must not count as scrolling.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       inactiveItemOpacity={1}

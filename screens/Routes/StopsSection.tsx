@@ -3,19 +3,11 @@ import type { StorePoint } from "@shelftrail/domain/api/stores";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import { useState, type PropsWithChildren } from "react";
-import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Button,
-  Card,
-  EmptyState,
-  Row,
-  SectionTitle,
-  type Action,
-} from "../../components";
+import { AppText, Card, EmptyState, SectionTitle, type Action } from "../../components";
 import StorePicker from "../../components/StorePicker";
 import { useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
+import ButtonRow from "./ButtonRow";
 import { withStops, type FormStop, type Tasks } from "./planForm";
 import StopList, { type StopListProps } from "./StopList";
 import TasksDialog from "./TasksDialog";
@@ -103,22 +95,7 @@ export default function StopsSection({
               </AppText>
             }
           />
-          {status !== "ended" && (
-            <Row wrap>
-              {tools.map(
-                (tool) =>
-                  tool && (
-                    <Button
-                      key={tool.label}
-                      {...tool}
-                      variant="outlined"
-                      compact
-                      style={styles.tool}
-                    />
-                  ),
-              )}
-            </Row>
-          )}
+          {status !== "ended" && <ButtonRow actions={tools} />}
           {children}
           <StopList {...list} />
         </>
@@ -152,5 +129,3 @@ export default function StopsSection({
     </>
   );
 }
-
-const styles = StyleSheet.create({ tool: { flexGrow: 1 } });

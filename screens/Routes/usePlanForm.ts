@@ -14,7 +14,7 @@ import { queryKeyOf } from "../../services/queryService";
 import { bodyOf, formOf, mergePlans, samePlan, type PlanForm } from "./planForm";
 
 /** What happened to a route while it was being edited here. */
-export type Clash =
+type Clash =
   { kind: "changed"; was: PlanForm; now: PlanForm } | { kind: "worked" } | { kind: "deleted" };
 
 interface Editing {

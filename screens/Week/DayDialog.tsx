@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { getRoute } from "@shelftrail/domain/api/routes";
 import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
-import { StyleSheet } from "react-native";
 import {
   AppText,
-  Button,
   Column,
   Dialog,
   QueryView,
@@ -17,7 +15,7 @@ import {
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useTexts, useToday } from "../../hooks";
-import { offered } from "../../utils/actions";
+import ButtonRow from "../Routes/ButtonRow";
 import RouteWarnings from "../Routes/RouteWarnings";
 import { useRouteDialogs } from "../Routes/useRouteDialogs";
 
@@ -79,27 +77,18 @@ export default function DayDialog({ routeId, name, onClose }: Props) {
                 </Row>
               ))}
             </Column>
-            <Row wrap>
-              {offered([
+            <ButtonRow
+              inPairs
+              actions={[
                 move,
                 copy,
                 repeat,
                 route.date >= today && absence(route.promoterId, route.date),
-              ]).map((action) => (
-                <Button
-                  key={action.label}
-                  {...action}
-                  variant="outlined"
-                  compact
-                  style={styles.button}
-                />
-              ))}
-            </Row>
+              ]}
+            />
           </>
         )}
       </QueryView>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexBasis: "45%", flexGrow: 1 } });

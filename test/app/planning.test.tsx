@@ -89,7 +89,7 @@ const open = (path, ...answers) =>
       ...answers,
     ],
   });
-const press = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
+const press = async (text) => void fireEvent.press((await screen.findAllByText(text)).at(-1));
 
 test("a route opens in the planner, which shows what does not fit and publishes an edit", async () => {
   const edited = { ...routeThrough("AC"), version: 2 };

@@ -108,13 +108,15 @@ test("a dragged order survives another supervisor's edit, and even the route's d
   const page = await site.open({ user: supervisor, path: `routes/plan/${route.id}` });
   await expectStops(page, ["Aurora", "Bandeira", "Cristal"]);
 
-  await page.getByTestId("stop-handle-3").hover();
-  const top = await page.getByTestId("stop-handle-1").boundingBox();
-  await page.mouse.down();
+  const topOf = async (stop) => (await page.getByTestId(`stop-handle-${stop}`).boundingBox()).y;
+  // The list takes no drag until it has measured its rows.
   await expect(async () => {
-    await page.mouse.move(top.x + 20, top.y + 100, { steps: 10 });
-    await page.mouse.move(top.x + 20, top.y, { steps: 10 });
-    expect((await page.getByTestId("stop-handle-1").boundingBox()).y).toBeGreaterThan(top.y + 40);
+    await page.mouse.up();
+    await page.getByTestId("stop-handle-3").hover();
+    const { x, y } = await page.getByTestId("stop-handle-1").boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y - 20, { steps: 30 });
+    await expect.poll(() => topOf(1), { timeout: 5000 }).toBeGreaterThan(y + 40);
   }).toPass({ timeout: 30_000 });
   await page.mouse.up();
   await expectStops(page, ["Cristal", "Aurora", "Bandeira"]);

@@ -24,12 +24,19 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
-// Reanimated's own mock lacks these, which react-native-sortables needs.
+// Reanimated's own mock lacks or stubs these, which react-native-sortables needs.
 jest.mock("react-native-reanimated", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   isSharedValue: (held) => held?.value !== undefined,
   isWorkletFunction: () => false,
-  makeMutable: (value) => ({ value }),
+  LayoutAnimationConfig: ({ children }) => children,
+  makeMutable: (value) => ({
+    value,
+    modify(change) {
+      this.value = change(this.value);
+    },
+  }),
+  useAnimatedRef: () => jest.requireActual("react").useRef(null),
   useFrameCallback: () => ({ setActive() {} }),
 }));
 jest.mock(

@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+import { Button, Row } from "../../components";
+import type { Actions } from "../../types/ui";
+import { offered } from "../../utils/actions";
+
+/** Outlined buttons that share the width: as many to a line as fit, or `inPairs`. */
+export default function ButtonRow({ actions, inPairs }: { actions: Actions; inPairs?: boolean }) {
+  const style = [styles.button, inPairs && styles.half];
+  return (
+    <Row wrap>
+      {offered(actions).map((action) => (
+        <Button key={action.label} {...action} variant="outlined" compact style={style} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 }, half: { flexBasis: "45%" } });
