@@ -35,6 +35,8 @@ export async function startJobs(services: Services, subjectJobs: readonly Job<ne
       events,
       concurrency: JOBS_AT_ONCE,
       noHandleSignals: true,
+      // Only in batches does the runner retry noting a job's outcome. Otherwise an outage ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
       parsedCronItems: parseCronItems(recurring),
       // The message alone: what comes with it holds the job's payload.
