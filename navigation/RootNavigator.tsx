@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ComponentType, type ReactNode } from "react";
 import { APP_NAME } from "../constants/env";
 import { navigationTheme } from "../constants/libraryThemes";
-import { useAppSelector, useIdentity, useSession } from "../hooks";
+import { useAppSelector, useIdentity, useServices, useSession } from "../hooks";
 import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
 import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
@@ -55,9 +55,11 @@ function pathLeftBehind(lastEnd: SessionEnd | null) {
 
 function ViewerNavigator({ viewer }: { viewer: Viewer }) {
   const lastEnd = useAppSelector((state) => state.session.lastEnd);
+  const { launchLink } = useServices();
   const [ready, setReady] = useState(false);
   const [start] = useState(() => ({
-    linking: linkingFor(viewer),
+    // By default a link is dropped if the phone takes over 150 ms to give it.
+    linking: { ...linkingFor(viewer), getInitialURL: launchLink },
     initialState: navigationRef.isReady() ? stateOf(pathLeftBehind(lastEnd), viewer) : undefined,
   }));
 

@@ -6,6 +6,7 @@ import type { BiometricService } from "./biometricService";
 import type { FileService } from "./fileService";
 import { createKeptFiles } from "./keptFiles";
 import type { FileShelf } from "./keptFiles/fileShelf";
+import { createLaunchLink } from "./launchLink";
 import { createLockService } from "./lockService";
 import type { OnlineService } from "./onlineService";
 import { createOutboxService } from "./outbox/outboxService";
@@ -54,6 +55,8 @@ export function createServices(device: Device) {
   const lock = createLockService({ session, storage, secrets });
   online.subscribe((isOnline) => isOnline && session.sendFarewell());
   session.onSignOut(files.forgetPictures);
+  session.onSignOut(() => device.push?.clearNotices());
+  const launchLink = createLaunchLink(session, secrets);
   const queries = createQueryService({ session, online, storage });
   const keptFiles = createKeptFiles({ api, session, shelf: device.fileShelf });
   const outbox = createOutboxService({
@@ -65,7 +68,7 @@ export function createServices(device: Device) {
     tabs,
   });
 
-  return { ...device, session, api, lock, queries, keptFiles, outbox };
+  return { ...device, session, api, lock, launchLink, queries, keptFiles, outbox };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { createListeners } from "../utils/listeners";
 import type { SessionService } from "./session/sessionService";
 import { slot, type KeyValueStore } from "./session/sessionStorage";
 
@@ -26,18 +27,23 @@ export function createLockService({ session, storage, secrets }: Dependencies) {
   // That there is a PIN is kept apart from the PIN, so that a keychain error cannot open the app.
   const settings = slot<{ userId: string; biometrics: boolean }>(storage, "lock");
   const secret = slot<{ pin: string; wrong: number }>(secrets, "pin");
-  const listeners = new Set<() => void>();
+  const { subscribe, tell } = createListeners();
   let state = OFF;
   let leftAt: number | undefined;
+  let signIns = session.era();
 
   function set(change: Partial<LockState>) {
     state = { ...state, ...change };
-    listeners.forEach((listener) => listener());
+    tell();
   }
 
   async function load(locked: boolean) {
-    const saved = await settings.read();
-    const isTheirs = saved && saved.userId === session.current()?.user.id;
+    const userId = session.current()?.user.id;
+    // Nor may a storage error open it.
+    const saved = await settings
+      .read()
+      .catch(async () => (await secret.read()) && { userId, biometrics: false });
+    const isTheirs = saved && userId && saved.userId === userId;
     set(isTheirs ? { enabled: true, biometrics: saved.biometrics, locked } : OFF);
   }
 
@@ -54,26 +60,20 @@ export function createLockService({ session, storage, secrets }: Dependencies) {
     await secret.write(null);
   }
   session.onSignOut(turnOff);
+  session.subscribe(() => {
+    if (signIns === session.era()) return;
+    signIns = session.era();
+    set(OFF);
+    void Promise.allSettled([load(false)]);
+  });
 
   return {
     available: secrets !== undefined,
     state: () => state,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
 
     /** Call once the session is restored. Opening the app locks it; signing in does not. */
-    async restore() {
-      let signIns = session.era();
-      session.subscribe(() => {
-        if (signIns === session.era()) return;
-        signIns = session.era();
-        set(OFF);
-        void Promise.allSettled([load(false)]);
-      });
-      await load(true);
-    },
+    restore: () => load(true),
 
     leave() {
       leftAt ??= Date.now();

@@ -9,6 +9,8 @@ export interface PushService {
   onTap(listener: (path: string) => void): () => void;
   /** Tells of a notice that arrives while the app is open. */
   onArrival(listener: () => void): () => void;
+  /** Takes the delivered notices off the phone, where the next user would read them. */
+  clearNotices(): Promise<void>;
 }
 
 async function token(projectId: string | undefined, mayAsk: boolean) {
@@ -54,5 +56,10 @@ export function createPushService(projectId: string | undefined): PushService | 
       shouldSetBadge: false,
     }),
   });
-  return { token: (mayAsk) => token(projectId, mayAsk), onTap, onArrival };
+  return {
+    token: (mayAsk) => token(projectId, mayAsk),
+    onTap,
+    onArrival,
+    clearNotices: Notifications.dismissAllNotificationsAsync,
+  };
 }

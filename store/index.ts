@@ -10,14 +10,14 @@ const PREFERENCES_KEY = "shelftrail.preferences";
 const reducer = combineSlices(sessionSlice, preferencesSlice, outboxSlice);
 
 /** Reads what the device remembers, and gives a store that follows the services from then on. */
-export async function openStore(services: Services) {
-  const { session, queries, lock, storage } = services;
+async function createStore(services: Services) {
+  const { session, queries, storage } = services;
   const store = configureStore({ reducer });
   await Promise.allSettled([
     storage
       .getItem(PREFERENCES_KEY)
       .then((saved) => store.dispatch(preferencesChanged(JSON.parse(saved ?? "{}")))),
-    session.restore().then(() => Promise.all([queries.restored(), lock.restore()])),
+    session.restore().then(queries.restored),
   ]);
 
   void session.sendFarewell();
@@ -36,5 +36,15 @@ export async function openStore(services: Services) {
   return store;
 }
 
-export type AppStore = Awaited<ReturnType<typeof openStore>>;
+const stores = new WeakMap<Services, Promise<AppStore>>();
+
+/** Android may close the app's window and open another in the same process: locked anew, on the same store. */
+export async function openStore(services: Services) {
+  const store = stores.get(services) ?? createStore(services);
+  stores.set(services, store);
+  await Promise.allSettled([store.then(services.lock.restore)]);
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof createStore>>;
 export type StoreState = ReturnType<typeof reducer>;

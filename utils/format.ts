@@ -42,6 +42,7 @@ function createFormat(language: Language, zone: string) {
   const clock = new Intl.DateTimeFormat("en-GB", {
     hour: "2-digit",
     minute: "2-digit",
+    hourCycle: "h23",
     timeZone: zone,
   });
 

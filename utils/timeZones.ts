@@ -1,3 +1,4 @@
+import { folded } from "@shelftrail/domain/rules/folded";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 
 function isKnown(timeZone: string) {
@@ -8,7 +9,9 @@ function isKnown(timeZone: string) {
   }
 }
 
-const zoneNamed = (name: string) => rawTimeZones.find((zone) => zone.name === name) ?? rawTimeZones.find(({ group }) => group.includes(name));
+const zoneNamed = (name: string) =>
+  rawTimeZones.find((zone) => zone.name === name) ??
+  rawTimeZones.find(({ group }) => group.includes(name));
 
 const usable = new Map<string, string>();
 
@@ -34,23 +37,18 @@ export function zoneLabel(name: string) {
   return offset ? `${city} (UTC${offset})` : city;
 }
 
-const plain = (text: string) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-
 /** The list names places in English, and Brazilians look for their own by these. */
 const LOCAL_NAMES: Record<string, string> = { BR: "Brasil", PT: "Lisboa" };
 
 /** The zones whose name, country or cities hold every word: first the `chosen` one and its country's. */
 export function findZones(search: string, chosen?: string | null) {
-  const words = plain(search).split(/\s+/);
+  const words = folded(search).split(/\s+/);
   const home = zoneNamed(chosen ?? "");
-  const nearness = (zone: RawTimeZone) => Number(zone === home) + Number(zone.countryCode === home?.countryCode);
+  const nearness = (zone: RawTimeZone) =>
+    Number(zone === home) + Number(zone.countryCode === home?.countryCode);
   return rawTimeZones
     .filter(({ name, rawFormat, countryName, countryCode }) => {
-      const text = plain([name, rawFormat, countryName, LOCAL_NAMES[countryCode]].join(" "));
+      const text = folded([name, rawFormat, countryName, LOCAL_NAMES[countryCode]].join(" "));
       return words.every((word) => text.includes(word));
     })
     .sort((a, b) => nearness(b) - nearness(a))

@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import { useFieldInView } from "./useFieldInView";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface Props extends ScrollViewProps {
@@ -13,10 +14,11 @@ export const SCROLL_HABITS = {
   ...(Platform.OS === "web" && { tabIndex: 0 }),
 } as const satisfies ScrollViewProps;
 
-export default function ScrollArea({ onRefresh, style, ...view }: Props) {
+export default function ScrollArea({ ref, onRefresh, style, ...view }: Props) {
   return (
     <ScrollView
       {...SCROLL_HABITS}
+      {...useFieldInView(ref)}
       refreshControl={usePullToRefresh(onRefresh)}
       style={[styles.area, style]}
       {...view}

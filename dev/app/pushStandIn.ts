@@ -9,4 +9,5 @@ export const pushStandIn: PushService = {
   token: async () => token,
   onTap: neverFires,
   onArrival: neverFires,
+  clearNotices: async () => {},
 };

@@ -8,7 +8,7 @@ import { NoAnswer, Refusal } from "./errors";
 
 const TIMEOUT_MS = 30_000;
 
-export interface TransportOptions {
+interface TransportOptions {
   /** Empty in a browser that the API's own server serves. */
   apiUrl: string;
   language(): Language;

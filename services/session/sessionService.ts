@@ -1,6 +1,7 @@
 import { refreshSession, signOut, type Session } from "@shelftrail/domain/api/accounts";
 import { accountInactive, noSession } from "@shelftrail/domain/api/problems";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { createListeners } from "../../utils/listeners";
 import { isRefusal, Refusal } from "../api/errors";
 import type { Transport } from "../api/transport";
 import { createSessionStorage } from "./sessionStorage";
@@ -22,7 +23,7 @@ interface Dependencies {
 /** Who is signed in, and their tokens. Only the server's own refusal, or the user, ends a session. */
 export function createSessionService({ transport, storage, secrets }: Dependencies) {
   const saved = createSessionStorage(storage, secrets);
-  const listeners = new Set<() => void>();
+  const { subscribe, tell } = createListeners();
   const cleaners = new Set<(userId: string) => unknown>();
   let identity: Identity | null = null;
   let tokens: Tokens | null = null;
@@ -34,7 +35,7 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
 
   function show(next: Identity | null) {
     identity = next;
-    listeners.forEach((listener) => listener());
+    tell();
   }
 
   async function adopt({ accessToken, refreshToken, user, company }: Session) {
@@ -134,10 +135,7 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
     lastEnd: () => lastEnd,
     era: () => era,
 
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
 
     /** Reads the stored session, once, with no request. */
     restore: () =>

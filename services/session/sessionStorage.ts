@@ -13,7 +13,7 @@ export interface Tokens extends Pick<Session, "accessToken" | "refreshToken"> {
 }
 
 /** A sign-out that the server has not heard of yet. */
-export type Farewell = Pick<Session, "refreshToken">;
+type Farewell = Pick<Session, "refreshToken">;
 
 export function slot<Value>(store: KeyValueStore | undefined, name: string) {
   const key = `shelftrail.session.${name}`;

@@ -1,6 +1,7 @@
 import { jest } from "@jest/globals";
+import { createListeners } from "../../../utils/listeners";
 
-export function memoryStore(values = new Map()) {
+function memoryStore(values = new Map()) {
   return {
     values,
     getItem: async (key) => values.get(key) ?? null,
@@ -23,18 +24,16 @@ function memoryShelf(paths = new Set()) {
 }
 
 function switchableOnline() {
-  const listeners = new Set();
+  const { subscribe, tell } = createListeners();
   let online = true;
   return {
     isOnline: () => online,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     recheck() {},
+    async wake() {},
     set(next) {
       online = next;
-      listeners.forEach((listener) => listener(next));
+      tell(next);
     },
   };
 }
