@@ -5,12 +5,10 @@ import { shallowEqual } from "react-redux";
 import { buildAgenda, companyDay } from "../services/outbox/agenda";
 import { queryKeyOf } from "../services/queryService";
 import type { StoreState } from "../store";
-import { usableZone } from "../utils/timeZones";
 import { useApiQuery } from "./useApiQuery";
-import { useToday } from "./useFormat";
+import { useCompanyZone, useToday } from "./useFormat";
 import { useIsShown } from "./useIsShown";
 import { useServices } from "./useServices";
-import { useSession } from "./useSession";
 import { useAppSelector } from "./useStore";
 
 const SPARING = { staleTime: 5 * MINUTE_MS };
@@ -24,14 +22,12 @@ const ownWork = ({ outbox: { ready, items, started, confirmed } }: StoreState) =
 });
 const neverChanged = () => true;
 
-const useZone = () => usableZone(useSession().company.timezone);
-
 /**
  * The promoter's stops: the cached plan with the outbox laid over it. It rests while its screen is
  * covered. Only a screen that must `watch` the plan for changes asks for it on each showing.
  */
 export function useAgenda({ watch = false } = {}) {
-  const zone = useZone();
+  const zone = useCompanyZone();
   const query = useApiQuery(getToday, undefined, {
     persist: true,
     ...(watch ? WATCHFUL : SPARING),
@@ -53,7 +49,7 @@ export function useAgenda({ watch = false } = {}) {
 /** Reads the agenda as it stands when it is called, for an action that outlasts its render. */
 export function useAgendaReader() {
   const { queries, outbox } = useServices();
-  const zone = useZone();
+  const zone = useCompanyZone();
   return () =>
     buildAgenda(queries.client.getQueryData<Today>(queryKeyOf(getToday)), outbox.state(), zone);
 }

@@ -4,6 +4,7 @@ import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from "@tan
 import type { QueryKey, UseQueryOptions } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { ApiClient } from "../services/api/client";
+import { allItems } from "../services/api/pages";
 import type { RequestParts } from "../services/api/transport";
 import { queryKeyOf } from "../services/queryService";
 import { LIMITS } from "@shelftrail/domain/limits";
@@ -92,17 +93,10 @@ export function useWholeList<E extends Endpoint>(
   const { api } = useServices();
   return useQuery<ItemOf<E>[]>({
     queryKey: [...queryKeyOf(endpoint, request), "whole"],
-    async queryFn({ signal }) {
-      const items: ItemOf<E>[] = [];
-      let cursor: string | undefined;
-      do {
-        const paging = withQuery(request, { limit: LIMITS.pageSize, cursor });
-        const page = await ask<Page<ItemOf<E>>>(api, endpoint, { ...paging, signal });
-        items.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
-      return items;
-    },
+    queryFn: ({ signal }) =>
+      allItems<ItemOf<E>>((cursor) =>
+        ask(api, endpoint, { ...withQuery(request, { limit: LIMITS.pageSize, cursor }), signal }),
+      ),
     ...settingsOf(options),
     subscribed: useIsShown(),
   });

@@ -7,7 +7,7 @@ import { useLanguage } from "./useTexts";
 
 const LOOK_EVERY_MS = 2000;
 
-const useCompanyZone = () =>
+export const useCompanyZone = () =>
   usableZone(useAppSelector((state) => state.session.identity?.company.timezone ?? "UTC"));
 
 /** Dates, times and amounts in the user's language and the company's time zone. */

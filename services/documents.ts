@@ -2,7 +2,7 @@ import { listDocuments, type CompanyDocument } from "@shelftrail/domain/api/docu
 import { mediaIdOf } from "@shelftrail/domain/api/media";
 import { queryOptions } from "@tanstack/react-query";
 import type { Services } from ".";
-import type { ApiClient } from "./api/client";
+import { allItems } from "./api/pages";
 import type { OnProgress } from "./keptFiles";
 
 const KEPT_PREFIX = "document-";
@@ -11,16 +11,12 @@ const KEPT_PREFIX = "document-";
 export const keptNameOf = ({ fileUrl, mime }: CompanyDocument) =>
   `${KEPT_PREFIX}${mediaIdOf(fileUrl)}.${mime.split("/")[1]}`;
 
-async function documentsFrom(api: ApiClient, cursor?: string): Promise<CompanyDocument[]> {
-  const { items, nextCursor } = await api.call(listDocuments, { query: { cursor } });
-  return nextCursor ? [...items, ...(await documentsFrom(api, nextCursor))] : items;
-}
-
 /** A promoter's whole list, which stays on the device. */
 export const myDocumentsQuery = ({ api }: Services) =>
   queryOptions({
     queryKey: [listDocuments.path, "mine"],
-    queryFn: () => documentsFrom(api),
+    queryFn: () =>
+      allItems<CompanyDocument>((cursor) => api.call(listDocuments, { query: { cursor } })),
     meta: { persist: true },
     gcTime: Infinity,
   });

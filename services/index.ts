@@ -15,7 +15,7 @@ import { tabs } from "./outbox/tabs";
 import type { PhotoService } from "./photos";
 import type { PositionService } from "./position";
 import type { PushService } from "./pushService";
-import { createQueryService } from "./queryService";
+import { createQueryService, photoFileKeyOf } from "./queryService";
 import { createSessionService } from "./session/sessionService";
 import type { KeyValueStore } from "./session/sessionStorage";
 
@@ -64,7 +64,14 @@ export function createServices(device: Device) {
     api,
     online,
     storage,
-    files: device.photoFiles,
+    files: {
+      ...device.photoFiles,
+      // A photo that is on screen goes on showing, from the server.
+      async remove(id) {
+        await device.photoFiles.remove(id);
+        void queries.client.invalidateQueries({ queryKey: photoFileKeyOf(id) });
+      },
+    },
     tabs,
   });
 

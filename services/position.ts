@@ -26,8 +26,9 @@ export interface PositionService {
   openSettings?: () => Promise<void>;
 }
 
+/** Android gives only a fresh one, and may date it by the satellites' clock instead of the phone's. */
 const isFresh = ({ timestamp }: Location.LocationObject) =>
-  Date.now() - timestamp <= FIX_MAX_AGE_MS;
+  Platform.OS === "android" || Date.now() - timestamp <= FIX_MAX_AGE_MS;
 
 /** The library has no timeout of its own, and can wait for ever indoors. */
 async function freshLocation() {

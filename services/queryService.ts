@@ -28,6 +28,8 @@ export const queryKeyOf = (
   { params = {}, query = {}, body }: RequestParts = {},
 ) => [endpoint.path, { params, query, body }] as const;
 
+export const photoFileKeyOf = (id: string) => ["photo file", id];
+
 const cacheKeyOf = (userId: string) => `shelftrail.cache.${userId}`;
 
 /** By its data and not its status, so that a failed refetch drops nothing. */

@@ -1,5 +1,5 @@
 import type { Endpoint, RequestOf, ResponseOf } from "@shelftrail/domain/api/endpoint";
-import type { AxiosProgressEvent, AxiosRequestConfig } from "axios";
+import type { AxiosAdapter, AxiosProgressEvent, AxiosRequestConfig } from "axios";
 import type { SessionService } from "../session/sessionService";
 import { NoAnswer } from "./errors";
 import type { RequestParts, Transport } from "./transport";
@@ -19,6 +19,8 @@ export interface DownloadedFile {
   mime: string;
 }
 
+export type Download = (adapter?: AxiosAdapter) => Promise<DownloadedFile>;
+
 interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -29,6 +31,8 @@ interface CallOptions {
 interface TransferOptions extends Omit<CallOptions, "timeoutMs"> {
   /** From 0 to 1. */
   onProgress?(fraction: number): void;
+  /** Carries a download in place of the usual HTTP, which holds the whole file in memory. */
+  adapter?: AxiosAdapter;
 }
 
 /** The request may be left out when none of its parts is required. */
@@ -125,7 +129,10 @@ export function createApiClient({ transport, session, formPart }: Dependencies) 
       endpoint: E,
       ...[request]: RequestArgument<E, TransferOptions>
     ): Promise<DownloadedFile> {
-      const reply = await transfer(endpoint, request ?? {}, { responseType: "arraybuffer" });
+      const reply = await transfer(endpoint, request ?? {}, {
+        responseType: "arraybuffer",
+        adapter: request?.adapter,
+      });
       return {
         bytes: reply.data,
         name: fileNameIn(String(reply.headers["content-disposition"])),

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
-import type { DownloadedFile } from "../api/client";
+import type { Download } from "../api/client";
 
 const files = createStore("shelftrail-kept", "files");
 const objectUrls = new Map<string, string>();
@@ -16,8 +16,10 @@ export const fileShelf = {
     return uri;
   },
 
-  save: (userId: string, name: string, { bytes, mime }: DownloadedFile) =>
-    set([userId, name], new Blob([bytes], { type: mime }), files),
+  async save(userId: string, name: string, download: Download) {
+    const { bytes, mime } = await download();
+    await set([userId, name], new Blob([bytes], { type: mime }), files);
+  },
 
   async remove(userId: string, name: string) {
     URL.revokeObjectURL(objectUrls.get(userId + name) ?? "");

@@ -1,7 +1,8 @@
 import { downloadMedia, mediaIdOf } from "@shelftrail/domain/api/media";
 import { noSession } from "@shelftrail/domain/api/problems";
-import { defineProblem } from "@shelftrail/domain/problem";
-import type { ApiClient } from "../api/client";
+import { defineProblem, Problem } from "@shelftrail/domain/problem";
+import type { ApiClient, Download } from "../api/client";
+import { NoAnswer, Refusal } from "../api/errors";
 import type { SessionService } from "../session/sessionService";
 import type { FileShelf } from "./fileShelf";
 
@@ -36,13 +37,19 @@ export function createKeptFiles({ api, session, shelf }: Dependencies) {
 
   async function fetchUnlessKept(userId: string, url: string, name: string) {
     if (!(await shelf.names(userId)).includes(name)) {
-      const file = await api.download(downloadMedia, {
-        params: { id: mediaIdOf(url) },
-        asUser: userId,
-        onProgress: (fraction) => watchers.get(userId + name)?.(fraction),
+      const download: Download = async (adapter) => {
+        const file = await api.download(downloadMedia, {
+          params: { id: mediaIdOf(url) },
+          asUser: userId,
+          adapter,
+          onProgress: (fraction) => watchers.get(userId + name)?.(fraction),
+        });
+        if (owner() !== userId) throw noSession();
+        return file;
+      };
+      await shelf.save(userId, name, download).catch((error: unknown) => {
+        throw [NoAnswer, Refusal, Problem].some((kind) => error instanceof kind) ? error : noRoom();
       });
-      if (owner() !== userId) throw noSession();
-      await shelf.save(userId, name, file).catch(() => Promise.reject(noRoom()));
     }
     return shelf.uriOf(userId, name);
   }

@@ -130,10 +130,13 @@ export function createAnswers(journal: Journal, queue: Queue, { files, clock }: 
       const started = camera && journal.get("started", camera.visitId);
       if (!started) return;
       const stop = { ...started, held: started.visit };
-      await receive(stop, camera, async () => {
+      const received = receive(stop, camera, async () => {
         await queue.save(() => finishAttaching(stop, camera));
         return recovering();
       });
+      // If only the app's window was destroyed, the call that opened the camera never ends.
+      receiving = Promise.allSettled([received]);
+      await received;
     },
 
     removePhoto: (stop: StopBasis, step: StepRef, id: string) =>

@@ -7,9 +7,10 @@ const TASK = "shelftrail.send-outbox";
 const INTERVAL_MINUTES = 15;
 
 /** Call it as the entry file loads: the system may start the app for this task alone, with no screen. */
-export function sendInBackground({ session, outbox }: Pick<Services, "session" | "outbox">) {
+export function sendInBackground({ session, online, outbox }: Services) {
   TaskManager.defineTask(TASK, async () => {
     await session.restore();
+    await online.wake();
     await outbox.sendAll();
     return BackgroundTask.BackgroundTaskResult.Success;
   });

@@ -1,3 +1,4 @@
+import { createListeners } from "../../utils/listeners";
 import type { ApiClient } from "../api/client";
 import type { OnlineService } from "../onlineService";
 import type { SessionService } from "../session/sessionService";
@@ -23,8 +24,7 @@ interface Dependencies extends Pick<OutboxPorts, "storage" | "files" | "tabs"> {
 /** Keeps the signed-in user's outbox open, and starts it on sign-in and on reconnect. */
 export function createOutboxService(dependencies: Dependencies) {
   const { session, api, online, clock = deviceClock, ...ports } = dependencies;
-  const listeners = new Set<() => void>();
-  const tell = () => listeners.forEach((listener) => listener());
+  const { subscribe, tell } = createListeners();
   let ownerId: string | undefined;
   let outbox: Outbox | null = null;
 
@@ -52,10 +52,7 @@ export function createOutboxService(dependencies: Dependencies) {
     /** Null while nobody is signed in. */
     current: () => outbox,
     state: () => outbox?.state() ?? NO_OUTBOX,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     /** Never rejects. Resolves when nothing more can be sent for now. */
     sendAll,
   };

@@ -1,4 +1,5 @@
 import { LIMITS } from "@shelftrail/domain/limits";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 import { JPEG_QUALITY, type Photo } from "./photo";
 
@@ -23,5 +24,8 @@ export async function toJpeg(source: string): Promise<Photo> {
   } finally {
     image?.release();
     context.release();
+    // The picker's copy is several megabytes, and a day's photos would fill a cheap phone.
+    const original = new File(source);
+    if (source.startsWith(Paths.cache.uri) && original.exists) original.delete();
   }
 }

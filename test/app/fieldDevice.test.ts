@@ -68,8 +68,15 @@ describe("position", () => {
     jest.useRealTimers();
   });
 
-  test("an old fix, location turned off and a denial are told apart", async () => {
+  test("a fix dated long ago is old on iOS, and on Android shows only that the clock is wrong", async () => {
     Location.getCurrentPositionAsync.mockResolvedValue(located(121_000));
+    expect((await devicePosition.locate()).status).toBe(
+      Platform.select({ ios: "no_fix", android: "found" }),
+    );
+  });
+
+  test("no fix, location turned off and a denial are told apart", async () => {
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error("unavailable"));
     expect(await devicePosition.locate()).toEqual({ status: "no_fix" });
     Location.getCurrentPositionAsync.mockRejectedValue(new Error("unsatisfied device settings"));
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
@@ -117,6 +124,15 @@ describe("photos", () => {
       expect(context.release).toHaveBeenCalled();
     },
   );
+
+  test("the picker's copy is deleted once it is made smaller, and no other file is", async () => {
+    manipulating(800, 600);
+    const files = [new File(Paths.cache, "IMG_2.jpg"), new File(Paths.document, "own.jpg")];
+    files.forEach((file) => file.write("shelf"));
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: files });
+    await devicePhotos.pick("library", { limit: 2 });
+    expect(files.map((file) => file.exists)).toEqual([false, true]);
+  });
 
   test("the camera does not open without permission", async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
@@ -193,11 +209,15 @@ test("the background task is defined before any screen, sends, and runs only for
     subscribe: jest.fn(),
     restore: async () => steps.push("restore"),
   };
-  sendInBackground({ session, outbox: { sendAll: async () => steps.push("send") } });
+  sendInBackground({
+    session,
+    online: { wake: async () => steps.push("wake") },
+    outbox: { sendAll: async () => steps.push("send") },
+  });
 
   const [[name, task]] = TaskManager.defineTask.mock.calls;
   await task();
-  expect(steps).toEqual(["restore", "send"]);
+  expect(steps).toEqual(["restore", "wake", "send"]);
 
   BackgroundTask.registerTaskAsync.mockResolvedValue();
   BackgroundTask.unregisterTaskAsync.mockResolvedValue();

@@ -50,6 +50,21 @@ describe("a kill", () => {
     expect(day.server.rows.media.where()).toMatchObject([{ id: String(ids), bytes: picture }]);
   });
 
+  test("in its window alone, behind the camera, holds up no check-out", async () => {
+    const day = await promoterDay();
+    const { outbox } = day.app;
+    await outbox.checkIn(day.stop, HERE);
+    await new Promise((opened) =>
+      outbox.addPhotos(day.stop, day.step("shelf"), () => new Promise(() => opened(true))),
+    );
+    await outbox.recoverPhotos(day.app.snap(Buffer.from("shelf")));
+    await outbox.skip(day.stop, "Closing time");
+    expect(day.app.stop(day.visits[0]).visit).toMatchObject({
+      status: "skipped",
+      answers: [{ value: [expect.any(String)] }],
+    });
+  });
+
   test("after a sync flips nothing back, although the cached plan is older", async () => {
     const day = await promoterDay();
     await day.workWhole(day.visits[0]);

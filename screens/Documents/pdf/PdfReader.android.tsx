@@ -1,8 +1,11 @@
 import { File } from "expo-file-system";
 import { readAsStringAsync } from "expo-file-system/legacy";
+import { useEffect, useEffectEvent, useState } from "react";
 import PdfWebPage from "./PdfWebPage";
 import { pdfScripts } from "./scripts";
 import type { PdfReaderProps } from "./types";
+
+const START_PATIENCE_MS = 20_000;
 
 const readScripts = () =>
   Promise.all(
@@ -14,11 +17,24 @@ const readScripts = () =>
 
 /** Android's WebView cannot show a PDF by itself, so pdf.js draws it there. */
 export default function PdfReader({ uri, ...view }: PdfReaderProps) {
+  const [started, setStarted] = useState(false);
+  const giveUp = useEffectEvent(() => view.onFailure("noReader"));
+
+  // A WebView that is too old to run the page reports nothing.
+  useEffect(() => {
+    if (started) return;
+    const timer = setTimeout(() => giveUp(), START_PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [started]);
+
   return (
     <PdfWebPage
       {...view}
       bytes={new File(uri).size}
-      readScripts={readScripts}
+      readScripts={() => {
+        setStarted(true);
+        return readScripts();
+      }}
       readBase64={(position, length) =>
         readAsStringAsync(uri, { encoding: "base64", position, length })
       }

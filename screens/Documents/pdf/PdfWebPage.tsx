@@ -4,7 +4,8 @@ import type { DOMProps } from "expo/dom";
 import PdfPages from "./PdfPages";
 import type { PdfViewProps } from "./types";
 
-const NO_NETWORK = "default-src blob: data:; style-src 'unsafe-inline'";
+/** pdf.js decodes scanned JPEG 2000 pages with WebAssembly. */
+const NO_NETWORK = "default-src blob: data: 'wasm-unsafe-eval'; style-src 'unsafe-inline'";
 
 interface Props extends PdfViewProps {
   bytes: number;

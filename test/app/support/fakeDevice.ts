@@ -18,7 +18,7 @@ function memoryShelf(paths = new Set()) {
   return {
     names: async (userId) => [...paths].flatMap((path) => path.split(`${userId}/`).slice(1)),
     uriOf: async (userId, name) => `file:///kept/${userId}/${name}`,
-    save: async (userId, name) => void paths.add(`${userId}/${name}`),
+    save: (userId, name, download) => download().then(() => paths.add(`${userId}/${name}`)),
     remove: async (userId, name) => void paths.delete(`${userId}/${name}`),
   };
 }

@@ -1,0 +1,55 @@
+import { afterEach, expect, jest, test } from "@jest/globals";
+import { downloadMedia } from "@shelftrail/domain/api/media";
+import { accountInactive } from "@shelftrail/domain/api/problems";
+import { File } from "expo-file-system";
+import { createServices } from "../../services";
+import { fileShelf } from "../../services/keptFiles/fileShelf";
+import { fakeDevice } from "./support/fakeDevice";
+import { fakeServer } from "./support/fakeServer";
+
+const LETTER = "/media/00000000-0000-4000-8000-0000000000d1";
+
+async function keptFilesOf(id, reply) {
+  const { adapter } = fakeServer([[downloadMedia, reply]], () => true);
+  const services = createServices({
+    ...fakeDevice(),
+    apiUrl: "https://api.agency.test",
+    adapter,
+    fileShelf,
+  });
+  await services.session.begin({ accessToken: "access", user: { id }, company: {} });
+  return services.keptFiles;
+}
+
+const breakOff = () =>
+  jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, file) => {
+    file.write("half of a longer file");
+    throw new Error("Unable to download a file");
+  });
+
+afterEach(() => void jest.restoreAllMocks());
+
+test("a file goes straight to disk with its user's token, and reports its progress", async () => {
+  const stream = jest.spyOn(File, "downloadFileAsync");
+  const onProgress = jest.fn();
+  const files = await keptFilesOf("ana", () => Promise.reject(accountInactive()));
+  await files.keep(LETTER, "letter.pdf", onProgress);
+  expect(stream.mock.calls).toMatchObject([
+    [`https://api.agency.test${LETTER}`, {}, { headers: { Authorization: "Bearer access" } }],
+  ]);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+  expect(await files.names()).toEqual(["letter.pdf"]);
+});
+
+test("a stream that breaks off is fetched again whole", async () => {
+  breakOff();
+  const files = await keptFilesOf("bia", Uint8Array.from(Buffer.from("whole")).buffer);
+  expect(await new File(await files.keep(LETTER)).text()).toBe("whole");
+});
+
+test("a refused file gives the server's reason and leaves nothing behind", async () => {
+  breakOff();
+  const files = await keptFilesOf("caio", () => Promise.reject(accountInactive()));
+  await expect(files.keep(LETTER)).rejects.toMatchObject({ code: accountInactive.code });
+  expect(await files.names()).toEqual([]);
+});
