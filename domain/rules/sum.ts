@@ -1,2 +1,2 @@
-export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => number) =>
-  items.reduce((sum, item) => sum + value(item), 0);
+export const sumOf = <Item>(items: readonly Item[], value: (item: Item, index: number) => number) =>
+  items.reduce((sum, item, index) => sum + value(item, index), 0);

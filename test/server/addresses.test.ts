@@ -112,6 +112,17 @@ describe("search", () => {
     expect(await first("rua um 10, sapopemba")).not.toHaveProperty("doubtful");
   });
 
+  test.each([
+    ["Rua Augusta 100, Lisboa", true],
+    ["rua augusta 100 lisboa", true],
+    ["Rua Augusta, 100, Centro, Lisboa, Portugal", true],
+    ["Rua Augusta 100, loja 3, bloco B", undefined],
+    ["Rua Augusta 100, Baixo Augusta, São Paulo", undefined],
+    ["Rua Anísio Braz 100, Vila Romana, 05000-100", undefined],
+  ])("%s may be in a town that the index knows by no such name: %s", async (q, doubtful) =>
+    expect((await first(q)).doubtful).toBe(doubtful),
+  );
+
   test("places near the company's stores come first, and its stores are not indexed", async () => {
     const northern = await server.agency();
     await northern.store({ name: "Quitanda Zebrawood", lat: -8.05, lon: -34.88 });

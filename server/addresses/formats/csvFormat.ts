@@ -1,7 +1,7 @@
 import type { AddressPoint } from "../load/addressPoint";
 
 /** A row's cell under a title, or "" if the file has no such column. */
-export type CellReader = (title: string) => string;
+type CellReader = (title: string) => string;
 
 export type PointAsWritten = Record<keyof AddressPoint, string>;
 

@@ -6,7 +6,7 @@ import type { AddressSource } from "./addressPoint";
 import { placesOf, type NewPlace } from "./places";
 import { stagePoints, streetsStaged } from "./staging";
 
-export interface Loaded {
+interface Loaded {
   points: number;
   streets: number;
   shops: number;

@@ -1,4 +1,5 @@
 import type { Point } from "@shelftrail/domain/rules/geo";
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import type { Place } from "../place";
 import { isTelling, toWord, wordsOfName } from "../words/normalise";
 import {
@@ -21,8 +22,7 @@ export interface NewPlace extends Place {
 
 /** The point nearest the middle, which unlike the middle itself lies on a curved street. */
 function middleOf(points: readonly AddressPoint[]): Point {
-  const mean = (axis: keyof Point) =>
-    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const mean = (axis: keyof Point) => sumOf(points, (point) => point[axis]) / points.length;
   const middle = { lat: mean("lat"), lon: mean("lon") };
   const offset = (point: Point) => (point.lat - middle.lat) ** 2 + (point.lon - middle.lon) ** 2;
   const { lat, lon } = points.reduce((best, point) =>

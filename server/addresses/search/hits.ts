@@ -89,7 +89,7 @@ export async function placeHits(pool: pg.Pool, matches: readonly Match[]): Promi
       lat: spot.lat,
       lon: spot.lon,
       precision: spot.precision,
-      doubtful: match.townInDoubt || match.isLoose,
+      doubtful: match.townInDoubt || match.namesUnknownPlace || match.isLoose,
       cost:
         match.cost +
         spot.cost +

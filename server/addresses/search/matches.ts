@@ -23,6 +23,8 @@ export interface Match extends NameFit {
   cost: number;
   /** Nothing says that it is in the right town. */
   townInDoubt: boolean;
+  /** The query goes on to a place that the index does not know, such as a town by another name. */
+  namesUnknownPlace: boolean;
 }
 
 const CONTINENT_M = 3_500_000;
@@ -79,6 +81,20 @@ function otherTownCost(
   return isClose ? COST.otherTown : COST.perhapsOtherTown;
 }
 
+/** "Rua Augusta 100, Lisboa" does, and "Rua Augusta 100, loja 3" does not. A postcode that fits settles it. */
+function goesOnToUnknownName({ rest }: Reading, { named, strays }: NameFit) {
+  if ([...named, ...rest].some((word) => word.kind === "postcode" && !strays.includes(word)))
+    return false;
+  const after = rest.filter(({ at }) => at > named[0].at);
+  return after.some(
+    (word) =>
+      word.kind === "name" &&
+      word.text.length > 1 &&
+      strays.includes(word) &&
+      !NOTE_WORDS.has(word.text),
+  );
+}
+
 export function matchPlace(search: Search, place: Candidate): Match | undefined {
   const own = search.towns.filter((mention) => liesIn(place, mention));
   const townWords = own.flatMap(({ name, qualifiers }) => [...name, ...qualifiers]);
@@ -106,7 +122,8 @@ export function matchPlace(search: Search, place: Candidate): Match | undefined 
     if (best && best.cost <= cost) continue;
     const townInDoubt =
       townCost > 0 || (!namesOwnTown && kmFrom(search.near, place) > HOME_RANGE_KM);
-    best = { ...fit, place, reading, cost, townInDoubt };
+    const namesUnknownPlace = !namesOwnTown && goesOnToUnknownName(reading, fit);
+    best = { ...fit, place, reading, cost, townInDoubt, namesUnknownPlace };
   }
   return best;
 }

@@ -1,3 +1,4 @@
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import type { Place } from "../place";
 import type { WordKind } from "../words/dictionary";
 import { isTelling, wordsOfName, type Word } from "../words/normalise";
@@ -104,9 +105,6 @@ export const isAmong = (typed: QueryWord, words: readonly Word[]) =>
     (word) => typed.key === word.key || (typed.beginning && word.text.startsWith(typed.text)),
   );
 
-const sum = <Item>(items: readonly Item[], valueOf: (item: Item, index: number) => number) =>
-  items.reduce((total, item, index) => total + valueOf(item, index), 0);
-
 /**
  * How well a reading fits a place, or null if it is not that place. `townWords` are the words that
  * name a town which the place lies in.
@@ -127,10 +125,10 @@ export function fitName(
 
   const [first] = reading.name;
   const restStrays = reading.rest.filter((typed) => !isAround(typed));
-  const leadWeight = sum(restStrays, ({ kind, at }) => (at < first.at ? WEIGHT[kind] : 0));
+  const leadWeight = sumOf(restStrays, ({ kind, at }) => (at < first.at ? WEIGHT[kind] : 0));
   const around = {
     leadCost: Math.min(COST.longestLead, leadWeight * COST.strayBefore),
-    notesCost: (sum(restStrays, ({ kind }) => WEIGHT[kind]) - leadWeight) * COST.strayAfter,
+    notesCost: (sumOf(restStrays, ({ kind }) => WEIGHT[kind]) - leadWeight) * COST.strayAfter,
   };
   if (first.kind === "postcode") {
     if (place.shop || !isAround(first)) return null;
@@ -176,14 +174,17 @@ export function fitName(
 
   const lastIndex = Math.max(...pairs.map((pair) => pair.index));
   const nameCost =
-    sum(pairs, ({ cost, index }, i) => cost + (index < pairs[i - 1]?.index ? COST.outOfOrder : 0)) +
-    sum(unpaired, (typed) => {
+    sumOf(
+      pairs,
+      ({ cost, index }, i) => cost + (index < pairs[i - 1]?.index ? COST.outOfOrder : 0),
+    ) +
+    sumOf(unpaired, (typed) => {
       if (strays.includes(typed)) return WEIGHT[typed.kind] * (isNote(typed) ? COST.strayAfter : 1);
       return isAmong(typed, shopStreet)
         ? 0
         : (WEIGHT[typed.kind] * COST.surroundingsInName) / unpaired.length;
     }) +
-    sum(words, ({ kind }, index) => {
+    sumOf(words, ({ kind }, index) => {
       if (pairs.some((pair) => pair.index === index)) return 0;
       return (
         WEIGHT[kind] *
