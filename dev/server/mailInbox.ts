@@ -10,17 +10,22 @@ export interface ReceivedMail {
   receivedAt: Date;
 }
 
-/** An SMTP server that keeps what it is sent. While `down`, it turns every sender away. */
+const refusalIf = (refused: boolean, responseCode: number, message: string) =>
+  refused ? Object.assign(new Error(message), { responseCode }) : undefined;
+
+/**
+ * An SMTP server that keeps what it is sent. While `down`, it turns every sender away.
+ * Addresses in `unknown` have no mailbox.
+ */
 export async function startMailInbox() {
-  const state = { mails: [] as ReceivedMail[], down: false };
+  const state = { mails: [] as ReceivedMail[], down: false, unknown: new Set<string>() };
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onMailFrom: (_from, _session, done) =>
-      done(
-        state.down ? Object.assign(new Error("Try again later"), { responseCode: 451 }) : undefined,
-      ),
+    onMailFrom: (_from, _session, done) => done(refusalIf(state.down, 451, "Try again later")),
+    onRcptTo: ({ address }, _session, done) =>
+      done(refusalIf(state.unknown.has(address), 550, "5.1.1 No such mailbox")),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = "", text = "", html }) => {
         for (const { address } of envelope.rcptTo) {

@@ -19,6 +19,8 @@ const NOT_REGISTERED = {
   details: { error: "DeviceNotRegistered" },
 };
 
+const RATE_EXCEEDED = { status: "error", details: { error: "MessageRateExceeded" } };
+
 /** Answers as Expo's push service documents, and keeps the messages. */
 export async function startPushReceiver() {
   const state = {
@@ -28,10 +30,13 @@ export async function startPushReceiver() {
     deadInTicket: new Set<string>(),
     /** Tokens reported dead later, in the receipt. */
     deadInReceipt: new Set<string>(),
+    /** Tokens that have been sent too much for now. */
+    throttled: new Set<string>(),
   };
 
   function ticketFor(message: ReceivedPush) {
     if (state.deadInTicket.has(message.to)) return NOT_REGISTERED;
+    if (state.throttled.has(message.to)) return RATE_EXCEEDED;
     const ticketId = randomUUID();
     state.pushes.push({ ...message, ticketId, receivedAt: new Date() });
     return { status: "ok", id: ticketId };

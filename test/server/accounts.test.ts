@@ -358,6 +358,27 @@ describe("route notices", () => {
     expect(await bound()).toHaveLength(228);
   });
 
+  test("a throttled push is sent again later, alone", async () => {
+    const [free, busy] = [await withPhone(), await withPhone()];
+    const received = () => [free, busy].map((user) => pushesTo(user).length);
+    server.receiver.throttled.add(busy.phone);
+    await announce([change(free), change(busy)]);
+    expect(received()).toEqual([1, 0]);
+    server.receiver.throttled.clear();
+    await server.jobsDone({ hurry: true });
+    expect(received()).toEqual([1, 1]);
+  });
+
+  test("mail to a mailbox that does not exist is not tried again", async () => {
+    const user = await withPhone();
+    server.inbox.unknown.add(user.email);
+    await announce([change(user)]);
+    server.inbox.unknown.clear();
+    await server.jobsDone({ hurry: true });
+    expect(await mailsTo(server, user)).toEqual([]);
+    expect(pushesTo(user)).toHaveLength(1);
+  });
+
   test("a push outage delays the push alone, and skips phones that changed hands", async () => {
     const [stays, lends, leaves] = [await withPhone(), await withPhone(), await withPhone()];
     const session = await sessionOf(leaves);

@@ -1,6 +1,7 @@
 import { getImport, importStores, importTeam } from "@shelftrail/domain/api/imports";
 import { listStores, updateStore } from "@shelftrail/domain/api/stores";
 import { listUsers } from "@shelftrail/domain/api/users";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { afterAll, expect, test } from "vitest";
 import { formWithFile } from "../../dev/server/apiClient";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
@@ -165,6 +166,27 @@ test("an import that fails at its last row stores nothing, and says so", async (
     error: { code: "import_interrupted" },
   });
   expect(await storesOf(agency)).toEqual([]);
+});
+
+test.each([
+  [2, { status: "running" }, { status: "done", created: 1001 }],
+  [11, { status: "failed" }, { status: "failed", error: { code: "import_interrupted" } }],
+])("an import whose process was killed %i minutes ago is %j", async (minutes, meanwhile, end) => {
+  const agency = await server.agency();
+  const holdNewJobs = (holder, since) =>
+    server.sql(`alter table graphile_worker._private_jobs
+      alter locked_by set default ${holder}, alter locked_at set default ${since}`);
+  await holdNewJobs("'killed'", "now() + '1 hour'");
+  const { body } = await agency.admin.send("POST", "/stores/import", longSheet("Última"));
+  await holdNewJobs("null", "null");
+  const report = () => agency.admin.call(getImport, { params: body });
+
+  server.clock.advance(minutes * MINUTE_MS);
+  expect(await report()).toMatchObject(meanwhile);
+  await server.sql("select graphile_worker.force_unlock_workers('{killed}')");
+  await server.jobsDone();
+  expect(await report()).toMatchObject(end);
+  expect((await storesOf(agency)).length > 0).toBe(end.status === "done");
 });
 
 test("a team's sheet invites each new person once, and updates the others", async () => {
