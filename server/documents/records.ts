@@ -10,8 +10,8 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
-import { discardMedia } from "../media/cleanup";
 import { ownMedia } from "../media/records";
+import { discardUnlessCited } from "../media/uncited";
 import { documentSeenBy } from "./views";
 
 /** The ids to store. Someone who was chosen earlier and has since been deleted just drops out. */
@@ -36,16 +36,6 @@ async function chosenPromoters(
 async function describeFile(tx: Tx, uploaderId: string, fileUrl: string) {
   const { mime, bytes } = await ownMedia(tx, uploaderId, fileUrl);
   return { mime, bytes };
-}
-
-async function discardUnlessCited(tx: Tx, fileUrl: string) {
-  const citing = await tx.db
-    .selectFrom("documents")
-    .select("id")
-    .where("fileUrl", "=", fileUrl)
-    .unionAll(tx.db.selectFrom("users").select("id").where("photoUrl", "=", fileUrl))
-    .execute();
-  if (citing.length === 0) await discardMedia(tx, [fileUrl]);
 }
 
 const create = handle(createDocument, async ({ tx, actor, body, now }) => {
@@ -77,7 +67,9 @@ const update = handle(updateDocument, async ({ tx, actor, params: { id }, body }
     .set({
       ...after,
       ...(replaced && (await describeFile(tx, actor.id, after.fileUrl))),
-      promoterIds: await chosenPromoters(tx, after, before.promoterIds),
+      promoterIds:
+        (body.audience ?? body.promoterIds) &&
+        (await chosenPromoters(tx, after, before.promoterIds)),
     })
     .where("id", "=", id)
     .execute();

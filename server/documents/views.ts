@@ -85,20 +85,19 @@ const readers = handle(listDocumentReaders, async ({ tx, params, query }) => {
     .where("id", "=", params.id)
     .executeTakeFirstOrThrow(() => notFound());
 
-  const sortName = sql<string>`left(plain_words(name), 80) collate "C"`;
   let rows = tx.db
     .selectFrom("users")
     .leftJoin("documentReads", (join) =>
       join.onRef("userId", "=", "id").on("documentId", "=", params.id),
     )
-    .select(["id as userId", "name", "photoUrl", "readAt", sortName.as("sortName")])
+    .select(["id as userId", "name", "photoUrl", "readAt", "nameKey"])
     .where(sql<boolean>`(read_at is not null or id = any (${expected}))`)
-    .orderBy("sortName")
+    .orderBy("nameKey")
     .orderBy("id");
   if (query.read !== undefined) rows = rows.where("readAt", query.read ? "is not" : "is", null);
-  if (after) rows = rows.where(sql<boolean>`(${sortName}, id) > (${sql.join(after)})`);
+  if (after) rows = rows.where(sql<boolean>`(name_key, id) > (${sql.join(after)})`);
   return toPage(await rows.limit(query.limit + 1).execute(), query, (row) => [
-    row.sortName,
+    row.nameKey,
     row.userId,
   ]);
 });
