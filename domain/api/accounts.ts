@@ -22,7 +22,7 @@ export const givenPassword = z.string().min(1).max(256);
 
 const code = filledText(200);
 
-export const session = z.object({
+const session = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
   user,

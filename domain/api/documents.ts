@@ -18,7 +18,7 @@ const MOST_CHOSEN_PROMOTERS = 10_000;
 
 const audience = z.enum(["all", "selected"]);
 
-export const document = z.object({
+const document = z.object({
   id,
   companyId: id,
   title: z.string(),

@@ -10,7 +10,7 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
-  /** A promoter deactivated in the last days may still call it, to hand in work already done. */
+  /** A promoter deactivated in the last days, or moved to the office, may still hand in work by it. */
   afterDeactivation?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;

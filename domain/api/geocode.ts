@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { text } from "./fields";
 
-export const addressHit = z.object({
+const addressHit = z.object({
   label: z.string(),
   lat: z.number(),
   lon: z.number(),

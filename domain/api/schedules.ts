@@ -20,6 +20,15 @@ export const rangeTooLong = defineProblem("range_too_long", 422, {
   pt: `Escolha no máximo ${LONGEST_RANGE_DAYS} dias por vez.`,
 });
 
+export const repeatingDayFull = defineProblem(
+  "repeating_day_full",
+  409,
+  ({ name }: { name: string }) => ({
+    en: `${name}'s repeating days would add up to more than ${LIMITS.stopsPerRoute} stops on one date. Shorten or stop one of them, or choose another promoter.`,
+    pt: `Os roteiros fixos de ${name} somariam mais de ${LIMITS.stopsPerRoute} paradas na mesma data. Reduza ou encerre um deles, ou escolha outro promotor.`,
+  }),
+);
+
 export const REPEAT_WEEKS = [1, 2, 4] as const;
 export const everyWeeks = z.literal(REPEAT_WEEKS);
 export type EveryWeeks = z.infer<typeof everyWeeks>;

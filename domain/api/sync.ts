@@ -32,7 +32,7 @@ const checkOutBody = z.object({
   templateVersions: z.record(id, version).optional(),
 });
 
-export const skipReason = filledText(500);
+const skipReason = filledText(500);
 const skipBody = z.object({ clientId: id, at: sentInstant, reason: skipReason });
 
 export const change = z.discriminatedUnion("type", [

@@ -5,12 +5,12 @@ import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
 import { byId, filledText, id, pageOf, pageQuery, text } from "./fields";
 
-export const OPTIONS_PER_STEP = 50;
+const OPTIONS_PER_STEP = 50;
 
 export const stepType = z.enum(["checkbox", "number", "text", "photo", "choice"]);
 export type StepType = z.infer<typeof stepType>;
 
-export const step = z.object({
+const step = z.object({
   id: z.string(),
   label: z.string(),
   type: stepType,

@@ -6,7 +6,7 @@ export const visitStatus = z.enum(["pending", "checked_in", "done", "skipped", "
 export type VisitStatus = z.infer<typeof visitStatus>;
 
 /** What a supervisor should know about a visit. Each one raises an exception of its kind. */
-export const visitFlag = z.enum([
+const visitFlag = z.enum([
   "outside_radius",
   "pin_unconfirmed",
   "skipped",

@@ -19,6 +19,7 @@ interface Caller {
   role: Role;
   status: UserStatus;
   deactivatedAt: string | null;
+  lastContactAt: string | null;
 }
 
 /** A deactivated promoter's session lives on for a week, good only for handing in finished work. */
@@ -32,5 +33,7 @@ export function checkAccess(caller: Caller, endpoint: Endpoint, now: Date): void
   if (caller.status !== "active" && !(endpoint.afterDeactivation && mayStillHandIn(caller, now))) {
     throw accountInactive();
   }
-  if (!roleAllows(caller.role, endpoint.access)) throw wrongRole();
+  // A promoter who moves to the office may still have work on their phone.
+  const handsIn = endpoint.afterDeactivation && caller.lastContactAt;
+  if (!handsIn && !roleAllows(caller.role, endpoint.access)) throw wrongRole();
 }

@@ -1,12 +1,12 @@
 // Opening hours, stored in OpenStreetMap's notation: `Mo-Fr 08:00-12:00,14:00-18:00; Sa 08:00-13:00`.
 
-export const DAY_MIN = 1440;
+const DAY_MIN = 1440;
 
 /** Minutes from midnight. A window that runs past midnight closes after `DAY_MIN`. */
 export type TimeWindow = readonly [open: number, close: number];
 
 /** Seven lists of windows, Monday first. An empty list is a closed day. */
-export type WeekHours = readonly (readonly TimeWindow[])[];
+type WeekHours = readonly (readonly TimeWindow[])[];
 
 /** `HH:MM` as minutes from midnight. */
 export function minutesOf(time: string): number {

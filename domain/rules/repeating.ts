@@ -1,5 +1,6 @@
 import { endsBeforeStart, LONGEST_RANGE_DAYS, rangeTooLong, type Schedule } from "../api/schedules";
 import { addDays, daysBetween, weekdayOf } from "./dates";
+import { sumOf } from "./sum";
 
 type Rhythm = Pick<Schedule, "weekday" | "everyWeeks" | "startsOn" | "endsOn">;
 
@@ -32,9 +33,21 @@ export function occurrences(rhythm: Rhythm, { from, to }: DayRange): string[] {
   return days;
 }
 
-/** Whether two repeating days ever fall on the same date. Every cycle divides four weeks. */
-export function everCoincide(a: Rhythm, b: Rhythm) {
-  const from = laterOf(a.startsOn, b.startsOn);
-  const days = occurrences(a, { from, to: addDays(from, 27) });
-  return days.some((day) => nextOccurrence(b, day) === day);
+export const fallsOn = (rhythm: Rhythm, day: string) => nextOccurrence(rhythm, day) === day;
+
+/** Every cycle divides four weeks, so these dates meet every other repeating day that has begun. */
+function firstCycle(rhythm: Rhythm, notBefore: string) {
+  const from = laterOf(rhythm.startsOn, notBefore);
+  return occurrences(rhythm, { from, to: addDays(from, 27) });
+}
+
+/** Whether two repeating days ever fall on the same date. */
+export const everCoincide = (a: Rhythm, b: Rhythm) =>
+  firstCycle(a, b.startsOn).some((day) => fallsOn(b, day));
+
+export function mostStopsOnOneDate(days: readonly (Rhythm & { stops: unknown[] })[], from: string) {
+  const dates = new Set(days.flatMap((day) => firstCycle(day, from)));
+  const stopsOn = (date: string) =>
+    sumOf(days, (day) => (fallsOn(day, date) ? day.stops.length : 0));
+  return Math.max(0, ...[...dates].map(stopsOn));
 }

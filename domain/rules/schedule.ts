@@ -22,7 +22,7 @@ export interface DayPlan {
 }
 
 /** Why a visit fits no window: none that day, each shorter than the visit, or none left. */
-export type ClosedReason = "all_day" | "visit_too_long" | "too_late";
+type ClosedReason = "all_day" | "visit_too_long" | "too_late";
 
 /** Times of day are `HH:MM`. */
 export interface StopTimes {

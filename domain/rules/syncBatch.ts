@@ -62,7 +62,7 @@ export interface BatchSetting {
   mediaIds: readonly string[];
 }
 
-export interface Verdict {
+interface Verdict {
   sent: SentChange;
   outcome: "applied" | "duplicate" | Problem;
 }

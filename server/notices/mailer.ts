@@ -1,7 +1,7 @@
 import { createTransport } from "nodemailer";
 import type { Settings } from "../settings";
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

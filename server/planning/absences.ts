@@ -12,9 +12,9 @@ import { checkRange, laterOf } from "@shelftrail/domain/rules/repeating";
 import { z } from "zod";
 import { readCursor, toPage } from "../db/paging";
 import { handle } from "../http/handler";
+import { followAbsences, selectAbsences } from "../routes/cover";
 import { liveRoutes, startPlanning } from "../routes/held";
 import { checkPromoter } from "../routes/setting";
-import { followAbsences, selectAbsences } from "./cover";
 import { generate } from "./generate";
 
 const list = handle(listAbsences, async ({ tx, actor, query }) => {

@@ -1,17 +1,16 @@
 import { DAYS_GENERATED_AHEAD } from "@shelftrail/domain/api/schedules";
-import { LIMITS } from "@shelftrail/domain/limits";
 import { addDays, daysOf, weekdayOf } from "@shelftrail/domain/rules/dates";
-import { laterOf, nextOccurrence } from "@shelftrail/domain/rules/repeating";
+import { fallsOn, laterOf } from "@shelftrail/domain/rules/repeating";
 import { pointOf } from "@shelftrail/domain/rules/routePlan";
 import { loadCompany } from "../accounts/records";
 import { statement, type Tx } from "../db/transaction";
 import { inEachCompany } from "../jobs/eachCompany";
 import type { Job } from "../jobs/job";
+import { followAbsences } from "../routes/cover";
 import { idsOf, lockRoutes, startPlanning, type Planning } from "../routes/held";
 import { slotKey, type Draft, type Slot } from "../routes/plan";
 import { createRoutes, saveRoutes } from "../routes/save";
 import { loadSetting, type Setting } from "../routes/setting";
-import { followAbsences } from "./cover";
 
 const markGenerated = statement(`
   insert into generated_days (date, schedule_id, route_id) select $1, * from unnest($2::uuid[], $3::uuid[])`);
@@ -40,8 +39,7 @@ function draftsOn(
   for (const { promoterId, startLat, startLon, startTime, stops } of due) {
     const start = pointOf(startLat, startLon);
     const draft = drafts.get(promoterId) ?? { promoterId, date, start, startTime, stops: [] };
-    const all = [...draft.stops, ...setting.stillUsable(stops)];
-    drafts.set(promoterId, { ...draft, stops: all.slice(0, LIMITS.stopsPerRoute) });
+    drafts.set(promoterId, { ...draft, stops: [...draft.stops, ...setting.stillUsable(stops)] });
   }
   return [...drafts.values()].filter(({ stops }) => stops.length > 0);
 }
@@ -63,9 +61,7 @@ export async function generate(planning: Planning, reach: Reach = {}): Promise<n
 
   for (const date of daysOf(laterOf(from, today), to)) {
     const weekday = weekdayOf(date);
-    const falling = schedules.filter(
-      (s) => s.weekday === weekday && nextOccurrence(s, date) === date,
-    );
+    const falling = schedules.filter((s) => s.weekday === weekday && fallsOn(s, date));
     if (falling.length === 0 || holidays.includes(date)) continue;
     const earlier = tx.db.selectFrom("generatedDays").select("scheduleId as id");
     const done = new Set(idsOf(await earlier.where("date", "=", date).execute()));

@@ -22,6 +22,7 @@ import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { FROM_HOME_AT_SHIFT_START } from "../routes/handOver";
 import { readRoutes, startPlanning, type Planning } from "../routes/held";
+import { checkRepeatingRoom } from "../routes/repeatingRoom";
 import { checkPromoter } from "../routes/setting";
 import { generate, retract, untouchedDrafts } from "./generate";
 import { repeat } from "./repeat";
@@ -76,14 +77,15 @@ const list = handle(listSchedules, async ({ tx, query }) => {
 const one = handle(getSchedule, ({ tx, params }) => loadSchedule(tx, params.id));
 
 const create = handle(createSchedule, async ({ tx, actor, body }) => {
-  await startPlanning(tx, actor.today);
-  await checkPromoter(tx, body.promoterId, body.stops);
+  const planning = await startPlanning(tx, actor.today);
+  const promoter = await checkPromoter(tx, body.promoterId, body.stops);
   const created = await tx.db
     .insertInto("schedules")
     .values({ ...body, stops: JSON.stringify(body.stops) })
     .returning("id")
     .executeTakeFirstOrThrow()
     .catch(backwards);
+  await checkRepeatingRoom(planning, promoter);
   return loadSchedule(tx, created.id);
 });
 
@@ -91,7 +93,7 @@ const update = handle(updateSchedule, async ({ tx, actor, params, body }) => {
   const planning = await startPlanning(tx, actor.today);
   const before = await loadSchedule(tx, params.id);
   const { promoterId = before.promoterId, stops } = body;
-  await checkPromoter(tx, promoterId, stops);
+  const promoter = await checkPromoter(tx, promoterId, stops);
 
   const start = promoterId === before.promoterId ? {} : FROM_HOME_AT_SHIFT_START;
   const to = await retractDraftsOf(planning, before.id);
@@ -101,6 +103,7 @@ const update = handle(updateSchedule, async ({ tx, actor, params, body }) => {
     .where("id", "=", before.id)
     .execute()
     .catch(backwards);
+  await checkRepeatingRoom(planning, promoter);
   await generate(planning, { to, promoterIds: [before.promoterId, promoterId] });
   return loadSchedule(tx, before.id);
 });

@@ -8,17 +8,19 @@ import {
 } from "@shelftrail/domain/api/week";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { kmOf, scheduleDay, type DaySchedule } from "@shelftrail/domain/rules/schedule";
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import { loadCompany } from "../accounts/records";
 import type { Tx } from "../db/transaction";
 import { handle, handleInSteps } from "../http/handler";
+import { mapGently } from "../jobs/batches";
 import { whyNotPublishable } from "../routes/checks";
+import { followAbsences, loadAbsences } from "../routes/cover";
 import { idsOf, lockRoutes, readRoutes, startPlanning } from "../routes/held";
 import { reordering } from "../routes/optimize";
 import { createRoutes, saveRoutes } from "../routes/save";
 import { loadSetting } from "../routes/setting";
 import { optimizeDays } from "../solver/optimize";
 import { routesOfWeek, weekBefore } from "./board";
-import { followAbsences, loadAbsences } from "./cover";
 import { repeat } from "./repeat";
 
 const readWeek = async (tx: Tx, week: Week) =>
@@ -47,8 +49,8 @@ const copy = handle(copyLastWeek, async ({ tx, actor, body }) => {
 });
 
 const totalOf = (days: DaySchedule[]) => ({
-  km: kmOf(days.reduce((sum, day) => sum + day.metres, 0)),
-  min: days.reduce((sum, day) => sum + day.min, 0),
+  km: kmOf(sumOf(days, (day) => day.metres)),
+  min: sumOf(days, (day) => day.min),
 });
 
 const optimize = handleInSteps(optimizeWeek, async ({ transact, actor, body, services }) => {
@@ -56,7 +58,7 @@ const optimize = handleInSteps(optimizeWeek, async ({ transact, actor, body, ser
     const read = await readRoutes(tx, await draftIds(tx, body, actor.today));
     return { drafts: read, setting: await loadSetting(tx, read) };
   });
-  const solved = await optimizeDays(services, drafts.map(setting.dayOf));
+  const solved = await optimizeDays(services, await mapGently(drafts, setting.dayOf));
   const wanted = drafts.flatMap((draft, index) => reordering(draft, solved[index].order));
 
   const applied = await transact(async (tx) => {
@@ -71,7 +73,9 @@ const optimize = handleInSteps(optimizeWeek, async ({ transact, actor, body, ser
       reordering(route, orders.get(route.id + route.version) ?? []),
     );
     await saveRoutes(planning, edits);
-    return new Map(edits.map(({ after }) => [after.id, scheduleDay(setting.dayOf(after))]));
+    return new Map(
+      await mapGently(edits, ({ after }) => [after.id, scheduleDay(setting.dayOf(after))] as const),
+    );
   });
 
   return {

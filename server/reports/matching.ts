@@ -5,6 +5,7 @@ import { z } from "zod";
 import { cursorText, readCursor } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
+import { inBatches } from "../jobs/batches";
 import { answerIn, loadTerms, visitIn, type BrandTerm } from "./brands";
 import { workAhead } from "./workAhead";
 
@@ -74,11 +75,6 @@ export function visitsAfter(tx: Tx, selection: Selection, page: PageQuery, count
     .limit(count)
     .execute();
 }
-
-export const inBatches = <Item>(items: readonly Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
-    items.slice(i * size, (i + 1) * size),
-  );
 
 async function* idsInBatches(transact: Transact, selection: Selection, size: number) {
   const days = await transact((tx) =>

@@ -2,8 +2,9 @@ import { listPhotos } from "@shelftrail/domain/api/history";
 import { toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { inBatches } from "../jobs/batches";
 import { termOfVersion } from "./brands";
-import { answerShown, inBatches, selectionOf, visitsAfter, type Selection } from "./matching";
+import { answerShown, selectionOf, visitsAfter, type Selection } from "./matching";
 import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
 
 /** The received photos of these visits, in the visits' order. */

@@ -6,7 +6,7 @@ import { answerShown, PROMOTER_NAME, type Selection } from "./matching";
 export const RECEIVED_PHOTOS = sql.raw<string[]>(PHOTO_URLS);
 
 /** The visits with these ids as `v`, in the order given. */
-export const visitsInOrder = ({ db }: Tx, ids: readonly string[]) =>
+const visitsInOrder = ({ db }: Tx, ids: readonly string[]) =>
   db
     .selectFrom(
       sql<{ id: string; place: number }>`unnest(${ids}::uuid[]) with ordinality`.as<"wanted">(

@@ -1,32 +1,32 @@
 import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
+import { loadCover } from "./cover";
 import { liveRoutes, startPlanning } from "./held";
 import { moveStops } from "./move";
+import { checkRepeatingRoom } from "./repeatingRoom";
 import { checkPromoter } from "./setting";
 
 export const FROM_HOME_AT_SHIFT_START = { startLat: null, startLon: null, startTime: null };
 
 /**
- * Gives a leaving promoter's pending stops, from `from` on, and their repeating days to a
+ * Gives a leaving promoter's pending stops, from today on, and their repeating days to a
  * successor. What nobody takes stays as a draft, for a supervisor to move.
  */
-export async function handOverRoutes(
-  tx: Tx,
-  today: string,
-  { promoterId, successorId, from = today }: HandOver,
-) {
+export async function handOverRoutes(tx: Tx, today: string, { promoterId, successorId }: HandOver) {
   const planning = await startPlanning(tx, today);
-  if (successorId) await checkPromoter(tx, successorId);
+  const successor = successorId && (await checkPromoter(tx, successorId));
   await passOnStandingPlans(tx, promoterId, successorId ?? null);
+  if (successor) await checkRepeatingRoom(planning, successor);
   const routes = await liveRoutes(tx)
     .select(["id", "date"])
     .where("promoterId", "=", promoterId)
-    .where("date", ">=", from)
+    .where("date", ">=", today)
     .orderBy("date")
     .execute();
+  const whoWorks = await loadCover(planning);
   const moves = routes.map(({ id, date }) => ({
     routeId: id,
-    to: successorId ? { promoterId: successorId, date } : null,
+    to: successorId ? whoWorks({ promoterId: successorId, date }) : null,
   }));
   return moveStops(planning, moves, { withdrawRest: true });
 }
@@ -48,7 +48,6 @@ async function passOnStandingPlans({ db }: Tx, promoterId: string, successorId: 
 interface HandOver {
   promoterId: string;
   successorId?: string | null;
-  from?: string;
 }
 
 const lockOwn = statement("select from routes where promoter_id = $1 order by id for update");

@@ -17,7 +17,7 @@ import {
 import { saveRoutes } from "./save";
 import { loadSetting, type Setting } from "./setting";
 
-export interface Move {
+interface Move {
   routeId: string;
   /** Null when nobody takes the stops. */
   to: Slot | null;

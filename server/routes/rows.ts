@@ -7,7 +7,7 @@ import { sameStop, slotKey, type Edit, type HeldRoute, type RoutePlan } from "./
 import type { Setting } from "./setting";
 
 /** Few enough that other requests are answered in between. */
-const ROUTES_A_BATCH = 100;
+export const ROUTES_A_BATCH = 100;
 
 const UNTOUCHED = { status: "pending", checkInAt: null } as const;
 

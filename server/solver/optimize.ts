@@ -5,6 +5,7 @@ import {
   type DaySchedule,
 } from "@shelftrail/domain/rules/schedule";
 import type { Logger } from "pino";
+import { mapGently } from "../jobs/batches";
 import type { DayOptimizer, Order } from "./dayOptimizer";
 import { EXACT_UP_TO } from "./day/solveDay";
 import { nearestFirst } from "./orderDay";
@@ -14,7 +15,7 @@ interface Tools {
   log: Pick<Logger, "warn">;
 }
 
-export interface OptimizedDay {
+interface OptimizedDay {
   /** The order to apply. */
   order: Order;
   before: DaySchedule;
@@ -63,10 +64,10 @@ export async function optimizeDays(
   if (days.length === 0) return [];
   try {
     const orders = await planner.orderMany(days);
-    return days.map((day, index) => keepingHours(day, orders[index]));
+    return await mapGently([...days.keys()], (index) => keepingHours(days[index], orders[index]));
   } catch (err) {
     log.warn({ err }, "The day solver failed");
-    return days.map(withoutSolver);
+    return mapGently(days, withoutSolver);
   }
 }
 

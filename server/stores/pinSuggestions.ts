@@ -6,6 +6,7 @@ import { agreedSpot, CHECK_INS_TO_AGREE, SAME_SPOT_M } from "@shelftrail/domain/
 import { sql } from "kysely";
 import { readCursor, toPage } from "../db/paging";
 import { handle } from "../http/handler";
+import { mapGently } from "../jobs/batches";
 import { nameKey } from "./search";
 
 /** Long enough for three visits to a store that is visited monthly. */
@@ -39,13 +40,13 @@ const list = handle(listPinSuggestions, async ({ tx, actor, query }) => {
     .orderBy("s.id")
     .execute();
 
-  const suggestions = stores.flatMap(({ strays, ...store }) => {
+  const suggestions = await mapGently(stores, ({ strays, ...store }) => {
     const agreed = agreedSpot(store, strays.slice(0, LATEST_CHECK_INS));
     if (!agreed) return [];
     const promoters = new Set(agreed.checkIns.map((checkIn) => checkIn.promoterId)).size;
     return { store, promoters, ...agreed };
   });
-  return toPage(suggestions, query, ({ store }) => [store.sortName, store.id]);
+  return toPage(suggestions.flat(), query, ({ store }) => [store.sortName, store.id]);
 });
 
 const dismiss = handle(dismissPinSuggestion, async ({ tx, params, now }) => {

@@ -16,20 +16,27 @@ const codeTaken = onViolation("stores_code", storeCodeTaken);
 const selectStore = ({ db }: Tx, id: string) =>
   db.selectFrom("stores").selectAll().where("id", "=", id);
 
+/** How many visits from today on each of these stores still has, if it has any. */
+export async function plannedVisits({ db }: Tx, storeIds: string[], today: string) {
+  const rows = await db
+    .selectFrom("visits")
+    .select((eb) => ["storeId", eb.fn.countAll<number>().as("visits")])
+    .where((eb) => eb("storeId", "=", eb.fn.any(eb.val(storeIds))))
+    .where("date", ">=", today)
+    .where("status", "=", "pending")
+    .where("cancelled", "=", false)
+    .groupBy("storeId")
+    .execute();
+  return new Map(rows.map(({ storeId, visits }) => [storeId, visits]));
+}
+
 /** Throws if the store is on a route from today on, and keeps it off new ones until the commit. */
 async function holdUnplanned(tx: Tx, id: string, today: string) {
   await selectStore(tx, id)
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound());
-  const { visits } = await tx.db
-    .selectFrom("visits")
-    .select((eb) => eb.fn.countAll<number>().as("visits"))
-    .where("storeId", "=", id)
-    .where("date", ">=", today)
-    .where("status", "=", "pending")
-    .where("cancelled", "=", false)
-    .executeTakeFirstOrThrow();
-  if (visits > 0) throw storeHasVisits({ visits });
+  const visits = (await plannedVisits(tx, [id], today)).get(id);
+  if (visits) throw storeHasVisits({ visits });
 }
 
 const create = handle(createStore, ({ tx, body }) =>

@@ -17,9 +17,8 @@ import { changeUser, loadUser, type UserRow } from "../accounts/records";
 import { onViolation } from "../db/errors";
 import type { Tx } from "../db/transaction";
 import { handle, handleInSteps } from "../http/handler";
-import { handOverRoutes } from "../routes/handOver";
 import { loadMember } from "./members";
-import { keepAnAdmin, holdMember, releaseTeamOf } from "./roster";
+import { holdMember, keepAnAdmin, leaveRole } from "./roster";
 
 const onEmailTaken = onViolation("users_email", emailTaken);
 
@@ -73,11 +72,8 @@ export const editMember = handle(updateUser, async ({ tx, actor, params, body })
   if (actor.role !== "admin" && (changed.length > 0 || user.role !== "promoter")) throw wrongRole();
   if (user.email === "") throw accountErased();
   if (changed.includes("supervisorId")) await checkSupervisor(tx, body.supervisorId);
-  if (changed.includes("role")) {
-    await keepAnAdmin(tx, user);
-    if (body.role === "promoter") await releaseTeamOf(tx, user.id);
-    if (user.role === "promoter") await handOverRoutes(tx, actor.today, { promoterId: user.id });
-  }
+  if (changed.includes("role")) await keepAnAdmin(tx, user);
+  await leaveRole(tx, actor.today, user, body.role ?? user.role);
 
   const saved = await changeUser(tx, user.id, body).catch(onEmailTaken);
   checkSaved(saved);

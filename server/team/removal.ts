@@ -48,14 +48,16 @@ async function removeUser(tx: Tx, user: UserRow, today: string) {
 async function leavePseudonym(tx: Tx, user: UserRow, today: string, now: Date) {
   await handOverRoutes(tx, today, { promoterId: user.id });
   // Routes start at home, so their starts are blurred to about a kilometre.
-  await tx.db
-    .updateTable("routes")
-    .set({
-      startLat: sql`round(start_lat::numeric, 2)`,
-      startLon: sql`round(start_lon::numeric, 2)`,
-    })
-    .where("promoterId", "=", user.id)
-    .execute();
+  for (const table of ["routes", "schedules"] as const) {
+    await tx.db
+      .updateTable(table)
+      .set({
+        startLat: sql`round(start_lat::numeric, 2)`,
+        startLon: sql`round(start_lon::numeric, 2)`,
+      })
+      .where("promoterId", "=", user.id)
+      .execute();
+  }
   await releaseTeamOf(tx, user.id);
   await changePhotos(tx, user, NO_PHOTOS);
   await changeUser(tx, user.id, {

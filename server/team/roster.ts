@@ -1,6 +1,7 @@
-import { lastAdmin } from "@shelftrail/domain/api/users";
+import { lastAdmin, type Role } from "@shelftrail/domain/api/users";
 import { loadUser, type UserRow } from "../accounts/records";
 import type { Tx } from "../db/transaction";
+import { handOverRoutes } from "../routes/handOver";
 
 /**
  * Loads a user under the company's lock. Changes to the team thus happen one at a time, and two
@@ -30,3 +31,15 @@ export const releaseTeamOf = ({ db }: Tx, supervisorId: string) =>
     .set({ supervisorId: null })
     .where("supervisorId", "=", supervisorId)
     .execute();
+
+/** A promoter supervises nobody, and only a promoter has routes. */
+export async function leaveRole(
+  tx: Tx,
+  today: string,
+  user: Pick<UserRow, "id" | "role">,
+  next: Role,
+) {
+  if (next === user.role) return;
+  if (next === "promoter") await releaseTeamOf(tx, user.id);
+  if (user.role === "promoter") await handOverRoutes(tx, today, { promoterId: user.id });
+}

@@ -1,6 +1,5 @@
 import type { Subject } from "../subject";
 import { list, show } from "./read";
-import { remove } from "./remove";
 import { create, update } from "./write";
 
-export const templates: Subject = { handlers: [list, show, create, update, remove] };
+export const templates: Subject = { handlers: [list, show, create, update] };

@@ -202,6 +202,23 @@ describe("repeating days", () => {
     expect((await routesOf(ana)).map(({ visits }) => visits.length)).toEqual([2, 1, 1, 1]);
   });
 
+  test("those that would pass 30 stops on one date are refused, however they come together", async () => {
+    const stops = stopsAt(Array(16).fill(stores[0]));
+    await mondays(ana, { stops, everyWeeks: 2, startsOn: "2026-05-04" });
+    const params = await mondays(ana, { stops, everyWeeks: 2, startsOn: "2026-05-11" });
+    await mondays(ana, { stops: stops.slice(2) });
+    await mondays(bruno);
+    const full = "repeating_day_full";
+    await expect(mondays(ana, { everyWeeks: 4, startsOn: "2027-01-04" })).rejects.toThrow(full);
+    await expect(
+      supervisor.call(updateSchedule, { params, body: { everyWeeks: 1 } }),
+    ).rejects.toThrow(full);
+    const { body } = await agency.admin.send("POST", `/users/${bruno.id}/deactivate`, {
+      successorId: ana.id,
+    });
+    expect(body.code).toBe(full);
+  });
+
   test("a change or a stop reaches only the drafts that nobody has touched", async () => {
     const params = await mondays(ana);
     await post(generateDrafts, MAY);

@@ -3,9 +3,9 @@ import type { RoutePromoter } from "@shelftrail/domain/api/routes";
 import { weekdayOf } from "@shelftrail/domain/rules/dates";
 import { loadCompany } from "../../accounts/records";
 import { statement } from "../../db/transaction";
+import { loadAbsences } from "../../routes/cover";
 import type { Planning } from "../../routes/held";
 import type { Slot } from "../../routes/plan";
-import { loadAbsences } from "../cover";
 
 const selectRoutes = statement<{ promoterId: string; dates: string[]; min: number }>(`
   select promoter_id as "promoterId", json_agg(date) as dates, sum(planned_min)::int as min

@@ -1,3 +1,4 @@
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
 import type { Tx } from "../../db/transaction";
 import { visitsMatching, type Selection } from "../matching";
@@ -10,13 +11,10 @@ interface Tally {
   done: number;
 }
 
-const total = <Row>(rows: readonly Row[], of: (row: Row) => number) =>
-  rows.reduce((sum, row) => sum + of(row), 0);
-
 const merged = (name: string | null, rows: readonly Tally[]): Tally => ({
   name,
-  planned: total(rows, (row) => row.planned),
-  done: total(rows, (row) => row.done),
+  planned: sumOf(rows, (row) => row.planned),
+  done: sumOf(rows, (row) => row.done),
 });
 
 const mostPlanned = (a: Tally, b: Tally) => b.planned - a.planned;
@@ -61,10 +59,8 @@ export async function summarise(tx: Tx, selection: Selection, today: string) {
       stores.reduce((first, { from }) => (from < first ? from : first), selection.to ?? today),
     to: selection.to ?? today,
     storesVisited: stores.filter(({ done }) => done > 0).length,
-    hours: total(stores, (store) => store.hours),
+    hours: sumOf(stores, (store) => store.hours),
     tableBy: fewStores ? ("store" as const) : ("chain" as const),
     table: fewStores ? stores.toSorted(mostPlanned) : byChain(stores),
   };
 }
-
-export type Summary = Awaited<ReturnType<typeof summarise>>;

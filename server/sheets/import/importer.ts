@@ -26,7 +26,7 @@ export interface ImportContext extends ImportOrder {
   onProgress(share: number): void;
 }
 
-export type StoredRow = PreviewRow & { notes: string[] };
+type StoredRow = PreviewRow & { notes: string[] };
 export type RowResult = StoredRow | RefusedRow;
 
 export interface Importer<Values> {

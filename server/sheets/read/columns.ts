@@ -4,7 +4,7 @@ import type { TitleCounter } from "./grid";
 import type { Table } from "./readTable";
 
 /** How to recognise one field's column. Titles are listed with commas between, the surest first. */
-export interface FieldClues {
+interface FieldClues {
   titles: string;
   /** Titles that may mean something else. They count only if the values pass `fits`. */
   maybe?: string;

@@ -6,7 +6,7 @@ import {
   type SheetOutline,
 } from "@shelftrail/domain/api/imports";
 import type { Language } from "@shelftrail/domain/language";
-import { inBatches } from "../batches";
+import { inBatches } from "../../jobs/batches";
 import { mapColumns, titleCounter, type Clues, type Mapping } from "./columns";
 import { readTable, type Table } from "./readTable";
 import { quote, RowRefusal, SheetRow, unlessRefused } from "./sheetRow";

@@ -2,7 +2,7 @@ import { DEFAULT_RADIUS_M, type Store } from "@shelftrail/domain/api/stores";
 import type { Point } from "@shelftrail/domain/rules/geo";
 import { plainText } from "../../addresses/words/normalise";
 import { statement, type Tx } from "../../db/transaction";
-import { mapGently } from "../../sheets/batches";
+import { mapGently } from "../../jobs/batches";
 import { tidyText } from "../../sheets/read/grid";
 import type { StoreRow } from "./storeSheet";
 

@@ -1,9 +1,10 @@
 import { storeHasVisits } from "@shelftrail/domain/api/stores";
 import { statement, type Tx } from "../../db/transaction";
-import { inBatches, mapGently } from "../../sheets/batches";
+import { inBatches, mapGently } from "../../jobs/batches";
 import type { ImportContext, Importer, RowResult } from "../../sheets/import/importer";
 import { locateAddresses, type Located } from "../../sheets/import/locate";
 import { RowRefusal, unlessRefused } from "../../sheets/read/sheetRow";
+import { plannedVisits } from "../records";
 import { codeKey, matchStores } from "./matchStores";
 import { needsLookUp, planStore, type StorePlan } from "./planStore";
 import { REMARKS } from "./remarks";
@@ -18,10 +19,6 @@ const oneImportAtATime = statement(
   "select pg_advisory_xact_lock(hashtextextended('store import ' || current_company(), 0))",
 );
 
-const plannedVisits = statement<{ id: string; visits: number }>(`
-  select store_id as id, count(*) as visits from visits
-  where store_id = any($1) and date >= $2 and status = 'pending' and not cancelled group by 1`);
-
 async function planRows(
   tx: Tx,
   rows: readonly StoreRow[],
@@ -31,10 +28,8 @@ async function planRows(
   const matches = await matchStores(tx, rows);
   const closing = rows
     .filter((row) => row.active === false && matches.get(row)?.active)
-    .map((row) => matches.get(row)?.id);
-  const planned = new Map(
-    (await tx.run(plannedVisits, [closing, actor.today])).map(({ id, visits }) => [id, visits]),
-  );
+    .flatMap((row) => matches.get(row)?.id ?? []);
+  const planned = await plannedVisits(tx, closing, actor.today);
 
   const rowOfCode = new Map<string, number>();
   const plans: StorePlan[] = [];

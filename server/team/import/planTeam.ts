@@ -5,7 +5,7 @@ import { pinsTheDoor } from "@shelftrail/domain/api/geocode";
 import type { User } from "@shelftrail/domain/api/users";
 import type { Translated } from "@shelftrail/domain/language";
 import { plainText } from "../../addresses/words/normalise";
-import { mapGently } from "../../sheets/batches";
+import { mapGently } from "../../jobs/batches";
 import { isRefused, type ImportOrder, type RowResult } from "../../sheets/import/importer";
 import type { Located } from "../../sheets/import/locate";
 import { RowRefusal, unlessRefused } from "../../sheets/read/sheetRow";

@@ -2,9 +2,9 @@ import { importTeam } from "@shelftrail/domain/api/imports";
 import { checkAccess } from "@shelftrail/domain/rules/access";
 import { invitationsLeft, invitePeople } from "../../accounts/invitations";
 import { statement, type Tx } from "../../db/transaction";
-import type { Importer } from "../../sheets/import/importer";
+import type { Importer, ImportOrder } from "../../sheets/import/importer";
 import { locateAddresses } from "../../sheets/import/locate";
-import { holdMember, releaseTeamOf } from "../roster";
+import { holdMember, leaveRole } from "../roster";
 import { PERSON_FIELDS, planTeam, type Person } from "./planTeam";
 import type { PersonValues } from "./teamSheet";
 
@@ -20,18 +20,18 @@ const savePeople = statement(`
 
 async function saveTeam(
   tx: Tx,
-  inviterId: string,
+  actor: ImportOrder["actor"],
   before: readonly Person[],
   changed: readonly Person[],
 ) {
   const roleBefore = new Map(before.map(({ id, role }) => [id, role]));
   await tx.run(savePeople, [JSON.stringify(changed)]);
   for (const { id, role } of changed) {
-    if (role === "promoter" && (roleBefore.get(id) ?? role) !== role) await releaseTeamOf(tx, id);
+    await leaveRole(tx, actor.today, { id, role: roleBefore.get(id) ?? role }, role);
   }
   await invitePeople(
     tx,
-    inviterId,
+    actor.id,
     changed.flatMap(({ id }) => (roleBefore.has(id) ? [] : id)),
   );
 }
@@ -56,7 +56,7 @@ export const teamImporter: Importer<PersonValues> = {
         .execute();
       const team = { people, invitationsLeft: await invitationsLeft(tx) };
       const { results, changed } = await planTeam(rows, team, located, context);
-      if (!dryRun) await saveTeam(tx, actor.id, people, changed);
+      if (!dryRun) await saveTeam(tx, actor, people, changed);
       return results;
     };
   },

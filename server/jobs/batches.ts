@@ -2,9 +2,9 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 
 const ROWS_A_BATCH = 500;
 
-export const inBatches = <Item>(items: readonly Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / ROWS_A_BATCH) }, (_, i) =>
-    items.slice(i * ROWS_A_BATCH, (i + 1) * ROWS_A_BATCH),
+export const inBatches = <Item>(items: readonly Item[], size = ROWS_A_BATCH): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
   );
 
 /** `map` for tens of thousands of rows: other requests are served between its batches. */

@@ -1,7 +1,8 @@
 import { deleteTemplate } from "@shelftrail/domain/api/templates";
 import { statement } from "../db/transaction";
 import { handle } from "../http/handler";
-import { lockTemplate } from "./records";
+import { lockTemplate } from "../templates/records";
+import { idsOf, startPlanning } from "./held";
 
 const STILL_TO_DO = "status = 'pending' and not cancelled and $1::uuid = any (template_ids)";
 
@@ -16,9 +17,10 @@ const takeOffStops = statement(`
   where route_id = any ($2) and ${STILL_TO_DO}
     and not exists (select from answers where visit_id = v.id and template_id = $1::uuid offset 0)`);
 
-export const remove = handle(deleteTemplate, async ({ tx, actor, params }) => {
+export const retireTemplate = handle(deleteTemplate, async ({ tx, actor, params }) => {
+  await startPlanning(tx, actor.today);
   const { id } = await lockTemplate(tx, params.id);
   await tx.db.updateTable("templates").set({ deleted: true }).where("id", "=", id).execute();
   const routes = await tx.run(lockRoutesUsing, [id, actor.today]);
-  await tx.run(takeOffStops, [id, routes.map((route) => route.id)]);
+  await tx.run(takeOffStops, [id, idsOf(routes)]);
 });

@@ -1,8 +1,9 @@
 import { holdsDay } from "@shelftrail/domain/rules/repeating";
 import type { Tx } from "../db/transaction";
-import type { Planning } from "../routes/held";
-import { moveStops } from "../routes/move";
-import type { Slot } from "../routes/plan";
+import { mapGently } from "../jobs/batches";
+import type { Planning } from "./held";
+import { moveStops } from "./move";
+import type { Slot } from "./plan";
 
 export const selectAbsences = (tx: Tx) =>
   tx.db
@@ -22,8 +23,8 @@ export async function loadAbsences({ tx, today }: Planning) {
     absences.find((absence) => absence.promoterId === promoterId && holdsDay(absence, date));
 }
 
-/** Moves those of these routes that fall in an absence to whoever covers it. */
-export async function followAbsences(planning: Planning, routes: (Slot & { id: string })[]) {
+/** Finds who works a promoter's day: they themselves, their cover, or nobody. */
+export async function loadCover(planning: Planning) {
   const absenceOn = await loadAbsences(planning);
 
   /** A cover who is absent too passes the day on to their own cover. */
@@ -36,6 +37,15 @@ export async function followAbsences(planning: Planning, routes: (Slot & { id: s
     return whoWorks({ promoterId: coverId, date: slot.date }, [...asked, coverId]);
   }
 
-  const moves = routes.filter(absenceOn).map((day) => ({ routeId: day.id, to: whoWorks(day) }));
-  return moveStops(planning, moves, { withdrawRest: true });
+  return whoWorks;
+}
+
+/** Moves those of these routes that fall in an absence to whoever covers it. */
+export async function followAbsences(planning: Planning, routes: (Slot & { id: string })[]) {
+  const whoWorks = await loadCover(planning);
+  const moves = await mapGently(routes, (route) => {
+    const to = whoWorks(route);
+    return to === route ? [] : { routeId: route.id, to };
+  });
+  return moveStops(planning, moves.flat(), { withdrawRest: true });
 }
