@@ -1,3 +1,4 @@
+import { runInNewContext } from "node:vm";
 import { expect, jest, test } from "@jest/globals";
 import {
   createDocument,
@@ -71,6 +72,27 @@ test("with no signal a door document opens and is marked read; one never downloa
   await press("Back");
   await screen.findByText("1 unread");
 });
+
+if (Platform.OS === "android") {
+  test("the PDF page is started again once its props have come, and only if they came late", async () => {
+    await openAsPromoter();
+    await press(/Entry letter/);
+    const { injectedJavaScript } = (await screen.findByTestId("pdf")).props;
+    const body = { innerHTML: "<script></script>", replaceChildren: jest.fn() };
+    const page = {
+      ReactNativeWebView: {},
+      setTimeout: jest.fn(),
+      document: { body, createRange: () => ({ createContextualFragment: String }) },
+    };
+    runInNewContext(injectedJavaScript, page);
+    expect(body.replaceChildren).not.toHaveBeenCalled();
+
+    page.ReactNativeWebView.injectedObjectJson = () => "{}";
+    page.setTimeout.mock.lastCall[0]();
+    runInNewContext(injectedJavaScript, page);
+    expect(body.replaceChildren.mock.calls).toEqual([[body.innerHTML]]);
+  });
+}
 
 test("an opened file is kept until it leaves the list, or its user signs out", async () => {
   const { server, services, kept } = await openAsPromoter();

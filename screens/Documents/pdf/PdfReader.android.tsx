@@ -7,6 +7,19 @@ import type { PdfReaderProps } from "./types";
 
 const START_PATIENCE_MS = 20_000;
 
+/**
+ * The page reads its props as it loads, but react-native-webview on Android hands them over only
+ * after it has loaded. The page's scripts are then run once more.
+ */
+const START_WITH_PROPS = `
+  function startAgain() {
+    if (!ReactNativeWebView.injectedObjectJson) return setTimeout(startAgain, 10);
+    var body = document.body;
+    body.replaceChildren(document.createRange().createContextualFragment(body.innerHTML));
+  }
+  if (!ReactNativeWebView.injectedObjectJson) startAgain();
+`;
+
 const readScripts = () =>
   Promise.all(
     Object.values(pdfScripts()).map(async (script) => {
@@ -38,7 +51,12 @@ export default function PdfReader({ uri, ...view }: PdfReaderProps) {
       readBase64={(position, length) =>
         readAsStringAsync(uri, { encoding: "base64", position, length })
       }
-      dom={{ useExpoDOMWebView: false, testID: "pdf", onError: () => view.onFailure("noReader") }}
+      dom={{
+        useExpoDOMWebView: false,
+        injectedJavaScript: START_WITH_PROPS,
+        testID: "pdf",
+        onError: () => view.onFailure("noReader"),
+      }}
     />
   );
 }
