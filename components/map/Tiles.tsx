@@ -19,16 +19,17 @@ import { fromPosition, MAPBOX_STYLE, sourcesOf, toPosition } from "./geoJson";
 import { PinMark, StartMark, StopMark } from "./Marks";
 import type { TilesProps } from "./scene";
 
-/** Android crashes if a map is made before the token is set, and turning telemetry off makes one. */
+let authorising: Promise<void> | undefined;
+
+/** Android crashes if a map is made before the token is set. Turning telemetry off makes one that is never freed. */
 function useAuthorised(token: string) {
   const [authorised, setAuthorised] = useState(false);
   useEffect(() => {
-    async function authorise() {
-      await setAccessToken(token);
-      setTelemetryEnabled(false);
-      setAuthorised(true);
-    }
-    authorise().catch(() => setAuthorised(false));
+    authorising ??= setAccessToken(token).then(() => setTelemetryEnabled(false));
+    authorising.then(
+      () => setAuthorised(true),
+      () => (authorising = undefined),
+    );
   }, [token]);
   return authorised;
 }
