@@ -7,6 +7,7 @@ import { handle } from "../http/handler";
 /** The versions and days in which a template served one brand. Most templates have a single term. */
 export interface BrandTerm {
   templateId: string;
+  /** In a term that has ended, the brand's: the template's own may by now name its next client. */
   templateName: string;
   brand: string | null;
   firstVersion: number;
@@ -16,12 +17,16 @@ export interface BrandTerm {
 }
 
 const selectTerms = statement<BrandTerm>(`
-  select t.id as "templateId", t.name as "templateName", coalesce(former_brand, t.brand) as brand,
+  select t.id as "templateId", coalesce(former_brand, t.name) as "templateName",
+    coalesce(former_brand, t.brand) as brand,
     min(tv.version) as "firstVersion", max(tv.version) as "lastVersion",
     lag(former_until, 1, '1900-01-01') over (partition by t.id order by min(tv.version)) as "from",
     coalesce(former_until, '3000-01-01') as "to"
-  from templates t join template_versions tv on tv.template_id = t.id
-  group by t.id, t.name, t.brand, former_brand, former_until
+  from templates t join (
+    select template_id, version, former_brand, former_until,
+      version - rank() over (partition by template_id, former_brand order by version) as run
+    from template_versions) tv on tv.template_id = t.id
+  group by t.id, t.name, t.brand, former_brand, former_until, run
   order by t.name, "firstVersion"`);
 
 /** The terms of one brand, or all of them. */

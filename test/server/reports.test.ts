@@ -276,4 +276,22 @@ describe("proof for a brand", async () => {
     expect(await gallery({ brand: "Café Aurora" })).toEqual([ours.url]);
     expect((await admin.call(listBrands)).items).toEqual(["Café Aurora", "Zênite"]);
   });
+
+  test("a template that goes back and forth shows neither brand the other's name or answers", async () => {
+    const { admin: office, ...company } = await server.agency();
+    const params = await company.template({ brand: "Sol" });
+    for (const brand of ["Sol", "Lua", "Sol", "Lua"]) {
+      const template = await office.call(updateTemplate, {
+        params,
+        body: { brand, name: `${brand} audit` },
+      });
+      const promoter = await company.user("promoter");
+      const { visits } = await company.route(promoter, { templates: [template] });
+      await phone.send(promoter, phone.answer(visits[0], template, "notes", `For ${brand}`));
+    }
+    const csv = async (name) =>
+      String((await office.send("GET", `/reports/${name}.csv?brand=Sol`)).body);
+    expect((await csv("answers")).match(/For \w+|Lua/g)).toEqual(["For Sol", "For Sol"]);
+    expect(await csv("visits")).not.toContain("Lua");
+  });
 });
