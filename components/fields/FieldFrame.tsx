@@ -17,7 +17,11 @@ export interface FieldLook {
   style?: StyleProp<ViewStyle>;
 }
 
-export const boxStyleOf = ({ error, disabled }: FieldLook) => [sharedStyles.input, Boolean(error) && sharedStyles.inputInvalid, disabled && sharedStyles.inputDisabled];
+export const boxStyleOf = ({ error, disabled }: FieldLook) => [
+  sharedStyles.input,
+  Boolean(error) && sharedStyles.inputInvalid,
+  disabled && sharedStyles.inputDisabled,
+];
 
 /** A control with its label above and its hint or error below. */
 export default function FieldFrame({

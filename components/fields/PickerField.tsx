@@ -32,9 +32,7 @@ export default function PickerField({
   const clearable = onClear && Boolean(text) && !look.disabled;
   return (
     <FieldFrame {...look}>
-      <View
-        style={[boxStyleOf(look), styles.box]}
-      >
+      <View style={[boxStyleOf(look), styles.box]}>
         <View style={styles.controls}>
           <Touchable
             label={`${look.label}: ${shown}`}

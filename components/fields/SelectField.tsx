@@ -83,9 +83,7 @@ function Select<Value>({
   }
   return (
     <FieldFrame {...look}>
-      <View
-        style={[boxStyleOf(look), styles.box]}
-      >
+      <View style={[boxStyleOf(look), styles.box]}>
         {picker}
         {inBrowser && (
           <View style={styles.arrow}>

@@ -29,7 +29,12 @@ export function TextBox(props: TextLook & FieldState<string>) {
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style }}>
       <View
-        style={[boxStyleOf(props), styles.box, Boolean(trailing) && styles.flush, focused && [styles.focused, !error && styles.active]]}
+        style={[
+          boxStyleOf(props),
+          styles.box,
+          Boolean(trailing) && styles.flush,
+          focused && [styles.focused, !error && styles.active],
+        ]}
       >
         {icon && <Icon name={icon} size={20} tone="neutral" />}
         <TextInput
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
   box: { alignItems: "center", flexDirection: "row", gap: 8 },
   flush: { paddingRight: 0 },
   focused: { outlineStyle: "solid", outlineWidth: 1 },
- active: { borderColor: colors.action, outlineColor: colors.action },
+  active: { borderColor: colors.action, outlineColor: colors.action },
   // The margins let a full-height input overlap the box's border.
   input: {
     flex: 1,

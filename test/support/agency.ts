@@ -35,7 +35,13 @@ export async function createAgency(
     inCompany(({ db }) => db.insertInto(table).values(rows).returningAll().execute());
   const insert = async (table, row) => (await insertAll(table, row))[0];
   const today = () => dayIn(timezone, server.clock.now());
-  await inCompany(({ db }) => db.insertInto("companies").values({ name, timezone }).onConflict((existing) => existing.doNothing()).execute());
+  await inCompany(({ db }) =>
+    db
+      .insertInto("companies")
+      .values({ name, timezone })
+      .onConflict((existing) => existing.doNothing())
+      .execute(),
+  );
 
   /** An active user with `PASSWORD`, and a client (`call`, `send`, `upload`) whose token is always fresh. */
   async function user(role, fields = {}) {
