@@ -105,8 +105,8 @@ describe("refusals", () => {
   });
 
   test("a refused check-out leaves the visit open, lets the day go on, and can be retried", async () => {
-    const early = checkOut(first);
-    const reply = await send(checkIn(first), early, ...wholeVisit(second));
+    const [arrival, early] = [checkIn(first), checkOut(first)];
+    const reply = await send(arrival, early, ...wholeVisit(second));
     expect(reply.results[1].error.details.missing.map((step) => step.stepId)).toEqual([
       "tidy",
       "price",
