@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../constants/styles";
 import { useIdentity, useIsWide } from "../hooks";
 import { navigationRef, openPlace } from "./navigationRef";
-import { screenNamed } from "./registry";
+import { parentOf, screenNamed } from "./registry";
 import { homeOf, tabsFor } from "./sections";
 import SideRail from "./SideRail";
 import TopBar from "./TopBar";
@@ -28,7 +28,7 @@ export default function AppFrame({
 
   return (
     <View style={styles.frame}>
-      {framed && wide && <SideRail role={role} shown={[top.name, section]} />}
+      {framed && wide && <SideRail role={role} shown={[parentOf(top) ?? top.name, section]} />}
       <View style={styles.page}>
         {framed && <TopBar onBack={state.index > 0 || underMore ? goBack : undefined} />}
         <View role="main" style={sharedStyles.fill}>

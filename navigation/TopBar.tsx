@@ -67,7 +67,7 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
         />
         <ActionMenu
           label={t("frame.menu")}
-          icon="dots-vertical-circle-outline"
+          icon="dots-horizontal-circle-outline"
           actions={[
             inField && {
               label: t("frame.unsentWork"),

@@ -9,8 +9,8 @@ export type ScreenEntry = {
     path: string;
     /** As for endpoints, or `guest` for only those who are not signed in. */
     access: Access | "guest";
-    /** For a detail: the section that Back leads to when a link opened it. */
-    parent?: ScreenName;
+    /** For a detail: the section that it belongs to, where Back leads when a link opened it. */
+    parent?: ScreenName | ((params: Record<string, unknown>) => ScreenName);
   };
 }[ScreenName];
 

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { APP_SCHEME, WEB_BASE_PATH } from "../constants/env";
 import type { StackParams } from "../types/navigation";
 import { actionFor, type Place } from "./navigationRef";
-import { ADDRESSES, mayOpen, screenNamed, type Viewer } from "./registry";
+import { ADDRESSES, mayOpen, parentOf, screenNamed, type Viewer } from "./registry";
 import { homeOf, isKeptSection } from "./sections";
 
 const PATHS = { screens: Object.fromEntries(ADDRESSES.map(({ name, path }) => [name, path])) };
@@ -46,7 +46,7 @@ export function stateOf(path: string, viewer: Viewer) {
 
   const sections = (shown: Place) => ({ name: "Sections", state: { routes: [shown] } });
   if (isKeptSection(place.name)) return { routes: [sections(place)] };
-  const parent = screenNamed(screenNamed(place.name)?.parent);
+  const parent = screenNamed(parentOf(place));
   const beneath =
     parent && isKeptSection(parent.name) && mayOpen(viewer, parent.access) ? parent.name : home;
   return { routes: [sections({ name: beneath }), place] };

@@ -47,6 +47,11 @@ export function mayOpen(viewer: Viewer, access: ScreenEntry["access"]) {
 
 export const screenNamed = (name?: string) => ADDRESSES.find((screen) => screen.name === name);
 
+export function parentOf({ name, params }: { name: string; params?: object }) {
+  const parent = screenNamed(name)?.parent;
+  return typeof parent === "function" ? parent({ ...params }) : parent;
+}
+
 export const screensFor = (viewer: Viewer) =>
   SCREENS.filter(({ access }) => mayOpen(viewer, access));
 

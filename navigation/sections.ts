@@ -17,25 +17,25 @@ const section = (
   group: Section["group"],
 ): Section => ({ name, label, icon, group });
 
-/** In the order of the side rail. A role sees those whose screens it may open. */
+/** In the order of the side rail, which follows a working day. A role sees those whose screens it may open. */
 const SECTIONS = [
-  section("TodayScreen", "today", "map-marker-path", "follow"),
-  section("MyVisitsScreen", "myVisits", "history", "follow"),
-  section("MyDocumentsScreen", "documents", "file-document-outline", "follow"),
-  section("BadgeScreen", "badge", "badge-account-outline", "account"),
-  section("DashboardScreen", "dashboard", "view-dashboard-outline", "follow"),
-  section("VisitHistoryScreen", "visits", "history", "follow"),
-  section("PhotoGalleryScreen", "photos", "image-multiple-outline", "follow"),
-  section("RoutesScreen", "routes", "map-marker-path", "plan"),
+  section("TodayScreen", "today", "map-marker-path", "day"),
+  section("MyVisitsScreen", "myVisits", "history", "day"),
+  section("MyDocumentsScreen", "documents", "file-document-outline", "day"),
+  section("DashboardScreen", "dashboard", "view-dashboard-outline", "day"),
+  section("RoutesScreen", "routes", "map-marker-path", "day"),
   section("WeekBoardScreen", "week", "calendar-week", "plan"),
-  section("SchedulesScreen", "schedules", "calendar-sync-outline", "plan"),
   section("TeamPlannerScreen", "teamPlanner", "auto-fix", "plan"),
+  section("SchedulesScreen", "schedules", "calendar-sync-outline", "plan"),
+  section("VisitHistoryScreen", "visits", "history", "report"),
+  section("PhotoGalleryScreen", "photos", "image-multiple-outline", "report"),
   section("StoresScreen", "stores", "storefront-outline", "manage"),
+  section("TeamScreen", "team", "account-group-outline", "manage"),
   section("TemplatesScreen", "templates", "clipboard-check-outline", "manage"),
   section("DocumentsScreen", "documents", "file-document-outline", "manage"),
-  section("TeamScreen", "team", "account-group-outline", "manage"),
-  section("BadgeCheckScreen", "badgeCheck", "qrcode-scan", "manage"),
-  section("CompanySettingsScreen", "company", "cog-outline", "account"),
+  section("CompanySettingsScreen", "company", "cog-outline", "manage"),
+  section("BadgeScreen", "badge", "badge-account-outline", "account"),
+  section("BadgeCheckScreen", "badgeCheck", "qrcode-scan", "account"),
   section("ProfileScreen", "profile", "account-circle-outline", "account"),
 ];
 
@@ -69,7 +69,7 @@ function sectionsFor(viewer: Viewer) {
 
 export function sectionGroupsFor(viewer: Viewer, leftOut: Section[] = []) {
   const listed = sectionsFor(viewer).filter((each) => !leftOut.includes(each));
-  return (["follow", "plan", "manage", "account"] as const)
+  return (["day", "plan", "report", "manage", "account"] as const)
     .map((group) => ({ group, sections: listed.filter((each) => each.group === group) }))
     .filter(({ sections }) => sections.length > 0);
 }

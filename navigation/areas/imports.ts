@@ -8,7 +8,7 @@ export const imports: Area = {
       component: SheetImportScreen,
       path: "import/:kind",
       access: "office",
-      parent: "StoresScreen",
+      parent: ({ kind }) => (kind === "team" ? "TeamScreen" : "StoresScreen"),
     },
   ],
 };
