@@ -8,7 +8,7 @@ export function useAnswerText() {
   const format = useFormat();
   return (value: AnswerValue) => {
     if (typeof value === "boolean") return t(value ? "yes" : "no");
-    if (typeof value === "number") return format.number(value, 6);
+    if (typeof value === "number") return format.amount(value);
     return Array.isArray(value) ? t("photos", { count: value.length }) : (value?.trim() ?? "");
   };
 }

@@ -39,6 +39,7 @@ function createFormat(language: Language, zone: string) {
   const numbers = remembered(
     (decimals: number) => new Intl.NumberFormat(locale, { maximumFractionDigits: decimals }),
   );
+  const hundredths = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   const clock = new Intl.DateTimeFormat("en-GB", {
     hour: "2-digit",
     minute: "2-digit",
@@ -91,6 +92,8 @@ function createFormat(language: Language, zone: string) {
       return whole % 60 === 0 ? hours : `${hours} ${whole % 60} min`;
     },
     number,
+    /** A count or a price: 12, or 12.90. */
+    amount: (value: number) => (Number.isInteger(value) ? number(value) : hundredths.format(value)),
     km,
     metres: (value: number) => (value < 1000 ? `${number(value, 0)} m` : km(value / 1000)),
     percent: (fraction: number) => `${number(fraction * 100, 0)}%`,

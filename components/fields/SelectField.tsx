@@ -13,8 +13,9 @@ import FieldFrame, { boxStyleOf, type FieldLook } from "./FieldFrame";
 import PickerField from "./PickerField";
 
 const inBrowser = Platform.OS === "web";
-const OWN_ARROW: object = {
+const BROWSER_LOOK: object = {
   appearance: "none",
+  fontFamily: "System",
   paddingLeft: 12,
   paddingRight: 36,
   textOverflow: "ellipsis",
@@ -48,8 +49,8 @@ function Select<Value>({
       style={[
         sharedStyles.inputText,
         styles.picker,
-        index < 0 && styles.unset,
-        inBrowser && OWN_ARROW,
+        options[index]?.value === undefined && styles.unset,
+        inBrowser && BROWSER_LOOK,
       ]}
     >
       {index < 0 && <Picker.Item value="-1" label={placeholder ?? t("choose")} />}

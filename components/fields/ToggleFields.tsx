@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii } from "../../constants/theme";
@@ -16,12 +16,14 @@ interface Props extends FieldLook, FieldState<boolean> {
 
 /** The whole row is the control, so that its words can be tapped too. */
 export function ToggleRow({ role, mark, value, onChange, hint, ...look }: Props) {
+  const hintId = useId();
   return (
     <FieldFrame {...look} hideLabel>
       <Touchable
         role={role}
         label={look.label}
         accessibilityHint={hint}
+        aria-describedby={hint && !look.hideLabel ? hintId : undefined}
         aria-checked={Boolean(value)}
         disabled={look.disabled}
         onPress={() => onChange(!value)}
@@ -37,7 +39,7 @@ export function ToggleRow({ role, mark, value, onChange, hint, ...look }: Props)
           <Column fill gap={0}>
             <AppText>{look.label}</AppText>
             {hint ? (
-              <AppText variant="small" muted>
+              <AppText id={hintId} variant="small" muted>
                 {hint}
               </AppText>
             ) : null}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { sizes, spacing } from "../../constants/theme";
 import { useIsWide, useTexts } from "../../hooks";
@@ -67,7 +67,11 @@ export default function ScreenHeading({
         </Column>
         {wide && buttons}
         {wide && mainAction && <Button {...mainAction} compact style={styles.main} />}
-        <ActionMenu label={t("moreActions")} actions={menu} />
+        {offered(menu).length > 0 && (
+          <View style={!wide && styles.tucked}>
+            <ActionMenu label={t("moreActions")} actions={menu} />
+          </View>
+        )}
       </Row>
       {!wide && buttons.length > 0 && <Row wrap>{buttons}</Row>}
     </Column>
@@ -77,6 +81,8 @@ export default function ScreenHeading({
 const styles = StyleSheet.create({
   wide: { alignContent: "center", minHeight: sizes.control },
   wideWords: { flexBasis: 200, flexGrow: 1 },
+  // Under the top bar's menu, and no taller than the title, which so sits alike on every screen.
+  tucked: { marginRight: -spacing.md, marginVertical: -spacing.sm },
   shared: { flexGrow: 1 },
   main: { minWidth: 120, paddingHorizontal: spacing.lg },
 });

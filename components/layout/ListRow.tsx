@@ -11,6 +11,8 @@ import { Column } from "./Flow";
 
 interface Props {
   title: string;
+  /** One line that tells rows of the same title apart, such as a store's address. */
+  subtitle?: string | null;
   detail?: string | null;
   icon?: IconName;
   leading?: ReactNode;
@@ -22,6 +24,7 @@ interface Props {
 
 export default function ListRow({
   title,
+  subtitle,
   detail,
   icon,
   leading,
@@ -34,6 +37,11 @@ export default function ListRow({
       {icon ? <Icon name={icon} tone={danger ? "error" : "info"} /> : leading}
       <Column fill gap={0}>
         <AppText tone={danger ? "error" : undefined}>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" muted numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
         {detail ? (
           <AppText variant="small" muted>
             {detail}

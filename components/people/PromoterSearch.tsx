@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { sharedStyles } from "../../constants/styles";
 import { useIsWide, useSession, useTexts } from "../../hooks";
+import { useTeamScope } from "../../hooks/useTeamScope";
 import Chip from "../fields/Chip";
 import SearchBox from "../fields/SearchBox";
 import { Row } from "../layout/Flow";
@@ -25,6 +26,7 @@ export default function PromoterSearch({
   setMine,
 }: ReturnType<typeof usePromoterSearch>) {
   const t = useTexts("team");
+  const { hasTeam } = useTeamScope(undefined);
   return (
     <Row>
       <SearchBox
@@ -34,7 +36,7 @@ export default function PromoterSearch({
         autoFocus={useIsWide()}
         style={sharedStyles.fill}
       />
-      <Chip label={t("myTeam")} selected={mine} onPress={() => setMine(!mine)} />
+      {hasTeam && <Chip label={t("myTeam")} selected={mine} onPress={() => setMine(!mine)} />}
     </Row>
   );
 }

@@ -51,7 +51,7 @@ export default {
     map: "Map of the proposed routes",
     visits: "Visits",
     routes: "Routes",
-    distance: "km",
+    distance: "Distance",
     day: "Day",
     allDays: "All days",
     workloads: "Hours and km by promoter",

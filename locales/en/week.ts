@@ -108,7 +108,7 @@ export default {
     joins_other: "The cover has {{count}} stops of their own",
     coverFree: "The cover is free that day",
     overLimit: "Over {{most}}",
-    list: "Present and coming absences",
+    list: "Current and upcoming absences",
     none: "Nobody is absent",
     findCover: "Choose who covers",
     callOff: "Call off",

@@ -54,7 +54,7 @@ export default {
     map: "Mapa dos roteiros propostos",
     visits: "Visitas",
     routes: "Roteiros",
-    distance: "km",
+    distance: "Distância",
     day: "Dia",
     allDays: "Todos os dias",
     workloads: "Horas e km por promotor",

@@ -63,7 +63,7 @@ export default {
     details: "Dados",
     seen: "Último contato: {{when}}",
     supervisedBy: "Supervisor: {{name}}",
-    absence: "Cobrir uma ausência",
+    absence: "Registrar ausência",
     erased:
       "Esta pessoa excluiu a própria conta. As visitas dela continuam registradas com este nome.",
     inactive: "Conta desativada: esta pessoa não pode entrar, e o crachá dela está revogado.",

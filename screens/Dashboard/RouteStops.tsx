@@ -45,6 +45,7 @@ export default function RouteStops({ route: { routeId, promoterId }, date, silen
               <ListRow
                 key={visit.id}
                 title={visit.storeName}
+                subtitle={visit.storeAddress}
                 detail={
                   timesOf(visit, format) ??
                   (visit.plannedArrival && t("visit.planned", { value: visit.plannedArrival }))

@@ -61,7 +61,7 @@ export default function DocumentDetailScreen({
         icon: "eye-outline",
         onPress: () => navigation.navigate("DocumentViewerScreen", { documentId }),
       }}
-      actions={[
+      menu={[
         {
           label: t("common:delete"),
           icon: "trash-can-outline",
@@ -69,6 +69,8 @@ export default function DocumentDetailScreen({
           busy: remove.isPending,
           onPress: askToDelete,
         },
+      ]}
+      actions={[
         {
           label: t("common:edit"),
           icon: "pencil-outline",

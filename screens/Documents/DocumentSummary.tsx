@@ -8,9 +8,11 @@ const KINDS = { "application/pdf": "PDF", "image/jpeg": "JPG", "image/png": "PNG
 export default function DocumentSummary({
   document,
   quiet,
+  inTable,
 }: {
   document: CompanyDocument;
   quiet?: boolean;
+  inTable?: boolean;
 }) {
   const format = useFormat();
   const { title, mime, bytes, createdAt } = document;
@@ -21,7 +23,11 @@ export default function DocumentSummary({
         tone={quiet ? "neutral" : "info"}
       />
       <Column fill gap={2}>
-        <AppText variant={quiet ? "body" : "title"} numberOfLines={3}>
+        <AppText
+          variant={inTable ? "small" : quiet ? "body" : "title"}
+          bold={!quiet}
+          numberOfLines={3}
+        >
           {title}
         </AppText>
         <AppText variant="small" muted>

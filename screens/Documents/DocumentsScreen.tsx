@@ -41,7 +41,7 @@ export default function DocumentsScreen({ navigation }: ScreenProps<"DocumentsSc
           {
             title: t("document"),
             flex: 1,
-            render: (document) => <DocumentSummary document={document} />,
+            render: (document) => <DocumentSummary inTable document={document} />,
           },
           { title: t("terms"), flex: 1, render: (document) => <Terms document={document} /> },
           {

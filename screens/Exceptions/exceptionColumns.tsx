@@ -29,10 +29,14 @@ export function useExceptionColumns(closed: boolean, onClose: (exception: Except
   const t = useTexts("reports");
   const format = useFormat();
   const columns: TableColumn<Exception>[] = [
-    { title: t("exceptions.kind"), flex: 1.1, render: ({ kind }) => <ExceptionPill kind={kind} /> },
-    { title: t("history.date"), width: 90, render: ({ date }) => format.nearDay(date) },
+    {
+      title: t("exceptions.kind"),
+      flex: 1.15,
+      render: ({ kind }) => <ExceptionPill kind={kind} />,
+    },
+    { title: t("history.date"), width: 80, render: ({ date }) => format.nearDay(date) },
     { title: t("filter.promoter"), render: ({ promoterName }) => promoterName },
-    { title: t("filter.store"), render: ({ storeName }) => storeName ?? "–" },
+    { title: t("filter.store"), flex: 1.4, render: ({ storeName }) => storeName ?? "–" },
     {
       title: t("exceptions.what"),
       flex: 1.8,
@@ -42,7 +46,7 @@ export function useExceptionColumns(closed: boolean, onClose: (exception: Except
   if (closed) return columns;
   return columns.concat({
     title: "",
-    width: 130,
+    width: 115,
     controls: true,
     render: (exception) => <CloseButton exception={exception} onClose={onClose} />,
   });

@@ -20,6 +20,7 @@ export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
   return (
     <ListRow
       title={visit.storeName}
+      subtitle={visit.storeAddress}
       detail={lines.filter(Boolean).join("\n")}
       trailing={<VisitPill status={visit.status} />}
       onPress={() => navigation.navigate("VisitScreen", { visitId: visit.id })}

@@ -71,7 +71,7 @@ export default function ProposalResult({ proposal, request, focus, onFocus, onPl
               <StatTile
                 compact
                 label={t("result.distance")}
-                value={format.number(Math.round(totals.km))}
+                value={format.km(Math.round(totals.km))}
               />
             </Row>
           </>

@@ -80,7 +80,7 @@ export default function StopCard({ leading, actions, onPress, ...shown }: Props)
   const roomy = useIsRoomy();
   const templates = useTemplates().data;
   const { stop, times } = shown;
-  const { name } = stop.store;
+  const { name, address } = stop.store;
   const tasks = stop.templateIds.flatMap(
     (id) => templates?.find((each) => each.id === id)?.name ?? [],
   );
@@ -106,6 +106,11 @@ export default function StopCard({ leading, actions, onPress, ...shown }: Props)
         <AppText variant="title" numberOfLines={2}>
           {name}
         </AppText>
+        {address ? (
+          <AppText variant="caption" numberOfLines={1}>
+            {address}
+          </AppText>
+        ) : null}
         <AppText variant="caption" muted numberOfLines={1}>
           {work.filter(Boolean).join(" · ")}
         </AppText>

@@ -12,14 +12,15 @@ import {
 } from "../../components";
 import { BADGE_LOOKS } from "../../constants/badgeLooks";
 import { spacing } from "../../constants/theme";
-import { useFormat, useTexts, useToday } from "../../hooks";
+import { useFormat, useIsWide, useTexts, useToday } from "../../hooks";
 
 function Person({ member, detail }: { member: Member; detail: string }) {
+  const inTable = useIsWide();
   return (
     <Row gap={12}>
       <Avatar name={member.name} url={member.photoUrl} />
       <Column fill gap={0}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant={inTable ? "small" : "title"} bold numberOfLines={2}>
           {member.name}
         </AppText>
         <AppText variant="small" muted numberOfLines={1}>

@@ -35,7 +35,7 @@ export default function TeamScreen({ navigation, route: { params } }: ScreenProp
   };
   const importSheet: Action = {
     label: t("import"),
-    icon: "file-upload-outline",
+    icon: "table-arrow-up",
     onPress: () => navigation.navigate("SheetImportScreen", { kind: "team" }),
   };
   const headcount = (["active", "pending", "inactive"] as const).flatMap((status) => {

@@ -84,7 +84,7 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
           }
           onClose={optimizing.reset}
         >
-          <BeforeAfter {...optimizing.data} />
+          {optimizing.data.reordered > 0 && <BeforeAfter {...optimizing.data} />}
         </ResultDialog>
       )}
       {publishing.data && <PublishedDialog result={publishing.data} onClose={publishing.reset} />}

@@ -79,7 +79,7 @@ test("a store needs a pin, pasted coordinates keep its address, and a refusal lo
 
 test.each([
   ["Move the pin here", updateStore, { lat: -23.5578, lon: -46.6559, pinConfirmed: true }],
-  ["Keep the present pin", dismissPinSuggestion, {}],
+  ["Keep the current pin", dismissPinSuggestion, {}],
 ])("a suggested spot: %s", async (choice, call, body) => {
   const spot = { lat: -23.5578, lon: -46.6559 };
   const suggestions = pageOf({ store: aStore(), spot, checkIns: [spot, spot, spot], promoters: 2 });
