@@ -4,7 +4,7 @@ import { startJobs } from "./jobs/runner";
 import type { Services } from "./services";
 import { handlers, jobs } from "./subjects";
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Finishes the requests and jobs in flight, then lets go of the database. */
   stop(): Promise<void>;

@@ -6,7 +6,7 @@ import type { PushSender } from "./notices/pushSender";
 import type { Settings } from "./settings";
 import type { DayOptimizer } from "./solver/dayOptimizer";
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

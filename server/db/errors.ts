@@ -1,7 +1,7 @@
 import pg from "pg";
 
 /** Whether a statement failed on this named constraint or unique index. */
-export const violates = (error: unknown, constraint: string) =>
+const violates = (error: unknown, constraint: string) =>
   error instanceof pg.DatabaseError && error.constraint === constraint;
 
 /** For `.catch`: turns the breach of one constraint into the refusal that explains it. */

@@ -6,7 +6,7 @@ import type { BatchSetting, SentChange } from "@shelftrail/domain/rules/syncBatc
 import { idList, statement, type Tx } from "../db/transaction";
 import { ANSWERED_VISIT } from "./visitJson";
 
-export interface HeldRoute {
+interface HeldRoute {
   id: string;
   status: RouteStatus;
   visits: Pick<Visit, "id" | "status" | "checkInAt">[];

@@ -12,7 +12,7 @@ import { jpeg } from "../support/pictures";
 import { startTestServer } from "../support/testServer";
 
 // Two processes of the production build, as `npm start` runs it, on one database and media folder.
-const server = await startTestServer();
+const server = await startTestServer({ now: Date.now() });
 const processes = [];
 for (let i = 0; i < 2; i++)
   processes.push(await startServerProcess(server.services.settings, { quiet: true }));
