@@ -24,8 +24,13 @@ export interface Call<E extends Endpoint = Endpoint> extends Exchange {
   now: Date;
 }
 
+/** A large reply that SQL has written out field by field, and that is sent without being read. */
+export class ReadyJson {
+  constructor(readonly text: string) {}
+}
+
 type Result<E> = Promise<
-  E extends { download: string } ? Readable | Buffer | string : ResponseOf<E>
+  E extends { download: string } ? Readable | Buffer | string : ResponseOf<E> | ReadyJson
 >;
 type Signed = Endpoint & { access: Exclude<Endpoint["access"], "public"> };
 

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifySchema } from "fastify";
 import { z } from "zod";
 import type { Services } from "../services";
 import { readClaims } from "./actor";
-import type { Handler } from "./handler";
+import { ReadyJson, type Handler } from "./handler";
 import { createTokens } from "./tokens";
 
 const file = z.string().meta({ format: "binary" });
@@ -41,7 +41,8 @@ export function mountHandlers(
       // Handlers validate after they authorise, so that a stranger learns nothing from a 400.
       validatorCompiler: () => () => true,
       // Parsing a reply drops every field that its schema does not name.
-      serializerCompiler: () => (data) => JSON.stringify(endpoint.response?.parse(data)),
+      serializerCompiler: () => (data) =>
+        data instanceof ReadyJson ? data.text : JSON.stringify(endpoint.response?.parse(data)),
       // No body is read from someone who holds no token.
       async onRequest(request) {
         if (endpoint.access !== "public") readClaims(request, endpoint, tokens);

@@ -11,7 +11,8 @@ import { LIMITS } from "@shelftrail/domain/limits";
 import { fileTypeFromFile } from "file-type";
 import sharp from "sharp";
 
-const THUMBNAIL_SIDE_PX = 400;
+/** A fifth of a step photo, so that its JPEG is decoded at a quarter of its size. */
+const THUMBNAIL_SIDE_PX = 320;
 const PDF_TRAILER_BYTES = 4096;
 
 // Each picture is read once, so caching it would only hold files open.

@@ -1,10 +1,10 @@
-import { DAYS_CACHED_AHEAD, getToday, type Today } from "@shelftrail/domain/api/today";
+import { DAYS_CACHED_AHEAD, getToday } from "@shelftrail/domain/api/today";
 import { statement } from "../db/transaction";
-import { handle } from "../http/handler";
+import { handle, ReadyJson } from "../http/handler";
 import { noteContact } from "./contact";
 import { ANSWERED_VISIT } from "./visitJson";
 
-const selectToday = statement<Omit<Today, "date">>(`
+const selectToday = statement<{ json: string }>(`
   with planned as (
     select * from routes
     where promoter_id = $1 and date between $2::date and $2::date + ${DAYS_CACHED_AHEAD}
@@ -24,7 +24,7 @@ const selectToday = statement<Omit<Today, "date">>(`
         select template_id, template_version from answers
         where visit_id = any (array(select id from held where status not in ('done', 'skipped')))))
   )
-  select
+  select to_json(reply)::text as json from (select $2::date as date,
     (select coalesce(json_agg(route), '[]') from (
       select r.id, r.company_id as "companyId", r.promoter_id as "promoterId", r.date, r.status,
         r.start_lat as "startLat", r.start_lon as "startLon", r.start_time as "startTime",
@@ -37,12 +37,12 @@ const selectToday = statement<Omit<Today, "date">>(`
         radius_m as "radiusM", hours, active
       from stores where id = any (array(select store_id from held))) store) as stores,
     (select coalesce(json_agg(versions), '[]') from versions where current) as templates,
-    (select coalesce(json_agg(versions), '[]') from versions where not current) as "earlierTemplates"`);
+    (select coalesce(json_agg(versions), '[]') from versions where not current) as "earlierTemplates") reply`);
 
 export const today = handle(getToday, async ({ tx, actor, now }) => {
-  const [[held]] = await Promise.all([
+  const [[{ json }]] = await Promise.all([
     tx.run(selectToday, [actor.id, actor.today]),
     noteContact(tx, actor, now),
   ]);
-  return { date: actor.today, ...held };
+  return new ReadyJson(json);
 });

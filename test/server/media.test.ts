@@ -34,7 +34,7 @@ test("a photo comes back byte for byte, with a thumbnail, and never as a page", 
     "content-security-policy": "default-src 'none'; sandbox",
   });
   const thumbnail = await promoter.send("GET", `${url}?size=thumb`);
-  expect(await sharp(thumbnail.body).metadata()).toMatchObject({ width: 400, height: 300 });
+  expect(await sharp(thumbnail.body).metadata()).toMatchObject({ width: 320, height: 240 });
 
   const held = { "if-none-match": full.headers.get("etag") };
   expect((await promoter.send("GET", url, undefined, held)).status).toBe(304);

@@ -348,5 +348,6 @@ test("Today holds a week of published routes, agrees with the sync reply, and no
   expect(today.routes.map(({ date }) => date)).toEqual(["2026-03-11", "2026-03-18"]);
   expect(today.routes[0].visits[0]).toEqual(visits[0]);
   expect(today.stores).toHaveLength(3);
+  expect(getToday.response.parse(today)).toEqual(today);
   expect((await stored("users", promoter)).last_contact_at).toContain("2026-03-11T13:0");
 });
