@@ -1,4 +1,6 @@
 // Loaded with `node --import`. Worker threads inherit that flag, so they can run TypeScript too.
-import { register } from "tsx/esm/api";
+import { register as registerForRequire } from "tsx/cjs/api";
+import { register as registerForImport } from "tsx/esm/api";
 
-register();
+registerForRequire();
+registerForImport();

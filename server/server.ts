@@ -17,8 +17,8 @@ export async function startServer(
   const { settings, database, mailer } = services;
   await mkdir(settings.MEDIA_DIR, { recursive: true });
   const app = await buildApp(services, handlers, options);
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const runner = await startJobs(services, jobs);
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   return {
     url,
     async stop() {

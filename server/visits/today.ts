@@ -17,7 +17,8 @@ const selectToday = statement<{ json: string }>(`
     union all
     select v.*, false from visits v where promoter_id = $1 and status = 'checked_in' and date < $2::date
   ), versions as (
-    select t.id, t.company_id as "companyId", t.name, t.brand, tv.version, tv.steps, tv.version = t.version as current
+    select tv.version = t.version as current, json_build_object('id', t.id, 'companyId', t.company_id,
+      'name', t.name, 'brand', t.brand, 'version', tv.version, 'steps', tv.steps) as template
     from templates t join template_versions tv on tv.template_id = t.id
     where t.id = any (array(select distinct unnest(template_ids) from held))
       and (tv.version = t.version or (t.id, tv.version) in (
@@ -36,8 +37,8 @@ const selectToday = statement<{ json: string }>(`
       select id, company_id as "companyId", code, name, chain, address, lat, lon, pin_confirmed as "pinConfirmed",
         radius_m as "radiusM", hours, active
       from stores where id = any (array(select store_id from held))) store) as stores,
-    (select coalesce(json_agg(versions), '[]') from versions where current) as templates,
-    (select coalesce(json_agg(versions), '[]') from versions where not current) as "earlierTemplates") reply`);
+    (select coalesce(json_agg(template), '[]') from versions where current) as templates,
+    (select coalesce(json_agg(template), '[]') from versions where not current) as "earlierTemplates") reply`);
 
 export const today = handle(getToday, async ({ tx, actor, now }) => {
   const [[{ json }]] = await Promise.all([
