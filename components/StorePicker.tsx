@@ -85,7 +85,9 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
       hint={
         taken.has(store.id)
           ? t("picker.taken")
-          : [store.code, store.chain, store.address].filter(Boolean).join(" · ")
+          : [store.code, store.chain !== store.name && store.chain, store.address]
+              .filter(Boolean)
+              .join(" · ")
       }
       disabled={taken.has(store.id)}
       value={ticked.has(store.id)}

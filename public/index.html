@@ -42,6 +42,13 @@
       :where(:focus-visible) {
         outline: 2px solid #1f3759;
       }
+      /* So that the ring also shows in the dark photo viewer. */
+      :where(button:focus-visible) {
+        box-shadow: 0 0 0 3px #ffffff;
+      }
+      h1:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

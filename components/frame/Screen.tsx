@@ -3,6 +3,7 @@ import { StyleSheet, View, type ScrollView } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, sizes, spacing } from "../../constants/theme";
 import { useIsWide } from "../../hooks";
+import { useKeyboardPlace } from "../../hooks/useKeyboardPlace";
 import { usePageTitle } from "../../hooks/usePageTitle";
 import Button from "../basics/Button";
 import Note from "../feedback/Note";
@@ -33,6 +34,7 @@ export default function Screen({
   ...heading
 }: Props) {
   const wide = useIsWide();
+  const screenRef = useKeyboardPlace();
   usePageTitle(heading.title);
   const column = [styles.column, narrow && styles.narrow];
   const note = failure ? <Note tone="error" message={failure} /> : null;
@@ -40,7 +42,7 @@ export default function Screen({
   const headingStays = wide || !scroll;
 
   return (
-    <View style={styles.screen}>
+    <View ref={screenRef} style={styles.screen}>
       {headingStays && (
         <View style={[column, styles.heading]}>
           <ScreenHeading {...heading} />

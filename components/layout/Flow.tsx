@@ -10,18 +10,29 @@ interface Props extends ViewProps {
 
 interface RowProps extends Props {
   wrap?: boolean;
+  /** Between wrapped lines, where that differs from `gap`. */
+  lineGap?: number;
   /** Pushes its children apart. */
   spread?: boolean;
   top?: boolean;
 }
 
-export function Row({ gap = spacing.sm, fill, wrap, spread, top, style, ...view }: RowProps) {
+export function Row({
+  gap = spacing.sm,
+  lineGap = gap,
+  fill,
+  wrap,
+  spread,
+  top,
+  style,
+  ...view
+}: RowProps) {
   return (
     <View
       {...view}
       style={[
         sharedStyles.row,
-        { gap },
+        { columnGap: gap, rowGap: lineGap },
         fill && sharedStyles.fill,
         wrap && styles.wrap,
         spread && styles.spread,

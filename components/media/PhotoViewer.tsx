@@ -26,7 +26,7 @@ interface Props {
   photos: readonly ViewedPhoto[];
   startAt?: number;
   onClose(): void;
-  /** Called on reaching the last photo, so that more can load. */
+  /** Given while there are more to load, and called on reaching the last photo. */
   onEndReached?(): void;
 }
 
@@ -67,7 +67,10 @@ export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached
       <View style={[sharedStyles.fill, { paddingBottom: bottom, paddingTop: top }]}>
         <Row gap={0} style={styles.top}>
           <AppText variant="small" onFill style={sharedStyles.fill}>
-            {t("media.position", { number: index + 1, total: photos.length })}
+            {t("media.position", {
+              number: index + 1,
+              total: `${photos.length}${onEndReached ? "+" : ""}`,
+            })}
           </AppText>
           <IconButton
             onFill

@@ -52,6 +52,7 @@ export default {
   },
   fit: {
     title: "This day does not fit",
+    waits: "Waiting for stores to open adds {{wait}}, so the day ends at {{time}}.",
     closed_one: "Stop {{numbers}} would be closed.",
     closed_other: "Stops {{numbers}} would be closed.",
     pastShift_one: "Stop {{numbers}} runs past the shift's end at {{time}}.",

@@ -60,6 +60,7 @@ export default {
   },
   fit: {
     title: "Este roteiro não cabe no dia",
+    waits: "A espera pela abertura das lojas soma {{wait}}, e o dia termina às {{time}}.",
     closed_one: "A parada {{numbers}} estaria fechada.",
     closed_other: "As paradas {{numbers}} estariam fechadas.",
     pastShift_one: "A parada {{numbers}} passa do fim do turno, às {{time}}.",

@@ -83,7 +83,7 @@ export default function PromoterRow({ route, date, silent }: RouteDay) {
             {...first}
             more={more}
           />
-          <Row wrap spread style={{ rowGap: 2 }}>
+          <Row wrap spread lineGap={2}>
             <AppText
               variant="caption"
               tone={route.atStoreName ? "info" : undefined}

@@ -73,7 +73,9 @@ export default function Readers({ documentId, read, onFilter, header }: Props) {
           render: (reader) => (
             <Row>
               {avatar(reader)}
-              <AppText style={sharedStyles.shrink}>{reader.name}</AppText>
+              <AppText variant="small" bold style={sharedStyles.shrink}>
+                {reader.name}
+              </AppText>
             </Row>
           ),
         },

@@ -39,7 +39,7 @@ export default function PeriodFilter({
 
   return (
     <>
-      <Row wrap role="group" aria-label={t("filter.period")} style={{ columnGap: 6, rowGap: 0 }}>
+      <Row wrap role="group" aria-label={t("filter.period")} gap={6} lineGap={0}>
         {presets.map((preset) => (
           <Chip
             key={preset.label}

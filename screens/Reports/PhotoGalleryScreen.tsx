@@ -89,7 +89,7 @@ export default function PhotoGalleryScreen({
           photos={items.map(viewed)}
           startAt={opened}
           onClose={() => setOpened(undefined)}
-          onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+          onEndReached={hasNextPage ? () => !isFetching && void fetchNextPage() : undefined}
         />
       )}
     </Screen>

@@ -40,7 +40,7 @@ function AnswerLine({
 
   return (
     <Column gap={spacing.sm} style={styles.line}>
-      <Row wrap spread style={{ rowGap: 2 }}>
+      <Row wrap spread lineGap={2}>
         <AppText variant="small" muted style={sharedStyles.shrink}>
           {label}
         </AppText>

@@ -76,7 +76,7 @@ export function VisitCard({ visit, onPress }: { visit: ListedVisit; onPress(): v
       <AppText variant="small" muted numberOfLines={1}>
         {visit.promoterName}
       </AppText>
-      <Row wrap style={{ rowGap: spacing.xs }}>
+      <Row wrap lineGap={spacing.xs}>
         {times && <AppText variant="small">{times}</AppText>}
         <PhotoCount {...visit} />
         {flagPills(visit)}

@@ -1,12 +1,15 @@
 import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import type { StopTimes } from "@shelftrail/domain/rules/schedule";
 import { Note } from "../../components";
-import { useTexts } from "../../hooks";
+import { useFormat, useTexts } from "../../hooks";
 import type { DayView } from "./useDayView";
 
-/** Says which stops do not fit the day, and why. */
+const LONG_WAIT_MIN = 30;
+
+/** Says which stops do not fit the day and why, or else that much of it goes on waiting. */
 export default function FitNote({ view: { schedule, promoter, stops } }: { view: DayView }) {
   const t = useTexts("routes");
+  const format = useFormat();
   if (!schedule) return null;
 
   const those = (test: (times: StopTimes) => unknown) => {
@@ -21,7 +24,11 @@ export default function FitNote({ view: { schedule, promoter, stops } }: { view:
     closed.count > 0 && t("fit.closed", closed),
     late.count > 0 && t("fit.pastShift", { ...late, time: promoter.shiftEnd }),
   ].filter(Boolean);
-  return (
-    reasons.length > 0 && <Note tone="warning" title={t("fit.title")} message={reasons.join(" ")} />
-  );
+  if (reasons.length > 0)
+    return <Note tone="warning" title={t("fit.title")} message={reasons.join(" ")} />;
+
+  const waitMin = schedule.stops.reduce((sum, times) => sum + times.waitMin, 0);
+  if (waitMin < LONG_WAIT_MIN || stops.some(isWorked)) return null;
+  const message = t("fit.waits", { wait: format.duration(waitMin), time: schedule.endsAt });
+  return <Note tone="waiting" icon="timer-sand" message={message} />;
 }

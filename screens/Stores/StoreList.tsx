@@ -11,7 +11,8 @@ interface Props {
   onOpen(storeId: string): void;
 }
 
-export const referenceOf = ({ chain, code }: Store) => [chain, code].filter(Boolean).join(" · ");
+export const referenceOf = ({ name, chain, code }: Store) =>
+  [chain !== name && chain, code].filter(Boolean).join(" · ");
 
 export default function StoreList({ query, header, onOpen }: Props) {
   const t = useTexts("stores");

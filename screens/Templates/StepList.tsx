@@ -59,7 +59,7 @@ export default function StepList({ form }: { form: TemplateForm }) {
           hint={full ? t("stepsFull", { count: LIMITS.stepsPerTemplate }) : undefined}
           error={errors.steps && fields.length === 0 ? t("noSteps") : undefined}
         >
-          <Row wrap role="group" aria-label={t("addStep")} style={{ columnGap: 8, rowGap: 0 }}>
+          <Row wrap role="group" aria-label={t("addStep")} gap={8} lineGap={0}>
             {stepType.options.map((type) => (
               <Chip
                 key={type}

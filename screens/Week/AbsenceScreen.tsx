@@ -86,7 +86,7 @@ export default function AbsenceScreen({
                 style={styles.field}
               />
             </Row>
-            <Row wrap style={styles.chips}>
+            <Row wrap gap={8} lineGap={0}>
               {usualRanges(today).map((days) => (
                 <Chip
                   key={days.label}
@@ -133,5 +133,4 @@ export default function AbsenceScreen({
 const styles = StyleSheet.create({
   field: { flexBasis: 150, flexGrow: 1 },
   half: { flexBasis: 300, flexGrow: 1 },
-  chips: { columnGap: 8, rowGap: 0 },
 });

@@ -105,6 +105,7 @@ test("a route opens in the planner, which shows what does not fit and publishes 
   fireEvent.press(screen.getByLabelText("More actions: Bandeira"));
   await press("Remove");
   expect(screen.queryByText("Stop 2 would be closed.")).toBeNull();
+  expect(screen.getByText(/^Waiting for stores to open adds 1 h,/)).toBeTruthy();
   await press("Publish");
   await screen.findByText(/The pin of Cristal is only a guess/);
   await press("Publish anyway");

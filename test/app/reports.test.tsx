@@ -142,7 +142,7 @@ test("the Dashboard tells a silent phone apart, and an exception opens its visit
   await open("dashboard");
   await shows("1 of 3 visits done", "No contact since Mar 11, 09:05", "75% done");
   await press(/400 m from the store's pin/);
-  await shows("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.5");
+  await shows("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.50");
 });
 
 test("a new workspace gets a list of first steps", async () => {

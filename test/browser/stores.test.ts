@@ -43,6 +43,21 @@ test("Acceptance check 2: Address search places the store", async () => {
   ]);
 });
 
+test("the keyboard keeps its place, and a linked import goes back to its own list", async () => {
+  const agency = await site.server.agency();
+  await agency.store({ name: "Mercado Sol" });
+  const page = await site.open({ user: agency.admin, path: "import/team" });
+  await press(page, "Back");
+  await expect(page).toHaveURL(site.urlOf("team"));
+
+  await page.getByRole("tab", { name: "Stores" }).press("Enter");
+  await expect(page.getByRole("heading", { name: "Stores" })).toBeFocused();
+  const row = page.getByRole("button", { name: /^Mercado Sol/ });
+  await row.press("Enter");
+  await page.getByRole("button", { name: "Save" }).press("Enter");
+  await expect(row).toBeFocused();
+});
+
 test("with no token the plot is to scale, its pin drags, and the wheel scrolls the page", async () => {
   const agency = await site.server.agency();
   const store = await agency.store({ hours: "Mo-Su 08:00-22:00; PH off" });

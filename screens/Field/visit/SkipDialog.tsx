@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { skipVisit } from "@shelftrail/domain/api/sync";
-import { StyleSheet } from "react-native";
 import { Chip, Dialog, Row, TextField, toast } from "../../../components";
 import { useApiForm, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
@@ -38,7 +37,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
       failure={form.formState.errors.reason ? undefined : form.failure}
       action={{ label: t("skip.action"), danger: true, busy: form.saving, onPress: form.submit }}
     >
-      <Row wrap gap={8} style={styles.reasons}>
+      <Row wrap gap={8} lineGap={0}>
         {USUAL_REASONS.map((key) => t(`skip.reasons.${key}`)).map((reason) => (
           <Chip
             key={reason}
@@ -51,5 +50,3 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ reasons: { rowGap: 0 } });
