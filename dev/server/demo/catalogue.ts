@@ -19,7 +19,7 @@ const HOURS = [
   "Mo-Sa 07:00-21:00; Su 08:00-18:00",
   "Mo-Sa 08:00-20:00; Su 08:00-16:00",
   "Mo-Fr 08:00-12:00,13:30-19:00; Sa-Su 08:00-15:00",
-  "Mo-Su 10:00-22:00",
+  "24/7",
 ];
 
 export const DEMO_STORES = Array.from(
