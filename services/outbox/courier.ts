@@ -3,6 +3,7 @@ import { sync, type ChangeResult } from "@shelftrail/domain/api/sync";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { problemBody } from "@shelftrail/domain/problem";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
+import { dropCopies } from "./copies";
 import {
   FAILURES_BEFORE_FLAG,
   stateOf,
@@ -82,9 +83,7 @@ export function createCourier(
     verdicts.clear();
     standing.clear();
 
-    const spare = journal.all("copy").filter(({ visitId }) => !isUnderWay(visitId));
-    for (const { id } of spare) await files.remove(id);
-    await journal.remove("copy", spare);
+    await dropCopies(journal, files, ({ visitId }) => !isUnderWay(visitId));
   }
 
   function post(batch: readonly ChangeItem[]) {

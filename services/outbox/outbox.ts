@@ -3,6 +3,7 @@ import { isSameStep, missingSteps } from "@shelftrail/domain/rules/steps";
 import { anotherVisitOpen, stepsMissing } from "@shelftrail/domain/rules/visitWork";
 import type { OwnWork } from "./agenda";
 import { createAnswers } from "./answers";
+import { dropCopies } from "./copies";
 import { stateOf, visitIdOf, type OutboxItem } from "./format";
 import { createJournal } from "./journal";
 import type { OutboxPorts } from "./ports";
@@ -84,9 +85,7 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
     const busy = new Set(journal.all("item").map(visitIdOf));
     const ids = visitIds.filter((id) => !busy.has(id));
     const isTheirs = ({ visitId }: { visitId: string }) => ids.includes(visitId);
-    const copies = journal.all("copy").filter(isTheirs);
-    for (const { id } of copies) await ports.files.remove(id);
-    await journal.remove("copy", copies);
+    await dropCopies(journal, ports.files, isTheirs);
     await journal.remove("draft", journal.all("draft").filter(isTheirs));
     await journal.remove(
       "started",

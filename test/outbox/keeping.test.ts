@@ -3,6 +3,7 @@ import { DAY_MS, dayIn } from "@shelftrail/domain/rules/dates";
 import { describe, expect, test } from "vitest";
 import { companyDay, stopsOn } from "../../services/outbox/agenda";
 import { photoIdsOf, valueOf } from "../../services/outbox/stop";
+import { jpeg } from "../support/pictures";
 import { HERE, promoterDay } from "./promoterDay";
 
 const outboxKeys = ({ disk }) => [...disk.rows.keys()].filter((key) => key.includes(".outbox."));
@@ -12,6 +13,22 @@ function fullDisk(_key, value) {
 }
 
 describe("a kill", () => {
+  test("just after a photo arrived leaves no item that misses its file", async () => {
+    const day = await promoterDay();
+    await day.app.outbox.checkIn(day.stop, HERE);
+    await day.app.outbox.addPhotos(day.stop, day.step("shelf"), day.app.snap(await jpeg()));
+    const photo = day.app.items.find(({ kind }) => kind === "photo");
+    day.beforeWrite = (key) => key.endsWith(`item.${photo.id}`) && day.app.kill();
+    await day.app.setOnline(true);
+    expect(day.app.isAlive()).toBe(false);
+
+    day.beforeWrite = () => undefined;
+    const app = await day.restart();
+    await app.outbox.skip(app.stop(day.visits[0]), "Closing time");
+    await app.setOnline(true);
+    expect([app.items, app.disk.files.size]).toEqual([[], 0]);
+  });
+
   test("loses no answer, and text that was still being typed counts at check-out", async () => {
     const day = await promoterDay();
     const { stop } = day;
