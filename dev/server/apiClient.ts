@@ -29,7 +29,7 @@ export function formWithFile(
   return form;
 }
 
-/** Calls a running server over HTTP, as any outside client would. */
+/** Calls a running server over HTTP, like an outside client. */
 export function apiClient(baseUrl: string, token: () => string | undefined = () => undefined) {
   async function send(
     method: string,
