@@ -12,6 +12,7 @@ import { workAhead } from "./workAhead";
 /** A filter with the terms of its brand, or of every brand when it names none. */
 export interface Selection extends VisitFilter {
   terms: BrandTerm[];
+  withPhotos?: boolean;
 }
 
 export const selectionOf = async (tx: Tx, filter: VisitFilter): Promise<Selection> => ({
@@ -25,6 +26,8 @@ export const IN_HISTORY = sql<boolean>`v.published and (
   or not v.cancelled and (select status <> 'draft' from routes where id = v.route_id)
   or exists (select from answers where visit_id = v.id offset 0))`;
 
+const HAS_PHOTOS = sql<boolean>`exists (select from answers where visit_id = v.id and type = 'photo')`;
+
 export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   const { from, to, promoterId, storeId, chain, brand, status, terms } = selection;
   // Naming the company lets the planner see its real size, and so read by date instead of sorting.
@@ -35,6 +38,7 @@ export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   if (storeId) visits = visits.where("v.storeId", "=", storeId);
   if (status) visits = visits.where("v.status", "=", status);
   if (brand) visits = visits.where(visitIn(terms));
+  if (selection.withPhotos) visits = visits.where(HAS_PHOTOS);
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
   if (chain)
     visits = visits.where(

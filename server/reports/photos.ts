@@ -2,7 +2,6 @@ import { listPhotos } from "@shelftrail/domain/api/history";
 import { toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
-import { inBatches } from "../jobs/batches";
 import { termOfVersion } from "./brands";
 import { answerShown, selectionOf, visitsAfter, type Selection } from "./matching";
 import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
@@ -34,23 +33,17 @@ export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly
 
 export type PhotoRow = Awaited<ReturnType<typeof photoRows>>[number];
 
-/** A page looks at no more visits than this, so it may be empty and still have a next one. */
-const VISITS_SEARCHED = 3000;
-const VISITS_PER_LOOK = 250;
-
+/** Photos may be another brand's or still on a phone, so a page can be empty and have a next one. */
 export const gallery = handle(listPhotos, async ({ tx, query }) => {
-  const selection = await selectionOf(tx, query);
-  const visits = await visitsAfter(tx, selection, query, VISITS_SEARCHED + 1);
-  const ids = visits.slice(0, VISITS_SEARCHED).map(({ id }) => id);
-  const found: PhotoRow[] = [];
-  for (const batch of inBatches(ids, VISITS_PER_LOOK)) {
-    if (found.length < query.limit) found.push(...(await photoRows(tx, selection, batch)));
-  }
+  const selection = { ...(await selectionOf(tx, query)), withPhotos: true };
+  const visits = await visitsAfter(tx, selection, query, query.limit + 1);
+  const ids = visits.slice(0, query.limit).map(({ id }) => id);
+  const found = await photoRows(tx, selection, ids);
 
   const lastId = found.at(query.limit - 1)?.visitId;
   const items = lastId
     ? found.slice(0, found.findLastIndex((photo) => photo.visitId === lastId) + 1)
     : found;
-  const visitsCovered = lastId ? ids.indexOf(lastId) + 1 : VISITS_SEARCHED;
+  const visitsCovered = lastId ? ids.indexOf(lastId) + 1 : query.limit;
   return { ...toPage(visits, { limit: visitsCovered }, (key) => key), items };
 });

@@ -1,6 +1,7 @@
 import { companyRowsOnly } from "../rowSecurity";
 
 export default `
+create index answers_with_photos on answers (company_id, visit_id) where type = 'photo';
 create index exceptions_open_of_promoter on exceptions (company_id, promoter_id, raised_at) where closed_at is null;
 create index exceptions_closed on exceptions (company_id, raised_at, id) where closed_at is not null;
 
