@@ -12,6 +12,8 @@ export interface Endpoint {
   access: Access;
   /** A promoter deactivated in the last days, or moved to the office, may still hand in work by it. */
   afterDeactivation?: boolean;
+  /** It can write thousands of routes, so a client should wait minutes rather than seconds. */
+  slow?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -216,6 +216,7 @@ export const acceptProposal = defineEndpoint({
   ...getProposal,
   method: "POST",
   path: "/proposals/:id/accept",
+  slow: true,
   summary: "Make draft routes of a proposal; a repeat makes no more",
   response: acceptance,
 });

@@ -111,6 +111,7 @@ export const repeated = z.object({ schedules: z.int(), created: z.int() });
 export const repeatRoutes = defineEndpoint({
   method: "POST",
   path: "/schedules/from-routes",
+  slow: true,
   summary: "Make a repeating day of each route, in place of any that falls on the same days",
   access: "office",
   body: z.object({
@@ -125,6 +126,7 @@ export const repeatRoutes = defineEndpoint({
 export const generateDrafts = defineEndpoint({
   method: "POST",
   path: "/schedules/generate",
+  slow: true,
   summary: "Make the drafts of repeating days; a day that has a route is left alone",
   access: "office",
   body: z.object({ from: day, to: day }),

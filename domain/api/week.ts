@@ -76,6 +76,7 @@ export const listUnvisitedStores = defineEndpoint({
 export const copyLastWeek = defineEndpoint({
   method: "POST",
   path: "/week/copy",
+  slow: true,
   summary: "Copy the week before as drafts, leaving out holidays, past days and days with a route",
   access: "office",
   body: week,
@@ -85,6 +86,7 @@ export const copyLastWeek = defineEndpoint({
 export const optimizeWeek = defineEndpoint({
   method: "POST",
   path: "/week/optimize",
+  slow: true,
   summary: "Optimize a week's drafts, keeping opening hours",
   access: "office",
   body: week,
@@ -100,6 +102,7 @@ export const optimizeWeek = defineEndpoint({
 export const publishWeek = defineEndpoint({
   method: "POST",
   path: "/week/publish",
+  slow: true,
   summary: "Publish a week's drafts, with one notice for each promoter",
   access: "office",
   body: week,
@@ -117,6 +120,7 @@ export const publishWeek = defineEndpoint({
 export const repeatWeek = defineEndpoint({
   method: "POST",
   path: "/week/repeat",
+  slow: true,
   summary: "Make a repeating day of each of a week's routes",
   access: "office",
   body: week.extend({ everyWeeks: everyWeeks.default(1) }),

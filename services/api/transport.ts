@@ -7,6 +7,7 @@ import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from "axios";
 import { NoAnswer, Refusal } from "./errors";
 
 const TIMEOUT_MS = 30_000;
+const SLOW_TIMEOUT_MS = 300_000;
 
 interface TransportOptions {
   /** Empty in a browser that the API's own server serves. */
@@ -60,7 +61,7 @@ export function createTransport(options: TransportOptions) {
         method: endpoint.method,
         data: endpoint.method === "GET" ? undefined : (parts.body ?? {}),
         signal: parts.signal,
-        timeout: parts.timeoutMs ?? TIMEOUT_MS,
+        timeout: parts.timeoutMs ?? (endpoint.slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS),
         ...config,
         headers: {
           "Accept-Language": language(),
