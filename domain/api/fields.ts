@@ -14,6 +14,7 @@ export const filledText = (maxLength: number) => text(maxLength).min(1);
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
 const inOurEra = (value: string) => value >= "1900" && value < "3000";
 const outOfEra = explain({ en: "Check the year.", pt: "Confira o ano." });
 
@@ -27,7 +28,9 @@ export const timeOfDay = z.iso.time({ precision: -1 });
 export const sentInstant = z.iso
   .datetime({ offset: true, abort: true })
   .refine(inOurEra, { ...outOfEra, abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) =>
+    UTC_WITH_MILLISECONDS.test(value) ? value : new Date(value).toISOString(),
+  );
 /** An instant as the server gives it: ISO 8601 in UTC. */
 export const instant = z.string().meta({ format: "date-time" });
 

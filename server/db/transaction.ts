@@ -43,12 +43,8 @@ export const queryBuilder = <Schema = Tables>(pool: PostgresPool) =>
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
-const enterCompany = statement(
-  "select set_config('role', $1, true), set_config('app.company_id', $2, true)",
-);
-
 /** Gathers what is sent in one turn of the event loop into one write. */
-function send(client: pg.PoolClient, config: pg.QueryConfig) {
+function send(client: pg.PoolClient, config: pg.QueryConfig | string) {
   const { stream } = client.connection;
   if (!stream.writableCorked) {
     stream.cork();
@@ -90,9 +86,11 @@ export async function transact<Result>(
   };
 
   try {
-    tx.commitWith(Promise.all([query({ text: "begin" }), tx.run(enterCompany, [role, companyId])]));
+    const begin = `begin; set local role ${client.escapeIdentifier(role)};
+      set local app.company_id = ${client.escapeLiteral(companyId)}`;
+    tx.commitWith(send(client, begin));
     const result = await work(tx).finally(() => (open = false));
-    const [{ command }] = await Promise.all([send(client, { text: "commit" }), ...unanswered]);
+    const [{ command }] = await Promise.all([send(client, "commit"), ...unanswered]);
     if (command !== "COMMIT") throw new Error("A failed statement rolled the transaction back");
     return result;
   } catch (error) {

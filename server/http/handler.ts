@@ -24,7 +24,7 @@ export interface Call<E extends Endpoint = Endpoint> extends Exchange {
   now: Date;
 }
 
-/** A large reply that SQL has written out field by field, and that is sent without being read. */
+/** A hot path's reply, written out field by field, which is sent without being checked. */
 export class ReadyJson {
   constructor(readonly text: string) {}
 }

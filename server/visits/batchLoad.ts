@@ -18,6 +18,8 @@ export type Held = Pick<
 > & {
   /** The routes, other than drafts, whose status follows those visits. */
   routes: HeldRoute[];
+  /** Whether the batch retries a change that was refused. */
+  refusedBefore: boolean;
 };
 
 /** Of promoter $1: the visits named in $2, and those that are checked in. */
@@ -38,6 +40,8 @@ const selectHeld = statement<Omit<Held, "documentIds" | "mediaIds">>(`
   their_routes as (select id, status from routes where id = any (array(select route_id from concerned)))
   select
     to_json(array(select client_id from ledger where user_id = $1 and client_id = any (${idList("$3")}))) as ledger,
+    exists (select from exceptions where promoter_id = $1
+      and change_key = any ((select $3::uuid[]::text[])::text[])) as "refusedBefore",
     to_json(array(
       select json_build_object(
         'visit', ${ANSWERED_VISIT},

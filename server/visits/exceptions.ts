@@ -55,7 +55,13 @@ function bodyOf(change: unknown): string {
 }
 
 /** Keeps the whole body of each refused change, and closes an earlier refusal whose retry went through. */
-export function followRefusals(tx: Tx, actor: Actor, { verdicts, visits }: JudgedBatch, now: Date) {
+export function followRefusals(
+  tx: Tx,
+  actor: Actor,
+  { verdicts, visits }: JudgedBatch,
+  refusedBefore: boolean,
+  now: Date,
+) {
   const applied = verdicts.flatMap(({ sent, outcome }) =>
     outcome === "applied" ? sent.clientId?.toLowerCase() : [],
   );
@@ -74,6 +80,6 @@ export function followRefusals(tx: Tx, actor: Actor, { verdicts, visits }: Judge
   });
   return Promise.all([
     refused.length && tx.run(keepRefused, [actor.id, now, JSON.stringify(refused)]),
-    applied.length && tx.run(settleRefused, [actor.id, now, applied]),
+    refusedBefore && tx.run(settleRefused, [actor.id, now, applied]),
   ]);
 }

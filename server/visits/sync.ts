@@ -1,10 +1,11 @@
+import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { checkIn, checkOut, saveAnswer, skipVisit, sync } from "@shelftrail/domain/api/sync";
 import { Problem } from "@shelftrail/domain/problem";
 import { judgeBatch, readBatch, resultOf } from "@shelftrail/domain/rules/syncBatch";
 import type { Tx } from "../db/transaction";
 import type { Actor } from "../http/actor";
-import { handle } from "../http/handler";
+import { handle, ReadyJson } from "../http/handler";
 import { loadHeld } from "./batchLoad";
 import { storeBatch } from "./batchStore";
 import { noteContact } from "./contact";
@@ -20,7 +21,7 @@ async function takeBatch(
   const { timezone, deactivatedAt } = actor;
   const judged = judgeBatch(batch, { ...held, now, sentAt, timezone, deactivatedAt });
   const standing = storeBatch(tx, actor.id, held, judged, now);
-  if (sentAt) tx.commitWith(followRefusals(tx, actor, judged, now));
+  if (sentAt) tx.commitWith(followRefusals(tx, actor, judged, held.refusedBefore, now));
   tx.commitWith(noteContact(tx, actor, now));
   const named = new Set(batch.map((sent) => sent.visitId ?? ""));
   return { verdicts: judged.verdicts, visits: [...named].flatMap((id) => standing.get(id) ?? []) };
@@ -28,7 +29,8 @@ async function takeBatch(
 
 const wholeBatch = handle(sync, async (call) => {
   const { verdicts, visits } = await takeBatch(call, call.body.changes, call.body.sentAt);
-  return { results: verdicts.map((verdict) => resultOf(verdict, call.language)), visits };
+  const results = verdicts.map((verdict) => resultOf(verdict, call.language));
+  return new ReadyJson(JSON.stringify({ results, visits } satisfies ResponseOf<typeof sync>));
 });
 
 const SINGLE_CALLS = { checkin: checkIn, answer: saveAnswer, checkout: checkOut, skip: skipVisit };

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { z } from "zod";
 import { handlers } from "../../server/subjects";
-import { createWorld, sendRow } from "../support/accessRows";
+import { allowedCaller, createWorld, sendRow } from "../support/accessRows";
 import { ACCESS_TABLE } from "../support/accessTable";
 import { startTestServer } from "../support/testServer";
 
@@ -131,7 +131,7 @@ const endpoints = handlers.map(({ endpoint }) => [`${endpoint.method} ${endpoint
 async function callerOf(call) {
   const [expected, request] = ACCESS_TABLE[call];
   const world = await createWorld(server);
-  return { world, request, client: expected.admin === "ok" ? world.admin : world.promoter };
+  return { world, request, client: allowedCaller(world, expected) };
 }
 
 test.each(endpoints.filter(([, { params, query, body }]) => params ?? query ?? body))(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { uploadMedia } from "@shelftrail/domain/api/media";
+import { sync } from "@shelftrail/domain/api/sync";
 import { getToday } from "@shelftrail/domain/api/today";
 import { addDays, DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
@@ -343,7 +344,9 @@ test("Today holds a week of published routes, agrees with the sync reply, and no
   for (const ahead of [7, 8])
     await agency.route(promoter, { date: addDays(agency.today(), ahead) });
   await agency.route(promoter, { date: addDays(agency.today(), 1), status: "draft" });
-  const { visits } = await send(...wholeVisit(first));
+  const reply = await send(...wholeVisit(first));
+  const { visits } = reply;
+  expect(sync.response.parse(reply)).toEqual(reply);
   const today = await promoter.call(getToday);
   expect(today.routes.map(({ date }) => date)).toEqual(["2026-03-11", "2026-03-18"]);
   expect(today.routes[0].visits[0]).toEqual(visits[0]);

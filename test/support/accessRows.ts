@@ -54,6 +54,9 @@ export async function createWorld(server, companyId = undefined) {
   };
 }
 
+export const allowedCaller = (world, expected) =>
+  world[["admin", "supervisor", "promoter"].find((role) => expected[role] === OK)];
+
 export function sendRow(client, call, { params = {}, query = {}, body } = {}) {
   const [method, pattern] = call.split(" ");
   const path = pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
