@@ -9,19 +9,19 @@ export type Instant = Date | string | number;
 
 /** Zones differ from UTC by whole quarter hours, so a day never turns inside one. */
 const QUARTER_MS = 15 * MINUTE_MS;
-const REMEMBERED_QUARTERS = 20_000;
-const dayOfQuarter = new Map<string, string>();
+const REMEMBERED_QUARTERS = 2000;
+const daysByZone = new Map<string, Map<number, string>>();
 
 /** The day on which an instant falls in a zone. Remembered, since zone look-ups are slow. */
 export function dayIn(zone: string, at: Instant): string {
-  const quarter = Math.floor(new Date(at).getTime() / QUARTER_MS);
-  const key = zone + quarter;
-  let day = dayOfQuarter.get(key);
-  if (day === undefined) {
-    day = valid(DateTime.fromMillis(quarter * QUARTER_MS, { zone })).toISODate();
-    if (dayOfQuarter.size >= REMEMBERED_QUARTERS) dayOfQuarter.clear();
-    dayOfQuarter.set(key, day);
-  }
+  const quarter = Math.floor((typeof at === "string" ? Date.parse(at) : +at) / QUARTER_MS);
+  const remembered = daysByZone.get(zone)?.get(quarter);
+  if (remembered) return remembered;
+
+  const day = valid(DateTime.fromMillis(quarter * QUARTER_MS, { zone })).toISODate();
+  const days = daysByZone.get(zone) ?? new Map<number, string>();
+  if (days.size >= REMEMBERED_QUARTERS) days.clear();
+  daysByZone.set(zone, days.set(quarter, day));
   return day;
 }
 

@@ -24,12 +24,21 @@ const findCaller = statement<Omit<Actor, keyof Claims | "today">>(`
     (select timezone from companies) as timezone
   from users u where u.id = (select user_id from sessions where id = $1)`);
 
-export function readClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {
+function presentedClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {
   const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
   if (bearer) return tokens.read("access", bearer);
   const cookie = endpoint.download && request.cookies[FILES_COOKIE];
   if (cookie) return tokens.read("files", cookie);
   throw noSession();
+}
+
+const verified = new WeakMap<FastifyRequest, Claims>();
+
+/** Asked for before the body is read and again after, but verified once. */
+export function readClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {
+  const claims = verified.get(request) ?? presentedClaims(request, endpoint, tokens);
+  verified.set(request, claims);
+  return claims;
 }
 
 export async function authorise(

@@ -33,6 +33,22 @@ const writeWork = statement(
 
 const updateRouteStatus = statement("update routes set status = $2 where id = $1");
 
+const workOf = (visit: AnsweredVisit) => ({
+  status: visit.status,
+  flags: visit.flags,
+  checkInAt: visit.checkInAt,
+  checkInLat: visit.checkInLat,
+  checkInLon: visit.checkInLon,
+  checkInAccuracyM: visit.checkInAccuracyM,
+  checkInDistM: visit.checkInDistM,
+  outsideRadius: visit.outsideRadius,
+  checkOutAt: visit.checkOutAt,
+  skippedAt: visit.skippedAt,
+  skipReason: visit.skipReason,
+  checkInReceivedAt: visit.checkInReceivedAt,
+  endReceivedAt: visit.endReceivedAt,
+});
+
 /** Writes what a batch changed, in the commit's round trip. Returns the held visits as they now stand. */
 export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: JudgedBatch, now: Date) {
   const standing = new Map<string, AnsweredVisit>(judged.visits);
@@ -46,9 +62,7 @@ export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: Judge
   const answers = changed.flatMap(({ before, after }) =>
     after.answers.filter((given, i) => given !== before.answers[i]),
   );
-  const worked = Object.fromEntries(
-    changed.map(({ after }) => [after.id, { ...after, answers: undefined }]),
-  );
+  const worked = Object.fromEntries(changed.map(({ after }) => [after.id, workOf(after)]));
   const routes = held.routes.flatMap((route) => {
     const status = publishedStatusOf(route.visits.map((visit) => standing.get(visit.id) ?? visit));
     return status === route.status ? [] : { id: route.id, status };
