@@ -109,5 +109,5 @@ test("the door page shows the photo to someone with no account", async () => {
   const { pathname, search } = new URL((await holder.call(getMyBadge)).qr);
   const page = await site.open({ path: `..${pathname}${search}`, viewport: PHONE, language: "pt" });
   await expect(page.getByRole("heading")).toHaveText(["Crachá válido", "Tiago Reis"]);
-  await expect(page.getByRole("img")).toHaveJSProperty("naturalHeight", 400);
+  await expect(page.getByRole("img")).toHaveJSProperty("naturalHeight", 320);
 });

@@ -25,7 +25,7 @@ describe.each([
   ["the stand-in", startStandIn],
   ["the real server", startRealServer],
 ])("%s", (_, start) => {
-  test("carries a day from a new workspace to its proof, through every route of the spec", async () => {
+  test("carries a day from a new workspace to its proof, through every route", async () => {
     const server = await start();
     onTestFinished(server.stop);
     server.clock.set(TEST_NOW);
