@@ -18,14 +18,25 @@ export function useKeyboardPlace() {
     if (!atDesk || !shown || !(screen instanceof HTMLElement)) return;
     const heading = screen.querySelector("h1");
     heading?.setAttribute("tabindex", "-1");
-    if (!screen.contains(document.activeElement))
-      (lastRef.current?.isConnected ? lastRef.current : heading)?.focus({ preventScroll: true });
+    // The navigator may unhide the screen a moment later, and nothing hidden takes the focus.
+    const place = () => {
+      if (screen.offsetHeight === 0) return;
+      unhidden.disconnect();
+      if (!screen.contains(document.activeElement))
+        (lastRef.current?.isConnected ? lastRef.current : heading)?.focus({ preventScroll: true });
+    };
+    const unhidden = new ResizeObserver(place);
+    unhidden.observe(screen);
+    place();
 
     const remember = ({ target }: FocusEvent) => {
       if (target instanceof HTMLElement) lastRef.current = target;
     };
     screen.addEventListener("focusin", remember);
-    return () => screen.removeEventListener("focusin", remember);
+    return () => {
+      unhidden.disconnect();
+      screen.removeEventListener("focusin", remember);
+    };
   }, [atDesk, shown]);
 
   return screenRef;
