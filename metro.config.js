@@ -10,4 +10,7 @@ config.cacheVersion += Object.entries(process.env)
   .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
   .join();
 
+// So is the PDF page's absolute path, and all checkouts on a machine share one cache.
+config.cacheVersion += __dirname;
+
 module.exports = config;
