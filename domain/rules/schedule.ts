@@ -48,6 +48,8 @@ export interface DaySchedule {
   travelMin: number;
   waitMin: number;
   endsAt: string;
+  /** The same in minutes from midnight, which go on counting overnight. */
+  endMin: number;
   closedStops: number;
   pastShiftStops: number;
 }
@@ -132,6 +134,7 @@ export function scheduleDay(day: DayPlan): DaySchedule {
     travelMin: wholeMinutes(total.travel),
     waitMin: wholeMinutes(total.wait),
     endsAt: clockTime(now / 60),
+    endMin: wholeMinutes(now),
     closedStops: stops.filter((stop) => stop.closed).length,
     pastShiftStops: stops.filter((stop) => stop.pastShift).length,
   };

@@ -130,6 +130,18 @@ describe("optimizing", () => {
     ]);
   });
 
+  test("many routes at once are not shortened into overtime, unless a store is then open", async () => {
+    const nearOneOpensAt = (open) => [north(3), north(2), north(1, [[open, 1320]])];
+    const inTime = dayOf(...nearOneOpensAt(780));
+    const overtime = dayOf(...nearOneOpensAt(1020));
+    const onlyInOvertime = dayOf(north(1, [[1040, 1320]]), north(2, [[1030, 1062]]));
+    expect(await optimizeDays(tools, [inTime, overtime, onlyInOvertime])).toMatchObject([
+      { order: [2, 1, 0], after: { endsAt: "14:39", pastShiftStops: 0 } },
+      { order: [0, 1, 2], after: { endsAt: "17:30", pastShiftStops: 0 } },
+      { order: [1, 0], after: { closedStops: 0, pastShiftStops: 1 } },
+    ]);
+  });
+
   test.each([
     ["throws", () => JSON.parse("")],
     ["loses a stop", () => [0, 0, 1]],

@@ -22,7 +22,8 @@ interface OptimizedDay {
   after: DaySchedule;
   approximate: boolean;
   /** A longer order that meets fewer closed stores, which `keepHours` would apply. */
-  alternative: { km: number; min: number; extraKm: number; closedStops: number } | null;
+  alternative:
+    (Pick<DaySchedule, "km" | "min" | "waitMin" | "closedStops"> & { extraKm: number }) | null;
 }
 
 interface Candidate {
@@ -45,10 +46,10 @@ export function optimizeDay(
 
     const alwaysOpen = { ...day, stops: day.stops.map((stop) => ({ ...stop, windows: null })) };
     const { order, schedule } = noLonger(day, planner.orderStops(alwaysOpen));
-    const { km, min, metres, closedStops } = inHours.after;
+    const { km, min, waitMin, metres, closedStops } = inHours.after;
     const extraKm = kmOf(metres - schedule.metres);
     const alternative =
-      closedStops < schedule.closedStops ? { km, min, extraKm, closedStops } : null;
+      closedStops < schedule.closedStops ? { km, min, waitMin, extraKm, closedStops } : null;
     return { ...inHours, order, after: schedule, alternative };
   } catch (err) {
     log.warn({ err }, "The day solver failed");
@@ -56,7 +57,7 @@ export function optimizeDay(
   }
 }
 
-/** Optimizes many days off the event loop, keeping the opening hours. */
+/** Optimizes many days off the event loop, keeping the opening hours and then the shift. */
 export async function optimizeDays(
   { planner, log }: Tools,
   days: readonly DayPlan[],
@@ -64,10 +65,12 @@ export async function optimizeDays(
   if (days.length === 0) return [];
   try {
     const orders = await planner.orderMany(days);
-    return await mapGently([...days.keys()], (index) => keepingHours(days[index], orders[index]));
+    return await mapGently([...days.keys()], (index) =>
+      keepingShift(keepingHours(days[index], orders[index])),
+    );
   } catch (err) {
     log.warn({ err }, "The day solver failed");
-    return mapGently(days, withoutSolver);
+    return mapGently(days, (day) => keepingShift(withoutSolver(day)));
   }
 }
 
@@ -78,6 +81,16 @@ function keepingHours(day: DayPlan, solved: Order): OptimizedDay {
     now.schedule.closedStops - found.schedule.closedStops ||
     now.schedule.metres - found.schedule.metres;
   return applying(gain > 0 ? found : now, now, day.stops.length > EXACT_UP_TO);
+}
+
+/** A shorter order can wait longer for stores to open. Distance alone is not worth overtime. */
+function keepingShift(solved: OptimizedDay): OptimizedDay {
+  const { order, before, after } = solved;
+  const addsOvertime =
+    after.pastShiftStops > 0 && (before.pastShiftStops === 0 || after.endMin > before.endMin);
+  return addsOvertime && after.closedStops >= before.closedStops
+    ? { ...solved, order: [...order.keys()], after: before }
+    : solved;
 }
 
 const withoutSolver = (day: DayPlan) =>
