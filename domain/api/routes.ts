@@ -155,7 +155,8 @@ export const deleteRoute = defineEndpoint({
   params: byId,
 });
 
-export const routeLength = z.object({ km: z.number(), min: z.int() });
+/** `min` is travel and visits. Waiting for stores to open comes on top. */
+export const routeLength = z.object({ km: z.number(), min: z.int(), waitMin: z.int() });
 export type RouteLength = z.infer<typeof routeLength>;
 
 export const optimizeRoute = defineEndpoint({

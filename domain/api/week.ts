@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { absence } from "./absences";
 import { defineEndpoint } from "./endpoint";
-import { day, id, pageOf, pageQuery, text } from "./fields";
+import { day, id, pageOf, pageQuery, text, timeOfDay } from "./fields";
 import { route, routeLength } from "./routes";
 import { everyWeeks, repeated } from "./schedules";
 import { store } from "./stores";
@@ -96,6 +96,17 @@ export const optimizeWeek = defineEndpoint({
     before: routeLength,
     after: routeLength,
     approximate: z.boolean(),
+    /** The days that now end later than they did, by `laterMin`. */
+    endLater: z.array(
+      z.object({
+        routeId: id,
+        date: day,
+        promoterName: z.string(),
+        endsAt: timeOfDay,
+        laterMin: z.int(),
+        pastShift: z.boolean(),
+      }),
+    ),
   }),
 });
 

@@ -51,6 +51,7 @@ const copy = handle(copyLastWeek, async ({ tx, actor, body }) => {
 const totalOf = (days: DaySchedule[]) => ({
   km: kmOf(sumOf(days, (day) => day.metres)),
   min: sumOf(days, (day) => day.min),
+  waitMin: sumOf(days, (day) => day.waitMin),
 });
 
 const optimize = handleInSteps(optimizeWeek, async ({ transact, actor, body, services }) => {
@@ -84,6 +85,15 @@ const optimize = handleInSteps(optimizeWeek, async ({ transact, actor, body, ser
     before: totalOf(solved.map(({ before }) => before)),
     after: totalOf(drafts.map(({ id }, index) => applied.get(id) ?? solved[index].before)),
     approximate: solved.some(({ approximate }) => approximate),
+    endLater: drafts.flatMap(({ id, date, promoterId }, index) => {
+      const { before } = solved[index];
+      const { endsAt, endMin, pastShiftStops } = applied.get(id) ?? before;
+      const laterMin = endMin - before.endMin;
+      const promoterName = setting.promoter(promoterId).name;
+      return laterMin > 0
+        ? { routeId: id, date, promoterName, endsAt, laterMin, pastShift: pastShiftStops > 0 }
+        : [];
+    }),
   };
 });
 

@@ -22,11 +22,9 @@ export const optimize = handle(optimizeRoute, async ({ tx, actor, params, body, 
   if (!draft) throw notFound();
   if (draft.published) throw notADraft();
   const day = (await loadSetting(tx, [draft])).dayOf(draft);
-  const { order, before, approximate, alternative } = optimizeDay(services, day, body.keepHours);
+  const { order, ...outcome } = optimizeDay(services, day, body.keepHours);
 
   const planning = await startPlanning(tx, actor.today);
   await saveRoutes(planning, reordering(await lockRoute(planning, draft.id, draft.version), order));
-  const route = await routeDetail(tx, draft.id);
-  const after = { km: route.plannedKm, min: route.plannedMin };
-  return { route, before, after, approximate, alternative };
+  return { ...outcome, route: await routeDetail(tx, draft.id) };
 });

@@ -23,7 +23,7 @@ import { generateAhead } from "../../server/planning/generate";
 import { startPlanning } from "../../server/routes/held";
 import { createRoutes } from "../../server/routes/save";
 import { mailsTo } from "../support/mail";
-import { idsOf, planningOffice, stopsAt, storeIdsOn } from "../support/planning";
+import { idsOf, planningOffice, stepsNorth, stopsAt, storeIdsOn } from "../support/planning";
 import { startTestServer, TEST_NOW } from "../support/testServer";
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ["2026-03-16", "2026-03-17", "2026-03-18"];
@@ -114,6 +114,21 @@ describe("the week board", () => {
       { closedStops: 0 },
       { version: sent.version },
     ]);
+  });
+
+  test("optimizing all counts the waiting, and names the days that end later for it", async () => {
+    const afternoons = await agency.store({ ...stepsNorth(0), hours: "Mo-Su 13:00-22:00" });
+    const { id } = await draft(ana, [stores[0], afternoons], { date: MONDAY });
+    await draft(ana, stores.toReversed(), { date: TUESDAY });
+
+    expect(await post(optimizeWeek, NEXT_WEEK)).toMatchObject({
+      reordered: 2,
+      before: { waitMin: 261 },
+      after: { waitMin: 300 },
+      endLater: [
+        { routeId: id, promoterName: "Ana", endsAt: "14:04", laterMin: 34, pastShift: false },
+      ],
+    });
   });
 
   test("publishing all tells each promoter once, and names what it refused", async () => {
