@@ -7,10 +7,19 @@ import { flawsOf } from "./finish";
 const FOLDER = "test-results/screenshots";
 const GAP = 16;
 const SETTLE_MS = 700;
+const MOST_SCREENFULS = 5;
 
 /** `STATES=full LANGUAGES=pt npm run screenshots` narrows a run. */
 const chosen = (name, all) =>
   all.filter((each) => (process.env[name] ?? each).split(",").includes(each));
+
+/** Steps for `act` and `then`. */
+export const press = (name) => (page) => page.getByRole("button", { name }).first().click();
+export const inTurn =
+  (...steps) =>
+  async (...given) => {
+    for (const step of steps) await step(...given);
+  };
 
 async function writeSheet(file, shots, { width, height }, mostColumns) {
   const columns = Math.min(mostColumns, shots.length);
@@ -29,25 +38,67 @@ async function writeSheet(file, shots, { width, height }, mostColumns) {
   await sharp({ create }).composite(placed).png().toFile(`${FOLDER}/${file}-${width}.png`);
 }
 
+async function writeSheets(file, shots) {
+  for (const [viewport, taken] of shots)
+    if (taken.length > 0) await writeSheet(file, taken, viewport, viewport === PHONE ? 5 : 2);
+}
+
+const noShots = () => new Map([DESK, PHONE].map((viewport) => [viewport, []]));
+
+/** Runs in the page: the tallest area that scrolls, in the topmost dialog if there is one. */
+function mainScroller() {
+  const layer = [...document.querySelectorAll("[aria-modal=true]")].at(-1) ?? document.body;
+  return [...layer.querySelectorAll("div")]
+    .filter((area) => area.scrollHeight > area.clientHeight + 20)
+    .filter((area) => /auto|scroll/.test(getComputedStyle(area).overflowY) && !area.closest("nav"))
+    .sort((a, b) => b.clientHeight - a.clientHeight)[0];
+}
+
+/** What is out of view, a screenful at a time. The screen is then put back as it was. */
+async function shootScrolled(page) {
+  const area = (await page.evaluateHandle(mainScroller)).asElement();
+  if (!area) return [];
+  const [start, height, whole] = await area.evaluate((it) => [
+    it.scrollTop,
+    it.clientHeight,
+    it.scrollHeight,
+  ]);
+  const scrollTo = (top) => area.evaluate((it, to) => (it.scrollTop = to), top);
+  const taken = [];
+  for (let top = start ? 0 : height; top < whole && taken.length < MOST_SCREENFULS; top += height) {
+    await scrollTo(top);
+    await page.waitForTimeout(SETTLE_MS / 2);
+    taken.push(await page.screenshot());
+  }
+  await scrollTo(start);
+  return taken;
+}
+
 /**
  * Writes contact sheets of one screen, at 360 and 1280 px in each language: loading, failing, full,
- * offline, and empty as `emptyUser` sees it. `act` brings the full screen to what is to be seen.
- * Fails if the full or empty screen has flaws.
+ * offline, and empty as `emptyUser` sees it. `act` brings the full screen to what is to be seen,
+ * and each of `then` goes on from there to one more picture. What a full screen has out of view goes
+ * on a sheet of its own, `<name>-scrolled`. Where the steps change data, `user` may be a function
+ * that makes one for each language. Fails if a full or empty screen has flaws.
  */
 export async function photograph(
   site,
   name,
-  { user, emptyUser, path, act, states = ["loading", "failing", "full", "offline", "empty"] },
+  {
+    user,
+    emptyUser,
+    path,
+    act,
+    then = [],
+    states = ["loading", "failing", "full", "offline", "empty"],
+  },
 ) {
   const wanted = chosen("STATES", states);
   const isData = (url) => site.isApi(url) && !url.pathname.startsWith("/auth/");
   const flaws = new Set();
 
   for (const language of chosen("LANGUAGES", [...LANGUAGES])) {
-    const shots = new Map([
-      [DESK, []],
-      [PHONE, []],
-    ]);
+    const [shots, scrolled] = [noShots(), noShots()];
     async function shoot(page, state) {
       if (!wanted.includes(state)) return;
       await page.waitForTimeout(SETTLE_MS);
@@ -59,10 +110,12 @@ export async function photograph(
         taken.push(await page.screenshot());
         if (state === "full" || state === "empty")
           for (const flaw of await flawsOf(page)) flaws.add(flaw);
+        if (state === "full") scrolled.get(viewport).push(...(await shootScrolled(page)));
       }
       await page.setViewportSize(DESK);
     }
 
+    const viewer = typeof user === "function" ? await user() : user;
     let state;
     let page;
     const intercept = (opened) =>
@@ -73,20 +126,22 @@ export async function photograph(
     for (state of ["loading", "failing", "full"]) {
       if (state !== "full" && !wanted.includes(state)) continue;
       if (page) await page.reload();
-      else page = await site.open({ user, path, language, prepare: intercept });
+      else page = await site.open({ user: viewer, path, language, prepare: intercept });
       await page.getByRole("button").first().waitFor();
-      if (state === "full") await act?.(page, language);
+      if (state === "full") await act?.(page, language, viewer);
       await shoot(page, state);
+    }
+    for (const next of then) {
+      await next(page, language, viewer);
+      await shoot(page, "full");
     }
     await page.context().setOffline(true);
     await shoot(page, "offline");
     if (emptyUser && wanted.includes("empty"))
       await shoot(await site.open({ user: emptyUser, path, language }), "empty");
 
-    if (shots.get(PHONE).length > 0) {
-      await writeSheet(`${name}-${language}`, shots.get(PHONE), PHONE, 5);
-      await writeSheet(`${name}-${language}`, shots.get(DESK), DESK, 2);
-    }
+    await writeSheets(`${name}-${language}`, shots);
+    await writeSheets(`${name}-scrolled-${language}`, scrolled);
     await site.closePages();
   }
   expect([...flaws]).toEqual([]);
