@@ -36,7 +36,12 @@ const skipReason = filledText(500);
 const skipBody = z.object({ clientId: id, at: sentInstant, reason: skipReason });
 
 export const change = z.discriminatedUnion("type", [
-  checkInBody.extend({ type: z.literal("checkin"), visitId: id }),
+  checkInBody.extend({
+    type: z.literal("checkin"),
+    visitId: id,
+    /** The outbox let one visit overtake another, so an open visit bars nothing: the earlier is left open. */
+    outOfTurn: z.boolean().optional(),
+  }),
   answerBody.extend({ type: z.literal("answer"), visitId: id }),
   checkOutBody.extend({ type: z.literal("checkout"), visitId: id }),
   skipBody.extend({ type: z.literal("skip"), visitId: id }),

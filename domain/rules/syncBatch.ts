@@ -93,6 +93,8 @@ export function readBatch(changes: readonly unknown[]): SentChange[] {
   });
 }
 
+const beganAt = ({ checkInAt }: AnsweredVisit) => Date.parse(checkInAt ?? "");
+
 /** Folds a promoter's changes, in order, over what the server holds. */
 export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting): JudgedBatch {
   const ledger = new Set(setting.ledger);
@@ -112,15 +114,17 @@ export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting):
     // The sweep cannot have seen a visit that was left open while the phone was offline.
     const overnight =
       open !== undefined && !barsCheckIn(open, before, dayIn(setting.timezone, setting.now));
+    const outOfTurn = change.type === "checkin" && change.outOfTurn === true;
     const after = applyChange(before, change, {
       store: entry.store,
       templates: templatesShown(change, { ...entry, visit: before }, setting.templates),
       mediaIds: setting.mediaIds,
-      anotherOpen: open !== undefined && !overnight,
+      anotherOpen: open !== undefined && !overnight && !outOfTurn,
     });
     if (after === before) return;
-    if (overnight) leaveOpen(open);
-    visits.set(after.id, onReceipt(after, change, entry.onPlan, setting));
+    const received = onReceipt(after, change, entry.onPlan, setting);
+    visits.set(after.id, received);
+    if (open) leaveOpen(overnight || beganAt(open) <= beganAt(received) ? open : received);
   }
 
   function judge({ change }: SentChange): Verdict["outcome"] {

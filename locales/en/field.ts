@@ -146,6 +146,7 @@ export default {
       "{{count}} saved change can't be read by this version of the app. It is kept: update Shelftrail and tell your supervisor.",
     unreadable_other:
       "{{count}} saved changes can't be read by this version of the app. They are kept: update Shelftrail and tell your supervisor.",
+    stuck: "Other visits don't wait for this one. If it keeps failing, tell your supervisor.",
     partly: "Some work is still here",
     partlyHint: "Nothing is lost. Each item says why it is waiting.",
     sent: "Sent",

@@ -148,6 +148,7 @@ export default {
       "{{count}} alteração salva não pode ser lida por esta versão do app. Ela está guardada: atualize o Shelftrail e avise seu supervisor.",
     unreadable_other:
       "{{count}} alterações salvas não podem ser lidas por esta versão do app. Elas estão guardadas: atualize o Shelftrail e avise seu supervisor.",
+    stuck: "As outras visitas não esperam por esta. Se continuar falhando, avise seu supervisor.",
     partly: "Ainda há trabalho a enviar",
     partlyHint: "Nada se perdeu. Cada item mostra por que está esperando.",
     sent: "Enviadas",

@@ -18,7 +18,10 @@ import type { OutboxPorts, Reply } from "./ports";
 /** An expired token, a timeout and a rate limit say nothing about the work: it waits. */
 const TRY_LATER = [401, 408, 429];
 const FILE_REFUSALS = [409, 413, 415, 422];
-const PROOFS_OF_BLOCKING = 3;
+const PROOFS = 3;
+
+/** `stuck` is a failure that says nothing about other work, which may go on at once. */
+export type Outcome = "through" | "setback" | "stuck";
 
 const reasonIn = (reply: Reply | null) => problemBody.safeParse(reply?.body).data?.message;
 
@@ -28,7 +31,12 @@ function troubleOf(reply: Reply | null): Trouble {
   return { cause: message || reply.status >= 500 ? "server_error" : "foreign_reply", message };
 }
 
-/** Makes one request at a time and writes down what came of it. Each says whether it got through. */
+const isSyncReply = (reply: Reply | null) => sync.response.safeParse(reply?.body).success;
+
+const mayBeOvertaken = (item: OutboxItem) =>
+  item.kind === "change" && (item.stuck === true || item.trouble?.cause === "blocked");
+
+/** Makes one request at a time and writes down what came of it. */
 export function createCourier(
   journal: Journal,
   { transport, files, clock, isOnline }: OutboxPorts,
@@ -41,18 +49,27 @@ export function createCourier(
   const amend = (items: readonly OutboxItem[], edit: (item: OutboxItem) => OutboxItem) =>
     journal.put("item", items.flatMap(({ id }) => journal.get("item", id) ?? []).map(edit));
 
-  async function fail(items: readonly OutboxItem[], reply: Reply | null) {
-    if (!isOnline() || (reply && TRY_LATER.includes(reply.status))) return false;
+  const countsAsFailure = (reply: Reply | null) =>
+    isOnline() && !(reply && TRY_LATER.includes(reply.status));
+
+  async function fail(items: readonly OutboxItem[], reply: Reply | null): Promise<Outcome> {
+    if (!countsAsFailure(reply)) return "setback";
     const trouble = troubleOf(reply);
     await journal.inTurn(() =>
       amend(items, (item) => ({ ...item, failures: item.failures + 1, trouble })),
     );
-    return false;
+    return "setback";
   }
 
-  async function refuse(refused: OutboxItem, trouble: Trouble) {
+  async function refuse(refused: OutboxItem, trouble: Trouble): Promise<Outcome> {
     await journal.inTurn(() => amend([refused], (item) => ({ ...item, trouble })));
-    return true;
+    return "through";
+  }
+
+  async function markStuck(change: ChangeItem, trouble: Trouble): Promise<Outcome> {
+    const mark = { stuck: true, failures: FAILURES_BEFORE_FLAG, trouble };
+    await journal.inTurn(() => amend([change], (item) => ({ ...item, ...mark })));
+    return "stuck";
   }
 
   const isUnderWay = (visitId: string) => {
@@ -87,39 +104,47 @@ export function createCourier(
   }
 
   function post(batch: readonly ChangeItem[]) {
-    const changes = batch.map((item) => item.change);
+    // The server may hold open a visit that ended here, and must not refuse a check-in for it.
+    const outOfTurn = journal.all("item").some(mayBeOvertaken);
+    const changes = batch.map(({ change }) =>
+      outOfTurn && change.type === "checkin" ? { ...change, outOfTurn } : change,
+    );
     return transport.sendChanges({ sentAt: clock.now().toISOString(), changes }).catch(() => null);
   }
 
-  /**
-   * Whether this change alone is what fails, as when a firewall dislikes its text: time after time
-   * an empty batch passes and it does not. It would otherwise hold up all later work for good.
-   */
-  async function isBlocked(item: ChangeItem, reply: Reply | null) {
-    const lastTry = item.failures + 1 >= FAILURES_BEFORE_FLAG;
-    if (!lastTry || !reply || TRY_LATER.includes(reply.status)) return false;
-    // A server that cannot write passes an empty batch too, and fails every change alike.
-    if (troubleOf(reply).cause !== "foreign_reply") return false;
-    for (let proofs = 0; proofs < PROOFS_OF_BLOCKING; proofs++) {
-      if (!sync.response.safeParse((await post([]))?.body).success) return false;
+  /** Whether it is this change that fails: time after time an empty batch passes and it does not. */
+  async function failsAlone(item: ChangeItem, reply: Reply | null) {
+    for (let proofs = 0; proofs < PROOFS; proofs++) {
+      if (!isSyncReply(await post([]))) return false;
       const again = await post([item]);
-      if (again?.status !== reply.status || sync.response.safeParse(again.body).success)
-        return false;
+      if (again?.status !== reply?.status || isSyncReply(again)) return false;
     }
     return true;
   }
 
-  async function sendChanges(batch: readonly ChangeItem[]): Promise<boolean> {
+  /** One change that always fails would otherwise hold up all later work for good. */
+  async function failBatch(batch: readonly ChangeItem[], reply: Reply | null) {
+    const [first] = batch;
+    const trouble = troubleOf(reply);
+    if (!countsAsFailure(reply)) return "setback";
+    if (first.stuck) return markStuck(first, trouble);
+    const lastTry = first.failures + 1 >= FAILURES_BEFORE_FLAG;
+    if (!lastTry || !(await failsAlone(first, reply))) return fail(batch, reply);
+    // A firewall that dislikes its text will not relent. Our server may, since one that cannot
+    // write passes an empty batch too: so the change keeps its place, and is always tried first.
+    return trouble.cause === "foreign_reply"
+      ? refuse(first, { cause: "blocked" })
+      : markStuck(first, trouble);
+  }
+
+  async function sendChanges(batch: readonly ChangeItem[]): Promise<Outcome> {
     const reply = await post(batch);
     if (reply?.status === 413 && batch.length > 1)
       return sendChanges(batch.slice(0, Math.ceil(batch.length / 2)));
 
     const { results = [], visits = [] } = sync.response.safeParse(reply?.body).data ?? {};
     const named = new Map(results.map((result) => [result.clientId, result]));
-    if (!batch.some(({ id }) => named.has(id)))
-      return (await isBlocked(batch[0], reply))
-        ? refuse(batch[0], { cause: "blocked" })
-        : fail(batch, reply);
+    if (!batch.some(({ id }) => named.has(id))) return failBatch(batch, reply);
     for (const { id } of batch) {
       const verdict = named.get(id);
       if (verdict) verdicts.set(id, verdict);
@@ -127,7 +152,7 @@ export function createCourier(
     for (const visit of visits) standing.set(visit.id, visit);
     // The run settles again at its end, when sent photos may have made room, and fails there.
     await journal.inTurn(settle).catch(() => undefined);
-    return true;
+    return "through";
   }
 
   async function confirmPhoto({ id, visitId }: PhotoItem) {
@@ -147,7 +172,7 @@ export function createCourier(
     const reply = await transport.sendPhoto(photo.id, uri, onProgress).catch(() => null);
     if (uploadMedia.response.safeParse(reply?.body).data?.id === photo.id) {
       await journal.inTurn(() => confirmPhoto(photo));
-      return true;
+      return "through";
     }
     const message = reasonIn(reply);
     return reply && message && FILE_REFUSALS.includes(reply.status)

@@ -35,6 +35,8 @@ const changeItem = queued.extend({
   kind: z.literal("change"),
   change,
   title: z.string().optional(),
+  /** It kept failing while the server answered otherwise, so other visits' work may overtake it. */
+  stuck: z.boolean().optional(),
 });
 export type ChangeItem = z.infer<typeof changeItem>;
 

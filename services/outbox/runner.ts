@@ -1,6 +1,6 @@
-import { nextBatch } from "./batches";
-import { createCourier } from "./courier";
-import { stateOf } from "./format";
+import { clearOf, nextBatch } from "./batches";
+import { createCourier, type Outcome } from "./courier";
+import { stateOf, type ChangeItem } from "./format";
 import type { Journal } from "./journal";
 import type { OutboxPorts } from "./ports";
 
@@ -19,6 +19,13 @@ export const IDLE: Activity = { sending: false, upload: null };
 const pauseAfter = (setbacks: number) =>
   Math.min(LONGEST_PAUSE_MS, FIRST_PAUSE_MS * 2 ** setbacks) * (0.5 + Math.random() / 2);
 
+/** Whether the first change is not flagged, or the first that no stuck one holds back. */
+function hasTriesLeft(changes: readonly ChangeItem[]) {
+  const stuck = changes.filter((item) => item.stuck);
+  const [firstFree = changes[0]] = clearOf(stuck, changes);
+  return [changes[0], firstFree].some((item) => stateOf(item) === "waiting");
+}
+
 /** Decides what is sent when: changes first and in order, then photos, with a pause after a setback. */
 export function createRunner(
   name: string,
@@ -36,20 +43,25 @@ export function createRunner(
 
   const maySend = () => !stopped && ports.isOnline();
 
-  /** Null when nothing is due. */
-  function sendNext(): Promise<boolean> | null {
+  async function sendChanges(batch: ChangeItem[], passedOver: ChangeItem[]) {
+    onActivity({ sending: true, upload: null });
+    const outcome = await courier.sendChanges(batch);
+    if (outcome === "stuck") passedOver.push(batch[0]);
+    newWork ||= outcome !== "setback";
+    return outcome;
+  }
+
+  /** Null when nothing is due. `passedOver` gathers the stuck changes that have had their try. */
+  function sendNext(passedOver: ChangeItem[]): Promise<Outcome> | null {
     const unsent = courier.unsent();
-    const changes = unsent.filter((item) => item.kind === "change");
-    // Nothing may overtake a flagged change, so new work takes it along for one more try.
-    const changesDue = changes.length > 0 && (newWork || stateOf(changes[0]) === "waiting");
+    const changes = clearOf(
+      passedOver,
+      unsent.filter((item) => item.kind === "change"),
+    );
+    // New work takes a flagged change along for one more try.
+    const changesDue = changes.length > 0 && (newWork || hasTriesLeft(changes));
     newWork = false;
-    if (changesDue) {
-      onActivity({ sending: true, upload: null });
-      return courier.sendChanges(nextBatch(changes)).then((through) => {
-        newWork ||= through;
-        return through;
-      });
-    }
+    if (changesDue) return sendChanges(nextBatch(changes), passedOver);
 
     const [photo] = unsent
       .filter((item) => item.kind === "photo")
@@ -67,11 +79,12 @@ export function createRunner(
 
   async function drain() {
     await journal.inTurn(journal.catchUp);
+    const passedOver: ChangeItem[] = [];
     while (maySend()) {
-      const request = sendNext();
-      if (!request) break;
-      if (!(await request)) return pause();
-      setbacks = 0;
+      const outcome = await sendNext(passedOver);
+      if (!outcome) break;
+      if (outcome === "setback") return pause();
+      if (outcome === "through") setbacks = 0;
     }
     await courier.settle();
   }

@@ -78,7 +78,7 @@ describe("replies", () => {
       pauses.push([...app.timers][0].ms);
       await app.fireTimers();
     }
-    expect(day.batchSizes()).toHaveLength(5);
+    expect(day.batchSizes()).toEqual([1, 1, 1, 1, 1, 0]);
     expect(pauses).toEqual(pauses.toSorted((a, b) => a - b));
     expect(pauses.every(Number.isInteger)).toBe(false);
     expect(app.items.map(stateOf)).toEqual(["flagged"]);

@@ -30,6 +30,8 @@ export default function UnsentGroup({ items, stop, fallbackTitle }: Props) {
   const shown = [...items]
     .sort((a, b) => rankOf(a) - rankOf(b))
     .slice(0, unfolded ? undefined : SHOWN_AT_FIRST);
+  // The rest fail with it, and would only repeat its reason.
+  const firstFailed = shown.find((item) => item.trouble && stateOf(item) !== "refused");
 
   return (
     <ListGroup>
@@ -52,7 +54,12 @@ export default function UnsentGroup({ items, stop, fallbackTitle }: Props) {
         />
       </View>
       {shown.map((item) => (
-        <UnsentItem key={item.id} item={item} templates={stop?.templates ?? []} />
+        <UnsentItem
+          key={item.id}
+          item={item}
+          templates={stop?.templates ?? []}
+          explained={stateOf(item) === "refused" || item === firstFailed}
+        />
       ))}
       {shown.length < items.length && (
         <Button

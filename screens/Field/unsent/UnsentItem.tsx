@@ -29,13 +29,14 @@ const ICONS = {
 
 const TONES = { waiting: "waiting", flagged: "warning", refused: "error" } as const;
 
-export default function UnsentItem({
-  item,
-  templates,
-}: {
+interface Props {
   item: OutboxItem;
   templates: ShownTemplate[];
-}) {
+  /** Whether to say why it is still here. */
+  explained: boolean;
+}
+
+export default function UnsentItem({ item, templates, explained }: Props) {
   const t = useTexts("field");
   const format = useFormat();
   const answerText = useAnswerText();
@@ -85,10 +86,11 @@ export default function UnsentItem({
         </Column>
         <Pill label={t(`unsent.state.${state}`)} tone={TONES[state]} soft={state === "waiting"} />
       </Row>
-      {item.trouble && (
+      {explained && item.trouble && (
         <Row>
           <AppText variant="small" tone={TONES[state]} style={styles.reason}>
             {item.trouble.message ?? t(`unsent.cause.${item.trouble.cause}`)}
+            {item.kind === "change" && item.stuck && state === "flagged" && ` ${t("unsent.stuck")}`}
           </AppText>
           {state === "refused" && (
             <Button compact danger variant="text" label={t("unsent.dismiss")} onPress={dismiss} />
