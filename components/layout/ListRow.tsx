@@ -9,7 +9,7 @@ import Icon from "../basics/Icon";
 import Touchable from "../basics/Touchable";
 import { Column } from "./Flow";
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   /** One line that tells rows of the same title apart, such as a store's address. */
   subtitle?: string | null;
@@ -31,6 +31,7 @@ export default function ListRow({
   trailing,
   onPress,
   danger,
+  children,
 }: Props) {
   const content = (
     <>
@@ -47,6 +48,7 @@ export default function ListRow({
             {detail}
           </AppText>
         ) : null}
+        {children}
       </Column>
       {trailing ?? (onPress && <Icon name="chevron-right" tone="neutral" />)}
     </>

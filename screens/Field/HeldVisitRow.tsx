@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ListedVisit } from "@shelftrail/domain/api/history";
 import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import { ListRow, VisitPill } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
+import FlagPills from "./FlagPills";
+import type { MyVisit } from "./useMyVisits";
 
-export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
+export default function HeldVisitRow({ visit }: { visit: MyVisit }) {
   const t = useTexts("field");
   const format = useFormat();
   const navigation = useNavigation();
@@ -14,7 +15,6 @@ export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
   const lines = [
     [timesOf(visit, format), minutes !== null && format.duration(minutes), visit.skipReason],
     [received < taken && t("history.photosPartly", { received, taken })],
-    visit.flags.map((flag) => flag !== "skipped" && t(`common:exceptionKind.${flag}`)),
   ].map((parts) => parts.filter(Boolean).join(" · "));
 
   return (
@@ -24,6 +24,8 @@ export default function HeldVisitRow({ visit }: { visit: ListedVisit }) {
       detail={lines.filter(Boolean).join("\n")}
       trailing={<VisitPill status={visit.status} />}
       onPress={() => navigation.navigate("VisitScreen", { visitId: visit.id })}
-    />
+    >
+      <FlagPills flags={visit.flags} />
+    </ListRow>
   );
 }

@@ -1,28 +1,28 @@
-import { listVisits, type ListedVisit } from "@shelftrail/domain/api/history";
-import { addDays } from "@shelftrail/domain/rules/dates";
 import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import { DataList, ListGroup, Note, Row, Screen, StatTile } from "../../components";
-import { useFormat, useTexts, useWholeList } from "../../hooks";
+import { useFormat, useIsOnline, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import type { ScreenProps } from "../../types/navigation";
 import HeldVisitRow from "./HeldVisitRow";
+import { DAYS_LISTED, useMyVisits, type MyVisit } from "./useMyVisits";
+import { useWhen } from "./useWhen";
 
-const DAYS_LISTED = 30;
+const isDone = ({ status }: MyVisit) => status === "done";
 
-const isDone = ({ status }: ListedVisit) => status === "done";
+/** "124h05", which fits a third of a phone's width. */
+const hoursOf = (minutes: number) =>
+  `${Math.floor(minutes / 60)}h${String(minutes % 60).padStart(2, "0")}`;
 
 /** The record by which a promoter is paid: only what the server holds, with no unsent work laid over it. */
 export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScreen">) {
   const t = useTexts("field");
   const format = useFormat();
   const { today, work } = useAgenda();
-  const query = useWholeList(
-    listVisits,
-    { query: { from: addDays(today, 1 - DAYS_LISTED), to: today } },
-    { keepPrevious: true },
-  );
+  const query = useMyVisits(today);
+  const when = useWhen();
+  const isOld = !useIsOnline() && query.data !== undefined;
 
-  const visits = query.data?.filter(({ status }) => status !== "pending") ?? [];
+  const visits = query.data ?? [];
   const days = [...new Set(visits.map(({ date }) => date))];
   const minutes = visits.reduce((sum, visit) => sum + (minutesInStore(visit) ?? 0), 0);
   const notDone = visits.filter(({ status }) => status === "skipped" || status === "missed").length;
@@ -44,7 +44,11 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
       narrow
       scroll={false}
       title={t("common:sections.myVisits")}
-      subtitle={t("history.subtitle", { count: DAYS_LISTED })}
+      subtitle={
+        isOld
+          ? t("today.synced", { when: when(query.dataUpdatedAt) })
+          : t("history.subtitle", { count: DAYS_LISTED })
+      }
     >
       <DataList
         query={query}
@@ -69,9 +73,7 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
                 <StatTile
                   compact
                   label={t("history.inStore")}
-                  value={
-                    minutes < 60 ? format.duration(minutes) : `${format.number(minutes / 60, 1)} h`
-                  }
+                  value={minutes < 60 ? format.duration(minutes) : hoursOf(minutes)}
                 />
                 <StatTile
                   compact

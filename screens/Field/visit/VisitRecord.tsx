@@ -1,19 +1,11 @@
 import type { Answer } from "@shelftrail/domain/api/visits";
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Card,
-  Column,
-  ExceptionPill,
-  ListGroup,
-  Row,
-  Screen,
-  VisitPill,
-} from "../../../components";
+import { AppText, Card, Column, ListGroup, Screen, VisitPill } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import { useFormat, useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
 import { useAnswerText } from "../../../hooks/useAnswerText";
+import FlagPills from "../FlagPills";
 import StepPhotos from "./StepPhotos";
 import WorkFacts from "./WorkFacts";
 
@@ -39,7 +31,6 @@ export default function VisitRecord({ stop }: { stop: Stop }) {
   const format = useFormat();
   const { visit, store, templates } = stop;
   const given = visit.answers.filter(({ value }) => value !== null);
-  const flags = visit.flags.filter((flag) => flag !== "skipped");
 
   return (
     <Screen narrow title={store.name} subtitle={store.address}>
@@ -50,13 +41,7 @@ export default function VisitRecord({ stop }: { stop: Stop }) {
       >
         <WorkFacts stop={stop} />
         {visit.status === "missed" && <AppText variant="small">{t("visit.missed")}</AppText>}
-        {flags.length > 0 && (
-          <Row wrap gap={spacing.xs}>
-            {flags.map((flag) => (
-              <ExceptionPill key={flag} kind={flag} />
-            ))}
-          </Row>
-        )}
+        <FlagPills flags={visit.flags} />
       </Card>
       {[...new Set(given.map(({ templateId }) => templateId))].map((id) => (
         <ListGroup
