@@ -3,19 +3,27 @@ import { useOutboxStatus } from "./useOutboxStatus";
 import { useServices } from "./useServices";
 import { useTexts } from "./useTexts";
 
-/** Signs out, after a warning if there is unsent work. That work stays on the device. */
-export function useSignOut() {
+/**
+ * Signs out, after a warning if there is unsent work, which stays on the device, or no connection
+ * with which to sign in again. With `asking` it always asks first.
+ */
+export function useSignOut(asking?: { title: string; message: string }) {
   const t = useTexts("common");
   const confirm = useConfirm();
-  const { session } = useServices();
+  const { session, online } = useServices();
   const { waiting } = useOutboxStatus();
 
   return async () => {
+    const warnings = [
+      asking?.message,
+      waiting > 0 && t("signOut.message", { count: waiting }),
+      !online.isOnline() && t("signOut.offline"),
+    ].filter(Boolean);
     const agreed =
-      waiting === 0 ||
+      warnings.length === 0 ||
       (await confirm({
-        title: t("signOut.title"),
-        message: t("signOut.message", { count: waiting }),
+        title: asking?.title ?? t(waiting > 0 ? "signOut.title" : "signOut.offlineTitle"),
+        message: warnings.join("\n\n"),
         confirmLabel: t("signOut.action"),
         danger: true,
       }));

@@ -107,6 +107,9 @@ export default {
     wrong_other: "Wrong PIN. {{count}} tries left.",
     lockedOut: "Too many wrong PINs. Sign in with your password.",
     forgot: "I forgot my PIN",
+    forgotTitle: "Sign out to reset the PIN?",
+    forgotMessage:
+      "Signing out removes the PIN. You then sign in with your password or an e-mailed link.",
     erase: "Erase the last digit",
     typed: "{{count}} of 4 digits",
     saved: "PIN saved",

@@ -52,6 +52,8 @@ export default {
   signOut: {
     action: "Sign out",
     title: "Sign out with unsent work?",
+    offlineTitle: "Sign out while offline?",
+    offline: "You can't sign in again until the connection is back.",
     message_one:
       "{{count}} change has not reached the office. It stays on this device and is sent when you sign in here again.",
     message_other:

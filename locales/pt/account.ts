@@ -110,6 +110,8 @@ export default {
     wrong_other: "PIN incorreto. Restam {{count}} tentativas.",
     lockedOut: "Muitos PINs incorretos. Entre com sua senha.",
     forgot: "Esqueci meu PIN",
+    forgotTitle: "Sair para redefinir o PIN?",
+    forgotMessage: "Sair remove o PIN. Depois, entre com sua senha ou com um link por e-mail.",
     erase: "Apagar o último dígito",
     typed: "{{count}} de 4 dígitos",
     saved: "PIN salvo",

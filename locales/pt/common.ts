@@ -53,6 +53,8 @@ export default {
   signOut: {
     action: "Sair",
     title: "Sair com envios pendentes?",
+    offlineTitle: "Sair sem conexão?",
+    offline: "Você só poderá entrar de novo quando a conexão voltar.",
     message_one:
       "{{count}} alteração ainda não chegou ao escritório. Ela fica neste aparelho e será enviada quando você entrar aqui de novo.",
     message_other:

@@ -213,6 +213,9 @@ test("the PIN locks the app on opening and after the grace period, and five wron
   const { services } = await restart(device);
   await see("Enter your PIN");
   expect(screen.queryByText("Change password")).toBeNull();
+  await press("I forgot my PIN");
+  await see("Sign out to reset the PIN?");
+  await press("Cancel");
   jest.spyOn(device.secrets, "getItem").mockRejectedValueOnce(new Error("keychain"));
   await enterPin("2741");
   expect(services.lock.state().locked).toBe(true);

@@ -133,7 +133,7 @@ describe("a visit", () => {
     await press("Skip stop");
     await press("Skip stop");
     await screen.findByText("Fill this in.");
-    await press("Store closed");
+    await press("Store closed", "checkbox");
     await press("Skip stop");
     await expectHeld({ status: "skipped", skipReason: "Store closed" });
   });
@@ -213,5 +213,72 @@ describe("Today", () => {
     await screen.findByText(/^Not synced since/);
     expect(screen.queryByText("No route for today")).toBeNull();
     clock.mockRestore();
+  });
+});
+
+test("My visits shows what it last loaded, on the next day and with no signal", async () => {
+  server.rows.editVisit(visits[0].id, { status: "done" });
+  await open("my-visits");
+  await screen.findByText("Today · 1 done");
+  await waitFor(() => expect([...device.storage.values.values()].join()).toContain("/visits"));
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => realNow() + DAY_MS);
+  await reopenOffline();
+  await press("My visits", "tab");
+  await screen.findByText("Yesterday · 1 done");
+  expect(screen.getByText(/^Last synced on /)).toBeVisible();
+  clock.mockRestore();
+});
+
+describe("leaving", () => {
+  async function checkInOffline() {
+    const app = await open();
+    await screen.findByText("Next stop · 1");
+    await app.setOnline(false);
+    await press("Check in");
+    await press("Back");
+    await press("Profile", "tab");
+    return app;
+  }
+
+  test("sign-out warns of unsent work, keeps it, and sends it at the next sign-in", async () => {
+    const { services, setOnline } = await checkInOffline();
+    await press("Sign out");
+    await screen.findByText(/^1 change has not reached the office/);
+    await press("Cancel");
+    expect(services.session.current()).not.toBeNull();
+
+    await press("Sign out");
+    await screen.findByText("Sign out with unsent work?");
+    await press("Sign out");
+    await screen.findByLabelText("Password");
+    await setOnline(true);
+    await expectHeld({ status: "pending" });
+
+    await act(() => services.session.begin(server.sessionOf(user)));
+    await expectHeld({ status: "checked_in" });
+  });
+
+  test("sign-out with nothing unsent asks only while offline", async () => {
+    const { setOnline } = await open("profile");
+    await setOnline(false);
+    await press("Sign out");
+    await screen.findByText("Sign out while offline?");
+    await press("Cancel");
+    await setOnline(true);
+    await press("Sign out");
+    expect(await screen.findByLabelText("Password")).toBeVisible();
+  });
+
+  test("an account cannot be deleted until its work is sent", async () => {
+    const { setOnline } = await checkInOffline();
+    await press("Delete my account");
+    await screen.findByText(/^1 change has not been sent/);
+    const button = () => screen.getByRole("button", { name: "Delete my account" });
+    expect(button()).toBeDisabled();
+
+    await setOnline(true);
+    await waitFor(() => expect(button()).toBeEnabled());
+    await expectHeld({ status: "checked_in" });
   });
 });

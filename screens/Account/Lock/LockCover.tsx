@@ -13,7 +13,7 @@ function Unlock() {
   const t = useTexts("account");
   const { lock, biometrics } = useServices();
   const offered = useLock().biometrics;
-  const signOut = useSignOut();
+  const signOut = useSignOut({ title: t("lock.forgotTitle"), message: t("lock.forgotMessage") });
   const checkPin = usePinCheck(lock.unlock);
 
   async function scan() {
