@@ -25,7 +25,8 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue)[currentLanguage()] }),
   });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const [refusal, setRefusal] = useState<string>();
+  const [thrown, setThrown] = useState<unknown>();
+  const refusal = thrown ? errorMessage(thrown) : undefined;
   const allowLeaving = useLeaveGuard(guard && isDirty && !isSubmitting);
 
   const send = form.handleSubmit(async (values) => {
@@ -35,13 +36,13 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
       await onSubmit(values);
       form.reset(typed, { keepValues: true });
     } catch (error) {
-      setRefusal(errorMessage(error));
+      setThrown(error);
     }
   });
 
   async function submit() {
     if (isSubmitting) return;
-    setRefusal(undefined);
+    setThrown(undefined);
     await send();
   }
 
@@ -54,6 +55,8 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
     failure: invalid ? i18n.t("failure.checkFields") : refusal,
     /** As `failure`, for a form so short that its wrong fields are all in view. */
     refusal,
+    /** The error behind `refusal`. */
+    thrown,
     allowLeaving,
   };
 }

@@ -1,8 +1,9 @@
 import { confirmEmail } from "@shelftrail/domain/api/accounts";
-import { Button, Note, TextField } from "../../components";
+import { Button, TextField } from "../../components";
 import { useApiForm, useApiMutation, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import LinkFrame from "./LinkFrame";
+import LinkRefusal from "./LinkRefusal";
 import { codeIn } from "./pastedCode";
 
 export default function ConfirmEmailScreen({
@@ -31,7 +32,7 @@ export default function ConfirmEmailScreen({
           autoCapitalize="none"
         />
       )}
-      {form.refusal && <Note tone="error" message={form.refusal} />}
+      <LinkRefusal error={form.thrown} remedy={t("confirmEmail.remedy")} />
       <Button label={t("confirmEmail.submit")} busy={form.saving} onPress={form.submit} />
     </LinkFrame>
   );

@@ -1,15 +1,17 @@
 import { redeemMagicLink } from "@shelftrail/domain/api/accounts";
-import { Button, Note, TextField } from "../../components";
-import { useApiForm, useServices, useTexts } from "../../hooks";
+import { Button, TextField } from "../../components";
+import { useApiForm, useAppSelector, useServices, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import LinkFrame from "./LinkFrame";
+import LinkRefusal from "./LinkRefusal";
 import { codeIn } from "./pastedCode";
 
 export default function MagicLinkScreen({ navigation, route }: ScreenProps<"MagicLinkScreen">) {
   const t = useTexts("account");
   const { api, session } = useServices();
+  const email = useAppSelector((state) => state.preferences.lastEmail) ?? t("magic.thatAddress");
   const code = route.params?.code;
-  const { control, submit, saving, refusal } = useApiForm(redeemMagicLink.body, {
+  const { control, submit, saving, thrown } = useApiForm(redeemMagicLink.body, {
     defaultValues: { code: code ?? "" },
     guard: false,
     async onSubmit(typed) {
@@ -22,7 +24,7 @@ export default function MagicLinkScreen({ navigation, route }: ScreenProps<"Magi
   return (
     <LinkFrame
       title={t(code ? "magic.title" : "magic.sentTitle")}
-      message={t(code ? "magic.message" : "magic.sent")}
+      message={code ? t("magic.message") : t("magic.sent", { email })}
       signsIn={{ path: "magic", code }}
     >
       {!code && (
@@ -35,7 +37,7 @@ export default function MagicLinkScreen({ navigation, route }: ScreenProps<"Magi
           onSubmitEditing={submit}
         />
       )}
-      {refusal && <Note tone="error" message={refusal} />}
+      <LinkRefusal error={thrown} remedy={t("link.remedy")} />
       <Button label={t("signIn.title")} busy={saving} onPress={submit} />
       {!code && (
         <Button

@@ -1,8 +1,9 @@
 import { setPassword } from "@shelftrail/domain/api/accounts";
-import { Button, Note, PasswordField, TextField } from "../../components";
+import { Button, PasswordField, TextField } from "../../components";
 import { useApiForm, useServices, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import LinkFrame from "./LinkFrame";
+import LinkRefusal from "./LinkRefusal";
 import { codeIn } from "./pastedCode";
 
 export default function SetPasswordScreen({ route }: ScreenProps<"SetPasswordScreen">) {
@@ -39,7 +40,7 @@ export default function SetPasswordScreen({ route }: ScreenProps<"SetPasswordScr
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
-      {form.refusal && <Note tone="error" message={form.refusal} />}
+      <LinkRefusal error={form.thrown} remedy={t("link.remedy")} />
       <Button label={t("invitation.submit")} busy={form.saving} onPress={form.submit} />
     </LinkFrame>
   );

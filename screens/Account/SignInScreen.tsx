@@ -15,8 +15,16 @@ import {
   TextField,
 } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useApiForm, useApiMutation, useAppSelector, useServices, useTexts } from "../../hooks";
+import {
+  useApiForm,
+  useApiMutation,
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+  useTexts,
+} from "../../hooks";
 import { isRefusal } from "../../services/api/errors";
+import { preferencesChanged } from "../../store/preferencesSlice";
 import type { ScreenProps } from "../../types/navigation";
 import { EMAIL_INPUT } from "./emailInput";
 import GuestFrame from "./GuestFrame";
@@ -28,12 +36,16 @@ type Choice = Parameters<typeof chooseWorkspace>[0];
 export default function SignInScreen({ navigation }: ScreenProps<"SignInScreen">) {
   const t = useTexts("account");
   const { api, session } = useServices();
+  const dispatch = useAppDispatch();
   const lastEnd = useAppSelector((state) => state.session.lastEnd);
   const lastEmail = useAppSelector((state) => state.preferences.lastEmail);
   const passwordInput = useRef<TextInput>(null);
   const [choice, setChoice] = useState<Choice>();
   const mailLink = useApiMutation(requestMagicLink, {
-    onSuccess: () => navigation.navigate("MagicLinkScreen"),
+    onSuccess(_, { body }) {
+      dispatch(preferencesChanged({ lastEmail: body.email.trim() }));
+      navigation.navigate("MagicLinkScreen");
+    },
   });
 
   const form = useApiForm(signIn.body, {
