@@ -1,3 +1,4 @@
+import type { Language } from "@shelftrail/domain/language";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 
@@ -40,20 +41,29 @@ export function zoneLabel(name: string) {
 /** The list names places in English, and Brazilians look for their own by these. */
 const LOCAL_NAMES: Record<string, string> = { BR: "Brasil", PT: "Lisboa" };
 
+/** A phone's engine has no names of countries, and shows the list's own. */
+function countryNamesIn(language: Language) {
+  const names = "DisplayNames" in Intl && new Intl.DisplayNames(language, { type: "region" });
+  return ({ countryCode, countryName }: RawTimeZone) =>
+    (names && names.of(countryCode)) || countryName;
+}
+
 /** The zones whose name, country or cities hold every word: first the `chosen` one and its country's. */
-export function findZones(search: string, chosen?: string | null) {
+export function findZones(search: string, language: Language, chosen?: string | null) {
+  const countryOf = countryNamesIn(language);
   const words = folded(search).split(/\s+/);
   const home = zoneNamed(chosen ?? "");
   const nearness = (zone: RawTimeZone) =>
     Number(zone === home) + Number(zone.countryCode === home?.countryCode);
   return rawTimeZones
-    .filter(({ name, rawFormat, countryName, countryCode }) => {
-      const text = folded([name, rawFormat, countryName, LOCAL_NAMES[countryCode]].join(" "));
+    .filter((zone) => {
+      const countries = [zone.countryName, countryOf(zone), LOCAL_NAMES[zone.countryCode]];
+      const text = folded([zone.name, zone.rawFormat, ...countries].join(" "));
       return words.every((word) => text.includes(word));
     })
     .sort((a, b) => nearness(b) - nearness(a))
-    .map(({ name, countryName, mainCities }) => ({
-      name,
-      places: `${countryName} · ${mainCities.slice(0, 3).join(", ")}`,
+    .map((zone) => ({
+      name: zone.name,
+      places: `${countryOf(zone)} · ${zone.mainCities.slice(0, 3).join(", ")}`,
     }));
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
-import { useTexts } from "../../hooks";
+import { useLanguage, useTexts } from "../../hooks";
 import { findZones, zoneLabel } from "../../utils/timeZones";
 import Icon from "../basics/Icon";
 import { NoMatches } from "../feedback/EmptyState";
@@ -14,6 +14,7 @@ import SearchBox from "./SearchBox";
 
 function TimeZoneBox({ value, onChange, ...look }: FieldLook & FieldState<string>) {
   const t = useTexts("common");
+  const language = useLanguage();
   const [search, setSearch] = useState<string>();
   const close = () => setSearch(undefined);
 
@@ -34,7 +35,7 @@ function TimeZoneBox({ value, onChange, ...look }: FieldLook & FieldState<string
           />
           <FlatList
             {...SCROLL_HABITS}
-            data={findZones(search, value)}
+            data={findZones(search, language, value)}
             keyExtractor={({ name }) => name}
             initialNumToRender={14}
             ListEmptyComponent={NoMatches}
