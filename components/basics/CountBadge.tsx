@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 import { Badge } from "react-native-paper";
-import { colors } from "../../constants/theme";
+import { colors, fontSizes } from "../../constants/theme";
 
 /** A number on the corner of its parent. Nothing for zero. */
 export default function CountBadge({
@@ -12,7 +12,7 @@ export default function CountBadge({
 }) {
   if (count === 0) return null;
   return (
-    <Badge aria-hidden size={22} style={[styles.badge, style]}>
+    <Badge aria-hidden size={18} style={[styles.badge, style]}>
       {count > 99 ? "99+" : count}
     </Badge>
   );
@@ -22,9 +22,10 @@ const styles = StyleSheet.create({
   badge: {
     backgroundColor: colors.warning,
     color: colors.onFill,
+    fontSize: fontSizes.caption,
     fontWeight: "600",
     position: "absolute",
-    right: 0,
-    top: 0,
+    right: 1,
+    top: 2,
   },
 });

@@ -79,6 +79,7 @@ export default {
     outsideRadius:
       "Outside the store's radius. You can carry on, and the office will see the distance.",
     noPosition: "No position",
+    map: "Map of the store and its check-in radius",
     comingDay: "You can check in on the day of the visit.",
     anotherOpen: "You are still checked in at {{store}}. Check out there first.",
     goToOpen: "Go to the open visit",

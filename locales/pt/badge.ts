@@ -33,8 +33,8 @@ export default {
     action: "Ler QR code",
     aim: "Aponte a câmera para o QR code do crachá.",
     notABadge: "Este QR code não é de um crachá Shelftrail.",
-    denied: "O Shelftrail está sem acesso à câmera. Permita nos ajustes ou digite o código.",
+    denied: "O Shelftrail está sem acesso à câmera. Permita nas configurações ou digite o código.",
     noCamera: "Não foi possível abrir a câmera. Digite o código.",
-    settings: "Abrir ajustes",
+    settings: "Abrir configurações",
   },
 } satisfies typeof english;

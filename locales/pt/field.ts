@@ -81,6 +81,7 @@ export default {
     inStore: "{{time}} na loja",
     outsideRadius: "Fora do raio da loja. Você pode continuar, e o escritório verá a distância.",
     noPosition: "Sem localização",
+    map: "Mapa da loja e do raio de check-in",
     comingDay: "O check-in é liberado no dia da visita.",
     anotherOpen: "Você ainda está com check-in em {{store}}. Faça o check-out lá primeiro.",
     goToOpen: "Ir para a visita em aberto",

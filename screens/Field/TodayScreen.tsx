@@ -102,7 +102,6 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
         }
       }
       scroll={!route}
-      narrow={!route}
       onRefresh={refresh}
     >
       {route ? (

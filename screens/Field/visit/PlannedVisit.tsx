@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import {
   Button,
   Card,
@@ -9,8 +10,9 @@ import {
   Screen,
   VisitPill,
 } from "../../../components";
+import { TrailMap } from "../../../components/map";
 import { sharedStyles } from "../../../constants/styles";
-import { useFormat, useTexts } from "../../../hooks";
+import { useFormat, useIsWide, useTexts } from "../../../hooks";
 import { stopInTheWay, type Agenda } from "../../../services/outbox/agenda";
 import type { Stop } from "../../../services/outbox/stop";
 import Fact, { ReceiptFact } from "../Fact";
@@ -29,6 +31,7 @@ interface Props {
 export default function PlannedVisit({ stop, agenda, today }: Props) {
   const t = useTexts("field");
   const format = useFormat();
+  const wide = useIsWide();
   const navigation = useNavigation();
   const { visit, store, templates } = stop;
   const directions = useDirections(store);
@@ -41,20 +44,19 @@ export default function PlannedVisit({ stop, agenda, today }: Props) {
     onPress: () =>
       navigation.dispatch(StackActions.replace("VisitScreen", { visitId: inTheWay.visit.id })),
   };
+  const choices = (
+    <Row>
+      <Button {...directions} variant="outlined" compact style={sharedStyles.fill} />
+      {isDue && <Button {...skip.action} variant="outlined" compact style={sharedStyles.fill} />}
+    </Row>
+  );
 
   return (
     <Screen
       narrow
       title={store.name}
       subtitle={store.address}
-      footer={
-        <Row>
-          <Button {...directions} variant="outlined" compact style={sharedStyles.fill} />
-          {isDue && (
-            <Button {...skip.action} variant="outlined" compact style={sharedStyles.fill} />
-          )}
-        </Row>
-      }
+      footer={!wide && choices}
       mainAction={isDue && (goThere || checkIn.action)}
     >
       {!isDue && <Note message={t("visit.comingDay")} />}
@@ -70,6 +72,7 @@ export default function PlannedVisit({ stop, agenda, today }: Props) {
         <Fact icon="store-outline" parts={[store.chain]} />
         <ReceiptFact stop={stop} />
       </Card>
+      {wide && choices}
       {templates.length > 0 && (
         <ListGroup title={t("visit.tasks")}>
           {templates.map(({ id, name, brand, steps }) => (
@@ -84,8 +87,11 @@ export default function PlannedVisit({ stop, agenda, today }: Props) {
           ))}
         </ListGroup>
       )}
+      <TrailMap label={t("visit.map")} pin={store} style={styles.map} />
       {checkIn.dialog}
       {skip.dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 180 } });

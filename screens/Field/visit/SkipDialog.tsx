@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { skipVisit } from "@shelftrail/domain/api/sync";
+import { useWatch } from "react-hook-form";
 import { Chip, Dialog, Row, TextField, toast } from "../../../components";
 import { useApiForm, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
@@ -27,6 +28,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
       navigation.goBack();
     },
   });
+  const typed = useWatch({ control: form.control, name: "reason" });
 
   return (
     <Dialog
@@ -42,6 +44,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
           <Chip
             key={reason}
             label={reason}
+            selected={reason === typed}
             onPress={() => form.setValue("reason", reason, { shouldValidate: true })}
           />
         ))}
