@@ -1,35 +1,98 @@
-import { afterAll, beforeAll, test } from "vitest";
+import { deactivateUser } from "@shelftrail/domain/api/membership";
+import { afterAll, test } from "vitest";
+import { PASSWORD } from "../support/agency";
 import { startSite } from "../support/browser";
-import { photograph } from "../support/photograph";
+import { inTurn, photograph, press } from "../support/photograph";
+import { choosePhoto } from "../support/portraits";
 
-let site;
-let admin;
-
-beforeAll(async () => {
-  site = await startSite();
-  const agency = await site.server.agency({ name: "Vitrine Viva Trade Marketing" });
-  admin = await agency.user("admin", {
-    name: "Maria Eduarda Albuquerque Nogueira",
-    email: "maria.eduarda@vitrineviva.test",
-  });
+const site = await startSite();
+afterAll(site.stop);
+const agency = await site.server.agency({ name: "Vitrine Viva Trade Marketing" });
+const admin = await agency.user("admin", {
+  name: "Maria Eduarda Albuquerque Nogueira",
+  email: "maria.eduarda@vitrineviva.test",
 });
-afterAll(() => site.stop());
+const promoter = await agency.user("promoter", { name: "Ana Beatriz Souza" });
+for (const look of [0, 1]) await choosePhoto(promoter, look);
+await (
+  await site.server.agency({ name: "Ponto Extra" })
+).user("promoter", { email: promoter.email });
 
 const states = ["full"];
-const press = (name) => (page) => page.getByRole("button", { name }).first().click();
+const fill = (type, text) => (page) =>
+  page.locator(`input[type=${type}]:visible`).last().fill(text);
+const escape = (page) => page.keyboard.press("Escape");
+const goOffline = (page) => page.context().setOffline(true);
+const submit = press(/^(Sign in|Entrar)$/);
+const signInWith = (password) =>
+  inTurn(fill("email", promoter.email), fill("password", password), submit);
+const askForLink = inTurn(fill("email", admin.email), press(/link/));
+const savePassword = press(/^(Save|Salvar)/);
 
 test.each([
-  ["sign-in", { path: "sign-in" }],
-  ["new-workspace", { path: "new-workspace", act: press(/Create workspace|Criar empresa/) }],
-  ["time-zone", { path: "new-workspace", act: press(/Time zone|Fuso/) }],
-  ["magic", { path: "magic" }],
-  ["invitation", { path: "invite?code=abc" }],
-  ["confirm", { path: "confirm?code=abc", act: press(/^Confirm/) }],
+  [
+    "sign-in",
+    {
+      path: "sign-in",
+      then: [submit, signInWith("wrong"), signInWith(PASSWORD), inTurn(escape, goOffline, submit)],
+    },
+  ],
+  [
+    "new-workspace",
+    {
+      path: "new-workspace",
+      then: [press(/Create workspace|Criar empresa/), press(/Time zone|Fuso/)],
+    },
+  ],
+  ["magic-sent", { path: "sign-in", act: askForLink, then: [press(/invitation|convite/)] }],
+  ["magic", { path: "magic?code=spent", then: [submit] }],
+  [
+    "invitation",
+    { path: "invite?code=spent", then: [inTurn(fill("password", PASSWORD), savePassword)] },
+  ],
+  ["confirm", { path: "confirm?code=spent", then: [press(/^Confirm/)] }],
 ])("%s", (name, options) => photograph(site, name, { states, ...options }));
 
 test.each([
-  ["profile", { path: "profile" }],
-  ["password", { path: "profile", act: press(/Change password|Alterar senha/) }],
-  ["delete-account", { path: "profile", act: press(/Delete my|Excluir minha/) }],
-  ["more", { path: "more" }],
+  ["profile", { path: "profile", states: ["loading", "failing", "full", "offline"] }],
+  ["profile-promoter", { path: "profile", user: promoter, then: [press(/(ph|f)oto$/)] }],
+  [
+    "password",
+    {
+      path: "profile/password",
+      then: [inTurn(fill("password", "short"), savePassword), press(/^(Back|Voltar)$/)],
+    },
+  ],
+  [
+    "delete-account",
+    {
+      path: "profile/delete",
+      then: [inTurn(fill("password", PASSWORD), press(/Delete my|Excluir minha/))],
+    },
+  ],
+  ["link-signed-in", { act: (page) => page.goto(site.urlOf("magic?code=abc")) }],
+  ["more", { path: "more", then: [press("Menu")] }],
 ])("%s", (name, options) => photograph(site, name, { states, user: admin, ...options }));
+
+test("deactivated", async () => {
+  async function deactivateWithWork(page, _, user) {
+    await page.route("**/sync", (route) => route.fulfill({ status: 429 }));
+    await press(/check.in$/i)(page);
+    await admin.call(deactivateUser, { params: user });
+    await press(/^(Sync|Sincronizar)/)(page);
+  }
+  async function send(page) {
+    await page.unroute("**/sync");
+    await press(/^(Send|Enviar)/)(page);
+  }
+  await photograph(site, "deactivated", {
+    async user() {
+      const user = await agency.user("promoter");
+      await agency.route(user);
+      return user;
+    },
+    act: deactivateWithWork,
+    then: [send],
+    states,
+  });
+});

@@ -1,12 +1,12 @@
 import { uploadMedia } from "@shelftrail/domain/api/media";
-import { addDays, instantIn } from "@shelftrail/domain/rules/dates";
+import { addDays, DAY_MS, instantIn } from "@shelftrail/domain/rules/dates";
 import { anotherVisitOpen } from "@shelftrail/domain/rules/visitWork";
 import { afterAll, beforeAll, test } from "vitest";
 import { shelfPhoto } from "../../dev/server/demo/artwork";
 import { midnightSweep } from "../../server/visits/sweep";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
-import { photograph } from "../support/photograph";
+import { inTurn, photograph, press } from "../support/photograph";
 
 const STORES = [
   ["Empório Bela Vista", "Rua Treze de Maio, 1203", -23.5642, -46.6445],
@@ -90,99 +90,122 @@ async function midMorning() {
   const visits = await plan(user, agency.today());
   await plan(user, addDays(agency.today(), 1));
   await workMorning(user, visits);
-  return { user, visits };
+  return { ...user, visits };
 }
 
-const press = (page, name) => page.getByRole("button", { name }).first().click();
+const checkIn = press(/^(Fazer )?check.in$/i);
+const checkOut = press(/check.out$/i);
+const back = press(/^(Back|Voltar)$/);
+const escape = (page) => page.keyboard.press("Escape");
+const offline = (lost) => (page) => page.context().setOffline(lost);
+const openStop = (index) => (page) => page.getByText(STORES[index][0]).last().click();
+const fromMenu = (name) =>
+  inTurn(press("Menu"), (page) => page.getByRole("menuitem", { name }).click());
+const tick = (page) => page.getByRole("checkbox").click();
+const workOffline = inTurn(openStop(2), offline(true), checkIn, tick);
 
 async function addPhotos(page) {
   const choosing = page.waitForEvent("filechooser");
-  await press(page, /Gal/);
+  await press(/Gal/)(page);
   const files = ["a", "b"].map(async (name) => ({
     name,
     mimeType: "image/jpeg",
     buffer: await shelfPhoto(name),
   }));
   await (await choosing).setFiles(await Promise.all(files));
-  await page
-    .getByText(/2 (of|de) 5 (ph|f)otos/)
-    .evaluate((count) => count.scrollIntoView({ block: "center" }));
+  await page.getByText(/2 (of|de) 5 (ph|f)otos/).waitFor();
 }
 
-async function workOffline(page) {
-  await page.getByRole("button", { name: /check.in$/i }).waitFor();
+const refuseCheckIn = (page, language) =>
+  page.route("**/sync", (route) => {
+    const [{ clientId, type } = {}] = route.request().postDataJSON().changes;
+    const error = anotherVisitOpen().toBody(language);
+    const json = { results: [{ clientId, status: "refused", error }], visits: [] };
+    return route.fulfill(type === "checkin" ? { json } : { status: 502 });
+  });
+
+const failCheckIn = (page) =>
+  page.route("**/sync", (route) =>
+    route.request().postData().includes("checkin")
+      ? route.fulfill({ status: 500 })
+      : route.fallback(),
+  );
+const review = (page) =>
+  page.getByRole("button", { name: /^(Review|Ver)$/ }).waitFor({ timeout: 60_000 });
+
+async function skipTheRest(page, _, user) {
+  await phone.send(user, ...user.visits.slice(2).map((visit) => phone.skip(visit, "Faltou tempo")));
+  await page.reload();
+}
+
+async function cancelWorkedStop(page, _, { visits }) {
+  await site.server.sql("update visits set cancelled = true where id = $1", [visits[0].id]);
+  await page.reload();
+}
+
+async function wakeOfflineNextDay(page) {
+  await page.getByText(STORES[0][0]).last().waitFor();
   await page.context().setOffline(true);
-  await press(page, /check.in$/i);
-  await page.getByRole("checkbox").click();
+  await page.evaluate((ms) => (globalThis.clockOffsetMs += ms), DAY_MS);
+  for (const index of [1, 0]) await page.getByRole("tab").nth(index).click();
 }
 
 test("today", async () => {
-  const { user } = await midMorning();
-  await photograph(site, "today", {
-    user,
-    emptyUser: await agency.user("promoter"),
-    path: "today",
-  });
-  const act = (page) => page.getByText("Drogaria Ipê").last().scrollIntoViewIfNeeded();
-  await photograph(site, "today-stops", { user, path: "today", act, states: ONLY_FULL });
+  const emptyUser = await agency.user("promoter", { name: "Bruno Tavares" });
+  await photograph(site, "today", { user: midMorning, emptyUser });
 });
 
-test("a visit left open, and a coming day", async () => {
-  const { user } = await midMorning();
+test("today-left-open", async () => {
+  const user = await midMorning();
   const [yesterdays] = await plan(user, addDays(agency.today(), -1));
   await phone.send(user, arrive(yesterdays, "16:40"));
-  await photograph(site, "today-left-open", { user, path: "today", states: ONLY_FULL });
-  const path = `today?date=${addDays(agency.today(), 1)}`;
-  await photograph(site, "today-coming", { user, path, states: ONLY_FULL });
+  await photograph(site, "today-left-open", { user, states: ONLY_FULL });
 });
 
 test.each([
-  ["visit-planned", 2, undefined],
-  ["visit-done", 0, undefined],
-  ["visit-skip", 2, (page) => press(page, /Skip|Pular/)],
-  ["visit-open", 2, workOffline],
-  ["visit-missing", 2, (page) => workOffline(page).then(() => press(page, /check.out/i))],
-  ["visit-photos", 2, (page) => workOffline(page).then(() => addPhotos(page))],
+  ["today-coming", press(/Tomorrow|Amanhã/), openStop(0)],
+  ["today-finished", skipTheRest, cancelWorkedStop],
+  ["today-not-synced", wakeOfflineNextDay, wakeOfflineNextDay],
   [
-    "visit-no-fix",
-    2,
-    async (page) => {
-      await page.context().setGeolocation(null);
-      await press(page, /check.in$/i);
-    },
+    "visit-planned",
+    openStop(2),
+    inTurn(press(/^(Skip|Pular)/), (page) => page.getByRole("checkbox").first().click()),
   ],
-])("%s", async (name, index, act) => {
-  const { user, visits } = await midMorning();
-  await photograph(site, name, { user, path: `visit/${visits[index].id}`, act, states: ONLY_FULL });
-});
+  ["visit-open", workOffline, checkOut, addPhotos, press(/^Remove/)],
+  ["visit-elsewhere", inTurn(workOffline, back), openStop(3), fromMenu(/Sign out|Sair/)],
+  [
+    "visit-no-position",
+    inTurn((page) => page.context().setGeolocation(null), checkIn),
+    inTurn(escape, (page) => page.context().clearPermissions(), checkIn),
+  ],
+  [
+    "unsent",
+    inTurn(workOffline, addPhotos, fromMenu(/Unsent|Envios/)),
+    inTurn(refuseCheckIn, offline(false)),
+    press(/Send all|Enviar tudo/),
+    inTurn(escape, press(/Dismiss|Descartar/)),
+    inTurn(escape, fromMenu(/Profile|Perfil/), press(/Delete my|Excluir minha/)),
+  ],
+  ["unsent-stuck", inTurn(failCheckIn, checkIn, tick, back, review), press(/^(Review|Ver)$/)],
+  ["unsent-empty", fromMenu(/Unsent|Envios/)],
+])("%s", (name, act, ...then) =>
+  photograph(site, name, { user: midMorning, act, then, states: ONLY_FULL }),
+);
 
-test("unsent work", async () => {
-  const { user, visits } = await midMorning();
-  async function act(page, language) {
-    await workOffline(page);
-    await addPhotos(page);
-    await page.route("**/sync", (route) => {
-      const [{ clientId, type }] = route.request().postDataJSON().changes;
-      const error = anotherVisitOpen().toBody(language);
-      const json = { results: [{ clientId, status: "refused", error }], visits: [] };
-      return route.fulfill(type === "checkin" ? { json } : { status: 502 });
-    });
-    await page.context().setOffline(false);
-    await press(page, "Menu");
-    await page.getByRole("menuitem", { name: /Unsent|envi/i }).click();
-  }
-  const states = ["full", "offline"];
-  await photograph(site, "unsent", { user, path: `visit/${visits[2].id}`, act, states });
-  await photograph(site, "unsent-empty", { user, path: "unsent", states: ONLY_FULL });
-});
-
-test("my visits", async () => {
-  const { user } = await midMorning();
-  await workMorning(user, await plan(user, addDays(agency.today(), -1)));
+test("my-visits", async () => {
+  const user = await midMorning();
+  const past = await plan(user, addDays(agency.today(), -1));
+  await workMorning(user, past);
   await site.server.runJob(midnightSweep);
-  await photograph(site, "my-visits", {
+  const emptyUser = await agency.user("promoter", { name: "Bruno Tavares" });
+  await photograph(site, "my-visits", { user, emptyUser, path: "my-visits" });
+  await photograph(site, "visit-done", { user, emptyUser, path: `visit/${past[0].id}` });
+  await photograph(site, "visit-missed", { user, path: `visit/${past[2].id}`, states: ONLY_FULL });
+  const act = press(/^(Photo|Foto)/);
+  await photograph(site, "visit-photo", {
     user,
-    emptyUser: await agency.user("promoter"),
-    path: "my-visits",
+    path: `visit/${past[0].id}`,
+    act,
+    states: ONLY_FULL,
   });
 });
