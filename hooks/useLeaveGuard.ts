@@ -4,27 +4,31 @@ import { Platform } from "react-native";
 import { useConfirm } from "./useConfirm";
 import { useTexts } from "./useTexts";
 
+/** Gives a function that asks whether edits may be thrown away. */
+export function useAskToDiscard() {
+  const t = useTexts("common");
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t("leave.title"),
+      message: t("leave.message"),
+      confirmLabel: t("leave.discard"),
+      cancelLabel: t("leave.stay"),
+      danger: true,
+    });
+}
+
 /**
  * Asks before edits are lost to Back, another section or a reload. Call the function that it
  * gives just before leaving on purpose, such as after a save.
  */
 export function useLeaveGuard(edited: boolean) {
-  const t = useTexts("common");
-  const confirm = useConfirm();
+  const askToDiscard = useAskToDiscard();
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(edited, async ({ data }) => {
-    const leave =
-      released.current ||
-      (await confirm({
-        title: t("leave.title"),
-        message: t("leave.message"),
-        confirmLabel: t("leave.discard"),
-        cancelLabel: t("leave.stay"),
-        danger: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (released.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
