@@ -178,6 +178,27 @@ describe("loading", () => {
     expect(found.map((hits) => hits.length)).toEqual([0, 1, 0]);
   });
 
+  test("text is read alike however it was typed, and a row that has slipped is never guessed at", async () => {
+    async function read(rows) {
+      const seen = [];
+      const { batches } = await addressFile(await saved("typed.csv", HEADER + rows.join("\n")), {
+        onRead() {},
+        onSkip: (row, cause) => seen.push(`row ${row}: ${cause}`),
+      });
+      for await (const points of batches) seen.push(...points.map(({ street }) => street));
+      return seen;
+    }
+    const on = (street) => `-43.2,-22.9,5,${street},Rio de Janeiro,,RJ,,Mercado`;
+    const typed = ["RUA SÃO JOÃO".normalize("NFD"), "Rua\u00a0São\u00a0João\0", '"Rua  São\nJoão"'];
+    expect(await read(typed.map(on))).toEqual(Array(3).fill("Rua São João"));
+    expect(await read([on("Rua Um, fundos")])).toEqual([
+      expect.stringContaining("row 2: it has more cells than there are titles"),
+    ]);
+    await expect(read(["Rua Um", '"Velha" Rua', "Rua Dois", '"Rua"'].map(on))).rejects.toThrow(
+      "Row 3 does not end",
+    );
+  });
+
   test("OpenStreetMap gives streets, buildings and shops", async () => {
     const door = { "addr:street": "Rua do Cais", "addr:city": "Porto" };
     const extract = osmFile(

@@ -11,9 +11,16 @@ const MOST_TITLE_ROWS = 20;
 const unknownFormat = () =>
   new Error("It has neither OpenAddresses' columns (LON, LAT, NUMBER, STREET) nor CNEFE's.");
 
+const MAYBE_UNTIDY = /[^ -~\u00c0-\u00ff]| {2}/;
+
+/** One line with single spaces, and with accents joined to their letters. */
+const tidy = (cell = "") =>
+  (MAYBE_UNTIDY.test(cell) ? cell.normalize().replace(/[\s\p{Cc}]+/gu, " ") : cell).trim();
+
 /** The reader of the rows under this one, if it is the header of a known format. */
 async function readerUnder(header: readonly string[]) {
-  const columns = new Map(header.map((title, i) => [title.trim().toUpperCase(), i]));
+  const titles = header.map((title) => tidy(title).toUpperCase().replaceAll(" ", "_"));
+  const columns = new Map(titles.map((title, i) => [title, i]));
   const format = [openAddresses, cnefe].find(({ mark }) => columns.has(mark));
   if (!format) return undefined;
   const missing = format.needs.filter((title) => !columns.has(title));
@@ -21,7 +28,9 @@ async function readerUnder(header: readonly string[]) {
     throw new Error(`This ${format.name} file lacks the columns ${missing.join(", ")}.`);
   const read = await format.prepare();
   return (cells: readonly string[]) =>
-    read((title) => cells[columns.get(title) ?? cells.length]?.trim() ?? "");
+    cells.length > header.length && cells.slice(header.length).some(tidy)
+      ? "it has more cells than there are titles. Put quotes around a text that holds the separator"
+      : pointOf(read((title) => tidy(cells[columns.get(title) ?? cells.length])));
 }
 
 /** The point, or else why the row is none. */
@@ -62,7 +71,7 @@ export async function* csvPoints(
         if (row > MOST_TITLE_ROWS) throw unknownFormat();
         read = await readerUnder(cells);
       } else if (cells.some((cell) => cell.trim())) {
-        const point = pointOf(read(cells));
+        const point = read(cells);
         if (typeof point === "string") onSkip(row, point);
         else points.push(point);
       }

@@ -49,7 +49,10 @@ export async function* csvRows(
     newline: "\n",
     chunk({ data, errors }) {
       barrenChunks = data.length > 0 ? 0 : barrenChunks + 1;
-      const unclosed = errors.find(({ code }) => code === "MissingQuotes");
+      // A stray quote swallows rows up to the next one. A row that the chunk cuts is judged later.
+      const unclosed = errors.find(
+        ({ code, row = 0 }) => code === "MissingQuotes" || row < data.length,
+      );
       if (unclosed || barrenChunks > MOST_CHUNKS_A_ROW) {
         fail(
           new Error(`Row ${rowsRead + (unclosed?.row ?? 0) + 1} does not end. Check its quotes.`),
