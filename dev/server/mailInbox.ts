@@ -3,6 +3,7 @@ import { SMTPServer } from "smtp-server";
 import { listen } from "./listen";
 
 export interface ReceivedMail {
+  messageId?: string;
   to: string;
   subject: string;
   text: string;
@@ -27,9 +28,10 @@ export async function startMailInbox() {
     onRcptTo: ({ address }, _session, done) =>
       done(refusalIf(state.unknown.has(address), 550, "5.1.1 No such mailbox")),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = "", text = "", html }) => {
+      simpleParser(stream).then(({ messageId, subject = "", text = "", html }) => {
         for (const { address } of envelope.rcptTo) {
           state.mails.push({
+            messageId,
             to: address,
             subject,
             text,

@@ -4,6 +4,8 @@ import type { Services } from "../services";
 export interface JobContext extends Services {
   /** Aborted when the process is stopping. */
   signal: AbortSignal;
+  /** The same each time that one queued job is tried. */
+  jobId: string;
 }
 
 /** Work that runs outside a request. A job that throws is tried again with backoff. */

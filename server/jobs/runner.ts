@@ -20,8 +20,9 @@ export async function startJobs(services: Services, subjectJobs: readonly Job<ne
   const jobs = [...subjectJobs, orphanRecovery(pool)];
   const taskOf =
     (job: Job<never>): Task =>
-    (payload) =>
-      job.run(payload as never, context);
+    // A restored backup hands out the same numbers again, so the time is part of the id.
+    (payload, { job: { id, created_at } }) =>
+      job.run(payload as never, { ...context, jobId: `${id} ${JSON.stringify(created_at)}` });
   const recurring = jobs.flatMap(({ name, every, priority }) =>
     every ? [{ task: name, match: every, options: { jobKey: name, priority } }] : [],
   );

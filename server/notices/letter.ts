@@ -1,5 +1,6 @@
+import { createHash } from "node:crypto";
 import { LOCALE_TAGS, type Language, type Translated } from "@shelftrail/domain/language";
-import type { Services } from "../services";
+import type { JobContext } from "../jobs/job";
 import { html } from "./html";
 import { LOOK } from "./look";
 
@@ -102,9 +103,15 @@ function asHtml(letter: Letter, { language, linkTo }: Setting): string {
 /** "No such mailbox", in SMTP's enhanced status codes. A refused relay, say, is ours to mend and retry. */
 const hasNoMailbox = (error: unknown) => /^55\d[ -]5\.1\.[1-3]\b/.test(Object(error).response);
 
+/** A job that was killed just after sending sends again. Under one id, mailboxes can fold the two. */
+function messageIdOf(jobId: string, email: string, publicUrl: string) {
+  const digest = createHash("sha256").update(`${jobId} ${email}`).digest("hex");
+  return `<${digest.slice(0, 32)}@${new URL(publicUrl).hostname}>`;
+}
+
 /** For jobs: it throws, so that they try again, unless the address does not exist. */
 export async function sendLetter(
-  { mailer, settings, log }: Services,
+  { mailer, settings, log, jobId }: JobContext,
   { email, language }: { email: string; language: Language },
   letter: Letter,
 ) {
@@ -114,6 +121,7 @@ export async function sendLetter(
   };
   try {
     await mailer.send({
+      messageId: messageIdOf(jobId, email, settings.PUBLIC_URL),
       to: email,
       subject: letter.subject,
       text: asText(letter, setting),

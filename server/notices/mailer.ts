@@ -2,6 +2,7 @@ import { createTransport } from "nodemailer";
 import type { Settings } from "../settings";
 
 interface Mail {
+  messageId: string;
   to: string;
   subject: string;
   text: string;

@@ -14,27 +14,30 @@ import {
 
 export type { RouteChange };
 
-const mailRouteNotice: Job<RouteNotice & { companyId: string }> = {
+/** It mails under the id of the job that queued it, which may itself have run twice. */
+const mailRouteNotice: Job<RouteNotice & { companyId: string; jobId?: string }> = {
   name: "mail_route_notice",
   // Thousands are queued at once, and nobody sits waiting for one.
   priority: 10,
-  async run({ companyId, ...notice }, services) {
-    const recipient = await services.database.inCompany(companyId, (tx) =>
+  async run(payload, context) {
+    const { companyId, jobId = context.jobId, ...notice } = payload;
+    const recipient = await context.database.inCompany(companyId, (tx) =>
       findRecipient(tx, notice.userId),
     );
-    if (recipient) await sendLetter(services, recipient, routeLetter(recipient, notice));
+    if (recipient)
+      await sendLetter({ ...context, jobId }, recipient, routeLetter(recipient, notice));
   },
 };
 
 /** The action queues this one job, and so does not wait while thousands are queued. */
 const spreadRouteNotices: Job<{ companyId: string; notices: RouteNotice[] }> = {
   name: "spread_route_notices",
-  run: ({ companyId, notices }, { database }) =>
+  run: ({ companyId, notices }, { database, jobId }) =>
     database.inCompany(companyId, async (tx) => {
       await enqueue(
         tx,
         mailRouteNotice,
-        notices.map((notice) => ({ ...notice, companyId })),
+        notices.map((notice) => ({ ...notice, companyId, jobId })),
       );
       await queuePushes(
         tx,

@@ -1,6 +1,8 @@
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { enqueue } from "../../server/jobs/job";
 import { startJobs } from "../../server/jobs/runner";
+import { mailsTo } from "../support/mail";
+import { planningOffice } from "../support/planning";
 import { startTestServer } from "../support/testServer";
 
 const server = await startTestServer();
@@ -59,4 +61,23 @@ test("a job that a killed process held runs again, and one that a live process h
   expect(slow.runs).toEqual([1]);
   finish();
   await Promise.all([first.stop(), second.stop()]);
+});
+
+test("a mail whose job runs again keeps its Message-ID, and no other mail has it", async () => {
+  const { ana, stores, published } = await planningOffice(server);
+  const { mailer } = server.services;
+  const { send } = mailer;
+  vi.spyOn(mailer, "send").mockImplementationOnce(async (mail) => {
+    await send(mail);
+    throw new Error("Cut off before the job was noted as done");
+  });
+  await published(ana);
+  await server.jobsDone();
+  await server.jobsDone({ hurry: true });
+  await published(ana, stores, { date: "2026-03-12" });
+
+  const [first, repeat, other] = (await mailsTo(server, ana)).map(({ messageId }) => messageId);
+  expect(repeat).toBe(first);
+  expect(other).toMatch(/^<\w{32}@127\.0\.0\.1>$/);
+  expect(other).not.toBe(first);
 });
