@@ -22,6 +22,7 @@ export const exception = z.object({
   /** Null, like the store, when a refused change named no visit of its promoter's. */
   visitId: id.nullable(),
   storeName: z.string().nullable(),
+  storeAddress: z.string().nullable(),
   promoterId: id,
   promoterName: z.string(),
   date: day,

@@ -63,6 +63,7 @@ const visitPhoto = z.object({
   date: day,
   takenAt: instant,
   storeName: z.string(),
+  storeAddress: z.string(),
   promoterName: z.string(),
   label: z.string(),
   brand: z.string().nullable(),

@@ -34,7 +34,7 @@ export const route = routeHead.extend({
   /** How many stops are expected to meet a closed store, and to end after the shift. */
   closedStops: z.int(),
   pastShiftStops: z.int(),
-  visits: z.array(visit.extend({ storeName: z.string() })),
+  visits: z.array(visit.extend({ storeName: z.string(), storeAddress: z.string() })),
 });
 export type Route = z.infer<typeof route>;
 

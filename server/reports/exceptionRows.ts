@@ -4,9 +4,14 @@ import { sql, type InferResult } from "kysely";
 import type { Tx } from "../db/transaction";
 import { readRefusedChange } from "./refusedChange";
 
-type AboutVisit = Pick<Exception, "storeName" | "checkInDistM" | "skipReason">;
+type AboutVisit = Pick<Exception, "storeName" | "storeAddress" | "checkInDistM" | "skipReason">;
 
-const NO_VISIT: AboutVisit = { storeName: null, checkInDistM: null, skipReason: null };
+const NO_VISIT: AboutVisit = {
+  storeName: null,
+  storeAddress: null,
+  checkInDistM: null,
+  skipReason: null,
+};
 
 /** Exceptions as `e`, newest first. Subqueries, unlike joins, run only for the rows of a page. */
 export const exceptionRows = ({ db, companyId }: Tx) =>
@@ -17,9 +22,10 @@ export const exceptionRows = ({ db, companyId }: Tx) =>
       sql<string>`(select name from users where id = e.promoter_id)`.as("promoterName"),
       sql<string | null>`(select name from users where id = e.closed_by)`.as("closedByName"),
       sql<AboutVisit | null>`(
-        select json_build_object('storeName', (select name from stores where id = v.store_id),
+        select json_build_object('storeName', s.name, 'storeAddress', s.address,
           'checkInDistM', check_in_dist_m, 'skipReason', skip_reason)
-        from visits v where id = e.visit_id)`.as("visit"),
+        from visits v, lateral (select name, address from stores where id = v.store_id limit 1) s
+        where v.id = e.visit_id)`.as("visit"),
     ])
     .where("e.companyId", "=", companyId)
     .orderBy("e.raisedAt", "desc")

@@ -18,7 +18,7 @@ const visitsOn = (tx: Tx, routeIds: string[]) =>
     .selectFrom("visits")
     .innerJoin("stores", "stores.id", "visits.storeId")
     .selectAll("visits")
-    .select("stores.name as storeName")
+    .select(["stores.name as storeName", "stores.address as storeAddress"])
     .where((eb) => eb("routeId", "=", eb.fn.any(eb.val(routeIds))))
     .where("cancelled", "=", false)
     .orderBy("seq")

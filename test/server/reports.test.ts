@@ -90,7 +90,7 @@ describe("the Dashboard", async () => {
     expect(checkIns.map((point) => point.outsideRadius)).toEqual([true, false]);
     expect(exceptions).toMatchObject([
       { kind: "outside_radius", visitId: visits[2].id, checkInDistM: 400 },
-      { kind: "skipped", skipReason: "Store closed" },
+      { kind: "skipped", skipReason: "Store closed", storeAddress: "Avenida Paulista, 1578" },
     ]);
     expect((await board({ supervisorId: boss.id })).routes).toHaveLength(1);
     expect((await board({ supervisorId: agency.admin.id })).exceptions).toEqual([]);
@@ -262,6 +262,10 @@ describe("proof for a brand", async () => {
   });
 
   test("the gallery pages through received photos", async () => {
+    expect((await admin.call(listPhotos, { query: {} })).items[0]).toMatchObject({
+      storeName: "Empório Łódź",
+      storeAddress: "Avenida Paulista, 1578",
+    });
     expect((await gallery({ limit: 1 })).sort()).toEqual([ours.url, theirs.url, later.url].sort());
     expect(await gallery({ brand: "Café Aurora" })).toEqual([ours.url]);
   });

@@ -63,7 +63,12 @@ describe("planning a day", () => {
       plannedKm: 2.224,
       plannedMin: 69,
       visits: [
-        { seq: 1, plannedArrival: "08:04", storeName: stores[0].name },
+        {
+          seq: 1,
+          plannedArrival: "08:04",
+          storeName: stores[0].name,
+          storeAddress: stores[0].address,
+        },
         { seq: 2, plannedArrival: "08:39" },
       ],
     });

@@ -128,7 +128,11 @@ export function emptyRows(clock) {
         promoter,
         promoterName: promoter.name,
         stores,
-        visits: visits.map((each, i) => ({ ...each, storeName: stores[i].name })),
+        visits: visits.map((each, i) => ({
+          ...each,
+          storeName: stores[i].name,
+          storeAddress: stores[i].address,
+        })),
       };
     },
   };
