@@ -6,8 +6,8 @@ import { cursorText, readCursor } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
 import { inBatches } from "../jobs/batches";
+import { workAhead } from "../jobs/workAhead";
 import { answerIn, loadTerms, visitIn, type BrandTerm } from "./brands";
-import { workAhead } from "./workAhead";
 
 /** A filter with the terms of its brand, or of every brand when it names none. */
 export interface Selection extends VisitFilter {

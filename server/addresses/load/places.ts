@@ -1,4 +1,5 @@
 import type { Point } from "@shelftrail/domain/rules/geo";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import type { Place } from "../place";
 import { isTelling, toWord, wordsOfName } from "../words/normalise";
@@ -10,7 +11,7 @@ import {
   wholeNameTerm,
 } from "../words/terms";
 import type { AddressPoint } from "./addressPoint";
-import { distinctSpots, doorsOf, groupBy, splitIntoStretches, type Door } from "./stretches";
+import { distinctSpots, doorsOf, splitIntoStretches, type Door } from "./stretches";
 
 export interface NewPlace extends Place {
   wordCount: number;

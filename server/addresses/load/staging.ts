@@ -1,8 +1,8 @@
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import type pg from "pg";
 import { copyInto, copyLine } from "../copy";
 import { keyOf, wordsOfName } from "../words/normalise";
 import type { AddressPoint, AddressSource } from "./addressPoint";
-import { groupBy } from "./stretches";
 
 // A source lists its points in any order and may not fit in memory, so PostgreSQL sorts them by street.
 

@@ -1,4 +1,5 @@
 import { metresBetween } from "@shelftrail/domain/rules/geo";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import type { AddressPoint } from "./addressPoint";
 
 /** About 220 m. Points in touching squares are on one stretch. */
@@ -62,15 +63,4 @@ export function distinctSpots<P extends AddressPoint>(points: readonly P[]): P[]
     if (!recent.some((other) => metresBetween(point, other) < SAME_DOOR_M)) kept.push(point);
   }
   return kept;
-}
-
-export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }

@@ -1,6 +1,6 @@
 import { EXCEPTION_NAMES } from "@shelftrail/domain/visitWords";
 import sharp from "sharp";
-import { workAhead } from "../workAhead";
+import { workAhead } from "../../jobs/workAhead";
 import type { Book, BookPhoto } from "./contents";
 import { dayFormat, INK, PAGE, TEXT_WIDTH, write, type Paper } from "./paper";
 
