@@ -79,9 +79,22 @@ export const formatWindow = ([open, close]: TimeWindow) =>
  * When a store is open on a weekday (1 is Monday), with what runs over from the night before and
  * on into the next day. Null means always open: no hours, or none that planning can use.
  */
-export function windowsOn(hours: string | null, weekday: number): TimeWindow[] | null {
-  const week = parseHours(hours);
-  if (!week) return null;
+export function windowsOn(hours: string | null, weekday: number): readonly TimeWindow[] | null {
+  let days = windowsByText.get(hours);
+  if (!days) {
+    const week = parseHours(hours);
+    days = DAYS.map((_, index) => week && windowsAround(week, index + 1));
+    if (windowsByText.size >= REMEMBERED_TEXTS) windowsByText.clear();
+    windowsByText.set(hours, days);
+  }
+  return days[weekday - 1];
+}
+
+/** A week's plans ask about the same few texts a hundred thousand times. */
+const REMEMBERED_TEXTS = 2000;
+const windowsByText = new Map<string | null, (readonly TimeWindow[] | null)[]>();
+
+function windowsAround(week: WeekHours, weekday: number): TimeWindow[] | null {
   const threeDays = [-1, 0, 1].flatMap((offset) =>
     week[(weekday + 6 + offset) % 7].map(([open, close]): TimeWindow => [
       open + offset * DAY_MIN,
