@@ -43,7 +43,7 @@ function firstCycle(rhythm: Rhythm, notBefore: string) {
 
 /** Whether two repeating days ever fall on the same date. */
 export const everCoincide = (a: Rhythm, b: Rhythm) =>
-  firstCycle(a, b.startsOn).some((day) => fallsOn(b, day));
+  a.weekday === b.weekday && firstCycle(a, b.startsOn).some((day) => fallsOn(b, day));
 
 export function mostStopsOnOneDate(days: readonly (Rhythm & { stops: unknown[] })[], from: string) {
   const dates = new Set(days.flatMap((day) => firstCycle(day, from)));

@@ -71,7 +71,7 @@ const create = handle(createAbsence, async ({ tx, actor, body }) => {
 
   // A day that has a route is never generated, so the cover's own repeating days come first.
   const last = routes.at(-1);
-  if (coverId && last) await generate(planning, { from, to: last.date, promoterIds: [coverId] });
+  if (coverId && last) await generate(planning, [coverId], { from, to: last.date });
   const moved = await followAbsences({ ...planning, absence: { absent, cover, from, to } }, routes);
   const absence = selectAbsences(tx).where("absences.id", "=", created.id);
   return { ...(await absence.executeTakeFirstOrThrow()), ...moved };

@@ -16,7 +16,9 @@ import { liveRoutes } from "../routes/held";
 
 const byNameAndId = z.tuple([cursorText, id]);
 
-const inWeek = (from: string) => sql<boolean>`date between ${from} and ${addDays(from, 6)}`;
+export const lastDayOf = ({ from }: Week) => addDays(from, 6);
+
+const inWeek = (from: string) => sql<boolean>`date between ${from} and ${lastDayOf({ from })}`;
 
 export const weekBefore = (week: Week) => ({ ...week, from: addDays(week.from, -7) });
 
@@ -26,6 +28,9 @@ export function routesOfWeek(tx: Tx, { from, supervisorId }: Week) {
   const team = tx.db.selectFrom("users").select("id").where("supervisorId", "=", supervisorId);
   return routes.where("promoterId", "in", team);
 }
+
+export const draftsOfWeek = (tx: Tx, week: Week, today: string) =>
+  routesOfWeek(tx, week).where("status", "=", "draft").where("date", ">=", today);
 
 const unvisitedStores = (tx: Tx, from: string) =>
   tx.db.selectFrom("stores").where("active", "=", true).where(sql<boolean>`not exists (
@@ -43,7 +48,7 @@ const board = handle(getBoard, async ({ tx, query }) => {
   const absences = sql<BoardRow["absences"]>`(
     select coalesce(json_agg(absence), '[]') from (
       select starts_on as "from", ends_on as "to", (select name from users where id = cover_id) as "coverName"
-      from absences where promoter_id = users.id and ends_on >= ${from} and starts_on <= ${addDays(from, 6)}
+      from absences where promoter_id = users.id and ends_on >= ${from} and starts_on <= ${lastDayOf(query)}
     ) absence)`;
 
   // Someone who has left still gets a row for as long as the week holds routes of theirs.

@@ -1,82 +1,67 @@
 import { DAYS_GENERATED_AHEAD } from "@shelftrail/domain/api/schedules";
-import { addDays, daysOf, weekdayOf } from "@shelftrail/domain/rules/dates";
+import { addDays, daysOf } from "@shelftrail/domain/rules/dates";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { fallsOn, laterOf } from "@shelftrail/domain/rules/repeating";
 import { pointOf } from "@shelftrail/domain/rules/routePlan";
-import { loadCompany } from "../accounts/records";
+import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
-import { inEachCompany } from "../jobs/eachCompany";
-import type { Job } from "../jobs/job";
-import { followAbsences } from "../routes/cover";
-import { idsOf, lockRoutes, startPlanning, type Planning } from "../routes/held";
-import { slotKey, type Draft, type Slot } from "../routes/plan";
-import { createRoutes, saveRoutes } from "../routes/save";
-import { loadSetting, type Setting } from "../routes/setting";
+import { amongPromoters, idsOf, lockRoutes, type Planning } from "../routes/held";
+import { slotKey } from "../routes/plan";
+import { saveRoutes } from "../routes/save";
+import { fillFreeDays } from "./freeDays";
 
 const markGenerated = statement(`
-  insert into generated_days (date, schedule_id, route_id) select $1, * from unnest($2::uuid[], $3::uuid[])`);
+  insert into generated_days (date, schedule_id, route_id) select * from unnest($1::date[], $2::uuid[], $3::uuid[])`);
 
-const workedSchedules = (tx: Tx, promoterIds?: string[]) =>
-  tx.db
-    .selectFrom("schedules")
-    .innerJoin("users", "users.id", "promoterId")
-    .selectAll("schedules")
-    .where("role", "=", "promoter")
-    .where("status", "<>", "inactive")
-    .where((eb) =>
-      eb.and(promoterIds ? [eb("promoterId", "=", eb.fn.any(eb.val(promoterIds)))] : []),
-    )
-    .orderBy("everyWeeks")
-    .orderBy("schedules.id")
-    .execute();
+export const HOLIDAYS = sql<string>`(select unnest(holidays) from companies)`;
 
-/** One draft a promoter: repeating days that fall on the same date share it, the most frequent first. */
-function draftsOn(
-  date: string,
-  due: Awaited<ReturnType<typeof workedSchedules>>,
-  setting: Setting,
-) {
-  const drafts = new Map<string, Draft>();
-  for (const { promoterId, startLat, startLon, startTime, stops } of due) {
-    const start = pointOf(startLat, startLon);
-    const draft = drafts.get(promoterId) ?? { promoterId, date, start, startTime, stops: [] };
-    drafts.set(promoterId, { ...draft, stops: [...draft.stops, ...setting.stillUsable(stops)] });
-  }
-  return [...drafts.values()].filter(({ stops }) => stops.length > 0);
-}
+/** The last day whose drafts appear by themselves. */
+export const horizon = (today: string) => addDays(today, DAYS_GENERATED_AHEAD);
 
 interface Reach {
   from?: string;
   to?: string;
-  promoterIds?: string[];
 }
 
-/** Makes the drafts of repeating days, by default two weeks ahead. Returns how many. */
-export async function generate(planning: Planning, reach: Reach = {}): Promise<number> {
+/** Each repeating day with every `date` of its weekday that it has not given yet. `fallsOn` has the last word. */
+export const daysToGenerate = (
+  tx: Tx,
+  today: string,
+  { from = today, to = horizon(today) }: Reach,
+) =>
+  tx.db.selectFrom([
+    "schedules",
+    sql<{ date: string }>`unnest(${daysOf(laterOf(from, today), to)}::date[])`.as<"days">(
+      sql`days (date)`,
+    ),
+  ]).where(sql<boolean>`weekday = extract(isodow from date) and date not in ${HOLIDAYS}
+      and not exists (select from generated_days where schedule_id = schedules.id and date = days.date)`);
+
+/** Makes the drafts of some promoters' repeating days, by default two weeks ahead. Returns how many. */
+export async function generate(planning: Planning, promoterIds: string[], reach: Reach = {}) {
   const { tx, today } = planning;
-  const { from = today, to = addDays(today, DAYS_GENERATED_AHEAD), promoterIds } = reach;
-  const schedules = await workedSchedules(tx, promoterIds);
-  if (schedules.length === 0) return 0;
-  const [setting, { holidays }] = await Promise.all([loadSetting(tx, schedules), loadCompany(tx)]);
-  const created: (Slot & { id: string })[] = [];
+  const candidates = await daysToGenerate(tx, today, reach)
+    .selectAll()
+    .where(amongPromoters(promoterIds))
+    .where(
+      sql<boolean>`(select role = 'promoter' and status <> 'inactive' from users where id = promoter_id)`,
+    )
+    .orderBy(sql`date, every_weeks, id`)
+    .execute();
+  const due = candidates.filter((day) => fallsOn(day, day.date));
+  if (due.length === 0) return 0;
 
-  for (const date of daysOf(laterOf(from, today), to)) {
-    const weekday = weekdayOf(date);
-    const falling = schedules.filter((s) => s.weekday === weekday && fallsOn(s, date));
-    if (falling.length === 0 || holidays.includes(date)) continue;
-    const earlier = tx.db.selectFrom("generatedDays").select("scheduleId as id");
-    const done = new Set(idsOf(await earlier.where("date", "=", date).execute()));
-    const due = falling.filter(({ id }) => !done.has(id));
-    if (due.length === 0) continue;
-
-    const routes = await createRoutes(planning, draftsOn(date, due, setting), setting);
-    const routeOf = new Map(routes.map((route) => [slotKey(route), route.id]));
-    const routeIds = due.map(({ promoterId }) => routeOf.get(slotKey({ promoterId, date })));
-    await tx.run(markGenerated, [date, idsOf(due), routeIds]);
-    for (const { id, promoterId } of routes) created.push({ id, promoterId, date });
-  }
-
-  await followAbsences(planning, created);
-  return created.length;
+  // Repeating days that fall on the same date share one draft, the most frequent first.
+  const drafts = [...groupBy(due, slotKey).values()].map((days) => ({
+    ...days[0],
+    start: pointOf(days[0].startLat, days[0].startLon),
+    stops: days.flatMap(({ stops }) => stops),
+  }));
+  const routes = await fillFreeDays(planning, drafts);
+  const routeOf = new Map(routes.map((route) => [slotKey(route), route.id]));
+  const routeIds = due.map((day) => routeOf.get(slotKey(day)));
+  await tx.run(markGenerated, [due.map(({ date }) => date), idsOf(due), routeIds]);
+  return routes.length;
 }
 
 /** The generated drafts, from today on, that nobody has changed or published. */
@@ -84,46 +69,25 @@ export const untouchedDrafts = (tx: Tx, today: string) =>
   tx.db
     .selectFrom("generatedDays")
     .innerJoin("routes", "routes.id", "routeId")
-    .select(["routes.id", "routes.date", "scheduleId"])
     .where("generatedDays.date", ">=", today)
     .where("version", "=", 1);
 
+export const untouchedDraftsOf = ({ tx, today }: Planning, scheduleIds: string[]) =>
+  untouchedDrafts(tx, today)
+    .select(["routes.id", "routes.date", "scheduleId"])
+    .where((eb) => eb("scheduleId", "=", eb.fn.any(eb.val(scheduleIds))))
+    .execute();
+
 /** Takes generated drafts back as if they had never been made. */
 export async function retract(planning: Planning, drafts: readonly { id: string }[]) {
+  const { db } = planning.tx;
   const routes = await lockRoutes(planning, idsOf(drafts));
   const edits = routes.map((before) => ({ before }));
   await saveRoutes(planning, edits);
-  await planning.tx.db
+  const theirs = amongPromoters(routes.map(({ promoterId }) => promoterId));
+  await db
     .deleteFrom("generatedDays")
-    .where("date", ">=", planning.today)
+    .where("scheduleId", "in", db.selectFrom("schedules").select("id").where(theirs))
     .where((eb) => eb("routeId", "=", eb.fn.any(eb.val(idsOf(routes)))))
     .execute();
 }
-
-async function keepAhead(tx: Tx, today: string) {
-  const onNewHolidays = untouchedDrafts(tx, today).where("generatedDays.date", "in", (eb) =>
-    eb
-      .selectFrom("companies")
-      .select((company) => company.fn<string>("unnest", ["holidays"]).as("day")),
-  );
-  const behind = tx.db.selectFrom("schedules").select("id").where("generatedOn", "<", today);
-  const work = await Promise.all([onNewHolidays.limit(1).execute(), behind.limit(1).execute()]);
-  if (work.flat().length === 0) return;
-
-  const planning = await startPlanning(tx, today);
-  await retract(planning, await onNewHolidays.execute());
-  await generate(planning);
-  await tx.db
-    .updateTable("schedules")
-    .set({ generatedOn: today })
-    .where("generatedOn", "<", today)
-    .execute();
-  // Two days' grace, since a change of time zone can turn the company's date back.
-  await tx.db.deleteFrom("generatedDays").where("date", "<", addDays(today, -2)).execute();
-}
-
-export const generateAhead: Job<object> = {
-  name: "generate_repeating_days",
-  every: "* * * * *",
-  run: (_, services) => inEachCompany(services, keepAhead),
-};

@@ -1,7 +1,7 @@
 import type { Subject } from "../subject";
 import { absenceHandlers } from "./absences";
 import { boardHandlers } from "./board";
-import { generateAhead } from "./generate";
+import { generateAhead } from "./generateAhead";
 import { proposalHandlers } from "./proposals/handlers";
 import { workOutProposal } from "./proposals/job";
 import { scheduleHandlers } from "./schedules";

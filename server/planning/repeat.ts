@@ -1,14 +1,17 @@
-import { REPEAT_WEEKS, type EveryWeeks } from "@shelftrail/domain/api/schedules";
-import { addDays, daysBetween, weekdayOf } from "@shelftrail/domain/rules/dates";
-import { everCoincide } from "@shelftrail/domain/rules/repeating";
-import { statement } from "../db/transaction";
-import { idsOf, type Planning } from "../routes/held";
-import { asNewStop, type HeldRoute } from "../routes/plan";
-import { generate, retract, untouchedDrafts } from "./generate";
+import type { EveryWeeks } from "@shelftrail/domain/api/schedules";
+import { addDays, weekdayOf } from "@shelftrail/domain/rules/dates";
+import { everCoincide, fallsOn, laterOf } from "@shelftrail/domain/rules/repeating";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { statement, type Tx } from "../db/transaction";
+import type { CompanyDay } from "../jobs/eachCompany";
+import { amongPromoters, idsOf, readRoutes, type Planning, type RouteQuery } from "../routes/held";
+import { asNewStop, sameStops, type HeldRoute } from "../routes/plan";
+import { generate, horizon, retract, untouchedDraftsOf } from "./generate";
+import { routesInTurns } from "./turns";
 
 const insertSchedules = statement(`
-  insert into schedules (promoter_id, weekday, every_weeks, starts_on, start_lat, start_lon, start_time, stops)
-  select * from json_to_recordset($1) as day ("promoterId" uuid, weekday int, "everyWeeks" int, "startsOn" date,
+  insert into schedules (generated_on, promoter_id, weekday, every_weeks, starts_on, start_lat, start_lon, start_time, stops)
+  select $2, * from json_to_recordset($1) as day ("promoterId" uuid, weekday int, "everyWeeks" int, "startsOn" date,
     "startLat" float8, "startLon" float8, "startTime" text, stops jsonb)`);
 
 const deleteSchedules = statement("delete from schedules where id = any ($1::uuid[])");
@@ -18,58 +21,89 @@ const scheduleOf = (route: HeldRoute, everyWeeks: EveryWeeks) => ({
   weekday: weekdayOf(route.date),
   everyWeeks,
   startsOn: route.date,
-  endsOn: null,
-  startLat: route.start?.lat,
-  startLon: route.start?.lon,
+  endsOn: null as string | null,
+  startLat: route.start?.lat ?? null,
+  startLon: route.start?.lon ?? null,
   startTime: route.startTime,
   stops: route.stops.map(asNewStop),
 });
 
-/**
- * Makes a repeating day of each of these routes, which come by date. It replaces the promoter's
- * repeating days that would fall on the same dates, and their drafts that nobody has touched.
- */
-export async function repeat(planning: Planning, routes: HeldRoute[], cycle?: EveryWeeks) {
+type RepeatingDay = ReturnType<typeof scheduleOf>;
+
+const SETTINGS = ["everyWeeks", "endsOn", "startLat", "startLon", "startTime"] as const;
+
+const alreadyGives = (old: RepeatingDay, day: RepeatingDay) =>
+  fallsOn(old, day.startsOn) &&
+  SETTINGS.every((setting) => old[setting] === day[setting]) &&
+  sameStops(old.stops, day.stops);
+
+const clash = (a: RepeatingDay, b: RepeatingDay) =>
+  a.promoterId === b.promoterId && everCoincide(a, b);
+
+/** Ends repeating days, each on the date given, with their later drafts that nobody has touched. */
+async function replace(
+  planning: Planning,
+  replaced: { id: string; on: string }[],
+  models: HeldRoute[],
+) {
+  if (replaced.length === 0) return;
+  // Until its heir starts, a replaced day still gives its drafts.
+  const to = addDays(replaced.map(({ on }) => on).reduce(laterOf), -1);
+  const promoterIds = models.map(({ promoterId }) => promoterId);
+  await generate(planning, promoterIds, { to });
+  const modelIds = new Set(idsOf(models));
+  const outdated = (await untouchedDraftsOf(planning, idsOf(replaced))).filter(
+    ({ id, date, scheduleId }) =>
+      !modelIds.has(id) && replaced.some((old) => old.id === scheduleId && date > old.on),
+  );
+  await retract(planning, outdated);
+  await planning.tx.run(deleteSchedules, [idsOf(replaced)]);
+}
+
+/** The routes come by date, and of two that would fall on the same dates the later one stands. */
+async function repeatSome(planning: Planning, routes: HeldRoute[], everyWeeks: EveryWeeks) {
   const { tx, today } = planning;
-  const span = routes.length && daysBetween(routes[0].date, routes[routes.length - 1].date);
-  const everyWeeks = cycle ?? REPEAT_WEEKS.find((weeks) => span < 7 * weeks) ?? 4;
-
-  const wanted = new Map<string, ReturnType<typeof scheduleOf>[]>();
-  for (const route of routes.filter(({ stops }) => stops.length > 0)) {
-    const day = scheduleOf(route, everyWeeks);
-    const others = wanted.get(day.promoterId)?.filter((other) => !everCoincide(other, day));
-    wanted.set(day.promoterId, [...(others ?? []), day]);
-  }
-  const promoterIds = [...wanted.keys()];
-  const schedules = [...wanted.values()].flat();
-
+  const models = routes.filter(({ stops }) => stops.length > 0);
+  const wanted = models
+    .map((route) => scheduleOf(route, everyWeeks))
+    .filter((day, index, all) => !all.slice(index + 1).some((later) => clash(day, later)));
+  const promoterIds = wanted.map(({ promoterId }) => promoterId);
   const present = await tx.db
     .selectFrom("schedules")
-    .select(["id", "promoterId", "weekday", "everyWeeks", "startsOn", "endsOn"])
-    .where((eb) => eb("promoterId", "=", eb.fn.any(eb.val(promoterIds))))
+    .selectAll()
+    .where(amongPromoters(promoterIds))
     .execute();
-  const replacedFrom = new Map(
-    present.flatMap((old) => {
-      const heir = wanted.get(old.promoterId)?.find((day) => everCoincide(old, day));
-      return heir ? [[old.id, heir.startsOn] as const] : [];
-    }),
-  );
 
-  if (replacedFrom.size > 0) {
-    // Until its heir starts, a replaced day still gives its drafts.
-    const lastStart = [...replacedFrom.values()].sort()[replacedFrom.size - 1];
-    await generate(planning, { promoterIds, to: addDays(lastStart, -1) });
-    const models = new Set(idsOf(routes));
-    const outdated = (await untouchedDrafts(tx, today).execute()).filter(
-      ({ id, date, scheduleId }) => {
-        const from = replacedFrom.get(scheduleId);
-        return from !== undefined && date > from && !models.has(id);
-      },
-    );
-    await retract(planning, outdated);
-    await tx.run(deleteSchedules, [[...replacedFrom.keys()]]);
-  }
+  const changed = wanted.filter((day) => {
+    const rivals = present.filter((old) => clash(old, day));
+    return rivals.length !== 1 || !alreadyGives(rivals[0], day);
+  });
+  const replaced = present.flatMap((old) => {
+    const heir = changed.find((day) => clash(old, day));
+    return heir ? { id: old.id, on: heir.startsOn } : [];
+  });
+  await replace(planning, replaced, models);
+  await tx.run(insertSchedules, [JSON.stringify(changed), today]);
+  return { schedules: wanted.length, created: await generate(planning, promoterIds) };
+}
 
-  await tx.run(insertSchedules, [JSON.stringify(schedules)]);
-  return { schedules: schedules.length, created: await generate(planning, { promoterIds }) };
+/**
+ * Makes a repeating day of each of these routes, the last of which is on `lastDate`. It replaces
+ * the promoter's repeating days that would fall on the same dates, unless that changes nothing.
+ */
+export async function repeat(
+  company: CompanyDay,
+  routes: (tx: Tx) => RouteQuery,
+  { everyWeeks, lastDate }: { everyWeeks: EveryWeeks; lastDate: string },
+) {
+  const turns = await routesInTurns(company, {
+    until: laterOf(lastDate, horizon(company.today)),
+    routes,
+    turn: async (planning, ids) =>
+      repeatSome(planning, await readRoutes(planning.tx, ids), everyWeeks),
+  });
+  return {
+    schedules: sumOf(turns, ({ schedules }) => schedules),
+    created: sumOf(turns, ({ created }) => created),
+  };
 }

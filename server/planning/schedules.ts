@@ -2,30 +2,32 @@ import { id } from "@shelftrail/domain/api/fields";
 import { notFound } from "@shelftrail/domain/api/problems";
 import {
   createSchedule,
-  DAYS_GENERATED_AHEAD,
   deleteSchedule,
   endsBeforeStart,
   generateDrafts,
   getSchedule,
   listSchedules,
+  REPEAT_WEEKS,
   repeatRoutes,
   updateSchedule,
   type Schedule,
 } from "@shelftrail/domain/api/schedules";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { daysBetween } from "@shelftrail/domain/rules/dates";
 import { checkRange, laterOf } from "@shelftrail/domain/rules/repeating";
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
 import { z } from "zod";
 import { onViolation } from "../db/errors";
 import { cursorText, readCursor, toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
-import { handle } from "../http/handler";
+import { handle, handleInSteps } from "../http/handler";
 import { FROM_HOME_AT_SHIFT_START } from "../routes/handOver";
-import { readRoutes, startPlanning, type Planning } from "../routes/held";
+import { liveRoutes, startPlanning, type Planning } from "../routes/held";
 import { checkRepeatingRoom } from "../routes/repeatingRoom";
 import { checkPromoter } from "../routes/setting";
-import { generate, retract, untouchedDrafts } from "./generate";
+import { daysToGenerate, generate, horizon, retract, untouchedDraftsOf } from "./generate";
 import { repeat } from "./repeat";
+import { inTurns, sharesOf } from "./turns";
 
 const namedStops = sql<Schedule["stops"]>`(
   select json_agg(stop) from (
@@ -55,10 +57,9 @@ const backwards = onViolation("schedules_end", endsBeforeStart);
 
 /** Takes back a repeating day's untouched drafts. Returns the day through which to generate again. */
 async function retractDraftsOf(planning: Planning, scheduleId: string) {
-  const { tx, today } = planning;
-  const drafts = await untouchedDrafts(tx, today).where("scheduleId", "=", scheduleId).execute();
+  const drafts = await untouchedDraftsOf(planning, [scheduleId]);
   await retract(planning, drafts);
-  return drafts.map(({ date }) => date).reduce(laterOf, addDays(today, DAYS_GENERATED_AHEAD));
+  return drafts.map(({ date }) => date).reduce(laterOf, horizon(planning.today));
 }
 
 const list = handle(listSchedules, async ({ tx, query }) => {
@@ -104,7 +105,7 @@ const update = handle(updateSchedule, async ({ tx, actor, params, body }) => {
     .execute()
     .catch(backwards);
   await checkRepeatingRoom(planning, promoter);
-  await generate(planning, { to, promoterIds: [before.promoterId, promoterId] });
+  await generate(planning, [before.promoterId, promoterId], { to });
   return loadSchedule(tx, before.id);
 });
 
@@ -114,19 +115,31 @@ const remove = handle(deleteSchedule, async ({ tx, actor, params, query }) => {
   const to = query.removeDrafts && (await retractDraftsOf(planning, params.id));
   await tx.db.deleteFrom("schedules").where("id", "=", params.id).execute();
   // Another repeating day may have shared those drafts.
-  if (to) await generate(planning, { to, promoterIds: [promoterId] });
+  if (to) await generate(planning, [promoterId], { to });
 });
 
-const fromRoutes = handle(repeatRoutes, async ({ tx, actor, body }) => {
-  const planning = await startPlanning(tx, actor.today);
-  const routes = await readRoutes(tx, body.routeIds);
+const fromRoutes = handleInSteps(repeatRoutes, async ({ transact, actor: { today }, body }) => {
+  const chosen = (tx: Tx) => liveRoutes(tx).where(sql<boolean>`id = any (${body.routeIds})`);
+  const routes = await transact((tx) => chosen(tx).select("date").orderBy("date").execute());
   if (routes.length < new Set(body.routeIds).size) throw notFound();
-  return repeat(planning, routes, body.everyWeeks);
+  const lastDate = routes[routes.length - 1].date;
+  const span = daysBetween(routes[0].date, lastDate);
+  const everyWeeks = body.everyWeeks ?? REPEAT_WEEKS.find((weeks) => span < 7 * weeks) ?? 4;
+  return repeat({ transact, today }, chosen, { everyWeeks, lastDate });
 });
 
-const generateRange = handle(generateDrafts, async ({ tx, actor, body }) => {
+const generateRange = handleInSteps(generateDrafts, async ({ transact, actor, body }) => {
   checkRange(body);
-  return { created: await generate(await startPlanning(tx, actor.today), body) };
+  const { today } = actor;
+  const turns = await inTurns(
+    { transact, today },
+    {
+      until: body.to,
+      shares: (tx) => sharesOf(daysToGenerate(tx, today, body)),
+      turn: (planning, promoterIds) => generate(planning, promoterIds, body),
+    },
+  );
+  return { created: sumOf(turns, (count) => count) };
 });
 
 export const scheduleHandlers = [list, one, create, update, remove, fromRoutes, generateRange];

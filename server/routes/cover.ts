@@ -1,6 +1,6 @@
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { holdsDay } from "@shelftrail/domain/rules/repeating";
 import type { Tx } from "../db/transaction";
-import { mapGently } from "../jobs/batches";
 import type { Planning } from "./held";
 import { moveStops } from "./move";
 import type { Slot } from "./plan";
@@ -19,8 +19,9 @@ export async function loadAbsences({ tx, today }: Planning) {
     .select(["cover.role as coverRole", "cover.status as coverStatus"])
     .where("endsOn", ">=", today)
     .execute();
+  const byPromoter = groupBy(absences, ({ promoterId }) => promoterId);
   return ({ promoterId, date }: Slot) =>
-    absences.find((absence) => absence.promoterId === promoterId && holdsDay(absence, date));
+    byPromoter.get(promoterId)?.find((absence) => holdsDay(absence, date));
 }
 
 /** Finds who works a promoter's day: they themselves, their cover, or nobody. */
@@ -43,9 +44,9 @@ export async function loadCover(planning: Planning) {
 /** Moves those of these routes that fall in an absence to whoever covers it. */
 export async function followAbsences(planning: Planning, routes: (Slot & { id: string })[]) {
   const whoWorks = await loadCover(planning);
-  const moves = await mapGently(routes, (route) => {
+  const moves = routes.flatMap((route) => {
     const to = whoWorks(route);
     return to === route ? [] : { routeId: route.id, to };
   });
-  return moveStops(planning, moves.flat(), { withdrawRest: true });
+  return moveStops(planning, moves, { withdrawRest: true });
 }

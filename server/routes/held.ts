@@ -1,5 +1,6 @@
 import { notFound } from "@shelftrail/domain/api/problems";
 import { routeChanged } from "@shelftrail/domain/api/routeProblems";
+import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
 import type { Absence } from "../notices/routeWords";
 import { slotKey, type HeldRoute, type Slot } from "./plan";
@@ -70,6 +71,17 @@ export async function routeIdsIn(tx: Tx, slots: readonly Slot[]) {
   ]);
   return new Map(found.map((route) => [slotKey(route), route.id]));
 }
+
+/** Those of these that fall on a day without a route. */
+export async function onFreeDays<Day extends Slot>(tx: Tx, days: readonly Day[]) {
+  const taken = await routeIdsIn(tx, days);
+  return days.filter((day) => !taken.has(slotKey(day)));
+}
+
+export const amongPromoters = (ids: readonly string[]) =>
+  sql<boolean>`promoter_id = any (${[...new Set(ids)]}::uuid[])`;
+
+export type RouteQuery = ReturnType<typeof liveRoutes>;
 
 export const liveRoutes = (tx: Tx) =>
   tx.db.selectFrom("routes").where("routes.deleted", "=", false);

@@ -81,6 +81,8 @@ export async function moveStops(
   moves: readonly Move[],
   { withdrawRest = false } = {},
 ): Promise<MovedStops> {
+  const result: MovedStops = { moved: 0, unplaced: [] };
+  if (moves.length === 0 && !planning.absence) return result;
   const slots = moves.flatMap(({ to }) => to ?? []);
   const takerIds = await routeIdsIn(planning.tx, slots);
   const routes = await lockRoutes(planning, [...moves.map((m) => m.routeId), ...takerIds.values()]);
@@ -89,7 +91,6 @@ export async function moveStops(
 
   const givers: Edit[] = [];
   const takers = new Map<string, Edit & { after: RoutePlan }>();
-  const result: MovedStops = { moved: 0, unplaced: [] };
 
   /** Returns the stops that stay on the route, or null when the route as a whole has moved. */
   function hand(route: HeldRoute, to: Slot) {

@@ -66,3 +66,6 @@ export const newPlan = (draft: Draft): RoutePlan => ({
 
 export const sameStop = (a: StopPlan, b: StopPlan) =>
   a.storeId === b.storeId && a.plannedMin === b.plannedMin && sameIds(a.templateIds, b.templateIds);
+
+export const sameStops = (a: readonly StopPlan[], b: readonly StopPlan[]) =>
+  a.length === b.length && a.every((stop, index) => sameStop(stop, b[index]));

@@ -2,8 +2,8 @@ import { dayTaken } from "@shelftrail/domain/api/routeProblems";
 import { onViolation } from "../db/errors";
 import { announceRouteChanges, type RouteChange } from "../notices/routeNotices";
 import { checkEdit } from "./checks";
-import { routeIdsIn, type Planning } from "./held";
-import { newPlan, sameStop, slotKey, type Draft, type Edit, type RoutePlan } from "./plan";
+import { onFreeDays, type Planning } from "./held";
+import { newPlan, sameStops, slotKey, type Draft, type Edit, type RoutePlan } from "./plan";
 import { writeEdits } from "./rows";
 import { loadSetting, type Setting } from "./setting";
 
@@ -19,8 +19,7 @@ const sameToPromoter = (a: RoutePlan, b: RoutePlan, { startTimeOf }: Setting) =>
   startTimeOf(a) === startTimeOf(b) &&
   a.start?.lat === b.start?.lat &&
   a.start?.lon === b.start?.lon &&
-  a.stops.length === b.stops.length &&
-  a.stops.every((stop, index) => sameStop(stop, b.stops[index]));
+  sameStops(a.stops, b.stops);
 
 function newsOf({ before, after }: Edit, setting: Setting): RouteChange[] {
   if (!after?.published) return before?.published ? [told("withdrawn", before)] : [];
@@ -58,8 +57,7 @@ export async function saveRoutes(planning: Planning, wanted: Edit[], known?: Set
 
 /** Creates a route on each of these days that has none, and returns those that it created. */
 export async function createRoutes(planning: Planning, drafts: readonly Draft[], known?: Setting) {
-  const taken = await routeIdsIn(planning.tx, drafts);
-  const plans = drafts.filter((draft) => !taken.has(slotKey(draft))).map(newPlan);
+  const plans = (await onFreeDays(planning.tx, drafts)).map(newPlan);
   const edits = plans.map((after) => ({ after }));
   await saveRoutes(planning, edits, known);
   return plans;

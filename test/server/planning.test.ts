@@ -19,7 +19,7 @@ import {
 } from "@shelftrail/domain/api/week";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
-import { generateAhead } from "../../server/planning/generate";
+import { generateAhead } from "../../server/planning/generateAhead";
 import { startPlanning } from "../../server/routes/held";
 import { createRoutes } from "../../server/routes/save";
 import { mailsTo } from "../support/mail";
@@ -45,6 +45,8 @@ const post = (endpoint, body) => supervisor.call(endpoint, { body });
 const get = (endpoint, query = {}) => supervisor.call(endpoint, { query });
 const daysOf = async (promoter) => (await routesOf(promoter)).map(({ date }) => date.slice(5));
 const setHolidays = (...holidays) => agency.admin.send("PATCH", "/company", { holidays });
+const whilePlanning = (work) =>
+  agency.inCompany(async (tx) => work(await startPlanning(tx, agency.today())));
 const mondays = (promoter, fields = {}) =>
   post(createSchedule, {
     promoterId: promoter.id,
@@ -152,16 +154,71 @@ describe("the week board", () => {
   });
 });
 
+describe("a team too large for one turn", () => {
+  /** By id, each with one stop of their own on every day from Monday. */
+  let team;
+  beforeEach(async () => {
+    team = [];
+    for (let i = 0; i < 25; i++)
+      team.push({ ...(await agency.user("promoter")), store: await agency.store() });
+    team.sort((a, b) => (a.id < b.id ? -1 : 1));
+    const drafts = team.flatMap(({ id, store }) =>
+      Array.from({ length: 7 }, (_, day) => ({
+        promoterId: id,
+        date: addDays(MONDAY, day),
+        stops: stopsAt([store]),
+      })),
+    );
+    await whilePlanning((planning) => createRoutes(planning, drafts));
+  });
+
+  test("another change gets in between the turns", async () => {
+    const waiting = () =>
+      server.sql(
+        "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'",
+      );
+    let repeating, seen;
+    await whilePlanning(async () => {
+      repeating = post(repeatWeek, NEXT_WEEK);
+      await expect.poll(waiting, { timeout: 20_000 }).toHaveLength(1);
+      seen = whilePlanning(({ tx }) => tx.db.selectFrom("schedules").select("id").execute());
+      await expect.poll(waiting, { timeout: 20_000 }).toHaveLength(2);
+    });
+    expect(await seen).toHaveLength(22 * 7);
+    expect(await repeating).toEqual({ schedules: 25 * 7, created: 25 * 3 });
+  });
+
+  test.each([
+    ["repeating", repeatWeek, NEXT_WEEK],
+    ["copying", copyLastWeek, { from: "2026-03-23" }],
+  ])(
+    "%s gives a cover their own stop as well as the absent promoter's",
+    async (_, action, week) => {
+      const [absent, cover] = [team[0], team.at(-1)];
+      const day = { from: "2026-03-23", to: "2026-03-23" };
+      await post(createAbsence, { promoterId: absent.id, coverId: cover.id, ...day });
+      await post(action, week);
+      const covered = (await routesOf(cover)).find(({ date }) => date === day.from);
+      expect(storeIdsOn(covered)).toEqual([cover.store.id, absent.store.id]);
+    },
+  );
+
+  test("publishing adds up its turns, and tells each promoter once", async () => {
+    expect(await post(publishWeek, NEXT_WEEK)).toMatchObject({ published: 175, promoters: 25 });
+    for (const promoter of team) expect(await mailsTo(server, promoter)).toHaveLength(1);
+  });
+});
+
 test("a refusal late in a large change undoes all of it", async () => {
   const days = Array.from({ length: 350 }, (_, i) => addDays(MONDAY, i === 150 ? 0 : i));
   const create = (dates) =>
-    agency.inCompany(async (tx) => {
+    whilePlanning((planning) => {
       const drafts = dates.map((date) => ({
         promoterId: ana.id,
         date,
         stops: stopsAt([stores[0]]),
       }));
-      return createRoutes(await startPlanning(tx, agency.today()), drafts);
+      return createRoutes(planning, drafts);
     });
   const stored = () => server.sql("select from visits where promoter_id = $1", [ana.id]);
   await expect(create(days)).rejects.toMatchObject({ code: "day_taken" });
@@ -265,6 +322,22 @@ describe("repeating days", () => {
     expect(await routesOf(ana)).toMatchObject(
       Array(3).fill({ startTime: "07:30", visits: [{ storeId: stores[2].id }] }),
     );
+  });
+
+  test("repeating a week again replaces only the days that changed", async () => {
+    const changed = await draft(ana, stores, { date: MONDAY });
+    await draft(ana, stores, { date: TUESDAY });
+    expect(await post(repeatWeek, NEXT_WEEK)).toEqual({ schedules: 2, created: 2 });
+    const [, , , tuesdayAfter] = await routesOf(ana);
+    const body = { version: 1, stops: stopsAt(stores.toReversed()) };
+    await supervisor.call(updateRoute, { params: changed, body });
+
+    expect(await post(repeatWeek, NEXT_WEEK)).toEqual({ schedules: 2, created: 1 });
+    const [, , monday, tuesday] = await routesOf(ana);
+    expect(storeIdsOn(monday)).toEqual(idsOf(stores.toReversed()));
+    expect(tuesday).toEqual(tuesdayAfter);
+    await post(repeatWeek, { ...NEXT_WEEK, everyWeeks: 2 });
+    expect(await daysOf(ana)).toEqual(["03-16", "03-17"]);
   });
 
   test("routes of two weeks repeat every two weeks", async () => {
