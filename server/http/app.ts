@@ -1,11 +1,11 @@
 import cookie from "@fastify/cookie";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import manifest from "../package.json" with { type: "json" };
 import type { Services } from "../services";
 import { replyWithProblem } from "./errors";
@@ -46,7 +46,7 @@ export async function buildApp(
     (request, body, done) => (body === "" ? done(null) : parseJson(request, body, done)),
   );
 
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
@@ -58,6 +58,9 @@ export async function buildApp(
       includeSubDomains: false,
     },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await extend?.(app);
   await app.register(cookie);
   await app.register(multipart, {
