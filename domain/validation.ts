@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 import type { Language, Translated } from "./language";
 import { Problem } from "./problem";
 
@@ -70,4 +70,12 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unkn
   const result = schema.safeParse(value, { reportInput: true });
   if (!result.success) throw invalidInput(result.error.issues);
   return result.data;
+}
+
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** The schema as generated code, made on first use. For the server: a page may not generate code. */
+export function compiled<Schema extends z.ZodType>(schema: Schema): Schema {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as Schema;
 }

@@ -11,7 +11,7 @@ import type { AnsweredVisit } from "../api/visits";
 import type { Language } from "../language";
 import { LIMITS } from "../limits";
 import { defineProblem, Problem } from "../problem";
-import { invalidInput } from "../validation";
+import { compiled, invalidInput } from "../validation";
 import { dayIn, MINUTE_MS } from "./dates";
 import { isFinished } from "./routeState";
 import type { TemplateSteps } from "./steps";
@@ -82,8 +82,9 @@ function textAt(raw: unknown, key: string): string | null {
 
 export function readBatch(changes: readonly unknown[]): SentChange[] {
   if (changes.length > LIMITS.changesPerSync) throw tooManyChanges();
+  const schema = compiled(changeSchema);
   return changes.map((raw) => {
-    const parsed = changeSchema.safeParse(raw, { reportInput: true });
+    const parsed = schema.safeParse(raw, { reportInput: true });
     return {
       raw,
       clientId: textAt(raw, "clientId"),
@@ -203,10 +204,10 @@ function onReceipt(
     workDay < visit.date ||
     (change.type === "checkout" && at < Date.parse(visit.checkInAt ?? change.at));
 
-  const received = { ...visit };
-  if (change.type === "checkin") received.checkInReceivedAt = now.toISOString();
+  let received = visit;
+  if (change.type === "checkin") received = { ...visit, checkInReceivedAt: now.toISOString() };
   if (isFinished(visit)) {
-    received.endReceivedAt = now.toISOString();
+    received = { ...visit, endReceivedAt: now.toISOString() };
     // It was ended on its own day after all; only the news was late.
     if (workDay <= visit.date) received.flags = visit.flags.filter((flag) => flag !== "left_open");
   }

@@ -1,12 +1,12 @@
 import type { Readable } from "node:stream";
 import type { Endpoint, Parsed, ResponseOf } from "@shelftrail/domain/api/endpoint";
 import { pickLanguage, type Language } from "@shelftrail/domain/language";
-import { parseInput } from "@shelftrail/domain/validation";
+import { compiled, parseInput } from "@shelftrail/domain/validation";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { Tx } from "../db/transaction";
 import type { Services } from "../services";
 import { authorise, readClaims, type Actor } from "./actor";
-import type { Tokens } from "./tokens";
+import type { Claims, Tokens } from "./tokens";
 
 export interface Exchange {
   services: Services;
@@ -41,40 +41,70 @@ export interface Handler {
   respond(exchange: Exchange): Promise<unknown>;
 }
 
-function readCall<E extends Endpoint>({ params, query, body }: E, exchange: Exchange, now: Date) {
-  const { request } = exchange;
+function readCall<E extends Endpoint>(
+  { params, query, body }: E,
+  { services, tokens, request, reply }: Exchange,
+  now: Date,
+) {
   return {
-    ...exchange,
-    params: params && parseInput(params, request.params),
-    query: query && parseInput(query, request.query),
-    body: body && parseInput(body, request.body ?? {}),
+    services,
+    tokens,
+    request,
+    reply,
+    params: params && parseInput(compiled(params), request.params),
+    query: query && parseInput(compiled(query), request.query),
+    body: body && parseInput(compiled(body), request.body ?? {}),
     language: pickLanguage(request.headers["accept-language"]),
     now,
   } as Call<E>;
 }
 
-function asCaller<E extends Signed, Value>(
+type SignedCall<E extends Endpoint> = Call<E> & { actor: Actor; tx: Tx };
+type Load<E extends Endpoint, Loaded> = (call: Call<E>, tx: Tx, claims: Claims) => Promise<Loaded>;
+
+const loadNothing = async () => {};
+
+function asCaller<E extends Signed, Loaded, Value>(
   endpoint: E,
   exchange: Exchange,
-  work: (call: Call<E> & { actor: Actor }, tx: Tx) => Promise<Value>,
+  load: Load<E, Loaded>,
+  work: (call: SignedCall<E>, loaded: Loaded) => Promise<Value>,
 ) {
   const { services, request, tokens } = exchange;
   const claims = readClaims(request, endpoint, tokens);
   const now = services.clock.now();
   return services.database.inCompany(claims.companyId, async (tx) => {
-    const actor = await authorise(tx, claims, endpoint, now);
-    return work({ ...readCall(endpoint, exchange, now), actor }, tx);
+    const prepare = async () => {
+      const call = readCall(endpoint, exchange, now);
+      return { call, loaded: await load(call, tx, claims) };
+    };
+    const [caller, prepared] = await Promise.allSettled([
+      authorise(tx, claims, endpoint, now),
+      prepare(),
+    ]);
+    // In this order, so that a stranger learns nothing from a 400.
+    if (caller.status === "rejected") throw caller.reason;
+    if (prepared.status === "rejected") throw prepared.reason;
+    const { call, loaded } = prepared.value;
+    return work(Object.assign(call, { actor: caller.value, tx }), loaded);
   });
 }
+
+/**
+ * For a hot path: the statements that `load` starts share a round trip with the check of the caller.
+ * They run before the caller is authorised, so they may only read and lock the session's own rows.
+ */
+export const handleLoaded = <E extends Signed, Loaded>(
+  endpoint: E,
+  load: Load<E, Loaded>,
+  respond: (call: SignedCall<E>, loaded: Loaded) => Result<E>,
+): Handler => ({ endpoint, respond: (exchange) => asCaller(endpoint, exchange, load, respond) });
 
 /** Answers a signed-in user inside one transaction of their company's. */
 export const handle = <E extends Signed>(
   endpoint: E,
-  respond: (call: Call<E> & { actor: Actor; tx: Tx }) => Result<E>,
-): Handler => ({
-  endpoint,
-  respond: (exchange) => asCaller(endpoint, exchange, (call, tx) => respond({ ...call, tx })),
-});
+  respond: (call: SignedCall<E>) => Result<E>,
+): Handler => handleLoaded(endpoint, loadNothing, respond);
 
 /** For slow work (uploads, hashing, exports), which must not hold a connection while it waits. */
 export const handleInSteps = <E extends Signed>(
@@ -83,7 +113,7 @@ export const handleInSteps = <E extends Signed>(
 ): Handler => ({
   endpoint,
   async respond(exchange) {
-    const call = await asCaller(endpoint, exchange, async (authorised) => authorised);
+    const call = await asCaller(endpoint, exchange, loadNothing, async (authorised) => authorised);
     const transact: Transact = (work) =>
       exchange.services.database.inCompany(call.actor.companyId, work);
     return respond({ ...call, transact });

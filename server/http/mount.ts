@@ -1,5 +1,6 @@
 import { successStatus, type Endpoint } from "@shelftrail/domain/api/endpoint";
 import { problemBody } from "@shelftrail/domain/problem";
+import { compiled } from "@shelftrail/domain/validation";
 import type { FastifyInstance, FastifySchema } from "fastify";
 import { z } from "zod";
 import type { Services } from "../services";
@@ -38,11 +39,13 @@ export function mountHandlers(
       method: endpoint.method,
       url: endpoint.path,
       schema: describe(endpoint),
-      // Handlers validate after they authorise, so that a stranger learns nothing from a 400.
+      // Handlers validate, since a refused caller comes before a refused input.
       validatorCompiler: () => () => true,
       // Parsing a reply drops every field that its schema does not name.
       serializerCompiler: () => (data) =>
-        data instanceof ReadyJson ? data.text : JSON.stringify(endpoint.response?.parse(data)),
+        data instanceof ReadyJson
+          ? data.text
+          : JSON.stringify(endpoint.response && compiled(endpoint.response).parse(data)),
       // No body is read from someone who holds no token.
       async onRequest(request) {
         if (endpoint.access !== "public") readClaims(request, endpoint, tokens);

@@ -22,14 +22,19 @@ export type Held = Pick<
   refusedBefore: boolean;
 };
 
-/** Of promoter $1: the visits named in $2, and those that are checked in. */
+/** The user of session $1. */
+const PROMOTER = "(select user_id from sessions where id = $1)";
+
+/** Of that promoter: the visits named in $2, and those that are checked in. */
 const VISITS_CONCERNED = `
   select * from (select * from visits where id = any (${idList("$2")}) offset 0) named
-  where promoter_id = $1 and published and status <> 'checked_in'
+  where promoter_id = ${PROMOTER} and published and status <> 'checked_in'
   union all
-  select * from visits where promoter_id = $1 and status = 'checked_in'`;
+  select * from visits where promoter_id = ${PROMOTER} and status = 'checked_in'`;
 
-const lockPromoter = statement("select pg_advisory_xact_lock(hashtextextended($1::text, 0))");
+const lockPromoter = statement(
+  `select from pg_advisory_xact_lock(hashtextextended(${PROMOTER}::text, 0))`,
+);
 
 const lockRoutes = statement(`
   select from routes where id = any (array(select route_id from (${VISITS_CONCERNED}) v))
@@ -39,8 +44,8 @@ const selectHeld = statement<Omit<Held, "documentIds" | "mediaIds">>(`
   with concerned as (${VISITS_CONCERNED}),
   their_routes as (select id, status from routes where id = any (array(select route_id from concerned)))
   select
-    to_json(array(select client_id from ledger where user_id = $1 and client_id = any (${idList("$3")}))) as ledger,
-    exists (select from exceptions where promoter_id = $1
+    to_json(array(select client_id from ledger where user_id = ${PROMOTER} and client_id = any (${idList("$3")}))) as ledger,
+    exists (select from exceptions where promoter_id = ${PROMOTER}
       and change_key = any ((select $3::uuid[]::text[])::text[])) as "refusedBefore",
     to_json(array(
       select json_build_object(
@@ -67,7 +72,7 @@ const selectHeld = statement<Omit<Held, "documentIds" | "mediaIds">>(`
 
 const selectCited = statement<Pick<Held, "documentIds" | "mediaIds">>(`
   select array(select id from documents where id = any ($2)) as "documentIds",
-    array(select id from media where id = any ($3) and uploader_id = $1) as "mediaIds"`);
+    array(select id from media where id = any ($3) and uploader_id = ${PROMOTER}) as "mediaIds"`);
 
 const idsAmong = (values: (string | null)[]) =>
   [...new Set(values)].filter((value) => id.safeParse(value).success);
@@ -75,7 +80,7 @@ const idsAmong = (values: (string | null)[]) =>
 /** Waits for this promoter's other batches and for edits of their routes, then reads what the batch needs. */
 export async function loadHeld(
   tx: Tx,
-  promoterId: string,
+  sessionId: string,
   batch: readonly SentChange[],
 ): Promise<Held> {
   const changes = batch.flatMap(({ change }) => (change instanceof Problem ? [] : change));
@@ -95,12 +100,12 @@ export async function loadHeld(
   const clientIds = changes.map((change) => change.clientId);
   const citesAny = documentIds.length + mediaIds.length > 0;
   const [, , [held], [cited]] = await Promise.all([
-    tx.run(lockPromoter, [promoterId]),
-    tx.run(lockRoutes, [promoterId, visitIds]),
-    tx.run(selectHeld, [promoterId, visitIds, clientIds, [...versions]]),
+    tx.run(lockPromoter, [sessionId]),
+    tx.run(lockRoutes, [sessionId, visitIds]),
+    tx.run(selectHeld, [sessionId, visitIds, clientIds, [...versions]]),
     citesAny
-      ? tx.run(selectCited, [promoterId, documentIds, idsAmong(mediaIds)])
+      ? tx.run(selectCited, [sessionId, documentIds, idsAmong(mediaIds)])
       : [{ documentIds, mediaIds }],
   ]);
-  return { ...held, ...cited };
+  return Object.assign(held, cited);
 }
