@@ -64,3 +64,8 @@ export const mediaIdTaken = defineProblem("media_id_taken", 409, {
   en: "A different file was already stored in this one's place.",
   pt: "Outro arquivo já foi guardado no lugar deste.",
 });
+
+export const fileLost = defineProblem("file_lost", 503, {
+  en: "A file is missing from the server's storage. Tell whoever runs your Shelftrail server.",
+  pt: "Falta um arquivo no armazenamento do servidor. Avise quem cuida do seu servidor Shelftrail.",
+});

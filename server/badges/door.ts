@@ -1,8 +1,7 @@
-import { readFile } from "node:fs/promises";
 import { openDoorPage } from "@shelftrail/domain/api/badges";
 import { mediaIdOf } from "@shelftrail/domain/api/media";
 import { handlePublic } from "../http/handler";
-import { filePath, thumbnailPath } from "../media/files";
+import { readThumbnail } from "../media/thumbnail";
 import type { Services } from "../services";
 import { findCard, type Card } from "./card";
 import { doorPage } from "./doorPage";
@@ -10,14 +9,17 @@ import { DOOR_CONTENT_POLICY } from "./doorStyle";
 import { tokenFits } from "./token";
 
 /** The photo travels inside the page, so that no address gives it out by itself. */
-async function inlinePhoto({ database, settings }: Services, { companyId, photoUrl }: Card) {
+async function inlinePhoto(services: Services, { companyId, photoUrl }: Card) {
   if (!photoUrl) return undefined;
-  const file = await database.inCompany(companyId, ({ db }) =>
+  const file = await services.database.inCompany(companyId, ({ db }) =>
     db.selectFrom("media").selectAll().where("id", "=", mediaIdOf(photoUrl)).executeTakeFirst(),
   );
   if (!file) return undefined;
-  const picture = await readFile(thumbnailPath(filePath(settings.MEDIA_DIR, file)), "base64");
-  return `data:image/jpeg;base64,${picture}`;
+  // Someone is waiting at a door, so a failing disk costs the photo and not the verdict.
+  const picture = await readThumbnail(services, file).catch((err: Error) =>
+    services.log.error({ err }, "A badge photo could not be read"),
+  );
+  return picture ? `data:image/jpeg;base64,${picture.toString("base64")}` : undefined;
 }
 
 export const serveDoorPage = handlePublic(openDoorPage, async (call) => {

@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from "node:crypto";
 import { createWriteStream } from "node:fs";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { fileLost } from "@shelftrail/domain/api/media";
 import { MEGABYTE } from "@shelftrail/domain/limits";
 
 export interface StoredName {
@@ -21,8 +22,23 @@ export const filePath = (mediaDir: string, { companyId, id, sha256 }: StoredName
 
 export const thumbnailPath = (path: string) => `${path}.thumb`;
 
-export const removeFile = (path: string) =>
-  Promise.all([path, thumbnailPath(path)].map((each) => rm(each, { force: true })));
+export function unlessMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== "ENOENT") throw error;
+}
+
+/** The file behind a row, which an unmounted disk or half a restore can take away. */
+export async function findFile(mediaDir: string, name: StoredName) {
+  const path = filePath(mediaDir, name);
+  const stats = await stat(path).catch(unlessMissing);
+  if (!stats) throw fileLost();
+  return { path, bytes: stats.size };
+}
+
+/** The thumbnail goes last, so that whoever is just making one notices. */
+export async function removeFile(path: string) {
+  await rm(path, { force: true });
+  await rm(thumbnailPath(path), { force: true });
+}
 
 export async function incomingPath(mediaDir: string): Promise<string> {
   await mkdir(incomingFolder(mediaDir), { recursive: true });
@@ -53,13 +69,9 @@ async function flushFolder(folder: string) {
 }
 
 /** Moves an upload to its place so that it outlasts a power cut. */
-export async function keepFile(incoming: string, path: string, thumbnail?: Buffer) {
+export async function keepFile(incoming: string, path: string) {
   const folder = dirname(path);
   const created = await mkdir(folder, { recursive: true });
-  if (thumbnail) {
-    await writeFile(thumbnailPath(incoming), thumbnail, { flush: true });
-    await rename(thumbnailPath(incoming), thumbnailPath(path));
-  }
   await rename(incoming, path);
   const changed = created ? [folder, dirname(folder), dirname(dirname(folder))] : [folder];
   await Promise.all(changed.map(flushFolder));

@@ -21,12 +21,12 @@ export const upload = handleInSteps(uploadMedia, async ({ request, actor, transa
       writeUpload(file, incoming),
     );
     const { bytes, sha256 } = content;
-    const { mime, thumbnail } = await inspectFile(incoming, bytes);
+    const mime = await inspectFile(incoming, bytes);
     const id = fields.id ?? randomUUID();
     const path = filePath(MEDIA_DIR, { companyId: actor.companyId, id, sha256 });
 
     // The file first: a row must never name bytes that are not on the disk.
-    await keepFile(incoming, path, thumbnail);
+    await keepFile(incoming, path);
     const [, [stored]] = await transact((tx) =>
       Promise.all([
         tx.run(insertMedia, [id, actor.id, mime, bytes, sha256]),

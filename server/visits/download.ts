@@ -1,11 +1,12 @@
-import { open } from "node:fs/promises";
+import { createReadStream } from "node:fs";
 import { downloadMedia, mediaUrlOf } from "@shelftrail/domain/api/media";
 import { notFound } from "@shelftrail/domain/api/problems";
 import type { Tx } from "../db/transaction";
 import { documentsFor } from "../documents/audience";
 import type { Actor } from "../http/actor";
-import { handle } from "../http/handler";
-import { filePath, thumbnailPath } from "../media/files";
+import { handleInSteps } from "../http/handler";
+import { findFile } from "../media/files";
+import { readThumbnail } from "../media/thumbnail";
 
 /** A promoter sees their own uploads, their documents, and the photos on colleagues' badges. */
 async function mayDownload(tx: Tx, actor: Actor, file: { id: string; uploaderId: string }) {
@@ -19,16 +20,16 @@ async function mayDownload(tx: Tx, actor: Actor, file: { id: string; uploaderId:
   return citing.length > 0;
 }
 
-export const download = handle(
-  downloadMedia,
-  async ({ tx, actor, params, query, request, reply, services }) => {
-    const file = await tx.db
-      .selectFrom("media")
-      .selectAll()
-      .where("id", "=", params.id)
-      .executeTakeFirst();
-    if (!file || !(await mayDownload(tx, actor, file))) throw notFound();
+async function permittedFile(tx: Tx, actor: Actor, id: string) {
+  const file = await tx.db.selectFrom("media").selectAll().where("id", "=", id).executeTakeFirst();
+  if (!file || !(await mayDownload(tx, actor, file))) throw notFound();
+  return file;
+}
 
+export const download = handleInSteps(
+  downloadMedia,
+  async ({ transact, actor, params, query, request, reply, services }) => {
+    const file = await transact((tx) => permittedFile(tx, actor, params.id));
     const small = query.size === "thumb" && file.mime !== "application/pdf";
     const etag = `"${file.sha256}${small ? "-thumb" : ""}"`;
     // A browser may keep the bytes, but asks each time whether it may still show them.
@@ -43,9 +44,9 @@ export const download = handle(
       return "";
     }
 
-    const path = filePath(services.settings.MEDIA_DIR, file);
-    const opened = await open(small ? thumbnailPath(path) : path);
-    reply.header("content-length", (await opened.stat()).size);
-    return opened.createReadStream();
+    if (small) return readThumbnail(services, file);
+    const { path, bytes } = await findFile(services.settings.MEDIA_DIR, file);
+    reply.header("content-length", bytes);
+    return createReadStream(path);
   },
 );

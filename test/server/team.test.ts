@@ -339,6 +339,12 @@ describe("the badge", () => {
     expect(revoked.page).not.toMatch(holder);
   });
 
+  test("the door page gives its verdict even when the photo is gone from the disk", async () => {
+    await server.loseFile((await choosePhoto(promoter)).url);
+    const { page } = await openDoor((await promoter.call(getMyBadge)).qr);
+    expect(page).toMatch(/Valid badge[^]+Check the name against an identity document/);
+  });
+
   test("a first photo is set at once, and a change waits for approval", async () => {
     const supervisor = await agency.user("supervisor");
     const review = ({ url }, approved) =>

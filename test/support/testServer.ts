@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { apiClient } from "../../dev/server/apiClient";
 import { createDatabase, dropDatabase } from "../../dev/server/databases";
@@ -76,6 +76,11 @@ export async function startTestServer({
     nobody: apiClient(running.url),
     withToken: (token) => apiClient(running.url, () => token),
     agency: (fields = {}) => createAgency(server, fields),
+    /** Takes an upload's bytes from the disk, and leaves its row. */
+    async loseFile(url) {
+      for (const path of await readdir(mediaDir, { recursive: true }))
+        if (path.includes(basename(url))) await rm(join(mediaDir, path));
+    },
     /** Runs a job here and now, as a recurring one would run by itself. */
     runJob: (job, payload = {}) =>
       job.run(payload, { ...services, signal: new AbortController().signal }),
