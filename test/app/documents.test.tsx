@@ -8,18 +8,17 @@ import {
 } from "@shelftrail/domain/api/documents";
 import { downloadMedia, uploadMedia } from "@shelftrail/domain/api/media";
 import { MEGABYTE } from "@shelftrail/domain/limits";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 import { pageOf } from "./support/places";
 import { aUser, renderApp } from "./support/renderApp";
+import { press, type } from "./support/user";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("react-native/Libraries/Core/Devtools/getDevServer", () => ({
   default: () => ({ url: "http://localhost:8081/" }),
 }));
-
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 function aDocument(digit, fields) {
   const id = `00000000-0000-4000-8000-0000000000d${digit}`;
@@ -134,7 +133,7 @@ test("a file over the limit is refused unsent, and a retried save does not send 
 
   await press("Camera");
   await screen.findByRole("button", { name: "Choose another file" });
-  fireEvent.changeText(screen.getByLabelText("Title"), "Planogram");
+  await type("Title", "Planogram");
   await press("Upload");
   await screen.findByText(/Can't reach the server/);
   server.answer(createDocument, planogram);

@@ -6,9 +6,10 @@ import {
   importTeam,
   notASheet,
 } from "@shelftrail/domain/api/imports";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { renderApp } from "./support/renderApp";
+import { press } from "./support/user";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
@@ -43,11 +44,6 @@ const REPORT = {
   points: [ROW],
 };
 
-async function press(text) {
-  const control = await screen.findByText(text);
-  await act(async () => fireEvent.press(control));
-}
-
 beforeEach(() => {
   getDocumentAsync.mockResolvedValue({
     assets: [{ uri: "file:///cache/1.csv", name: "lojas.csv" }],
@@ -63,7 +59,7 @@ test("a sheet is previewed with its problems, and imported only when asked", asy
   await press("File");
   await screen.findByText("Loja → Name");
   screen.getByText("There is no name or code.");
-  await press("Preview");
+  await press("Preview", "radio");
   screen.getByText("Campinas");
 
   await press("Import 1 store");

@@ -11,8 +11,8 @@ import {
 } from "@shelftrail/domain/api/templates";
 import { listUsers } from "@shelftrail/domain/api/users";
 import { daysOf } from "@shelftrail/domain/rules/dates";
-import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "./support/renderApp";
+import { press, see, type } from "./support/user";
 
 const id = (n) => `00000000-0000-4000-8000-00000000000${n}`;
 const pageOf = (...items) => ({ items, nextCursor: null });
@@ -132,46 +132,41 @@ const open = (path, ...more) =>
       ]),
     ],
   });
-const press = async (name) =>
-  void fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
-async function shows(...texts) {
-  for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
-}
 
 test("the Dashboard tells a silent phone apart, and an exception opens its visit", async () => {
   await open("dashboard");
-  await shows("1 of 3 visits done", "No contact since Mar 11, 09:05", "75% done");
+  await see("1 of 3 visits done", "No contact since Mar 11, 09:05", "75% done");
   await press(/400 m from the store's pin/);
-  await shows("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.50");
+  await see("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.50");
 });
 
 test("a new workspace gets a list of first steps", async () => {
   const setup = { stores: true, templates: false, promoters: false, routes: false };
   await open("dashboard", [getDashboard, { ...dashboard, openExceptions: 0, setup }]);
-  await shows("An admin of your company sends the invitations.");
+  await see("An admin of your company sends the invitations.");
   await press("Add a template");
-  await shows("Add a step");
+  await see("Add a step");
 });
 
 test("an exception is closed with a note", async () => {
   const { server } = await open("exceptions", [closeException, exception]);
   await press("Close exception");
-  fireEvent.changeText(await screen.findByLabelText("Note"), "Called her");
+  await type("Note", "Called her");
   await press("Close exception");
-  await shows("Exception closed");
+  await see("Exception closed");
   expect(server.sentTo(closeException)[0].body).toEqual({ note: "Called her" });
 });
 
 test("history ignores a filter that cannot be read", async () => {
   await open("visits?to=soon&status=lost&promoterId=7");
-  await shows("09:05 – 09:47", "After deactivation");
+  await see("09:05 – 09:47", "After deactivation");
 });
 
 test("a photo of the gallery leads to its visit", async () => {
   await open("photos");
   await press(/Mercado Sol/);
   await press("Open the visit");
-  await shows("Rua Augusta, 900");
+  await see("Rua Augusta, 900");
 });
 
 test("saving over someone else's version of a template asks first", async () => {
@@ -184,7 +179,7 @@ test("saving over someone else's version of a template asks first", async () => 
   await press("Move step 1 down");
   await press("Save");
   await press("Save mine");
-  await shows("Template saved");
+  await see("Template saved");
   expect(server.sentTo(updateTemplate)[1].body.steps.map((step) => step.id)).toEqual([
     "shelf",
     "price",

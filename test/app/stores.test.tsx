@@ -12,13 +12,10 @@ import {
   storeCodeTaken,
   updateStore,
 } from "@shelftrail/domain/api/stores";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { aStore, pageOf } from "./support/places";
 import { renderApp } from "./support/renderApp";
-
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from "./support/user";
 
 const open = (path, store = aStore(), ...answers) =>
   renderApp({

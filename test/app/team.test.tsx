@@ -11,11 +11,12 @@ import {
   listUsers,
   updateUser,
 } from "@shelftrail/domain/api/users";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Brightness from "expo-brightness";
 import { Camera } from "expo-camera";
 import { AppState, Platform } from "react-native";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
+import { fire, press, type } from "./support/user";
 
 jest.mock("expo-brightness", () => {
   const display = { level: 0.3, automatic: true };
@@ -44,11 +45,6 @@ const BADGE = {
   qr: "https://trade.example/door/K7M3XA9C?token=2099-03-11.signature",
   checkedAt: "2026-03-11T13:00:00.000Z",
 };
-
-async function press(name, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 describe("the badge", () => {
   const openBadge = (badge = BADGE) =>
@@ -107,9 +103,9 @@ describe("the badge", () => {
 
     await press("Scan a QR code");
     const camera = await waitFor(() => screen.UNSAFE_getByType("CameraView"));
-    fireEvent(camera, "barcodeScanned", { data: "https://menu.example" });
+    await fire(camera, "barcodeScanned", { data: "https://menu.example" });
     await screen.findByText("This QR code is not a Shelftrail badge.");
-    fireEvent(camera, "barcodeScanned", { data: BADGE.qr });
+    await fire(camera, "barcodeScanned", { data: BADGE.qr });
     await screen.findByText("Valid");
     expect(server.sentTo(checkBadge)[0]).toMatchObject({
       params: { id: BADGE.id },
@@ -146,7 +142,6 @@ describe("the team", () => {
     [getUser, renata],
     [updateUser, ({ body }) => ({ ...renata, ...body })],
     [inviteUser, () => Promise.reject(emailTaken())],
-    [updateCompany, ({ body }) => ({ ...COMPANY, ...body })],
   ];
 
   test("a supervisor opens a promoter and saves only what they changed", async () => {
@@ -163,20 +158,27 @@ describe("the team", () => {
 
   test("a refused invitation keeps what was typed", async () => {
     await renderApp({ role: "admin", path: "team/invite", answers });
-    fireEvent.changeText(await screen.findByLabelText("Name"), "Renata Lopes");
-    fireEvent.changeText(screen.getByLabelText("E-mail"), "renata@vitrine.test");
+    await type("Name", "Renata Lopes");
+    await type("E-mail", "renata@vitrine.test");
     await press("Send invitation");
     await screen.findByText(emailTaken().message);
     expect(screen.getByDisplayValue("Renata Lopes")).toBeTruthy();
   });
 
   test("a speed table is checked before it is saved", async () => {
-    const { services } = await renderApp({ role: "admin", path: "company", answers });
-    const firstLeg = await screen.findByLabelText("Car, row 1: Up to");
-    fireEvent.changeText(firstLeg, "40");
+    let company = COMPANY;
+    const { services } = await renderApp({
+      role: "admin",
+      path: "company",
+      answers: [
+        [getProfile, () => ({ user: aUser("admin"), company, emailProven: true })],
+        [updateCompany, ({ body }) => (company = { ...company, ...body })],
+      ],
+    });
+    await type("Car, row 1: Up to", "40");
     await press("Save");
     await screen.findByText(/Distances must rise/);
-    fireEvent.changeText(firstLeg, "3.5");
+    await type("Car, row 1: Up to", "3.5");
     await press("Remove Car, row 2");
     await press("Add a row: On foot");
     await press("Save");

@@ -1,9 +1,8 @@
 import { afterEach, jest } from "@jest/globals";
 import { getProfile } from "@shelftrail/domain/api/profile";
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
-import { act, cleanup, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { Toast } from "toastify-react-native";
 import App from "../../../App";
 import { i18n } from "../../../locales";
 import { createServices } from "../../../services";
@@ -43,8 +42,6 @@ export const aUser = (role, fields = {}) => ({
 const running = [];
 
 afterEach(async () => {
-  await act(async () => Toast.hide());
-  cleanup();
   for (const { online, session } of running.splice(0)) {
     online.set(false);
     await session.signOut();

@@ -1,8 +1,16 @@
 import "react-native-gesture-handler/jestSetup";
-import { jest } from "@jest/globals";
-import { configure } from "@testing-library/react-native";
+import { afterEach, jest } from "@jest/globals";
+import { act, cleanupAsync, configure } from "@testing-library/react-native/pure";
+import { Toast } from "toastify-react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own hook comes after this one. It first yields to timers, which would update the screens.
+afterEach(async () => {
+  // A toast's timer outlives its host.
+  await act(async () => Toast.hide());
+  await cleanupAsync();
+});
 
 // Node has these and a phone's engine does not.
 for (const missing of [
