@@ -42,8 +42,8 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
 export function useDownload() {
   const { api, files } = useServices();
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: async ({ endpoint, request }: { endpoint: Endpoint; request?: RequestParts }) =>
-      files.save(await api.download(endpoint, request)),
+    mutationFn: ({ endpoint, request }: { endpoint: Endpoint; request?: RequestParts }) =>
+      files.save((adapter) => api.download(endpoint, { ...request, adapter })),
     onError: showFailure,
   });
   return {

@@ -1,7 +1,8 @@
-import { File, Paths } from "expo-file-system";
+import { Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
-import type { DownloadedFile, LocalFile } from "./api/client";
+import type { Download, LocalFile } from "./api/client";
+import { downloadToDisk } from "./downloadToDisk";
 
 export const deviceFiles = {
   /** React Native streams a part of this shape from disk; the DOM's types only know of blobs. */
@@ -9,11 +10,8 @@ export const deviceFiles = {
     ({ uri, name, type: mime }) as unknown as Blob,
 
   /** Offers the file to the share sheet, from where it can be saved or sent. */
-  async save({ bytes, name, mime }: DownloadedFile) {
-    const file = new File(Paths.cache, name.replace(/[/\\]/g, "-"));
-    file.create({ overwrite: true });
-    file.write(new Uint8Array(bytes));
-    await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  async save(download: Download) {
+    await shareAsync(await downloadToDisk(download, Paths.cache));
   },
 
   async forgetPictures() {

@@ -1,11 +1,12 @@
-import type { DownloadedFile, LocalFile } from "./api/client";
+import type { Download, LocalFile } from "./api/client";
 
 const DOWNLOAD_START_MS = 60_000;
 
 export const deviceFiles = {
   formPart: async ({ uri }: LocalFile) => (await fetch(uri)).blob(),
 
-  async save({ bytes, name, mime }: DownloadedFile) {
+  async save(download: Download) {
+    const { bytes, name, mime } = await download();
     const link = document.createElement("a");
     link.href = URL.createObjectURL(new Blob([bytes], { type: mime }));
     link.download = name;

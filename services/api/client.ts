@@ -13,7 +13,7 @@ export interface LocalFile {
   mime: string;
 }
 
-export interface DownloadedFile {
+interface DownloadedFile {
   bytes: ArrayBuffer;
   name: string;
   mime: string;

@@ -1,27 +1,8 @@
-import axios, { type AxiosAdapter } from "axios";
 import { Directory, File, Paths } from "expo-file-system";
 import type { Download } from "../api/client";
+import { downloadToDisk } from "../downloadToDisk";
 
 const folderOf = (userId: string) => new Directory(Paths.document, "kept", userId);
-
-/** Writes the reply straight to disk: in memory, 20 MB would be copied more often than a cheap phone can bear. */
-const streamTo =
-  (file: File): AxiosAdapter =>
-  async (config) => {
-    await File.downloadFileAsync(axios.getUri(config), file, {
-      idempotent: true,
-      headers: { Authorization: String(config.headers.Authorization) },
-      signal: config.signal as AbortSignal,
-      onProgress: ({ bytesWritten: loaded, totalBytes }) =>
-        config.onDownloadProgress?.({
-          loaded,
-          bytes: 0,
-          lengthComputable: totalBytes > 0,
-          progress: totalBytes > 0 ? loaded / totalBytes : undefined,
-        }),
-    });
-    return { status: 200, statusText: "OK", headers: {}, data: null, config };
-  };
 
 /** Where a phone keeps each user's downloaded files. */
 export const fileShelf = {
@@ -36,12 +17,7 @@ export const fileShelf = {
   async save(userId: string, name: string, download: Download) {
     folderOf(userId).create({ intermediates: true, idempotent: true });
     const partial = new File(Paths.cache, `${name}.partial`);
-    // Streaming cannot read a refusal or wait out a weak signal. An ordinary request does both.
-    await download(streamTo(partial)).catch(async () => {
-      const { bytes } = await download();
-      partial.create({ overwrite: true });
-      partial.write(new Uint8Array(bytes));
-    });
+    await downloadToDisk(download, partial);
     await partial.move(new File(folderOf(userId), name));
   },
 

@@ -55,7 +55,7 @@ export const fakeDevice = () => ({
   fileShelf: memoryShelf(),
   files: {
     formPart: async ({ uri }) => new Blob([uri]),
-    save: jest.fn(async () => {}),
+    save: jest.fn((download) => download()),
     forgetPictures: jest.fn(),
   },
   biometrics: { isReady: async () => true, check: jest.fn(async () => true) },

@@ -1,15 +1,20 @@
 import { afterEach, expect, jest, test } from "@jest/globals";
+import { exportPhotoBook } from "@shelftrail/domain/api/exports";
 import { downloadMedia } from "@shelftrail/domain/api/media";
 import { accountInactive } from "@shelftrail/domain/api/problems";
 import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import { createServices } from "../../services";
+import { deviceFiles } from "../../services/fileService";
 import { fileShelf } from "../../services/keptFiles/fileShelf";
 import { fakeDevice } from "./support/fakeDevice";
 import { fakeServer } from "./support/fakeServer";
 
+jest.mock("expo-sharing");
+
 const LETTER = "/media/00000000-0000-4000-8000-0000000000d1";
 
-async function keptFilesOf(id, reply) {
+async function servicesOf(id, reply) {
   const { adapter } = fakeServer([[downloadMedia, reply]], () => true);
   const services = createServices({
     ...fakeDevice(),
@@ -18,8 +23,10 @@ async function keptFilesOf(id, reply) {
     fileShelf,
   });
   await services.session.begin({ accessToken: "access", user: { id }, company: {} });
-  return services.keptFiles;
+  return services;
 }
+
+const keptFilesOf = async (id, reply) => (await servicesOf(id, reply)).keptFiles;
 
 const breakOff = () =>
   jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, file) => {
@@ -52,4 +59,20 @@ test("a refused file gives the server's reason and leaves nothing behind", async
   const files = await keptFilesOf("caio", () => Promise.reject(accountInactive()));
   await expect(files.keep(LETTER)).rejects.toMatchObject({ code: accountInactive.code });
   expect(await files.names()).toEqual([]);
+});
+
+test("an export goes straight to disk, in its reader's language, and then to the share sheet", async () => {
+  const stream = jest.spyOn(File, "downloadFileAsync");
+  const { api } = await servicesOf("dora");
+  await deviceFiles.save((adapter) =>
+    api.download(exportPhotoBook, { query: { brand: "Serra Alta" }, adapter }),
+  );
+  expect(stream.mock.calls).toMatchObject([
+    [
+      "https://api.agency.test/reports/photos.pdf?brand=Serra+Alta",
+      {},
+      { headers: { Authorization: "Bearer access", "Accept-Language": "en" } },
+    ],
+  ]);
+  expect(shareAsync).toHaveBeenCalledWith((await stream.mock.results[0].value).uri);
 });
