@@ -1,13 +1,13 @@
 import { closeException, type Exception } from "@shelftrail/domain/api/exceptions";
 import { useState } from "react";
-import { AppText, Dialog, TextField } from "../../components";
+import { AppText, Column, Dialog, TextField } from "../../components";
 import { useApiForm, useApiMutation, useTexts } from "../../hooks";
 import ExceptionStory from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
 
 function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): void }) {
   const t = useTexts("reports");
-  const { about } = useExceptionWords(exception);
+  const { whose } = useExceptionWords(exception);
   const open = !exception.closedAt;
   const close = useApiMutation(closeException, {
     success: t("exceptions.wasClosed"),
@@ -26,7 +26,12 @@ function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): vo
       failure={form.failure}
       action={open && { label: t("exceptions.close"), onPress: form.submit, busy: form.saving }}
     >
-      <AppText bold>{about}</AppText>
+      <Column gap={0}>
+        {exception.storeName && <AppText bold>{exception.storeName}</AppText>}
+        <AppText variant="small" muted>
+          {[exception.storeAddress, whose].filter(Boolean).join("\n")}
+        </AppText>
+      </Column>
       <ExceptionStory exception={exception} />
       {open && (
         <TextField

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Exception } from "@shelftrail/domain/api/exceptions";
-import { StyleSheet } from "react-native";
-import { Button, IconButton, Row, Touchable } from "../../components";
+import { StyleSheet, View } from "react-native";
+import { Button, ExceptionPill, Row, Touchable } from "../../components";
 import { colors, spacing } from "../../constants/theme";
-import { useIsWide, useTexts } from "../../hooks";
-import ExceptionStory from "./ExceptionStory";
+import { useTexts } from "../../hooks";
+import TwoLines from "../Reports/TwoLines";
+import { Closing } from "./ExceptionStory";
+import { useExceptionWords } from "./useExceptionWords";
 
 interface Props {
   exception: Exception;
@@ -22,34 +24,42 @@ export function useOpenException(onClose: Props["onClose"]) {
 
 export function CloseButton({ exception, onClose }: Props) {
   const t = useTexts("reports");
-  const wide = useIsWide();
   if (exception.closedAt) return null;
-  const close = { icon: "check-circle-outline", onPress: () => onClose(exception) } as const;
-  if (!wide) return <IconButton {...close} tone="info" label={t("exceptions.close")} />;
   return (
     <Button
-      {...close}
       variant="text"
       compact
+      icon="check-circle-outline"
       label={t("exceptions.closeShort")}
       spokenLabel={t("exceptions.close")}
+      onPress={() => onClose(exception)}
     />
   );
 }
 
 export default function ExceptionRow({ exception, onClose }: Props) {
   const open = useOpenException(onClose);
+  const { whose, what } = useExceptionWords(exception);
+  const { kind, storeName, storeAddress, closedAt } = exception;
   return (
-    <Row gap={0} style={styles.row}>
+    <View>
       <Touchable onPress={() => open(exception)} hoverColor={colors.hover} style={styles.story}>
-        <ExceptionStory exception={exception} brief />
+        <Row style={!closedAt && styles.besideButton}>
+          <ExceptionPill kind={kind} />
+        </Row>
+        {storeName && <TwoLines bold first={storeName} second={storeAddress} />}
+        <TwoLines first={what} second={whose} />
+        <Closing exception={exception} />
       </Touchable>
-      <CloseButton exception={exception} onClose={onClose} />
-    </Row>
+      <View style={styles.corner}>
+        <CloseButton exception={exception} onClose={onClose} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.xs },
-  story: { flex: 1, outlineOffset: -2, padding: spacing.sm, paddingLeft: spacing.md },
+  story: { gap: 8, outlineOffset: -2, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  besideButton: { maxWidth: "65%" },
+  corner: { position: "absolute", right: 3, top: 0 },
 });

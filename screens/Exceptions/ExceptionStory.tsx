@@ -13,44 +13,35 @@ function Entered({ type, at, stepLabel, value }: RefusedChange) {
     <Note
       tone="neutral"
       icon="cellphone-text"
-      title={t(`refused.${type ?? "unknown"}`) + (at ? ` · ${format.dateTime(at)}` : "")}
+      title={t(`refused.${type ?? "unknown"}`)}
       message={[stepLabel, answerText(value)].filter(Boolean).join(": ")}
-    />
+    >
+      {at && (
+        <AppText variant="caption" muted>
+          {format.dateTime(at)}
+        </AppText>
+      )}
+    </Note>
   );
 }
 
-interface Props {
-  exception: Exception;
-  /** In a list: it says whose it is, and leaves out what is long. */
-  brief?: boolean;
+/** Who closed an exception, and their note. */
+export function Closing({ exception }: { exception: Exception }) {
+  const { closing } = useExceptionWords(exception);
+  return closing && <Note tone="success" title={closing} message={exception.note ?? undefined} />;
 }
 
 /** What happened, in plain words, and how it was closed. */
-export default function ExceptionStory({ exception, brief }: Props) {
-  const format = useFormat();
-  const { about, what, closing } = useExceptionWords(exception);
+export default function ExceptionStory({ exception }: { exception: Exception }) {
+  const { what } = useExceptionWords(exception);
   return (
-    <Column gap={brief ? 4 : spacing.sm}>
-      <Row wrap gap={8}>
+    <Column gap={spacing.sm}>
+      <Row>
         <ExceptionPill kind={exception.kind} />
-        {brief && (
-          <AppText variant="caption" muted>
-            {format.nearDay(exception.date)}
-          </AppText>
-        )}
       </Row>
-      <Column gap={0}>
-        {brief && (
-          <AppText variant="small" bold numberOfLines={2}>
-            {about}
-          </AppText>
-        )}
-        <AppText variant="small" muted={brief} numberOfLines={brief ? 2 : undefined}>
-          {what}
-        </AppText>
-      </Column>
-      {!brief && exception.refused && <Entered {...exception.refused} />}
-      {closing && <Note tone="success" title={closing} message={exception.note ?? undefined} />}
+      <AppText variant="small">{what}</AppText>
+      {exception.refused && <Entered {...exception.refused} />}
+      <Closing exception={exception} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import type { Exception } from "@shelftrail/domain/api/exceptions";
 import { AppText, Column, ExceptionPill, type TableColumn } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
+import TwoLines from "../Reports/TwoLines";
 import { CloseButton } from "./ExceptionRow";
 import { useExceptionWords } from "./useExceptionWords";
 
@@ -35,11 +36,17 @@ export function useExceptionColumns(closed: boolean, onClose: (exception: Except
       render: ({ kind }) => <ExceptionPill kind={kind} />,
     },
     { title: t("history.date"), width: 80, render: ({ date }) => format.nearDay(date) },
-    { title: t("filter.promoter"), render: ({ promoterName }) => promoterName },
-    { title: t("filter.store"), flex: 1.4, render: ({ storeName }) => storeName ?? "–" },
+    {
+      title: t("filter.store"),
+      flex: 1.6,
+      render: ({ storeName, storeAddress }) => (
+        <TwoLines bold first={storeName ?? "–"} second={storeAddress} />
+      ),
+    },
+    { title: t("filter.promoter"), flex: 1.1, render: ({ promoterName }) => promoterName },
     {
       title: t("exceptions.what"),
-      flex: 1.8,
+      flex: 1.6,
       render: (exception) => <Account exception={exception} />,
     },
   ];

@@ -6,7 +6,7 @@ export function useExceptionWords(exception: Exception) {
   const format = useFormat();
   const { kind, closedAt, closedByName: name, refused } = exception;
   return {
-    about: [exception.promoterName, exception.storeName].filter(Boolean).join(" · "),
+    whose: `${format.nearDay(exception.date)} · ${exception.promoterName}`,
     what: t(`why.${kind}`, {
       distance: format.metres(exception.checkInDistM ?? 0),
       reason: refused?.refusal ?? exception.skipReason,

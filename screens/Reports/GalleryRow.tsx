@@ -52,6 +52,9 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
                 {photo.storeName}
               </AppText>
               <AppText variant="caption" muted numberOfLines={1}>
+                {photo.storeAddress}
+              </AppText>
+              <AppText variant="caption" numberOfLines={1}>
                 {format.time(photo.takenAt)} · {photo.promoterName}
               </AppText>
               {photo.afterDeactivation && <ExceptionPill kind="after_deactivation" />}

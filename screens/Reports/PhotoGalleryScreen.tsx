@@ -34,9 +34,9 @@ export default function PhotoGalleryScreen({
     if (searching && !isFetching && !isError) void fetchNextPage();
   }, [searching, isFetching, isError, fetchNextPage, data]);
 
-  const viewed = ({ url, storeName, visitId, ...photo }: VisitPhoto) => ({
+  const viewed = ({ url, storeName, storeAddress, visitId, ...photo }: VisitPhoto) => ({
     url,
-    caption: storeName,
+    caption: [storeName, storeAddress].filter(Boolean).join(" · "),
     detail: [photo.brand, photo.label, format.dateTime(photo.takenAt), photo.promoterName]
       .filter(Boolean)
       .join(" · "),

@@ -2,7 +2,6 @@ import type { ListedVisit } from "@shelftrail/domain/api/history";
 import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import {
   AppText,
-  Column,
   ExceptionPill,
   Icon,
   Row,
@@ -13,6 +12,7 @@ import {
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
+import TwoLines from "./TwoLines";
 
 /** The status says "skipped" already. */
 const flagPills = ({ flags }: ListedVisit) =>
@@ -34,29 +34,6 @@ function PhotoCount({ photosTaken: count, photosReceived: received }: ListedVisi
   );
 }
 
-function TwoLines({
-  first,
-  second,
-  bold,
-}: {
-  first: string;
-  second?: string | false;
-  bold?: boolean;
-}) {
-  return (
-    <Column gap={0}>
-      <AppText variant="small" bold={bold} numberOfLines={2}>
-        {first}
-      </AppText>
-      {second ? (
-        <AppText variant="caption" muted numberOfLines={1}>
-          {second}
-        </AppText>
-      ) : null}
-    </Column>
-  );
-}
-
 export function VisitCard({ visit, onPress }: { visit: ListedVisit; onPress(): void }) {
   const format = useFormat();
   const times = timesOf(visit, format);
@@ -70,10 +47,8 @@ export function VisitCard({ visit, onPress }: { visit: ListedVisit; onPress(): v
         </>
       }
     >
-      <AppText bold numberOfLines={2}>
-        {visit.storeName}
-      </AppText>
-      <AppText variant="small" muted numberOfLines={1}>
+      <TwoLines bold first={visit.storeName} second={visit.storeAddress} />
+      <AppText variant="small" numberOfLines={1}>
         {visit.promoterName}
       </AppText>
       <Row wrap lineGap={spacing.xs}>
@@ -96,10 +71,10 @@ export function useVisitColumns(): TableColumn<ListedVisit>[] {
     },
     {
       title: t("filter.store"),
-      flex: 2,
+      flex: 2.2,
       render: (visit) => <TwoLines bold first={visit.storeName} second={visit.storeAddress} />,
     },
-    { title: t("filter.promoter"), flex: 1.2, render: (visit) => visit.promoterName },
+    { title: t("filter.promoter"), flex: 1.3, render: (visit) => visit.promoterName },
     {
       title: t("history.time"),
       width: 105,

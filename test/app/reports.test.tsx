@@ -23,6 +23,7 @@ const names = {
   promoterId: id(1),
   promoterName: "Camila Duarte",
   storeName: "Mercado Sol",
+  storeAddress: "Rua Augusta, 900",
   visitId: id(2),
   date,
 };
@@ -64,7 +65,7 @@ const visit = {
   checkOutAt: "2026-03-11T12:47:00.000Z",
   photosTaken: 2,
   photosReceived: 1,
-  store: { id: id(5), name: names.storeName, address: "Rua Augusta, 900", radiusM: 150, ...place },
+  store: { id: id(5), name: names.storeName, address: names.storeAddress, radiusM: 150, ...place },
   templates: [template],
   answers: [answer(steps[0], 0), answer(steps[1], [id(6), id(7)], [`/media/${id(6)}`])],
   exceptions: [
@@ -157,6 +158,14 @@ test("an exception is closed with a note", async () => {
   expect(server.sentTo(closeException)[0].body).toEqual({ note: "Called her" });
 });
 
+test.each(["dashboard", "exceptions", "visits", "photos"])(
+  "%s gives a store's address, which tells a chain's stores apart",
+  async (path) => {
+    await open(path);
+    await see("Rua Augusta, 900");
+  },
+);
+
 test("history ignores a filter that cannot be read", async () => {
   await open("visits?to=soon&status=lost&promoterId=7");
   await see("09:05 – 09:47", "After deactivation");
@@ -166,7 +175,7 @@ test("a photo of the gallery leads to its visit", async () => {
   await open("photos");
   await press(/Mercado Sol/);
   await press("Open the visit");
-  await see("Rua Augusta, 900");
+  await see("42 min");
 });
 
 test("saving over someone else's version of a template asks first", async () => {
