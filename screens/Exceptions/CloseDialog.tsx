@@ -1,7 +1,7 @@
 import { closeException, type Exception } from "@shelftrail/domain/api/exceptions";
 import { useState } from "react";
 import { AppText, Column, Dialog, TextField } from "../../components";
-import { useApiForm, useApiMutation, useTexts } from "../../hooks";
+import { useApiForm, useApiMutation, useAskToDiscard, useTexts } from "../../hooks";
 import ExceptionStory from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
 
@@ -15,14 +15,15 @@ function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): vo
   });
   const form = useApiForm(closeException.body, {
     defaultValues: { note: "" },
-    guard: false,
     onSubmit: (body) => close.mutateAsync({ params: { id: exception.id }, body }),
   });
+  const { isDirty } = form.formState;
+  const askToDiscard = useAskToDiscard();
 
   return (
     <Dialog
       title={t(open ? "exceptions.close" : "exceptions.wasClosed")}
-      onClose={onDone}
+      onClose={async () => (!isDirty || (await askToDiscard())) && onDone()}
       failure={form.failure}
       action={open && { label: t("exceptions.close"), onPress: form.submit, busy: form.saving }}
     >

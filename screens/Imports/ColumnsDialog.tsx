@@ -8,7 +8,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Dialog, Row, SelectField } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useTexts } from "../../hooks";
+import { useAskToDiscard, useTexts } from "../../hooks";
 import { useColumnTitles } from "./useColumnTitles";
 
 interface Props {
@@ -24,15 +24,19 @@ export default function ColumnsDialog({ kind, outline, onChoose, onClose }: Prop
   const [mapping, setMapping] = useState<Record<string, number | null>>(() =>
     Object.fromEntries(IMPORT_FIELDS[kind].map((field) => [field, outline.mapping[field] ?? null])),
   );
+  const edited = Object.entries(mapping).some(
+    ([field, index]) => index !== (outline.mapping[field] ?? null),
+  );
+  const askToDiscard = useAskToDiscard();
   const options = [
-    { value: null, label: t("columns.none") },
+    { value: undefined, label: t("columns.none") },
     ...useColumnTitles(outline).map((label, value) => ({ value, label })),
   ];
 
   return (
     <Dialog
       title={t("columns.title")}
-      onClose={onClose}
+      onClose={async () => (!edited || (await askToDiscard())) && onClose()}
       action={{ label: t("columns.apply"), onPress: () => onChoose({ sheet, mapping }) }}
     >
       {sheets.length > 1 && (
@@ -50,8 +54,8 @@ export default function ColumnsDialog({ kind, outline, onChoose, onClose }: Prop
             label={t(`fields.${field}`)}
             hint={columns[mapping[field] ?? columns.length]?.samples[0]}
             options={options}
-            value={mapping[field]}
-            onChange={(index) => setMapping({ ...mapping, [field]: index })}
+            value={mapping[field] ?? undefined}
+            onChange={(index) => setMapping({ ...mapping, [field]: index ?? null })}
             style={styles.field}
           />
         ))}

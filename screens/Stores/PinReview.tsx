@@ -20,7 +20,7 @@ import AddressSearch from "../../components/AddressSearch";
 import CoordinatesField from "../../components/CoordinatesField";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
-import { useApiMutation, useFormat, useTexts } from "../../hooks";
+import { useApiMutation, useAskToDiscard, useFormat, useLeaveGuard, useTexts } from "../../hooks";
 import { referenceOf } from "./StoreList";
 
 interface Props {
@@ -42,6 +42,9 @@ export default function PinReview({ store, suggestion, next, left, onShow, onSet
   const dismiss = useApiMutation(dismissPinSuggestion, { onSuccess: onSettled });
   const params = { id: store.id };
   const { lat, lon } = moved ?? suggestion?.spot ?? store;
+  const askToDiscard = useAskToDiscard();
+  const turnTo = async (other: Store) => (!moved || (await askToDiscard())) && onShow(other);
+  useLeaveGuard(moved !== undefined);
 
   const lead = (
     <ContextCard
@@ -50,7 +53,7 @@ export default function PinReview({ store, suggestion, next, left, onShow, onSet
       note={referenceOf(store)}
       trailing={
         next.length > 0 && (
-          <Button compact variant="text" label={t("pins.later")} onPress={() => onShow(next[0])} />
+          <Button compact variant="text" label={t("pins.later")} onPress={() => turnTo(next[0])} />
         )
       }
     />
@@ -112,7 +115,7 @@ export default function PinReview({ store, suggestion, next, left, onShow, onSet
                 key={other.id}
                 title={other.name}
                 detail={other.address}
-                onPress={() => onShow(other)}
+                onPress={() => turnTo(other)}
               />
             ))}
           </ListGroup>

@@ -149,10 +149,12 @@ test("a new workspace gets a list of first steps", async () => {
   await see("Add a step");
 });
 
-test("an exception is closed with a note", async () => {
+test("an exception is closed with a note, which is not lost unasked", async () => {
   const { server } = await open("exceptions", [closeException, exception]);
   await press("Close exception");
   await type("Note", "Called her");
+  await press("Cancel");
+  await press("Keep editing");
   await press("Close exception");
   await see("Exception closed");
   expect(server.sentTo(closeException)[0].body).toEqual({ note: "Called her" });

@@ -91,3 +91,14 @@ test.each([
   await screen.findByText("Every pin is confirmed");
   expect(server.sentTo(call)[0].body).toEqual(body);
 });
+
+test("a pin that was moved but not confirmed is not lost unasked", async () => {
+  const other = aStore({ id: "00000000-0000-4000-8000-0000000000f2", name: "Quitanda Lua" });
+  await open("stores/pins", aStore(), [listStores, pageOf(aStore(), other)]);
+  await type("Coordinates", "-22.9, -47.06");
+  for (const exit of ["Later", "Back"]) {
+    await press(exit);
+    await press("Keep editing");
+    expect(screen.getByDisplayValue("-22.9, -47.06")).toBeTruthy();
+  }
+});
