@@ -182,6 +182,7 @@ export default {
     emptyTitle: "No visits in this period",
     emptyMessage: "The stops of every published route are listed here.",
   },
+  recent: { title: "Recent visits", none: "No visits yet" },
   gallery: {
     asVisits: "Visits with these filters",
     emptyTitle: "No photos in this period",

@@ -101,11 +101,6 @@ export default {
     allDay: "Open 24 hours",
     copy: "Copy to all open days",
   },
-  history: {
-    title: "Recent visits",
-    none: "Nobody has visited this store yet.",
-    all: "All visits",
-  },
   pins: {
     title: "Pins to confirm",
     left_one: "{{count}} left",

@@ -185,6 +185,7 @@ export default {
     emptyTitle: "Nenhuma visita neste período",
     emptyMessage: "As paradas de todo roteiro publicado aparecem aqui.",
   },
+  recent: { title: "Visitas recentes", none: "Nenhuma visita ainda" },
   gallery: {
     asVisits: "Visitas com estes filtros",
     emptyTitle: "Nenhuma foto neste período",

@@ -103,11 +103,6 @@ export default {
     allDay: "Aberta 24 horas",
     copy: "Copiar para os dias abertos",
   },
-  history: {
-    title: "Visitas recentes",
-    none: "Ninguém visitou esta loja ainda.",
-    all: "Todas as visitas",
-  },
   pins: {
     title: "Pinos a confirmar",
     left_one: "Falta {{count}}",

@@ -6,11 +6,11 @@ import { spacing } from "../../constants/theme";
 import { useApiForm, useApiMutation, useConfirm, useIsWide, useTexts } from "../../hooks";
 import { useStore } from "../../hooks/useStores";
 import type { ScreenProps } from "../../types/navigation";
+import RecentVisits from "../Reports/RecentVisits";
 import DetailsCard from "./DetailsCard";
 import HoursCard from "./HoursCard";
 import LocationCard from "./LocationCard";
 import { bodyOf, editsTo, formOf, storeForm } from "./storeForm";
-import StoreHistory from "./StoreHistory";
 
 function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
   const t = useTexts("stores");
@@ -50,7 +50,7 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
     remove.mutate({ params: { id } }, { onSuccess: leave });
   }
 
-  const history = store && <StoreHistory storeId={store.id} />;
+  const history = store && <RecentVisits storeId={store.id} />;
   return (
     <Screen
       title={store?.name ?? t("editor.newTitle")}

@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { reactivateUser } from "@shelftrail/domain/api/membership";
 import { updateUser, type Member } from "@shelftrail/domain/api/users";
 import { useEffect, useState } from "react";
-import { Awaited, Card, Screen, UserPill, type Action } from "../../components";
+import { Awaited, Card, Screen, UserPill } from "../../components";
 import { useApiForm, useApiMutation, useServices, useSession, useTexts } from "../../hooks";
 import { useMember } from "../../hooks/useTeam";
 import type { ScreenProps } from "../../types/navigation";
+import RecentVisits from "../Reports/RecentVisits";
 import DeactivateDialog from "./DeactivateDialog";
 import DeleteDialog from "./DeleteDialog";
 import Halves from "./Halves";
@@ -37,13 +38,9 @@ function MemberPage({ member }: { member: Member }) {
   const inactive = member.status === "inactive";
   const worksRoutes = member.role === "promoter" && !inactive;
   const editsDetails = isAdmin && !inactive;
-  const changeStatus: Action = inactive
-    ? {
-        label: t("reactivate.action"),
-        busy: reactivate.isPending,
-        onPress: () => reactivate.mutate({ params }),
-      }
-    : { label: t("deactivate.action"), danger: true, onPress: () => setAsking("deactivate") };
+  const visits = member.role === "promoter" && member.status !== "pending" && (
+    <RecentVisits promoterId={member.id} />
+  );
   const details = editsDetails && (
     <Card title={t("member.details")}>
       <IdentityFields control={form.control} member={member} onSubmit={form.submit} />
@@ -74,9 +71,21 @@ function MemberPage({ member }: { member: Member }) {
           label: t("member.absence"),
           onPress: () => navigation.navigate("AbsenceScreen", { promoterId: member.id }),
         },
-        isAdmin && member.email !== "" && changeStatus,
+        isAdmin &&
+          inactive &&
+          member.email !== "" && {
+            label: t("reactivate.action"),
+            busy: reactivate.isPending,
+            onPress: () => reactivate.mutate({ params }),
+          },
       ]}
       menu={[
+        editsDetails && {
+          label: t("deactivate.action"),
+          icon: "account-off-outline",
+          danger: true,
+          onPress: () => setAsking("deactivate"),
+        },
         isAdmin && {
           label: t("common:delete"),
           icon: "trash-can-outline",
@@ -92,7 +101,12 @@ function MemberPage({ member }: { member: Member }) {
             {worksRoutes && details}
           </>
         }
-        second={worksRoutes ? <WorkCard control={form.control} /> : details}
+        second={
+          <>
+            {worksRoutes ? <WorkCard control={form.control} /> : details}
+            {visits}
+          </>
+        }
       />
       {asking === "deactivate" && <DeactivateDialog member={member} onClose={close} />}
       {asking === "delete" && (

@@ -1,11 +1,10 @@
-import { attention, role, userStatus, type Attention } from "@shelftrail/domain/api/users";
-import { ScrollView, StyleSheet } from "react-native";
-import { Chip, Column, Row, SearchBox, SelectField } from "../../components";
+import { role, userStatus, type Attention } from "@shelftrail/domain/api/users";
+import { StyleSheet } from "react-native";
+import { Column, Row, SearchBox, SelectField } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import type { TeamFilterParams } from "../../types/navigation/team";
-
-const ICONS = { photo: "camera-account", badge: "badge-account-alert-outline" } as const;
+import Chores from "./Chores";
 
 interface Props {
   filter: TeamFilterParams;
@@ -15,7 +14,6 @@ interface Props {
 
 export default function TeamFilters({ filter, waiting, onChange }: Props) {
   const t = useTexts("team");
-  const chores = attention.options.filter((kind) => waiting?.[kind] || filter.attention === kind);
   return (
     <Column gap={spacing.xs}>
       <Row wrap>
@@ -51,24 +49,11 @@ export default function TeamFilters({ filter, waiting, onChange }: Props) {
           style={styles.select}
         />
       </Row>
-      {chores.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.chores}
-          contentContainerStyle={styles.chips}
-        >
-          {chores.map((kind) => (
-            <Chip
-              key={kind}
-              icon={ICONS[kind]}
-              label={t(`counts.${kind}`, { count: waiting?.[kind] ?? 0 })}
-              selected={filter.attention === kind}
-              onPress={() => onChange({ attention: filter.attention === kind ? undefined : kind })}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <Chores
+        waiting={waiting}
+        chosen={filter.attention}
+        onChoose={(attention) => onChange({ attention })}
+      />
     </Column>
   );
 }
@@ -76,6 +61,4 @@ export default function TeamFilters({ filter, waiting, onChange }: Props) {
 const styles = StyleSheet.create({
   search: { flexBasis: 280, flexGrow: 6 },
   select: { flexBasis: 130, flexGrow: 1 },
-  chores: { marginBottom: -spacing.sm, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -42,16 +42,24 @@ export default function TeamScreen({ navigation, route: { params } }: ScreenProp
     const count = summary.data?.status[status];
     return count ? t(`counts.${status}`, { count }) : [];
   });
-  const roomy = useIsWide() || alone;
+  const wide = useIsWide();
+  const manages = isAdmin && !alone;
+  const filters = (
+    <TeamFilters
+      filter={filter}
+      waiting={summary.data?.attention}
+      onChange={navigation.setParams}
+    />
+  );
 
   return (
     <Screen
       title={t("common:sections.team")}
       subtitle={headcount.join(" · ")}
       scroll={alone}
-      mainAction={isAdmin && !alone && invite}
-      actions={[isAdmin && roomy && importSheet]}
-      menu={[isAdmin && !roomy && importSheet]}
+      mainAction={manages && invite}
+      actions={[manages && wide && importSheet]}
+      menu={[manages && !wide && importSheet]}
     >
       {alone ? (
         <Column fill>
@@ -61,17 +69,15 @@ export default function TeamScreen({ navigation, route: { params } }: ScreenProp
             title={t("alone.title")}
             message={t("alone.message")}
             action={invite}
+            secondAction={importSheet}
           />
         </Column>
       ) : (
         <>
-          <TeamFilters
-            filter={filter}
-            waiting={summary.data?.attention}
-            onChange={navigation.setParams}
-          />
+          {wide && filters}
           <PagedList
             query={query}
+            header={!wide && filters}
             keyOf={({ id }) => id}
             filtered={filtered}
             columns={columns}

@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { badgeUnknown, checkBadge, getMyBadge } from "@shelftrail/domain/api/badges";
 import { updateCompany } from "@shelftrail/domain/api/company";
+import { listBrands, listVisits } from "@shelftrail/domain/api/history";
 import { accountInactive, serverFault } from "@shelftrail/domain/api/problems";
 import { getProfile } from "@shelftrail/domain/api/profile";
+import { listChains } from "@shelftrail/domain/api/stores";
 import {
   emailTaken,
   getTeamSummary,
@@ -140,6 +142,23 @@ describe("the team", () => {
       { status: { active: 2, pending: 0, inactive: 0 }, attention: { photo: 0, badge: 1 } },
     ],
     [getUser, renata],
+    [
+      listVisits,
+      {
+        items: [
+          {
+            id: "1",
+            date: "2020-02-03",
+            status: "done",
+            storeName: "Mercado Sol",
+            flags: [],
+            photosTaken: 0,
+          },
+        ],
+        nextCursor: null,
+      },
+    ],
+    ...[listBrands, listChains].map((list) => [list, { items: [] }]),
     [updateUser, ({ body }) => ({ ...renata, ...body })],
     [inviteUser, () => Promise.reject(emailTaken())],
   ];
@@ -149,11 +168,22 @@ describe("the team", () => {
     await screen.findByText("1 badge to renew");
     await press(/Renata Lopes/);
     await press("Sat", "checkbox");
-    expect(screen.queryAllByText(/^(Deactivate|Renew)$/)).toHaveLength(0);
+    expect(screen.queryAllByRole("button", { name: /^(More actions|Renew)$/ })).toHaveLength(0);
     await press("Save");
     await waitFor(() =>
       expect(server.sentTo(updateUser)[0]?.body).toEqual({ workDays: [1, 2, 3, 4, 5] }),
     );
+  });
+
+  test("a promoter's page leads to a history that holds their last visit, however old", async () => {
+    const { server } = await renderApp({ role: "supervisor", path: `team/${renata.id}`, answers });
+    await screen.findByText("Mercado Sol");
+    await press("Visit history");
+    await screen.findByRole("button", { name: "Export" });
+    expect(server.sentTo(listVisits).at(-1).query).toMatchObject({
+      promoterId: renata.id,
+      from: "2020-02-03",
+    });
   });
 
   test("a refused invitation keeps what was typed", async () => {
