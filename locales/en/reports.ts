@@ -143,6 +143,7 @@ export default {
     distance: "Distance to the pin",
     planned: "Planned: {{value}}",
     received: "Received {{when}}",
+    receivedAt: "Received at {{time}}",
     accuracy: "Accuracy ± {{value}}",
     stop: "Stop {{number}}",
     cancelled: "This stop was taken off its route.",
@@ -173,6 +174,7 @@ export default {
     allPromoters: "All promoters",
     allStatuses: "All statuses",
     more: "Filters",
+    clear: "Clear filters",
   },
   history: {
     asPhotos: "Photos of these visits",

@@ -3,6 +3,8 @@ import { Button, Column, Dialog, Row, SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
+import { useStore } from "../../hooks/useStores";
+import { useMember } from "../../hooks/useTeam";
 import type { Filtering } from "./useVisitFilter";
 
 const sheets = ({ xlsx, csv }: typeof exportVisits) =>
@@ -28,7 +30,14 @@ interface Props extends Pick<Filtering, "filter"> {
 export default function ExportDialog({ filter, onPick, onClose }: Props) {
   const t = useTexts("reports");
   const period = useFormat().dayRange(filter.from, filter.to);
-  const about = [period, filter.brand ?? t("filter.allBrands"), filter.chain].filter(Boolean);
+  const about = [
+    period,
+    filter.brand ?? t("filter.allBrands"),
+    filter.chain,
+    useStore(filter.storeId).data?.name,
+    useMember(filter.promoterId).data?.name,
+    filter.status && t(`count.${filter.status}`),
+  ].filter(Boolean);
 
   return (
     <Dialog title={t("export.title")} message={about.join(" · ")} onClose={onClose}>

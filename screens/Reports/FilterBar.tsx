@@ -16,17 +16,39 @@ interface Props extends Filtering {
   onChange(change: VisitFilterParams): void;
 }
 
-/** On a phone, all but the period and the brand are folded away until one of them is used. */
+const CLEARED: VisitFilterParams = {
+  brand: undefined,
+  chain: undefined,
+  storeId: undefined,
+  promoterId: undefined,
+  status: undefined,
+};
+
+/** On a phone, those that are not in use are folded away, but for the period and the brand. */
 export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
   const t = useTexts("reports");
   const wide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
   const brands = new Set([undefined, ...(useApiQuery(listBrands).data?.items ?? []), filter.brand]);
-  const showAll = wide || unfolded || narrowedBy > (filter.brand ? 1 : 0);
+  const showAll = wide || unfolded;
+  const clear = narrowedBy > 0 && (
+    <Button
+      compact
+      variant="text"
+      icon="filter-variant-remove"
+      label={t("filter.clear")}
+      onPress={() => onChange(CLEARED)}
+    />
+  );
 
   return (
     <Column gap={spacing.sm}>
-      <PeriodFilter from={filter.from} to={filter.to} onChange={onChange} />
+      <Row top>
+        <Column fill gap={spacing.sm}>
+          <PeriodFilter from={filter.from} to={filter.to} onChange={onChange} />
+        </Column>
+        {wide && clear}
+      </Row>
       <Row wrap>
         <SelectField
           hideLabel
@@ -36,41 +58,7 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
           onChange={(brand) => onChange({ brand })}
           style={styles.field}
         />
-        {showAll ? (
-          <>
-            <ChainSelect
-              value={filter.chain}
-              onChange={(chain) => onChange({ chain })}
-              style={styles.field}
-            />
-            <StoreFilter
-              value={filter.storeId}
-              onChange={(storeId) => onChange({ storeId })}
-              style={styles.field}
-            />
-            <PromoterField
-              hideLabel
-              withInactive
-              label={t("filter.promoter")}
-              placeholder={t("filter.allPromoters")}
-              value={filter.promoterId}
-              onChange={(promoterId) => onChange({ promoterId })}
-              onClear={() => onChange({ promoterId: undefined })}
-              style={[styles.field, styles.longer]}
-            />
-            <SelectField
-              hideLabel
-              label={t("filter.status")}
-              options={[undefined, ...visitStatus.options].map((value) => ({
-                value,
-                label: t(value ? `common:visitStatus.${value}` : "filter.allStatuses"),
-              }))}
-              value={filter.status}
-              onChange={(status) => onChange({ status })}
-              style={styles.field}
-            />
-          </>
-        ) : (
+        {!showAll && (
           <Button
             compact
             variant="outlined"
@@ -79,12 +67,52 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
             onPress={() => setUnfolded(true)}
           />
         )}
+        {(showAll || filter.chain) && (
+          <ChainSelect
+            value={filter.chain}
+            onChange={(chain) => onChange({ chain })}
+            style={styles.field}
+          />
+        )}
+        {(showAll || filter.storeId) && (
+          <StoreFilter
+            value={filter.storeId}
+            onChange={(storeId) => onChange({ storeId })}
+            style={styles.field}
+          />
+        )}
+        {(showAll || filter.promoterId) && (
+          <PromoterField
+            hideLabel
+            withInactive
+            label={t("filter.promoter")}
+            placeholder={t("filter.allPromoters")}
+            value={filter.promoterId}
+            onChange={(promoterId) => onChange({ promoterId })}
+            onClear={() => onChange({ promoterId: undefined })}
+            style={[styles.field, styles.longer]}
+          />
+        )}
+        {(showAll || filter.status) && (
+          <SelectField
+            hideLabel
+            label={t("filter.status")}
+            options={[undefined, ...visitStatus.options].map((value) => ({
+              value,
+              label: t(value ? `common:visitStatus.${value}` : "filter.allStatuses"),
+            }))}
+            value={filter.status}
+            onChange={(status) => onChange({ status })}
+            style={[styles.field, styles.longer]}
+          />
+        )}
       </Row>
+      {!wide && narrowedBy > 1 && clear}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   field: { flexBasis: 175, flexGrow: 1 },
-  longer: { flexBasis: 215 },
+  longer: { flexBasis: 210 },
 });

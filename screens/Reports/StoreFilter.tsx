@@ -33,7 +33,7 @@ export default function StoreFilter({ value, onChange, style }: Props) {
       onClear={() => onChange(undefined)}
       style={style}
     >
-      <Dialog large visible={open} title={t("filter.store")} onClose={() => setOpen(false)}>
+      <Dialog tall visible={open} title={t("filter.store")} onClose={() => setOpen(false)}>
         <SearchBox autoFocus label={t("common:search")} value={q} onChange={setQ} />
         <PagedList
           query={query}

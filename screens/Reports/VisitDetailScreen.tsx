@@ -1,6 +1,7 @@
 import { getVisit, type VisitDetail } from "@shelftrail/domain/api/history";
 import { useMemo } from "react";
 import { Awaited, ContextCard, Note, Screen, SplitView, VisitPill } from "../../components";
+import { StaleNote } from "../../components/feedback/QueryView";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { useApiQuery, useFormat, useIsWide, useTexts, useToday } from "../../hooks";
@@ -79,6 +80,7 @@ export default function VisitDetailScreen({ navigation, route }: ScreenProps<"Vi
         aside={<VisitMap visit={visit} />}
         lead={
           <>
+            <StaleNote query={query} />
             <ContextCard
               icon="storefront-outline"
               title={store.name}

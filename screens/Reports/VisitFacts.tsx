@@ -14,6 +14,11 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
   const { checkInDistM: distance, checkInAccuracyM: accuracy, plannedArrival, skippedAt } = visit;
   const minutes = minutesInStore(visit);
 
+  const receipt = (at: string) =>
+    format.dayOf(at) === visit.date
+      ? t("visit.receivedAt", { time: format.time(at) })
+      : t("visit.received", { when: format.dateTime(at) });
+
   /** The phone's time, with its day and the time of receipt where those differ. */
   function moment(at: string | null, receivedAt: string | null, planned?: string | null) {
     const late =
@@ -21,7 +26,7 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
     const hints = [
       at && format.dayOf(at) !== visit.date && format.day(format.dayOf(at), "dated"),
       planned && t("visit.planned", { value: planned }),
-      late && t("visit.received", { when: format.dateTime(receivedAt) }),
+      late && receipt(receivedAt),
     ];
     return { value: at ? format.time(at) : NOTHING, hint: hints.filter(Boolean).join("\n") };
   }

@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
 import { getVisit, listBrands, listPhotos, listVisits } from "@shelftrail/domain/api/history";
-import { listChains } from "@shelftrail/domain/api/stores";
+import { getStore, listChains } from "@shelftrail/domain/api/stores";
 import {
   getTemplate,
   listTemplates,
@@ -171,6 +171,18 @@ test.each(["dashboard", "exceptions", "visits", "photos"])(
 test("history ignores a filter that cannot be read", async () => {
   await open("visits?to=soon&status=lost&promoterId=7");
   await see("09:05 – 09:47", "After deactivation");
+});
+
+test("an export names every filter that narrows it, and one button clears them", async () => {
+  const { server } = await open(
+    `visits?from=${date}&to=${date}&status=done&storeId=${visit.store.id}`,
+    [getStore, visit.store],
+  );
+  await press("Export");
+  await see("Mar 11 · All brands · Mercado Sol · Done");
+  await press("Close");
+  await press("Clear filters");
+  expect(server.sentTo(listVisits).at(-1).query).toEqual({ from: date, to: date });
 });
 
 test("a photo of the gallery leads to its visit", async () => {
