@@ -55,6 +55,8 @@ export default {
     checking: "Checking the rows",
     saving: "Importing",
     nothingYet: "Nothing is saved yet. You will see a preview first.",
+    unreachable:
+      "The progress can't be read just now. Your sheet has arrived, and this screen catches up by itself.",
     mayLeave: "You can leave this screen. The import goes on by itself.",
   },
   columns: {
@@ -103,7 +105,7 @@ export default {
     notes_one: "{{count}} note on a row that will be imported.",
     notes_other: "{{count, number}} notes on rows that will be imported.",
   },
-  outcome: { title: "Result", created: "Add", updated: "Update", unchanged: "No change" },
+  outcome: { title: "Result", created: "New", updated: "Changed", unchanged: "No change" },
   totals: {
     updated_one: "Update",
     updated_other: "Updates",

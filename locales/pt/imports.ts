@@ -58,6 +58,8 @@ export default {
     checking: "Conferindo as linhas",
     saving: "Importando",
     nothingYet: "Nada foi salvo ainda. Antes você verá uma prévia.",
+    unreachable:
+      "Não foi possível consultar o andamento. Sua planilha já chegou, e esta tela se atualiza sozinha.",
     mayLeave: "Você pode sair desta tela. A importação continua sozinha.",
   },
   columns: {
@@ -106,12 +108,7 @@ export default {
     notes_one: "{{count}} aviso sobre uma linha que será importada.",
     notes_other: "{{count, number}} avisos sobre linhas que serão importadas.",
   },
-  outcome: {
-    title: "Resultado",
-    created: "Incluir",
-    updated: "Atualizar",
-    unchanged: "Sem mudança",
-  },
+  outcome: { title: "Resultado", created: "Novo", updated: "Alterado", unchanged: "Sem mudança" },
   totals: {
     updated_one: "Atualização",
     updated_other: "Atualizações",
@@ -122,9 +119,9 @@ export default {
     title: "Importação concluída",
     partly: "Importação com linhas de fora",
     pins_one:
-      "{{count}} pino é aproximado. Confirme-o para que os check-ins sejam avaliados com justiça.",
+      "{{count}} pino é aproximado. Confirme-o para que os check-ins sejam avaliados corretamente.",
     pins_other:
-      "{{count, number}} pinos são aproximados. Confirme-os para que os check-ins sejam avaliados com justiça.",
+      "{{count, number}} pinos são aproximados. Confirme-os para que os check-ins sejam avaliados corretamente.",
     confirmPins: "Confirmar pinos",
     invited_one: "O convite está a caminho, por e-mail.",
     invited_other: "Os convites estão a caminho, por e-mail.",

@@ -9,7 +9,8 @@ interface Props {
   kind: ImportKind;
   name: string;
   outline: SheetOutline;
-  onColumns(): void;
+  /** Left out where choosing the columns is the screen's main action. */
+  onColumns?(): void;
   onOtherFile(): unknown;
 }
 
@@ -47,13 +48,15 @@ export default function FileCard({ kind, name, outline, onColumns, onOtherFile }
         </AppText>
       )}
       <Row wrap>
-        <Button
-          label={t("columns.change")}
-          onPress={onColumns}
-          variant="outlined"
-          compact
-          style={styles.button}
-        />
+        {onColumns && (
+          <Button
+            label={t("columns.change")}
+            onPress={onColumns}
+            variant="outlined"
+            compact
+            style={styles.button}
+          />
+        )}
         <Button
           label={t("otherFile")}
           onPress={onOtherFile}
@@ -66,4 +69,4 @@ export default function FileCard({ kind, name, outline, onColumns, onOtherFile }
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: 320 } });

@@ -29,9 +29,12 @@ export default function ImportProgress({
           <Meter label={label} value={share} />
         )}
       </ContextCard>
-      {unreachable && <Note tone="warning" message={t("common:failure.stale")} />}
-      {progress !== undefined && (
-        <Note message={t(saving ? "progress.mayLeave" : "progress.nothingYet")} />
+      {unreachable ? (
+        <Note tone="waiting" icon="cloud-off-outline" message={t("progress.unreachable")} />
+      ) : (
+        progress !== undefined && (
+          <Note message={t(saving ? "progress.mayLeave" : "progress.nothingYet")} />
+        )
       )}
     </>
   );

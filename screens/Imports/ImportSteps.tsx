@@ -98,7 +98,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
       kind={kind}
       name={sheet.file.name}
       outline={outline}
-      onColumns={chooseColumns}
+      onColumns={report && chooseColumns}
       onOtherFile={pickFile}
     />
   );

@@ -36,7 +36,7 @@ export default function PreviewRows({ kind, rows, total }: Props) {
   const roleOf = ({ role }: PreviewRow) => role && t(`common:role.${role}`);
   const pillsOf = ({ outcome, pinConfirmed }: PreviewRow) => (
     <Row wrap gap={spacing.xs}>
-      <Pill tone={OUTCOME_TONES[outcome]} label={t(`outcome.${outcome}`)} />
+      <Pill soft tone={OUTCOME_TONES[outcome]} label={t(`outcome.${outcome}`)} />
       {pinConfirmed === false && (
         <Pill soft tone="waiting" label={t("common:exceptionKind.pin_unconfirmed")} />
       )}
