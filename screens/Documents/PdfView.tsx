@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components";
 import { sharedStyles } from "../../constants/styles";
+import { colors, spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import PdfReader from "./pdf/PdfReader";
 import type { PdfFailure } from "./pdf/types";
@@ -23,14 +24,23 @@ export default function PdfView({ uri, onShown }: { uri: string; onShown(): void
 
   if (failure) {
     const cause = failure === "noReader" && Platform.OS === "android" ? "oldWebView" : failure;
+    const locked = failure === "locked";
     return (
-      <EmptyState
-        icon="file-alert-outline"
-        tone="error"
-        title={t("viewer.failedTitle")}
-        message={t(`viewer.${cause}`)}
-        action={{ label: t("common:retry"), icon: "refresh", onPress: () => setFailure(undefined) }}
-      />
+      <View style={styles.failure}>
+        <EmptyState
+          icon={locked ? "file-lock-outline" : "file-alert-outline"}
+          tone="error"
+          title={t("viewer.failedTitle")}
+          message={t(`viewer.${cause}`)}
+          action={
+            !locked && {
+              label: t("common:retry"),
+              icon: "refresh",
+              onPress: () => setFailure(undefined),
+            }
+          }
+        />
+      </View>
     );
   }
 
@@ -53,3 +63,7 @@ export default function PdfView({ uri, onShown }: { uri: string; onShown(): void
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { backgroundColor: colors.screen, flex: 1, paddingHorizontal: spacing.lg },
+});

@@ -83,6 +83,28 @@ test("Acceptance check 8: Reading a document is recorded", async () => {
   await expect(other.getByText("No documents yet")).toBeVisible();
 });
 
+test("a PDF with a password says so and stays unread; one that only forbids editing opens", async () => {
+  const agency = await site.server.agency();
+  const share = async (title, lock) =>
+    shareDocument(agency.admin, { title, file: await manual(lock) });
+  await share("Price list", { userPassword: "secret" });
+  await share("Planogram", { ownerPassword: "secret" });
+  const user = await agency.user("promoter");
+  const page = await site.open({ user, path: "my-documents", viewport: PHONE });
+
+  await press(page, /Price list/);
+  await expect(
+    page.getByText("The file has a password. It has to be uploaded without one."),
+  ).toBeVisible();
+  await expect(page.getByRole("button", { name: "Try again" })).toHaveCount(0);
+  await press(page, "Back");
+
+  await press(page, /Planogram/);
+  await expect(page.getByText("Page 1 of 3")).toBeVisible();
+  await press(page, "Back");
+  await expect(page.getByRole("button", { name: /PDF.*Unread/ })).toHaveText(/Price list/);
+});
+
 test("a 20 MB door document downloads ahead, unread, and opens offline page by page", async () => {
   expect(bigManual.length).toBeGreaterThan(19.5 * MEGABYTE);
   const agency = await site.server.agency();
