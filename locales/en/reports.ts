@@ -63,7 +63,6 @@ export default {
     message: "Four steps put your team in the field. Their day then shows here as it happens.",
     progress: "{{count}} of 4 steps done",
     askAdmin: "An admin of your company sends the invitations.",
-    import: "Import a sheet",
     stores: {
       title: "Add your stores",
       hint: "One by one, or all at once from your own spreadsheet.",

@@ -66,7 +66,6 @@ export default {
       "Quatro passos colocam sua equipe em campo. Depois, o dia dela aparece aqui em tempo real.",
     progress: "{{count}} de 4 passos feitos",
     askAdmin: "Um administrador da sua empresa envia os convites.",
-    import: "Importar planilha",
     stores: {
       title: "Cadastre suas lojas",
       hint: "Uma a uma, ou todas de uma vez pela sua planilha.",

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Dashboard } from "@shelftrail/domain/api/dashboard";
+import type { ImportKind } from "@shelftrail/domain/api/imports";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Column, IconDisc, Meter, Pill, Row } from "../../components";
 import { colors, spacing } from "../../constants/theme";
@@ -12,8 +13,14 @@ const STEPS = [
   { key: "routes", icon: "map-marker-path", screen: "RoutePlannerScreen" },
 ] as const;
 
+const SHEETS: Partial<Record<keyof Dashboard["setup"], ImportKind>> = {
+  stores: "stores",
+  promoters: "team",
+};
+
 export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
   const t = useTexts("reports");
+  const sheetText = useTexts("imports");
   const navigation = useNavigation();
   const isAdmin = useSession().user.role === "admin";
   const left = STEPS.filter(({ key }) => !setup[key]);
@@ -38,6 +45,7 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
       {STEPS.map((step, index) => {
         const { key, icon, screen } = step;
         const allowed = isAdmin || key !== "promoters";
+        const kind = SHEETS[key];
         return (
           <Row key={key} wrap style={index > 0 && styles.later}>
             <Row gap={12} style={styles.words}>
@@ -50,12 +58,12 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
               </Column>
               {setup[key] && <Pill soft tone="success" label={t("common:done")} />}
             </Row>
-            {!setup[key] && key === "stores" && (
+            {!setup[key] && allowed && kind && (
               <Button
                 compact
                 variant="outlined"
-                label={t("start.import")}
-                onPress={() => navigation.navigate("SheetImportScreen", { kind: "stores" })}
+                label={sheetText(`${kind}.title`)}
+                onPress={() => navigation.navigate("SheetImportScreen", { kind })}
                 style={styles.button}
               />
             )}

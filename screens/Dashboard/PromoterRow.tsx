@@ -70,7 +70,7 @@ export default function PromoterRow({ route, date, silent }: RouteDay) {
         <Avatar name={route.promoterName} url={route.promoterPhotoUrl} />
         <Column fill gap={spacing.xs}>
           <Row>
-            <AppText bold numberOfLines={1} style={sharedStyles.fill}>
+            <AppText bold numberOfLines={2} style={sharedStyles.fill}>
               {route.promoterName}
             </AppText>
             <AppText variant="small" bold>

@@ -117,7 +117,12 @@ function DocumentForm({ document, onSaved }: { document?: CompanyDocument; onSav
           hint={document && t("editor.replaceHint")}
           error={file.fieldState.error?.message}
         />
-        <TextField control={control} name="title" label={t("editor.name")} />
+        <TextField
+          control={control}
+          name="title"
+          label={t("editor.name")}
+          onSubmitEditing={form.submit}
+        />
       </Card>
       <Card>
         <SegmentedField

@@ -3,7 +3,7 @@ import { tooLarge } from "@shelftrail/domain/api/problems";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import {
   AppText,
   Column,
@@ -16,7 +16,7 @@ import {
   SourceTiles,
 } from "../../components";
 import { radii, spacing, tones } from "../../constants/theme";
-import { useFormat, useServices, useTexts } from "../../hooks";
+import { useFormat, useIsWide, useServices, useTexts } from "../../hooks";
 import type { LocalFile } from "../../services/api/client";
 
 /** Its `uri` is on the device, or is the `/media/:id` of a file that the server has. */
@@ -48,6 +48,8 @@ export default function FileChoice({ value, onChange, hint, error, disabled }: P
   const format = useFormat();
   const { photos } = useServices();
   const [refusal, setRefusal] = useState<string>();
+  // There the camera and the gallery would open the same file chooser.
+  const atDesk = useIsWide() && Platform.OS === "web";
 
   async function pick(source: "file" | "camera" | "library") {
     setRefusal(undefined);
@@ -73,7 +75,7 @@ export default function FileChoice({ value, onChange, hint, error, disabled }: P
             <IconDisc name="file-document-outline" size={PICTURE_PX} />
           )}
           <Column fill gap={2}>
-            <AppText bold numberOfLines={2}>
+            <AppText variant="small" bold numberOfLines={3}>
               {value.name}
             </AppText>
             {value.bytes ? (
@@ -92,7 +94,7 @@ export default function FileChoice({ value, onChange, hint, error, disabled }: P
         </Row>
       ) : (
         <SourceTiles
-          sources={["file", "camera", "library"]}
+          sources={atDesk ? ["file"] : ["file", "camera", "library"]}
           onPick={(source) => pick(source).catch((failure) => setRefusal(errorMessage(failure)))}
         />
       )}

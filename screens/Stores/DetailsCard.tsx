@@ -7,7 +7,12 @@ import type { StoreControl } from "./storeForm";
 
 const MOST_SUGGESTIONS = 3;
 
-export default function DetailsCard({ control }: { control: StoreControl }) {
+interface Props {
+  control: StoreControl;
+  onSubmit(): void;
+}
+
+export default function DetailsCard({ control, onSubmit }: Props) {
   const t = useTexts("stores");
   const {
     field: { value, onChange },
@@ -30,6 +35,7 @@ export default function DetailsCard({ control }: { control: StoreControl }) {
         label={t("name")}
         autoCapitalize="words"
         autoComplete="off"
+        onSubmitEditing={onSubmit}
       />
       <Column gap={0}>
         <TextField
@@ -39,6 +45,7 @@ export default function DetailsCard({ control }: { control: StoreControl }) {
           label={t("chain")}
           autoCapitalize="words"
           autoComplete="off"
+          onSubmitEditing={onSubmit}
         />
         <Row wrap gap={spacing.xs}>
           {alike.map((name) => (
@@ -54,6 +61,7 @@ export default function DetailsCard({ control }: { control: StoreControl }) {
         hint={t("editor.codeHint")}
         autoCapitalize="characters"
         autoCorrect={false}
+        onSubmitEditing={onSubmit}
       />
     </Card>
   );

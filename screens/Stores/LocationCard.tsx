@@ -8,9 +8,10 @@ import type { StoreControl } from "./storeForm";
 interface Props {
   control: StoreControl;
   onSearch?(): void;
+  onSubmit(): void;
 }
 
-export default function LocationCard({ control, onSearch }: Props) {
+export default function LocationCard({ control, onSearch, onSubmit }: Props) {
   const t = useTexts("stores");
   const { value: text, onChange: onText } = useController({ control, name: "address" }).field;
   const {
@@ -49,6 +50,7 @@ export default function LocationCard({ control, onSearch }: Props) {
         unit="m"
         label={t("editor.radius")}
         hint={t("editor.radiusHint")}
+        onSubmitEditing={onSubmit}
       />
     </Card>
   );

@@ -82,12 +82,13 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
       )}
       <Row top gap={spacing.md}>
         <Column fill>
-          <DetailsCard control={control} />
+          <DetailsCard control={control} onSubmit={form.submit} />
           {!wide && (
             <View onLayout={({ nativeEvent }) => setLocationTop(nativeEvent.layout.y)}>
               <LocationCard
                 control={control}
                 onSearch={() => page.current?.scrollTo({ y: locationTop })}
+                onSubmit={form.submit}
               />
             </View>
           )}
@@ -96,7 +97,7 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
         </Column>
         {wide && (
           <Column fill>
-            <LocationCard control={control} />
+            <LocationCard control={control} onSubmit={form.submit} />
             {history}
           </Column>
         )}

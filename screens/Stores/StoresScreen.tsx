@@ -2,6 +2,7 @@ import { exportStores } from "@shelftrail/domain/api/imports";
 import { countStores, listPinSuggestions, listStores } from "@shelftrail/domain/api/stores";
 import { StyleSheet, View } from "react-native";
 import {
+  Awaited,
   Column,
   EmptyState,
   IconButton,
@@ -67,6 +68,11 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
         />
       </Screen>
     );
+  }
+
+  function whyNoPins() {
+    if (points.query.data) return "common:list.noMatches";
+    return points.query.isFetching ? "common:loading" : "common:failure.loadTitle";
   }
 
   const chains = (
@@ -150,11 +156,13 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
             />
           )}
         </Column>
-        {(wide || onMap) && (
+        {onMap && !points.query.data && <Awaited query={points.query} />}
+        {(wide || (onMap && points.query.data)) && (
           <TrailMap
             {...points.map}
             fills
             label={t("mapOfStores")}
+            emptyMessage={t(whyNoPins())}
             onPress={open}
             style={styles.map}
           />

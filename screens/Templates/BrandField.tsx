@@ -23,7 +23,7 @@ export default function BrandField({ form, saved }: { form: TemplateForm; saved:
     <Column gap={spacing.xs}>
       <TextField control={control} name="brand" label={t("brand")} optional hint={t("brandHint")} />
       {alike.length > 0 && (
-        <Row wrap gap={spacing.xs}>
+        <Row wrap gap={spacing.xs} lineGap={0}>
           {alike.slice(0, SUGGESTED).map((brand) => (
             <Chip
               key={brand}

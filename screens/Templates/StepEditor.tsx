@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   Column,
+  Icon,
   IconButton,
   IconDisc,
   Row,
@@ -59,10 +60,13 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
             <AppText bold muted={!step.label} numberOfLines={2}>
               {number}. {step.label || t("untitled")}
             </AppText>
-            <AppText variant="caption" muted>
-              {t(`common:stepType.${step.type}`)}
-              {step.required && ` · ${t("isRequired")}`}
-            </AppText>
+            <Row gap={4}>
+              <AppText variant="caption" muted style={sharedStyles.shrink}>
+                {t(`common:stepType.${step.type}`)}
+                {step.required && ` · ${t("isRequired")}`}
+              </AppText>
+              {!open && <Icon name="pencil-outline" size={14} tone="info" />}
+            </Row>
           </Column>
         </Touchable>
         <IconButton

@@ -1,6 +1,5 @@
 import { stepType, type StepType } from "@shelftrail/domain/api/templates";
 import { LIMITS } from "@shelftrail/domain/limits";
-import { useState } from "react";
 import { useFieldArray, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Card, Chip, Column, FieldFrame, Row, SectionTitle } from "../../components";
@@ -10,7 +9,14 @@ import StepEditor from "./StepEditor";
 import { STEP_ICONS } from "./stepIcons";
 import type { TemplateForm } from "./useTemplateForm";
 
-export default function StepList({ form }: { form: TemplateForm }) {
+interface Props {
+  form: TemplateForm;
+  /** The place of the step whose fields show. */
+  opened: number | undefined;
+  setOpened(index: number | undefined): void;
+}
+
+export default function StepList({ form, opened, setOpened }: Props) {
   const t = useTexts("templates");
   const { control } = form;
   const { fields, append, swap, remove } = useFieldArray({
@@ -19,7 +25,6 @@ export default function StepList({ form }: { form: TemplateForm }) {
     keyName: "key",
   });
   const { errors } = useFormState({ control, name: "steps" });
-  const [opened, setOpened] = useState<number>();
   const full = fields.length >= LIMITS.stepsPerTemplate;
 
   function add(type: StepType) {

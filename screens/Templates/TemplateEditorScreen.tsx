@@ -30,6 +30,7 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
   const form = useTemplateForm(draft);
   const remove = useApiMutation(deleteTemplate, { success: t("deleted") });
   const [previewing, setPreviewing] = useState(false);
+  const [opened, setOpened] = useState<number>();
   const { id, name, version } = draft;
 
   async function askToDelete(templateId: string) {
@@ -54,7 +55,7 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
         />
         <BrandField form={form} saved={id ? draft.brand : null} />
       </Card>
-      <StepList form={form} />
+      <StepList form={form} opened={opened} setOpened={setOpened} />
     </>
   );
 
