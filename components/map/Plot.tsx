@@ -1,5 +1,5 @@
-import { Platform, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import { mapColors, mapSizes } from "../../constants/mapTheme";
 import { colors, radii } from "../../constants/theme";
 import AppText from "../basics/AppText";
@@ -9,9 +9,8 @@ import { StartMark, StopMark } from "./Marks";
 import PlotPin from "./PlotPin";
 import PlotShapes from "./PlotShapes";
 import type { DrawingProps } from "./scene";
+import { usePlotGesture } from "./usePlotGesture";
 import { useWheelZoom } from "./useWheelZoom";
-
-const SLOP_PX = 10;
 
 interface Props extends DrawingProps {
   size: Size;
@@ -32,24 +31,16 @@ export default function Plot({ scene, camera, size, fills, onCamera, onPress, on
     onCamera((now) => zoomed(now, levels, { x: x - size.width / 2, y: y - size.height / 2 }));
   const wheelTarget = useWheelZoom(fills, zoom);
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .averageTouches(true)
-    .onChange(({ changeX: x, changeY: y }) => onCamera((now) => panned(now, { x, y })));
-  // A finger that starts up or down scrolls the page. In a browser, `touchAction` sees to that.
-  if (!fills && Platform.OS !== "web")
-    pan.activeOffsetX([-SLOP_PX, SLOP_PX]).failOffsetY([-SLOP_PX, SLOP_PX]);
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) => zoom(Math.log2(scaleChange), { x, y }));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(SLOP_PX)
-    .onStart((pixel) => {
+  const gesture = usePlotGesture({
+    fills,
+    onPan: (by) => onCamera((now) => panned(now, by)),
+    onZoom: zoom,
+    onTap(pixel) {
       const id = onPress && placeAt(layout, pixel);
       if (id) onPress(id);
       else dropPin?.(pixel);
-    });
+    },
+  });
 
   return (
     <View
@@ -58,10 +49,7 @@ export default function Plot({ scene, camera, size, fills, onCamera, onPress, on
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.ground]}
     >
-      <GestureDetector
-        gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}
-        touchAction={fills ? "none" : "pan-y"}
-      >
+      <GestureDetector gesture={gesture} touchAction={fills ? "none" : "pan-y"}>
         <View
           collapsable={false}
           style={[

@@ -2,7 +2,9 @@ import { expect, jest, test } from "@jest/globals";
 import { setAccessToken, setTelemetryEnabled } from "@rnmapbox/maps";
 import { listPinSuggestions, listStores, updateStore } from "@shelftrail/domain/api/stores";
 import { metresBetween } from "@shelftrail/domain/rules/geo";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import {
   areaAround,
   cameraToFit,
@@ -67,6 +69,32 @@ test("with a token, the plot stays until the tiles load, and returns when the si
     }),
   );
   await screen.findByText("Every pin is confirmed");
+});
+
+test("a drag moves the ground with the finger, and a pinch zooms about its middle", async () => {
+  await openMap(undefined);
+  function pinTip() {
+    const pin = screen.getByTestId("map-pin", { includeHiddenElements: true });
+    const { left, top, width, height } = StyleSheet.flatten(pin.props.style);
+    return { x: left + width / 2, y: top + height };
+  }
+  const gesture = (id, still, ...moves) =>
+    act(async () => fireGestureHandler(getByGestureTestId(id), [still, still, ...moves]));
+  const { x, y } = pinTip();
+
+  await gesture(
+    "map-pan",
+    { translationX: 0, translationY: 0 },
+    { translationX: 25, translationY: -5 },
+    { translationX: 40, translationY: -10 },
+  );
+  expect(pixelsBetween(pinTip(), { x: x + 40, y: y - 10 })).toBeLessThan(0.01);
+
+  await gesture("map-pinch", ...[1, 1.5, 2].map((scale) => ({ scale, focalX: x, focalY: y })));
+  expect(pixelsBetween(pinTip(), { x: x + 80, y: y - 20 })).toBeLessThan(0.01);
+
+  fireEvent.press(screen.getByRole("button", { name: "Fit everything in view" }));
+  expect(pinTip()).toEqual({ x, y });
 });
 
 test.each([
