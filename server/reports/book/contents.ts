@@ -3,7 +3,7 @@ import { mediaIdOf, mediaUrlOf } from "@shelftrail/domain/api/media";
 import { sql } from "kysely";
 import type { Tx } from "../../db/transaction";
 import type { Transact } from "../../http/handler";
-import { filePath } from "../../media/files";
+import { findFile } from "../../media/files";
 import type { Edition } from "../columns";
 import { readInBatches, type Selection } from "../matching";
 import { photoRows, type PhotoRow } from "../photos";
@@ -22,7 +22,8 @@ const withFilesIn =
       .where(sql<boolean>`id = any (${photos.map(({ url }) => mediaIdOf(url))}::uuid[])`)
       .where("mime", "<>", "application/pdf")
       .execute();
-    const paths = new Map(files.map((file) => [mediaUrlOf(file.id), filePath(mediaDir, file)]));
+    const found = await Promise.all(files.map((file) => findFile(mediaDir, file)));
+    const paths = new Map(files.map(({ id }, index) => [mediaUrlOf(id), found[index].path]));
     return photos.flatMap((photo): BookPhoto[] => {
       const path = paths.get(photo.url);
       return path ? [{ ...photo, path }] : [];
