@@ -57,9 +57,9 @@ export function visitIn(terms: readonly BrandTerm[]) {
     ({ templateId, from, to }) =>
       sql`${templateId} = any (v.template_ids) and v.date between ${from} and ${to}`,
   );
-  const answered = sql`(v.template_ids && ${ids} or v.edited_template_ids && ${ids})
-    and exists (select from answers a where a.visit_id = v.id and ${answerIn(terms)} offset 0)`;
-  return anyOf([...planned, answered]);
+  const answered = sql`exists (select from answers a where a.visit_id = v.id and ${answerIn(terms)} offset 0)`;
+  return sql<boolean>`(v.template_ids && ${ids} or v.edited_template_ids && ${ids})
+    and ${anyOf([...planned, answered])}`;
 }
 
 export const brands = handle(listBrands, async ({ tx, language }) => {

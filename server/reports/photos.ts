@@ -1,9 +1,10 @@
 import { listPhotos } from "@shelftrail/domain/api/history";
+import { sql } from "kysely";
 import { toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { termOfVersion } from "./brands";
-import { answerShown, selectionOf, visitsAfter, type Selection } from "./matching";
+import { answerShown, idsIfFew, selectionOf, visitsAfter, type Selection } from "./matching";
 import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
 
 /** The received photos of these visits, in the visits' order. */
@@ -33,9 +34,21 @@ export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly
 
 export type PhotoRow = Awaited<ReturnType<typeof photoRows>>[number];
 
+const FEW_PHOTO_ANSWERS = 2000;
+
+/** Whether visit `v` has answered a photo step. */
+async function hasPhotos({ db }: Tx) {
+  const answers = db.selectFrom("answers").select("visitId as id").where("type", "=", "photo");
+  const ids = await idsIfFew(answers, FEW_PHOTO_ANSWERS);
+  // The offset keeps the planner from starting at every photo that the company ever took.
+  return ids
+    ? sql<boolean>`v.id = any (${ids}::uuid[])`
+    : sql<boolean>`exists (select from answers where visit_id = v.id and type = 'photo' offset 0)`;
+}
+
 /** Photos may be another brand's or still on a phone, so a page can be empty and have a next one. */
 export const gallery = handle(listPhotos, async ({ tx, query }) => {
-  const selection = { ...(await selectionOf(tx, query)), withPhotos: true };
+  const selection = { ...(await selectionOf(tx, query)), condition: await hasPhotos(tx) };
   const visits = await visitsAfter(tx, selection, query, query.limit + 1);
   const ids = visits.slice(0, query.limit).map(({ id }) => id);
   const found = await photoRows(tx, selection, ids);

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { PHOTO_URLS } from "../visits/visitJson";
-import { answerShown, PROMOTER_NAME, type Selection } from "./matching";
+import { answerShown, PROMOTER, type Selection } from "./matching";
 
 export const RECEIVED_PHOTOS = sql.raw<string[]>(PHOTO_URLS);
 
@@ -31,8 +31,9 @@ export const namedVisits = (tx: Tx, ids: readonly string[]) =>
     .crossJoinLateral((eb) =>
       eb.selectFrom("stores").selectAll().whereRef("stores.id", "=", "v.storeId").limit(1).as("s"),
     )
+    .crossJoinLateral(PROMOTER)
     .select([
-      PROMOTER_NAME.as("promoterName"),
+      "promoterName",
       "s.name as storeName",
       "s.code as storeCode",
       "s.chain as storeChain",

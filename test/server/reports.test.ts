@@ -57,6 +57,54 @@ test("history holds published visits, and a cancelled one once it was worked", a
   expect((await zeca.call(getVisit, { params: worked })).exceptions).toEqual([]);
 });
 
+describe("a company with a large chain and thousands of photos", async () => {
+  const agency = await server.agency();
+  const promoter = await agency.user("promoter");
+  const stores = [await agency.store(), await agency.store({ chain: "Garoa" })];
+  const template = await agency.template();
+  const { visits } = await agency.route(promoter, {
+    stores: [...stores, ...stores],
+    templates: [template],
+  });
+  const photos = [];
+  for (const visit of visits.slice(2)) {
+    const photo = await promoter.upload(uploadMedia, await jpeg());
+    await phone.send(promoter, phone.answer(visit, template, "shelf", [photo.id]));
+    photos.push({ url: photo.url });
+  }
+  await server.sql(
+    `insert into stores (company_id, name, chain, address, lat, lon)
+     select $1, 'Garoa ' || n, 'Garoa', '', 0, 0 from generate_series(1, 200) n`,
+    [agency.id],
+  );
+  await server.sql(
+    `insert into answers select company_id, visit_id, template_id, id, client_id, answered_at, template_version,
+       position, 'unsent' || n, label, type, jsonb_build_array(gen_random_uuid())
+     from answers, generate_series(1, 1000) n where company_id = $1`,
+    [agency.id],
+  );
+
+  test("its history and gallery are filtered like a small one's", async () => {
+    const chain = { chain: "Garoa" };
+    expect(idsOf(await everyPage(agency.admin, listVisits, chain))).toEqual(
+      idsOf([visits[1], visits[3]]),
+    );
+    expect(await agency.admin.call(listPhotos, { query: { limit: 2 } })).toMatchObject({
+      items: photos,
+      nextCursor: null,
+    });
+    expect(await everyPage(agency.admin, listPhotos, chain)).toMatchObject([photos[1]]);
+  });
+
+  test("a photo book with a lost file is refused before its first page", async () => {
+    await server.loseFile(photos[1].url);
+    expect(await agency.admin.send("GET", "/reports/photos.pdf")).toMatchObject({
+      status: 503,
+      body: { code: "file_lost" },
+    });
+  });
+});
+
 describe("the Dashboard", async () => {
   const agency = await server.agency();
   const boss = await agency.user("supervisor", { name: "Marta" });
