@@ -32,9 +32,16 @@ export function routesOfWeek(tx: Tx, { from, supervisorId }: Week) {
 export const draftsOfWeek = (tx: Tx, week: Week, today: string) =>
   routesOfWeek(tx, week).where("status", "=", "draft").where("date", ">=", today);
 
-const unvisitedStores = (tx: Tx, from: string) =>
-  tx.db.selectFrom("stores").where("active", "=", true).where(sql<boolean>`not exists (
-    select from visits where store_id = stores.id and ${inWeek(from)} and not cancelled)`);
+// Statistics know nothing of a week that was just planned, and a join may then try every store with every visit.
+const unvisitedStores = ({ db }: Tx, from: string) =>
+  db.selectFrom(
+    sql<{ id: string }>`(
+      select id, min(sort_name) as sort_name from (
+        select id, sort_name from stores where active
+        union all
+        select store_id, null from visits where ${inWeek(from)} and not cancelled) mentions
+      group by id having count(*) = count(sort_name))`.as("unvisited"),
+  );
 
 const board = handle(getBoard, async ({ tx, query }) => {
   const { from, supervisorId } = query;
@@ -96,11 +103,15 @@ const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
 
 const unvisited = handle(listUnvisitedStores, async ({ tx, query }) => {
   const after = readCursor(query, byNameAndId);
-  let stores = unvisitedStores(tx, query.from)
+  const byName = sql`sort_name, id`;
+  let ids = unvisitedStores(tx, query.from).select("id").orderBy(byName);
+  if (after) ids = ids.where(sql<boolean>`(${byName}) > (${sql.join(after)})`);
+  const rows = await tx.db
+    .selectFrom("stores")
     .selectAll()
-    .orderBy(sql`sort_name, id`);
-  if (after) stores = stores.where(sql<boolean>`(sort_name, id) > (${sql.join(after)})`);
-  const rows = await stores.limit(query.limit + 1).execute();
+    .where(sql<boolean>`id = any (array ${ids.limit(query.limit + 1)})`)
+    .orderBy(byName)
+    .execute();
   return toPage(rows, query, (store) => [store.sortName, store.id]);
 });
 

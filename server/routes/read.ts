@@ -1,6 +1,7 @@
 import { day, id } from "@shelftrail/domain/api/fields";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { getRoute, listRoutes, type RouteDetail } from "@shelftrail/domain/api/routes";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { z } from "zod";
 import { cursorText, readCursor, toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
@@ -52,7 +53,10 @@ const one = handle(getRoute, async ({ tx, actor, params }) => {
 const list = handle(listRoutes, async ({ tx, actor, query }) => {
   const { date, from, to, promoterId, supervisorId } = query;
   const after = readCursor(query, z.tuple([day, cursorText, id]));
-  let found = namedRoutes(tx);
+  // Naming the company lets the planner see its real size, and so read by date instead of sorting.
+  let found = namedRoutes(tx)
+    .where("routes.companyId", "=", tx.companyId)
+    .whereRef("users.companyId", "=", "routes.companyId");
   if (actor.role === "promoter")
     found = found.where("promoterId", "=", actor.id).where("routes.status", "<>", "draft");
   if (date) found = found.where("date", "=", date);
@@ -73,8 +77,7 @@ const list = handle(listRoutes, async ({ tx, actor, query }) => {
     .limit(query.limit + 1)
     .execute();
   const page = toPage(rows, query, (route) => [route.date, route.nameKey, route.id]);
-  const visits = new Map(page.items.map((route) => [route.id, [] as RouteDetail["visits"]]));
-  for (const visit of await visitsOn(tx, idsOf(page.items))) visits.get(visit.routeId)?.push(visit);
+  const visits = groupBy(await visitsOn(tx, idsOf(page.items)), ({ routeId }) => routeId);
   const items = page.items.map((route) => ({ ...route, visits: visits.get(route.id) ?? [] }));
   return { ...page, items };
 });
