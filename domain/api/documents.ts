@@ -56,7 +56,11 @@ export const listDocuments = defineEndpoint({
   path: "/documents",
   summary: "Documents, newest first; for a promoter, those that they may open today",
   access: "member",
-  query: pageQuery,
+  query: pageQuery.extend({
+    withReads: queryFlag
+      .optional()
+      .describe("False leaves out `reads`, which is long in a large team"),
+  }),
   response: pageOf(document),
 });
 

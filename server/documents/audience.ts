@@ -8,9 +8,13 @@ export const documentsFor = ({ db }: Tx, promoter: { id: string; today: string }
     .where(sql<boolean>`(audience = 'all' or ${promoter.id}::uuid = any (promoter_ids))`)
     .where(sql<boolean>`(expires_at is null or expires_at >= ${promoter.today}::date)`);
 
-/** In a query over `documents`: the ids of the promoters who are expected to read one. */
+const WORKING_PROMOTERS = sql`select id from users where role = 'promoter' and status <> 'inactive'`;
+
+/**
+ * In a query over `documents`: the ids of the promoters who are expected to read one. The array
+ * and "is true" have the team read once for all documents, where a join would read it for each.
+ */
 export const audienceOfDocument = sql`(
-  select id from users where role = 'promoter' and status <> 'inactive' and documents.audience = 'all'
+  select unnest(array(${WORKING_PROMOTERS})) as id where documents.audience = 'all'
   union all
-  select id from users where role = 'promoter' and status <> 'inactive'
-    and id in (select unnest(documents.promoter_ids)))`;
+  select id from unnest(documents.promoter_ids) chosen (id) where id in (${WORKING_PROMOTERS}) is true)`;

@@ -18,8 +18,11 @@ import { recordReads } from "./reads";
 
 const itsReads = sql`document_reads where document_id = documents.id`;
 
+const everyRead = sql<CompanyDocument["reads"]>`(select coalesce(json_agg(
+  json_build_object('userId', user_id, 'readAt', iso(read_at)) order by read_at), '[]') from ${itsReads})`;
+
 /** A promoter learns nothing of who else has a document or has read it. */
-function documentsSeenBy(tx: Tx, actor: Actor) {
+function documentsSeenBy(tx: Tx, actor: Actor, withReads = true) {
   const isPromoter = actor.role === "promoter";
   return (isPromoter ? documentsFor(tx, actor) : tx.db.selectFrom("documents"))
     .select(["id", "companyId", "title", "fileUrl", "mime", "bytes", "audience"])
@@ -34,16 +37,13 @@ function documentsSeenBy(tx: Tx, actor: Actor) {
     .$if(!isPromoter, (query) =>
       query.select([
         "promoterIds",
-        sql<CompanyDocument["reads"]>`(select coalesce(json_agg(
-          json_build_object('userId', user_id, 'readAt', iso(read_at)) order by read_at), '[]') from ${itsReads})`.as(
-          "reads",
-        ),
         sql<number>`(select count(*) from ${audienceOfDocument} expected)`.as("audienceCount"),
         sql<number>`(select count(*) from (select user_id from ${itsReads} intersect ${audienceOfDocument}) done)`.as(
           "readCount",
         ),
       ]),
-    );
+    )
+    .$if(!isPromoter && withReads, (query) => query.select(everyRead.as("reads")));
 }
 
 export const documentSeenBy = (tx: Tx, actor: Actor, documentId: string) =>
@@ -53,7 +53,9 @@ export const documentSeenBy = (tx: Tx, actor: Actor, documentId: string) =>
 
 const list = handle(listDocuments, async ({ tx, actor, query }) => {
   const after = readCursor(query, z.tuple([sentInstant, id]));
-  let rows = documentsSeenBy(tx, actor).orderBy("createdAt", "desc").orderBy("id", "desc");
+  let rows = documentsSeenBy(tx, actor, query.withReads)
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc");
   if (after) rows = rows.where(sql<boolean>`(created_at, id) < (${sql.join(after)})`);
   return toPage(await rows.limit(query.limit + 1).execute(), query, (row) => [
     row.createdAt,

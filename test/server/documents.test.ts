@@ -75,6 +75,18 @@ test("downloading is not reading, and the first read time stands", async () => {
   expect((await readers({ read: false })).items).toMatchObject([{ name: "Bruno", readAt: null }]);
 });
 
+test("the list counts those chosen who still work here, with its reads or without", async () => {
+  const params = await shareDocument(admin, { promoters: [agata, bruno] });
+  for (const reader of [agata, bruno]) await reader.call(markDocumentRead, { params });
+  await admin.send("POST", `/users/${bruno.id}/deactivate`, {});
+
+  const listed = async (query) => (await admin.call(listDocuments, { query })).items[0];
+  const { reads, ...rest } = await listed({});
+  expect(reads).toHaveLength(2);
+  expect(rest).toMatchObject({ audienceCount: 1, readCount: 1 });
+  expect(await listed({ withReads: false })).toEqual(rest);
+});
+
 test("a document is valid through its expiry day in the company's zone", async () => {
   const document = await shareDocument(admin, { expiresAt: "2026-03-11" });
   server.clock.set("2026-03-12T02:58:00Z");
