@@ -45,8 +45,14 @@ const selectRoutes = statement<HeldRoute>(`
 export const readRoutes = (tx: Tx, ids: readonly string[]) => tx.run(selectRoutes, [ids]);
 
 /** Call it once with every route that a change needs: a second call could deadlock with a sync. */
-export async function lockRoutes({ tx }: Planning, ids: readonly string[]) {
-  const [, routes] = await Promise.all([tx.run(lockRows, [ids]), readRoutes(tx, ids)]);
+export const lockRouteRows = ({ tx }: Planning, ids: readonly string[]) => tx.run(lockRows, [ids]);
+
+/** `lockRouteRows`, and the routes as they then stand. */
+export async function lockRoutes(planning: Planning, ids: readonly string[]) {
+  const [, routes] = await Promise.all([
+    lockRouteRows(planning, ids),
+    readRoutes(planning.tx, ids),
+  ]);
   return routes;
 }
 

@@ -3,10 +3,10 @@ import { editHandlers } from "./edit";
 import { optimize } from "./optimize";
 import { readHandlers } from "./read";
 import { retimeRoutes } from "./retime";
-import { retireTemplate } from "./retireTemplate";
+import { clearRetiredTemplate, retireTemplate } from "./retireTemplate";
 import { stopHandlers } from "./stops";
 
 export const routes: Subject = {
   handlers: [...readHandlers, ...editHandlers, optimize, ...stopHandlers, retireTemplate],
-  jobs: [retimeRoutes],
+  jobs: [retimeRoutes, clearRetiredTemplate],
 };

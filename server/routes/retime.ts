@@ -1,8 +1,7 @@
-import { dayIn } from "@shelftrail/domain/rules/dates";
-import { inBatches } from "../jobs/batches";
 import type { Job } from "../jobs/job";
-import { idsOf, liveRoutes, lockRoutes, startPlanning, type Planning } from "./held";
-import { ROUTES_A_BATCH, writeEdits } from "./rows";
+import { liveRoutes, lockRoutes, type Planning } from "./held";
+import { changeRoutesInBatches } from "./inBatches";
+import { writeEdits } from "./rows";
 import { loadSetting } from "./setting";
 
 interface Scope {
@@ -37,16 +36,8 @@ async function retime(planning: Planning, ids: readonly string[]) {
 /** Triggers queue it when a store's pin or hours, how a promoter works, or the speeds change. */
 export const retimeRoutes: Job<Scope> = {
   name: "retime_routes",
-  async run(scope, { database, clock }) {
-    const whilePlanning = <Result>(work: (planning: Planning) => Promise<Result>) =>
-      database.inCompany(scope.companyId, async (tx) => {
-        const company = await tx.db.selectFrom("companies").select("timezone").executeTakeFirst();
-        return company && work(await startPlanning(tx, dayIn(company.timezone, clock.now())));
-      });
-
-    const affected = await whilePlanning((planning) => affectedRoutes(planning, scope));
-    // A transaction a batch, or every phone of a large company would wait until the last route.
-    for (const batch of inBatches(affected ?? [], ROUTES_A_BATCH))
-      await whilePlanning((planning) => retime(planning, idsOf(batch)));
+  async run(scope, services) {
+    const affected = (planning: Planning) => affectedRoutes(planning, scope);
+    await changeRoutesInBatches(services, scope.companyId, affected, retime);
   },
 };

@@ -1,26 +1,67 @@
 import { deleteTemplate } from "@shelftrail/domain/api/templates";
-import { statement } from "../db/transaction";
+import { sql } from "kysely";
 import { handle } from "../http/handler";
+import { enqueue, type Job } from "../jobs/job";
 import { lockTemplate } from "../templates/records";
-import { idsOf, startPlanning } from "./held";
+import { idsOf, lockRouteRows, startPlanning, type Planning } from "./held";
+import { changeRoutesInBatches } from "./inBatches";
 
-const STILL_TO_DO = "status = 'pending' and not cancelled and $1::uuid = any (template_ids)";
+/** A job clears the rest. */
+const STOPS_CLEARED_AT_ONCE = 1000;
 
-const lockRoutesUsing = statement<{ id: string }>(`
-  select id from routes
-  where id = any (array(select distinct route_id from visits where date >= $2 and ${STILL_TO_DO}))
-  order by id for no key update`);
+const stillToDo = (templateId: string) =>
+  sql<boolean>`status = 'pending' and not cancelled and ${templateId}::uuid = any (template_ids)`;
 
-// A published visit remembers the templates that it lost, and still takes a phone's answers to them.
-const takeOffStops = statement(`
-  update visits v set template_ids = array_remove(template_ids, $1::uuid)
-  where route_id = any ($2) and ${STILL_TO_DO}
-    and not exists (select from answers where visit_id = v.id and template_id = $1::uuid offset 0)`);
+/** The route of each stop that has the template still to do, soonest first. */
+const stopsUsing = ({ tx, today }: Planning, templateId: string) =>
+  tx.db
+    .selectFrom("visits")
+    .select("routeId as id")
+    .where("companyId", "=", tx.companyId)
+    .where("date", ">=", today)
+    .where(stillToDo(templateId))
+    .orderBy("date");
+
+/**
+ * Tells whether any stop changed. A published one remembers the templates that it lost, and still
+ * takes a phone's answers to them.
+ */
+async function takeOffStops(planning: Planning, routeIds: string[], templateId: string) {
+  await lockRouteRows(planning, routeIds);
+  const { numUpdatedRows } = await planning.tx.db
+    .updateTable("visits")
+    .set({ templateIds: sql`array_remove(template_ids, ${templateId}::uuid)` })
+    .where(sql<boolean>`route_id = any (${routeIds}::uuid[])`)
+    .where(stillToDo(templateId))
+    .where(
+      sql<boolean>`not exists (select from answers where visit_id = visits.id and template_id = ${templateId} offset 0)`,
+    )
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export const clearRetiredTemplate: Job<{ companyId: string; templateId: string }> = {
+  name: "clear_retired_template",
+  async run({ companyId, templateId }, services) {
+    // Between batches a stop may move to a route that is cleared already, so it looks again.
+    let changed;
+    do {
+      changed = await changeRoutesInBatches(
+        services,
+        companyId,
+        (planning) => stopsUsing(planning, templateId).groupBy(["date", "routeId"]).execute(),
+        (planning, routeIds) => takeOffStops(planning, routeIds, templateId),
+      );
+    } while (changed.includes(true));
+  },
+};
 
 export const retireTemplate = handle(deleteTemplate, async ({ tx, actor, params }) => {
-  await startPlanning(tx, actor.today);
+  const planning = await startPlanning(tx, actor.today);
   const { id } = await lockTemplate(tx, params.id);
   await tx.db.updateTable("templates").set({ deleted: true }).where("id", "=", id).execute();
-  const routes = await tx.run(lockRoutesUsing, [id, actor.today]);
-  await tx.run(takeOffStops, [id, idsOf(routes)]);
+  const soonest = await stopsUsing(planning, id).limit(STOPS_CLEARED_AT_ONCE).execute();
+  await takeOffStops(planning, [...new Set(idsOf(soonest))], id);
+  if (soonest.length === STOPS_CLEARED_AT_ONCE)
+    await enqueue(tx, clearRetiredTemplate, [{ companyId: tx.companyId, templateId: id }]);
 });

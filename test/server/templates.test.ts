@@ -6,6 +6,7 @@ import {
   updateTemplate,
 } from "@shelftrail/domain/api/templates";
 import { getToday } from "@shelftrail/domain/api/today";
+import { addDays } from "@shelftrail/domain/rules/dates";
 import { afterAll, expect, test } from "vitest";
 import { phoneOn } from "../support/changes";
 import { startTestServer } from "../support/testServer";
@@ -84,4 +85,24 @@ test("a template that was edited and deleted leaves the plan, and still takes of
     answers: [{ label: "Price", value: 12.9 }],
     templates: [shown],
   });
+});
+
+test("a template on more stops than one request clears leaves the soonest at once, and then the rest", async () => {
+  const [retired, kept] = [await create([price]), await create([tidy])];
+  const promoter = await agency.user("promoter");
+  const stores = Array(30).fill(await agency.store());
+  for (let day = 39; day >= -1; day--)
+    await agency.route(promoter, {
+      stores,
+      templates: [retired, kept],
+      date: addDays(agency.today(), day),
+    });
+
+  await admin.call(deleteTemplate, { params: retired });
+  expect((await promoter.call(getToday)).templates).toMatchObject([{ id: kept.id }]);
+  await server.jobsDone();
+  const daysWith = (template) =>
+    server.sql("select distinct date from visits where $1 = any (template_ids)", [template.id]);
+  expect(await daysWith(retired)).toEqual([{ date: addDays(agency.today(), -1) }]);
+  expect(await daysWith(kept)).toHaveLength(41);
 });
