@@ -5,7 +5,7 @@ import { daysBetween } from "../rules/dates";
 import { sumOf } from "../rules/sum";
 import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id, instant } from "./fields";
+import { byId, day, id, instant, timeOfDay } from "./fields";
 import { newStop } from "./routes";
 import { endsBeforeStart } from "./schedules";
 
@@ -143,6 +143,8 @@ const proposedRoute = z.object({
   storeIds: z.array(id),
   plannedKm: z.number(),
   plannedMin: z.int(),
+  /** The stores that are reached before they open. `plannedMin` does not count this time. */
+  waits: z.array(z.object({ storeId: id, waitMin: z.int(), startsAt: timeOfDay })),
 });
 export type ProposedRoute = z.infer<typeof proposedRoute>;
 
@@ -174,7 +176,9 @@ const proposalRequest = z.object({
       homeLon: z.number().nullable(),
     }),
   ),
-  needs: z.array(need.extend({ name: z.string(), lat: z.number(), lon: z.number() })),
+  needs: z.array(
+    need.extend({ name: z.string(), address: z.string(), lat: z.number(), lon: z.number() }),
+  ),
 });
 export type ProposalRequest = z.infer<typeof proposalRequest>;
 

@@ -87,7 +87,14 @@ export const listStores = defineEndpoint({
   response: pageOf(store),
 });
 
-const storePoint = store.pick({ id: true, name: true, lat: true, lon: true, pinConfirmed: true });
+const storePoint = store.pick({
+  id: true,
+  name: true,
+  address: true,
+  lat: true,
+  lon: true,
+  pinConfirmed: true,
+});
 export type StorePoint = z.infer<typeof storePoint>;
 
 export const listStorePoints = defineEndpoint({

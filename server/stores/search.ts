@@ -43,7 +43,7 @@ const points = handle(listStorePoints, async ({ tx, query }) => {
   const rows = await tx.db
     .with("found", () => matchingIds(query))
     .selectFrom("stores")
-    .select(["id", "name", "lat", "lon", "pinConfirmed"])
+    .select(["id", "name", "address", "lat", "lon", "pinConfirmed"])
     .select(sql<number>`(select count(*) from found)`.as("total"))
     // Ids are random, so the lowest are an even sample.
     .where(sql<boolean>`id = any (array (select id from found order by id limit ${query.limit}))`)

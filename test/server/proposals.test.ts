@@ -3,6 +3,7 @@ import {
   createProposal,
   discardProposal,
   getProposal,
+  getProposalRequest,
   listProposals,
 } from "@shelftrail/domain/api/proposals";
 import { repeatRoutes } from "@shelftrail/domain/api/schedules";
@@ -76,7 +77,8 @@ test("a proposal becomes drafts once, as it was shown, and they can repeat", asy
   const [first, second] = await Promise.all([accept(proposal), accept(proposal)]);
   expect(first).toMatchObject({ created: 2, leftOut: 0 });
   expect(second).toEqual(first);
-  for (const { storeIds, ...shown } of proposal.routes) {
+  for (const { storeIds, waits, ...shown } of proposal.routes) {
+    expect(waits).toEqual([]);
     const drafts = await routesOf({ id: shown.promoterId });
     const visits = storeIds.map((storeId) => ({ storeId, templateIds, plannedMin: 90 }));
     expect(drafts).toMatchObject([{ ...shown, status: "draft", visits }]);
@@ -87,6 +89,30 @@ test("a proposal becomes drafts once, as it was shown, and they can repeat", asy
 
   await supervisor.call(repeatRoutes, { body: { routeIds: first.routeIds } });
   expect((await routesOf(ana)).map(({ date }) => date).sort()).toEqual([MONDAY, day(7)]);
+});
+
+test("a proposal says where a promoter waits for a store to open, and gives its address", async () => {
+  const { agency, supervisor, propose } = await teamOffice(0);
+  const address = "Rua Augusta, 900";
+  const store = await agency.store({ ...stepsNorth(0), address, hours: "Mo-Su 13:00-22:00" });
+  const proposal = await propose({ needs: stopsAt([store]) });
+  expect(proposal.routes).toMatchObject([
+    { plannedMin: 30, waits: [{ storeId: store.id, waitMin: 300, startsAt: "13:00" }] },
+  ]);
+  expect(await supervisor.call(getProposalRequest, { params: proposal })).toMatchObject({
+    needs: [{ storeId: store.id, address }],
+  });
+});
+
+test("a result that was stored without its waits still opens, and can be accepted", async () => {
+  const { propose, read, accept } = await teamOffice();
+  const proposal = await propose();
+  await server.sql(
+    "update proposals set result = result::jsonb #- '{routes,0,waits}' where id = $1",
+    [proposal.id],
+  );
+  expect(await read(proposal)).toEqual(proposal);
+  expect(await accept(proposal)).toMatchObject({ created: 1, leftOut: 0 });
 });
 
 test("routes, absences, holidays and days off are left alone, and planned visits count", async () => {

@@ -1,8 +1,15 @@
-import type { Acceptance, Proposal, ProposalBody } from "@shelftrail/domain/api/proposals";
+import type {
+  Acceptance,
+  Proposal,
+  ProposalBody,
+  ProposedRoute,
+} from "@shelftrail/domain/api/proposals";
 import type { Generated } from "kysely";
 import type { CompanyRow, Instant, Json } from "./columns";
 
-export interface ProposalResult extends Pick<Proposal, "routes" | "alreadyPlanned"> {
+export interface ProposalResult extends Pick<Proposal, "alreadyPlanned"> {
+  /** Results stored by version 1.0 have no `waits`. */
+  routes: (Omit<ProposedRoute, "waits"> & Partial<ProposedRoute>)[];
   unplaced: Omit<Proposal["unplaced"][number], "reason">[];
 }
 

@@ -1,4 +1,5 @@
-import type { Acceptance, ProposalBody, ProposedRoute } from "@shelftrail/domain/api/proposals";
+import type { Acceptance, ProposalBody } from "@shelftrail/domain/api/proposals";
+import type { ProposalResult } from "../../db/tables/proposals";
 import { idsOf, type Planning } from "../../routes/held";
 import { createRoutes } from "../../routes/save";
 import { loadCalendar } from "./calendar";
@@ -12,7 +13,7 @@ import { settingOf } from "./task";
 export async function makeDrafts(
   planning: Planning,
   request: ProposalBody,
-  routes: ProposedRoute[],
+  routes: ProposalResult["routes"],
 ): Promise<Acceptance> {
   const [setting, calendar, promoters] = await Promise.all([
     settingOf(planning.tx, request),

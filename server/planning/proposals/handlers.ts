@@ -72,7 +72,7 @@ const read = handle(getProposal, async ({ tx, params, language }) => {
   const { routes = [], unplaced = [], alreadyPlanned = 0 } = result ?? {};
   return {
     ...head,
-    routes,
+    routes: routes.map((route) => ({ waits: [], ...route })),
     unplaced: unplaced.map((store) => ({
       ...store,
       reason: UNPLACED_REASONS[store.cause][language],

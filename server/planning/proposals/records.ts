@@ -38,7 +38,7 @@ export async function describeRequest(
 ): Promise<ProposalRequest> {
   const stores = await tx.db
     .selectFrom("stores")
-    .select(["id", "name", "lat", "lon"])
+    .select(["id", "name", "address", "lat", "lon"])
     .where((eb) => eb("id", "=", eb.fn.any(eb.val(needs.map(({ storeId }) => storeId)))))
     .execute();
   const storeById = new Map(stores.map(({ id, ...store }) => [id, store]));

@@ -63,12 +63,13 @@ export const resultOf = (
   task: TeamTask,
   plan: TeamPlan,
 ): ProposalResult => ({
-  routes: plan.routes.map(({ promoter, day, stores, km, min }) => ({
+  routes: plan.routes.map(({ promoter, day, stores, km, min, waits }) => ({
     promoterId: promoterIds[promoter],
     date: addDays(from, day),
     storeIds: stores.map((store) => needs[store].storeId),
     plannedKm: km,
     plannedMin: min,
+    waits: waits.map(({ store, ...wait }) => ({ storeId: needs[store].storeId, ...wait })),
   })),
   unplaced: plan.unplaced.map(({ store, ...why }) => ({ storeId: needs[store].storeId, ...why })),
   alreadyPlanned: sumOf(task.stores, ({ times, planned }) => Math.min(times, planned.length)),

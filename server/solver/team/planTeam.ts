@@ -29,13 +29,13 @@ function checkedRoute({ promoters, stores }: TeamTask, { worker, day, visits }: 
   const promoter = promoters[worker.index];
   const order = visits.map(({ site }) => site.index);
   const stops = order.map((index) => ({ ...stores[index], windows: stores[index].week[day % 7] }));
-  const { km, min, closedStops, pastShiftStops } = scheduleDay({
-    ...promoter,
-    start: promoter.home ?? stops[0],
-    stops,
-  });
+  const schedule = scheduleDay({ ...promoter, start: promoter.home ?? stops[0], stops });
+  const { km, min, closedStops, pastShiftStops } = schedule;
   if (closedStops + pastShiftStops > 0) throw new Error("A planned route breaks the schedule rule");
-  return { promoter: worker.index, day, stores: order, km, min };
+  const waits = schedule.stops.flatMap(({ waitMin, startsAt }, place) =>
+    waitMin > 0 ? { store: order[place], waitMin, startsAt } : [],
+  );
+  return { promoter: worker.index, day, stores: order, km, min, waits };
 }
 
 function causeOf({ week, planned }: TeamStore, site: Site, workedDays: number[]): UnplacedCause {

@@ -31,6 +31,13 @@ export interface TeamTask {
 }
 
 export interface TeamPlan {
-  routes: { promoter: number; day: number; stores: number[]; km: number; min: number }[];
+  routes: {
+    promoter: number;
+    day: number;
+    stores: number[];
+    km: number;
+    min: number;
+    waits: { store: number; waitMin: number; startsAt: string }[];
+  }[];
   unplaced: { store: number; visits: number; cause: UnplacedCause }[];
 }
