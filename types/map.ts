@@ -20,6 +20,8 @@ export interface MapStop extends Point {
 export interface MapContent {
   stops?: readonly MapStop[];
   start?: Point | null;
+  /** Where each of several people starts. */
+  homes?: readonly (Point & { id: string; color: string; label: string })[];
   /** Left out, one line joins the start and the stops. */
   routes?: readonly { id: string; points: readonly Point[]; color?: string }[];
   pin?: (Point & { radiusM?: number }) | null;

@@ -44,14 +44,14 @@ interface Props extends MapContent {
 
 /** The app's one map. The plot shows at once, and gives way to Mapbox if and when its tiles load. */
 export default function TrailMap(props: Props) {
-  const { stops, start, routes, pin, checkIns, stores, selectedIds, fills, onPress, onPinMove } =
-    props;
+  const { stops, start, homes, routes, pin, checkIns, stores, selectedIds } = props;
+  const { fills, onPress, onPinMove } = props;
   const t = useTexts("stores");
   const { mapboxToken } = useServices();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const scene = useMemo(
-    () => sceneOf({ stops, start, routes, pin, checkIns, stores, selectedIds }),
-    [stops, start, routes, pin, checkIns, stores, selectedIds],
+    () => sceneOf({ stops, start, homes, routes, pin, checkIns, stores, selectedIds }),
+    [stops, start, homes, routes, pin, checkIns, stores, selectedIds],
   );
   const { camera, isEmpty, move, showAll, stayForPin } = useCamera(scene, size, props.fitKey);
 

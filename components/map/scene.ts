@@ -40,7 +40,7 @@ const stopColor = ({ color, status }: MapStop) =>
 
 /** A map's content as plain shapes, the same for both drawings. */
 export function sceneOf(content: MapContent) {
-  const { stops = [], start, pin, checkIns = [], stores = [], selectedIds } = content;
+  const { stops = [], start, homes = [], pin, checkIns = [], stores = [], selectedIds } = content;
   const routes = content.routes ?? [{ id: "legs", points: start ? [start, ...stops] : stops }];
   const crowd = stops.length + checkIns.length + stores.length;
   const size = crowd > 1000 ? 3 : crowd > 150 ? 4.5 : 6;
@@ -65,6 +65,7 @@ export function sceneOf(content: MapContent) {
       dot(each, each.outside ? colors.warning : colors.success, each.label),
     ),
     ...numbered.slice(markers.length),
+    ...homes.map((home) => dot(home, home.color, home.label)),
   ].sort((a, b) => a.radius - b.radius);
   const lines = routes
     .map(({ points, color }, index) => ({ points, color: color ?? routeColor(index) }))

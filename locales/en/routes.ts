@@ -29,6 +29,11 @@ export default {
     home: "Home",
     firstStop: "First stop",
     chosen: "Chosen place",
+    at: {
+      home: "{{time}} from home",
+      firstStop: "{{time}} at stop 1",
+      chosen: "{{time}} from a chosen place",
+    },
     title: "Where the day starts",
     address: "Address",
     use: "Start here",
@@ -91,6 +96,7 @@ export default {
     discard: "Discard my changes",
   },
   optimize: "Optimize",
+  waiting: "+ {{wait}} waiting",
   optimized: {
     shorter: "{{distance}} shorter",
     longer: "{{distance}} longer, to keep the opening hours",

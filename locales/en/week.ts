@@ -20,6 +20,7 @@ export default {
   unvisited: {
     title: "Stores that nobody visits",
     plan: "Open the team planner",
+    planThese: "Plan these stores",
     none: "Every store has a visit this week",
     map: "Map of the stores that nobody visits",
   },
@@ -41,6 +42,10 @@ export default {
     reordered_one: "{{count}} got a better order, with opening hours put first.",
     reordered_other: "{{count, number}} got a better order, with opening hours put first.",
     unchanged: "No better order was found.",
+    endLater_one: "{{count}} day now ends later",
+    endLater_other: "{{count, number}} days now end later",
+    later: "Ends at {{time}}, {{delay}} later",
+    pastShift: "Ends at {{time}}, {{delay}} later and past the shift",
   },
   publish: {
     action: "Publish all",
@@ -87,6 +92,7 @@ export default {
   },
   absence: {
     record: "Record an absence",
+    of: "{{name}} is absent",
     absent: "Absent",
     coveredBy: "{{name}} covers",
     who: "Who is absent",

@@ -22,6 +22,7 @@ export default {
   unvisited: {
     title: "Lojas que ninguém visita",
     plan: "Planejar a equipe",
+    planThese: "Planejar estas lojas",
     none: "Todas as lojas têm visita nesta semana",
     map: "Mapa das lojas que ninguém visita",
   },
@@ -45,14 +46,18 @@ export default {
     reordered_other:
       "{{count, number}} ganharam uma ordem melhor, com prioridade para os horários das lojas.",
     unchanged: "Nenhuma ordem melhor foi encontrada.",
+    endLater_one: "{{count}} dia agora termina mais tarde",
+    endLater_other: "{{count, number}} dias agora terminam mais tarde",
+    later: "Termina às {{time}}, {{delay}} mais tarde",
+    pastShift: "Termina às {{time}}, {{delay}} mais tarde, e passa da jornada",
   },
   publish: {
     action: "Publicar todos",
     question_one: "Publicar {{count}} rascunho?",
     question_other: "Publicar {{count, number}} rascunhos?",
     hint: "Cada promotor recebe um único aviso com todos os seus roteiros.",
-    overloaded_one: "{{count}} dia passa do turno.",
-    overloaded_other: "{{count, number}} dias passam do turno.",
+    overloaded_one: "{{count}} dia passa da jornada.",
+    overloaded_other: "{{count, number}} dias passam da jornada.",
     confirm: "Publicar",
     done: "A semana foi publicada",
     refused_one: "{{count}} rascunho não foi publicado",
@@ -93,6 +98,7 @@ export default {
   },
   absence: {
     record: "Registrar ausência",
+    of: "Ausência de {{name}}",
     absent: "Ausente",
     coveredBy: "{{name}} cobre",
     who: "Quem se ausenta",

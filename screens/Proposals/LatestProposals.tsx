@@ -1,6 +1,6 @@
 import { listProposals } from "@shelftrail/domain/api/proposals";
 import { ListGroup, ListRow } from "../../components";
-import { useApiQuery, useConfirm, useFormat, useTexts } from "../../hooks";
+import { useApiQuery, useAskToDiscard, useFormat, useTexts } from "../../hooks";
 import StatePill from "./StatePill";
 import { useProposalSize } from "./useHeading";
 
@@ -15,7 +15,7 @@ interface Props {
 export default function LatestProposals({ edited, onOpen }: Props) {
   const t = useTexts("proposals");
   const format = useFormat();
-  const confirm = useConfirm();
+  const askToDiscard = useAskToDiscard();
   const sizeOf = useProposalSize();
   const { data } = useApiQuery(listProposals, undefined, {
     refetchInterval: ({ state }) =>
@@ -24,13 +24,7 @@ export default function LatestProposals({ edited, onOpen }: Props) {
   if (!data?.items.length) return null;
 
   async function open(id: string) {
-    const question = {
-      title: t("common:leave.title"),
-      message: t("common:leave.message"),
-      confirmLabel: t("common:leave.discard"),
-      danger: true,
-    };
-    if (!edited || (await confirm(question))) onOpen(id);
+    if (!edited || (await askToDiscard())) onOpen(id);
   }
 
   return (

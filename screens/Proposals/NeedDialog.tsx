@@ -18,7 +18,7 @@ interface Props {
 
 export default function NeedDialog({ needs, onSave, onRemove, onClose }: Props) {
   const t = useTexts("proposals");
-  const { name, times, plannedMin, templateIds } = needs[0];
+  const { name, address, times, plannedMin, templateIds } = needs[0];
   const { control, submit } = useApiForm(terms, {
     defaultValues: { times, plannedMin, templateIds },
     onSubmit: onSave,
@@ -29,6 +29,7 @@ export default function NeedDialog({ needs, onSave, onRemove, onClose }: Props) 
   return (
     <Dialog
       title={needs.length === 1 ? name : t("common:stores", { count: needs.length })}
+      message={needs.length === 1 ? address : t("needs.alike")}
       onClose={onClose}
       action={{ label: t("common:done"), onPress: submit }}
       secondAction={{ label: t("common:remove"), onPress: onRemove, danger: true }}

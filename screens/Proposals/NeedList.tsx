@@ -1,5 +1,4 @@
 import { PROPOSAL_LIMITS } from "@shelftrail/domain/api/proposals";
-import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
 import type { StorePoint } from "@shelftrail/domain/api/stores";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { sumOf } from "@shelftrail/domain/rules/sum";
@@ -14,9 +13,12 @@ import {
   SectionTitle,
   type Action,
 } from "../../components";
+import type { QueryState } from "../../components/feedback/QueryView";
 import StorePicker from "../../components/StorePicker";
 import { useFormat, useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
+import StoreWords from "../Routes/StoreWords";
+import { needAt } from "./needAt";
 import NeedDialog from "./NeedDialog";
 import type { NamedNeed } from "./types";
 
@@ -24,35 +26,43 @@ const SEARCH_FROM = 10;
 
 interface Props {
   needs: NamedNeed[];
+  /** Of stores that are on their way. */
+  query?: QueryState<unknown>;
   onChange(needs: NamedNeed[]): void;
+  /** Turns `picking` on, which opens the store picker. */
+  add: Action;
+  picking: boolean;
+  onPicked(): void;
   header: ReactNode;
   footer: ReactNode;
 }
 
 /** The stores to plan for, each with its number of visits, their length and their tasks. */
-export default function NeedList({ needs, onChange, header, footer }: Props) {
+export default function NeedList({
+  needs,
+  query,
+  onChange,
+  add,
+  picking,
+  onPicked,
+  header,
+  footer,
+}: Props) {
   const t = useTexts("proposals");
   const format = useFormat();
   const templates = useTemplates().data ?? [];
-  const [picking, setPicking] = useState(false);
   const [editing, setEditing] = useState<NamedNeed[]>([]);
   const [search, setSearch] = useState("");
-  const shown = search ? needs.filter(({ name }) => folded(name).includes(folded(search))) : needs;
-  const add: Action = { label: t("needs.add"), icon: "plus", onPress: () => setPicking(true) };
+  const shown = search
+    ? needs.filter(({ name, address }) => folded(`${name} ${address}`).includes(folded(search)))
+    : needs;
 
   const tasksOf = ({ templateIds }: NamedNeed) =>
     templates.flatMap(({ id, name }) => (templateIds.includes(id) ? name : [])).join(", ") ||
     t("needs.noTasks");
 
   function addStores(stores: StorePoint[]) {
-    const like = needs.at(0) ?? { times: 1, plannedMin: DEFAULT_VISIT_MIN, templateIds: [] };
-    const added = stores.map(({ id, name, lat, lon }) => ({
-      ...like,
-      storeId: id,
-      name,
-      lat,
-      lon,
-    }));
+    const added = stores.map((store) => needAt(store, needs.at(0)));
     onChange([...added, ...needs]);
     setSearch("");
     setEditing(added);
@@ -73,6 +83,7 @@ export default function NeedList({ needs, onChange, header, footer }: Props) {
     <>
       <DataList
         items={shown}
+        query={query}
         keyOf={({ storeId }) => storeId}
         filtered={needs.length > 0}
         empty={{
@@ -108,7 +119,7 @@ export default function NeedList({ needs, onChange, header, footer }: Props) {
         footer={footer}
         onPressItem={(need) => setEditing([need])}
         columns={[
-          { title: t("needs.store"), flex: 3, render: ({ name }) => name },
+          { title: t("needs.store"), flex: 3, render: (need) => <StoreWords {...need} /> },
           { title: t("needs.visits"), width: 56, render: ({ times }) => `${times}×` },
           {
             title: t("needs.length"),
@@ -119,8 +130,8 @@ export default function NeedList({ needs, onChange, header, footer }: Props) {
         ]}
         renderCard={(need) => (
           <Card gap={2} onPress={() => setEditing([need])}>
-            <AppText bold>{need.name}</AppText>
-            <AppText variant="small" muted>
+            <StoreWords {...need} />
+            <AppText variant="small">
               {[
                 t("common:visits", { count: need.times }),
                 format.duration(need.plannedMin),
@@ -132,7 +143,7 @@ export default function NeedList({ needs, onChange, header, footer }: Props) {
       />
       <StorePicker
         visible={picking}
-        onClose={() => setPicking(false)}
+        onClose={onPicked}
         onPick={addStores}
         takenIds={needs.map(({ storeId }) => storeId)}
         most={PROPOSAL_LIMITS.stores - needs.length}

@@ -7,16 +7,40 @@ import { addDays, daysBetween, mondayOf } from "@shelftrail/domain/rules/dates";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { Card, Column, DateField, Row, Screen, ScrollArea, SwitchField } from "../../components";
+import {
+  Card,
+  Column,
+  DateField,
+  Row,
+  Screen,
+  ScrollArea,
+  SwitchField,
+  type Action,
+} from "../../components";
 import PromotersField from "../../components/people/PromotersField";
 import { spacing } from "../../constants/theme";
-import { useApiForm, useApiMutation, useIsWide, useTexts, useToday } from "../../hooks";
+import {
+  useApiForm,
+  useApiMutation,
+  useIsWide,
+  useLeaveGuard,
+  useTexts,
+  useToday,
+} from "../../hooks";
 import LatestProposals from "./LatestProposals";
+import { needAt } from "./needAt";
 import NeedList from "./NeedList";
+import type { NamedNeed } from "./types";
+import { useUnvisitedStores } from "./useUnvisitedStores";
 
-interface Props {
+export interface ProposalFormProps {
   /** Choices to start from. */
   earlier?: ProposalRequest;
+  /** Those choices are kept nowhere else, so leaving asks first even before an edit. */
+  unsaved: boolean;
+  /** The week whose stores with no visit are to be added. */
+  unvisited?: string;
+  onUnvisitedAdded(): void;
   onOpen(proposalId: string): void;
 }
 
@@ -26,11 +50,18 @@ function firstRange(today: string, earlier?: ProposalRequest) {
   return { from, to: addDays(from, earlier ? daysBetween(earlier.from, earlier.to) : 6) };
 }
 
-export default function ProposalForm({ earlier, onOpen }: Props) {
+export default function ProposalForm({
+  earlier,
+  unsaved,
+  unvisited,
+  onUnvisitedAdded,
+  onOpen,
+}: ProposalFormProps) {
   const t = useTexts("proposals");
   const today = useToday();
   const wide = useIsWide();
   const [needs, setNeeds] = useState(earlier?.needs ?? []);
+  const [picking, setPicking] = useState(false);
   const create = useApiMutation(createProposal, { invalidates: ["/proposals"] });
   const { control, ...form } = useApiForm(createProposal.body, {
     defaultValues: {
@@ -39,15 +70,31 @@ export default function ProposalForm({ earlier, onOpen }: Props) {
       balance: earlier?.balance ?? true,
       needs: earlier?.needs ?? [],
     },
+    guard: false,
     onSubmit: async (body) => onOpen((await create.mutateAsync({ body })).id),
   });
+  const edited = form.formState.isDirty || unsaved;
+  useLeaveGuard(edited);
   const [from, to] = useWatch({ control, name: ["from", "to"] });
   const needsField = useController({ control, name: "needs" });
 
-  function moveRange(start: string) {
+  function moveRange(start: string, daysAfter = daysBetween(from, to)) {
     form.setValue("from", start, { shouldDirty: true });
-    form.setValue("to", addDays(start, daysBetween(from, to)), { shouldDirty: true });
+    form.setValue("to", addDays(start, daysAfter), { shouldDirty: true });
   }
+
+  function changeNeeds(next: NamedNeed[]) {
+    setNeeds(next);
+    needsField.field.onChange(next);
+  }
+
+  const coming = useUnvisitedStores(unvisited, (stores, monday) => {
+    const taken = new Set(needs.map(({ storeId }) => storeId));
+    const added = stores.filter(({ id }) => !taken.has(id));
+    changeNeeds([...added.map((store) => needAt(store, needs.at(0))), ...needs]);
+    moveRange(monday, 6);
+    onUnvisitedAdded();
+  });
 
   const choices = (
     <Card title={t("form.whoAndWhen")}>
@@ -55,7 +102,7 @@ export default function ProposalForm({ earlier, onOpen }: Props) {
         <DateField
           label={t("form.from")}
           value={from}
-          onChange={moveRange}
+          onChange={(start) => moveRange(start)}
           min={today}
           style={styles.date}
         />
@@ -82,7 +129,18 @@ export default function ProposalForm({ earlier, onOpen }: Props) {
       />
     </Card>
   );
-  const latest = <LatestProposals edited={form.formState.isDirty} onOpen={onOpen} />;
+  const latest = <LatestProposals edited={edited} onOpen={onOpen} />;
+  const plan: Action = {
+    label: t("form.submit"),
+    icon: "auto-fix",
+    onPress: form.submit,
+    busy: form.saving,
+  };
+  const addStores: Action = {
+    label: t("needs.add"),
+    icon: "plus",
+    onPress: () => setPicking(true),
+  };
 
   return (
     <Screen
@@ -90,12 +148,8 @@ export default function ProposalForm({ earlier, onOpen }: Props) {
       subtitle={wide ? t("intro") : undefined}
       scroll={false}
       failure={needsField.fieldState.error?.message ?? form.failure}
-      mainAction={{
-        label: t("form.submit"),
-        icon: "auto-fix",
-        onPress: form.submit,
-        busy: form.saving,
-      }}
+      // On a phone the stores lie below the first screenful.
+      mainAction={wide || needs.length > 0 ? plan : addStores}
     >
       <Row fill gap={spacing.lg} style={styles.panes}>
         {wide && (
@@ -107,10 +161,11 @@ export default function ProposalForm({ earlier, onOpen }: Props) {
         <Column fill>
           <NeedList
             needs={needs}
-            onChange={(next) => {
-              setNeeds(next);
-              needsField.field.onChange(next);
-            }}
+            query={coming}
+            onChange={changeNeeds}
+            add={addStores}
+            picking={picking}
+            onPicked={() => setPicking(false)}
             header={!wide && choices}
             footer={!wide && latest}
           />

@@ -2,7 +2,7 @@ import { pointOf } from "@shelftrail/domain/rules/routePlan";
 import { useMemo } from "react";
 import { routeColor, TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
-import { useTexts } from "../../hooks";
+import { useIsWide, useTexts } from "../../hooks";
 import type { MapStop } from "../../types/map";
 import type { StoresById, TeamView, Workload } from "./types";
 
@@ -23,7 +23,12 @@ function drawingOf(workloads: Workload[], stores: StoresById, colorByDay: boolea
       stops.set(storeId, { id: `${id} ${index}`, lat, lon, number: index + 1, label: name, color });
     }
   }
-  return { routes, stops: [...stops.values()] };
+  const homes = workloads.flatMap(({ id, name, color, homeLat, homeLon, routes: days }) => {
+    const home = pointOf(homeLat, homeLon);
+    return home && days.length > 0 && !colorByDay ? { ...home, id, color, label: name } : [];
+  });
+  // Where days share a way, the first lies on top, in the colour of its stops.
+  return { routes: routes.reverse(), stops: [...stops.values()], homes };
 }
 
 export default function ProposalMap({ workloads, chosen, stores, onChoose }: TeamView) {
@@ -37,6 +42,7 @@ export default function ProposalMap({ workloads, chosen, stores, onChoose }: Tea
       {...drawing}
       label={t("result.map")}
       style={sharedStyles.fill}
+      fills={useIsWide()}
       start={pointOf(chosen?.homeLat, chosen?.homeLon)}
       fitKey={drawing.routes.map(({ id }) => id).join()}
       onPress={(stopId) => onChoose(workloads.find(({ id }) => stopId.startsWith(id))?.id)}

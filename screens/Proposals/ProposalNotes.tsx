@@ -3,6 +3,7 @@ import { sumOf } from "@shelftrail/domain/rules/sum";
 import { useState } from "react";
 import { AppText, Card, DataList, Dialog, Note } from "../../components";
 import { useTexts } from "../../hooks";
+import StoreWords from "../Routes/StoreWords";
 import type { StoresById } from "./types";
 
 /** What became of a proposal, and which visits it does not hold. */
@@ -16,16 +17,16 @@ export default function ProposalNotes({
   const t = useTexts("proposals");
   const [listing, setListing] = useState(false);
   const { acceptance, alreadyPlanned } = proposal;
-  const unplaced = proposal.unplaced.filter(({ storeId }) => stores.has(storeId));
+  const unplaced = proposal.unplaced.flatMap((why) => {
+    const store = stores.get(why.storeId);
+    return store ? { ...store, ...why } : [];
+  });
   const unplacedTitle = t("result.unplaced", { count: sumOf(unplaced, ({ visits }) => visits) });
 
-  const describe = ({ storeId, visits, reason }: Proposal["unplaced"][number]) => (
-    <>
-      <AppText variant="small" bold>
-        {stores.get(storeId)?.name} · {t("common:visits", { count: visits })}
-      </AppText>
-      <AppText variant="small">{reason}</AppText>
-    </>
+  const describe = ({ name, address, visits, reason }: (typeof unplaced)[number]) => (
+    <StoreWords name={name} address={address}>
+      <AppText variant="small">{`${t("common:visits", { count: visits })} · ${reason}`}</AppText>
+    </StoreWords>
   );
 
   return (
@@ -49,7 +50,7 @@ export default function ProposalNotes({
         <Note
           tone="warning"
           title={unplacedTitle}
-          message={t("common:stores", { count: unplaced.length })}
+          message={t("result.atStores", { stores: t("common:stores", { count: unplaced.length }) })}
           action={{ label: t("result.seeWhy"), onPress: () => setListing(true) }}
         />
       )}
@@ -60,7 +61,7 @@ export default function ProposalNotes({
         <DataList
           items={unplaced}
           keyOf={({ storeId }) => storeId}
-          renderCard={(store) => <Card gap={2}>{describe(store)}</Card>}
+          renderCard={(store) => <Card>{describe(store)}</Card>}
         />
       </Dialog>
     </>

@@ -4,19 +4,12 @@ import {
   getProposalRequest,
   type ProposalRequest,
 } from "@shelftrail/domain/api/proposals";
-import {
-  AppText,
-  Awaited,
-  Button,
-  Card,
-  EmptyState,
-  Meter,
-  QueryView,
-  Screen,
-} from "../../components";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, EmptyState, Meter, QueryView, Screen } from "../../components";
 import { useApiMutation, useApiQuery, useTexts } from "../../hooks";
 import type { ProposalFocus } from "../../types/navigation/proposals";
 import ProposalResult from "./ProposalResult";
+import Unloaded from "./Unloaded";
 import { useHeading } from "./useHeading";
 
 const POLL_MS = 700;
@@ -25,11 +18,13 @@ interface Props {
   id: string;
   focus: ProposalFocus;
   onFocus(focus: ProposalFocus): void;
-  onPlanAgain(choices?: ProposalRequest): void;
+  onPlanAgain(): void;
+  /** It was discarded, or cannot be read. */
+  onGone(choices?: ProposalRequest): void;
 }
 
 /** One proposal, from its progress bar to its routes. */
-export default function ProposalPage({ id, onPlanAgain, ...view }: Props) {
+export default function ProposalPage({ id, onGone, ...view }: Props) {
   const t = useTexts("proposals");
   const params = { id };
   const query = useApiQuery(
@@ -40,31 +35,19 @@ export default function ProposalPage({ id, onPlanAgain, ...view }: Props) {
     },
   );
   const request = useApiQuery(getProposalRequest, { params });
-  const planAgain = () => onPlanAgain(request.data);
-  const cancel = useApiMutation(discardProposal, {
+  const startOver = () => onGone(request.data);
+  const removal = useApiMutation(discardProposal, {
     invalidates: ["/proposals"],
-    onSuccess: planAgain,
+    onSuccess: startOver,
   });
+  const discard = { onPress: () => removal.mutate({ params }), busy: removal.isPending };
   const heading = useHeading(query.data);
 
-  if (!query.data || !request.data) {
-    return (
-      <Screen
-        {...heading}
-        actions={[query.isError && { label: t("accepted.again"), onPress: planAgain }]}
-      >
-        <Awaited query={query.data ? request : query} />
-      </Screen>
-    );
-  }
+  if (!query.data || !request.data)
+    return <Unloaded query={query.data ? request : query} onStartOver={startOver} />;
   if (query.data.status === "done") {
     return (
-      <ProposalResult
-        {...view}
-        proposal={query.data}
-        request={request.data}
-        onPlanAgain={planAgain}
-      />
+      <ProposalResult {...view} proposal={query.data} request={request.data} discard={discard} />
     );
   }
   if (query.data.status === "failed") {
@@ -75,13 +58,13 @@ export default function ProposalPage({ id, onPlanAgain, ...view }: Props) {
           tone="error"
           title={t("failed.title")}
           message={t("failed.hint")}
-          action={{ label: t("common:retry"), icon: "refresh", onPress: planAgain }}
+          action={{ label: t("common:retry"), icon: "refresh", onPress: view.onPlanAgain }}
         />
       </Screen>
     );
   }
   return (
-    <Screen narrow {...heading}>
+    <Screen {...heading}>
       <QueryView query={query}>
         {({ progress }) => (
           <Card>
@@ -90,10 +73,10 @@ export default function ProposalPage({ id, onPlanAgain, ...view }: Props) {
               {t("running.hint")}
             </AppText>
             <Button
+              {...discard}
               label={t("running.cancel")}
               variant="outlined"
-              onPress={() => cancel.mutate({ params })}
-              busy={cancel.isPending}
+              style={styles.cancel}
             />
           </Card>
         )}
@@ -101,3 +84,5 @@ export default function ProposalPage({ id, onPlanAgain, ...view }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cancel: { alignSelf: "flex-start" } });

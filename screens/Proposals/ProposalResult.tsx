@@ -1,30 +1,38 @@
 import type { Proposal, ProposalRequest } from "@shelftrail/domain/api/proposals";
-import { useMemo } from "react";
+import { useMemo, useRef } from "react";
+import type { ScrollView } from "react-native";
 import { EmptyState, Row, Screen, SelectField, SplitView, StatTile } from "../../components";
 import { routeColor } from "../../components/map";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useIsWide, useTexts } from "../../hooks";
 import type { ProposalFocus } from "../../types/navigation/proposals";
 import ProposalMap from "./ProposalMap";
 import ProposalNotes from "./ProposalNotes";
 import { totalsOf } from "./totals";
 import { useHeading } from "./useHeading";
-import { useResultActions } from "./useResultActions";
+import { useResultActions, type Exits } from "./useResultActions";
+import WaitingNote from "./WaitingNote";
 import Workloads from "./Workloads";
 
 const ALL_DAYS = "all";
 
-interface Props {
+interface Props extends Exits {
   proposal: Proposal;
   request: ProposalRequest;
   focus: ProposalFocus;
   onFocus(focus: ProposalFocus): void;
-  onPlanAgain(): void;
 }
 
-export default function ProposalResult({ proposal, request, focus, onFocus, onPlanAgain }: Props) {
+export default function ProposalResult({ proposal, request, focus, onFocus, ...exits }: Props) {
   const t = useTexts("proposals");
   const format = useFormat();
-  const frame = { ...useHeading(proposal), ...useResultActions(proposal, onPlanAgain) };
+  const wide = useIsWide();
+  const scrollRef = useRef<ScrollView>(null);
+  const { mainAction, actions } = useResultActions(proposal, exits);
+  const frame = {
+    ...useHeading(proposal),
+    mainAction,
+    ...(wide ? { actions } : { menu: actions }),
+  };
   const stores = useMemo(
     () => new Map(request.needs.map((need) => [need.storeId, need])),
     [request],
@@ -39,7 +47,7 @@ export default function ProposalResult({ proposal, request, focus, onFocus, onPl
 
   if (proposal.routes.length === 0) {
     return (
-      <Screen narrow {...frame}>
+      <Screen {...frame}>
         {notes}
         <EmptyState
           icon="map-marker-off-outline"
@@ -53,6 +61,7 @@ export default function ProposalResult({ proposal, request, focus, onFocus, onPl
   return (
     <Screen scroll={false} {...frame}>
       <SplitView
+        scrollRef={scrollRef}
         asideHeight={280}
         aside={
           <ProposalMap
@@ -65,6 +74,24 @@ export default function ProposalResult({ proposal, request, focus, onFocus, onPl
         lead={
           <>
             {notes}
+            <WaitingNote
+              routes={proposal.routes}
+              promoters={request.promoters}
+              stores={stores}
+              onFocus={onFocus}
+            />
+            {dates.length > 1 && (
+              <SelectField
+                hideLabel
+                label={t("result.day")}
+                value={date ?? ALL_DAYS}
+                onChange={(day) => onFocus({ date: day === ALL_DAYS ? undefined : day })}
+                options={[
+                  { value: ALL_DAYS, label: t("result.allDays") },
+                  ...dates.map((day) => ({ value: day, label: format.day(day, "long") })),
+                ]}
+              />
+            )}
             <Row wrap>
               <StatTile compact label={t("result.visits")} value={format.number(totals.visits)} />
               <StatTile compact label={t("result.routes")} value={format.number(routes.length)} />
@@ -77,19 +104,8 @@ export default function ProposalResult({ proposal, request, focus, onFocus, onPl
           </>
         }
       >
-        {dates.length > 1 && (
-          <SelectField
-            hideLabel
-            label={t("result.day")}
-            value={date ?? ALL_DAYS}
-            onChange={(day) => onFocus({ date: day === ALL_DAYS ? undefined : day })}
-            options={[
-              { value: ALL_DAYS, label: t("result.allDays") },
-              ...dates.map((day) => ({ value: day, label: format.day(day, "long") })),
-            ]}
-          />
-        )}
         <Workloads
+          scrollRef={scrollRef}
           workloads={workloads}
           chosen={chosen}
           stores={stores}

@@ -1,53 +1,32 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Column, Icon, Meter, Row, SectionTitle } from "../../components";
-import { routeColor } from "../../components/map";
+import { AppText, Button, Card, Icon, Meter, Pill, Row, SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
-import { radii, spacing } from "../../constants/theme";
+import { sizes, spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
+import { LONG_WAIT_MIN } from "../Routes/FitNote";
+import ScrolledTo, { type ScrollRef } from "../Routes/ScrolledTo";
+import ColorDot from "./ColorDot";
+import ProposedDays from "./ProposedDays";
 import { totalsOf } from "./totals";
-import type { StoresById, TeamView, Workload } from "./types";
+import type { TeamView, Workload } from "./types";
 
 const SHOWN_AT_ONCE = 30;
 
-const Dot = ({ color }: { color: string }) => (
-  <View style={[styles.dot, { backgroundColor: color }]} />
-);
-
-function Days({ workload, stores }: { workload: Workload; stores: StoresById }) {
-  const format = useFormat();
-  return workload.routes.map(({ date, storeIds, plannedKm, plannedMin }, day) => (
-    <Column key={date} gap={2} style={styles.day}>
-      <Row>
-        <Dot color={routeColor(day)} />
-        <AppText variant="small" bold style={sharedStyles.fill}>
-          {format.day(date, "medium")}
-        </AppText>
-        <AppText variant="small" muted>
-          {format.duration(plannedMin)} · {format.km(plannedKm)}
-        </AppText>
-      </Row>
-      {storeIds
-        .flatMap((id) => stores.get(id) ?? [])
-        .map(({ storeId, name }, index) => (
-          <AppText key={storeId} variant="small" style={styles.stop}>
-            {index + 1}. {name}
-          </AppText>
-        ))}
-    </Column>
-  ));
+interface Props extends TeamView {
+  scrollRef: ScrollRef;
 }
 
 /** Each promoter's hours, as a bar against the longest. The chosen one opens into their days. */
-export default function Workloads({ workloads, chosen, stores, onChoose }: TeamView) {
+export default function Workloads({ workloads, chosen, stores, onChoose, scrollRef }: Props) {
   const t = useTexts("proposals");
+  const words = useTexts("routes");
   const format = useFormat();
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const longest = Math.max(...workloads.map(({ routes }) => totalsOf(routes).min));
 
   function card(workload: Workload) {
     const { id, name, color, routes } = workload;
-    const { visits, km, min } = totalsOf(routes);
+    const { visits, km, min, waitMin } = totalsOf(routes);
     const open = workload === chosen;
     const idle = routes.length === 0;
     const figures = [
@@ -56,31 +35,40 @@ export default function Workloads({ workloads, chosen, stores, onChoose }: TeamV
       format.km(km),
     ];
     return (
-      <Card
-        key={id}
-        gap={spacing.xs}
-        tone={open ? "info" : undefined}
-        onPress={idle && !open ? undefined : () => onChoose(open ? undefined : id)}
-      >
-        <Row>
-          {!open && <Dot color={color} />}
-          <AppText bold style={sharedStyles.fill}>
-            {name}
+      <ScrolledTo key={id} scrollRef={scrollRef} above={sizes.control} when={open}>
+        <Card
+          gap={spacing.xs}
+          tone={open ? "info" : undefined}
+          onPress={idle && !open ? undefined : () => onChoose(open ? undefined : id)}
+        >
+          <Row>
+            {!open && <ColorDot color={color} />}
+            <AppText bold style={sharedStyles.fill}>
+              {name}
+            </AppText>
+            {!idle && <AppText bold>{format.duration(min)}</AppText>}
+            {!idle && <Icon name={open ? "chevron-up" : "chevron-down"} tone="neutral" />}
+          </Row>
+          {!idle && <Meter thin label={name} value={min / longest} />}
+          <AppText variant="small" muted>
+            {idle ? t("result.noRoutes") : figures.join(" · ")}
           </AppText>
-          {!idle && <AppText bold>{format.duration(min)}</AppText>}
-          {!idle && <Icon name={open ? "chevron-up" : "chevron-down"} tone="neutral" />}
-        </Row>
-        {!idle && <Meter thin label={name} value={min / longest} />}
-        <AppText variant="small" muted>
-          {idle ? t("result.noRoutes") : figures.join(" · ")}
-        </AppText>
-        {open && <Days workload={workload} stores={stores} />}
-      </Card>
+          {waitMin >= LONG_WAIT_MIN && (
+            <Pill
+              soft
+              tone="waiting"
+              icon="timer-sand"
+              label={words("waiting", { wait: format.duration(waitMin) })}
+            />
+          )}
+          {open && <ProposedDays workload={workload} stores={stores} />}
+        </Card>
+      </ScrolledTo>
     );
   }
 
   return (
-    <Column gap={spacing.sm}>
+    <>
       <SectionTitle title={t("result.workloads")} hint={t("result.workloadsHint")} />
       {workloads.filter((workload, index) => index < shown || workload === chosen).map(card)}
       {workloads.length > shown && (
@@ -90,14 +78,6 @@ export default function Workloads({ workloads, chosen, stores, onChoose }: TeamV
           onPress={() => setShown(shown + SHOWN_AT_ONCE)}
         />
       )}
-    </Column>
+    </>
   );
 }
-
-const DOT = 12;
-
-const styles = StyleSheet.create({
-  dot: { borderRadius: radii.round, height: DOT, width: DOT },
-  day: { paddingTop: spacing.sm },
-  stop: { paddingLeft: DOT + spacing.sm },
-});

@@ -1,24 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
-import { acceptProposal, discardProposal, type Proposal } from "@shelftrail/domain/api/proposals";
+import { acceptProposal, type Proposal } from "@shelftrail/domain/api/proposals";
 import { REPEAT_WEEKS, repeatRoutes } from "@shelftrail/domain/api/schedules";
 import { daysBetween, mondayOf } from "@shelftrail/domain/rules/dates";
 import { toast, type Action } from "../../components";
 import { useApiMutation, useConfirm, useTexts } from "../../hooks";
 
+export interface Exits {
+  onPlanAgain(): void;
+  discard: Pick<Action, "onPress" | "busy">;
+}
+
 /** What can be done with a finished proposal, before and after it is accepted. */
 export function useResultActions(
   { id, from, to, routes, acceptance }: Proposal,
-  onPlanAgain: () => void,
+  { onPlanAgain, discard }: Exits,
 ): { mainAction: Action; actions: Action[] } {
   const t = useTexts("proposals");
+  const words = useTexts("routes");
   const navigation = useNavigation();
   const confirm = useConfirm();
   const params = { id };
   const accept = useApiMutation(acceptProposal);
-  const discard = useApiMutation(discardProposal, {
-    invalidates: ["/proposals"],
-    onSuccess: onPlanAgain,
-  });
   const repeat = useApiMutation(repeatRoutes, {
     onSuccess: ({ schedules }) => toast.success(t("accepted.repeated", { count: schedules })),
   });
@@ -28,10 +30,19 @@ export function useResultActions(
     onPress: onPlanAgain,
   };
 
+  async function askAndRepeat(routeIds: string[]) {
+    const everyWeeks = REPEAT_WEEKS.find((weeks) => daysBetween(from, to) < 7 * weeks);
+    const agreed = await confirm({
+      title: t("accepted.repeatQuestion", { count: routeIds.length }),
+      message: words("repeat.hint"),
+      confirmLabel: words("repeat.every", { count: everyWeeks }),
+    });
+    if (agreed) repeat.mutate({ body: { routeIds, everyWeeks } });
+  }
+
   if (routes.length === 0 || acceptance?.created === 0) return { mainAction: again, actions: [] };
   if (acceptance) {
     const firstDay = routes.map(({ date }) => date).sort()[0];
-    const everyWeeks = REPEAT_WEEKS.find((weeks) => daysBetween(from, to) < 7 * weeks);
     return {
       mainAction: {
         label: t("accepted.openBoard"),
@@ -42,7 +53,7 @@ export function useResultActions(
         {
           label: t("accepted.repeat"),
           icon: repeat.isSuccess ? "check" : "repeat",
-          onPress: () => repeat.mutate({ body: { routeIds: acceptance.routeIds, everyWeeks } }),
+          onPress: () => askAndRepeat(acceptance.routeIds),
           busy: repeat.isPending,
           disabled: repeat.isSuccess,
         },
@@ -54,7 +65,7 @@ export function useResultActions(
   async function askAndDiscard() {
     const question = { title: t("result.discardTitle"), message: t("result.discardMessage") };
     if (await confirm({ ...question, confirmLabel: t("result.discard"), danger: true }))
-      discard.mutate({ params });
+      discard.onPress();
   }
 
   return {
@@ -66,7 +77,13 @@ export function useResultActions(
     },
     actions: [
       again,
-      { label: t("result.discard"), onPress: askAndDiscard, busy: discard.isPending, danger: true },
+      {
+        label: t("result.discard"),
+        icon: "delete-outline",
+        onPress: askAndDiscard,
+        busy: discard.busy,
+        danger: true,
+      },
     ],
   };
 }

@@ -1,5 +1,7 @@
 import type { RouteLength } from "@shelftrail/domain/api/routes";
+import { StyleSheet } from "react-native";
 import { AppText, Column, Icon, Pill, Row } from "../../components";
+import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 
@@ -12,21 +14,31 @@ interface Props {
 export default function BeforeAfter({ approximate, ...lengths }: Props) {
   const t = useTexts("routes");
   const format = useFormat();
+  const waits = lengths.before.waitMin + lengths.after.waitMin > 0;
   const figure = (side: "before" | "after") => (
-    <Column gap={0} role="group" aria-label={t(`optimized.${side}`)}>
+    <Column gap={0} role="group" aria-label={t(`optimized.${side}`)} style={styles.figure}>
       <AppText variant="caption">{t(`optimized.${side}`)}</AppText>
       <AppText variant="heading" muted={side === "before"}>
         {format.km(lengths[side].km)}
       </AppText>
       <AppText variant="small">{format.duration(lengths[side].min)}</AppText>
+      {waits && (
+        <AppText variant="caption" muted>
+          {t("waiting", { wait: format.duration(lengths[side].waitMin) })}
+        </AppText>
+      )}
     </Column>
   );
   return (
-    <Row wrap gap={spacing.md}>
-      {figure("before")}
-      <Icon name="arrow-right" tone="neutral" />
-      {figure("after")}
+    <Row wrap gap={spacing.md} lineGap={spacing.xs}>
+      <Row style={sharedStyles.shrink}>
+        {figure("before")}
+        <Icon name="arrow-right" tone="neutral" />
+        {figure("after")}
+      </Row>
       {approximate && <Pill label={t("optimized.approximate")} tone="waiting" />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figure: { alignSelf: "flex-start", flexShrink: 1 } });

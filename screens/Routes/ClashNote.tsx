@@ -1,12 +1,11 @@
 import { Note } from "../../components";
 import { useTexts } from "../../hooks";
 import { stopsNotIn, type PlanForm } from "./planForm";
+import { storesInWords } from "./storeNames";
 import type { PlanEditor } from "./usePlanForm";
 
 const namesOnlyIn = (form: PlanForm, other: PlanForm) =>
-  stopsNotIn(form, other)
-    .map(({ store }) => store.name)
-    .join(", ");
+  storesInWords(stopsNotIn(form, other).map(({ store }) => store));
 
 export default function ClashNote({ editor: { clash, edited, discard } }: { editor: PlanEditor }) {
   const t = useTexts("routes");

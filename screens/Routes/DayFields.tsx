@@ -38,8 +38,8 @@ export default function DayFields({
   const format = useFormat();
   const [unfolded, setUnfolded] = useState(false);
   const [address, setAddress] = useState<string>();
-  const automatic = t(promoter?.homeLat === null ? "start.firstStop" : "start.home");
-  const startsFrom = form.start ? address || t("start.chosen") : automatic;
+  const origin = form.start ? "chosen" : promoter?.homeLat === null ? "firstStop" : "home";
+  const startsFrom = (form.start && address) || t(`start.${origin}`);
   const close = () => setChoosing(undefined);
 
   function applyPlace() {
@@ -57,7 +57,7 @@ export default function DayFields({
       <ContextCard
         leading={<Avatar name={promoter.name} size={40} />}
         title={promoter.name}
-        detail={`${format.day(form.date)} · ${form.startTime} · ${startsFrom}`}
+        detail={`${format.day(form.date)} · ${t(`start.at.${origin}`, { time: form.startTime })}`}
         trailing={
           !ended && (
             <IconButton

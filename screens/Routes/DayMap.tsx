@@ -1,8 +1,9 @@
-import { Column, Row, StatTile } from "../../components";
+import { Column } from "../../components";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { useFormat, useIsWide, useTexts } from "../../hooks";
+import { useIsWide, useTexts } from "../../hooks";
+import DayTotals from "./DayTotals";
 import { stopColor } from "./stopColor";
 import type { DayView } from "./useDayView";
 
@@ -14,17 +15,10 @@ interface Props {
 /** The day's totals over its map. */
 export default function DayMap({ view: { stops, start, schedule }, onPress }: Props) {
   const t = useTexts("routes");
-  const format = useFormat();
   const wide = useIsWide();
   return (
     <Column fill gap={spacing.sm}>
-      {schedule && (
-        <Row>
-          <StatTile compact label={t("totals.distance")} value={format.km(schedule.km)} />
-          <StatTile compact label={t("totals.time")} value={format.duration(schedule.min)} />
-          {wide && <StatTile compact label={t("totals.ends")} value={schedule.endsAt} />}
-        </Row>
-      )}
+      {schedule && <DayTotals {...schedule} />}
       <TrailMap
         label={t("map")}
         style={sharedStyles.fill}

@@ -1,7 +1,7 @@
 import type { RoutePromoter } from "@shelftrail/domain/api/routes";
 import { weekdayOf } from "@shelftrail/domain/rules/dates";
 import { Note } from "../../components";
-import { useConfirm, useSession, useTexts, useToday } from "../../hooks";
+import { useAskToDiscard, useSession, useTexts, useToday } from "../../hooks";
 import type { PlanEditor } from "./usePlanForm";
 import { useSlot } from "./useSlot";
 
@@ -15,7 +15,7 @@ interface Props {
 /** What a supervisor should know about giving this day to this promoter. */
 export default function DayNotes({ editor: { form, route }, promoter, ended, onOpen }: Props) {
   const t = useTexts("routes");
-  const confirm = useConfirm();
+  const askToDiscard = useAskToDiscard();
   const today = useToday();
   const { holidays } = useSession().company;
   const { planned, absent } = useSlot(form);
@@ -24,13 +24,7 @@ export default function DayNotes({ editor: { form, route }, promoter, ended, onO
   const { name, status, workDays } = promoter;
 
   async function open(routeId: string) {
-    const question = {
-      title: t("common:leave.title"),
-      message: t("common:leave.message"),
-      confirmLabel: t("common:leave.discard"),
-      danger: true,
-    };
-    if (form.stops.length === 0 || (await confirm(question))) onOpen(routeId);
+    if (form.stops.length === 0 || (await askToDiscard())) onOpen(routeId);
   }
 
   const ownSlot = route?.promoterId === form.promoterId && route.date === form.date;

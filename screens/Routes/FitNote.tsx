@@ -4,7 +4,7 @@ import { Note } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import type { DayView } from "./useDayView";
 
-const LONG_WAIT_MIN = 30;
+export const LONG_WAIT_MIN = 30;
 
 /** Says which stops do not fit the day and why, or else that much of it goes on waiting. */
 export default function FitNote({ view: { schedule, promoter, stops } }: { view: DayView }) {
@@ -27,8 +27,8 @@ export default function FitNote({ view: { schedule, promoter, stops } }: { view:
   if (reasons.length > 0)
     return <Note tone="warning" title={t("fit.title")} message={reasons.join(" ")} />;
 
-  const waitMin = schedule.stops.reduce((sum, times) => sum + times.waitMin, 0);
+  const { waitMin, endsAt: time } = schedule;
   if (waitMin < LONG_WAIT_MIN || stops.some(isWorked)) return null;
-  const message = t("fit.waits", { wait: format.duration(waitMin), time: schedule.endsAt });
+  const message = t("fit.waits", { wait: format.duration(waitMin), time });
   return <Note tone="waiting" icon="timer-sand" message={message} />;
 }

@@ -1,6 +1,7 @@
 import type { MovedStops } from "@shelftrail/domain/api/routes";
-import { ListGroup, ListRow, ResultDialog } from "../../components";
+import { ResultDialog } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
+import StoreLines from "./StoreLines";
 
 interface Props {
   result: MovedStops;
@@ -13,8 +14,6 @@ interface Props {
 export default function MovedDialog({ result: { moved, unplaced }, message, onClose }: Props) {
   const t = useTexts("routes");
   const format = useFormat();
-  const namesOn = (day: string) =>
-    unplaced.filter(({ date }) => date === day).map(({ storeName }) => storeName);
   return (
     <ResultDialog
       tone="warning"
@@ -26,11 +25,13 @@ export default function MovedDialog({ result: { moved, unplaced }, message, onCl
       ]}
       onClose={onClose}
     >
-      <ListGroup>
-        {[...new Set(unplaced.map(({ date }) => date))].map((day) => (
-          <ListRow key={day} title={format.day(day)} detail={namesOn(day).join(", ")} />
-        ))}
-      </ListGroup>
+      {[...new Set(unplaced.map(({ date }) => date))].map((day) => (
+        <StoreLines
+          key={day}
+          title={format.day(day)}
+          stops={unplaced.filter(({ date }) => date === day)}
+        />
+      ))}
     </ResultDialog>
   );
 }

@@ -1,14 +1,16 @@
+import type { PropsWithChildren } from "react";
 import { Note } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import BeforeAfter from "./BeforeAfter";
 import type { Optimized } from "./usePlanActions";
 
-interface Props {
+interface Props extends PropsWithChildren {
   result: Optimized;
   onKeepHours(): void;
 }
 
-export default function OptimizedNote({ result, onKeepHours }: Props) {
+/** The gain, then children that say what still does not fit, then the order that would mend it. */
+export default function OptimizedNote({ result, onKeepHours, children }: Props) {
   const t = useTexts("routes");
   const format = useFormat();
   const { before, after, alternative } = result;
@@ -21,6 +23,7 @@ export default function OptimizedNote({ result, onKeepHours }: Props) {
       <Note tone="success" title={t(`optimized.${outcome}`, distance(gain))}>
         <BeforeAfter {...result} />
       </Note>
+      {children}
       {alternative && (
         <Note
           icon="store-clock-outline"

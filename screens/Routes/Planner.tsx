@@ -15,11 +15,15 @@ import DayNotes from "./DayNotes";
 import FitNote from "./FitNote";
 import OptimizedNote from "./OptimizedNote";
 import type { PlanForm } from "./planForm";
+import ScrolledTo from "./ScrolledTo";
 import StopsSection from "./StopsSection";
 import { useDayView } from "./useDayView";
 import { usePlanActions } from "./usePlanActions";
 import { usePlanForm } from "./usePlanForm";
 import { useRouteDialogs } from "./useRouteDialogs";
+
+/** What stays in view above the result of Optimize: its button, and at a desk the day too. */
+const ABOVE_RESULT_PX = { phone: 110, desk: 210 };
 
 interface Props {
   saved?: RouteDetail;
@@ -77,6 +81,7 @@ export default function Planner({ saved, blank, onOpen }: Props) {
     busy: actions.busy === "publish",
     disabled: form.stops.length === 0,
   };
+  const fit = !ended && status !== "done" && <FitNote view={view} />;
 
   return (
     <Screen
@@ -126,7 +131,15 @@ export default function Planner({ saved, blank, onOpen }: Props) {
         aside={(wide || form.stops.length > 0) && <DayMap view={view} onPress={openStop} />}
         lead={
           <>
-            <ClashNote editor={editor} />
+            {editor.clash && (
+              <ScrolledTo
+                key={`${editor.clash.kind} ${route?.version}`}
+                scrollRef={scrollRef}
+                above={0}
+              >
+                <ClashNote editor={editor} />
+              </ScrolledTo>
+            )}
             <DayFields
               editor={editor}
               promoter={view.promoter}
@@ -148,10 +161,15 @@ export default function Planner({ saved, blank, onOpen }: Props) {
           optimizing={actions.busy === "optimize"}
           onOptimize={() => actions.optimize(false)}
         >
-          {actions.optimized && (
-            <OptimizedNote result={actions.optimized} onKeepHours={() => actions.optimize(true)} />
+          {actions.optimized ? (
+            <ScrolledTo scrollRef={scrollRef} above={ABOVE_RESULT_PX[wide ? "desk" : "phone"]}>
+              <OptimizedNote result={actions.optimized} onKeepHours={() => actions.optimize(true)}>
+                {fit}
+              </OptimizedNote>
+            </ScrolledTo>
+          ) : (
+            fit
           )}
-          {!ended && status !== "done" && <FitNote view={view} />}
         </StopsSection>
       </SplitView>
       {dialogs.dialog}

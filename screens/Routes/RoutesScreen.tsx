@@ -21,10 +21,9 @@ import { useApiQuery, useFormat, useIsWide, usePagedQuery, useTexts, useToday } 
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import RouteWarnings from "./RouteWarnings";
+import { storeTally } from "./storeNames";
 
 const PAGE_SIZE = 40;
-
-const storesOf = ({ visits }: Route) => visits.map(({ storeName }) => storeName).join(", ");
 
 export default function RoutesScreen({
   navigation,
@@ -85,7 +84,7 @@ export default function RoutesScreen({
         <Column gap={2}>
           <AppText variant="small">{progressOf(route)}</AppText>
           <AppText variant="caption" muted numberOfLines={1}>
-            {storesOf(route)}
+            {storeTally(route.visits)}
           </AppText>
           <RouteWarnings route={route} />
         </Column>
@@ -146,7 +145,7 @@ export default function RoutesScreen({
             <AppText variant="title">{route.promoterName}</AppText>
             <AppText variant="small">{`${route.startTime} · ${progressOf(route)}`}</AppText>
             <AppText variant="caption" muted numberOfLines={2}>
-              {storesOf(route)}
+              {storeTally(route.visits)}
             </AppText>
             <RouteWarnings route={route} />
           </TwoColumnCard>

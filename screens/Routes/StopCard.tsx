@@ -1,16 +1,11 @@
-import { weekdayOf } from "@shelftrail/domain/rules/dates";
-import { formatWindow, windowsOn } from "@shelftrail/domain/rules/hours";
-import type { StopTimes } from "@shelftrail/domain/rules/schedule";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   ActionMenu,
   AppText,
   IconButton,
-  Pill,
   Row,
   Touchable,
-  VisitPill,
   type Action,
   type IconName,
 } from "../../components";
@@ -18,60 +13,14 @@ import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
-import type { FormStop } from "./planForm";
+import StopMarks, { type StopMarksProps } from "./StopMarks";
 import { useIsRoomy } from "./useIsRoomy";
 
-interface Props {
-  stop: FormStop;
-  times?: StopTimes;
-  date: string;
+interface Props extends StopMarksProps {
   /** Its number, which is also the handle to drag it by. */
   leading: ReactNode;
   actions: (Action & { icon: IconName })[];
   onPress(): void;
-}
-
-function Marks({
-  stop: { status = "pending", store },
-  times,
-  date,
-}: Pick<Props, "stop" | "times" | "date">) {
-  const t = useTexts("routes");
-  const format = useFormat();
-  if (status !== "pending") return <VisitPill status={status} />;
-  const hours = windowsOn(store.hours ?? null, weekdayOf(date))
-    ?.map(formatWindow)
-    .join(", ");
-  return (
-    <Row wrap gap={spacing.xs}>
-      {times?.closed && (
-        <Pill
-          soft
-          tone="error"
-          icon="store-off-outline"
-          label={t(`closed.${times.closed}`, { hours })}
-        />
-      )}
-      {times && times.waitMin > 0 && (
-        <Pill
-          soft
-          tone="waiting"
-          icon="timer-sand"
-          label={t("stops.waits", { wait: format.duration(times.waitMin), time: times.startsAt })}
-        />
-      )}
-      {times?.pastShift && (
-        <Pill soft tone="warning" icon="clock-alert-outline" label={t("stops.pastShift")} />
-      )}
-      {!store.pinConfirmed && (
-        <Pill
-          soft
-          icon="map-marker-question-outline"
-          label={t("common:exceptionKind.pin_unconfirmed")}
-        />
-      )}
-    </Row>
-  );
 }
 
 export default function StopCard({ leading, actions, onPress, ...shown }: Props) {
@@ -114,7 +63,7 @@ export default function StopCard({ leading, actions, onPress, ...shown }: Props)
         <AppText variant="caption" muted numberOfLines={1}>
           {work.filter(Boolean).join(" · ")}
         </AppText>
-        <Marks {...shown} />
+        <StopMarks {...shown} />
       </Touchable>
       <Row gap={0}>
         {roomy ? (

@@ -6,10 +6,10 @@ import { AppText, Icon } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { radii, sizes } from "../../constants/theme";
 import { useTexts } from "../../hooks";
-import type { FormStop, ShownStatus } from "./planForm";
+import type { ShownStatus } from "./planForm";
 import StopCard from "./StopCard";
 import { stopColor } from "./stopColor";
-import type { DayView } from "./useDayView";
+import type { DayView, ViewedStop } from "./useDayView";
 import type { PlanEditor } from "./usePlanForm";
 
 export interface StopListProps {
@@ -30,7 +30,7 @@ export default function StopList({ editor, view, status, scrollRef, onOpen }: St
     if (from !== to) editor.change({ stops: moved });
   }
 
-  function renderStop({ item: stop, index }: { item: FormStop; index: number }) {
+  function renderStop({ item: stop, index }: { item: ViewedStop; index: number }) {
     // On a published route the stops keep their order, but a new one can go anywhere.
     const movable = status === "draft" || !stop.id;
     const removable = status !== "ended" && !isWorked(stop);

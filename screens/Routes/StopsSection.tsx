@@ -3,8 +3,10 @@ import type { StorePoint } from "@shelftrail/domain/api/stores";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import { useState, type PropsWithChildren } from "react";
-import { AppText, Card, EmptyState, SectionTitle, type Action } from "../../components";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, EmptyState, SectionTitle, type Action } from "../../components";
 import StorePicker from "../../components/StorePicker";
+import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
 import ButtonRow from "./ButtonRow";
@@ -66,11 +68,6 @@ export default function StopsSection({
       busy: optimizing,
       onPress: onOptimize,
     },
-    stops.length > 1 && {
-      label: t("tasks.forAll"),
-      icon: "clipboard-edit-outline",
-      onPress: () => setDialog("allTasks"),
-    },
   ];
 
   return (
@@ -90,14 +87,25 @@ export default function StopsSection({
             title={t("common:stops", { count: stops.length })}
             hint={room <= 0 ? t("stops.full", { most: LIMITS.stopsPerRoute }) : undefined}
             trailing={
-              <AppText variant="caption" muted>
-                {t("stops.estimates")}
-              </AppText>
+              status !== "ended" &&
+              stops.length > 1 && (
+                <Button
+                  compact
+                  variant="text"
+                  label={t("tasks.forAll")}
+                  icon="clipboard-edit-outline"
+                  onPress={() => setDialog("allTasks")}
+                  style={styles.tucked}
+                />
+              )
             }
           />
           {status !== "ended" && <ButtonRow actions={tools} />}
           {children}
           <StopList {...list} />
+          <AppText variant="caption" muted centred>
+            {t("stops.estimates")}
+          </AppText>
         </>
       )}
       <StorePicker
@@ -129,3 +137,5 @@ export default function StopsSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({ tucked: { marginVertical: -spacing.sm } });

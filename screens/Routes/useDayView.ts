@@ -19,6 +19,7 @@ export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
   const stops = form.stops.map((stop) => ({
     ...stop,
     store: details?.find(({ id }) => id === stop.store.id) ?? stop.store,
+    visit: route?.visits.find(({ id }) => id === stop.id),
   }));
   const places = stops.map(({ store, plannedMin }) => ({ hours: null, ...store, plannedMin }));
   const start = startOf(form.start, promoter ?? null, places);
@@ -31,3 +32,4 @@ export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
 }
 
 export type DayView = ReturnType<typeof useDayView>;
+export type ViewedStop = DayView["stops"][number];

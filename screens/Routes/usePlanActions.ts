@@ -10,6 +10,7 @@ import { useState } from "react";
 import { errorMessage, toast } from "../../components";
 import { useConfirm, useServices, useTexts } from "../../hooks";
 import { bodyOf } from "./planForm";
+import { storesInWords } from "./storeNames";
 import type { PlanEditor } from "./usePlanForm";
 
 type Step = "save" | "optimize" | "publish" | "unpublish" | "delete";
@@ -47,11 +48,11 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
   }
 
   function agreeToPins() {
-    const names = editor.form.stops.flatMap(({ store }) => (store.pinConfirmed ? [] : store.name));
-    if (names.length === 0 || !valid) return true;
+    const guessed = editor.form.stops.flatMap(({ store }) => (store.pinConfirmed ? [] : store));
+    if (guessed.length === 0 || !valid) return true;
     return confirm({
-      title: t("pins.title", { count: names.length }),
-      message: t("pins.message", { count: names.length, names: names.join(", ") }),
+      title: t("pins.title", { count: guessed.length }),
+      message: t("pins.message", { count: guessed.length, names: storesInWords(guessed) }),
       confirmLabel: t("pins.publish"),
     });
   }

@@ -38,7 +38,7 @@ export default function AbsenceScreen({
     defaultValues: {
       promoterId: id.safeParse(params?.promoterId).data,
       from: firstDay,
-      to: firstDay,
+      to: laterOf(firstDay, day.safeParse(params?.to).data ?? firstDay),
       coverId: null,
     },
     async onSubmit(body) {

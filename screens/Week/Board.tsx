@@ -17,11 +17,13 @@ import { spacing } from "../../constants/theme";
 import { useFormat, useSession, useTexts, useToday, type usePagedQuery } from "../../hooks";
 import { useIsRoomy } from "../Routes/useIsRoomy";
 import DayCell from "./DayCell";
+import Legend from "./Legend";
 
 interface Props {
   from: string;
   query: ReturnType<typeof usePagedQuery<typeof getBoard>>;
   filtered: boolean;
+  /** Above the cards. */
   header?: ReactNode;
   onOpenDay(row: BoardRow, date: string): void;
 }
@@ -45,11 +47,12 @@ function Person({ row: { name, status, days } }: { row: BoardRow }) {
 }
 
 /** Promoters by days: a grid where seven columns fit, and a card for each promoter where they don't. */
-export default function Board({ from, onOpenDay, ...list }: Props) {
+export default function Board({ from, header, onOpenDay, ...list }: Props) {
   const t = useTexts("week");
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
+  const roomy = useIsRoomy();
   const { user, company } = useSession();
   const days = daysOf(from, addDays(from, 6));
 
@@ -75,7 +78,15 @@ export default function Board({ from, onOpenDay, ...list }: Props) {
     <PagedList
       {...list}
       keyOf={({ id }) => id}
-      columns={useIsRoomy() ? columns : undefined}
+      columns={roomy ? columns : undefined}
+      header={
+        !roomy && (
+          <>
+            {header}
+            <Legend rows={list.query.items} />
+          </>
+        )
+      }
       empty={{
         icon: "calendar-week",
         title: t("noPromoters.title"),

@@ -1,6 +1,5 @@
 import type { BoardDay, BoardRow } from "@shelftrail/domain/api/week";
 import { weekdayOf } from "@shelftrail/domain/rules/dates";
-import { holdsDay } from "@shelftrail/domain/rules/repeating";
 import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
 import { StyleSheet, View } from "react-native";
 import { AppText, Icon, Row, Touchable } from "../../components";
@@ -8,38 +7,20 @@ import { ROUTE_TONES } from "../../constants/statusTones";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, tones } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
-import { warningsOf } from "../Routes/RouteWarnings";
+import { ABSENT_ICON, absenceOn, routeOn, TROUBLES, troubleOf, type BoardCell } from "./dayMarks";
 
-interface Props {
-  row: BoardRow;
-  date: string;
+interface Props extends BoardCell {
   today: string;
   /** For a card: only the weekday and the number of stops. */
   small?: boolean;
   onPress(row: BoardRow, date: string): void;
 }
 
-const TROUBLES = {
-  uncovered: { tone: "error", icon: "account-alert-outline" },
-  overloaded: { tone: "warning", icon: "clock-alert-outline" },
-  closed: { tone: "warning", icon: "store-off-outline" },
-} as const;
-
-const absenceOn = ({ row, date }: Props) => row.absences.find((days) => holdsDay(days, date));
-
-function troubleOf(day: BoardDay, cell: Props) {
-  const away = absenceOn(cell) || cell.row.status === "inactive";
-  if (away && day.date >= cell.today && day.status !== "done") return "uncovered";
-  const { overloaded, closed } = warningsOf(day, cell.today);
-  return overloaded ? "overloaded" : closed > 0 ? "closed" : undefined;
-}
-
-function PlannedDay({ day, ...cell }: Props & { day: BoardDay }) {
+function PlannedDay({ day, row, date, today, small, onPress }: Props & { day: BoardDay }) {
   const t = useTexts("week");
   const format = useFormat();
-  const { row, date, today, small, onPress } = cell;
   const status = shownStatusOf(day, today);
-  const trouble = troubleOf(day, cell);
+  const trouble = troubleOf(row, day, today);
   const mark = trouble && TROUBLES[trouble];
   const { tint, fill } = tones[ROUTE_TONES[status]];
   const words = {
@@ -57,9 +38,9 @@ function PlannedDay({ day, ...cell }: Props & { day: BoardDay }) {
       style={[
         styles.cell,
         small ? [styles.small, styles.underlined] : styles.large,
-        { backgroundColor: date < today ? colors.card : tint, borderColor: small ? fill : tint },
-        date < today && !small && styles.past,
+        date < today ? styles.past : { backgroundColor: tint, borderColor: tint },
         mark && { backgroundColor: tones[mark.tone].tint, borderColor: tones[mark.tone].fill },
+        small && { borderColor: fill },
       ]}
     >
       {small ? (
@@ -95,11 +76,10 @@ function PlannedDay({ day, ...cell }: Props & { day: BoardDay }) {
   );
 }
 
-function FreeDay(cell: Props) {
+function FreeDay({ row, date, today, small, onPress }: Props) {
   const t = useTexts("week");
   const format = useFormat();
-  const { row, date, today, small, onPress } = cell;
-  const absence = absenceOn(cell);
+  const absence = absenceOn(row.absences, date);
   const cover = absence?.coverName && t("absence.coveredBy", { name: absence.coverName });
   const works = row.workDays.includes(weekdayOf(date));
   const open = date >= today && row.status !== "inactive";
@@ -125,7 +105,7 @@ function FreeDay(cell: Props) {
         </>
       ) : (
         <Icon
-          name={absence ? "account-clock-outline" : open && works ? "plus" : "minus"}
+          name={absence ? ABSENT_ICON : open && works ? "plus" : "minus"}
           color={absence ? colors.waiting : colors.outline}
           size={20}
         />
@@ -146,7 +126,7 @@ function FreeDay(cell: Props) {
 }
 
 export default function DayCell(cell: Props) {
-  const day = cell.row.days.find(({ date }) => date === cell.date);
+  const day = routeOn(cell);
   return day ? <PlannedDay day={day} {...cell} /> : <FreeDay {...cell} />;
 }
 

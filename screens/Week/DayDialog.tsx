@@ -1,32 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { getRoute } from "@shelftrail/domain/api/routes";
 import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
-import {
-  AppText,
-  Column,
-  Dialog,
-  QueryView,
-  RoutePill,
-  Row,
-  SectionTitle,
-  VisitPill,
-  type Action,
-} from "../../components";
-import { sharedStyles } from "../../constants/styles";
-import { spacing } from "../../constants/theme";
+import { Dialog, QueryView, RoutePill, SectionTitle, type Action } from "../../components";
 import { useApiQuery, useFormat, useTexts, useToday } from "../../hooks";
 import ButtonRow from "../Routes/ButtonRow";
-import RouteWarnings from "../Routes/RouteWarnings";
 import { useRouteDialogs } from "../Routes/useRouteDialogs";
+import { ABSENT_ICON, absenceOn, type BoardCell } from "./dayMarks";
+import DayStops from "./DayStops";
 
-interface Props {
+interface Props extends BoardCell {
   routeId: string;
-  name: string;
   onClose(): void;
 }
 
 /** A look at one day of the board, and all that can be done with it. */
-export default function DayDialog({ routeId, name, onClose }: Props) {
+export default function DayDialog({ routeId, row, date, onClose }: Props) {
   const t = useTexts("week");
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,18 +27,20 @@ export default function DayDialog({ routeId, name, onClose }: Props) {
     onClose();
     navigation.navigate("RoutePlannerScreen", { routeId });
   }
-  const absence = (promoterId: string, from: string): Action => ({
-    label: t("absence.record"),
-    icon: "account-clock-outline",
+  const absence = absenceOn(row.absences, date);
+  const { from, to } = absence ?? { from: date, to: date };
+  const away: Action = {
+    label: t(absence ? "absence.findCover" : "absence.record"),
+    icon: ABSENT_ICON,
     onPress() {
       onClose();
-      navigation.navigate("AbsenceScreen", { promoterId, from });
+      navigation.navigate("AbsenceScreen", { promoterId: row.id, from, to });
     },
-  });
+  };
 
   return (
     <Dialog
-      title={name}
+      title={row.name}
       onClose={onClose}
       action={{ label: t("openPlanner"), onPress: open }}
       secondAction={false}
@@ -63,29 +53,8 @@ export default function DayDialog({ routeId, name, onClose }: Props) {
               hint={`${format.duration(route.plannedMin)} · ${format.km(route.plannedKm)}`}
               trailing={<RoutePill status={shownStatusOf(route, today)} />}
             />
-            <RouteWarnings route={route} />
-            <Column gap={spacing.xs}>
-              {route.visits.map(({ id, plannedArrival, storeName, status }) => (
-                <Row key={id}>
-                  <AppText variant="small" bold tone="info">
-                    {plannedArrival}
-                  </AppText>
-                  <AppText variant="small" numberOfLines={1} style={sharedStyles.fill}>
-                    {storeName}
-                  </AppText>
-                  {status !== "pending" && <VisitPill status={status} />}
-                </Row>
-              ))}
-            </Column>
-            <ButtonRow
-              inPairs
-              actions={[
-                move,
-                copy,
-                repeat,
-                route.date >= today && absence(route.promoterId, route.date),
-              ]}
-            />
+            <ButtonRow inPairs actions={[move, copy, repeat, date >= today && away]} />
+            <DayStops route={route} />
           </>
         )}
       </QueryView>

@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
 import type { publishWeek } from "@shelftrail/domain/api/week";
-import { ListGroup, ListRow, Note, ResultDialog } from "../../components";
+import { Note, ResultDialog } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
-
-const REFUSALS_SHOWN = 30;
+import DayLinks from "./DayLinks";
 
 interface Props {
   result: ResponseOf<typeof publishWeek>;
@@ -14,14 +12,8 @@ interface Props {
 export default function PublishedDialog({ result, onClose }: Props) {
   const t = useTexts("week");
   const format = useFormat();
-  const navigation = useNavigation();
   const { published, promoters, pinsToConfirm, refused } = result;
   const complete = refused.length === 0;
-
-  function open(routeId: string) {
-    onClose();
-    navigation.navigate("RoutePlannerScreen", { routeId });
-  }
 
   return (
     <ResultDialog
@@ -40,18 +32,7 @@ export default function PublishedDialog({ result, onClose }: Props) {
           message={t("publish.pins", { count: pinsToConfirm })}
         />
       )}
-      {!complete && (
-        <ListGroup>
-          {refused.slice(0, REFUSALS_SHOWN).map(({ routeId, promoterName, date, message }) => (
-            <ListRow
-              key={routeId}
-              title={`${promoterName} · ${format.day(date)}`}
-              detail={message}
-              onPress={() => open(routeId)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <DayLinks days={refused} onLeave={onClose} />
     </ResultDialog>
   );
 }

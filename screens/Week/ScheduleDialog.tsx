@@ -10,7 +10,15 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { DateField, Dialog, Note, Row, SelectField } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
-import { useApiForm, useApiMutation, useFormat, useTexts, useToday } from "../../hooks";
+import {
+  useApiForm,
+  useApiMutation,
+  useAskToDiscard,
+  useFormat,
+  useTexts,
+  useToday,
+} from "../../hooks";
+import StoreLines from "../Routes/StoreLines";
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DATES_SHOWN = 3;
@@ -23,6 +31,10 @@ const editable = scheduleSchema.pick({
   endsOn: true,
 });
 
+/** Without the stores that are inactive or gone. */
+export const usableStopsOf = ({ stops }: Schedule) =>
+  stops.flatMap(({ storeId, storeName }) => (storeName === null ? [] : { storeId, storeName }));
+
 interface Props {
   schedule: Schedule;
   onStop(): void;
@@ -34,10 +46,10 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
   const words = useTexts("routes");
   const format = useFormat();
   const today = useToday();
+  const askToDiscard = useAskToDiscard();
   const update = useApiMutation(updateSchedule, { success: t("common:saved"), onSuccess: onClose });
   const { control, ...form } = useApiForm(editable, {
     defaultValues: editable.parse(schedule),
-    guard: false,
     onSubmit: (body) => update.mutateAsync({ params: { id: schedule.id }, body }),
   });
   const rhythm = { ...schedule, ...useWatch({ control }) };
@@ -48,11 +60,17 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
   })
     .map((date) => format.day(date, "short"))
     .join(", ");
+  const stops = usableStopsOf(schedule);
+  const { isDirty } = form.formState;
+
+  async function close() {
+    if (!isDirty || (await askToDiscard())) onClose();
+  }
 
   return (
     <Dialog
       title={t("schedules.edit")}
-      onClose={onClose}
+      onClose={close}
       failure={form.failure}
       action={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
       secondAction={{ label: t("schedules.stop"), danger: true, onPress: onStop }}
@@ -90,7 +108,7 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
           label={t("schedules.until")}
           placeholder={t("schedules.noEnd")}
           min={rhythm.startsOn}
-          onClear={() => form.setValue("endsOn", null)}
+          onClear={() => form.setValue("endsOn", null, { shouldDirty: true })}
           style={styles.field}
         />
       </Row>
@@ -98,6 +116,7 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
         title={dates ? `${t("schedules.next")}: ${dates}` : t("schedules.ended")}
         message={t("schedules.editHint")}
       />
+      <StoreLines title={t("common:stops", { count: stops.length })} stops={stops} />
     </Dialog>
   );
 }

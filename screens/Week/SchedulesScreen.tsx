@@ -26,11 +26,10 @@ import {
 } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
-import ScheduleDialog from "./ScheduleDialog";
+import { storeTally } from "../Routes/storeNames";
+import ScheduleDialog, { usableStopsOf } from "./ScheduleDialog";
 
 const PAGE_SIZE = 50;
-
-const storesOf = ({ stops }: Schedule) => stops.flatMap(({ storeName }) => storeName ?? []);
 
 export default function SchedulesScreen({
   navigation,
@@ -72,9 +71,11 @@ export default function SchedulesScreen({
   }
   const stopsOf = (schedule: Schedule) => (
     <Column gap={2}>
-      <AppText variant="small">{t("common:stops", { count: storesOf(schedule).length })}</AppText>
+      <AppText variant="small">
+        {t("common:stops", { count: usableStopsOf(schedule).length })}
+      </AppText>
       <AppText variant="caption" muted numberOfLines={1}>
-        {storesOf(schedule).join(", ")}
+        {storeTally(usableStopsOf(schedule))}
       </AppText>
     </Column>
   );

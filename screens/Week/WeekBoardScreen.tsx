@@ -1,7 +1,6 @@
 import { day } from "@shelftrail/domain/api/fields";
 import { getBoard, getWeekSummary, type BoardRow } from "@shelftrail/domain/api/week";
 import { mondayOf } from "@shelftrail/domain/rules/dates";
-import { holdsDay } from "@shelftrail/domain/rules/repeating";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { DateStepper, Row, Screen, SearchBox, type Action } from "../../components";
@@ -9,8 +8,11 @@ import TeamScopeSwitch from "../../components/TeamScopeSwitch";
 import { useApiQuery, useIsWide, usePagedQuery, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
+import AbsenceDialog from "./AbsenceDialog";
 import Board from "./Board";
 import DayDialog from "./DayDialog";
+import { ABSENT_ICON, absenceOn, routeOn, type BoardCell } from "./dayMarks";
+import UnvisitedDialog from "./UnvisitedDialog";
 import { useWeekActions } from "./useWeekActions";
 import WeekTotals from "./WeekTotals";
 
@@ -23,7 +25,9 @@ export default function WeekBoardScreen({
   const t = useTexts("week");
   const today = useToday();
   const wide = useIsWide();
-  const [opened, setOpened] = useState<{ routeId: string; name: string }>();
+  const [opened, setOpened] = useState<BoardCell & { routeId?: string }>();
+  const close = () => setOpened(undefined);
+  const [listing, setListing] = useState(false);
 
   const scope = useTeamScope(params?.team);
   const from = mondayOf(day.safeParse(params?.from).data ?? today);
@@ -38,17 +42,15 @@ export default function WeekBoardScreen({
   const actions = useWeekActions(week, summary);
   const nobody = board.data !== undefined && board.items.length === 0 && !params?.q;
 
-  function openDay({ id: promoterId, name, days, absences }: BoardRow, date: string) {
-    const planned = days.find((each) => each.date === date);
-    if (planned) setOpened({ routeId: planned.id, name });
-    else if (absences.some((absence) => holdsDay(absence, date)))
-      navigation.navigate("AbsenceScreen");
-    else navigation.navigate("RoutePlannerScreen", { promoterId, date });
+  function openDay(row: BoardRow, date: string) {
+    const routeId = routeOn({ row, date })?.id;
+    if (routeId || absenceOn(row.absences, date)) setOpened({ row, date, routeId });
+    else navigation.navigate("RoutePlannerScreen", { promoterId: row.id, date });
   }
 
   const absence: Action = {
     label: t("absence.record"),
-    icon: "account-clock-outline",
+    icon: ABSENT_ICON,
     onPress: () => navigation.navigate("AbsenceScreen"),
   };
   // What was started from the menu shows its progress on the main button.
@@ -67,7 +69,7 @@ export default function WeekBoardScreen({
     </>
   );
   const totals = summary && !nobody && (
-    <WeekTotals from={from} summary={summary} copy={actions.copy} />
+    <WeekTotals summary={summary} copy={actions.copy} onListUnvisited={() => setListing(true)} />
   );
 
   return (
@@ -99,7 +101,18 @@ export default function WeekBoardScreen({
           )
         }
       />
-      {opened && <DayDialog {...opened} onClose={() => setOpened(undefined)} />}
+      {opened?.routeId ? (
+        <DayDialog {...opened} routeId={opened.routeId} onClose={close} />
+      ) : (
+        opened && <AbsenceDialog {...opened} onClose={close} />
+      )}
+      {listing && summary && (
+        <UnvisitedDialog
+          from={from}
+          count={summary.unvisitedStores}
+          onClose={() => setListing(false)}
+        />
+      )}
       {actions.dialog}
     </Screen>
   );

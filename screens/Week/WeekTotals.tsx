@@ -1,21 +1,18 @@
 import type { WeekSummary } from "@shelftrail/domain/api/week";
-import { useState } from "react";
 import { Note, Row, StatTile, type Action } from "../../components";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
-import UnvisitedDialog from "./UnvisitedDialog";
 
 interface Props {
-  from: string;
   summary: WeekSummary;
   /** Offered in place of the totals while the week is empty. */
   copy: Action;
+  onListUnvisited(): void;
 }
 
-export default function WeekTotals({ from, summary, copy }: Props) {
+export default function WeekTotals({ summary, copy, onListUnvisited }: Props) {
   const t = useTexts("week");
   const format = useFormat();
   const wide = useIsWide();
-  const [listing, setListing] = useState(false);
   const { routes, drafts, km, min, overloaded, unvisitedStores } = summary;
   if (routes === 0 && !copy.disabled) return <Note message={t("emptyWeek")} action={copy} />;
 
@@ -39,10 +36,9 @@ export default function WeekTotals({ from, summary, copy }: Props) {
         {...(unvisitedStores > 0 && {
           tone: "warning",
           value: `${format.number(unvisitedStores)} ›`,
-          onPress: () => setListing(true),
+          onPress: onListUnvisited,
         })}
       />
-      {listing && <UnvisitedDialog from={from} onClose={() => setListing(false)} />}
     </Row>
   );
 }

@@ -8,10 +8,10 @@ import {
 } from "@shelftrail/domain/api/week";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { useState } from "react";
-import { ResultDialog, toast, type Action } from "../../components";
+import { toast, type Action } from "../../components";
 import { useApiMutation, useConfirm, useTexts, useToday } from "../../hooks";
-import BeforeAfter from "../Routes/BeforeAfter";
 import RepeatDialog from "../Routes/RepeatDialog";
+import OptimizedDialog from "./OptimizedDialog";
 import PublishedDialog from "./PublishedDialog";
 
 /** What can be done with a whole week, and the dialog that one of those has opened. */
@@ -74,19 +74,7 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
 
   const dialog = (
     <>
-      {optimizing.data && (
-        <ResultDialog
-          title={t("optimize.done", { count: optimizing.data.routes })}
-          message={
-            optimizing.data.reordered > 0
-              ? t("optimize.reordered", { count: optimizing.data.reordered })
-              : t("optimize.unchanged")
-          }
-          onClose={optimizing.reset}
-        >
-          {optimizing.data.reordered > 0 && <BeforeAfter {...optimizing.data} />}
-        </ResultDialog>
-      )}
+      {optimizing.data && <OptimizedDialog result={optimizing.data} onClose={optimizing.reset} />}
       {publishing.data && <PublishedDialog result={publishing.data} onClose={publishing.reset} />}
       {repeating && (
         <RepeatDialog

@@ -3,10 +3,12 @@ import { createAbsence, listAbsences } from "@shelftrail/domain/api/absences";
 import { getRoute, listRoutes, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import { deleteSchedule, listSchedules, repeatRoutes } from "@shelftrail/domain/api/schedules";
 import { listUsers } from "@shelftrail/domain/api/users";
-import { getBoard } from "@shelftrail/domain/api/week";
+import { getBoard, getWeekSummary, optimizeWeek } from "@shelftrail/domain/api/week";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formOf, mergePlans } from "../../screens/Routes/planForm";
+import { storeTally } from "../../screens/Routes/storeNames";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
+import { fire, see } from "./support/user";
 
 const MONDAY = "2099-01-05";
 const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
@@ -63,6 +65,7 @@ const routeThrough = (initials, changes = {}) => ({
       date: MONDAY,
       storeId: store.id,
       storeName: store.name,
+      storeAddress: store.address,
       seq: index + 1,
       plannedMin: 30,
       templateIds: [],
@@ -89,7 +92,7 @@ const open = (path, ...answers) =>
       ...answers,
     ],
   });
-const press = async (text) => void fireEvent.press((await screen.findAllByText(text)).at(-1));
+const press = async (text) => fire((await screen.findAllByText(text)).at(-1), "press");
 
 test("a route opens in the planner, which shows what does not fit and publishes an edit", async () => {
   const edited = { ...routeThrough("AC"), version: 2 };
@@ -107,7 +110,7 @@ test("a route opens in the planner, which shows what does not fit and publishes 
   expect(screen.queryByText("Stop 2 would be closed.")).toBeNull();
   expect(screen.getByText(/^Waiting for stores to open adds 1 h,/)).toBeTruthy();
   await press("Publish");
-  await screen.findByText(/The pin of Cristal is only a guess/);
+  await screen.findByText(/The pin of Cristal \(Rua Augusta, 100\) is only a guess/);
   await press("Publish anyway");
   await screen.findByText("Published. Ana Teixeira will be notified.");
   expect(server.sentTo(updateRoute)[0].body).toMatchObject({
@@ -124,10 +127,45 @@ test("a day on the week board is made to repeat", async () => {
     [repeatRoutes, { schedules: 1, created: 1 }],
   );
   fireEvent.press(await screen.findByLabelText(/^Ana Teixeira, Mon.*3 stops.*Store closed/));
+  await see("Closed on this day", "Waits 1 h, opens at 09:00");
+  expect(screen.getAllByText("Rua Augusta, 100")).toHaveLength(3);
   await press("Repeat this day");
   await press("Every 2 weeks");
   await screen.findByText("This day now repeats");
   expect(server.sentTo(repeatRoutes)[0].body).toEqual({ routeIds: [route.id], everyWeeks: 2 });
+});
+
+test("optimizing a week names the days that now end later, and opens them", async () => {
+  const length = { km: 2.2, min: 99, waitMin: 0 };
+  const later = { ...own, routeId: route.id, date: MONDAY, endsAt: "14:04", laterMin: 34 };
+  const counts = { routes: 1, drafts: 1, overloaded: 0, unvisitedStores: 0 };
+  await open(
+    `week?from=${MONDAY}`,
+    [getBoard, pageOf({ ...ana, days: [{ ...route, stops: 3 }], absences: [] })],
+    [getWeekSummary, { ...counts, ...length, lastWeekPlanned: false }],
+    [
+      optimizeWeek,
+      {
+        routes: 1,
+        reordered: 1,
+        before: length,
+        after: { ...length, km: 2, waitMin: 34 },
+        approximate: false,
+        endLater: [{ ...later, pastShift: false }],
+      },
+    ],
+  );
+  await see("Drafts to publish");
+  fireEvent.press(screen.getByLabelText("More actions"));
+  await press("Optimize all");
+  await see("+ 34 min waiting", "1 day now ends later");
+  await press("Ends at 14:04, 34 min later");
+  await see("Route planner");
+});
+
+test("a day's stores of one name are counted", () => {
+  const stops = ["Sol", "Vita", "Sol"].map((storeName) => ({ storeName }));
+  expect(storeTally(stops)).toBe("Sol ×2, Vita");
 });
 
 test("a repeating day shows its next dates, and can be stopped", async () => {
@@ -163,6 +201,23 @@ test("an absence that nobody covers names the stops that are left", async () => 
   await screen.findByText("Mon, Jan 5 · 3 stops");
   await press("Save absence");
   await screen.findByText("1 stop still needs someone");
+  expect(server.sentTo(createAbsence)[0].body).toEqual({ promoterId: ana.id, ...days });
+});
+
+test("an absent day on the board leads to choosing who covers the whole absence", async () => {
+  const days = { from: MONDAY, to: "2099-01-07", coverId: null };
+  const absence = { ...own, ...days, id: idOf(4), coverName: null };
+  const { server } = await open(
+    `week?from=${MONDAY}`,
+    [getBoard, pageOf({ ...ana, days: [], absences: [absence] })],
+    [listAbsences, pageOf(absence)],
+    [createAbsence, { ...absence, moved: 0, unplaced: [] }],
+  );
+  fireEvent.press(await screen.findByLabelText("Ana Teixeira, Tue, Jan 6: Absent"));
+  await see("Jan 5 – Jan 7 · No cover");
+  await press("Choose who covers");
+  await press("Save absence");
+  await see("Absence recorded");
   expect(server.sentTo(createAbsence)[0].body).toEqual({ promoterId: ana.id, ...days });
 });
 

@@ -9,6 +9,7 @@ import {
 import { listTemplates } from "@shelftrail/domain/api/templates";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "./support/renderApp";
+import { press, see } from "./support/user";
 
 const [id, ana, bruno, storeId] = [1, 2, 3, 4].map(
   (n) => `00000000-0000-4000-8000-00000000000${n}`,
@@ -22,7 +23,7 @@ const request = {
     { id: ana, name: "Ana Souza", homeLat: -23.5, homeLon: -46.6 },
     { id: bruno, name: "Bruno Lima", homeLat: null, homeLon: null },
   ],
-  needs: [{ ...need, name: "Mercado Sol", lat: -23.56, lon: -46.65 }],
+  needs: [{ ...need, name: "Mercado Sol", address: "Rua Augusta, 900", lat: -23.56, lon: -46.65 }],
 };
 const running = {
   id,
@@ -42,7 +43,14 @@ const done = {
   ...running,
   status: "done",
   routes: [
-    { promoterId: ana, date: range.from, storeIds: [storeId], plannedKm: 8.4, plannedMin: 65 },
+    {
+      promoterId: ana,
+      date: range.from,
+      storeIds: [storeId],
+      plannedKm: 8.4,
+      plannedMin: 65,
+      waits: [{ storeId, waitMin: 280, startsAt: "13:00" }],
+    },
   ],
   unplaced: [{ storeId, visits: 1, cause: "shifts_full", reason: "Every day is full." }],
 };
@@ -64,7 +72,7 @@ test("cancelling keeps the choices, and planning again shows workloads and what 
   });
   await screen.findByText("40%");
   fireEvent.press(screen.getByText("Cancel planning"));
-  await screen.findByText("Mercado Sol");
+  await see("Mercado Sol", "Rua Augusta, 900");
   fireEvent.press(screen.getByText("Plan routes"));
 
   await screen.findByText("1 visit does not fit");
@@ -77,4 +85,30 @@ test("cancelling keeps the choices, and planning again shows workloads and what 
   fireEvent.press(screen.getByText("Ana Souza"));
   await screen.findByText("1. Mercado Sol");
   expect(screen.getByText("No new routes")).toBeTruthy();
+});
+
+const openProposal = (proposal) =>
+  renderApp({
+    role: "supervisor",
+    path: `team-planner/${id}`,
+    answers: [
+      [getProposal, proposal],
+      [getProposalRequest, request],
+    ],
+  });
+
+test("a day with a long wait is pointed out, and leads to its stop", async () => {
+  await openProposal(done);
+  await see("1 day has a long wait", "+ 4 h 40 min waiting");
+  await press("See which");
+  await press(/Mon, Mar 16 · Ana Souza/);
+  await see("1. Mercado Sol", "Waits 4 h 40 min, opens at 13:00");
+});
+
+test("a short wait shows only at its stop", async () => {
+  const waits = [{ storeId, waitMin: 29, startsAt: "09:00" }];
+  await openProposal({ ...done, routes: [{ ...done.routes[0], waits }] });
+  await press(/Ana Souza/);
+  await see("Waits 29 min, opens at 09:00");
+  expect(screen.queryByText(/long wait/)).toBeNull();
 });

@@ -136,6 +136,21 @@ test("a dragged order survives another supervisor's edit, and even the route's d
   expect((await routesOf(ana)).map(storesOn)).toEqual([merged]);
 });
 
+test("on a phone, what Optimize and Save answer comes into view", async () => {
+  const { agency, supervisor, ana, stores, draft } = await office();
+  const route = await draft(ana, stores.toReversed());
+  const path = `routes/plan/${route.id}`;
+  const page = await site.open({ user: supervisor, path, viewport: PHONE });
+  await button(page, "Optimize").click();
+  await expect(page.getByRole("group", { name: "After" })).toBeInViewport({ ratio: 1 });
+
+  await button(page, "More actions: Farol").click();
+  await page.getByRole("menuitem", { name: "Remove" }).click();
+  await agency.admin.call(updateRoute, { params: route, body: { version: 2, startTime: "09:00" } });
+  await button(page, "Save draft").click();
+  await expect(page.getByText("Someone else changed this route")).toBeInViewport();
+});
+
 test("an unchanged week for 15 promoters takes at most 10 taps, and an absence at most 8", async () => {
   const { agency, supervisor, ana, bruno, stores, routesOf } = await office();
   await server.sql("update users set supervisor_id = $1 where id = $2", [supervisor.id, bruno.id]);

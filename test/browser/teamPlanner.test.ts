@@ -41,5 +41,6 @@ test("a supervisor has a week planned for the team, accepts it and repeats it", 
   );
 
   await press("Repeat this");
+  await press("Every week");
   await expect(page.getByText(`${drafts.length} days now repeat`)).toBeVisible();
 });

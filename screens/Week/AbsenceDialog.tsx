@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { listAbsences } from "@shelftrail/domain/api/absences";
+import { AppText, Dialog, QueryView } from "../../components";
+import { useTexts, useWholeList } from "../../hooks";
+import { absenceOn, type BoardCell } from "./dayMarks";
+import { useAbsences } from "./useAbsences";
+
+export default function AbsenceDialog({ row, date, onClose }: BoardCell & { onClose(): void }) {
+  const t = useTexts("week");
+  const navigation = useNavigation();
+  const query = useWholeList(listAbsences, { query: { promoterId: row.id } });
+  const absence = absenceOn(query.data ?? [], date);
+  const { detailOf, cover, callOff } = useAbsences(({ promoterId, from, to }) => {
+    onClose();
+    navigation.navigate("AbsenceScreen", { promoterId, from, to });
+  }, onClose);
+
+  return (
+    <Dialog
+      title={t("absence.of", { name: row.name })}
+      onClose={onClose}
+      action={(absence && cover(absence)) || { label: t("common:done"), onPress: onClose }}
+      secondAction={absence ? callOff(absence) : false}
+    >
+      <QueryView query={query}>
+        {() => <AppText>{absence ? detailOf(absence) : t("absence.calledOff")}</AppText>}
+      </QueryView>
+    </Dialog>
+  );
+}
