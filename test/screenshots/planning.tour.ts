@@ -1,149 +1,128 @@
 import { createAbsence } from "@shelftrail/domain/api/absences";
-import { repeatWeek } from "@shelftrail/domain/api/week";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { deleteRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import { afterAll, test } from "vitest";
-import { midnightSweep } from "../../server/visits/sweep";
 import { startSite } from "../support/browser";
-import { phoneOn } from "../support/changes";
-import { photograph } from "../support/photograph";
-import { planningOffice, stopsAt } from "../support/planning";
-import { TEST_NOW } from "../support/testServer";
+import { inTurn, photograph, press } from "../support/photograph";
+import { stopsAt } from "../support/planning";
+import { plannedWeek } from "./plannedWeek";
 
-const CHAINS = ["Mercado Boa Safra", "Drogaria Vita", "Atacadão do Povo Paulistano", "Empório Lis"];
-const AREAS = [
-  "Pinheiros",
-  "Consolação",
-  "Vila Mariana",
-  "Moema",
-  "Perdizes",
-  "Liberdade",
-  "Itaim Bibi",
-  "Paraíso",
-  "Santa Cecília",
-];
-const HOURS = [null, "Mo-Sa 08:00-22:00", "Mo-Fr 07:00-21:00", null, "Mo-Su 08:00-20:00"];
-const TEAM = [
-  "Maria Aparecida dos Santos Figueiredo",
-  "Diego Nakamura",
-  "Camila Rocha",
-  "Otávio Lins",
-];
-
-const site = await startSite({ now: "2026-03-09T10:00:00Z" });
+const site = await startSite();
 afterAll(site.stop);
-const { server } = site;
-const phone = phoneOn(server.clock);
-const { agency, supervisor: user, ana, bruno, draft, published } = await planningOffice(server, 0);
-const emptyUser = (await server.agency()).admin;
+const user = await plannedWeek(site.server);
+const emptyUser = (await site.server.agency()).admin;
+const { routes, team, toOptimize } = user;
 
-await server.sql(
-  "update users set supervisor_id = $1, name = name || ' Teixeira' where role = 'promoter'",
-  [user.id],
-);
-const team = [
-  ana,
-  bruno,
-  ...(await Promise.all(
-    TEAM.map((name) => agency.user("promoter", { name, supervisorId: user.id })),
-  )),
-];
-const stores = await Promise.all(
-  Array.from({ length: 36 }, (_, i) =>
-    agency.store({
-      name: `${CHAINS[i % 4]} ${AREAS[i % 9]}`,
-      chain: CHAINS[i % 4],
-      address: `Rua ${AREAS[(i * 2) % 9]}, ${120 + i * 37}`,
-      lat: -23.57 + Math.sin(i * 2.4) / 35,
-      lon: -46.66 + Math.cos(i * 1.7) / 30,
-      hours: HOURS[i % 5],
-      pinConfirmed: i !== 3,
-    }),
-  ),
-);
-const templates = await Promise.all(
-  ["Auditoria de gôndola", "Pesquisa de preços"].map((name) =>
-    agency.template({ name, steps: [] }),
-  ),
-);
-const day = (date, visited, plannedMin = 45) => ({
-  date,
-  stops: stopsAt(visited, { plannedMin, templateIds: templates.map(({ id }) => id) }),
-});
-
-const routes = [];
-for (const [p, promoter] of team.entries()) {
-  for (const d of [0, 1, 2, 3, 4].filter((each) => p !== 3 || each !== 3)) {
-    const first = (p * 5 + d * 3) % 24;
-    const visited = stores.slice(first, first + 5 + ((p + d) % 3));
-    const plan = day(addDays("2026-03-09", d), visited, p === 1 && d === 3 ? 110 : 45);
-    routes.push({
-      ...(await (d < 3 ? published : draft)(promoter, [], plan)),
-      owner: promoter,
-    });
-  }
-}
-server.clock.set(TEST_NOW);
-for (const { owner, date, visits } of routes.filter(({ status }) => status !== "draft")) {
-  const count = date < agency.today() ? (owner === bruno ? 5 : 9) : owner === ana ? 2 : 0;
-  await phone.send(
-    owner,
-    ...visits.slice(0, count).flatMap((visit) => [phone.checkIn(visit), phone.checkOut(visit)]),
-  );
-}
-await server.runJob(midnightSweep);
-await user.call(repeatWeek, { body: { from: "2026-03-09", everyWeeks: 2 } });
-await user.call(createAbsence, {
-  body: { promoterId: team[4].id, coverId: team[3].id, from: "2026-03-12", to: "2026-03-13" },
-});
-
-const awkward = await Promise.all([
-  agency.store({ name: "Padaria Madrugada", lat: -23.61, lon: -46.7, hours: "Mo-Su 05:00-09:30" }),
-  agency.store({ name: "Adega Vespertina", lat: -23.56, lon: -46.65, hours: "Mo-Su 13:00-23:00" }),
-]);
-const toOptimize = await draft(
-  ana,
-  [],
-  day("2026-03-14", [awkward[1], ...stores.slice(0, 4), awkward[0]]),
-);
-
-const press =
-  (...names) =>
-  async (page) => {
-    for (const name of names)
-      await page
-        .getByRole("button", { name })
-        .or(page.getByRole("menuitem", { name }))
-        .first()
-        .click();
-  };
-const full = (path, ...names) => ({ path, states: ["full"], act: press(...names) });
 const planner = ({ id }) => `routes/plan/${id}`;
-async function scrollToLastStop(page) {
-  await page.getByTestId("stop-handle-6").hover();
-}
-const MORE = /^(More actions|Mais ações)$/;
+const absence = (week) => `absence?promoterId=${week.team[0].id}&from=2026-03-12`;
+const go = (pathOf) => (page, _, week) => page.goto(site.urlOf(pathOf(week)));
+const escape = (page) => page.keyboard.press("Escape");
+const inDialog = (name) => (page) => press(name)(page.getByRole("dialog").last());
+const choose = (name) => (page) => page.getByRole("menuitem", { name }).click();
+const openMenu = press(/^(More actions|Mais ações)$/);
+const menu = (name) => inTurn(openMenu, choose(name));
+const saveDraft = press(/^(Save draft|Salvar rascunho)/);
+
+/** A picture after each step. */
+const steps = (path, act, ...then) => ({ path, states: ["full"], act, then });
+/** As `steps`, where they change data: each language gets a week of its own. */
+const changes = (...given) => ({ ...steps(...given), user: () => plannedWeek(site.server) });
+
+const colleagueEdits = (_page, _language, { agency, stores, routes: [, , , route] }) =>
+  agency.admin.call(updateRoute, {
+    params: route,
+    body: {
+      version: route.version,
+      stops: [...route.visits.slice(0, -1), ...stopsAt([stores[1]])],
+    },
+  });
+const colleagueDeletes = (_page, _language, week) =>
+  week.agency.admin.call(deleteRoute, { params: week.routes[3] });
+const nobodyCovers = (_page, _language, week) =>
+  week.call(createAbsence, {
+    body: { promoterId: week.team[1].id, coverId: null, from: "2026-03-13", to: "2026-03-13" },
+  });
 
 test.each(
   Object.entries({
     routes: { path: "routes", emptyUser },
+    "routes-none": steps("routes?date=2026-03-22"),
     planner: { path: planner(toOptimize) },
-    "planner-new": full("routes/plan"),
-    "planner-started": full(planner(routes[2])),
-    "planner-optimized": full(planner(toOptimize), /^(Optimize|Otimizar)$/),
-    "planner-stops": { ...full(planner(toOptimize)), act: scrollToLastStop },
-    "planner-start": full("routes/plan", /^(Starts from|Ponto de partida)/),
-    "planner-ended": full(planner(routes[6])),
-    "planner-tasks": full(planner(routes[3]), /^08:/),
-    "planner-move": full(planner(routes[2]), /^(Reassign|Transferir)/),
-    "planner-repeat": full(planner(routes[3]), MORE, /^Repe/),
+    "planner-new": steps(
+      "routes/plan",
+      saveDraft,
+      press(/^(Starts from|Ponto de partida)/),
+      inTurn(escape, press(/^Promot/)),
+      inDialog(/Ana/),
+      press(/^(Add stores|Adicionar lojas)/),
+    ),
+    "planner-draft": steps(
+      planner(toOptimize),
+      press(/^08:/),
+      inTurn(escape, press(/^(Tasks for all|Tarefas de todas)/)),
+      inTurn(escape, press(/^(Publish|Publicar)$/)),
+      inTurn(escape, menu(/^Repe/)),
+      inTurn(escape, menu(/^Cop/)),
+    ),
+    "planner-published": steps(
+      planner(routes[7]),
+      openMenu,
+      choose(/^(Back to draft|Voltar)/),
+      inTurn(escape, menu(/^(Delete|Excluir)/)),
+      inTurn(escape, press(/^(Reassign|Transferir)/), inDialog(/^Promot/), inDialog(/Diego/)),
+    ),
+    "planner-started": steps(planner(routes[2])),
+    "planner-ended": steps(planner(routes[6])),
+    "planner-optimized": changes(
+      "routes",
+      inTurn(
+        go((week) => planner(week.toOptimize)),
+        press(/^(Optimize|Otimizar)$/),
+      ),
+      inTurn(
+        go((week) => planner(week.closesEarly)),
+        press(/^(Optimize|Otimizar)$/),
+      ),
+      press(/^(Use that order|Usar essa ordem)/),
+    ),
+    "planner-clash": changes(
+      "routes",
+      inTurn(
+        go((week) => planner(week.routes[3])),
+        press(/^Remove/),
+        colleagueEdits,
+        saveDraft,
+      ),
+      inTurn(colleagueDeletes, saveDraft),
+      inTurn((page) => page.context().setOffline(true), saveDraft),
+    ),
     week: { path: "week", emptyUser },
-    "week-next": full("week?from=2026-03-16"),
-    "week-day": full("week", /^Bruno.* 12/),
-    "week-unvisited": full("week", /no visit|sem visita/),
+    "week-next": steps("week?from=2026-03-16"),
+    "week-dialogs": steps(
+      "week",
+      press(/^Bruno.* 12/),
+      inTurn(escape, press(/^Ana.* 11/)),
+      inTurn(escape, press(/no visit|sem visita/)),
+      inTurn(escape, menu(/^Repe/)),
+      inTurn(escape, press(/^Camila.* 12/)),
+    ),
+    "week-results": changes(
+      "week",
+      inTurn(nobodyCovers, press(/^(Optimize all|Otimizar todos)/)),
+      inTurn(escape, press(/^(Publish all|Publicar todos)/)),
+      inDialog(/^Publi/),
+    ),
     schedules: { path: "schedules", emptyUser },
-    "schedules-edit": full("schedules", /^Ana/),
-    absence: { path: `absence?promoterId=${ana.id}&from=2026-03-12` },
-    "week-optimized": full("week", /^(Optimize all|Otimizar todos)/),
-    "week-publish": full("week", /^(Publish all|Publicar todos)/),
+    "schedules-edit": steps(
+      `schedules?promoterId=${team[0].id}`,
+      press(/^Ana/),
+      inDialog(/^(Stop|Parar)/),
+    ),
+    absence: { path: absence(user) },
+    "absence-none": { ...steps("absence"), user: emptyUser },
+    "absence-dialogs": changes(
+      "routes",
+      inTurn(go(absence), press(/: Camila/), choose(/^(Call off|Desmarcar)/)),
+      inTurn(escape, press(/^(Save absence|Salvar ausência)/)),
+    ),
   }),
 )("%s", (name, view) => photograph(site, name, { user, ...view }));

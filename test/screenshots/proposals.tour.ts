@@ -3,7 +3,7 @@ import { afterAll, beforeAll, test } from "vitest";
 import { Random } from "../../server/solver/random";
 import { AVENIDA_PAULISTA } from "../support/agency";
 import { startSite } from "../support/browser";
-import { photograph } from "../support/photograph";
+import { inTurn, photograph, press } from "../support/photograph";
 import { idsOf, stopsAt } from "../support/planning";
 
 const NAMES = ["Ana Souza", "Bruno Lima", "Maria Aparecida dos Santos Albuquerque", "Diego Rocha"];
@@ -19,7 +19,7 @@ const DISTRICTS = [
   "Brás",
 ];
 
-let site, user, promoters, ready, accepted, running;
+let site, user, promoters, ready, accepted, running, failed, nothing;
 beforeAll(async () => {
   site = await startSite();
   const agency = await site.server.agency();
@@ -31,13 +31,15 @@ beforeAll(async () => {
     NAMES.map((name) => agency.user("promoter", { name, homeLat: near(lat), homeLon: near(lon) })),
   );
   const stores = await Promise.all(
-    CHAINS.flatMap((chain) => DISTRICTS.map((district) => `${chain} ${district}`)).map(
-      (name, index) =>
+    CHAINS.flatMap((name) => DISTRICTS.map((district) => ({ name, district }))).map(
+      ({ name, district }, index) =>
         agency.store({
           name,
+          address: `Avenida Central, ${100 + 37 * index}, ${district}`,
           lat: near(lat),
           lon: near(lon),
-          hours: index % 13 ? null : "Su 08:00-13:00",
+          hours:
+            index % 13 === 0 ? "Su 08:00-13:00" : index % 15 === 0 ? "Mo-Sa 14:00-22:00" : null,
         }),
     ),
   );
@@ -51,11 +53,16 @@ beforeAll(async () => {
   accepted = await propose("2026-03-16", "2026-03-22");
   ready = await propose("2026-03-23", "2026-03-29");
   running = await propose("2026-03-30", "2026-04-05");
-  await site.server.jobsDone();
-  await site.server.jobsDone({ hurry: true });
+  failed = await propose("2026-04-06", "2026-04-12");
+  nothing = await propose("2026-04-19", "2026-04-19");
+  while ((await site.server.sql("select from proposals where status = 'running'")).length > 0)
+    await site.server.jobsDone({ hurry: true });
   await user.call(acceptProposal, { params: accepted });
   await site.server.sql("update proposals set status = 'running', progress = 0.42 where id = $1", [
     running.id,
+  ]);
+  await site.server.sql("update proposals set status = 'failed', result = null where id = $1", [
+    failed.id,
   ]);
 });
 afterAll(() => site.stop());
@@ -68,13 +75,28 @@ const shoot = (name, path, options = {}) =>
     ...options,
   });
 
-test("a new proposal", () => shoot("new", ""));
+const escape = (page) => page.keyboard.press("Escape");
+
+test("a new proposal", () =>
+  shoot("new", "", { then: [press(/^(Plan routes|Planejar roteiros)/)] }));
 test("progress", () => shoot("running", running.id));
+test("a failed proposal", () => shoot("failed", failed.id));
+test("a proposal with no routes", () => shoot("nothing", nothing.id));
 test("a proposal", () =>
   shoot("ready", ready.id, { states: ["loading", "failing", "full", "offline"] }));
+test("what does not fit, and who waits", () =>
+  shoot("dialogs", ready.id, {
+    act: press(/^(See why|Ver motivos)/),
+    then: [
+      inTurn(escape, press(/^(See which|Ver quais)/)),
+      (page) => press(/14:00/)(page.getByRole("dialog")),
+      press(/^(Discard|Descartar)/),
+    ],
+  }));
 test("one promoter, accepted", () =>
-  shoot("accepted", `${accepted.id}?promoterId=${promoters[0].id}`));
+  shoot("accepted", `${accepted.id}?promoterId=${promoters[0].id}`, { then: [press(/^Repe/)] }));
 test("its choices", () =>
   shoot("choices", ready.id, {
-    act: (page) => page.getByRole("button", { name: /Change choices|Mudar escolhas/ }).click(),
+    act: press(/Change choices|Mudar escolhas/),
+    then: [press(/^Mercado Sol/)],
   }));
