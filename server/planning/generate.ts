@@ -13,7 +13,7 @@ import { fillFreeDays } from "./freeDays";
 const markGenerated = statement(`
   insert into generated_days (date, schedule_id, route_id) select * from unnest($1::date[], $2::uuid[], $3::uuid[])`);
 
-export const HOLIDAYS = sql<string>`(select unnest(holidays) from companies)`;
+export const HOLIDAYS = sql<string[]>`(select holidays from companies)::date[]`;
 
 /** The last day whose drafts appear by themselves. */
 export const horizon = (today: string) => addDays(today, DAYS_GENERATED_AHEAD);
@@ -34,8 +34,8 @@ export const daysToGenerate = (
     sql<{ date: string }>`unnest(${daysOf(laterOf(from, today), to)}::date[])`.as<"days">(
       sql`days (date)`,
     ),
-  ]).where(sql<boolean>`weekday = extract(isodow from date) and date not in ${HOLIDAYS}
-      and not exists (select from generated_days where schedule_id = schedules.id and date = days.date)`);
+  ]).where(sql<boolean>`weekday = extract(isodow from date) and date <> all (${HOLIDAYS})
+      and date <> all (array(select date from generated_days where schedule_id = schedules.id))`);
 
 /** Makes the drafts of some promoters' repeating days, by default two weeks ahead. Returns how many. */
 export async function generate(planning: Planning, promoterIds: string[], reach: Reach = {}) {
@@ -68,7 +68,15 @@ export async function generate(planning: Planning, promoterIds: string[], reach:
 export const untouchedDrafts = (tx: Tx, today: string) =>
   tx.db
     .selectFrom("generatedDays")
-    .innerJoin("routes", "routes.id", "routeId")
+    // The limit keeps this one look-up a day, where a join might read all of the company's routes.
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom("routes")
+        .selectAll()
+        .whereRef("routes.id", "=", "routeId")
+        .limit(1)
+        .as("routes"),
+    )
     .where("generatedDays.date", ">=", today)
     .where("version", "=", 1);
 

@@ -7,7 +7,7 @@ import { generate, HOLIDAYS, horizon, retract, untouchedDrafts } from "./generat
 import { inTurns, sharesOf } from "./turns";
 
 const onHolidays = (tx: Tx, today: string) =>
-  untouchedDrafts(tx, today).where("generatedDays.date", "in", HOLIDAYS);
+  untouchedDrafts(tx, today).where((eb) => eb("generatedDays.date", "=", eb.fn.any(HOLIDAYS)));
 
 const behind = (tx: Tx, today: string) =>
   tx.db.selectFrom("schedules").where("generatedOn", "<", today);

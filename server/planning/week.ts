@@ -18,7 +18,7 @@ import { repeat } from "./repeat";
 import { routesInTurns } from "./turns";
 
 const freeAWeekLater = (today: string) => sql<boolean>`
-  date + 7 >= ${today} and date + 7 not in ${HOLIDAYS} and not exists (
+  date + 7 >= ${today} and date + 7 <> all (${HOLIDAYS}) and not exists (
     select from routes later
     where later.promoter_id = routes.promoter_id and later.date = routes.date + 7 and not later.deleted)`;
 
