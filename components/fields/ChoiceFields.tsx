@@ -1,18 +1,50 @@
 import type { FieldValues } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, radii } from "../../constants/theme";
+import { colors, radii, spacing } from "../../constants/theme";
 import type { Option } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import Touchable from "../basics/Touchable";
 import Bound, { type Binding } from "./Bound";
-import Chip from "./Chip";
 import FieldFrame, { type FieldLook } from "./FieldFrame";
 import { ToggleRow } from "./ToggleFields";
 
 interface Look<Value> extends FieldLook {
   options: readonly Option<Value>[];
+}
+
+interface SegmentProps {
+  role: "radio" | "checkbox";
+  option: Option<unknown>;
+  chosen: boolean;
+  disabled?: boolean;
+  onPress(): void;
+  style: StyleProp<ViewStyle>;
+}
+
+function Segment({ option, chosen, style, ...control }: SegmentProps) {
+  return (
+    <Touchable
+      {...control}
+      aria-checked={chosen}
+      hoverColor={chosen ? undefined : colors.hover}
+      style={[
+        sharedStyles.centred,
+        styles.segment,
+        style,
+        chosen && styles.chosen,
+        control.disabled && styles.disabled,
+      ]}
+    >
+      {option.icon && (
+        <Icon name={option.icon} size={18} color={chosen ? colors.onFill : colors.muted} />
+      )}
+      <AppText variant="small" bold centred onFill={chosen} style={sharedStyles.shrink}>
+        {option.label}
+      </AppText>
+    </Touchable>
+  );
 }
 
 /** One of two to four short options, side by side. */
@@ -24,42 +56,22 @@ export function SegmentedField<const Value, Form extends FieldValues, Sent>(
     <Bound<Value, Form, Sent> binding={props}>
       {({ value, onChange, error }) => (
         <FieldFrame {...props} error={error}>
-          <View
-            role="radiogroup"
-            aria-label={label}
-            style={[styles.segments, disabled && styles.disabled]}
-          >
-            {options.map((option, index) => {
-              const chosen = option.value === value;
-              return (
-                <Touchable
-                  key={option.label}
-                  role="radio"
-                  aria-checked={chosen}
-                  disabled={disabled}
-                  onPress={() => onChange(option.value)}
-                  hoverColor={chosen ? undefined : colors.hover}
-                  style={[
-                    sharedStyles.centred,
-                    styles.segment,
-                    index === 0 && styles.first,
-                    index === options.length - 1 && styles.last,
-                    chosen && styles.chosen,
-                  ]}
-                >
-                  {option.icon && (
-                    <Icon
-                      name={option.icon}
-                      size={18}
-                      color={chosen ? colors.onFill : colors.muted}
-                    />
-                  )}
-                  <AppText variant="small" bold centred onFill={chosen} style={sharedStyles.shrink}>
-                    {option.label}
-                  </AppText>
-                </Touchable>
-              );
-            })}
+          <View role="radiogroup" aria-label={label} style={styles.segments}>
+            {options.map((option, index) => (
+              <Segment
+                key={option.label}
+                role="radio"
+                option={option}
+                chosen={option.value === value}
+                disabled={disabled}
+                onPress={() => onChange(option.value)}
+                style={[
+                  styles.joined,
+                  index === 0 && styles.first,
+                  index === options.length - 1 && styles.last,
+                ]}
+              />
+            ))}
           </View>
         </FieldFrame>
       )}
@@ -104,7 +116,7 @@ export function RadioField<const Value, Form extends FieldValues, Sent>(
   );
 }
 
-/** Any number of the options. */
+/** Any number of some short options, such as weekdays. Choosing one moves no other. */
 export function ChipsField<const Value, Form extends FieldValues, Sent>(
   props: Look<Value> & Binding<Value[], Form, Sent>,
 ) {
@@ -117,13 +129,14 @@ export function ChipsField<const Value, Form extends FieldValues, Sent>(
               const others = (value ?? []).filter((each) => each !== option.value);
               const selected = value?.includes(option.value) ?? false;
               return (
-                <Chip
+                <Segment
                   key={index}
-                  label={option.label}
-                  icon={option.icon}
+                  role="checkbox"
+                  option={option}
+                  chosen={selected}
                   disabled={props.disabled}
-                  selected={selected}
                   onPress={() => onChange(selected ? others : [...others, option.value])}
+                  style={styles.apart}
                 />
               );
             })}
@@ -139,14 +152,12 @@ const styles = StyleSheet.create({
   segment: {
     backgroundColor: colors.card,
     borderColor: colors.outline,
-    borderLeftWidth: 0,
     borderWidth: 1,
     flexDirection: "row",
-    flexGrow: 1,
-    flexShrink: 1,
     gap: 6,
-    paddingHorizontal: 12,
   },
+  joined: { borderLeftWidth: 0, flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
+  apart: { borderRadius: radii.control, minWidth: 52, paddingHorizontal: spacing.xs },
   first: {
     borderBottomLeftRadius: radii.control,
     borderLeftWidth: 1,
@@ -155,5 +166,5 @@ const styles = StyleSheet.create({
   last: { borderBottomRightRadius: radii.control, borderTopRightRadius: radii.control },
   chosen: { backgroundColor: colors.action, borderColor: colors.action },
   disabled: { opacity: 0.45 },
-  chips: { columnGap: 8, flexDirection: "row", flexWrap: "wrap" },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 });

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.bar,
     outlineOffset: -2,
     paddingHorizontal: spacing.md,
-    paddingVertical: 8,
+    paddingVertical: spacing.sm,
   },
   group: { overflow: "hidden" },
   line: { backgroundColor: colors.faintLine, height: 1 },

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
@@ -46,9 +46,12 @@ export default function Dialog({
   const t = useTexts("common");
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  const [roomHeight, setRoomHeight] = useState(Infinity);
+  const [bodyHeight, setBodyHeight] = useState(0);
   if (!visible) return null;
 
   const second = secondAction ?? (action && { label: t("cancel"), onPress: onClose });
+  const scrolls = bodyHeight - roomHeight > 1;
   const buttonStyle = !wide && styles.shared;
   const body = (
     <>
@@ -75,18 +78,26 @@ export default function Dialog({
         >
           <Row gap={12} style={styles.head}>
             {leading}
-            <AppText variant="heading" role="heading" aria-level={2} style={sharedStyles.fill}>
+            <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="close" tone="neutral" label={t("close")} onPress={onClose} />
+            <View style={styles.close}>
+              <IconButton icon="close" tone="neutral" label={t("close")} onPress={onClose} />
+            </View>
           </Row>
           {tall ? (
             <View style={[styles.body, sharedStyles.fill]}>{body}</View>
           ) : (
-            <ScrollArea contentContainerStyle={styles.body}>{body}</ScrollArea>
+            <ScrollArea
+              contentContainerStyle={styles.body}
+              onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setBodyHeight(height)}
+            >
+              {body}
+            </ScrollArea>
           )}
           {action || second || failure ? (
-            <Column gap={spacing.sm} style={styles.foot}>
+            <Column gap={spacing.sm} style={[styles.foot, scrolls && styles.ruled]}>
               {failure ? <Note tone="error" message={failure} /> : null}
               <Row style={styles.buttons}>
                 {second && <Button {...second} variant="outlined" style={buttonStyle} />}
@@ -119,6 +130,8 @@ const styles = StyleSheet.create({
   tall: { flexBasis: 0, flexGrow: 1, maxHeight: 860 },
   large: { maxWidth: 1100 },
   head: { padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  close: { alignSelf: "flex-start" },
   body: {
     gap: spacing.md,
     paddingBottom: spacing.lg,
@@ -126,6 +139,7 @@ const styles = StyleSheet.create({
     paddingTop: 2,
   },
   foot: { paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+  ruled: { borderColor: colors.faintLine, borderTopWidth: 1, paddingTop: spacing.md },
   buttons: { flexWrap: "wrap-reverse", justifyContent: "flex-end" },
   shared: { flexGrow: 1 },
 });
