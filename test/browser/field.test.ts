@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { afterAll, afterEach, beforeAll, test } from "vitest";
 import { midnightSweep } from "../../server/visits/sweep";
 import { AVENIDA_PAULISTA, EVERY_STEP_TYPE } from "../support/agency";
-import { expect, PHONE, startSite } from "../support/browser";
+import { DESK, expect, PHONE, startSite } from "../support/browser";
 import { jpeg } from "../support/pictures";
 
 let site;
@@ -102,6 +102,16 @@ test("Acceptance check 6: Required step blocks check-out", async () => {
   await expect(highlight).toHaveCount(0);
   await button(phone, "Check out").click();
   await expect.poll(held).toMatchObject({ status: "done", photosReceived: 1 });
+});
+
+test("the keyboard goes on from the heading when a dialog's opener is gone", async () => {
+  const { phone: desk } = await openDay({ viewport: DESK });
+  await button(desk, "Check in").click();
+  await takePhoto(desk);
+  await button(desk, /^Remove/).click();
+  await button(desk.getByRole("dialog"), "Remove").click();
+  await expect(button(desk, "Photo 1")).toHaveCount(0);
+  await expect(desk.getByRole("heading", { level: 1 })).toBeFocused();
 });
 
 test("Acceptance check 7: Offline work syncs once without duplicates", async () => {
