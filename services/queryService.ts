@@ -133,6 +133,13 @@ export function createQueryService({ session, online, storage }: Dependencies) {
   return {
     client,
     restored: async () => persistence?.restored,
+    /** Asks again for all on screen that failed and is not on its way already. */
+    retryFailed: () =>
+      client.refetchQueries({
+        type: "active",
+        fetchStatus: "idle",
+        predicate: ({ state }) => state.status === "error",
+      }),
     /** Marks as stale the queries whose path starts with one of these, or all of them. */
     invalidate: (paths?: readonly string[]) =>
       client.invalidateQueries({

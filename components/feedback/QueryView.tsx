@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+import { notFound } from "@shelftrail/domain/api/problems";
 import type { FetchStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useIsOnline, useTexts } from "../../hooks";
+import { useIsOnline, useServices, useTexts } from "../../hooks";
 import { errorMessage } from "../../services/api/errorMessage";
+import { isRefusal } from "../../services/api/errors";
 import EmptyState from "./EmptyState";
 import Note from "./Note";
 import Skeleton from "./Skeleton";
@@ -19,9 +22,36 @@ interface Props<Data> {
   skeleton?: ReactNode;
 }
 
+/** A screen's queries fail together, and its filters and counts have no button of their own. */
+function useRetry(query: QueryState<unknown>) {
+  const { queries } = useServices();
+  return () => Promise.all([query.refetch(), queries.retryFailed()]);
+}
+
+function Gone({ message }: { message: string }) {
+  const t = useTexts("common");
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="file-question-outline"
+      tone="neutral"
+      title={t("failure.goneTitle")}
+      message={message}
+      action={
+        navigation.canGoBack() && {
+          label: t("back"),
+          icon: "arrow-left",
+          onPress: navigation.goBack,
+        }
+      }
+    />
+  );
+}
+
 /** What stands in for data that has not come: a skeleton, or why not. */
 export function Awaited({ query, skeleton }: Props<unknown>) {
   const t = useTexts("common");
+  const retry = useRetry(query);
   if (!useIsOnline()) {
     return (
       <EmptyState
@@ -33,13 +63,14 @@ export function Awaited({ query, skeleton }: Props<unknown>) {
     );
   }
   if (!query.error || query.fetchStatus === "fetching") return <Skeleton>{skeleton}</Skeleton>;
+  if (isRefusal(query.error, notFound)) return <Gone message={query.error.message} />;
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="error"
       title={t("failure.loadTitle")}
       message={errorMessage(query.error)}
-      action={{ label: t("retry"), icon: "refresh", onPress: query.refetch }}
+      action={{ label: t("retry"), icon: "refresh", onPress: retry }}
     />
   );
 }
@@ -47,13 +78,10 @@ export function Awaited({ query, skeleton }: Props<unknown>) {
 /** Says that the data on screen is the last that could be had. Offline, the strip says so already. */
 export function StaleNote({ query }: Props<unknown>) {
   const t = useTexts("common");
+  const retry = useRetry(query);
   if (!useIsOnline() || !query.error || query.data === undefined) return null;
-  const retry = {
-    label: t("retry"),
-    onPress: query.refetch,
-    busy: query.fetchStatus === "fetching",
-  };
-  return <Note tone="waiting" message={t("failure.stale")} action={retry} />;
+  const action = { label: t("retry"), onPress: retry, busy: query.fetchStatus === "fetching" };
+  return <Note tone="waiting" message={t("failure.stale")} action={action} />;
 }
 
 /** Shows a query's data whenever there is any, even after a failed refetch. */

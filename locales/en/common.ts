@@ -70,6 +70,7 @@ export default {
     timeout: "The server is taking too long to answer. Try again.",
     unexpected: "Something went wrong. Try again.",
     loadTitle: "This didn't load",
+    goneTitle: "Not found",
     offlineTitle: "You're offline",
     offlineMessage: "This loads by itself when the connection is back.",
     stale: "Couldn't refresh, so this may be out of date.",
