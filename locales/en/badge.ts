@@ -7,7 +7,13 @@ export default {
   qr: "QR code",
   enlarge: "Enlarge the QR code",
   qrHint: "Store staff can scan it with any phone's camera.",
-  status: { valid: "Valid", expired: "Expired", revoked: "Revoked", unknown: "Not found" },
+  status: {
+    valid: "Valid",
+    expired: "Expired",
+    revoked: "Revoked",
+    unknown: "Not found",
+    forged: "Not valid",
+  },
   advice: {
     expiring: "Your badge expires soon. Ask your admin to renew it.",
     expired: "Your badge has expired. Ask your admin to renew it.",

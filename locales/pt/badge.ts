@@ -9,7 +9,13 @@ export default {
   qr: "QR code",
   enlarge: "Ampliar o QR code",
   qrHint: "A equipe da loja pode lê-lo com a câmera de qualquer celular.",
-  status: { valid: "Válido", expired: "Vencido", revoked: "Revogado", unknown: "Não existe" },
+  status: {
+    valid: "Válido",
+    expired: "Vencido",
+    revoked: "Revogado",
+    unknown: "Não existe",
+    forged: "Inválido",
+  },
   advice: {
     expiring: "Seu crachá vence em breve. Peça a renovação ao administrador.",
     expired: "Seu crachá venceu. Peça a renovação ao administrador.",

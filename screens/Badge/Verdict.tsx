@@ -69,7 +69,7 @@ export default function Verdict({ id, token }: { id: string; token?: string }) {
 
   if (isRefusal(query.error, badgeUnknown)) {
     return (
-      <Sign status="unknown" id={id}>
+      <Sign status={token ? "forged" : "unknown"} id={id}>
         <AppText centred>{t(token ? "check.forged" : "check.mistyped")}</AppText>
       </Sign>
     );

@@ -14,9 +14,9 @@ const admin = await agency.user("admin", {
 });
 const promoter = await agency.user("promoter", { name: "Ana Beatriz Souza" });
 for (const look of [0, 1]) await choosePhoto(promoter, look);
-await (
-  await site.server.agency({ name: "Ponto Extra" })
-).user("promoter", { email: promoter.email });
+const { email: inTwoCompanies } = await agency.user("promoter");
+const otherAgency = await site.server.agency({ name: "Ponto Extra" });
+await otherAgency.user("promoter", { email: inTwoCompanies });
 
 const states = ["full"];
 const fill = (type, text) => (page) =>
@@ -25,7 +25,7 @@ const escape = (page) => page.keyboard.press("Escape");
 const goOffline = (page) => page.context().setOffline(true);
 const submit = press(/^(Sign in|Entrar)$/);
 const signInWith = (password) =>
-  inTurn(fill("email", promoter.email), fill("password", password), submit);
+  inTurn(fill("email", inTwoCompanies), fill("password", password), submit);
 const askForLink = inTurn(fill("email", admin.email), press(/link/));
 const savePassword = press(/^(Save|Salvar)/);
 
@@ -59,14 +59,16 @@ test.each([
   [
     "password",
     {
-      path: "profile/password",
+      path: "profile",
+      act: press(/Change password|Alterar senha/),
       then: [inTurn(fill("password", "short"), savePassword), press(/^(Back|Voltar)$/)],
     },
   ],
   [
     "delete-account",
     {
-      path: "profile/delete",
+      path: "profile",
+      act: press(/Delete my|Excluir minha/),
       then: [inTurn(fill("password", PASSWORD), press(/Delete my|Excluir minha/))],
     },
   ],

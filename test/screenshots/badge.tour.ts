@@ -50,3 +50,9 @@ test.each([
   ["check-unknown", { path: "badge-check?id=AAAAAAAA", states }],
   ["check-forged", { path: `${checkOf(valid)}&token=wrong`, states }],
 ])("%s", (name, screen) => photograph(site, name, { user: admin, path: "badge-check", ...screen }));
+
+test("door", () => {
+  const links = [expiring, faceless, expired, revoked].map(({ badge }) => badge.qr);
+  const [act, ...then] = [...links, `${valid.badge.qr}0`].map((link) => (page) => page.goto(link));
+  return photograph(site, "door", { act, then, states });
+});
