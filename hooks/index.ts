@@ -3,7 +3,7 @@ export { useApiMutation, useDownload } from "./useApiMutation";
 export { useApiQuery, usePagedQuery, useWholeList } from "./useApiQuery";
 export { useConfirm } from "./useConfirm";
 export { useDebounced } from "./useDebounced";
-export { useFormat, useToday } from "./useFormat";
+export { useFormat, useMinutesSince, useToday } from "./useFormat";
 export { useIsShown } from "./useIsShown";
 export { useIsWide } from "./useIsWide";
 export { useAskToDiscard, useLeaveGuard } from "./useLeaveGuard";

@@ -1,4 +1,4 @@
-import { dayIn } from "@shelftrail/domain/rules/dates";
+import { dayIn, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { useSyncExternalStore } from "react";
 import { formatFor } from "../utils/format";
 import { usableZone } from "../utils/timeZones";
@@ -24,3 +24,9 @@ export function useToday() {
   const zone = useCompanyZone();
   return useSyncExternalStore(watchClock, () => dayIn(zone, Date.now()));
 }
+
+/** The whole minutes since an instant, as they pass. */
+export const useMinutesSince = (at: string | null) =>
+  useSyncExternalStore(watchClock, () =>
+    at ? Math.floor((Date.now() - Date.parse(at)) / MINUTE_MS) : 0,
+  );

@@ -73,6 +73,7 @@ export default {
     checkedOut: "Checked out {{when}}",
     skipped: "Skipped {{when}}",
     at: "at {{time}}",
+    yesterday: "yesterday at {{time}}",
     on: "on {{day}} at {{time}}",
     distance: "{{distance}} from the store",
     inStore: "{{time}} in store",

@@ -76,6 +76,7 @@ export default {
     checkedOut: "Check-out {{when}}",
     skipped: "Pulada {{when}}",
     at: "às {{time}}",
+    yesterday: "ontem às {{time}}",
     on: "em {{day}} às {{time}}",
     distance: "A {{distance}} da loja",
     inStore: "{{time}} na loja",

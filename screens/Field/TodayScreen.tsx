@@ -90,8 +90,8 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
 
   return (
     <Screen
-      // Another day starts at the top.
-      key={date}
+      // Another day starts at the top, and so does the way to the next stop.
+      key={`${date} ${onRoute.filter(({ visit }) => isFinished(visit)).length}`}
       title={format.nearDay(date, "long")}
       subtitle={format.nearDay(date) === format.day(date) ? undefined : format.day(date, "long")}
       mainAction={

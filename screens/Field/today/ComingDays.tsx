@@ -1,5 +1,6 @@
 import type { Today } from "@shelftrail/domain/api/today";
-import { ListGroup, ListRow } from "../../../components";
+import { Column, ListGroup, ListRow, SectionTitle } from "../../../components";
+import { spacing } from "../../../constants/theme";
 import { useFormat, useTexts } from "../../../hooks";
 
 interface Props {
@@ -12,16 +13,19 @@ export default function ComingDays({ routes, onPick }: Props) {
   const format = useFormat();
   if (routes.length === 0) return null;
   return (
-    <ListGroup title={t("today.comingDays")}>
-      {routes.map(({ id, date, visits, plannedKm }) => (
-        <ListRow
-          key={id}
-          icon="calendar-blank-outline"
-          title={format.nearDay(date, "long")}
-          detail={`${t("common:stops", { count: visits.length })} · ${format.km(plannedKm)}`}
-          onPress={() => onPick(date)}
-        />
-      ))}
-    </ListGroup>
+    <Column gap={spacing.sm}>
+      <SectionTitle title={t("today.comingDays")} />
+      <ListGroup>
+        {routes.map(({ id, date, visits, plannedKm }) => (
+          <ListRow
+            key={id}
+            icon="calendar-blank-outline"
+            title={format.nearDay(date, "long")}
+            detail={`${t("common:stops", { count: visits.length })} · ${format.km(plannedKm)}`}
+            onPress={() => onPick(date)}
+          />
+        ))}
+      </ListGroup>
+    </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Problem } from "@shelftrail/domain/problem";
-import { isAnswered, type StepRef } from "@shelftrail/domain/rules/steps";
+import type { StepRef } from "@shelftrail/domain/rules/steps";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View, type ScrollView } from "react-native";
 import {
@@ -43,8 +43,8 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
   const stepViews = useRef(new Map<string, View | null>());
   const [leaving, setLeaving] = useState(false);
   const [refusal, setRefusal] = useState<unknown>();
-  const missing = missingIn(refusal);
-  const mended = missing.length > 0 && missing.every((step) => isAnswered(valueOf(visit, step)));
+  // Open steps say so themselves: a pinned note would take the room in which to answer them.
+  const blocking = missingIn(refusal).length > 0;
 
   // "Check out" appears where "Check in" was, and a second tap on that must not end the visit.
   const [justOpened, setJustOpened] = useState(true);
@@ -80,8 +80,8 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
       title={store.name}
       subtitle={store.address}
       scrollRef={scroller}
-      failure={refusal && !mended ? errorMessage(refusal) : undefined}
-      footer={templates.length > 0 && <StepProgress stop={stop} />}
+      failure={refusal && !blocking ? errorMessage(refusal) : undefined}
+      footer={templates.length > 0 && <StepProgress stop={stop} blocking={blocking} />}
       mainAction={{
         label: t("visit.checkOut"),
         icon: "logout",
@@ -114,7 +114,7 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
                     templateId={templateId}
                     step={step}
                     value={valueOf(visit, at)}
-                    blocking={missing.length > 0}
+                    blocking={blocking}
                   />
                 </View>
               );

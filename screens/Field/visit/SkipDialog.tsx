@@ -36,7 +36,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
       onClose={onClose}
       title={t("skip.title")}
       message={t(stop.visit.answers.length > 0 ? "skip.keepsAnswers" : "skip.message")}
-      failure={form.formState.errors.reason ? undefined : form.failure}
+      failure={form.refusal}
       action={{ label: t("skip.action"), danger: true, busy: form.saving, onPress: form.submit }}
     >
       <Row wrap gap={8} lineGap={0}>

@@ -1,5 +1,6 @@
-import { minutesInStore } from "@shelftrail/domain/rules/routeState";
-import { useFormat, useTexts } from "../../../hooks";
+import { isFinished, minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { isOpen } from "@shelftrail/domain/rules/visitWork";
+import { useFormat, useMinutesSince, useTexts, useToday } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
 import Fact, { ReceiptFact } from "../Fact";
 import { useWhen } from "../useWhen";
@@ -8,10 +9,13 @@ import { useWhen } from "../useWhen";
 export default function WorkFacts({ stop }: { stop: Stop }) {
   const t = useTexts("field");
   const format = useFormat();
-  const when = useWhen();
+  const when = useWhen(isFinished(stop.visit) ? stop.visit.date : undefined);
   const { checkInAt, checkInDistM, checkInAccuracyM, checkOutAt, skippedAt, skipReason } =
     stop.visit;
   const minutes = minutesInStore(stop.visit);
+  const isHere = stop.visit.date === useToday() && isOpen(stop.visit);
+  const soFar = useMinutesSince(isHere ? checkInAt : null);
+  const inStore = (spent: number) => t("visit.inStore", { time: format.duration(spent) });
   const place =
     checkInDistM === null
       ? t("visit.noPosition")
@@ -19,7 +23,13 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
 
   return (
     <>
-      <Fact icon="login" parts={[checkInAt && t("visit.checkedIn", { when: when(checkInAt) })]} />
+      <Fact
+        icon="login"
+        parts={[
+          checkInAt && t("visit.checkedIn", { when: when(checkInAt) }),
+          soFar > 0 && inStore(soFar),
+        ]}
+      />
       <Fact
         icon="map-marker-outline"
         tone={stop.visit.flags.includes("outside_radius") ? "warning" : undefined}
@@ -32,7 +42,7 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
         icon="logout"
         parts={[
           checkOutAt && t("visit.checkedOut", { when: when(checkOutAt) }),
-          minutes !== null && t("visit.inStore", { time: format.duration(minutes) }),
+          minutes !== null && inStore(minutes),
         ]}
       />
       <Fact
