@@ -8,6 +8,7 @@ import { useServices } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useOnForeground } from "../../hooks/useOnForeground";
 import { useOutbox } from "../../hooks/useOutbox";
+import { useKeepMyVisits } from "./useMyVisits";
 
 /** Long enough for the plan that made a record needless to reach storage first. */
 const FORGET_AFTER_MS = 10_000;
@@ -20,6 +21,7 @@ export default function FieldCompanion() {
   const { query, plan, agenda, today, work } = useAgenda({ watch: true });
 
   useOnForeground(outbox.sendAll);
+  useKeepMyVisits(plan?.date);
 
   const resume = useEffectEvent(() => {
     outbox.recoverPhotos(photos.recover).catch((error) => toast.error(errorMessage(error)));

@@ -3,7 +3,7 @@ import { DataList, ListGroup, Note, Row, Screen, StatTile } from "../../componen
 import { useFormat, useIsOnline, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import type { ScreenProps } from "../../types/navigation";
-import HeldVisitRow from "./HeldVisitRow";
+import MyVisitRow from "./MyVisitRow";
 import { DAYS_LISTED, useMyVisits, type MyVisit } from "./useMyVisits";
 import { useWhen } from "./useWhen";
 
@@ -13,12 +13,12 @@ const isDone = ({ status }: MyVisit) => status === "done";
 const hoursOf = (minutes: number) =>
   `${Math.floor(minutes / 60)}h${String(minutes % 60).padStart(2, "0")}`;
 
-/** The record by which a promoter is paid: only what the server holds, with no unsent work laid over it. */
+/** The record by which a promoter is paid, so its totals count only what the server holds. */
 export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScreen">) {
   const t = useTexts("field");
   const format = useFormat();
-  const { today, work } = useAgenda();
-  const query = useMyVisits(today);
+  const { today, agenda, work } = useAgenda();
+  const query = useMyVisits(today, agenda);
   const when = useWhen();
   const isOld = !useIsOnline() && query.data !== undefined;
 
@@ -33,7 +33,7 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
     return (
       <ListGroup title={t("history.dayTotal", totals)}>
         {ofDay.map((visit) => (
-          <HeldVisitRow key={visit.id} visit={visit} />
+          <MyVisitRow key={visit.id} held={visit} />
         ))}
       </ListGroup>
     );

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { getToday } from "@shelftrail/domain/api/today";
-import { addDays, DAY_MS } from "@shelftrail/domain/rules/dates";
+import { addDays, DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { startStandIn } from "../standIn";
@@ -187,7 +187,7 @@ describe("Today", () => {
     expect(screen.getByRole("heading", { name: "Tomorrow" })).toBeVisible();
 
     await press("Back to today");
-    await screen.findByText(/^You checked in on .* at 16:40 and didn't check out/);
+    await screen.findByText(/^You checked in yesterday at 16:40 and didn't check out/);
     expect(screen.queryByText("Check in")).toBeNull();
   });
 
@@ -226,8 +226,56 @@ test("My visits shows what it last loaded, on the next day and with no signal", 
   await reopenOffline();
   await press("My visits", "tab");
   await screen.findByText("Yesterday · 1 done");
-  expect(screen.getByText(/^Last synced on /)).toBeVisible();
+  expect(screen.getByText(/^Last synced yesterday at /)).toBeVisible();
   clock.mockRestore();
+});
+
+test("My visits, first opened with no signal, has the past, today's sent work and what waits", async () => {
+  server.rows.editVisit(planRoute(-1)[0].id, { status: "done" });
+  const { setOnline } = await open();
+  for (const signal of [true, false]) {
+    await screen.findByText(/^Next stop/);
+    await setOnline(signal);
+    await press("Check in");
+    await press("Skip stop");
+    await press("Store closed", "checkbox");
+    await press("Skip stop");
+    await screen.findByText("Received by the office");
+  }
+  await press("My visits", "tab");
+  await screen.findByText("Yesterday · 1 done");
+  const [sent, waiting] = screen.getAllByRole("button", { name: /Store closed/ });
+  expect(sent).toHaveTextContent(/^Mercado Sol.*Store closedSkipped$/);
+  expect(waiting).toHaveTextContent(/^Padaria Lua.*Saved, waiting to send/);
+});
+
+test("Try again also asks for the screen's other failed data", async () => {
+  server.switches.failWith = 503;
+  const { services } = await open("my-visits");
+  await screen.findByText("This didn't load");
+  await waitFor(() => expect(services.queries.client.isFetching()).toBe(0));
+  server.switches.failWith = 0;
+  await press("Try again");
+  await screen.findByText("No visits yet");
+  await waitFor(() => expect([...device.storage.values.values()].join()).toContain("Padaria Lua"));
+});
+
+test("an open visit counts its minutes in store", async () => {
+  await open();
+  await press("Check in");
+  await expectHeld({ status: "checked_in" });
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => realNow() + 2 * MINUTE_MS);
+  expect(await screen.findByText(/^Checked in .* · 2 min in store$/)).toBeVisible();
+  clock.mockRestore();
+});
+
+test("a link to a visit that is gone leads back, with nothing to retry", async () => {
+  await open("visit/00000000-0000-4000-8000-00000000dead");
+  await screen.findByText("Not found");
+  expect(screen.queryByText("Try again")).toBeNull();
+  await press("Back");
+  expect(await screen.findByText("Next stop · 1")).toBeVisible();
 });
 
 describe("leaving", () => {

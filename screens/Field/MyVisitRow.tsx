@@ -3,15 +3,17 @@ import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import { ListRow, VisitPill } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
+import { ReceiptFact } from "./Fact";
 import FlagPills from "./FlagPills";
 import type { MyVisit } from "./useMyVisits";
 
-export default function HeldVisitRow({ visit }: { visit: MyVisit }) {
+export default function MyVisitRow({ held }: { held: MyVisit }) {
   const t = useTexts("field");
   const format = useFormat();
   const navigation = useNavigation();
+  const visit = held.unsent?.visit ?? held;
   const minutes = minutesInStore(visit);
-  const { photosTaken: taken, photosReceived: received } = visit;
+  const { photosTaken: taken, photosReceived: received } = held;
   const lines = [
     [timesOf(visit, format), minutes !== null && format.duration(minutes), visit.skipReason],
     [received < taken && t("history.photosPartly", { received, taken })],
@@ -19,12 +21,13 @@ export default function HeldVisitRow({ visit }: { visit: MyVisit }) {
 
   return (
     <ListRow
-      title={visit.storeName}
-      subtitle={visit.storeAddress}
+      title={held.storeName}
+      subtitle={held.storeAddress}
       detail={lines.filter(Boolean).join("\n")}
       trailing={<VisitPill status={visit.status} />}
       onPress={() => navigation.navigate("VisitScreen", { visitId: visit.id })}
     >
+      {held.unsent && <ReceiptFact stop={held.unsent} />}
       <FlagPills flags={visit.flags} />
     </ListRow>
   );
