@@ -1,15 +1,12 @@
-import { createListeners } from "./listeners";
+import { AccessibilityInfo } from "react-native";
+import { Toast } from "toastify-react-native";
 
-export interface Toast {
-  id: number;
-  tone: "success" | "info" | "error";
-  text: string;
-}
+const BASE_MS = 3000;
+const MS_PER_LETTER = 45;
 
-const toasts = createListeners<Toast>();
-let shown = 0;
-
-const show = (tone: Toast["tone"]) => (text: string) => toasts.tell({ id: ++shown, tone, text });
+const show = (type: "success" | "info" | "error") => (text: string) => {
+  Toast.show({ type, text1: text, visibilityTime: BASE_MS + text.length * MS_PER_LETTER });
+  AccessibilityInfo.announceForAccessibility(text);
+};
 
 export const toast = { success: show("success"), info: show("info"), error: show("error") };
-export const onToast = toasts.subscribe;

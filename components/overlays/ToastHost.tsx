@@ -1,56 +1,55 @@
-import { useEffect, useState } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
-import { Snackbar } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import ToastManager from "toastify-react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, radii, spacing, tones } from "../../constants/theme";
+import { colors, radii, shadows, spacing, tones, type Tone } from "../../constants/theme";
 import { useIsWide } from "../../hooks";
-import { onToast, type Toast } from "../../utils/toast";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import { TONE_ICONS } from "../feedback/Note";
 
 /** Above the tab bar and a pinned main action. */
-const PHONE_OFFSET = 130;
-const BASE_MS = 3000;
-const MS_PER_LETTER = 45;
+const PHONE_OFFSET = 140;
 
-/** Shows the newest toast. It never takes a tap that was meant for what lies beneath it. */
+const drawToast = ({ type, text1 }: { type: Tone; text1?: string }) => (
+  <View
+    role="alert"
+    style={[
+      sharedStyles.row,
+      styles.toast,
+      { backgroundColor: type === "error" ? tones.error.fill : colors.heading },
+    ]}
+  >
+    <Icon name={TONE_ICONS[type]} size={20} color={colors.onFill} />
+    <AppText variant="small" onFill style={sharedStyles.fill}>
+      {text1}
+    </AppText>
+  </View>
+);
+
+const DRAWINGS = { success: drawToast, info: drawToast, error: drawToast };
+
+/** Toasts never take a tap that was meant for what lies beneath them. */
 export default function ToastHost() {
-  const wide = useIsWide();
-  const [toast, setToast] = useState<Toast>();
-  useEffect(() => onToast(setToast), []);
-  useEffect(() => {
-    // iOS has no live regions.
-    if (toast && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(toast.text);
-  }, [toast]);
-  if (!toast) return null;
-
-  const { id, tone, text } = toast;
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Snackbar
-        key={id}
-        visible
-        role="alert"
-        pointerEvents="none"
-        duration={BASE_MS + text.length * MS_PER_LETTER}
-        onDismiss={() => setToast(undefined)}
-        wrapperStyle={[styles.place, { bottom: wide ? spacing.lg : PHONE_OFFSET }]}
-        style={[styles.toast, tone === "error" && styles.error]}
-      >
-        <View style={sharedStyles.row}>
-          <Icon name={TONE_ICONS[tone]} size={20} color={colors.onFill} />
-          <AppText variant="small" onFill style={sharedStyles.fill}>
-            {text}
-          </AppText>
-        </View>
-      </Snackbar>
+      <ToastManager
+        config={DRAWINGS}
+        position="bottom"
+        bottomOffset={useIsWide() ? spacing.xl : PHONE_OFFSET}
+        showProgressBar={false}
+        useModal={false}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { alignItems: "center" },
-  toast: { backgroundColor: colors.heading, borderRadius: radii.card, maxWidth: 480, width: "92%" },
-  error: { backgroundColor: tones.error.fill },
+  toast: {
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+    maxWidth: 480,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    width: "92%",
+  },
 });
