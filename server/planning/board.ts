@@ -33,11 +33,11 @@ export const draftsOfWeek = (tx: Tx, week: Week, today: string) =>
   routesOfWeek(tx, week).where("status", "=", "draft").where("date", ">=", today);
 
 // Statistics know nothing of a week that was just planned, and a join may then try every store with every visit.
-const unvisitedStores = ({ db }: Tx, from: string) =>
+const unvisitedStores = ({ db }: Tx, from: string, among = sql`true`) =>
   db.selectFrom(
     sql<{ id: string }>`(
       select id, min(sort_name) as sort_name from (
-        select id, sort_name from stores where active
+        select id, sort_name from stores where active and ${among}
         union all
         select store_id, null from visits where ${inWeek(from)} and not cancelled) mentions
       group by id having count(*) = count(sort_name))`.as("unvisited"),
@@ -104,8 +104,8 @@ const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
 const unvisited = handle(listUnvisitedStores, async ({ tx, query }) => {
   const after = readCursor(query, byNameAndId);
   const byName = sql`sort_name, id`;
-  let ids = unvisitedStores(tx, query.from).select("id").orderBy(byName);
-  if (after) ids = ids.where(sql<boolean>`(${byName}) > (${sql.join(after)})`);
+  const unlisted = after && sql`(${byName}) > (${sql.join(after)})`;
+  const ids = unvisitedStores(tx, query.from, unlisted).select("id").orderBy(byName);
   const rows = await tx.db
     .selectFrom("stores")
     .selectAll()

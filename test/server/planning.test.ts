@@ -82,6 +82,21 @@ describe("the week board", () => {
     expect((await get(getWeekSummary, mine)).routes).toBe(1);
   });
 
+  test("stores that nobody visits page by name, without the inactive ones", async () => {
+    const named = (name, fields = {}) => agency.store({ name, ...fields });
+    const [zona, agua, beco] = await Promise.all(
+      ["Zona", "Água", "Beco"].map((name) => named(name)),
+    );
+    await named("Cais", { active: false });
+    await draft(ana, stores, { date: MONDAY });
+    await agency.route(bruno, { stores: [await named("Doca", { active: false })], date: MONDAY });
+
+    const first = await get(listUnvisitedStores, { ...NEXT_WEEK, limit: 2 });
+    const rest = await get(listUnvisitedStores, { ...NEXT_WEEK, cursor: first.nextCursor });
+    expect([first, rest].map(({ items }) => idsOf(items))).toEqual([[agua.id, beco.id], [zona.id]]);
+    expect((await get(getWeekSummary, NEXT_WEEK)).unvisitedStores).toBe(3);
+  });
+
   test("copying last week leaves out holidays, planned days, and retired stores and templates", async () => {
     const retired = {
       stores: [stores[0], await agency.store({ active: false })],
