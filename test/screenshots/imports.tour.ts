@@ -55,6 +55,11 @@ afterChoosing("import-result", FAULTY, async (page) => {
   await page.getByRole("button", { name: /^Confirm/ }).waitFor();
 });
 
+afterChoosing("import-left-out", FAULTY, async (page) => {
+  await press(page, IMPORT);
+  await press(page, /^(See the rows|Ver as linhas)/);
+});
+
 test("import-progress", async () => {
   const outline = { sheets: [], columns: [], mapping: {}, rows: 2500 };
   const report = JSON.stringify({ ...reportOf(outline, false, []), status: "running" });

@@ -5,7 +5,8 @@ import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
 import { shareDocument } from "../support/documents";
 import { manual } from "../support/pdfs";
-import { photograph } from "../support/photograph";
+import { inTurn, photograph, press } from "../support/photograph";
+import { escape, fromMenu } from "../support/steps";
 
 const CHAINS = ["Bom Preço", "Empório Aurora", "Supermercados Estrela do Sul"];
 const DISTRICTS = [
@@ -27,7 +28,7 @@ const PROMOTERS = [
   "Tiago Nunes",
 ];
 
-let site, office, promoter, newcomer, busyStore, guide, letter;
+let site, office, promoter, newcomer, busyStore, guide, letter, locked;
 beforeAll(async () => {
   site = await startSite();
   await loadDemoStreets(site.server.services.database);
@@ -76,6 +77,11 @@ beforeAll(async () => {
     title: "Manual de gôndola 2026",
     file: await manual({ pages: 12, bytes: 2e6 }),
   });
+  locked = await share({
+    title: "Tabela de preços",
+    file: await manual({ userPassword: "secret" }),
+  });
+  await agency.store({ name: "Mercearia do Largo", active: false, hours: "Ask at the door" });
   for (const member of team.slice(0, 3)) await member.call(markDocumentRead, { params: guide });
 });
 afterAll(() => site.stop());
@@ -85,12 +91,24 @@ const full = { states: ["full"] };
 test("stores", () => photograph(site, "stores", { ...office, path: "stores" }));
 test("store editor", () =>
   photograph(site, "store-editor", { user: office.user, path: `stores/edit/${busyStore.id}` }));
-test("store hours", () =>
-  photograph(site, "store-hours", {
+test("stores on the map, none found, and inactive ones", () =>
+  photograph(site, "stores-views", {
+    ...office,
+    ...full,
+    path: "stores?view=map",
+    then: [
+      (page) => page.goto(site.urlOf("stores?q=zzz")),
+      (page) => page.goto(site.urlOf("stores?status=inactive")),
+      press(/^Mercearia/),
+    ],
+  }));
+test("store questions", () =>
+  photograph(site, "store-questions", {
     ...office,
     ...full,
     path: `stores/edit/${busyStore.id}`,
-    act: (page) => page.getByRole("button", { name: /^Remover? ho/ }).scrollIntoViewIfNeeded(),
+    act: fromMenu(/Delete|Excluir/),
+    then: [inTurn(escape, press(/^Remover? ho/), press(/^(Back|Voltar)$/))],
   }));
 test("new store", () =>
   photograph(site, "store-new", {
@@ -98,6 +116,7 @@ test("new store", () =>
     states: ["full", "empty"],
     path: "stores/edit",
     act: (page) => page.getByLabel(/^(Address|Endereço)$/).fill("av paulista 1"),
+    then: [press(/^(Save|Salvar)$/)],
   }));
 test("store picker", () =>
   photograph(site, "store-picker", {
@@ -111,13 +130,33 @@ test("store picker", () =>
     },
   }));
 test("pins", () => photograph(site, "pins", { ...office, path: "stores/pins" }));
+test("guessed pin", () =>
+  photograph(site, "pin-guessed", {
+    ...office,
+    ...full,
+    path: "stores/pins",
+    act: press(/^(Later|Depois)$/),
+  }));
 test("office documents", () => photograph(site, "documents", { ...office, path: "documents" }));
 test("document detail", () =>
   photograph(site, "document-detail", { user: office.user, path: `documents/${guide.id}` }));
 test("new document", () =>
-  photograph(site, "document-new", { ...office, ...full, path: "documents/edit" }));
+  photograph(site, "document-new", {
+    ...office,
+    ...full,
+    path: "documents/edit",
+    then: [press(/^(Upload|Enviar)$/)],
+  }));
 test("document editor", () =>
-  photograph(site, "document-editor", { ...office, ...full, path: `documents/edit/${letter.id}` }));
+  photograph(site, "document-editor", { user: office.user, path: `documents/edit/${letter.id}` }));
+test("document dialogs", () =>
+  photograph(site, "document-dialogs", {
+    ...office,
+    ...full,
+    path: `documents/${letter.id}`,
+    act: fromMenu(/Delete|Excluir/),
+    then: [inTurn(escape, press(/^Edit/), press(/^Promot.*:/))],
+  }));
 test("my documents", () =>
   photograph(site, "my-documents", { user: promoter, emptyUser: newcomer, path: "my-documents" }));
 test("viewer", () =>
@@ -125,4 +164,11 @@ test("viewer", () =>
     user: promoter,
     emptyUser: newcomer,
     path: `read/${guide.id}`,
+  }));
+test("a picture and a locked PDF", () =>
+  photograph(site, "document-kinds", {
+    ...full,
+    user: promoter,
+    path: `read/${letter.id}`,
+    then: [(page) => page.goto(site.urlOf(`read/${locked.id}`))],
   }));

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
+import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { createTemplate } from "@shelftrail/domain/api/templates";
 import { addDays, daysOf, instantIn, weekdayOf } from "@shelftrail/domain/rules/dates";
@@ -10,7 +11,8 @@ import { chance, pick } from "../../dev/server/demo/chance";
 import { midnightSweep } from "../../server/visits/sweep";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
-import { photograph } from "../support/photograph";
+import { fromMenu, escape } from "../support/steps";
+import { inTurn, photograph, press } from "../support/photograph";
 
 const site = await startSite();
 afterAll(site.stop);
@@ -93,37 +95,52 @@ for (const date of daysOf(addDays(today, -23), today).filter((day) => weekdayOf(
 }
 await server.runJob(midnightSweep);
 
-const press = (name) => (page) => page.getByRole("button", { name }).first().click();
-const reveal = (text) => (page) =>
-  page
-    .getByText(text)
-    .last()
-    .evaluate((node) => {
-      const show = () => node.scrollIntoView({ block: "center" });
-      show();
-      addEventListener("resize", () => setTimeout(show, 200));
-    });
-const shown = (act) => ({ act, states: ["full"] });
+const { items: exceptions } = await user.call(listExceptions);
+await user.call(closeException, { params: exceptions.at(-1), body: { note: NOTES[0] } });
+await user.call(closeException, { params: exceptions.at(-2), body: {} });
+
+const large = await server.agency();
+for (let i = 0; i < 18; i++) {
+  const promoter = await large.user("promoter", { name: `${NAMES[i % 4]} ${i + 1}` });
+  await large.route(promoter, { status: i < 16 ? "published" : "draft" });
+}
+
+const shown = (act, ...then) => ({ act, then, states: ["full"] });
+const visit = `visits/${shownVisit.id}`;
 const editor = `templates/edit/${audit.id}`;
+const narrowed = `status=done&from=2026-03-02&storeId=${stores[0].id}`;
 
 test.each([
-  ["dashboard", "dashboard", { emptyUser }],
-  ["dashboard-stops", "dashboard", shown(press(/^Wesley|WT/))],
-  ["dashboard-trend", "dashboard", shown(reveal(/Not done|Não feitas/))],
-  ["exceptions", "exceptions", { emptyUser }],
+  ["dashboard", "dashboard", { emptyUser, act: press(/^Wesley|WT/) }],
   [
-    "exception-closing",
-    `visits/${shownVisit.id}`,
-    shown(press(/Close exception|Encerrar ocorrência/)),
+    "dashboard-large",
+    "dashboard",
+    { user: large.admin, ...shown(undefined, press(/^(Next|Próximo)/)) },
   ],
-  ["visit-detail", `visits/${shownVisit.id}`, {}],
-  ["visit-answers", `visits/${shownVisit.id}`, shown(reveal("Photo of the shelf"))],
+  ["exceptions", "exceptions", { emptyUser }],
+  ["exceptions-closed", "exceptions?state=closed", shown()],
+  ["visit-detail", visit, {}],
+  [
+    "visit-dialogs",
+    visit,
+    shown(press(/Close exception|Encerrar ocorrência/), inTurn(escape, press(/^Move/))),
+  ],
   ["history", "visits", { emptyUser }],
-  ["history-export", `visits?status=done&from=2026-03-02`, shown(press(/^Export/))],
+  [
+    "history-narrowed",
+    `visits?${narrowed}`,
+    shown(undefined, press(/^Export/), inTurn(escape, press(/^(Store|Loja):/))),
+  ],
   ["gallery", "photos", { emptyUser }],
+  ["gallery-photo", "photos", shown(press(/Camila/))],
   ["templates", "templates", { emptyUser }],
   ["template-editor", editor, { act: press(/3\. Stock/) }],
-  ["template-new", "templates/edit", shown(press(/^(Choice|Escolha|Opção|Múltipla)/))],
+  [
+    "template-changes",
+    editor,
+    shown((page) => page.getByLabel(/^(Brand|Marca)/).fill("Café"), fromMenu(/Delete|Excluir/)),
+  ],
+  ["template-new", "templates/edit", shown(press(/^(Choice|Escolha)/), press(/^(Save|Salvar)/))],
 ])("%s", (name, path, options) => photograph(site, name, { user, path, ...options }));
 
 test("exports", async () => {

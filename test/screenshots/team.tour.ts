@@ -3,12 +3,12 @@ import { updateCompany } from "@shelftrail/domain/api/company";
 import { deactivateUser } from "@shelftrail/domain/api/membership";
 import { afterAll, test } from "vitest";
 import { startSite } from "../support/browser";
-import { photograph } from "../support/photograph";
+import { phoneOn } from "../support/changes";
+import { inTurn, photograph, press } from "../support/photograph";
 import { choosePhoto } from "../support/portraits";
+import { escape, fromMenu } from "../support/steps";
 
-const site = await startSite({
-  chromiumArgs: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"],
-});
+const site = await startSite();
 afterAll(site.stop);
 const { server } = site;
 const agency = await server.agency({ name: "Vitrine Trade Marketing" });
@@ -40,39 +40,48 @@ await admin.call(revokeBadge, { params: bruno.badge });
 await admin.call(deactivateUser, { params: davi });
 await admin.call(updateCompany, { body: { holidays: ["2026-04-03", "2026-04-21", "2026-05-01"] } });
 
-const full = { states: ["full"] };
-const press =
-  (...names) =>
-  async (page) => {
-    for (const name of names) await page.getByRole("button", { name }).click();
-  };
+const [visit] = (await agency.route(camila, { stores: 2 })).visits;
+const phone = phoneOn(server.clock);
+await phone.send(camila, phone.checkIn(visit), phone.checkOut(visit));
 
-const scrollTo = (text) => async (page) => {
-  await page.getByText(text).evaluate((element) => {
-    addEventListener("resize", () => setTimeout(() => element.scrollIntoView(), 300));
-  });
-};
+const shown = (act, ...then) => ({ act, then, states: ["full"] });
+const deactivate = /^(Deactivate|Desativar)$/;
+const remove = /^(Delete|Excluir)$/;
+
+/** Deactivation cannot be repeated, so each language gets a promoter of its own. */
+async function openLeaver(page, language) {
+  const leaver = await promoter(language === "en" ? "Otávio Brandão" : "Sílvia Matos");
+  await agency.route(leaver, { stores: 3 });
+  await page.goto(site.urlOf(`team/${leaver.id}`));
+}
 
 test.each([
   ["team", { path: "team", emptyUser: newcomer }],
-  ["invite", { path: "team/invite", act: press(/Send|Enviar/), ...full }],
+  ["invite", { path: "team/invite", ...shown(press(/Send|Enviar/)) }],
   ["member", { path: `team/${ana.id}` }],
-  ["member-for-supervisor", { path: `team/${camila.id}`, user: supervisor, ...full }],
-  ["member-invited", { path: `team/${invited.id}`, ...full }],
-  ["member-inactive", { path: `team/${davi.id}`, ...full }],
-  ["deactivate", { path: `team/${ana.id}`, act: press(/Deactivate|Desativar/), ...full }],
+  ["member-for-supervisor", { path: `team/${camila.id}`, user: supervisor, ...shown() }],
+  ["member-invited", { path: `team/${invited.id}`, ...shown() }],
+  ["member-inactive", { path: `team/${davi.id}`, ...shown() }],
   [
-    "successor",
-    { path: `team/${camila.id}`, act: press(/Deactivate|Desativar/, /^(Who|Quem) /), ...full },
+    "member-questions",
+    {
+      path: `team/${camila.id}`,
+      ...shown(
+        press(/^Revo/),
+        inTurn(escape, press(/^(Issue|Emitir)/)),
+        inTurn(escape, fromMenu(remove)),
+        press(remove),
+      ),
+    },
+  ],
+  [
+    "deactivate",
+    shown(
+      inTurn(openLeaver, fromMenu(deactivate)),
+      press(/^(Who|Quem) /),
+      inTurn(escape, press(deactivate)),
+    ),
   ],
   ["company", { path: "company" }],
-  ["company-speeds", { path: "company", act: scrollTo(/^(Motorcycle|Moto)$/), ...full }],
-  ["badge", { path: "badge", user: camila, emptyUser: bruno }],
-  ["badge-expiring", { path: "badge", user: ana, ...full }],
-  ["badge-enlarged", { path: "badge", user: camila, act: press(/QR code/), ...full }],
-  ["check", { path: "badge-check", ...full }],
-  ["check-scan", { path: "badge-check", act: press(/QR code/), ...full }],
-  ["check-valid", { path: `badge-check?id=${ana.badge.id}` }],
-  ["check-revoked", { path: `badge-check?id=${davi.badge.id}`, user: newcomer, ...full }],
-  ["check-unknown", { path: "badge-check?id=AAAAAAAA", ...full }],
+  ["company-holiday", { path: "company", ...shown(press(/^(Add a holiday|Adicionar feriado)/)) }],
 ])("%s", (name, screen) => photograph(site, name, { user: admin, ...screen }));
