@@ -44,7 +44,7 @@ export default {
   },
   detail: {
     open: "Open document",
-    deleteTitle: "Delete {{title}}?",
+    deleteTitle: "Delete this document?",
     deleteMessage: "It leaves the promoters' phones, and the record of who read it is lost.",
     deleted: "Document deleted",
     readers: "Who has read it",

@@ -46,7 +46,7 @@ export default {
   },
   detail: {
     open: "Abrir documento",
-    deleteTitle: "Excluir {{title}}?",
+    deleteTitle: "Excluir este documento?",
     deleteMessage: "Ele sai dos celulares dos promotores, e o registro de quem leu é perdido.",
     deleted: "Documento excluído",
     readers: "Quem leu",

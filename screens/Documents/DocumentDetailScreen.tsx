@@ -39,10 +39,9 @@ export default function DocumentDetailScreen({
   }
 
   const askToDelete = async () => {
-    const title = t("detail.deleteTitle", { title: document.title });
     if (
       await confirm({
-        title,
+        title: t("detail.deleteTitle"),
         message: t("detail.deleteMessage"),
         confirmLabel: t("common:delete"),
         danger: true,

@@ -23,7 +23,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
 
   if (showingProblems) {
     return (
-      <Dialog large title={t("result.problems")} onClose={() => setShowingProblems(false)}>
+      <Dialog tall title={t("result.problems")} onClose={() => setShowingProblems(false)}>
         <DataList
           items={problems}
           keyOf={({ row }) => String(row)}

@@ -36,7 +36,7 @@ export default function ExportDialog({ filter, onPick, onClose }: Props) {
     filter.chain,
     useStore(filter.storeId).data?.name,
     useMember(filter.promoterId).data?.name,
-    filter.status && t(`count.${filter.status}`),
+    filter.status && t(`common:visitStatus.${filter.status}`),
   ].filter(Boolean);
 
   return (

@@ -36,7 +36,7 @@ export default function PhotoGalleryScreen({
 
   const viewed = ({ url, storeName, storeAddress, visitId, ...photo }: VisitPhoto) => ({
     url,
-    caption: [storeName, storeAddress].filter(Boolean).join(" · "),
+    caption: `${storeName}\n${storeAddress}`.trim(),
     detail: [photo.brand, photo.label, format.dateTime(photo.takenAt), photo.promoterName]
       .filter(Boolean)
       .join(" · "),

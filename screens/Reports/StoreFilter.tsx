@@ -5,6 +5,25 @@ import { Dialog, ListRow, PagedList, PickerField, SearchBox } from "../../compon
 import { usePagedQuery, useTexts } from "../../hooks";
 import { useStore } from "../../hooks/useStores";
 
+function StoreDialog({ onPick, onClose }: { onPick(storeId: string): void; onClose(): void }) {
+  const t = useTexts("reports");
+  const [q, setQ] = useState("");
+  const query = usePagedQuery(listStores, { query: { q: q || undefined } });
+  return (
+    <Dialog tall title={t("filter.store")} onClose={onClose}>
+      <SearchBox autoFocus label={t("common:search")} value={q} onChange={setQ} />
+      <PagedList
+        query={query}
+        keyOf={({ id }) => id}
+        filtered
+        renderCard={({ id, name, address }) => (
+          <ListRow title={name} detail={address} onPress={() => onPick(id)} />
+        )}
+      />
+    </Dialog>
+  );
+}
+
 interface Props {
   value: string | undefined;
   onChange(storeId: string | undefined): void;
@@ -14,9 +33,7 @@ interface Props {
 export default function StoreFilter({ value, onChange, style }: Props) {
   const t = useTexts("reports");
   const [open, setOpen] = useState(false);
-  const [q, setQ] = useState("");
   const chosen = useStore(value);
-  const query = usePagedQuery(listStores, { query: { q: q || undefined } }, { enabled: open });
 
   function pick(storeId: string) {
     setOpen(false);
@@ -33,22 +50,7 @@ export default function StoreFilter({ value, onChange, style }: Props) {
       onClear={() => onChange(undefined)}
       style={style}
     >
-      <Dialog tall visible={open} title={t("filter.store")} onClose={() => setOpen(false)}>
-        <SearchBox autoFocus label={t("common:search")} value={q} onChange={setQ} />
-        <PagedList
-          query={query}
-          keyOf={({ id }) => id}
-          filtered
-          renderCard={({ id, name, address }) => (
-            <ListRow
-              icon="storefront-outline"
-              title={name}
-              detail={address}
-              onPress={() => pick(id)}
-            />
-          )}
-        />
-      </Dialog>
+      {open && <StoreDialog onPick={pick} onClose={() => setOpen(false)} />}
     </PickerField>
   );
 }

@@ -72,7 +72,7 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
     >
       {store?.active === false && (
         <Note
-          tone="neutral"
+          icon="archive-outline"
           message={t("editor.inactive")}
           action={{
             label: t("editor.reactivate"),

@@ -92,7 +92,7 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
       />
     )
   ) : (
-    <Note tone="neutral" message={t("inactiveShown")} action={switchStatus} />
+    <Note icon="archive-outline" message={t("inactiveShown")} action={switchStatus} />
   );
 
   return (

@@ -20,7 +20,7 @@ function Person({ member, detail }: { member: Member; detail: string }) {
     <Row gap={12}>
       <Avatar name={member.name} url={member.photoUrl} />
       <Column fill gap={0}>
-        <AppText variant={inTable ? "small" : "title"} bold numberOfLines={2}>
+        <AppText variant={inTable ? "small" : "title"} bold numberOfLines={3}>
           {member.name}
         </AppText>
         <AppText variant="small" muted numberOfLines={1}>

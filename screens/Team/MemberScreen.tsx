@@ -38,14 +38,7 @@ function MemberPage({ member }: { member: Member }) {
   const inactive = member.status === "inactive";
   const worksRoutes = member.role === "promoter" && !inactive;
   const editsDetails = isAdmin && !inactive;
-  const visits = member.role === "promoter" && member.status !== "pending" && (
-    <RecentVisits promoterId={member.id} />
-  );
-  const details = editsDetails && (
-    <Card title={t("member.details")}>
-      <IdentityFields control={form.control} member={member} onSubmit={form.submit} />
-    </Card>
-  );
+  const hasVisits = member.role === "promoter" && member.status !== "pending";
   const close = () => setAsking(undefined);
 
   function leave() {
@@ -98,13 +91,17 @@ function MemberPage({ member }: { member: Member }) {
         first={
           <>
             <MemberOverview member={member} isAdmin={isAdmin} />
-            {worksRoutes && details}
+            {hasVisits && <RecentVisits promoterId={member.id} />}
           </>
         }
         second={
           <>
-            {worksRoutes ? <WorkCard control={form.control} /> : details}
-            {visits}
+            {worksRoutes && <WorkCard control={form.control} />}
+            {editsDetails && (
+              <Card title={t("member.details")}>
+                <IdentityFields control={form.control} member={member} onSubmit={form.submit} />
+              </Card>
+            )}
           </>
         }
       />

@@ -35,14 +35,12 @@ function HomeField({ control }: { control: MemberControl }) {
   return (
     <Column gap={spacing.xs}>
       <PlacePicker label={t("work.home")} value={home} onChange={move} />
-      <Row>
-        <AppText variant="caption" muted style={sharedStyles.fill}>
-          {t("work.homeHint")}
-        </AppText>
-        {home && (
-          <Button variant="text" compact label={t("work.clearHome")} onPress={() => move(null)} />
-        )}
-      </Row>
+      <AppText variant="caption" muted>
+        {t("work.homeHint")}
+      </AppText>
+      {home && (
+        <Button variant="text" compact label={t("work.clearHome")} onPress={() => move(null)} />
+      )}
     </Column>
   );
 }
