@@ -6,12 +6,9 @@ import type { ScreenProps } from "../../types/navigation";
 import { ReadShare, Terms } from "./DocumentFacts";
 import DocumentSummary from "./DocumentSummary";
 
-/** Each document comes with all of its reads. */
-const PAGE_SIZE = 15;
-
 export default function DocumentsScreen({ navigation }: ScreenProps<"DocumentsScreen">) {
   const t = useTexts("documents");
-  const query = usePagedQuery(listDocuments, { query: { limit: PAGE_SIZE } });
+  const query = usePagedQuery(listDocuments, { query: { withReads: false } });
   const open = ({ id }: CompanyDocument) =>
     navigation.navigate("DocumentDetailScreen", { documentId: id });
   const upload: Action = {
