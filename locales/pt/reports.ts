@@ -150,7 +150,7 @@ export default {
     stop: "Parada {{number}}",
     cancelled: "Esta parada foi retirada do roteiro.",
     mapLabel: "Mapa da loja e do check-in",
-    answered: "{{count}} de {{total}} respondidas",
+    answered: "Respostas: {{count}} de {{total}}",
     notAnswered: "Sem resposta",
     noTasks: "Esta parada não tem tarefas.",
     photosReceived_one: "{{received}} de {{count}} foto recebida",

@@ -51,7 +51,7 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
               <AppText variant="caption" bold numberOfLines={1}>
                 {photo.storeName}
               </AppText>
-              <AppText variant="caption" muted numberOfLines={1}>
+              <AppText variant="caption" muted numberOfLines={2}>
                 {photo.storeAddress}
               </AppText>
               <AppText variant="caption" numberOfLines={1}>

@@ -14,7 +14,7 @@ export default function TwoLines({ first, second, bold }: Props) {
         {first}
       </AppText>
       {second ? (
-        <AppText variant="caption" muted numberOfLines={1}>
+        <AppText variant="caption" muted numberOfLines={2}>
           {second}
         </AppText>
       ) : null}
