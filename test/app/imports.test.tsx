@@ -78,7 +78,7 @@ test("a refused file says why, and unknown columns can be chosen", async () => {
   expect(screen.getByText("Which column holds what?")).toBeTruthy();
 });
 
-test("a long import is followed to its end after a reload", async () => {
+test("a long import is followed to its end, after a reload and through an outage", async () => {
   const running = { ...REPORT, id: IMPORT_ID, status: "running", progress: 0.4 };
   const { server } = await renderApp({
     role: "supervisor",
@@ -86,6 +86,8 @@ test("a long import is followed to its end after a reload", async () => {
     answers: [[getImport, running]],
   });
   await screen.findByText("40%");
+  server.answer(getImport, () => Promise.reject(new Error("Connection lost")));
+  await screen.findByText(/Your sheet has arrived/);
   server.answer(getImport, { ...REPORT, id: IMPORT_ID });
   await press("See the rows left out");
   expect(screen.getByText("Row 3")).toBeTruthy();

@@ -2,7 +2,7 @@ import { getStore, listStores } from "@shelftrail/domain/api/stores";
 import { metresBetween } from "@shelftrail/domain/rules/geo";
 import { afterAll, afterEach, beforeAll, test } from "vitest";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
-import { expect, startSite } from "../support/browser";
+import { expect, PHONE, startSite } from "../support/browser";
 
 let site;
 beforeAll(async () => {
@@ -41,6 +41,14 @@ test("Acceptance check 2: Address search places the store", async () => {
     { name: "Empório Trianon", pinConfirmed: true },
     { address: "Rua das Flores 12, Campinas", pinConfirmed: false },
   ]);
+});
+
+test("on a phone the address moves up, so that its suggestions clear the keyboard", async () => {
+  const { admin } = await site.server.agency();
+  const page = await site.open({ user: admin, path: "stores/edit", viewport: PHONE });
+  const address = page.getByLabel("Address");
+  await address.click();
+  await expect.poll(async () => (await address.boundingBox()).y).toBeLessThan(PHONE.height / 3);
 });
 
 test("the keyboard keeps its place, and a linked import goes back to its own list", async () => {
