@@ -11,6 +11,7 @@ import IconButton from "../basics/IconButton";
 import Note from "../feedback/Note";
 import ScrollArea from "../frame/ScrollArea";
 import { Column, Row } from "../layout/Flow";
+import { OutsideList } from "./listScope";
 import Overlay from "./Overlay";
 
 export interface DialogProps extends PropsWithChildren {
@@ -52,7 +53,7 @@ export default function Dialog({
 
   const second = secondAction ?? (action && { label: t("cancel"), onPress: onClose });
   const scrolls = bodyHeight - roomHeight > 1;
-  const buttonStyle = !wide && styles.shared;
+  const buttonStyle = wide ? styles.deskButton : styles.shared;
   const body = (
     <>
       {message ? <AppText>{message}</AppText> : null}
@@ -60,7 +61,7 @@ export default function Dialog({
     </>
   );
 
-  return (
+  const dialog = (
     <Overlay
       label={title}
       onClose={onClose}
@@ -109,6 +110,7 @@ export default function Dialog({
       </KeyboardAvoidingView>
     </Overlay>
   );
+  return tall ? <OutsideList>{dialog}</OutsideList> : dialog;
 }
 
 const styles = StyleSheet.create({
@@ -141,5 +143,6 @@ const styles = StyleSheet.create({
   foot: { paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
   ruled: { borderColor: colors.faintLine, borderTopWidth: 1, paddingTop: spacing.md },
   buttons: { flexWrap: "wrap-reverse", justifyContent: "flex-end" },
+  deskButton: { minWidth: 100 },
   shared: { flexGrow: 1 },
 });
