@@ -8,7 +8,7 @@ import { useAppSelector, useIdentity, useServices, useSession } from "../hooks";
 import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
 import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
-import { linkingFor, pathOfState, stateOf } from "./links";
+import { keepTrail, linkingFor, pathOfState, stateOf } from "./links";
 import MoreScreen from "./MoreScreen";
 import { navigationRef, redirectToSection } from "./navigationRef";
 import { companionsFor, screenNamed, screensFor, type Viewer } from "./registry";
@@ -69,6 +69,7 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
       ref={navigationRef}
       theme={navigationTheme}
       onReady={() => setReady(true)}
+      onStateChange={keepTrail}
       onUnhandledAction={redirectToSection}
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),

@@ -6,6 +6,7 @@ import type { StackParams } from "../types/navigation";
 import { actionFor, type Place } from "./navigationRef";
 import { ADDRESSES, mayOpen, parentOf, screenNamed, type Viewer } from "./registry";
 import { homeOf, isKeptSection } from "./sections";
+import { trail } from "./trail";
 
 const PATHS = { screens: Object.fromEntries(ADDRESSES.map(({ name, path }) => [name, path])) };
 const BASE = new RegExp(`^${WEB_BASE_PATH}(?=[/?]|$)`);
@@ -38,23 +39,36 @@ export function placeOf(path: string, viewer: Viewer): Place {
   return placeOf(String(next), viewer);
 }
 
+const routeTo = (place: Place) =>
+  isKeptSection(place.name) ? { name: "Sections", state: { routes: [place] } } : place;
+
+export const keepTrail = (state: InitialState | undefined) =>
+  trail.write(state?.routes.map((route) => pathOfState({ routes: [route] })) ?? []);
+
+/** The state that a reload interrupted at this path, so that Back still leads where it did. */
+function resumedAt(path: string, viewer: Viewer) {
+  const places = trail.read().map((each) => placeOf(each, viewer));
+  const last = places.at(-1);
+  const fits = viewer && last && pathOfPlace(last) === pathOfPlace(placeOf(path, viewer));
+  return fits ? { routes: places.map(routeTo) } : undefined;
+}
+
 /** The navigation state that shows a path, with somewhere for Back to lead. */
 export function stateOf(path: string, viewer: Viewer) {
   const place = placeOf(path, viewer);
   const home = homeOf(viewer);
   if (!viewer) return { routes: place.name === home ? [place] : [{ name: home }, place] };
 
-  const sections = (shown: Place) => ({ name: "Sections", state: { routes: [shown] } });
-  if (isKeptSection(place.name)) return { routes: [sections(place)] };
+  if (isKeptSection(place.name)) return { routes: [routeTo(place)] };
   const parent = screenNamed(parentOf(place));
   const beneath =
     parent && isKeptSection(parent.name) && mayOpen(viewer, parent.access) ? parent.name : home;
-  return { routes: [sections({ name: beneath }), place] };
+  return { routes: [routeTo({ name: beneath }), place] };
 }
 
 export const linkingFor = (viewer: Viewer): LinkingOptions<StackParams> => ({
   prefixes: [APP_SCHEME],
-  getStateFromPath: (path) => stateOf(path, viewer),
+  getStateFromPath: (path) => resumedAt(path, viewer) ?? stateOf(path, viewer),
   // A link that arrives while the app runs adds to what is open, and resets nothing.
   getActionFromState: (state) => {
     const place = findFocusedRoute(state);

@@ -114,6 +114,26 @@ test("the keyboard goes on from the heading when a dialog's opener is gone", asy
   await expect(desk.getByRole("heading", { level: 1 })).toBeFocused();
 });
 
+test("after a reload, the top bar's Back still leads to where a visit was opened", async () => {
+  const { phone } = await openDay({ steps: EVERY_STEP_TYPE.slice(2) });
+  await button(phone, "Check in").click();
+  await button(phone, "Check out").click();
+  await phone.getByRole("tab", { name: "My visits" }).click();
+  await button(phone, /^Mercado Sol/).click();
+  await expect(phone).toHaveURL(/\/visit\//);
+  await phone.reload();
+  await button(phone, "Back").click();
+  await expect(phone.getByRole("heading", { level: 1 })).toHaveText("My visits");
+});
+
+test("Today returns to the next stop when one from further down has ended", async () => {
+  const { phone } = await openDay({ steps: EVERY_STEP_TYPE.slice(2) });
+  await button(phone, /Pending Padaria Lua/).click();
+  await button(phone, "Check in").click();
+  await button(phone, "Check out").click();
+  await expect(text(phone, "1 of 2 finished")).toBeInViewport();
+});
+
 test("Acceptance check 7: Offline work syncs once without duplicates", async () => {
   const day = await openDay();
   const { phone } = day;
