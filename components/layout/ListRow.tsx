@@ -11,7 +11,7 @@ import { Column } from "./Flow";
 
 interface Props extends PropsWithChildren {
   title: string;
-  /** One line that tells rows of the same title apart, such as a store's address. */
+  /** What tells rows of the same title apart, such as a store's address. */
   subtitle?: string | null;
   detail?: string | null;
   icon?: IconName;
@@ -39,7 +39,7 @@ export default function ListRow({
       <Column fill gap={0}>
         <AppText tone={danger ? "error" : undefined}>{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" muted numberOfLines={1}>
+          <AppText variant="caption" muted numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -66,6 +66,7 @@ export default {
     title: "Change password",
     message: "Your other devices will be signed out.",
     current: "Current password",
+    currentMissing: "Enter your current password.",
     currentHint: "Forgot it? Sign in with an e-mailed link, then come back here.",
     next: "New password",
     done: "Password changed",

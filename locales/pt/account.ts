@@ -68,6 +68,7 @@ export default {
     title: "Alterar senha",
     message: "A sessão será encerrada nos seus outros aparelhos.",
     current: "Senha atual",
+    currentMissing: "Digite sua senha atual.",
     currentHint: "Esqueceu? Entre com um link por e-mail e volte aqui.",
     next: "Nova senha",
     done: "Senha alterada",

@@ -10,7 +10,11 @@ export default function ChangePasswordScreen({ navigation }: ScreenProps<"Change
     success: t("changePassword.done"),
     onSuccess: () => navigation.goBack(),
   });
-  const form = useApiForm(changePassword.body, {
+  const schema = changePassword.body.refine((typed) => !needsCurrent || typed.currentPassword, {
+    path: ["currentPassword"],
+    error: t("changePassword.currentMissing"),
+  });
+  const form = useApiForm(schema, {
     defaultValues: { currentPassword: undefined, password: "" },
     onSubmit: (body) => change.mutateAsync({ body }),
   });

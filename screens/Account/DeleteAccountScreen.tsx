@@ -1,6 +1,13 @@
 import { eraseAccount } from "@shelftrail/domain/api/profile";
 import { Card, ListGroup, ListRow, Note, PasswordField, Screen, toast } from "../../components";
-import { useApiForm, useConfirm, useServices, useSession, useTexts } from "../../hooks";
+import {
+  useApiForm,
+  useApiMutation,
+  useConfirm,
+  useServices,
+  useSession,
+  useTexts,
+} from "../../hooks";
 import { useOutboxStatus } from "../../hooks/useOutboxStatus";
 import type { ScreenProps } from "../../types/navigation";
 
@@ -8,8 +15,9 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteA
   const t = useTexts("account");
   const confirm = useConfirm();
   const { user, company } = useSession();
-  const { api, session } = useServices();
+  const { session } = useServices();
   const { waiting } = useOutboxStatus();
+  const erase = useApiMutation(eraseAccount, { invalidates: [] });
 
   const form = useApiForm(eraseAccount.body, {
     defaultValues: { password: "" },
@@ -22,7 +30,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteA
         danger: true,
       };
       if (!(await confirm(question))) return;
-      await api.call(eraseAccount, { body });
+      await erase.mutateAsync({ body });
       await session.signOut();
       toast.success(t("erase.done"));
     },
@@ -38,7 +46,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteA
         label: t("erase.title"),
         danger: true,
         disabled: waiting > 0,
-        busy: form.saving,
+        busy: erase.isPending,
         onPress: form.submit,
       }}
     >

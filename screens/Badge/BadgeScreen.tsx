@@ -38,7 +38,7 @@ export default function BadgeScreen() {
   useFullBrightness();
 
   return (
-    <Screen title={t("sections.badge")} onRefresh={query.refetch}>
+    <Screen narrow title={t("sections.badge")} onRefresh={query.refetch}>
       <Column style={styles.column}>
         {badge ? (
           <>

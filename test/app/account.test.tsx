@@ -3,11 +3,12 @@ import * as accounts from "@shelftrail/domain/api/accounts";
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { accountInactive, noSession } from "@shelftrail/domain/api/problems";
 import { changePassword, getProfile, updateProfile } from "@shelftrail/domain/api/profile";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createPushService } from "../../services/pushService";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
+import { fire, press, see, type } from "./support/user";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
@@ -31,15 +32,9 @@ const SESSION = {
   company: COMPANY,
 };
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const refusing = (problem) => () => Promise.reject(problem);
-async function press(name, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
 async function enterPin(pin) {
-  for (const digit of pin) await act(async () => void fireEvent.press(screen.getByText(digit)));
+  for (const digit of pin) await fire(screen.getByText(digit), "press");
 }
 function restart({ storage, secrets }, options = {}) {
   screen.unmount();
@@ -122,8 +117,10 @@ test("Profile changes the password, the photo and the language", async () => {
       ],
     ],
   });
-  await type("Current password", "the old one");
   await type("New password", "the new one");
+  await press("Save");
+  await see("Enter your current password.");
+  await type("Current password", "the old one");
   await press("Save");
   await press("Add a photo");
   await press("Camera");

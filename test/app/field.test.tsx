@@ -1,11 +1,12 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { getToday } from "@shelftrail/domain/api/today";
 import { addDays, DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { startStandIn } from "../standIn";
 import { fakeDevice } from "./support/fakeDevice";
 import { renderApp } from "./support/renderApp";
+import { fire, type } from "./support/user";
 
 const STEPS = [
   { label: "Shelf is tidy", type: "checkbox", required: true },
@@ -42,12 +43,11 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 const open = (path = "") => renderApp({ session: server.sessionOf(user), device, path });
+/** Waits until the control is enabled, which "Check out" is not at first. */
 const press = async (name, role = "button") => {
   const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
-  await act(async () => void fireEvent.press(control));
+  await fire(control, "press");
 };
-const type = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const expectHeld = (facts) =>
   waitFor(() => expect(server.rows.visits.need(visits[0].id)).toMatchObject(facts));
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
-import { Button, IconButton, Logo, ScrollArea } from "../../../components";
+import { Button, Logo, ScrollArea } from "../../../components";
 import { APP_NAME } from "../../../constants/env";
 import { sharedStyles } from "../../../constants/styles";
 import { colors, spacing } from "../../../constants/theme";
@@ -38,14 +38,7 @@ function Unlock() {
         prompt={t("lock.enter")}
         onEnter={checkPin}
         extraKey={
-          offered && (
-            <IconButton
-              icon="fingerprint"
-              tone="info"
-              label={t("lock.biometrics")}
-              onPress={scan}
-            />
-          )
+          offered ? { icon: "fingerprint", label: t("lock.biometrics"), onPress: scan } : undefined
         }
       />
       <Button variant="text" label={t("lock.forgot")} onPress={signOut} />

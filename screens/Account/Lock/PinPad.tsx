@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -6,20 +6,35 @@ import Animated, {
   withSequence,
   withTiming,
 } from "react-native-reanimated";
-import { AppText, Column, errorMessage, IconButton, Row, Touchable } from "../../../components";
+import { AppText, Column, errorMessage, Icon, Row, Touchable } from "../../../components";
 import { sharedStyles } from "../../../constants/styles";
 import { colors, radii, spacing, tones } from "../../../constants/theme";
 import { useTexts } from "../../../hooks";
 import { PIN_LENGTH } from "../../../services/lockService";
+import type { IconName } from "../../../types/ui";
 
 const KEY = 70;
+
+interface SideKeyProps {
+  icon: IconName;
+  label: string;
+  onPress(): unknown;
+}
+
+function SideKey({ icon, ...control }: SideKeyProps) {
+  return (
+    <Touchable {...control} style={[sharedStyles.centred, styles.key]}>
+      <Icon name={icon} size={32} color={colors.heading} />
+    </Touchable>
+  );
+}
 
 interface Props {
   prompt: string;
   /** Takes a whole PIN, and gives what is wrong with it, if anything. */
   onEnter(pin: string): Promise<string | undefined>;
   /** Left of the zero. */
-  extraKey?: ReactNode;
+  extraKey?: SideKeyProps;
 }
 
 export default function PinPad({ prompt, onEnter, extraKey }: Props) {
@@ -60,6 +75,7 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
       </AppText>
       <Animated.View
         accessible
+        role="img"
         aria-label={t("lock.typed", { count: digits.length })}
         style={[styles.dots, shaken]}
       >
@@ -72,15 +88,13 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
       </AppText>
       <Row wrap gap={spacing.md} style={styles.keys}>
         {[..."123456789"].map(digitKey)}
-        <View style={[sharedStyles.centred, styles.key]}>{extraKey}</View>
+        {extraKey ? <SideKey {...extraKey} /> : <View style={styles.key} />}
         {digitKey("0")}
-        <View style={[sharedStyles.centred, styles.key]}>
-          <IconButton
-            icon="backspace-outline"
-            label={t("lock.erase")}
-            onPress={() => setDigits(digits.slice(0, -1))}
-          />
-        </View>
+        <SideKey
+          icon="backspace-outline"
+          label={t("lock.erase")}
+          onPress={() => setDigits(digits.slice(0, -1))}
+        />
       </Row>
     </Column>
   );
