@@ -172,6 +172,7 @@ const proposalRequest = z.object({
     z.object({
       id,
       name: z.string(),
+      supervisorId: id.nullable(),
       homeLat: z.number().nullable(),
       homeLon: z.number().nullable(),
     }),

@@ -45,7 +45,7 @@ export default {
     noneHint: "Choose stores from the list or on the map.",
     full: "A route holds {{most}} stops at most.",
     estimates: "Times and distances are estimates",
-    waits: "Waits {{wait}}, opens at {{time}}",
+    waits: "Waits {{wait}} until {{time}}",
     pastShift: "Past the shift",
     up: "Move up",
     down: "Move down",

@@ -13,10 +13,10 @@ export default {
   totals: {
     routes: "Routes",
     drafts: "Drafts to publish",
-    overloaded: "Overloaded days",
+    overloaded: "Days with overtime",
     unvisited: "Stores with no visit",
   },
-  trouble: { uncovered: "No cover", overloaded: "Overloaded", closed: "Store closed" },
+  trouble: { uncovered: "No cover", overloaded: "Overtime", closed: "Store closed" },
   unvisited: {
     title: "Stores that nobody visits",
     plan: "Open the team planner",

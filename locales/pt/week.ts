@@ -15,10 +15,10 @@ export default {
   totals: {
     routes: "Roteiros",
     drafts: "Rascunhos a publicar",
-    overloaded: "Dias com sobrecarga",
+    overloaded: "Dias com hora extra",
     unvisited: "Lojas sem visita",
   },
-  trouble: { uncovered: "Sem cobertura", overloaded: "Sobrecarga", closed: "Loja fechada" },
+  trouble: { uncovered: "Sem cobertura", overloaded: "Hora extra", closed: "Loja fechada" },
   unvisited: {
     title: "Lojas que ninguém visita",
     plan: "Planejar a equipe",

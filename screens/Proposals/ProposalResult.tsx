@@ -1,5 +1,5 @@
 import type { Proposal, ProposalRequest } from "@shelftrail/domain/api/proposals";
-import { useMemo, useRef } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { EmptyState, Row, Screen, SelectField, SplitView, StatTile } from "../../components";
 import { routeColor } from "../../components/map";
@@ -27,7 +27,12 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
   const format = useFormat();
   const wide = useIsWide();
   const scrollRef = useRef<ScrollView>(null);
-  const { mainAction, actions } = useResultActions(proposal, exits);
+  const { mainAction, actions } = useResultActions(proposal, request, exits);
+  const [wasAccepted] = useState(proposal.acceptance !== null);
+  const justAccepted = !wasAccepted && proposal.acceptance !== null;
+  useEffect(() => {
+    if (justAccepted) scrollRef.current?.scrollTo({ y: 0 });
+  }, [justAccepted]);
   const frame = {
     ...useHeading(proposal),
     mainAction,

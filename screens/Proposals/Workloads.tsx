@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { AppText, Button, Card, Icon, Meter, Pill, Row, SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
-import { sizes, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { LONG_WAIT_MIN } from "../Routes/FitNote";
 import ScrolledTo, { type ScrollRef } from "../Routes/ScrolledTo";
@@ -35,7 +35,7 @@ export default function Workloads({ workloads, chosen, stores, onChoose, scrollR
       format.km(km),
     ];
     return (
-      <ScrolledTo key={id} scrollRef={scrollRef} above={sizes.control} when={open}>
+      <ScrolledTo key={id} scrollRef={scrollRef} above={spacing.sm} when={open}>
         <Card
           gap={spacing.xs}
           tone={open ? "info" : undefined}

@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { acceptProposal, type Proposal } from "@shelftrail/domain/api/proposals";
+import {
+  acceptProposal,
+  type Proposal,
+  type ProposalRequest,
+} from "@shelftrail/domain/api/proposals";
 import { REPEAT_WEEKS, repeatRoutes } from "@shelftrail/domain/api/schedules";
 import { daysBetween, mondayOf } from "@shelftrail/domain/rules/dates";
 import { toast, type Action } from "../../components";
-import { useApiMutation, useConfirm, useTexts } from "../../hooks";
+import { useApiMutation, useConfirm, useSession, useTexts } from "../../hooks";
 
 export interface Exits {
   onPlanAgain(): void;
@@ -13,12 +17,14 @@ export interface Exits {
 /** What can be done with a finished proposal, before and after it is accepted. */
 export function useResultActions(
   { id, from, to, routes, acceptance }: Proposal,
+  { promoters }: ProposalRequest,
   { onPlanAgain, discard }: Exits,
 ): { mainAction: Action; actions: Action[] } {
   const t = useTexts("proposals");
   const words = useTexts("routes");
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { user } = useSession();
   const params = { id };
   const accept = useApiMutation(acceptProposal);
   const repeat = useApiMutation(repeatRoutes, {
@@ -43,11 +49,13 @@ export function useResultActions(
   if (routes.length === 0 || acceptance?.created === 0) return { mainAction: again, actions: [] };
   if (acceptance) {
     const firstDay = routes.map(({ date }) => date).sort()[0];
+    // "My team" would hide the drafts of everyone else.
+    const team = promoters.every(({ supervisorId }) => supervisorId === user.id) ? "mine" : "all";
     return {
       mainAction: {
         label: t("accepted.openBoard"),
         icon: "calendar-week",
-        onPress: () => navigation.navigate("WeekBoardScreen", { from: mondayOf(firstDay) }),
+        onPress: () => navigation.navigate("WeekBoardScreen", { from: mondayOf(firstDay), team }),
       },
       actions: [
         {

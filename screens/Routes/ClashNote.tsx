@@ -1,4 +1,6 @@
-import { Note } from "../../components";
+import { StyleSheet } from "react-native";
+import { Button, Note } from "../../components";
+import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import { stopsNotIn, type PlanForm } from "./planForm";
 import { storesInWords } from "./storeNames";
@@ -24,8 +26,21 @@ export default function ClashNote({ editor: { clash, edited, discard } }: { edit
     <Note
       tone="error"
       title={t(`clash.${clash.kind}`)}
-      message={sentences.filter(Boolean).join(" ")}
-      action={edited && { label: t("clash.discard"), onPress: discard }}
-    />
+      message={sentences.filter(Boolean).join("\n")}
+    >
+      {edited && (
+        <Button
+          compact
+          danger
+          variant="text"
+          label={t("clash.discard")}
+          onPress={discard}
+          style={styles.below}
+        />
+      )}
+    </Note>
   );
 }
+
+// Beside so many words, the button would squeeze them.
+const styles = StyleSheet.create({ below: { alignSelf: "flex-end", margin: -spacing.xs } });

@@ -16,7 +16,7 @@ import {
 import PlacePicker from "../../components/PlacePicker";
 import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useIsWide, useTexts } from "../../hooks";
 import type { ShownStatus } from "./planForm";
 import type { PlanEditor } from "./usePlanForm";
 
@@ -36,6 +36,7 @@ export default function DayFields({
   const t = useTexts("routes");
   const [choosing, setChoosing] = useState<{ place: (Point & { address?: string }) | null }>();
   const format = useFormat();
+  const wide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
   const [address, setAddress] = useState<string>();
   const origin = form.start ? "chosen" : promoter?.homeLat === null ? "firstStop" : "home";
@@ -55,7 +56,7 @@ export default function DayFields({
     const ended = status === "ended";
     return (
       <ContextCard
-        leading={<Avatar name={promoter.name} size={40} />}
+        leading={wide && <Avatar name={promoter.name} size={40} />}
         title={promoter.name}
         detail={`${format.day(form.date)} · ${t(`start.at.${origin}`, { time: form.startTime })}`}
         trailing={

@@ -74,6 +74,7 @@ export function usePlanForm(
     if (isRefusal(error, notFound)) {
       const stops = form.stops.map((stop) => ({ ...stop, id: undefined }));
       setEditing({ form: { ...form, stops }, clash: { kind: "deleted" } });
+      void queries.invalidate();
       return true;
     }
     const worked = isRefusal(error, stopWorked);

@@ -9,7 +9,7 @@ import { useDayView } from "../Routes/useDayView";
 export default function DayStops({ route }: { route: RouteDetail }) {
   const { stops, schedule } = useDayView(formOf(route), route);
   return (
-    <Column gap={spacing.xs}>
+    <Column gap={spacing.sm}>
       {stops.map((stop, index) => (
         <Row key={stop.key} top>
           <AppText variant="small" bold tone="info">

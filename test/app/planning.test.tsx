@@ -102,7 +102,7 @@ test("a route opens in the planner, which shows what does not fit and publishes 
     [publishRoute, { ...edited, status: "published" }],
   );
   await press("Aurora, Bandeira, Cristal");
-  await screen.findByText("Waits 1 h, opens at 09:00");
+  await screen.findByText("Waits 1 h until 09:00");
   expect(screen.getByText("Stop 2 would be closed.")).toBeTruthy();
 
   fireEvent.press(screen.getByLabelText("More actions: Bandeira"));
@@ -127,7 +127,7 @@ test("a day on the week board is made to repeat", async () => {
     [repeatRoutes, { schedules: 1, created: 1 }],
   );
   fireEvent.press(await screen.findByLabelText(/^Ana Teixeira, Mon.*3 stops.*Store closed/));
-  await see("Closed on this day", "Waits 1 h, opens at 09:00");
+  await see("Closed on this day", "Waits 1 h until 09:00");
   expect(screen.getAllByText("Rua Augusta, 100")).toHaveLength(3);
   await press("Repeat this day");
   await press("Every 2 weeks");

@@ -20,8 +20,8 @@ const request = {
   ...range,
   balance: false,
   promoters: [
-    { id: ana, name: "Ana Souza", homeLat: -23.5, homeLon: -46.6 },
-    { id: bruno, name: "Bruno Lima", homeLat: null, homeLon: null },
+    { id: ana, name: "Ana Souza", supervisorId: null, homeLat: -23.5, homeLon: -46.6 },
+    { id: bruno, name: "Bruno Lima", supervisorId: null, homeLat: null, homeLon: null },
   ],
   needs: [{ ...need, name: "Mercado Sol", address: "Rua Augusta, 900", lat: -23.56, lon: -46.65 }],
 };
@@ -102,13 +102,13 @@ test("a day with a long wait is pointed out, and leads to its stop", async () =>
   await see("1 day has a long wait", "+ 4 h 40 min waiting");
   await press("See which");
   await press(/Mon, Mar 16 · Ana Souza/);
-  await see("1. Mercado Sol", "Waits 4 h 40 min, opens at 13:00");
+  await see("1. Mercado Sol", "Waits 4 h 40 min until 13:00");
 });
 
 test("a short wait shows only at its stop", async () => {
   const waits = [{ storeId, waitMin: 29, startsAt: "09:00" }];
   await openProposal({ ...done, routes: [{ ...done.routes[0], waits }] });
   await press(/Ana Souza/);
-  await see("Waits 29 min, opens at 09:00");
+  await see("Waits 29 min until 09:00");
   expect(screen.queryByText(/long wait/)).toBeNull();
 });

@@ -131,6 +131,7 @@ test("a dragged order survives another supervisor's edit, and even the route's d
   await agency.admin.call(deleteRoute, { params: route });
   await button(page, "Save draft").click();
   await expect(page.getByText("Someone else deleted this route")).toBeVisible();
+  await expect(page.getByText("Ana already has a route on this day.")).toBeHidden();
   await button(page, "Save draft").click();
   await expect(page.getByText("Draft saved")).toBeVisible();
   expect((await routesOf(ana)).map(storesOn)).toEqual([merged]);

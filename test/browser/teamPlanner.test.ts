@@ -34,7 +34,7 @@ test("a supervisor has a week planned for the team, accepts it and repeats it", 
   await expect(page.getByRole("button", { name: /^Ana/ })).toContainText("1. Mercado");
 
   await press("Accept as drafts");
-  await expect(page.getByText(/draft routes were created/)).toBeVisible();
+  await expect(page.getByText(/draft routes were created/)).toBeInViewport();
   const drafts = [...(await routesOf(ana)), ...(await routesOf(bruno))];
   expect(drafts.flatMap(({ visits }) => visits)).toMatchObject(
     Array(12).fill({ templateIds: [template.id] }),
@@ -43,4 +43,8 @@ test("a supervisor has a week planned for the team, accepts it and repeats it", 
   await press("Repeat this");
   await press("Every week");
   await expect(page.getByText(`${drafts.length} days now repeat`)).toBeVisible();
+
+  // Bruno is not on this supervisor's own team.
+  await press("Open the week board");
+  await expect(page.getByRole("button", { name: /^Bruno, .*Draft/ }).first()).toBeVisible();
 });
