@@ -2,7 +2,7 @@ import { listStores } from "@shelftrail/domain/api/stores";
 import { useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Dialog, ListRow, PagedList, PickerField, SearchBox } from "../../components";
-import { usePagedQuery, useTexts } from "../../hooks";
+import { useIsWide, usePagedQuery, useTexts } from "../../hooks";
 import { useStore } from "../../hooks/useStores";
 
 function StoreDialog({ onPick, onClose }: { onPick(storeId: string): void; onClose(): void }) {
@@ -11,7 +11,7 @@ function StoreDialog({ onPick, onClose }: { onPick(storeId: string): void; onClo
   const query = usePagedQuery(listStores, { query: { q: q || undefined } });
   return (
     <Dialog tall title={t("filter.store")} onClose={onClose}>
-      <SearchBox autoFocus label={t("common:search")} value={q} onChange={setQ} />
+      <SearchBox autoFocus={useIsWide()} label={t("common:search")} value={q} onChange={setQ} />
       <PagedList
         query={query}
         keyOf={({ id }) => id}

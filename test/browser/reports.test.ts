@@ -48,6 +48,23 @@ test("a brand's monthly photo book takes at most 6 taps, even on a phone", async
   expect(book.match(/\/Subtype \/Image/g)).toHaveLength(2);
 });
 
+test.each([
+  ["Store", (agency, name) => agency.store({ name })],
+  ["Promoter", (agency, name) => agency.user("promoter", { name })],
+])("the history's filter by %s scrolls on to its next page", async (filter, add) => {
+  const agency = await site.server.agency();
+  for (let n = 10; n < 80; n++) await add(agency, `Aurora ${n}`);
+  const page = await site.open({ user: agency.admin, path: "visits" });
+  await button(page, new RegExp(`^${filter}:`)).click();
+  await button(page, /Aurora 10/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /Aurora 79/)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await button(page, /Aurora 79/).click();
+  await expect(button(page, `${filter}: Aurora 79`)).toBeVisible();
+});
+
 test("the Dashboard shows new exceptions by itself, and they close with a note or by moving the pin", async () => {
   const agency = await site.server.agency();
   const supervisor = await agency.user("supervisor", { name: "Marta Reis" });
