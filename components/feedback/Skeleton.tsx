@@ -33,7 +33,13 @@ export default function Skeleton({ children }: PropsWithChildren) {
 
   useEffect(() => {
     const fadeTo = (toValue: number, duration = 500) =>
-      Animated.timing(opacity, { toValue, duration, useNativeDriver: Platform.OS !== "web" });
+      Animated.timing(opacity, {
+        toValue,
+        duration,
+        useNativeDriver: Platform.OS !== "web",
+        // Lists wait for interactions to end before they draw more rows.
+        isInteraction: false,
+      });
     const pulse = Animated.sequence([
       fadeTo(1, 100),
       Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]), { resetBeforeIteration: false }),
