@@ -1,6 +1,7 @@
 import { use, useEffect, useId, type PropsWithChildren } from "react";
 import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useIsShown } from "../../hooks";
 import { LayersContext } from "./layers";
 
 interface Props extends PropsWithChildren {
@@ -12,16 +13,18 @@ interface Props extends PropsWithChildren {
   ground?: string;
 }
 
-/** A layer above the whole app that holds the keyboard's focus while it is mounted. */
+/** A layer above the whole app that holds the keyboard's focus while its screen shows. */
 export default function Overlay({ label, onClose, firm, ground, children }: Props) {
   const id = useId();
   const { open, topmost, above, hidden } = use(LayersContext) ?? {};
   const covered = topmost === id ? Boolean(above) : topmost !== undefined;
-  useEffect(() => open?.(id), [open, id]);
+  // A browser's Back, or a notice, leaves its screen mounted behind another.
+  const shown = useIsShown();
+  useEffect(() => (shown ? open?.(id) : undefined), [open, id, shown]);
 
   return (
     <Modal
-      visible={!hidden}
+      visible={shown && !hidden}
       aria-hidden={covered && Platform.OS === "web"}
       transparent
       statusBarTranslucent

@@ -103,6 +103,17 @@ test("Acceptance check 10: Badge works offline", async () => {
   await expect(checker.getByText("Marina Duarte")).toBeVisible();
 });
 
+test("a dialog goes and comes with its screen, on the browser's Back and Forward", async () => {
+  const page = await site.open({ user: await agency.user("promoter") });
+  await page.getByRole("tab", { name: "Badge", exact: true }).click();
+  await button(page, "Enlarge the QR code").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await page.goForward();
+  await expect(page.getByRole("dialog")).toBeVisible();
+});
+
 test("the door page shows the photo to someone with no account", async () => {
   const holder = await agency.user("promoter", { name: "Tiago Reis" });
   await choosePhoto(holder);
