@@ -79,7 +79,7 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
   expect(await numbersOf(ana)).toEqual([[100, 200, 300, 400]]);
 
   // The week repeats, and someone covers its Monday.
-  await page.goBack();
+  await press("Back");
   await expect(page.getByRole("button", { name: /^Ana, Mon.*4 stops.*Published/ })).toBeVisible();
   await press("More actions");
   await choose("Repeat this week");
@@ -108,10 +108,14 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
   await see("The week is published");
   expect(await numbersOf(ana)).toEqual([[500]]);
 
-  // An edited repeating day asks before it closes.
+  // An edited repeating day outlasts Back, and asks before it closes.
   await press("Done");
   await goTo("Repeating days");
   await press(/^Ana/, /^Promoter:/, /Bruno/);
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await goTo("Repeating days");
+  await expect(page.getByRole("button", { name: "Promoter: Bruno" })).toBeVisible();
   await page.keyboard.press("Escape");
   await press("Keep editing", "Save");
   await see("Saved");
