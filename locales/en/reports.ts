@@ -62,6 +62,7 @@ export default {
     title: "Welcome to Shelftrail",
     message: "Four steps put your team in the field. Their day then shows here as it happens.",
     progress: "{{count}} of 4 steps done",
+    done: "Done",
     askAdmin: "An admin of your company sends the invitations.",
     stores: {
       title: "Add your stores",

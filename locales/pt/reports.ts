@@ -65,6 +65,7 @@ export default {
     message:
       "Quatro passos colocam sua equipe em campo. Depois, o dia dela aparece aqui em tempo real.",
     progress: "{{count}} de 4 passos feitos",
+    done: "Feito",
     askAdmin: "Um administrador da sua empresa envia os convites.",
     stores: {
       title: "Cadastre suas lojas",

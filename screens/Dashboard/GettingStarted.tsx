@@ -56,7 +56,7 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
                   {t(allowed ? `start.${key}.hint` : "start.askAdmin")}
                 </AppText>
               </Column>
-              {setup[key] && <Pill soft tone="success" label={t("common:done")} />}
+              {setup[key] && <Pill soft tone="success" label={t("start.done")} />}
             </Row>
             {!setup[key] && allowed && kind && (
               <Button
