@@ -6,7 +6,7 @@ import { loadSetting } from "../routes/setting";
 
 /**
  * Plans earlier work again on those of these days that have no route, without the promoters, stores
- * and templates that were retired since. Returns the drafts that it made, some of which it passed on to a cover.
+ * and templates that were retired since. Returns the drafts that added work, a cover's included.
  */
 export async function fillFreeDays(planning: Planning, drafts: readonly Draft[]) {
   const free = await onFreeDays(planning.tx, drafts);
@@ -19,6 +19,6 @@ export async function fillFreeDays(planning: Planning, drafts: readonly Draft[])
     .filter(({ promoterId, stops }) => stops.length > 0 && !setting.whyNotAssignable(promoterId));
   const edits = plans.map((after) => ({ after }));
   await saveRoutes(planning, edits, setting);
-  await followAbsences(planning, plans);
-  return plans;
+  const { needless } = await followAbsences(planning, plans);
+  return plans.filter(({ id }) => !needless.includes(id));
 }

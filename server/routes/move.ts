@@ -23,6 +23,11 @@ interface Move {
   to: Slot | null;
 }
 
+interface Outcome extends MovedStops {
+  /** The routes whose every stop the taker already had. */
+  needless: string[];
+}
+
 const asMoved = (stop: StopPlan): PlannedStop => ({ ...asNewStop(stop), moved: true });
 
 /** Whether a stop still to come makes another needless. */
@@ -80,8 +85,8 @@ export async function moveStops(
   planning: Planning,
   moves: readonly Move[],
   { withdrawRest = false } = {},
-): Promise<MovedStops> {
-  const result: MovedStops = { moved: 0, unplaced: [] };
+): Promise<Outcome> {
+  const result: Outcome = { moved: 0, unplaced: [], needless: [] };
   if (moves.length === 0 && !planning.absence) return result;
   const slots = moves.flatMap(({ to }) => to ?? []);
   const takerIds = await routeIdsIn(planning.tx, slots);
@@ -109,6 +114,7 @@ export async function moveStops(
     }
 
     const wanted = pending.filter((stop) => !taker.after.stops.some((own) => doesAllOf(own, stop)));
+    if (wanted.length === 0) result.needless.push(route.id);
     const fitting = wanted.slice(0, LIMITS.stopsPerRoute - taker.after.stops.length);
     const left = wanted.slice(fitting.length);
     if (left.length === pending.length) return route.stops;

@@ -448,7 +448,8 @@ describe("absences", () => {
   test("copying last week follows the cover, however often it is asked", async () => {
     await agency.route(ana, { date: "2026-03-09", stores });
     await post(createAbsence, away(ana, bruno));
-    for (let time = 0; time < 2; time++) await post(copyLastWeek, NEXT_WEEK);
+    expect(await post(copyLastWeek, NEXT_WEEK)).toEqual({ created: 1, skipped: 0 });
+    expect(await post(copyLastWeek, NEXT_WEEK)).toEqual({ created: 0, skipped: 1 });
     expect((await routesOf(bruno)).map(storeIdsOn)).toEqual([idsOf(stores)]);
   });
 

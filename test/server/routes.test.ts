@@ -384,7 +384,7 @@ describe("moving stops between promoters", () => {
       );
     await agency.route(ana, { date: YESTERDAY });
     await published(ana, stores, { date: TOMORROW });
-    expect(await handOver(ana, bruno)).toEqual({ moved: 4, unplaced: [] });
+    expect(await handOver(ana, bruno)).toEqual({ moved: 4, unplaced: [], needless: [] });
     expect(await routesOf(ana)).toMatchObject([{ date: YESTERDAY }]);
     expect(await routesOf(bruno)).toMatchObject([{ status: "published", startLat: stores[0].lat }]);
 
