@@ -1,15 +1,13 @@
 import type { Dashboard, RouteProgress } from "@shelftrail/domain/api/dashboard";
 import { isOutOfTouch } from "@shelftrail/domain/rules/completion";
 import { folded } from "@shelftrail/domain/rules/folded";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Chip, NoMatches, Row, SearchBox } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useSession, useTexts } from "../../hooks";
 import Panel from "./Panel";
 import PromoterRow from "./PromoterRow";
-
-const SHOWN_AT_ONCE = 15;
+import { SHOWN_AT_ONCE, usePromoterView } from "./usePromoterView";
 
 export default function PromoterPanel({
   routes,
@@ -18,9 +16,7 @@ export default function PromoterPanel({
 }: Pick<Dashboard, "routes" | "date" | "now">) {
   const t = useTexts("reports");
   const { timezone } = useSession().company;
-  const [search, setSearch] = useState("");
-  const [onlySilent, setOnlySilent] = useState(false);
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  const { search, onlySilent, shown, ...view } = usePromoterView(routes);
 
   const isSilent = (route: RouteProgress) => isOutOfTouch(route, { date, timezone, now });
   const silent = routes.filter(isSilent);
@@ -38,27 +34,29 @@ export default function PromoterPanel({
           <SearchBox
             label={t("promoters.search")}
             value={search}
-            onChange={setSearch}
+            onChange={view.setSearch}
             style={styles.search}
           />
           <Chip
             label={t("promoters.silentCount", { count: silent.length })}
             selected={onlySilent}
-            onPress={() => setOnlySilent(!onlySilent)}
+            onPress={view.toggleSilent}
           />
         </Row>
       )}
       {found.length === 0 && <NoMatches />}
       {found.slice(0, shown).map((route) => (
-        <PromoterRow key={route.routeId} route={route} date={date} silent={isSilent(route)} />
+        <PromoterRow
+          key={route.routeId}
+          route={route}
+          date={date}
+          silent={isSilent(route)}
+          open={view.isOpen(route.routeId)}
+          onToggle={() => view.toggleOpen(route.routeId)}
+        />
       ))}
       {found.length > shown && (
-        <Button
-          variant="text"
-          compact
-          label={t("common:list.more")}
-          onPress={() => setShown(shown + 2 * SHOWN_AT_ONCE)}
-        />
+        <Button variant="text" compact label={t("common:list.more")} onPress={view.showMore} />
       )}
     </Panel>
   );

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Avatar, Column, Icon, Meter, Row, Touchable } from "../../components";
 import { VISIT_TONES } from "../../constants/statusTones";
@@ -36,11 +35,15 @@ function LastContact({ at, silent }: { at: string | null; silent: boolean }) {
   );
 }
 
+interface Props extends RouteDay {
+  open: boolean;
+  onToggle(): void;
+}
+
 /** One promoter's day. It opens to show the stops. */
-export default function PromoterRow({ route, date, silent }: RouteDay) {
+export default function PromoterRow({ route, date, silent, open, onToggle }: Props) {
   const t = useTexts("reports");
   const today = useToday();
-  const [open, setOpen] = useState(false);
   const tally = tallyOf([route]);
   const [first, ...more] = WORKED_STATUSES.map((status) => ({
     value: tally[status] / tally.planned,
@@ -63,7 +66,7 @@ export default function PromoterRow({ route, date, silent }: RouteDay) {
     <>
       <Touchable
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={onToggle}
         hoverColor={colors.hover}
         style={styles.row}
       >

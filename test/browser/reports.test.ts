@@ -96,6 +96,43 @@ test("the Dashboard shows new exceptions by itself, and they close with a note o
   ).toBeVisible();
 });
 
+test("a reload and Back keep the Dashboard's longer list, search, filter and open rows", async () => {
+  const agency = await site.server.agency();
+  for (let n = 10; n < 27; n++) {
+    const promoter = await agency.user("promoter", { name: `Ana ${n}` });
+    await agency.route(promoter, { stores: [await agency.store({ name: `Aurora ${n}` })] });
+  }
+  const page = await site.open({ user: agency.admin });
+  const panel = page.getByRole("region", { name: "Promoters" });
+  const rows = button(panel, /Ana \d/);
+  const stops = button(panel, /Aurora \d/);
+
+  await button(panel, "Show more").click();
+  await expect(page).toHaveURL(/shown=/);
+  await page.reload();
+  await expect(rows).toHaveCount(17);
+
+  await panel.getByRole("textbox").fill("ana 2");
+  await expect(rows).toHaveCount(7);
+  await panel.getByRole("checkbox").click();
+  for (const name of [/Ana 21/, /Ana 23/, /Ana 21/, /Ana 26/]) await button(panel, name).click();
+  async function expectSamePlace() {
+    await expect(stops).toHaveText([/Aurora 23/, /Aurora 26/]);
+    await expect(rows).toHaveCount(7);
+    await expect(panel.getByRole("textbox")).toHaveValue("ana 2");
+    await expect(panel.getByRole("checkbox")).toBeChecked();
+  }
+  await expectSamePlace();
+  await page.reload();
+  await expectSamePlace();
+
+  await stops.last().click();
+  await expect(page).toHaveURL(/visits\//);
+  await page.reload();
+  await button(page, "Back").click();
+  await expectSamePlace();
+});
+
 test("a template is made with every type of step, reordered, previewed and edited", async () => {
   const { admin } = await site.server.agency();
   const page = await site.open({ user: admin, path: "templates" });

@@ -8,8 +8,18 @@ export type VisitFilterParams = {
   status?: string;
 };
 
+type DashboardParams = {
+  date?: string;
+  team?: string;
+  q?: string;
+  silent?: string;
+  shown?: string;
+  /** The ids of the routes whose stops are shown, joined by commas. */
+  open?: string;
+};
+
 export type ReportsParams = {
-  DashboardScreen: { date?: string; team?: string } | undefined;
+  DashboardScreen: DashboardParams | undefined;
   ExceptionsScreen: { state?: string; kind?: string; team?: string } | undefined;
   VisitDetailScreen: { visitId: string };
   VisitHistoryScreen: VisitFilterParams | undefined;
