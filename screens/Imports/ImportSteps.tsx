@@ -35,7 +35,8 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
   const [choosingColumns, setChoosingColumns] = useState(false);
   const preview = useSheetImport(kind, { dryRun: true });
   const saving = useSheetImport(kind, { dryRun: false, resumedId: importId, onQueued: onImportId });
-  useLeaveGuard(sheet?.mapping !== undefined && !saving.report && !saving.busy);
+  const begun = preview.busy || preview.report !== undefined || sheet?.mapping !== undefined;
+  useLeaveGuard(begun && !saving.report && !saving.busy);
 
   function check(next: NonNullable<typeof sheet>) {
     setSheet(next);

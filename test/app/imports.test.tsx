@@ -6,7 +6,7 @@ import {
   importTeam,
   notASheet,
 } from "@shelftrail/domain/api/imports";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { renderApp } from "./support/renderApp";
 import { press } from "./support/user";
@@ -65,6 +65,19 @@ test("a sheet is previewed with its problems, and imported only when asked", asy
   await press("Import 1 store");
   await screen.findByText("Confirm pins");
   expect(server.sentTo(importStores).map(({ query }) => query.dryRun)).toEqual([true, false]);
+});
+
+test("leaving a preview that was not imported asks first", async () => {
+  await renderApp({ role: "supervisor", path: "import/stores", answers: [[importStores, REPORT]] });
+  await press("File");
+  await screen.findByText("Loja → Name");
+  await press("Back");
+  await press("Keep editing");
+  screen.getByText("Loja → Name");
+
+  await press("Back");
+  await press("Discard");
+  await waitFor(() => expect(screen.queryByText("Loja → Name")).toBeNull());
 });
 
 test("a refused file says why, and unknown columns can be chosen", async () => {

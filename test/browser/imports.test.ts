@@ -21,6 +21,11 @@ test("an agency's own sheet becomes pinned stores, and leads on to the pins to c
   await expect(page.getByText("Row 8")).toBeVisible();
   await expect(page.getByText('"Loja Perdida" has no address or coordinates.')).toBeVisible();
 
+  const question = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await question).type()).toBe("beforeunload");
+  await (await question).dismiss();
+
   await button("Change columns").click();
   await page.getByRole("combobox", { name: "Chain" }).selectOption({ label: "Conta" });
   await button("Apply").click();
