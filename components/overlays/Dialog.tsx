@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
-import { useIsWide, useTexts } from "../../hooks";
+import { useAskToDiscard, useIsWide, useTexts } from "../../hooks";
 import type { Action } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Button from "../basics/Button";
@@ -17,6 +17,8 @@ import Overlay from "./Overlay";
 export interface DialogProps extends PropsWithChildren {
   visible?: boolean;
   onClose(): void;
+  /** Whether closing would lose something typed or picked, and so asks first. */
+  edited?: boolean;
   title: string;
   message?: string;
   /** Before the title. */
@@ -34,6 +36,7 @@ export interface DialogProps extends PropsWithChildren {
 export default function Dialog({
   visible = true,
   onClose,
+  edited,
   title,
   message,
   leading,
@@ -49,9 +52,14 @@ export default function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [bodyHeight, setBodyHeight] = useState(0);
+  const askToDiscard = useAskToDiscard();
   if (!visible) return null;
 
-  const second = secondAction ?? (action && { label: t("cancel"), onPress: onClose });
+  async function close() {
+    if (!edited || (await askToDiscard())) onClose();
+  }
+
+  const second = secondAction ?? (action && { label: t("cancel"), onPress: close });
   const scrolls = bodyHeight - roomHeight > 1;
   const buttonStyle = wide ? styles.deskButton : styles.shared;
   const body = (
@@ -62,12 +70,7 @@ export default function Dialog({
   );
 
   const dialog = (
-    <Overlay
-      label={title}
-      onClose={onClose}
-      firm={Boolean(action && children)}
-      ground={colors.scrim}
-    >
+    <Overlay label={title} onClose={close} firm={Boolean(action && children)} ground={colors.scrim}>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View
           style={[
@@ -83,7 +86,7 @@ export default function Dialog({
               {title}
             </AppText>
             <View style={styles.close}>
-              <IconButton icon="close" tone="neutral" label={t("close")} onPress={onClose} />
+              <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
             </View>
           </Row>
           {tall ? (
