@@ -14,6 +14,7 @@ import { spacing } from "../constants/theme";
 import { useApiMutation, useIsWide, usePagedQuery, useTexts } from "../hooks";
 import { useStorePoints } from "../hooks/useStores";
 import {
+  Awaited,
   Button,
   CheckboxField,
   Column,
@@ -85,7 +86,7 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
       hint={
         taken.has(store.id)
           ? t("picker.taken")
-          : [store.code, store.chain !== store.name && store.chain, store.address]
+          : [store.code, !store.name.includes(store.chain ?? "") && store.chain, store.address]
               .filter(Boolean)
               .join(" · ")
       }
@@ -101,6 +102,7 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
       large
       title={t("picker.title")}
       onClose={onClose}
+      edited={chosen.length > 0}
       failure={failure}
       action={{
         label: chosen.length ? t("picker.add", { count: chosen.length }) : t("common:add"),
@@ -168,7 +170,12 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
               />
             </View>
           )}
-          {(wide || onMap) && (
+          {!wide && onMap && !points.query.data && (
+            <View style={sharedStyles.fill}>
+              <Awaited query={points.query} />
+            </View>
+          )}
+          {(wide || (onMap && points.query.data)) && (
             <TrailMap
               {...points.map}
               fills

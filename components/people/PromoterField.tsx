@@ -60,6 +60,8 @@ interface Look extends FieldLook, Choices {
   placeholder?: string;
   /** Offers a button that empties the field. */
   onClear?(): void;
+  /** A record that names its promoter, so that their name shows without a connection. */
+  known?: { promoterId: string; promoterName: string };
 }
 
 function PromoterBox({
@@ -67,11 +69,13 @@ function PromoterBox({
   onChange,
   exceptId,
   withInactive,
+  known,
   ...look
 }: Look & FieldState<string>) {
   const { queries } = useServices();
   const [open, setOpen] = useState(false);
-  const chosen = useMember(value);
+  const name =
+    useMember(value).data?.name ?? (known && known.promoterId === value ? known.promoterName : "…");
 
   function pick(promoter: Member) {
     queries.client.setQueryData(queryKeyOf(getUser, { params: { id: promoter.id } }), promoter);
@@ -80,7 +84,7 @@ function PromoterBox({
   }
 
   return (
-    <PickerField {...look} text={value && (chosen.data?.name ?? "…")} onPress={() => setOpen(true)}>
+    <PickerField {...look} text={value && name} onPress={() => setOpen(true)}>
       {open && (
         <PromoterDialog
           title={look.label}

@@ -19,7 +19,7 @@ interface Props {
 export default function NeedDialog({ needs, onSave, onRemove, onClose }: Props) {
   const t = useTexts("proposals");
   const { name, address, times, plannedMin, templateIds } = needs[0];
-  const { control, submit } = useApiForm(terms, {
+  const { control, submit, formState } = useApiForm(terms, {
     defaultValues: { times, plannedMin, templateIds },
     onSubmit: onSave,
     guard: false,
@@ -31,6 +31,7 @@ export default function NeedDialog({ needs, onSave, onRemove, onClose }: Props) 
       title={needs.length === 1 ? name : t("common:stores", { count: needs.length })}
       message={needs.length === 1 ? address : t("needs.alike")}
       onClose={onClose}
+      edited={formState.isDirty}
       action={{ label: t("common:done"), onPress: submit }}
       secondAction={{ label: t("common:remove"), onPress: onRemove, danger: true }}
     >

@@ -1,5 +1,4 @@
 import type { RoutePromoter } from "@shelftrail/domain/api/routes";
-import type { Point } from "@shelftrail/domain/rules/geo";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -8,16 +7,15 @@ import {
   IconButton,
   Card,
   DateField,
-  Dialog,
   PickerField,
   Row,
   TimeField,
 } from "../../components";
-import PlacePicker from "../../components/PlacePicker";
 import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
 import type { ShownStatus } from "./planForm";
+import StartDialog, { type StartPlace } from "./StartDialog";
 import type { PlanEditor } from "./usePlanForm";
 
 interface Props {
@@ -34,21 +32,17 @@ export default function DayFields({
   showErrors,
 }: Props) {
   const t = useTexts("routes");
-  const [choosing, setChoosing] = useState<{ place: (Point & { address?: string }) | null }>();
+  const [choosing, setChoosing] = useState(false);
   const format = useFormat();
   const wide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
   const [address, setAddress] = useState<string>();
   const origin = form.start ? "chosen" : promoter?.homeLat === null ? "firstStop" : "home";
   const startsFrom = (form.start && address) || t(`start.${origin}`);
-  const close = () => setChoosing(undefined);
 
-  function applyPlace() {
-    if (choosing?.place) {
-      change({ start: { lat: choosing.place.lat, lon: choosing.place.lon } });
-      setAddress(choosing.place.address);
-    }
-    close();
+  function startAt({ lat, lon, address }: StartPlace) {
+    change({ start: { lat, lon } });
+    setAddress(address);
   }
 
   // Once it is saved, the day is a line to read, which leaves the room to its stops.
@@ -80,6 +74,7 @@ export default function DayFields({
         <PromoterField
           label={t("promoter")}
           value={form.promoterId}
+          known={route}
           onChange={(promoterId) => change({ promoterId, startTime: ownTime })}
           error={showErrors && !form.promoterId ? t("choosePromoter") : undefined}
           disabled={status !== "draft"}
@@ -98,7 +93,7 @@ export default function DayFields({
           label={t("start.label")}
           icon="map-marker-outline"
           text={startsFrom}
-          onPress={() => setChoosing({ place: form.start })}
+          onPress={() => setChoosing(true)}
           onClear={form.start ? () => change({ start: null }) : undefined}
           disabled={status === "ended"}
           style={styles.start}
@@ -113,17 +108,7 @@ export default function DayFields({
         />
       </Row>
       {choosing && (
-        <Dialog
-          title={t("start.title")}
-          onClose={close}
-          action={{ label: t("start.use"), onPress: applyPlace, disabled: !choosing.place }}
-        >
-          <PlacePicker
-            label={t("start.address")}
-            value={choosing.place}
-            onChange={(place) => setChoosing({ place })}
-          />
-        </Dialog>
+        <StartDialog start={form.start} onApply={startAt} onClose={() => setChoosing(false)} />
       )}
     </Card>
   );

@@ -60,6 +60,7 @@ export default function PlaceDayDialog({ kind, route, onPlaced, onClose }: Props
       title={t(`${kind}.action`)}
       message={t(`${kind}.hint`)}
       onClose={onClose}
+      edited={form.formState.isDirty}
       failure={form.failure}
       action={{
         label: t(`${kind}.confirm`),
@@ -68,7 +69,7 @@ export default function PlaceDayDialog({ kind, route, onPlaced, onClose }: Props
         disabled: inPlace || (kind === "copy" && planned !== undefined),
       }}
     >
-      <PromoterField control={form.control} name="promoterId" label={t("promoter")} />
+      <PromoterField control={form.control} name="promoterId" label={t("promoter")} known={route} />
       <DateField control={form.control} name="date" label={t("date")} min={today} />
       {message !== "" && (
         <Note tone={absent || kind === "copy" ? "warning" : "info"} message={message} />

@@ -22,7 +22,7 @@ export default function TasksDialog({
   ...dialog
 }: Props) {
   const t = useTexts("routes");
-  const { control, submit } = useApiForm(tasksSchema, {
+  const { control, submit, formState } = useApiForm(tasksSchema, {
     defaultValues: { templateIds, plannedMin },
     guard: false,
     onSubmit(tasks) {
@@ -31,7 +31,11 @@ export default function TasksDialog({
     },
   });
   return (
-    <Dialog {...dialog} action={{ label: t("tasks.apply"), onPress: submit }}>
+    <Dialog
+      {...dialog}
+      edited={formState.isDirty}
+      action={{ label: t("tasks.apply"), onPress: submit }}
+    >
       <Controller
         control={control}
         name="templateIds"

@@ -10,14 +10,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { DateField, Dialog, Note, Row, SelectField } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
-import {
-  useApiForm,
-  useApiMutation,
-  useAskToDiscard,
-  useFormat,
-  useTexts,
-  useToday,
-} from "../../hooks";
+import { useApiForm, useApiMutation, useFormat, useTexts, useToday } from "../../hooks";
 import StoreLines from "../Routes/StoreLines";
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -46,7 +39,6 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
   const words = useTexts("routes");
   const format = useFormat();
   const today = useToday();
-  const askToDiscard = useAskToDiscard();
   const update = useApiMutation(updateSchedule, { success: t("common:saved"), onSuccess: onClose });
   const { control, ...form } = useApiForm(editable, {
     defaultValues: editable.parse(schedule),
@@ -61,21 +53,22 @@ export default function ScheduleDialog({ schedule, onStop, onClose }: Props) {
     .map((date) => format.day(date, "short"))
     .join(", ");
   const stops = usableStopsOf(schedule);
-  const { isDirty } = form.formState;
-
-  async function close() {
-    if (!isDirty || (await askToDiscard())) onClose();
-  }
 
   return (
     <Dialog
       title={t("schedules.edit")}
-      onClose={close}
+      onClose={onClose}
+      edited={form.formState.isDirty}
       failure={form.failure}
       action={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
       secondAction={{ label: t("schedules.stop"), danger: true, onPress: onStop }}
     >
-      <PromoterField control={control} name="promoterId" label={t("common:role.promoter")} />
+      <PromoterField
+        control={control}
+        name="promoterId"
+        label={t("common:role.promoter")}
+        known={schedule}
+      />
       <Row wrap top>
         <SelectField
           control={control}

@@ -9,7 +9,7 @@ import {
 import { listTemplates } from "@shelftrail/domain/api/templates";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "./support/renderApp";
-import { press, see } from "./support/user";
+import { press, see, type } from "./support/user";
 
 const [id, ana, bruno, storeId] = [1, 2, 3, 4].map(
   (n) => `00000000-0000-4000-8000-00000000000${n}`,
@@ -73,6 +73,10 @@ test("cancelling keeps the choices, and planning again shows workloads and what 
   await screen.findByText("40%");
   fireEvent.press(screen.getByText("Cancel planning"));
   await see("Mercado Sol", "Rua Augusta, 900");
+  await press(/Mercado Sol/);
+  await type(/^Visits/, "5");
+  await press("Close");
+  await press("Discard");
   fireEvent.press(screen.getByText("Plan routes"));
 
   await screen.findByText("1 visit does not fit");
