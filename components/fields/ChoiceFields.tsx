@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   joined: { borderLeftWidth: 0, flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
-  apart: { borderRadius: radii.control, minWidth: 52, paddingHorizontal: spacing.xs },
+  apart: { borderRadius: radii.control, minWidth: 52, paddingHorizontal: spacing.sm },
   first: {
     borderBottomLeftRadius: radii.control,
     borderLeftWidth: 1,

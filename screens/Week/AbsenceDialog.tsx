@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { listAbsences } from "@shelftrail/domain/api/absences";
-import { AppText, Dialog, QueryView } from "../../components";
+import { AppText, Dialog, QueryView, SkeletonBlock } from "../../components";
 import { useTexts, useWholeList } from "../../hooks";
 import { absenceOn, type BoardCell } from "./dayMarks";
 import { useAbsences } from "./useAbsences";
@@ -22,7 +22,7 @@ export default function AbsenceDialog({ row, date, onClose }: BoardCell & { onCl
       action={(absence && cover(absence)) || { label: t("common:done"), onPress: onClose }}
       secondAction={absence ? callOff(absence) : false}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonBlock height={22} width="70%" />}>
         {() => <AppText>{absence ? detailOf(absence) : t("absence.calledOff")}</AppText>}
       </QueryView>
     </Dialog>
