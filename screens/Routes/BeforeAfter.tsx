@@ -24,20 +24,29 @@ export default function BeforeAfter({ approximate, ...lengths }: Props) {
       <AppText variant="small">{format.duration(lengths[side].min)}</AppText>
       {waits && (
         <AppText variant="caption" muted>
-          {t("waiting", { wait: format.duration(lengths[side].waitMin) })}
+          {lengths[side].waitMin > 0
+            ? t("waiting", { wait: format.duration(lengths[side].waitMin) })
+            : t("noWaiting")}
         </AppText>
       )}
     </Column>
   );
   return (
-    <Row wrap gap={spacing.md} lineGap={spacing.xs}>
-      <Row style={sharedStyles.shrink}>
+    <Column gap={spacing.xs}>
+      <Row>
         {figure("before")}
         <Icon name="arrow-right" tone="neutral" />
         {figure("after")}
       </Row>
-      {approximate && <Pill label={t("optimized.approximate")} tone="waiting" />}
-    </Row>
+      {approximate && (
+        <Row>
+          <Pill label={t("optimized.approximate")} tone="waiting" />
+          <AppText variant="caption" style={sharedStyles.shrink}>
+            {t("optimized.approximateHint")}
+          </AppText>
+        </Row>
+      )}
+    </Column>
   );
 }
 

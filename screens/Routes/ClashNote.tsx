@@ -17,10 +17,12 @@ export default function ClashNote({ editor: { clash, edited, discard } }: { edit
 
   const added = clash.kind === "changed" && namesOnlyIn(clash.now, clash.was);
   const removed = clash.kind === "changed" && namesOnlyIn(clash.was, clash.now);
+  const kept = clash.kind === "worked" ? "clash.othersKept" : "clash.kept";
   const sentences = [
+    clash.kind === "worked" && t("clash.stays"),
     added && t("clash.added", { names: added }),
     removed && t("clash.removed", { names: removed }),
-    t(edited ? "clash.kept" : "clash.latest"),
+    t(edited ? kept : "clash.latest"),
   ];
   return (
     <Note

@@ -2,6 +2,7 @@ import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import type { StopTimes } from "@shelftrail/domain/rules/schedule";
 import { Note } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
+import { listInWords } from "./storeNames";
 import type { DayView } from "./useDayView";
 
 export const LONG_WAIT_MIN = 30;
@@ -16,7 +17,7 @@ export default function FitNote({ view: { schedule, promoter, stops } }: { view:
     const numbers = schedule.stops.flatMap((times, index) =>
       test(times) && !isWorked(stops[index]) ? index + 1 : [],
     );
-    return { count: numbers.length, numbers: numbers.join(", ") };
+    return { count: numbers.length, numbers: listInWords(numbers) };
   };
   const closed = those((times) => times.closed);
   const late = those((times) => times.pastShift);

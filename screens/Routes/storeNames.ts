@@ -1,3 +1,5 @@
+import { i18n } from "../../locales";
+
 // A chain's stores may all have the same name.
 
 export interface NamedStore {
@@ -5,9 +7,15 @@ export interface NamedStore {
   address?: string;
 }
 
+/** "1, 4 and 6". Hermes has no `Intl.ListFormat`. */
+export const listInWords = (items: readonly (string | number)[]) =>
+  items.length > 1
+    ? i18n.t("routes:and", { others: items.slice(0, -1).join(", "), last: items.at(-1) })
+    : items.join();
+
 /** Stores inside a sentence. */
 export const storesInWords = (stores: readonly NamedStore[]) =>
-  stores.map(({ name, address }) => (address ? `${name} (${address})` : name)).join(", ");
+  listInWords(stores.map(({ name, address }) => (address ? `${name} (${address})` : name)));
 
 /** A day in one line: "Mercado Sol ×3, Drogaria Vita". */
 export function storeTally(stops: readonly { storeName: string }[]) {
