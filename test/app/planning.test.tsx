@@ -1,14 +1,16 @@
 import { describe, expect, test } from "@jest/globals";
 import { createAbsence, listAbsences } from "@shelftrail/domain/api/absences";
+import { stopWorked } from "@shelftrail/domain/api/routeProblems";
 import { getRoute, listRoutes, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import { deleteSchedule, listSchedules, repeatRoutes } from "@shelftrail/domain/api/schedules";
+import { listStores } from "@shelftrail/domain/api/stores";
 import { listUsers } from "@shelftrail/domain/api/users";
 import { getBoard, getWeekSummary, optimizeWeek } from "@shelftrail/domain/api/week";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formOf, mergePlans } from "../../screens/Routes/planForm";
-import { storeTally } from "../../screens/Routes/storeNames";
+import { listInWords, storeTally } from "../../screens/Routes/storeNames";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
-import { fire, see } from "./support/user";
+import { fire, press as pressControl, see, type } from "./support/user";
 
 const MONDAY = "2099-01-05";
 const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
@@ -120,6 +122,58 @@ test("a route opens in the planner, which shows what does not fit and publishes 
   expect(server.sentTo(publishRoute)[0].body).toEqual({ version: 2 });
 });
 
+test("a removed stop that the promoter has begun comes back, and the other edits stay", async () => {
+  let latest = route;
+  function refuse() {
+    latest = routeThrough("ABC", { A: { status: "checked_in" } });
+    throw stopWorked({ name: "Aurora" });
+  }
+  await open(`routes/plan/${route.id}`, [getRoute, () => latest], [updateRoute, refuse]);
+  for (const name of ["Aurora", "Cristal"]) {
+    await pressControl(`More actions: ${name}`);
+    await press("Remove");
+  }
+  await press("Save draft");
+  await see(/^That stop stays as it was\.\sYour other changes are still here\./, "Aurora");
+  expect(screen.queryByText("Cristal")).toBeNull();
+});
+
+test.each([
+  {
+    title: "Tasks for all stops",
+    show: () => press("Tasks for all"),
+    edit: () => type(/^Time in the store/, "50"),
+  },
+  { title: "Choose stores", show: () => press("Add stores"), edit: () => press("Dourado") },
+  {
+    title: "Where the day starts",
+    show: () => pressControl(/^Starts from/),
+    edit: () => type("Address", "R"),
+  },
+  {
+    title: "Copy this day",
+    show: () => pressControl("More actions").then(() => press("Copy this day")),
+    edit: () => pressControl(/^Date/).then(() => press("20")),
+  },
+])("$title asks before it closes, but only once it is edited", async ({ title, show, edit }) => {
+  const isOpen = () => screen.queryByRole("heading", { name: title }) !== null;
+  await open(`routes/plan/${route.id}`, [listStores, pageOf(...stores)]);
+  await pressControl("Change promoter, date or start");
+  await show();
+  await pressControl("Close");
+  expect(isOpen()).toBe(false);
+
+  await show();
+  await edit();
+  await pressControl("Close");
+  await press("Keep editing");
+  expect(isOpen()).toBe(true);
+  await press("Cancel");
+  await press("Discard");
+  expect(isOpen()).toBe(false);
+  expect(screen.getByRole("button", { name: "Save draft" })).toBeDisabled();
+});
+
 test("a day on the week board is made to repeat", async () => {
   const { server } = await open(
     `week?from=${MONDAY}`,
@@ -158,7 +212,7 @@ test("optimizing a week names the days that now end later, and opens them", asyn
   await see("Drafts to publish");
   fireEvent.press(screen.getByLabelText("More actions"));
   await press("Optimize all");
-  await see("+ 34 min waiting", "1 day now ends later");
+  await see("No waiting", "+ 34 min waiting", "1 day now ends later");
   await press("Ends at 14:04, 34 min later");
   await see("Route planner");
 });
@@ -166,6 +220,10 @@ test("optimizing a week names the days that now end later, and opens them", asyn
 test("a day's stores of one name are counted", () => {
   const stops = ["Sol", "Vita", "Sol"].map((storeName) => ({ storeName }));
   expect(storeTally(stops)).toBe("Sol ×2, Vita");
+});
+
+test("stops are listed as in a sentence", () => {
+  expect([[], [4], [4, 6], [1, 4, 6]].map(listInWords)).toEqual(["", "4", "4 and 6", "1, 4 and 6"]);
 });
 
 test("a repeating day shows its next dates, and can be stopped", async () => {
@@ -182,6 +240,7 @@ test("a repeating day shows its next dates, and can be stopped", async () => {
   );
   await press("Ana Teixeira");
   await screen.findByText("Next: Jan 5, Jan 19, Feb 2");
+  expect(screen.getByRole("button", { name: "Promoter: Ana Teixeira" })).toBeOnTheScreen();
   await press("Stop repeating");
   await screen.findByText("Stop repeating this day?");
   await press("Stop repeating");

@@ -130,6 +130,7 @@ export async function plannedWeek(server) {
   );
   const closesEarly = await draft(ana, [], day("2026-03-30", line));
   await draft(ana, [], day("2026-03-15", [stores[0], stores[4], awkward[1]]));
+  const manyStops = await draft(ana, [], day("2026-03-31", stores.slice(4, 18), 15));
 
-  return { ...user, agency, team, stores, routes, toOptimize, closesEarly };
+  return { ...user, agency, team, stores, routes, toOptimize, closesEarly, manyStops };
 }

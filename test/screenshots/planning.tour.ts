@@ -2,8 +2,10 @@ import { createAbsence } from "@shelftrail/domain/api/absences";
 import { deleteRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import { afterAll, test } from "vitest";
 import { startSite } from "../support/browser";
+import { phoneOn } from "../support/changes";
 import { inTurn, photograph, press } from "../support/photograph";
 import { stopsAt } from "../support/planning";
+import { escape, fromMenu } from "../support/steps";
 import { plannedWeek } from "./plannedWeek";
 
 const site = await startSite();
@@ -15,11 +17,9 @@ const { routes, team, toOptimize } = user;
 const planner = ({ id }) => `routes/plan/${id}`;
 const absence = (week) => `absence?promoterId=${week.team[0].id}&from=2026-03-12`;
 const go = (pathOf) => (page, _, week) => page.goto(site.urlOf(pathOf(week)));
-const escape = (page) => page.keyboard.press("Escape");
 const inDialog = (name) => (page) => press(name)(page.getByRole("dialog").last());
 const choose = (name) => (page) => page.getByRole("menuitem", { name }).click();
 const openMenu = press(/^(More actions|Mais ações)$/);
-const menu = (name) => inTurn(openMenu, choose(name));
 const saveDraft = press(/^(Save draft|Salvar rascunho)/);
 
 /** A picture after each step. */
@@ -37,6 +37,9 @@ const colleagueEdits = (_page, _language, { agency, stores, routes: [, , , route
   });
 const colleagueDeletes = (_page, _language, week) =>
   week.agency.admin.call(deleteRoute, { params: week.routes[3] });
+const phone = phoneOn(site.server.clock);
+const promoterBegins = (_page, _language, { routes: { 7: route } }) =>
+  phone.send(route.owner, phone.checkIn(route.visits[0]));
 const nobodyCovers = (_page, _language, week) =>
   week.call(createAbsence, {
     body: { promoterId: week.team[1].id, coverId: null, from: "2026-03-13", to: "2026-03-13" },
@@ -60,14 +63,14 @@ test.each(
       press(/^08:/),
       inTurn(escape, press(/^(Tasks for all|Tarefas de todas)/)),
       inTurn(escape, press(/^(Publish|Publicar)$/)),
-      inTurn(escape, menu(/^Repe/)),
-      inTurn(escape, menu(/^Cop/)),
+      inTurn(escape, fromMenu(/^Repe/)),
+      inTurn(escape, fromMenu(/^Cop/)),
     ),
     "planner-published": steps(
       planner(routes[7]),
       openMenu,
       choose(/^(Back to draft|Voltar)/),
-      inTurn(escape, menu(/^(Delete|Excluir)/)),
+      inTurn(escape, fromMenu(/^(Delete|Excluir)/)),
       inTurn(escape, press(/^(Reassign|Transferir)/), inDialog(/^Promot/), inDialog(/Diego/)),
     ),
     "planner-started": steps(planner(routes[2])),
@@ -83,6 +86,10 @@ test.each(
         press(/^(Optimize|Otimizar)$/),
       ),
       press(/^(Use that order|Usar essa ordem)/),
+      inTurn(
+        go((week) => planner(week.manyStops)),
+        press(/^(Optimize|Otimizar)$/),
+      ),
     ),
     "planner-clash": changes(
       "routes",
@@ -95,6 +102,15 @@ test.each(
       inTurn(colleagueDeletes, saveDraft),
       inTurn((page) => page.context().setOffline(true), saveDraft),
     ),
+    "planner-begun": changes(
+      "routes",
+      inTurn(
+        go((week) => planner(week.routes[7])),
+        press(/^Remove/),
+        promoterBegins,
+        press(/^(Save and notify|Salvar e)/),
+      ),
+    ),
     week: { path: "week", emptyUser },
     "week-next": steps("week?from=2026-03-16"),
     "week-dialogs": steps(
@@ -102,7 +118,7 @@ test.each(
       press(/^Bruno.* 12/),
       inTurn(escape, press(/^Ana.* 11/)),
       inTurn(escape, press(/no visit|sem visita/)),
-      inTurn(escape, menu(/^Repe/)),
+      inTurn(escape, fromMenu(/^Repe/)),
       inTurn(escape, press(/^Camila.* 12/)),
     ),
     "week-results": changes(

@@ -5,6 +5,7 @@ import { AVENIDA_PAULISTA } from "../support/agency";
 import { startSite } from "../support/browser";
 import { inTurn, photograph, press } from "../support/photograph";
 import { idsOf, stopsAt } from "../support/planning";
+import { escape } from "../support/steps";
 
 const NAMES = ["Ana Souza", "Bruno Lima", "Maria Aparecida dos Santos Albuquerque", "Diego Rocha"];
 const CHAINS = ["Mercado Sol", "Supermercados Boa Compra", "Atacadão do Vale", "Drogaria Ipê"];
@@ -74,8 +75,6 @@ const shoot = (name, path, options = {}) =>
     states: ["full"],
     ...options,
   });
-
-const escape = (page) => page.keyboard.press("Escape");
 
 test("a new proposal", () =>
   shoot("new", "", { then: [press(/^(Plan routes|Planejar roteiros)/)] }));
