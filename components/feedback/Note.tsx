@@ -37,7 +37,7 @@ export default function Note({
       role={tone === "error" ? "alert" : undefined}
       style={[styles.note, { backgroundColor: tones[tone].tint }]}
     >
-      <Row top style={styles.words}>
+      <Row top style={[styles.words, !!title && styles.titled]}>
         <Icon name={icon} size={20} tone={tone} />
         <Column fill gap={2}>
           {title ? (
@@ -63,4 +63,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
   },
   words: { flexBasis: 200, flexGrow: 1, paddingHorizontal: 12, paddingVertical: spacing.sm },
+  // On a phone, that sends the action below the words.
+  titled: { flexBasis: 280 },
 });

@@ -4,6 +4,7 @@ import { PASSWORD } from "../support/agency";
 import { startSite } from "../support/browser";
 import { inTurn, photograph, press } from "../support/photograph";
 import { choosePhoto } from "../support/portraits";
+import { escape } from "../support/steps";
 
 const site = await startSite();
 afterAll(site.stop);
@@ -18,10 +19,11 @@ const { email: inTwoCompanies } = await agency.user("promoter");
 const otherAgency = await site.server.agency({ name: "Ponto Extra" });
 await otherAgency.user("promoter", { email: inTwoCompanies });
 
+const founder = await otherAgency.user("admin", { name: "Helena Prado", emailProven: false });
+
 const states = ["full"];
 const fill = (type, text) => (page) =>
   page.locator(`input[type=${type}]:visible`).last().fill(text);
-const escape = (page) => page.keyboard.press("Escape");
 const goOffline = (page) => page.context().setOffline(true);
 const submit = press(/^(Sign in|Entrar)$/);
 const signInWith = (password) =>
@@ -53,6 +55,21 @@ test.each([
   ["confirm", { path: "confirm?code=spent", then: [press(/^Confirm/)] }],
 ])("%s", (name, options) => photograph(site, name, { states, ...options }));
 
+async function endSession(page, _, user) {
+  await site.server.sql("delete from sessions where user_id = $1 and token_hash is not null", [
+    user.id,
+  ]);
+  await page.reload();
+}
+
+async function garbleTemplates(page) {
+  await page.route(
+    (url) => url.pathname === "/templates",
+    (route) => route.fulfill({ json: { items: [null], nextCursor: null } }),
+  );
+  await page.goto(site.urlOf("templates"));
+}
+
 test.each([
   ["profile", { path: "profile", states: ["loading", "failing", "full", "offline"] }],
   ["profile-promoter", { path: "profile", user: promoter, then: [press(/(ph|f)oto$/)] }],
@@ -72,6 +89,9 @@ test.each([
       then: [inTurn(fill("password", PASSWORD), press(/Delete my|Excluir minha/))],
     },
   ],
+  ["profile-unconfirmed", { path: "profile", user: founder }],
+  ["session-ended", { path: "more", act: endSession }],
+  ["crashed", { path: "more", act: garbleTemplates }],
   ["link-signed-in", { act: (page) => page.goto(site.urlOf("magic?code=abc")) }],
   ["more", { path: "more", then: [press("Menu")] }],
 ])("%s", (name, options) => photograph(site, name, { states, user: admin, ...options }));

@@ -1,6 +1,7 @@
 import { getMyBadge, renewBadge, revokeBadge } from "@shelftrail/domain/api/badges";
 import { afterAll, test } from "vitest";
 import { startSite } from "../support/browser";
+import { shareDocument } from "../support/documents";
 import { photograph, press } from "../support/photograph";
 import { choosePhoto } from "../support/portraits";
 
@@ -24,6 +25,8 @@ for (const [look, user] of [valid, expiring, expiring, expired].entries())
 await admin.call(renewBadge, { params: expiring.badge, body: { validUntil: "2026-03-28" } });
 await admin.call(renewBadge, { params: expired.badge, body: { validUntil: "2026-03-12" } });
 await admin.call(revokeBadge, { params: revoked.badge });
+for (const title of ["Carta de apresentação para a rede Bom Cesto", "Atestado de saúde"])
+  await shareDocument(admin, { title, promoters: [valid], neededAtDoor: true });
 await site.setClock("2026-03-13T13:00:00.000Z");
 
 const states = ["full"];
