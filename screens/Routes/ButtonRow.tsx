@@ -15,4 +15,7 @@ export default function ButtonRow({ actions, inPairs }: { actions: Actions; inPa
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 }, half: { flexBasis: "45%" } });
+const styles = StyleSheet.create({
+  button: { alignSelf: "stretch", flexGrow: 1 },
+  half: { flexBasis: "45%" },
+});
