@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components";
 import { sharedStyles } from "../../constants/styles";
@@ -15,12 +15,6 @@ export default function PdfView({ uri, onShown }: { uri: string; onShown(): void
   const [zoom, setZoom] = useState(1);
   const [page, setPage] = useState<{ number: number; total: number }>();
   const [failure, setFailure] = useState<PdfFailure>();
-  const native = Platform.OS === "ios";
-  const opened = native || page !== undefined;
-  const shown = useEffectEvent(onShown);
-  useEffect(() => {
-    if (opened) shown();
-  }, [opened]);
 
   if (failure) {
     const cause = failure === "noReader" && Platform.OS === "android" ? "oldWebView" : failure;
@@ -53,11 +47,12 @@ export default function PdfView({ uri, onShown }: { uri: string; onShown(): void
         <PdfReader
           uri={uri}
           zoom={zoom}
+          onShown={onShown}
           onPage={(number, total) => setPage({ number, total })}
           onFailure={setFailure}
         />
       </View>
-      {!native && (
+      {Platform.OS !== "ios" && (
         <ViewerBar caption={page ? t("viewer.page", page) : t("common:loading")} onZoom={zoomBy} />
       )}
     </>

@@ -64,12 +64,24 @@ test("with no signal a door document opens and is marked read; one never downloa
   await screen.findByText("2 unread");
 
   await press(/Entry letter/);
-  const { source, onMessage } = (await screen.findByTestId("pdf")).props;
-  const firstPage = { type: "$$native_action", data: { actionId: "onPage", args: [1, 3] } };
-  await act(async () => onMessage?.({ nativeEvent: { data: JSON.stringify(firstPage) } }));
+  const { source, onLoad, onMessage } = (await screen.findByTestId("pdf")).props;
+  const shown = { type: "$$native_action", data: { actionId: "onShown", args: [] } };
+  await act(async () =>
+    Platform.OS === "ios" ? onLoad() : onMessage({ nativeEvent: { data: JSON.stringify(shown) } }),
+  );
   expect(source.uri).toMatch(Platform.OS === "ios" ? /^file:.*\.pdf$/ : /PdfWebPage|\.html$/);
   await press("Back");
   await screen.findByText("1 unread");
+});
+
+test("a PDF that does not load says so and stays unread", async () => {
+  await openAsPromoter();
+  await press(/Entry letter/);
+  const { onError } = (await screen.findByTestId("pdf")).props;
+  await act(async () => onError());
+  screen.getByText("This document can't be shown");
+  await press("Back");
+  await screen.findByText("2 unread");
 });
 
 if (Platform.OS === "android") {

@@ -134,7 +134,7 @@ test("Android's page shows a 20 MB file with no network, and reads only parts of
     import { createRoot } from "react-dom/client";
     import Page from "./screens/Documents/pdf/PdfWebPage";
     createRoot(document.getElementById("root")).render(
-      <Page bytes={${bigManual.length}} zoom={1} {...{ readScripts, readBase64, onPage, onFailure }} />);`;
+      <Page bytes={${bigManual.length}} zoom={1} {...{ readScripts, readBase64, onShown, onPage, onFailure }} />);`;
   await build({
     stdin: { contents, loader: "tsx", resolveDir: "." },
     bundle: true,
@@ -161,6 +161,7 @@ test("Android's page shows a 20 MB file with no network, and reads only parts of
       bytesRead += length;
       return bigManual.toString("base64", position, position + length);
     },
+    onShown: () => told.push("shown"),
     onPage: (number, total) => told.push(`${number} of ${total}`),
     onFailure: (failure) => told.push(failure),
   };
@@ -170,6 +171,6 @@ test("Android's page shows a 20 MB file with no network, and reads only parts of
   await page.goto(pathToFileURL(join(folder, "page.html")).href);
 
   await leafThrough(page);
-  expect(told).toEqual([`1 of ${PAGES}`, `${PAGES} of ${PAGES}`]);
+  expect(told).toEqual([`1 of ${PAGES}`, "shown", `${PAGES} of ${PAGES}`]);
   expect(bytesRead).toBeLessThan(bigManual.length * 0.75);
 });

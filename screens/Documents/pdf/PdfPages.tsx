@@ -15,7 +15,7 @@ interface Props extends PdfViewProps {
 const failureOf = (error: unknown) =>
   Object(error).name === "PasswordException" ? "locked" : "damaged";
 
-function usePdf({ scriptUrls, source, onPage, onFailure }: Props) {
+function usePdf({ scriptUrls, source, onShown, onPage, onFailure }: Props) {
   const [opened, setOpened] = useState<{ pdf: PdfJs.PDFDocumentProxy; shape: number }>();
 
   const open = useEffectEvent(async (closed: AbortSignal) => {
@@ -32,6 +32,7 @@ function usePdf({ scriptUrls, source, onPage, onFailure }: Props) {
       const pdf = await task.promise;
       const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
       onPage(1, pdf.numPages);
+      onShown();
       return { pdf, shape: width / height };
     } catch (error) {
       fail(failureOf(error));

@@ -2,7 +2,7 @@ import { WebView } from "react-native-webview";
 import type { PdfReaderProps } from "./types";
 
 /** iOS draws a PDF natively, with its own zoom and page count. */
-export default function PdfReader({ uri, onFailure }: PdfReaderProps) {
+export default function PdfReader({ uri, onShown, onFailure }: PdfReaderProps) {
   return (
     <WebView
       testID="pdf"
@@ -10,6 +10,7 @@ export default function PdfReader({ uri, onFailure }: PdfReaderProps) {
       originWhitelist={["file://*"]}
       allowingReadAccessToURL={uri}
       javaScriptEnabled={false}
+      onLoad={() => onShown()}
       onError={() => onFailure("damaged")}
     />
   );

@@ -4,6 +4,7 @@ export type PdfFailure = "damaged" | "locked" | "noReader";
 export interface PdfViewProps {
   /** 1 fits a page to the width. */
   zoom: number;
+  onShown(): void;
   onPage(number: number, total: number): void;
   onFailure(failure: PdfFailure): void;
 }
