@@ -33,10 +33,11 @@ export default function ActionMenu({ label, actions, icon = "dots-vertical", bus
     setOpen(true);
   }
 
-  const lowest = window.height - entries.length * sizes.control - 2 * spacing.xl;
+  const tall = entries.length * sizes.control + 2 * (spacing.xs + sharedStyles.card.borderWidth);
+  const lowest = window.height - tall - 2 * spacing.lg;
   const place = at && {
     left: Math.max(spacing.sm, at.x + at.width - WIDTH),
-    top: Math.max(spacing.sm, Math.min(at.y + at.height, lowest)),
+    top: Math.max(spacing.sm, at.y + at.height > lowest ? at.y - tall : at.y + at.height),
   };
 
   return (

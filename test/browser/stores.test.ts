@@ -90,3 +90,16 @@ test("with no token the plot is to scale, its pin drags, and the wheel scrolls t
   expect(metresBetween(store, saved) / metres).toBeCloseTo(1, 1);
   expect(saved.hours).toBe(store.hours);
 });
+
+test("a menu with no room below its button opens above it", async () => {
+  const agency = await site.server.agency();
+  const { id } = await agency.store({ hours: "Mo-Su 08:00-20:00" });
+  const page = await site.open({ user: agency.admin, path: `stores/edit/${id}` });
+  const more = page.getByRole("button", { name: "Sunday: more" });
+  await more.evaluate((it) => it.scrollIntoView({ block: "end" }));
+  const { y } = await more.boundingBox();
+  await more.click();
+  await expect(page.getByRole("menu")).toHaveCSS("opacity", "1");
+  const menu = await page.getByRole("menu").boundingBox();
+  expect(Math.abs(menu.y + menu.height - y)).toBeLessThanOrEqual(1);
+});
