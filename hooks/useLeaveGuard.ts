@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
 import { Platform } from "react-native";
-import { useConfirm } from "./useConfirm";
+import { useConfirm, type Question } from "./useConfirm";
 import { useTexts } from "./useTexts";
 
 /** Gives a function that asks whether edits may be thrown away. */
-export function useAskToDiscard() {
+export function useAskToDiscard(wording?: Partial<Question>) {
   const t = useTexts("common");
   const confirm = useConfirm();
   return () =>
@@ -15,6 +15,7 @@ export function useAskToDiscard() {
       confirmLabel: t("leave.discard"),
       cancelLabel: t("leave.stay"),
       danger: true,
+      ...wording,
     });
 }
 
@@ -22,8 +23,8 @@ export function useAskToDiscard() {
  * Asks before edits are lost to Back, another section or a reload. Call the function that it
  * gives just before leaving on purpose, such as after a save.
  */
-export function useLeaveGuard(edited: boolean) {
-  const askToDiscard = useAskToDiscard();
+export function useLeaveGuard(edited: boolean, wording?: Partial<Question>) {
+  const askToDiscard = useAskToDiscard(wording);
   const navigation = useNavigation();
   const released = useRef(false);
 

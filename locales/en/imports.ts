@@ -96,6 +96,12 @@ export default {
     shiftEnd: "Shift end",
     workDays: "Work days",
   },
+  leave: {
+    title: "Leave without importing?",
+    message: "Nothing from this sheet has been saved yet.",
+    leave: "Leave",
+    stay: "Stay",
+  },
   tabs: { label: "Rows to show", preview: "Preview", problems: "Left out", notes: "Notes" },
   explain: {
     problems_one:

@@ -99,6 +99,12 @@ export default {
     shiftEnd: "Fim da jornada",
     workDays: "Dias de trabalho",
   },
+  leave: {
+    title: "Sair sem importar?",
+    message: "Nada desta planilha foi salvo ainda.",
+    leave: "Sair",
+    stay: "Ficar",
+  },
   tabs: { label: "Linhas a mostrar", preview: "Prévia", problems: "De fora", notes: "Avisos" },
   explain: {
     problems_one:

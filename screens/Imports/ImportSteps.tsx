@@ -35,8 +35,15 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
   const [choosingColumns, setChoosingColumns] = useState(false);
   const preview = useSheetImport(kind, { dryRun: true });
   const saving = useSheetImport(kind, { dryRun: false, resumedId: importId, onQueued: onImportId });
-  const begun = preview.busy || preview.report !== undefined || sheet?.mapping !== undefined;
-  useLeaveGuard(begun && !saving.report && !saving.busy);
+  const { report } = preview;
+  const changes = report ? report.created + report.updated : 0;
+  const begun = report ? changes > 0 : preview.busy || sheet?.mapping !== undefined;
+  useLeaveGuard(begun && !saving.report && !saving.busy, {
+    title: t("leave.title"),
+    message: t("leave.message"),
+    confirmLabel: t("leave.leave"),
+    cancelLabel: t("leave.stay"),
+  });
 
   function check(next: NonNullable<typeof sheet>) {
     setSheet(next);
@@ -73,7 +80,6 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
     );
   }
 
-  const { report } = preview;
   const result = saving.report && <ImportResult kind={kind} report={saving.report} />;
   const outline = isRefusal(preview.error, columnsMissing)
     ? sheetOutline.parse(preview.error.details)
@@ -103,7 +109,6 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
       onOtherFile={pickFile}
     />
   );
-  const changes = report ? report.created + report.updated : 0;
   const mainAction = report
     ? changes > 0 && {
         label: t(`${kind}.apply`, { count: changes }),

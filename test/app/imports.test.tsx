@@ -72,12 +72,23 @@ test("leaving a preview that was not imported asks first", async () => {
   await press("File");
   await screen.findByText("Loja → Name");
   await press("Back");
-  await press("Keep editing");
+  await press("Stay");
   screen.getByText("Loja → Name");
 
   await press("Back");
-  await press("Discard");
+  await press("Leave");
   await waitFor(() => expect(screen.queryByText("Loja → Name")).toBeNull());
+});
+
+test("a preview with nothing to import is left without a question", async () => {
+  const answers = [[importStores, { ...REPORT, created: 0, unchanged: 1 }]];
+  await renderApp({ role: "supervisor", path: "import/stores", answers });
+  await press("File");
+  await screen.findByText("Loja → Name");
+  await press("Back");
+  await waitFor(() =>
+    expect(screen.queryByText("Loja → Name", { includeHiddenElements: true })).toBeNull(),
+  );
 });
 
 test("a refused file says why, and unknown columns can be chosen", async () => {
