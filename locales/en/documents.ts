@@ -65,8 +65,14 @@ export default {
     gone: "It has expired, or your supervisor withdrew it.",
     notKept: "This document isn't on the device yet. It opens when the connection is back.",
     failedTitle: "This document can't be shown",
-    damaged: "The file is damaged. It has to be uploaded again.",
-    locked: "The file has a password. It has to be uploaded without one.",
+    damaged: {
+      office: "The file seems to be damaged. Edit the document and replace its file.",
+      promoter: "The file seems to be damaged. Ask your supervisor for a new copy.",
+    },
+    locked: {
+      office: "The file has a password. Edit the document and choose a copy without one.",
+      promoter: "The file has a password. Ask your supervisor for a copy without one.",
+    },
     oldWebView: "Update Android System WebView in the Play Store, then try again.",
     noReader: "The reader didn't load. Check your connection and try again.",
   },

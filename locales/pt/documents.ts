@@ -67,8 +67,14 @@ export default {
     gone: "Ele venceu ou foi retirado pelo seu supervisor.",
     notKept: "Este documento ainda não está no aparelho. Ele abre quando a conexão voltar.",
     failedTitle: "Não é possível mostrar este documento",
-    damaged: "O arquivo está danificado e precisa ser enviado de novo.",
-    locked: "O arquivo tem senha e precisa ser enviado sem ela.",
+    damaged: {
+      office: "O arquivo parece danificado. Edite o documento e troque o arquivo.",
+      promoter: "O arquivo parece danificado. Peça uma nova cópia ao seu supervisor.",
+    },
+    locked: {
+      office: "O arquivo tem senha. Edite o documento e escolha uma cópia sem senha.",
+      promoter: "O arquivo tem senha. Peça ao seu supervisor uma cópia sem senha.",
+    },
     oldWebView: "Atualize o WebView do sistema Android na Play Store e tente de novo.",
     noReader: "O leitor não carregou. Confira a conexão e tente de novo.",
   },

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useTexts } from "../../hooks";
+import { useSession, useTexts } from "../../hooks";
 import PdfReader from "./pdf/PdfReader";
 import type { PdfFailure } from "./pdf/types";
 import ViewerBar from "./ViewerBar";
@@ -12,12 +12,16 @@ const ZOOM = { least: 0.4, most: 4 };
 
 export default function PdfView({ uri, onShown }: { uri: string; onShown(): void }) {
   const t = useTexts("documents");
+  const { role } = useSession().user;
   const [zoom, setZoom] = useState(1);
   const [page, setPage] = useState<{ number: number; total: number }>();
   const [failure, setFailure] = useState<PdfFailure>();
 
   if (failure) {
-    const cause = failure === "noReader" && Platform.OS === "android" ? "oldWebView" : failure;
+    const message =
+      failure === "noReader"
+        ? t(Platform.OS === "android" ? "viewer.oldWebView" : "viewer.noReader")
+        : t(`viewer.${failure}.${role === "promoter" ? "promoter" : "office"}`);
     const locked = failure === "locked";
     return (
       <View style={styles.failure}>
@@ -25,7 +29,7 @@ export default function PdfView({ uri, onShown }: { uri: string; onShown(): void
           icon={locked ? "file-lock-outline" : "file-alert-outline"}
           tone="error"
           title={t("viewer.failedTitle")}
-          message={t(`viewer.${cause}`)}
+          message={message}
           action={
             !locked && {
               label: t("common:retry"),

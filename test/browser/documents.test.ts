@@ -94,7 +94,7 @@ test("a PDF with a password says so and stays unread; one that only forbids edit
 
   await press(page, /Price list/);
   await expect(
-    page.getByText("The file has a password. It has to be uploaded without one."),
+    page.getByText("The file has a password. Ask your supervisor for a copy without one."),
   ).toBeVisible();
   await expect(page.getByRole("button", { name: "Try again" })).toHaveCount(0);
   await press(page, "Back");
