@@ -17,6 +17,10 @@ export default {
   showInactive: "Show inactive stores",
   showActive: "Show active stores",
   inactiveShown: "These stores are inactive, and are kept for their history.",
+  noneInactive: {
+    title: "No inactive stores",
+    message: "A store that is deleted after it was visited is kept here.",
+  },
   mapOfStores: "Map of the stores",
   toConfirm: "To confirm",
   pinsToConfirm_one: "{{count}} pin to confirm",

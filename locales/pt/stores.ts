@@ -18,7 +18,11 @@ export default {
   showMap: "Ver o mapa",
   showInactive: "Ver lojas inativas",
   showActive: "Ver lojas ativas",
-  inactiveShown: "Estas lojas estão inativas e ficam guardadas pelo histórico.",
+  inactiveShown: "Estas lojas estão inativas. O histórico delas é mantido.",
+  noneInactive: {
+    title: "Nenhuma loja inativa",
+    message: "Uma loja excluída depois de ter sido visitada fica guardada aqui.",
+  },
   mapOfStores: "Mapa das lojas",
   toConfirm: "A confirmar",
   pinsToConfirm_one: "{{count}} pino a confirmar",

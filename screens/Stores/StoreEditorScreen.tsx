@@ -76,6 +76,7 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
           message={t("editor.inactive")}
           action={{
             label: t("editor.reactivate"),
+            busy: update.isPending && !form.saving,
             onPress: () => update.mutate({ params: { id: store.id }, body: { active: true } }),
           }}
         />

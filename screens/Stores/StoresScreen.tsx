@@ -70,6 +70,24 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
     );
   }
 
+  if (
+    !filter.active &&
+    counts?.inactive === 0 &&
+    (list.isPlaceholderData || list.items.length === 0)
+  ) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="archive-outline"
+          tone="neutral"
+          title={t("noneInactive.title")}
+          message={t("noneInactive.message")}
+          action={switchStatus}
+        />
+      </Screen>
+    );
+  }
+
   function whyNoPins() {
     if (points.query.data) return "common:list.noMatches";
     return points.query.isFetching ? "common:loading" : "common:failure.loadTitle";
@@ -138,10 +156,9 @@ export default function StoresScreen({ navigation, route }: ScreenProps<"StoresS
               />
             )}
           </Row>
-          {wide && notice}
-          {onMap ? (
-            chains
-          ) : (
+          {onMap && chains}
+          {(wide || (onMap && !filter.active)) && notice}
+          {!onMap && (
             <StoreList
               query={list}
               onOpen={open}

@@ -49,6 +49,25 @@ test("hours that planning cannot use are marked, and the grid replaces them", as
   ]);
 });
 
+test("with no inactive stores their list says so, and leads back to the active ones", async () => {
+  await open("stores?status=inactive", aStore(), [
+    listStores,
+    ({ query }) => (query.active ? pageOf(aStore()) : pageOf()),
+  ]);
+  await screen.findByText("No inactive stores");
+  await press("Show active stores");
+  expect(await screen.findByText("Mercado Sol")).toBeTruthy();
+});
+
+test("a phone's map says when its stores are the inactive ones", async () => {
+  await open("stores?status=inactive&view=map", aStore({ active: false }), [
+    countStores,
+    { active: 0, inactive: 1, toConfirm: 0 },
+  ]);
+  await screen.findByText("1 store");
+  expect(screen.getByText(/These stores are inactive/)).toBeTruthy();
+});
+
 test("a store needs a pin, pasted coordinates keep its address, and a refusal loses nothing", async () => {
   const { server } = await open("stores/edit", aStore(), [
     createStore,
