@@ -68,7 +68,7 @@ export default {
   work: {
     title: "Working day",
     home: "Home",
-    homeHint: "Routes start here. Without a home they start at their first stop.",
+    homeHint: "Routes start from home, or from their first stop if none is set.",
     clearHome: "Remove home",
     travelMode: "Travel mode",
     shiftStart: "Shift starts",

@@ -74,7 +74,7 @@ export default {
     goneTitle: "Não encontrado",
     offlineTitle: "Você está sem conexão",
     offlineMessage: "Isto carrega sozinho quando a conexão voltar.",
-    stale: "Não foi possível atualizar. Os dados podem estar desatualizados.",
+    stale: "Não foi possível atualizar os dados.",
     crashTitle: "Esta tela teve um problema",
     crashMessage: "Tudo o que você salvou está seguro.",
     checkFields: "Confira os campos marcados.",

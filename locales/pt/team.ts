@@ -71,8 +71,8 @@ export default {
   work: {
     title: "Jornada de trabalho",
     home: "Casa",
-    homeHint: "Os roteiros partem daqui. Sem casa, partem da primeira parada.",
-    clearHome: "Remover casa",
+    homeHint: "Os roteiros partem de casa ou, sem esse endereço, da primeira parada.",
+    clearHome: "Remover endereço",
     travelMode: "Meio de transporte",
     shiftStart: "Início",
     shiftEnd: "Fim",
