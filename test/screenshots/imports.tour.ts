@@ -2,7 +2,7 @@ import { afterAll, test } from "vitest";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
 import { reportOf } from "../../server/sheets/import/importer";
 import { startSite } from "../support/browser";
-import { photograph } from "../support/photograph";
+import { inTurn, photograph } from "../support/photograph";
 import { chooseSheet, storeSheetText } from "../support/sheets";
 
 const site = await startSite();
@@ -15,6 +15,11 @@ const TO_CONFIRM =
   "SP-2001;Supermercado e Padaria Nossa Senhora Aparecida do Alto da Mooca;;Rua da Mooca;São Paulo;SP\n";
 const STORES = `${storeSheetText(40)}${TO_CONFIRM}`;
 const FAULTY = `${STORES}SP-1003;Mercadinho da Vila;;Rua Augusta, 900;São Paulo;SP\nSP-2002;Empório do Vale;;Estrada Velha, km 12;;\n`;
+const WITH_NOTES = `Nome;Endereço;Cidade;Horário;Latitude;Longitude
+Mercadinho da Vila;Rua Augusta, 900;São Paulo;Seg a sex, das 8h às 18h, menos feriados;;
+Empório do Vale;Avenida Paulista, 300;São Paulo;;-23,56;-46,65
+Padaria Central;Rua da Mooca;São Paulo;;0;0
+Loja Perdida;;;;;`;
 const TEAM = `Nome;E-mail;Cargo;Supervisor;Celular
 Maria Aparecida dos Santos Albuquerque;maria.aparecida.albuquerque@agency.test;Promotora;Rui Tavares;
 Rui Tavares;rui@agency.test;Supervisor;;
@@ -48,6 +53,14 @@ afterChoosing("import-unknown", "Wer;Wo\nKiosk am Eck;Santos\n", (page) =>
 );
 afterChoosing("import-preview", STORES, ready);
 afterChoosing("import-problems", FAULTY, ready);
+afterChoosing("import-notes", WITH_NOTES, (page) =>
+  page.getByRole("radio", { name: /Notes|Avisos/ }).click(),
+);
+afterChoosing(
+  "import-leaving",
+  STORES,
+  inTurn(ready, (page) => press(page, /^(Back|Voltar)$/)),
+);
 afterChoosing("import-columns", STORES, (page) => press(page, /Change columns|Ajustar colunas/));
 afterChoosing("import-team", TEAM, ready, "import/team");
 afterChoosing("import-result", FAULTY, async (page) => {

@@ -6,7 +6,7 @@ import { phoneOn } from "../support/changes";
 import { shareDocument } from "../support/documents";
 import { manual } from "../support/pdfs";
 import { inTurn, photograph, press } from "../support/photograph";
-import { escape, fromMenu } from "../support/steps";
+import { escape, fromMenu, goStale } from "../support/steps";
 
 const CHAINS = ["Bom Preço", "Empório Aurora", "Supermercados Estrela do Sul"];
 const DISTRICTS = [
@@ -28,7 +28,7 @@ const PROMOTERS = [
   "Tiago Nunes",
 ];
 
-let site, office, promoter, newcomer, busyStore, guide, letter, locked;
+let site, office, promoter, newcomer, busyStore, guide, letter, locked, damaged;
 beforeAll(async () => {
   site = await startSite();
   await loadDemoStreets(site.server.services.database);
@@ -81,12 +81,25 @@ beforeAll(async () => {
     title: "Tabela de preços",
     file: await manual({ userPassword: "secret" }),
   });
+  damaged = await share({ title: "Planograma", file: Buffer.from("%PDF-1.7\nno pages\n%%EOF\n") });
   await agency.store({ name: "Mercearia do Largo", active: false, hours: "Ask at the door" });
   for (const member of team.slice(0, 3)) await member.call(markDocumentRead, { params: guide });
 });
 afterAll(() => site.stop());
 
+const goTo = (path) => (page) => page.goto(site.urlOf(path));
 const full = { states: ["full"] };
+
+async function weakenSignal(page) {
+  await page.getByRole("button").first().waitFor();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 0,
+    downloadThroughput: 80_000,
+    uploadThroughput: -1,
+  });
+}
 
 test("stores", () => photograph(site, "stores", { ...office, path: "stores" }));
 test("store editor", () =>
@@ -97,11 +110,21 @@ test("stores on the map, none found, and inactive ones", () =>
     ...full,
     path: "stores?view=map",
     then: [
-      (page) => page.goto(site.urlOf("stores?q=zzz")),
-      (page) => page.goto(site.urlOf("stores?status=inactive")),
+      goTo("stores?q=zzz"),
+      goTo("stores?status=inactive&view=map"),
+      goTo("stores?status=inactive"),
       press(/^Mercearia/),
     ],
   }));
+test("no inactive stores", async () => {
+  const agency = await site.server.agency();
+  await agency.store();
+  await photograph(site, "stores-none-inactive", {
+    ...full,
+    user: agency.admin,
+    path: "stores?status=inactive",
+  });
+});
 test("store questions", () =>
   photograph(site, "store-questions", {
     ...office,
@@ -109,6 +132,14 @@ test("store questions", () =>
     path: `stores/edit/${busyStore.id}`,
     act: fromMenu(/Delete|Excluir/),
     then: [inTurn(escape, press(/^Remover? ho/), press(/^(Back|Voltar)$/))],
+  }));
+test("lists that could not be refreshed", () =>
+  photograph(site, "stale-lists", {
+    ...office,
+    ...full,
+    path: "stores",
+    act: goStale("/stores"),
+    then: [inTurn(goTo("documents"), goStale("/documents"))],
   }));
 test("new store", () =>
   photograph(site, "store-new", {
@@ -165,10 +196,14 @@ test("viewer", () =>
     emptyUser: newcomer,
     path: `read/${guide.id}`,
   }));
-test("a picture and a locked PDF", () =>
+test("a picture, a locked and a damaged PDF, and a slow download", () =>
   photograph(site, "document-kinds", {
     ...full,
     user: promoter,
     path: `read/${letter.id}`,
-    then: [(page) => page.goto(site.urlOf(`read/${locked.id}`))],
+    then: [
+      goTo(`read/${locked.id}`),
+      goTo(`read/${damaged.id}`),
+      inTurn(goTo("my-documents"), weakenSignal, press(/Manual/)),
+    ],
   }));

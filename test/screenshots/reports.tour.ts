@@ -11,7 +11,7 @@ import { chance, pick } from "../../dev/server/demo/chance";
 import { midnightSweep } from "../../server/visits/sweep";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
-import { fromMenu, escape } from "../support/steps";
+import { escape, fromMenu, goStale } from "../support/steps";
 import { inTurn, photograph, press } from "../support/photograph";
 
 const site = await startSite();
@@ -131,6 +131,9 @@ test.each([
     `visits?${narrowed}`,
     shown(undefined, press(/^Export/), inTurn(escape, press(/^(Store|Loja):/))),
   ],
+  ["history-promoters", `visits?promoterId=${promoters[1].id}`, shown(press(/^Promot[eo]r:/))],
+  ["history-stale", "visits", shown(goStale("/visits"))],
+  ["dashboard-stale", "dashboard", shown(goStale("/dashboard"))],
   ["gallery", "photos", { emptyUser }],
   ["gallery-photo", "photos", shown(press(/Camila/))],
   ["templates", "templates", { emptyUser }],
