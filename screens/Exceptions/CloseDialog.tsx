@@ -1,7 +1,7 @@
 import { closeException, type Exception } from "@shelftrail/domain/api/exceptions";
 import { useState } from "react";
 import { AppText, Column, Dialog, TextField } from "../../components";
-import { useApiForm, useApiMutation, useAskToDiscard, useTexts } from "../../hooks";
+import { useApiForm, useApiMutation, useTexts } from "../../hooks";
 import ExceptionStory from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
 
@@ -18,12 +18,12 @@ function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): vo
     onSubmit: (body) => close.mutateAsync({ params: { id: exception.id }, body }),
   });
   const { isDirty } = form.formState;
-  const askToDiscard = useAskToDiscard();
 
   return (
     <Dialog
       title={t(open ? "exceptions.close" : "exceptions.wasClosed")}
-      onClose={async () => (!isDirty || (await askToDiscard())) && onDone()}
+      onClose={onDone}
+      edited={isDirty}
       failure={form.failure}
       action={open && { label: t("exceptions.close"), onPress: form.submit, busy: form.saving }}
     >

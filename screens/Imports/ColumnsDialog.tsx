@@ -8,7 +8,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Dialog, Row, SelectField } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useAskToDiscard, useTexts } from "../../hooks";
+import { useTexts } from "../../hooks";
 import { useColumnTitles } from "./useColumnTitles";
 
 interface Props {
@@ -27,7 +27,6 @@ export default function ColumnsDialog({ kind, outline, onChoose, onClose }: Prop
   const edited = Object.entries(mapping).some(
     ([field, index]) => index !== (outline.mapping[field] ?? null),
   );
-  const askToDiscard = useAskToDiscard();
   const options = [
     { value: undefined, label: t("columns.none") },
     ...useColumnTitles(outline).map((label, value) => ({ value, label })),
@@ -36,7 +35,8 @@ export default function ColumnsDialog({ kind, outline, onChoose, onClose }: Prop
   return (
     <Dialog
       title={t("columns.title")}
-      onClose={async () => (!edited || (await askToDiscard())) && onClose()}
+      onClose={onClose}
+      edited={edited}
       action={{ label: t("columns.apply"), onPress: () => onChoose({ sheet, mapping }) }}
     >
       {sheets.length > 1 && (
