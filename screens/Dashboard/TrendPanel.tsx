@@ -4,11 +4,11 @@ import { addDays, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
+  Awaited,
   Column,
   IconDisc,
   ListRow,
   Pill,
-  QueryView,
   Row,
   SkeletonBlock,
 } from "../../components";
@@ -108,9 +108,11 @@ export default function TrendPanel({
       }
     >
       <Column gap={spacing.xs} style={styles.body}>
-        <QueryView query={query} skeleton={<SkeletonBlock height={200} />}>
-          {({ days }) => <Trend days={days} />}
-        </QueryView>
+        {query.data ? (
+          <Trend days={query.data.days} />
+        ) : (
+          <Awaited query={query} skeleton={<SkeletonBlock height={200} />} />
+        )}
       </Column>
     </Panel>
   );
