@@ -10,15 +10,8 @@ const storeClusters = statement<Point>(`
 
 const townsOfZones = new WeakMap<AddressSearch, Map<string, Point[]>>();
 
-/** Where a company works: around its stores or, until it has one, the city that names its time zone. */
-export async function whereabouts(
-  transact: Transact,
-  search: AddressSearch,
-  timezone: string,
-): Promise<Point[]> {
-  const clusters = await transact((tx) => tx.run(storeClusters));
-  if (clusters.length > 0) return clusters;
-
+/** The city that names a time zone, or none. */
+export async function cityOfZone(search: AddressSearch, timezone: string): Promise<Point[]> {
   const known = townsOfZones.get(search) ?? new Map<string, Point[]>();
   townsOfZones.set(search, known);
   if (!known.has(timezone)) {
@@ -26,4 +19,14 @@ export async function whereabouts(
     known.set(timezone, hits.filter((hit) => hit.precision === "town").slice(0, 1));
   }
   return known.get(timezone) ?? [];
+}
+
+/** Where a company works: around its stores or, until it has one, the city that names its time zone. */
+export async function whereabouts(
+  transact: Transact,
+  search: AddressSearch,
+  timezone: string,
+): Promise<Point[]> {
+  const clusters = await transact((tx) => tx.run(storeClusters));
+  return clusters.length > 0 ? clusters : cityOfZone(search, timezone);
 }

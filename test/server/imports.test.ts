@@ -59,6 +59,41 @@ E Perdida;;Rua Desconhecida, 1;;`;
   expect(await storesOf(agency)).toEqual(moved);
 });
 
+test("swapped coordinates are named, and give no confirmed pin or home", async () => {
+  const agency = await server.agency();
+  await agency.store({ code: "1", name: "A Paulista", lat: -23.56, lon: -46.65 });
+  const rows = (swapped) =>
+    [
+      ["1,A Paulista", -23.56, -46.65],
+      ["2,B Recife", -8.05, -34.9],
+      ["3,C Boa Vista", 2.82, -60.67],
+    ].map(([store, lat, lon]) => (swapped ? [store, lon, lat] : [store, lat, lon]));
+  const sheet = (swapped) =>
+    ["code,name,lat,lon", ...rows(swapped), "4,D Lisboa,38.72,-9.14"].join("\n");
+
+  expect((await send(agency, sheet(true))).notes).toEqual([
+    problem(2, "seem to be swapped"),
+    problem(2, "stays where it is"),
+    problem(3, "seem to be swapped"),
+    problem(4, "seem to be swapped"),
+  ]);
+  const pins = async () => (await storesOf(agency)).map((store) => [store.lat, store.pinConfirmed]);
+  expect(await pins()).toEqual([
+    [-23.56, true],
+    [-34.9, false],
+    [-60.67, false],
+    [38.72, true],
+  ]);
+  expect((await send(agency, sheet(false))).notes).toEqual([]);
+  expect(await pins()).toEqual([-23.56, -8.05, 2.82, 38.72].map((lat) => [lat, true]));
+
+  const team = Buffer.from("name,email,lat,lon\nAna,ana@swapped.test,-46.65,-23.56");
+  expect(await agency.admin.upload(importTeam, team)).toMatchObject({
+    notes: [problem(2, "seem to be swapped")],
+    preview: [{ name: "Ana", lat: null }],
+  });
+});
+
 test("a code finds its store; blanks erase nothing, and a guess never moves a confirmed pin", async () => {
   const agency = await server.agency();
   const kept = await agency.store({ code: "á1", name: "A", chain: "Sol", hours: "24/7" });

@@ -3,6 +3,7 @@ import { statement, type Tx } from "../../db/transaction";
 import { inBatches, mapGently } from "../../jobs/batches";
 import type { ImportContext, Importer, RowResult } from "../../sheets/import/importer";
 import { locateAddresses, type Located } from "../../sheets/import/locate";
+import { noteSwapped } from "../../sheets/import/swapped";
 import { RowRefusal, unlessRefused } from "../../sheets/read/sheetRow";
 import { plannedVisits } from "../records";
 import { codeKey, matchStores } from "./matchStores";
@@ -69,6 +70,9 @@ export const storeImporter: Importer<StoreValues> = {
   thread: "stores/readSheet",
   async prepare(rows, context) {
     const { transact, onProgress, services, dryRun } = context;
+    const unvouched = rows.filter(({ pinConfirmed }) => !pinConfirmed);
+    for (const row of await noteSwapped(unvouched, context)) row.pinConfirmed = false;
+
     const unplaced = rows.filter(({ point }) => !point);
     const matches = unplaced.length > 0 ? await transact((tx) => matchStores(tx, rows)) : undefined;
     const addresses = unplaced

@@ -4,6 +4,7 @@ import { invitationsLeft, invitePeople } from "../../accounts/invitations";
 import { statement, type Tx } from "../../db/transaction";
 import type { Importer, ImportOrder } from "../../sheets/import/importer";
 import { locateAddresses } from "../../sheets/import/locate";
+import { noteSwapped } from "../../sheets/import/swapped";
 import { holdMember, leaveRole } from "../roster";
 import { PERSON_FIELDS, planTeam, type Person } from "./planTeam";
 import type { PersonValues } from "./teamSheet";
@@ -41,6 +42,7 @@ export const teamImporter: Importer<PersonValues> = {
   thread: "team/readSheet",
   async prepare(rows, context) {
     const { actor, services, dryRun } = context;
+    for (const row of await noteSwapped(rows, context)) row.point = undefined;
     const homes = rows
       .filter(({ point, address }) => !point && address)
       .map(({ address }) => address);
