@@ -5,7 +5,17 @@ import { useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { spacing } from "../constants/theme";
 import { useApiQuery, useDebounced, useTexts } from "../hooks";
-import { Column, IconButton, ListGroup, ListRow, Note, Pill, TextField } from ".";
+import {
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Note,
+  Pill,
+  Skeleton,
+  SkeletonBlock,
+  TextField,
+} from ".";
 
 const PAUSE_MS = 150;
 const MOST_SUGGESTIONS = 5;
@@ -67,8 +77,14 @@ export default function AddressSearch({ label, text, onText, onPick, onFocus, er
   function outcome() {
     if (!pasted && (search.error || search.isPaused))
       return <Note tone="waiting" icon="cloud-off-outline" message={t("place.searchFailed")} />;
+    if (hits.length === 0 && search.data && isCurrent)
+      return <Note message={t("place.notFound")} />;
     if (hits.length === 0)
-      return search.data && isCurrent && <Note message={t("place.notFound")} />;
+      return (
+        <Skeleton>
+          <SkeletonBlock height={48} />
+        </Skeleton>
+      );
     return (
       <ListGroup>
         {hits.map((hit, index) => (

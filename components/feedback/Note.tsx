@@ -37,7 +37,7 @@ export default function Note({
       role={tone === "error" ? "alert" : undefined}
       style={[styles.note, { backgroundColor: tones[tone].tint }]}
     >
-      <Row top style={[styles.words, !!title && styles.titled]}>
+      <Row top style={[styles.words, Boolean(title && message) && styles.wordy]}>
         <Icon name={icon} size={20} tone={tone} />
         <Column fill gap={2}>
           {title ? (
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   words: { flexBasis: 200, flexGrow: 1, paddingHorizontal: 12, paddingVertical: spacing.sm },
   // On a phone, that sends the action below the words.
-  titled: { flexBasis: 280 },
+  wordy: { flexBasis: 280 },
 });
