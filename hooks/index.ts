@@ -6,7 +6,7 @@ export { useDebounced } from "./useDebounced";
 export { useFormat, useMinutesSince, useToday } from "./useFormat";
 export { useIsShown } from "./useIsShown";
 export { useIsWide } from "./useIsWide";
-export { useAskToDiscard, useLeaveGuard } from "./useLeaveGuard";
+export { useAskToDiscard, useLeaveGuard, useReloadGuard } from "./useLeaveGuard";
 export { useIsOnline, useServices } from "./useServices";
 export { useIdentity, useSession } from "./useSession";
 export { useSignOut } from "./useSignOut";

@@ -19,6 +19,16 @@ export function useAskToDiscard(wording?: Partial<Question>) {
     });
 }
 
+/** Has a browser ask before a reload or a closed tab loses edits. */
+export function useReloadGuard(edited: boolean) {
+  useEffect(() => {
+    if (!edited || Platform.OS !== "web") return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, [edited]);
+}
+
 /**
  * Asks before edits are lost to Back, another section or a reload. Call the function that it
  * gives just before leaving on purpose, such as after a save.
@@ -28,16 +38,13 @@ export function useLeaveGuard(edited: boolean, wording?: Partial<Question>) {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  useReloadGuard(edited);
   usePreventRemove(edited, async ({ data }) => {
     if (released.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     released.current = false;
-    if (!edited || Platform.OS !== "web") return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener("beforeunload", ask);
-    return () => window.removeEventListener("beforeunload", ask);
   }, [edited]);
 
   return useCallback(() => {

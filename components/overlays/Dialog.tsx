@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
-import { useAskToDiscard, useIsWide, useTexts } from "../../hooks";
+import { useAskToDiscard, useIsWide, useReloadGuard, useTexts } from "../../hooks";
 import type { Action } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Button from "../basics/Button";
@@ -36,7 +36,7 @@ export interface DialogProps extends PropsWithChildren {
 export default function Dialog({
   visible = true,
   onClose,
-  edited,
+  edited = false,
   title,
   message,
   leading,
@@ -53,6 +53,7 @@ export default function Dialog({
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [bodyHeight, setBodyHeight] = useState(0);
   const askToDiscard = useAskToDiscard();
+  useReloadGuard(visible && edited);
   if (!visible) return null;
 
   async function close() {

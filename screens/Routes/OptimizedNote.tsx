@@ -16,11 +16,15 @@ export default function OptimizedNote({ result, onKeepHours, children }: Props) 
   const { before, after, alternative } = result;
   const distance = (km: number) => ({ distance: format.metres(Math.abs(km) * 1000) });
   const gain = before.km - after.km;
+  const gainAsShown = (Math.round(before.km * 10) - Math.round(after.km * 10)) / 10;
   const outcome = gain > 0 ? "shorter" : gain < 0 ? "longer" : "same";
 
   return (
     <>
-      <Note tone="success" title={t(`optimized.${outcome}`, distance(gain))}>
+      <Note
+        tone="success"
+        title={t(`optimized.${outcome}`, distance(Math.abs(gain) < 1 ? gain : gainAsShown))}
+      >
         <BeforeAfter {...result} />
       </Note>
       {children}

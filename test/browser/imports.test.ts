@@ -1,7 +1,7 @@
 import { listStores } from "@shelftrail/domain/api/stores";
 import { afterAll, afterEach, test } from "vitest";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
-import { expect, startSite } from "../support/browser";
+import { expect, expectReloadToAsk, startSite } from "../support/browser";
 import { chooseSheet, storeSheetText } from "../support/sheets";
 
 const site = await startSite();
@@ -21,10 +21,7 @@ test("an agency's own sheet becomes pinned stores, and leads on to the pins to c
   await expect(page.getByText("Row 8")).toBeVisible();
   await expect(page.getByText('"Loja Perdida" has no address or coordinates.')).toBeVisible();
 
-  const question = page.waitForEvent("dialog");
-  await page.evaluate(() => void setTimeout(() => location.reload()));
-  expect((await question).type()).toBe("beforeunload");
-  await (await question).dismiss();
+  await expectReloadToAsk(page);
 
   await button("Change columns").click();
   await page.getByRole("combobox", { name: "Chain" }).selectOption({ label: "Conta" });

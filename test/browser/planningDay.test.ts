@@ -1,5 +1,5 @@
 import { afterAll, afterEach, test } from "vitest";
-import { expect, startSite } from "../support/browser";
+import { expect, expectReloadToAsk, startSite } from "../support/browser";
 import { planningOffice, stepsNorth } from "../support/planning";
 
 const MOST_TABS = 80;
@@ -57,14 +57,15 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
   await goTo("Week board");
   await press("Next week", /^Ana, Mon.*Plan a route/, "Add stores");
   await tick(/Augusta, 300/, /Augusta, 100/, /Augusta, 200/);
+  await expectReloadToAsk(page);
   await press("Add 3 stores");
   await page.goBack();
   await press("Keep editing", "Optimize");
-  await see("3.3 km shorter");
+  for (const text of ["6.7 km", "3.3 km", "3.4 km shorter"]) await see(text);
   await press("Move down: Mercado Sol");
   await page.keyboard.press("Enter");
   await press("Optimize");
-  await see("2.2 km shorter");
+  for (const text of ["5.6 km", "3.3 km", "2.3 km shorter"]) await see(text);
   await page.reload();
   await press("Publish");
   await see("Published. Ana will be notified.");

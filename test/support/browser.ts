@@ -110,3 +110,11 @@ export async function startSite({ chromiumArgs = [], ...serverOptions } = {}) {
     },
   };
 }
+
+/** Tries to reload, and stays. */
+export async function expectReloadToAsk(page) {
+  const question = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await question).type()).toBe("beforeunload");
+  await (await question).dismiss();
+}
