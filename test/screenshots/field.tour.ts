@@ -144,7 +144,7 @@ async function cancelWorkedStop(page, _, { visits }) {
 }
 
 async function wakeOfflineNextDay(page) {
-  await page.getByText(STORES[0][0]).last().waitFor();
+  await page.getByText(STORES[0][0]).last().waitFor({ state: "attached" });
   await page.context().setOffline(true);
   await page.evaluate((ms) => (globalThis.clockOffsetMs += ms), DAY_MS);
   for (const index of [1, 0]) await page.getByRole("tab").nth(index).click();

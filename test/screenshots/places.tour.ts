@@ -155,7 +155,7 @@ test("store picker", () =>
     ...full,
     path: `routes/plan?promoterId=${promoter.id}&date=2026-03-12`,
     async act(page) {
-      await page.getByRole("button", { name: /^(Add stores|Incluir lojas)/ }).click();
+      await page.getByRole("button", { name: /^(Add stores|Adicionar lojas)/ }).click();
       for (const name of [/Preço Bela/, /Preço Itaim/])
         await page.getByRole("checkbox", { name }).click();
     },
