@@ -1,5 +1,6 @@
 import account from "./account";
 import badge from "./badge";
+import brands from "./brands";
 import common from "./common";
 import documents from "./documents";
 import field from "./field";
@@ -15,6 +16,7 @@ import week from "./week";
 export default {
   account,
   badge,
+  brands,
   common,
   documents,
   field,

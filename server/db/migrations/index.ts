@@ -11,6 +11,17 @@ import imports from "./010_imports";
 import schedules from "./011_schedules";
 import proposals from "./012_proposals";
 import reports from "./013_reports";
+import versions from "./014_versions";
+import access from "./015_access";
+import operations from "./016_operations";
+import storeIdentity from "./017_store_identity";
+import brands from "./018_brands";
+import placing from "./019_placing";
+import visitRecord from "./020_visit_record";
+import contractProposals from "./021_contract_proposals";
+import attention from "./022_attention";
+import products from "./023_products";
+import observations from "./024_observations";
 import foundation from "./000_foundation";
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -29,4 +40,15 @@ export const MIGRATIONS: Record<string, string> = {
   "011_schedules": schedules,
   "012_proposals": proposals,
   "013_reports": reports,
+  "014_versions": versions,
+  "015_access": access,
+  "016_operations": operations,
+  "017_store_identity": storeIdentity,
+  "018_brands": brands,
+  "019_placing": placing,
+  "020_visit_record": visitRecord,
+  "021_contract_proposals": contractProposals,
+  "022_attention": attention,
+  "023_products": products,
+  "024_observations": observations,
 };

@@ -1,0 +1,5 @@
+import type english from "../en/brands";
+
+export default {
+  title: "Marcas",
+} satisfies typeof english;
