@@ -3,6 +3,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { sql } from "kysely";
 import { toPage } from "../db/paging";
+import { inScope } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { ANSWERED_VISIT } from "../visits/visitJson";
@@ -11,7 +12,7 @@ import { IN_HISTORY, selectionOf, visitsAfter } from "./matching";
 import { visitRows } from "./visitRows";
 
 export const history = handle(listVisits, async ({ tx, actor, query }) => {
-  const promoterId = actor.role === "promoter" ? actor.id : query.promoterId;
+  const promoterId = inScope(actor, { company: () => query.promoterId, own: (userId) => userId });
   if (promoterId !== (query.promoterId ?? promoterId)) return { items: [], nextCursor: null };
 
   const selection = await selectionOf(tx, { ...query, promoterId });
@@ -53,7 +54,7 @@ async function templatesOf({ db }: Tx, { templateIds, answers }: AnsweredVisit) 
 }
 
 export const detail = handle(getVisit, async ({ tx, actor, params, language }) => {
-  const isPromoter = actor.role === "promoter";
+  const isPromoter = inScope(actor, { company: () => false, own: () => true });
   const { visit } = await tx.db
     .selectFrom("visits as v")
     .select(sql.raw<AnsweredVisit>(ANSWERED_VISIT).as("visit"))

@@ -1,7 +1,8 @@
 import { sql } from "kysely";
+import { inTeamOf } from "../db/scope";
 import type { Tx } from "../db/transaction";
 
-/** The ids of those who report to a supervisor. Undefined means everyone. */
+/** A team's ids, read ahead so that the planner knows how many they are. Undefined means everyone. */
 export type Team = string[] | undefined;
 
 export async function teamOf({ db }: Tx, supervisorId?: string): Promise<Team> {
@@ -9,7 +10,7 @@ export async function teamOf({ db }: Tx, supervisorId?: string): Promise<Team> {
   const members = await db
     .selectFrom("users")
     .select("id")
-    .where("supervisorId", "=", supervisorId)
+    .where(inTeamOf(supervisorId, "id"))
     .execute();
   return members.map(({ id }) => id);
 }
