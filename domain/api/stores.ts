@@ -32,9 +32,17 @@ export const store = z.object({
   pinConfirmed: z.boolean(),
   radiusM: z.int(),
   hours: z.string().nullable(),
+  /** Whom to ask for, their phone as it was typed, and how to get in. */
+  contact: z.string().nullable(),
+  phone: z.string().nullable(),
+  entryNotes: z.string().nullable(),
   active: z.boolean(),
 });
 export type Store = z.infer<typeof store>;
+
+/** Given as coordinates, found from the address, or set before the address last changed. */
+const pinSource = z.enum(["given", "address", "former_address"]);
+export type PinSource = z.infer<typeof pinSource>;
 
 /** Blank and null both mean that there is none. */
 const optionalText = (maxLength: number) =>
@@ -52,6 +60,9 @@ export const storeBody = z.object({
   code: optionalText(60),
   radiusM: z.int().min(1).max(50_000).optional(),
   hours: optionalText(500),
+  contact: optionalText(200),
+  phone: optionalText(60),
+  entryNotes: optionalText(1000),
   /** Left out, new coordinates count as confirmed. */
   pinConfirmed: z.boolean().optional(),
   active: z.boolean().optional(),

@@ -56,12 +56,12 @@ const chains = handle(listChains, async ({ tx }) => ({
   items: await tx.db
     .selectFrom("stores")
     .select([
-      sql<string>`chain`.as("name"),
+      sql<string>`max(chain)`.as("name"),
       sql<number>`count(*) filter (where active)`.as("stores"),
     ])
-    .where("chain", "is not", null)
-    .groupBy("chain")
-    .orderBy(sql`plain_words(chain) collate "C"`)
+    .where("chainKey", "<>", "")
+    .groupBy("chainKey")
+    .orderBy("chainKey")
     .execute(),
 }));
 

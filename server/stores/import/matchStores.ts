@@ -6,7 +6,7 @@ import { mapGently } from "../../jobs/batches";
 import { tidyText } from "../../sheets/read/grid";
 import type { StoreRow } from "./storeSheet";
 
-export type StoreFields = Omit<Store, "companyId">;
+export type StoreFields = Omit<Store, "companyId" | "contact" | "phone" | "entryNotes">;
 export type KnownStore = StoreFields & { sheetPosition: Point | null };
 
 const storesNamedOrCoded = statement<KnownStore>(`
