@@ -5,6 +5,7 @@ import { defineEndpoint } from "./endpoint";
 import { day, filledText, id, instant } from "./fields";
 import { speedBands, speedTable } from "./speeds";
 import { travelMode } from "./users";
+import { mealBreak, weeklyLimitMin } from "./workingTime";
 
 export const timeZone = filledText(64).refine(
   (name) => /^(UTC|[A-Z][a-z]+\/[\w+/-]+)$/.test(name) && IANAZone.isValidZone(name),
@@ -14,6 +15,20 @@ export const timeZone = filledText(64).refine(
   }),
 );
 
+export const currency = filledText(3)
+  .toUpperCase()
+  .refine(
+    (code) => /^[A-Z]{3}$/.test(code),
+    explain({
+      en: "Give a currency's three letters, such as BRL.",
+      pt: "Informe as três letras da moeda, como BRL.",
+    }),
+  );
+
+export const MOST_REASONS = 12;
+export const reasonText = filledText(60);
+
+// The defaults complete a company that an older version of the app has stored.
 export const company = z.object({
   id,
   name: z.string(),
@@ -22,6 +37,14 @@ export const company = z.object({
   speeds: speedTable,
   /** Days on which no repeating route is generated. */
   holidays: z.array(day),
+  /** ISO 4217. Every price is in it. */
+  currency: z.string().default("USD"),
+  /** Why a stop or a task was not done. Read it through `reasonsToOffer`. */
+  notDoneReasons: z.array(z.string()).default([]),
+  mealBreak: mealBreak.nullable().default(null),
+  weeklyLimitMin: z.int().nullable().default(null),
+  /** Whether promoters may add a visit of their own. */
+  unplannedVisits: z.boolean().default(true),
 });
 export type Company = z.infer<typeof company>;
 
@@ -36,6 +59,14 @@ export const updateCompany = defineEndpoint({
       timezone: timeZone,
       speeds: z.partialRecord(travelMode, speedBands),
       holidays: z.array(day).max(500),
+      currency,
+      notDoneReasons: z
+        .array(reasonText)
+        .max(MOST_REASONS)
+        .overwrite((reasons) => [...new Set(reasons)]),
+      mealBreak: mealBreak.nullable(),
+      weeklyLimitMin: weeklyLimitMin.nullable(),
+      unplannedVisits: z.boolean(),
     })
     .partial(),
   response: company,

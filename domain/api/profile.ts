@@ -24,9 +24,13 @@ export const getProfile = defineEndpoint({
 export const updateProfile = defineEndpoint({
   method: "PATCH",
   path: "/me",
-  summary: "Change one's language or photo; a promoter's changed photo waits for approval",
+  summary: "Change one's language, photo or notices; a promoter's changed photo waits for approval",
   access: "member",
-  body: z.object({ language: z.enum(LANGUAGES).optional(), photoUrl: mediaUrl.optional() }),
+  body: z.object({
+    language: z.enum(LANGUAGES).optional(),
+    photoUrl: mediaUrl.optional(),
+    lateNotices: z.boolean().optional(),
+  }),
   response: user,
 });
 

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { LANGUAGES } from "../language";
 import { defineProblem } from "../problem";
+import { isPhone, tidyPhone } from "../rules/phone";
+import { explain } from "../validation";
 import { badgeSummary } from "./badgeSummary";
 import { defineEndpoint } from "./endpoint";
 import {
@@ -17,6 +19,7 @@ import {
   text,
   timeOfDay,
 } from "./fields";
+import { mealBreak, weeklyLimitMin } from "./workingTime";
 
 export const role = z.enum(["admin", "supervisor", "promoter"]);
 export type Role = z.infer<typeof role>;
@@ -27,12 +30,25 @@ export type UserStatus = z.infer<typeof userStatus>;
 export const travelMode = z.enum(["car", "motorcycle", "transit", "walk"]);
 export type TravelMode = z.infer<typeof travelMode>;
 
+/** Kept as it was written. `phoneKey` compares two. */
+export const phone = text(40)
+  .overwrite(tidyPhone)
+  .refine(
+    isPhone,
+    explain({
+      en: "Enter a phone number with its area code.",
+      pt: "Digite um telefone com DDD.",
+    }),
+  );
+
+// The defaults complete a user that an older version of the app has stored.
 export const user = z.object({
   id,
   companyId: id,
   name: z.string(),
-  /** Empty once the person has erased their account. */
+  /** Empty for a person who has none. */
   email: z.string(),
+  phone: z.string().nullable().default(null),
   role,
   status: userStatus,
   photoUrl: z.string().nullable(),
@@ -47,7 +63,13 @@ export const user = z.object({
   shiftEnd: timeOfDay,
   /** 1 is Monday. */
   workDays: z.array(z.int()),
+  /** Null where the company's holds. Read both through `workingTimeOf`. */
+  mealBreak: mealBreak.nullable().default(null),
+  weeklyLimitMin: z.int().nullable().default(null),
+  /** Whether a supervisor is told of their late promoters. */
+  lateNotices: z.boolean().default(true),
   lastContactAt: instant.nullable(),
+  erasedAt: instant.nullable().default(null),
 });
 export type User = z.infer<typeof user>;
 
@@ -101,6 +123,7 @@ export const getUser = defineEndpoint({
 /** What only an admin may set. */
 export const identityFields = z.object({
   email,
+  phone: phone.nullish(),
   name: filledText(120),
   role,
   supervisorId: id.nullish(),
@@ -119,7 +142,10 @@ export const workFields = z.object({
     .overwrite((days) => [...new Set(days)].sort()),
 });
 
-const userFields = identityFields.extend(workFields.partial().shape);
+const userFields = identityFields.extend(workFields.partial().shape).extend({
+  mealBreak: mealBreak.nullish(),
+  weeklyLimitMin: weeklyLimitMin.nullish(),
+});
 
 export const inviteUser = defineEndpoint({
   method: "POST",

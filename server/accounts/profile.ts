@@ -51,7 +51,7 @@ export const showProfile = handle(getProfile, async ({ tx, actor, now }) => {
 export const editProfile = handle(updateProfile, async ({ tx, actor, body }) => {
   const user = await lockUser(tx, actor.id);
   if (body.photoUrl) await changePhotos(tx, user, await placePhoto(tx, user, body.photoUrl));
-  return changeUser(tx, user.id, { language: body.language });
+  return changeUser(tx, user.id, { language: body.language, lateNotices: body.lateNotices });
 });
 
 export const choosePassword = handleInSteps(changePassword, async (call) => {

@@ -109,12 +109,13 @@ function messageIdOf(jobId: string, email: string, publicUrl: string) {
   return `<${digest.slice(0, 32)}@${new URL(publicUrl).hostname}>`;
 }
 
-/** For jobs: it throws, so that they try again, unless the address does not exist. */
+/** For jobs: it throws, so that they try again, unless there is no such address, or none at all. */
 export async function sendLetter(
   { mailer, settings, log, jobId }: JobContext,
   { email, language }: { email: string; language: Language },
   letter: Letter,
 ) {
+  if (!email) return;
   const setting: Setting = {
     language,
     linkTo: ({ path, code }) => `${settings.PUBLIC_URL}/app/${path}${code ? `?code=${code}` : ""}`,

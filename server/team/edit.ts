@@ -70,7 +70,7 @@ export const editMember = handle(updateUser, async ({ tx, actor, params, body })
     .options.filter((field) => body[field] !== undefined && body[field] !== user[field]);
 
   if (actor.role !== "admin" && (changed.length > 0 || user.role !== "promoter")) throw wrongRole();
-  if (user.email === "") throw accountErased();
+  if (user.erasedAt) throw accountErased();
   if (changed.includes("supervisorId")) await checkSupervisor(tx, body.supervisorId);
   if (changed.includes("role")) await keepAnAdmin(tx, user);
   await leaveRole(tx, actor.today, user, body.role ?? user.role);

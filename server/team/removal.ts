@@ -63,6 +63,8 @@ async function leavePseudonym(tx: Tx, user: UserRow, today: string, now: Date) {
   await changeUser(tx, user.id, {
     name: `${FORMER_MEMBER[user.language]} ${user.id.slice(0, 6).toUpperCase()}`,
     email: "",
+    phone: null,
+    erasedAt: now,
     status: "inactive",
     deactivatedAt: now,
     homeLat: null,

@@ -37,8 +37,8 @@ export const deactivate = handle(deactivateUser, async ({ tx, actor, params, bod
 });
 
 export const reactivate = handle(reactivateUser, async ({ tx, actor, params }) => {
-  const { id, email, status } = await holdMember(tx, params.id);
-  if (email === "") throw accountErased();
+  const { id, erasedAt, status } = await holdMember(tx, params.id);
+  if (erasedAt) throw accountErased();
   const before = await loadMember(tx, id, actor.today);
   if (status !== "inactive") return before;
 

@@ -1,5 +1,6 @@
 import type { SpeedTable } from "@shelftrail/domain/api/speeds";
 import type { Role, TravelMode, UserStatus } from "@shelftrail/domain/api/users";
+import type { MealBreak } from "@shelftrail/domain/api/workingTime";
 import type { Language } from "@shelftrail/domain/language";
 import type { Generated, GeneratedAlways } from "kysely";
 import type { CompanyRow, DefaultInstant, DefaultJson, Instant } from "./columns";
@@ -15,6 +16,14 @@ declare module "." {
       timezone: string;
       speeds: DefaultJson<Partial<SpeedTable>>;
       holidays: Generated<string[]>;
+      currency: Generated<string>;
+      notDoneReasons: Generated<string[]>;
+      mealBreak: MealBreak | null;
+      weeklyLimitMin: number | null;
+      unplannedVisits: Generated<boolean>;
+      version: Generated<number>;
+      mediaAllowanceMb: number | null;
+      dailyInvitations: number | null;
       invitationsSent: Generated<number>;
       createdAt: DefaultInstant;
     };
@@ -24,6 +33,8 @@ declare module "." {
       nameKey: GeneratedAlways<string>;
       email: string;
       emailProven: Generated<boolean>;
+      phone: string | null;
+      phoneKey: GeneratedAlways<string | null>;
       role: Role;
       status: UserStatus;
       photoUrl: string | null;
@@ -36,8 +47,13 @@ declare module "." {
       shiftStart: Generated<string>;
       shiftEnd: Generated<string>;
       workDays: Generated<number[]>;
+      mealBreak: MealBreak | null;
+      weeklyLimitMin: number | null;
+      lateNotices: Generated<boolean>;
+      version: Generated<number>;
       lastContactAt: Instant | null;
       deactivatedAt: Instant | null;
+      erasedAt: Instant | null;
     };
     passwords: CompanyRow & { userId: string; hash: string };
     sessions: CompanyRow & {

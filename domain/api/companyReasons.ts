@@ -1,0 +1,17 @@
+import { LANGUAGES, type Language, type Translated } from "../language";
+
+const ENTRY_REFUSED: Translated = { en: "Entry refused", pt: "Entrada negada" };
+
+const USUAL_REASONS: Translated[] = [
+  { en: "Store closed", pt: "Loja fechada" },
+  ENTRY_REFUSED,
+  { en: "Out of stock", pt: "Sem estoque" },
+  { en: "Out of time", pt: "Faltou tempo" },
+];
+
+/** What a promoter picks from when work cannot be done: the company's list, or else the usual one. */
+export const reasonsToOffer = (own: readonly string[], language: Language) =>
+  own.length > 0 ? own : USUAL_REASONS.map((reason) => reason[language]);
+
+/** The reasons which say that a promoter was turned away at the door. */
+export const REFUSED_ENTRY_REASONS = LANGUAGES.map((language) => ENTRY_REFUSED[language]);
