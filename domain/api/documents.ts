@@ -107,7 +107,11 @@ export const markDocumentRead = defineEndpoint({
   summary: "Record that the caller opened it; the first read time stands",
   access: "promoter",
   params: byId,
-  body: z.object({ clientId: id.optional(), at: sentInstant.optional() }),
+  body: z.object({
+    clientId: id.optional(),
+    at: sentInstant.optional(),
+    fileUrl: mediaUrl.optional().describe("The file that was read; a replaced one does not count"),
+  }),
 });
 
 const documentReader = z.object({

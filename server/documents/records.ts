@@ -53,7 +53,7 @@ const create = handle(createDocument, async ({ tx, actor, body, now }) => {
   return documentSeenBy(tx, actor, id);
 });
 
-const update = handle(updateDocument, async ({ tx, actor, params: { id }, body }) => {
+const update = handle(updateDocument, async ({ tx, actor, params: { id }, body, now }) => {
   const before = await tx.db
     .selectFrom("documents")
     .select(["fileUrl", "audience", "promoterIds"])
@@ -66,7 +66,10 @@ const update = handle(updateDocument, async ({ tx, actor, params: { id }, body }
     .updateTable("documents")
     .set({
       ...after,
-      ...(replaced && (await describeFile(tx, actor.id, after.fileUrl))),
+      ...(replaced && {
+        ...(await describeFile(tx, actor.id, after.fileUrl)),
+        fileReplacedAt: now,
+      }),
       promoterIds:
         (body.audience ?? body.promoterIds) &&
         (await chosenPromoters(tx, after, before.promoterIds)),

@@ -10,6 +10,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { sql } from "kysely";
 import { z } from "zod";
 import { cursorText, readCursor, toPage } from "../db/paging";
+import { inScope } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import type { Actor } from "../http/actor";
 import { handle } from "../http/handler";
@@ -23,7 +24,7 @@ const everyRead = sql<CompanyDocument["reads"]>`(select coalesce(json_agg(
 
 /** A promoter learns nothing of who else has a document or has read it. */
 function documentsSeenBy(tx: Tx, actor: Actor, withReads = true) {
-  const isPromoter = actor.role === "promoter";
+  const isPromoter = inScope(actor, { company: () => false, own: () => true });
   return (isPromoter ? documentsFor(tx, actor) : tx.db.selectFrom("documents"))
     .select(["id", "companyId", "title", "fileUrl", "mime", "bytes", "audience"])
     .select(["expiresAt", "neededAtDoor", "createdBy", "createdAt"])
@@ -69,12 +70,11 @@ const markRead = handle(markDocumentRead, async ({ tx, actor, params, body, now 
   await documentsFor(tx, actor)
     .select("id")
     .where("id", "=", params.id)
-    .forKeyShare()
     .executeTakeFirstOrThrow(() => notFound());
   await recordReads(
     tx,
     actor.id,
-    [{ documentId: params.id, at: body.at ?? now.toISOString() }],
+    [{ documentId: params.id, at: body.at ?? now.toISOString(), fileUrl: body.fileUrl }],
     now,
   );
 });

@@ -13,6 +13,7 @@ import { sql, type Expression } from "kysely";
 import { z } from "zod";
 import { ensureBadge } from "../badges/records";
 import { cursorText, readCursor, toPage } from "../db/paging";
+import { inTeamOf } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 
@@ -55,7 +56,9 @@ export const showMember = handle(getUser, ({ tx, actor, params }) =>
 
 export const listMembers = handle(listUsers, async ({ tx, actor: { today }, query }) => {
   const { role, status, supervisorId, attention } = query;
-  let select = selectMembers(tx).where((eb) => eb.and({ role, status, supervisorId }));
+  let select = selectMembers(tx)
+    .where((eb) => eb.and({ role, status }))
+    .where(inTeamOf(supervisorId, "users.id"));
   if (!query.withInactive) select = select.where("status", "<>", "inactive");
   if (attention) select = select.where(needs(today)[attention]);
   for (const word of query.q?.match(/\S+/g) ?? [])

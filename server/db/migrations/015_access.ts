@@ -37,6 +37,8 @@ create trigger retime_for_break after update of meal_break on users for each row
 create trigger retime_for_break after update of meal_break on companies for each row
   when (old.meal_break is distinct from new.meal_break) execute function retime_for_company();
 
+alter table documents add file_replaced_at timestamptz;
+
 ${versionedBy("companies", [
   "name",
   "timezone",

@@ -8,6 +8,8 @@ declare module "." {
       id: Generated<string>;
       title: string;
       fileUrl: string;
+      fileReplacedAt: Instant | null;
+      version: Generated<number>;
       mime: MediaType;
       bytes: Generated<number>;
       audience: "all" | "selected";
