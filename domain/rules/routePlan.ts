@@ -1,4 +1,4 @@
-import type { RoutePromoter } from "../api/routes";
+import type { RoutePromoter, StopPlan } from "../api/routes";
 import type { VisitStatus } from "../api/visits";
 import type { Point } from "./geo";
 
@@ -18,3 +18,15 @@ export const startOf = (
 
 export const sameIds = (a: readonly (string | undefined)[], b: readonly (string | undefined)[]) =>
   a.length === b.length && a.every((id, index) => id === b[index]);
+
+export type Work = Pick<StopPlan, "templateIds" | "plannedMin">;
+
+/** One stop that does both. Work that adds no task takes the longer of the two times, not their sum. */
+export function joinedWork(own: Work, added: Work): Work {
+  const more = added.templateIds.filter((id) => !own.templateIds.includes(id));
+  const plannedMin =
+    more.length === 0
+      ? Math.max(own.plannedMin, added.plannedMin)
+      : own.plannedMin + added.plannedMin;
+  return { templateIds: [...own.templateIds, ...more], plannedMin };
+}
