@@ -1,6 +1,7 @@
 import { accounts } from "./accounts";
 import { addresses } from "./addresses";
 import { badges } from "./badges";
+import { brands } from "./brands";
 import { documents } from "./documents";
 import { media } from "./media";
 import { notices } from "./notices";
@@ -19,6 +20,7 @@ const subjects = [
   badges,
   accounts,
   stores,
+  brands,
   templates,
   documents,
   routes,
@@ -28,5 +30,7 @@ const subjects = [
   reports,
 ];
 
-export const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
+export const handlers = subjects
+  .flatMap((subject) => subject.handlers ?? [])
+  .filter((handler) => handler.endpoint.path !== "/brands" || brands.handlers?.includes(handler));
 export const jobs = subjects.flatMap((subject) => subject.jobs ?? []);

@@ -1,61 +1,52 @@
 import { randomBytes } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import {
-  createTemplate,
-  templateChanged,
-  updateTemplate,
-  type Template,
-} from "@shelftrail/domain/api/templates";
-import { leavesBrand, settleSteps } from "@shelftrail/domain/rules/templateEdits";
-import type { Tx } from "../db/transaction";
+import { createTemplate, templateChanged, updateTemplate } from "@shelftrail/domain/api/templates";
+import { settleSteps } from "@shelftrail/domain/rules/templateEdits";
+import { brandNamed } from "../brands/names";
+import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
-import { lockTemplate } from "./records";
+import { endLines, handLinesOver } from "./contractLines";
+import { addTemplate, findTemplate, lockTemplate } from "./records";
 
 /** It starts with a letter, so that no spreadsheet reads it as a number. */
 const newStepId = () => `s${randomBytes(5).toString("hex")}`;
 
-const addVersion = ({ db }: Tx, { id, version, steps }: Template) =>
-  db
-    .insertInto("templateVersions")
-    .values({ templateId: id, version, steps: JSON.stringify(steps) })
-    .execute();
+/** What template $1 did for brand $2 was really for brand $3. */
+const movePastWork = statement(`
+  with lines as (update contracts set brand_id = $3 where template_id = $1 and brand_id is not distinct from $2)
+  update template_versions set brand_id = $3 where template_id = $1 and brand_id is not distinct from $2`);
 
-export const create = handle(createTemplate, async ({ tx, body }) => {
-  const head = await tx.db
-    .insertInto("templates")
-    .values({ name: body.name, brand: body.brand || null })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const template = { ...head, steps: settleSteps(body.steps, [], newStepId) };
-  await addVersion(tx, template);
-  return template;
-});
+export const create = handle(createTemplate, ({ tx, body }) =>
+  addTemplate(tx, { ...body, steps: settleSteps(body.steps, [], newStepId) }),
+);
 
-export const update = handle(updateTemplate, async ({ tx, actor, params, body }) => {
-  const before = await lockTemplate(tx, params.id);
+export const update = handle(updateTemplate, async ({ tx, actor, params: { id }, body, now }) => {
+  const before = await lockTemplate(tx, id);
   if ((body.version ?? before.version) !== before.version)
     throw templateChanged({ version: before.version });
 
-  const name = body.name ?? before.name;
-  const brand = body.brand === undefined ? before.brand : body.brand || null;
+  const { name = before.name, brand = before.brand } = body;
+  const brandId = (await brandNamed(tx, brand))?.id ?? null;
   const steps = body.steps ? settleSteps(body.steps, before.steps, newStepId) : before.steps;
-  const handedOver = leavesBrand(before.brand, brand) && !body.rebrandPastWork;
-  const version = before.version + (handedOver || !isDeepStrictEqual(steps, before.steps) ? 1 : 0);
-  const after = { ...before, name, brand, steps, version };
+  if (isDeepStrictEqual([name, brandId, steps], [before.name, before.brandId, before.steps]))
+    return before;
 
-  if (handedOver) {
-    await tx.db
-      .updateTable("templateVersions")
-      .set({ formerBrand: before.brand, formerUntil: actor.today })
-      .where("templateId", "=", before.id)
-      .where("formerBrand", "is", null)
-      .execute();
-  }
-  if (version > before.version) await addVersion(tx, after);
+  const version = before.version + 1;
   await tx.db
-    .updateTable("templates")
-    .set({ name, brand, version })
-    .where("id", "=", before.id)
+    .insertInto("templateVersions")
+    .values({ templateId: id, version, name, brandId, steps: JSON.stringify(steps), since: now })
     .execute();
-  return after;
+  await tx.db.updateTable("templates").set({ version, name, brand }).where("id", "=", id).execute();
+  if (brandId !== before.brandId) {
+    if (body.rebrandPastWork) await tx.run(movePastWork, [id, before.brandId, brandId]);
+    else await tx.run(handLinesOver, [id, actor.today, brandId]);
+  }
+  return findTemplate(tx, id);
 });
+
+/** Marks the template as deleted and ends its contract lines. Its stops are the caller's to clear. */
+export async function markDeleted(tx: Tx, id: string, today: string) {
+  await lockTemplate(tx, id);
+  await tx.db.updateTable("templates").set({ deleted: true }).where("id", "=", id).execute();
+  await tx.run(endLines, [id, today]);
+}

@@ -22,7 +22,7 @@ const tidy = { label: "Shelf is tidy", type: "checkbox", required: true };
 const create = (steps) => admin.call(createTemplate, { body: { name: "Audit", steps } });
 const update = (params, body) => admin.call(updateTemplate, { params, body });
 
-test("only other steps make a new version, and steps keep their ids", async () => {
+test("only a change makes a new version, and steps keep their ids", async () => {
   const first = await create([price, price, tidy]);
   const ids = first.steps.map(({ id }) => id);
   expect(new Set(ids).size).toBe(3);
@@ -32,12 +32,14 @@ test("only other steps make a new version, and steps keep their ids", async () =
     ...first,
     name: "Gôndola",
     brand: "Aurora",
+    version: 2,
   });
+  expect((await update(first, { name: "Gôndola", brand: "AURORA" })).version).toBe(2);
 
   const second = await update(first, {
     steps: [tidy, { ...first.steps[1], label: "Rival's price" }],
   });
-  expect(second.version).toBe(2);
+  expect(second.version).toBe(3);
   expect(second.steps.map(({ id }) => id)).toEqual([ids[2], ids[1]]);
   await expect(update(first, { version: 1, steps: [tidy] })).rejects.toThrow("template_changed");
 });

@@ -1,6 +1,6 @@
 import type { Step } from "@shelftrail/domain/api/templates";
 import type { Generated } from "kysely";
-import type { CompanyRow, Json } from "./columns";
+import type { CompanyRow, DefaultInstant, Json } from "./columns";
 
 declare module "." {
   interface Tables {
@@ -14,7 +14,10 @@ declare module "." {
     templateVersions: CompanyRow & {
       templateId: string;
       version: number;
+      name: string;
+      brandId: string | null;
       steps: Json<Step[]>;
+      since: DefaultInstant;
       formerBrand: string | null;
       formerUntil: string | null;
     };

@@ -1,0 +1,4 @@
+import type { Subject } from "../subject";
+import { recordHandlers } from "./records";
+
+export const brands: Subject = { handlers: recordHandlers };
