@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id, instant, pageOf, pageQuery, queryFlag, text } from "./fields";
+import { byId, day, id, instant, pageOf, pageQuery, queryFlag, sentInstant, text } from "./fields";
 import { answerValue, exceptionKind } from "./visits";
 
 /** What a promoter had entered in a change that the server refused, as far as it can be read. */
@@ -11,6 +12,8 @@ const refusedChange = z.object({
   stepLabel: z.string().nullable(),
   /** An answer, or the reason for a skip. */
   value: answerValue,
+  /** Far past any limit, and so not read. */
+  tooLarge: z.boolean(),
   /** Why it was refused, in the reader's language. */
   refusal: z.string(),
 });
@@ -38,17 +41,26 @@ export const exception = z.object({
 });
 export type Exception = z.infer<typeof exception>;
 
+const exceptionFilter = z.object({
+  kind: exceptionKind.optional(),
+  supervisorId: id.optional(),
+  promoterId: id.optional(),
+  storeId: id.optional(),
+  /** The days of their visits. */
+  from: day.optional(),
+  to: day.optional(),
+});
+export type ExceptionFilter = z.output<typeof exceptionFilter>;
+
 export const listExceptions = defineEndpoint({
   method: "GET",
   path: "/exceptions",
   summary: "List the open exceptions, or the closed ones, newest first",
   access: "office",
-  query: pageQuery.extend({
-    closed: queryFlag.default(false),
-    kind: exceptionKind.optional(),
-    supervisorId: id.optional(),
+  query: pageQuery.extend({ closed: queryFlag.default(false), ...exceptionFilter.shape }),
+  response: pageOf(exception).extend({
+    total: z.int().optional().describe("On the first page of the open ones"),
   }),
-  response: pageOf(exception),
 });
 
 export const closeException = defineEndpoint({
@@ -59,6 +71,22 @@ export const closeException = defineEndpoint({
   params: byId,
   body: z.object({ note: text(1000).optional() }),
   response: exception,
+});
+
+export const closeExceptions = defineEndpoint({
+  method: "POST",
+  path: "/exceptions/close",
+  summary: "Close many exceptions with one note: those listed, or all that match a filter",
+  access: "office",
+  body: closeException.body.extend({
+    exceptions: z.union([
+      z.array(id).min(1).max(LIMITS.pageSize),
+      exceptionFilter.extend({
+        raisedUntil: sentInstant.describe("When the newest one that you saw was raised"),
+      }),
+    ]),
+  }),
+  response: z.object({ closed: z.int() }),
 });
 
 export const exceptionClosed = defineProblem("exception_closed", 409, {

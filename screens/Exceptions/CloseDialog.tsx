@@ -1,32 +1,17 @@
 import { closeException, type Exception } from "@shelftrail/domain/api/exceptions";
 import { useState } from "react";
-import { AppText, Column, Dialog, TextField } from "../../components";
-import { useApiForm, useApiMutation, useTexts } from "../../hooks";
+import { AppText, Column, Dialog } from "../../components";
+import { useApiMutation, useTexts } from "../../hooks";
+import NoteDialog from "../Reports/NoteDialog";
 import ExceptionStory from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
 
 function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): void }) {
   const t = useTexts("reports");
   const { whose } = useExceptionWords(exception);
-  const open = !exception.closedAt;
-  const close = useApiMutation(closeException, {
-    success: t("exceptions.wasClosed"),
-    onSuccess: onDone,
-  });
-  const form = useApiForm(closeException.body, {
-    defaultValues: { note: "" },
-    onSubmit: (body) => close.mutateAsync({ params: { id: exception.id }, body }),
-  });
-  const { isDirty } = form.formState;
-
-  return (
-    <Dialog
-      title={t(open ? "exceptions.close" : "exceptions.wasClosed")}
-      onClose={onDone}
-      edited={isDirty}
-      failure={form.failure}
-      action={open && { label: t("exceptions.close"), onPress: form.submit, busy: form.saving }}
-    >
+  const close = useApiMutation(closeException, { success: t("exceptions.wasClosed") });
+  const story = (
+    <>
       <Column gap={0}>
         {exception.storeName && <AppText bold>{exception.storeName}</AppText>}
         <AppText variant="small" muted>
@@ -34,17 +19,23 @@ function CloseDialog({ exception, onDone }: { exception: Exception; onDone(): vo
         </AppText>
       </Column>
       <ExceptionStory exception={exception} />
-      {open && (
-        <TextField
-          control={form.control}
-          name="note"
-          multiline
-          optional
-          label={t("exceptions.note")}
-          hint={t("exceptions.noteHint")}
-        />
-      )}
+    </>
+  );
+
+  return exception.closedAt ? (
+    <Dialog title={t("exceptions.wasClosed")} onClose={onDone}>
+      {story}
     </Dialog>
+  ) : (
+    <NoteDialog
+      title={t("exceptions.close")}
+      hint={t("exceptions.noteHint")}
+      rules={closeException.body}
+      onSave={(note) => close.mutateAsync({ params: { id: exception.id }, body: { note } })}
+      onClose={onDone}
+    >
+      {story}
+    </NoteDialog>
   );
 }
 

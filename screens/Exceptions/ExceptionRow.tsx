@@ -1,16 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Exception } from "@shelftrail/domain/api/exceptions";
 import { StyleSheet, View } from "react-native";
-import { Button, ExceptionPill, Row, Touchable } from "../../components";
+import { Button, CheckboxField, ExceptionPill, Row, Touchable } from "../../components";
 import { colors, spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import TwoLines from "../Reports/TwoLines";
+import type { Ticks } from "../Reports/useTicks";
 import { Closing } from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
 
 interface Props {
   exception: Exception;
   onClose(exception: Exception): void;
+  ticks?: Ticks;
 }
 
 /** Opens an exception's visit. One that has no visit opens in the closing dialog. */
@@ -22,22 +24,33 @@ export function useOpenException(onClose: Props["onClose"]) {
       : onClose(exception);
 }
 
-export function CloseButton({ exception, onClose }: Props) {
+export function CloseControls({ exception, onClose, ticks }: Props) {
   const t = useTexts("reports");
+  const { id, kind, storeName, promoterName } = exception;
   if (exception.closedAt) return null;
   return (
-    <Button
-      variant="text"
-      compact
-      icon="check-circle-outline"
-      label={t("exceptions.closeShort")}
-      spokenLabel={t("exceptions.close")}
-      onPress={() => onClose(exception)}
-    />
+    <Row spread gap={0}>
+      <Button
+        variant="text"
+        compact
+        icon={ticks ? undefined : "check-circle-outline"}
+        label={t("exceptions.closeShort")}
+        spokenLabel={t("exceptions.close")}
+        onPress={() => onClose(exception)}
+      />
+      {ticks && (
+        <CheckboxField
+          hideLabel
+          label={`${t(`common:exceptionKind.${kind}`)}: ${storeName ?? promoterName}`}
+          value={ticks.has(id)}
+          onChange={(on) => ticks.set(id, on)}
+        />
+      )}
+    </Row>
   );
 }
 
-export default function ExceptionRow({ exception, onClose }: Props) {
+export default function ExceptionRow({ exception, onClose, ticks }: Props) {
   const open = useOpenException(onClose);
   const { whose, what } = useExceptionWords(exception);
   const { kind, storeName, storeAddress, closedAt } = exception;
@@ -52,7 +65,7 @@ export default function ExceptionRow({ exception, onClose }: Props) {
         <Closing exception={exception} />
       </Touchable>
       <View style={styles.corner}>
-        <CloseButton exception={exception} onClose={onClose} />
+        <CloseControls exception={exception} onClose={onClose} ticks={ticks} />
       </View>
     </View>
   );
@@ -60,6 +73,6 @@ export default function ExceptionRow({ exception, onClose }: Props) {
 
 const styles = StyleSheet.create({
   story: { gap: 8, outlineOffset: -2, paddingHorizontal: spacing.md, paddingVertical: 12 },
-  besideButton: { maxWidth: "65%" },
+  besideButton: { maxWidth: "50%" },
   corner: { position: "absolute", right: 3, top: 0 },
 });

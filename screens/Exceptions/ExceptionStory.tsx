@@ -5,7 +5,7 @@ import { useFormat, useTexts } from "../../hooks";
 import { useAnswerText } from "../../hooks/useAnswerText";
 import { useExceptionWords } from "./useExceptionWords";
 
-function Entered({ type, at, stepLabel, value }: RefusedChange) {
+function Entered({ type, at, stepLabel, value, tooLarge }: RefusedChange) {
   const t = useTexts("reports");
   const format = useFormat();
   const answerText = useAnswerText();
@@ -13,7 +13,7 @@ function Entered({ type, at, stepLabel, value }: RefusedChange) {
     <Note
       tone="neutral"
       icon="cellphone-text"
-      title={t(`refused.${type ?? "unknown"}`)}
+      title={t(`refused.${tooLarge ? "tooLarge" : (type ?? "unknown")}`)}
       message={[stepLabel, answerText(value)].filter(Boolean).join(": ")}
     >
       {at && (

@@ -1,70 +1,58 @@
 import { listExceptions } from "@shelftrail/domain/api/exceptions";
-import { exceptionKind } from "@shelftrail/domain/api/visits";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { PagedList, Row, Screen, SegmentedField, SelectField } from "../../components";
-import TeamScopeSwitch from "../../components/TeamScopeSwitch";
+import { PagedList, Screen } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { usePagedQuery, useTexts } from "../../hooks";
-import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
+import { useTicks } from "../Reports/useTicks";
 import { useCloseDialog } from "./CloseDialog";
+import CloseManyDialog, { type ManyExceptions } from "./CloseManyDialog";
 import { useExceptionColumns } from "./exceptionColumns";
+import ExceptionFilters, { useExceptionFilter } from "./ExceptionFilters";
 import ExceptionRow, { useOpenException } from "./ExceptionRow";
 
-export default function ExceptionsScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<"ExceptionsScreen">) {
+export default function ExceptionsScreen({ navigation, route }: ScreenProps<"ExceptionsScreen">) {
   const t = useTexts("reports");
-  const closing = useCloseDialog();
-  const scope = useTeamScope(params?.team);
-  const closed = params?.state === "closed";
-  const columns = useExceptionColumns(closed, closing.ask);
-  const open = useOpenException(closing.ask);
-  const kind = exceptionKind.safeParse(params?.kind).data;
+  const filtering = useExceptionFilter(route.params);
+  const { closed, filter, narrowed, scope } = filtering;
   const query = usePagedQuery(
     listExceptions,
-    { query: { closed, kind, supervisorId: scope.supervisorId } },
-    { enabled: scope.ready },
+    { query: { closed, ...filter } },
+    { enabled: scope.ready, keepPrevious: false },
   );
+  const ticks = useTicks(query.items.map(({ id }) => id));
+  const closing = useCloseDialog();
+  const [closingMany, setClosingMany] = useState<ManyExceptions>();
+  const columns = useExceptionColumns(closed, closing.ask, ticks);
+  const open = useOpenException(closing.ask);
 
-  const filters = (
-    <Row wrap>
-      <SegmentedField
-        hideLabel
-        label={t("exceptions.state")}
-        options={[false, true].map((value) => ({
-          value,
-          label: t(value ? "exceptions.closed" : "exceptions.open"),
-        }))}
-        value={closed}
-        onChange={(value) => navigation.setParams({ state: value ? "closed" : undefined })}
-        style={styles.filter}
-      />
-      <SelectField
-        hideLabel
-        label={t("exceptions.kind")}
-        options={[undefined, ...exceptionKind.options].map((value) => ({
-          value,
-          label: t(value ? `common:exceptionKind.${value}` : "exceptions.allKinds"),
-        }))}
-        value={kind}
-        onChange={(value) => navigation.setParams({ kind: value })}
-        style={styles.filter}
-      />
-      <TeamScopeSwitch scope={scope} onChange={(team) => navigation.setParams({ team })} />
-    </Row>
-  );
+  // One that is raised after this list was read has not been seen, and stays open.
+  const raisedUntil = query.items.at(0)?.raisedAt;
+  const total = query.data?.pages[0].total ?? 0;
+  const closeTicked = ticks.ids.length > 0 && {
+    label: t("exceptions.closeMany", { count: ticks.ids.length }),
+    onPress: () => setClosingMany({ exceptions: ticks.ids, count: ticks.ids.length }),
+  };
+  const closeAll = raisedUntil !== undefined &&
+    total > 1 && {
+      label: t("exceptions.closeAll", { count: total }),
+      onPress: () => setClosingMany({ exceptions: { ...filter, raisedUntil }, count: total }),
+    };
 
   return (
-    <Screen title={t("exceptions.title")} scroll={false}>
+    <Screen
+      title={t("exceptions.title")}
+      scroll={false}
+      mainAction={!closed && (closeTicked || closeAll)}
+    >
       <PagedList
         query={query}
         keyOf={({ id }) => id}
-        header={filters}
+        header={<ExceptionFilters {...filtering} onChange={navigation.setParams} />}
         columns={columns}
         onPressItem={open}
-        filtered={kind !== undefined}
+        filtered={narrowed}
         empty={{
           icon: "check-circle-outline",
           tone: "success",
@@ -73,16 +61,14 @@ export default function ExceptionsScreen({
         }}
         renderCard={(exception) => (
           <View style={[sharedStyles.card, styles.card]}>
-            <ExceptionRow exception={exception} onClose={closing.ask} />
+            <ExceptionRow exception={exception} onClose={closing.ask} ticks={ticks} />
           </View>
         )}
       />
       {closing.dialog}
+      {closingMany && <CloseManyDialog {...closingMany} onDone={() => setClosingMany(undefined)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  filter: { flexBasis: 220, flexGrow: 1, maxWidth: 420 },
-  card: { overflow: "hidden" },
-});
+const styles = StyleSheet.create({ card: { overflow: "hidden" } });

@@ -2,7 +2,8 @@ import type { Exception } from "@shelftrail/domain/api/exceptions";
 import { AppText, Column, ExceptionPill, type TableColumn } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import TwoLines from "../Reports/TwoLines";
-import { CloseButton } from "./ExceptionRow";
+import type { Ticks } from "../Reports/useTicks";
+import { CloseControls } from "./ExceptionRow";
 import { useExceptionWords } from "./useExceptionWords";
 
 function Account({ exception }: { exception: Exception }) {
@@ -26,7 +27,11 @@ function Account({ exception }: { exception: Exception }) {
   );
 }
 
-export function useExceptionColumns(closed: boolean, onClose: (exception: Exception) => void) {
+export function useExceptionColumns(
+  closed: boolean,
+  onClose: (exception: Exception) => void,
+  ticks: Ticks,
+) {
   const t = useTexts("reports");
   const format = useFormat();
   const columns: TableColumn<Exception>[] = [
@@ -53,8 +58,8 @@ export function useExceptionColumns(closed: boolean, onClose: (exception: Except
   if (closed) return columns;
   return columns.concat({
     title: "",
-    width: 115,
+    width: 140,
     controls: true,
-    render: (exception) => <CloseButton exception={exception} onClose={onClose} />,
+    render: (exception) => <CloseControls exception={exception} onClose={onClose} ticks={ticks} />,
   });
 }

@@ -8,6 +8,7 @@ export function useExceptionWords(exception: Exception) {
   return {
     whose: `${format.nearDay(exception.date)} · ${exception.promoterName}`,
     what: t(`why.${kind}`, {
+      defaultValue: t(`common:exceptionKind.${kind}`),
       distance: format.metres(exception.checkInDistM ?? 0),
       reason: refused?.refusal ?? exception.skipReason,
     }),

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Row, SelectField } from "../../components";
 import ChainSelect from "../../components/ChainSelect";
-import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
 import { useApiQuery, useIsWide, useTexts } from "../../hooks";
 import type { VisitFilterParams } from "../../types/navigation/reports";
 import PeriodFilter from "./PeriodFilter";
+import PromoterFilter from "./PromoterFilter";
 import StoreFilter from "./StoreFilter";
 import type { Filtering } from "./useVisitFilter";
 
@@ -82,14 +82,9 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
           />
         )}
         {(showAll || filter.promoterId) && (
-          <PromoterField
-            hideLabel
-            withInactive
-            label={t("filter.promoter")}
-            placeholder={t("filter.allPromoters")}
+          <PromoterFilter
             value={filter.promoterId}
             onChange={(promoterId) => onChange({ promoterId })}
-            onClear={() => onChange({ promoterId: undefined })}
             style={[styles.field, styles.longer]}
           />
         )}

@@ -24,13 +24,13 @@ function StoreDialog({ onPick, onClose }: { onPick(storeId: string): void; onClo
   );
 }
 
-interface Props {
+export interface FilterProps {
   value: string | undefined;
-  onChange(storeId: string | undefined): void;
+  onChange(id: string | undefined): void;
   style: StyleProp<ViewStyle>;
 }
 
-export default function StoreFilter({ value, onChange, style }: Props) {
+export default function StoreFilter({ value, onChange, style }: FilterProps) {
   const t = useTexts("reports");
   const [open, setOpen] = useState(false);
   const chosen = useStore(value);

@@ -2,7 +2,7 @@ import type { Exception } from "@shelftrail/domain/api/exceptions";
 import type { Language } from "@shelftrail/domain/language";
 import { sql, type InferResult } from "kysely";
 import type { Tx } from "../db/transaction";
-import { readRefusedChange } from "./refusedChange";
+import { readRefusedChange, SHOWN_BODY } from "./refusedChange";
 
 type AboutVisit = Pick<Exception, "storeName" | "storeAddress" | "checkInDistM" | "skipReason">;
 
@@ -17,8 +17,10 @@ const NO_VISIT: AboutVisit = {
 export const exceptionRows = ({ db, companyId }: Tx) =>
   db
     .selectFrom("exceptions as e")
-    .selectAll("e")
+    .select(["e.id", "e.kind", "e.promoterId", "e.visitId", "e.date", "e.raisedAt", "e.refusal"])
+    .select(["e.closedAt", "e.closedBy", "e.note"])
     .select([
+      SHOWN_BODY.as("changeBody"),
       sql<string>`(select name from users where id = e.promoter_id)`.as("promoterName"),
       sql<string | null>`(select name from users where id = e.closed_by)`.as("closedByName"),
       sql<AboutVisit | null>`(
@@ -40,7 +42,6 @@ export const describeExceptions = (
     rows.map(async ({ visit, changeBody, refusal, ...row }) => ({
       ...row,
       ...(visit ?? NO_VISIT),
-      refused:
-        changeBody && refusal ? await readRefusedChange(tx, changeBody, refusal[language]) : null,
+      refused: refusal && (await readRefusedChange(tx, changeBody, refusal[language])),
     })),
   );

@@ -1,12 +1,21 @@
 import type { Subject } from "../subject";
 import { brands } from "./brands";
 import { dashboard } from "./dashboard";
-import { close, list } from "./exceptions";
+import { exceptionHandlers } from "./exceptions";
 import { exportHandlers } from "./exports";
 import { detail, history } from "./history";
 import { gallery } from "./photos";
 import { trend } from "./trend";
 
 export const reports: Subject = {
-  handlers: [history, detail, dashboard, trend, list, close, gallery, brands, ...exportHandlers],
+  handlers: [
+    history,
+    detail,
+    dashboard,
+    trend,
+    gallery,
+    brands,
+    ...exceptionHandlers,
+    ...exportHandlers,
+  ],
 };

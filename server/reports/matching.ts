@@ -31,12 +31,14 @@ export async function idsIfFew<Tables, Name extends keyof Tables>(
 
 const STORES_OF_SMALL_CHAIN = 200;
 
+const ofChain = (chain: string) => sql<boolean>`chain_key = (select chain_key(${chain}))`;
+
 export async function selectionOf(tx: Tx, filter: VisitFilter): Promise<Selection> {
   const { brand, chain } = filter;
   const stores = tx.db.selectFrom("stores").select("id");
   const [terms, storeIds] = await Promise.all([
     loadTerms(tx, brand),
-    chain ? idsIfFew(stores.where("chain", "=", chain), STORES_OF_SMALL_CHAIN) : undefined,
+    chain ? idsIfFew(stores.where(ofChain(chain)), STORES_OF_SMALL_CHAIN) : undefined,
   ]);
   return { ...filter, terms, storeIds };
 }
@@ -63,7 +65,7 @@ export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
   else if (chain)
     visits = visits.where(
-      sql<boolean>`v.store_id in (select id from stores where chain = ${chain}) is true`,
+      sql<boolean>`v.store_id in (select id from stores where ${ofChain(chain)}) is true`,
     );
   return visits;
 }

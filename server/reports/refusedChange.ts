@@ -1,7 +1,8 @@
 import type { RefusedChange } from "@shelftrail/domain/api/exceptions";
-import { id, sentInstant } from "@shelftrail/domain/api/fields";
+import { id, sentInstant, storableText } from "@shelftrail/domain/api/fields";
 import { answerValue } from "@shelftrail/domain/api/visits";
 import { LIMITS } from "@shelftrail/domain/limits";
+import { sql } from "kysely";
 import { z } from "zod";
 import type { Tx } from "../db/transaction";
 
@@ -23,29 +24,37 @@ type Sent = z.output<typeof readable>;
 /** Enough to show all of a text that was refused for running somewhat over the limit. */
 const SHOWN_LENGTH = 2 * LIMITS.textAnswerLength;
 
+/** The body of exception `e`, unless it is larger than that text can make it. A body may have 1 MB. */
+export const SHOWN_BODY = sql<string | null>`
+  case when octet_length(e.change_body) <= ${sql.lit(3 * SHOWN_LENGTH)} then e.change_body end`;
+
 async function labelOf({ db }: Tx, { templateId, templateVersion, stepId }: Sent) {
-  if (!templateId || templateVersion === null) return null;
+  if (!templateId || templateVersion === null || !stepId) return null;
   const version = await db
     .selectFrom("templateVersions")
-    .select("steps")
+    .select(
+      sql<string | null>`(select step ->> 'label' from jsonb_array_elements(steps) step
+        where step ->> 'id' = ${storableText(stepId)} limit 1)`.as("label"),
+    )
     .where("templateId", "=", templateId)
     .where("version", "=", templateVersion)
     .executeTakeFirst();
-  return version?.steps.find((step) => step.id === stepId)?.label ?? null;
+  return version?.label ?? null;
 }
 
 export async function readRefusedChange(
   tx: Tx,
-  body: string,
+  body: string | null,
   refusal: string,
 ): Promise<RefusedChange> {
-  const sent = readable.safeParse(JSON.parse(body)).data ?? readable.parse({});
+  const sent = readable.safeParse(JSON.parse(body ?? "null")).data ?? readable.parse({});
   const value = sent.reason ?? sent.value;
   return {
     type: sent.type,
     at: sent.at ?? sent.answeredAt,
     stepLabel: await labelOf(tx, sent),
     value: typeof value === "string" ? value.slice(0, SHOWN_LENGTH) : value,
+    tooLarge: body === null,
     refusal,
   };
 }

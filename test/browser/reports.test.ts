@@ -72,7 +72,7 @@ test("the Dashboard shows new exceptions by itself, and they close with a note o
   const { visits, stores } = await agency.route(promoter, { stores: 2 });
   const page = await site.open({ user: supervisor });
   const panel = page.getByRole("region", { name: "Exceptions" });
-  await expect(panel).toContainText("Nothing needs you");
+  await expect(panel).toContainText("No open exceptions");
 
   await phone.send(promoter, phone.checkIn(visits[0], { lat: -23.565 }), phone.checkOut(visits[0]));
   await phone.send(promoter, phone.skip(visits[1]));

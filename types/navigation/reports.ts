@@ -8,6 +8,15 @@ export type VisitFilterParams = {
   status?: string;
 };
 
+export type ExceptionParams = {
+  state?: string;
+  kind?: string;
+  team?: string;
+  days?: string;
+  promoterId?: string;
+  storeId?: string;
+};
+
 type DashboardParams = {
   date?: string;
   team?: string;
@@ -20,7 +29,7 @@ type DashboardParams = {
 
 export type ReportsParams = {
   DashboardScreen: DashboardParams | undefined;
-  ExceptionsScreen: { state?: string; kind?: string; team?: string } | undefined;
+  ExceptionsScreen: ExceptionParams | undefined;
   VisitDetailScreen: { visitId: string };
   VisitHistoryScreen: VisitFilterParams | undefined;
   PhotoGalleryScreen: VisitFilterParams | undefined;

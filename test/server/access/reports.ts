@@ -17,6 +17,10 @@ export default {
   "GET /dashboard/trend": [OFFICE],
   "GET /exceptions": [OFFICE, skippedStop],
   "POST /exceptions/:id/close": [OUR_OFFICE, skippedStop],
+  "POST /exceptions/close": [
+    OFFICE,
+    async (given) => ({ body: { exceptions: [(await skippedStop(given)).params.id] } }),
+  ],
   "GET /photos": [OFFICE],
   "GET /brands": [OFFICE],
   "GET /reports/visits.csv": [OFFICE],
