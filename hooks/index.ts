@@ -1,12 +1,13 @@
 export { useApiForm } from "./useApiForm";
 export { useApiMutation, useDownload } from "./useApiMutation";
 export { useApiQuery, usePagedQuery, useWholeList } from "./useApiQuery";
-export { useConfirm } from "./useConfirm";
+export { useConfirm, useSettleClashes } from "./useConfirm";
 export { useDebounced } from "./useDebounced";
 export { useFormat, useMinutesSince, useToday } from "./useFormat";
 export { useIsShown } from "./useIsShown";
 export { useIsWide } from "./useIsWide";
 export { useAskToDiscard, useLeaveGuard, useReloadGuard } from "./useLeaveGuard";
+export { useRecordForm } from "./useRecordForm";
 export { useIsOnline, useServices } from "./useServices";
 export { useIdentity, useSession } from "./useSession";
 export { useSignOut } from "./useSignOut";

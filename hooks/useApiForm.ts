@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { describeIssue } from "@shelftrail/domain/validation";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useForm, type DefaultValues, type FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import { currentLanguage, i18n } from "../locales";
@@ -13,12 +13,14 @@ interface Options<Typed, Sent> {
   onSubmit(values: Sent): unknown;
   /** Whether leaving with unsaved edits asks first. */
   guard?: boolean;
+  /** `onSubmit` puts what was saved into the form. Otherwise the form keeps what was typed. */
+  resetsItself?: boolean;
 }
 
 /** A react-hook-form that is checked by the same schema as the server's, in the user's language. */
 export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
   schema: z.ZodType<Sent, Typed>,
-  { defaultValues, onSubmit, guard = true }: Options<Typed, Sent>,
+  { defaultValues, onSubmit, guard = true, resetsItself }: Options<Typed, Sent>,
 ) {
   const form = useForm<Typed, unknown, Sent>({
     defaultValues,
@@ -26,6 +28,7 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
   });
   const { isDirty, isSubmitting, errors } = form.formState;
   const [thrown, setThrown] = useState<unknown>();
+  const sending = useRef(false);
   const refusal = thrown ? errorMessage(thrown) : undefined;
   const allowLeaving = useLeaveGuard(guard && isDirty && !isSubmitting);
 
@@ -34,16 +37,18 @@ export function useApiForm<Typed extends FieldValues, Sent extends FieldValues>(
       const typed = form.getValues();
       allowLeaving();
       await onSubmit(values);
-      form.reset(typed, { keepValues: true });
+      if (!resetsItself) form.reset(typed, { keepValues: true });
     } catch (error) {
       setThrown(error);
     }
   });
 
   async function submit() {
-    if (isSubmitting) return;
+    // Both clicks of a double click can come before the next render.
+    if (sending.current) return;
+    sending.current = true;
     setThrown(undefined);
-    await send();
+    await send().finally(() => (sending.current = false));
   }
 
   const invalid = Object.keys(errors).length > 0;

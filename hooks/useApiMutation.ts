@@ -1,6 +1,9 @@
 import type { Endpoint, RequestOf, ResponseOf } from "@shelftrail/domain/api/endpoint";
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import { v4 as uuid } from "uuid";
 import { errorMessage } from "../services/api/errorMessage";
+import { isRefusal } from "../services/api/errors";
 import type { RequestParts } from "../services/api/transport";
 import { toast } from "../utils/toast";
 import { useServices } from "./useServices";
@@ -15,19 +18,45 @@ interface Options<E> {
 
 const showFailure = (error: unknown) => toast.error(errorMessage(error));
 
+/** Gives a function that calls a writing endpoint, then has what it made stale fetched again. */
+export function useWrite(invalidates?: readonly string[]) {
+  const { api, queries } = useServices();
+  return async (endpoint: Endpoint, request: RequestParts): Promise<unknown> => {
+    try {
+      const reply = await api.call(endpoint, request);
+      // After the caller has used the reply, so that a screen which it closes asks for nothing more.
+      setTimeout(() => void queries.invalidate(invalidates));
+      return reply;
+    } catch (error) {
+      // What the user was looking at is out of date.
+      if (isRefusal(error) && error.status === 409) void queries.invalidate(invalidates);
+      throw error;
+    }
+  };
+}
+
 /**
- * Writes through an endpoint. `mutate` shows a failure as a toast unless it is given an `onError`;
+ * Writes through an endpoint. A create that is sent again, unchanged and before one succeeded,
+ * carries the same id. `mutate` shows a failure as a toast unless it is given an `onError`;
  * `mutateAsync` throws it, for a form or a dialog to show.
  */
 export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options<E> = {}) {
-  const { api, queries } = useServices();
+  const write = useWrite(options.invalidates);
+  const ids = useRef<Record<string, string>>({});
+
+  function withOwnId(request: RequestParts): RequestParts {
+    if (endpoint.write !== "create") return request;
+    const id = (ids.current[JSON.stringify(request)] ??= uuid());
+    return { ...request, body: { id, ...(request.body as object) } };
+  }
+
   const mutation = useMutation({
     mutationFn: (request: RequestOf<E> & RequestParts) =>
-      api.call<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
+      write(endpoint, withOwnId(request)) as Promise<ResponseOf<E>>,
     onSuccess(reply, request) {
+      ids.current = {};
       if (options.success) toast.success(options.success);
       options.onSuccess?.(reply, request);
-      void queries.invalidate(options.invalidates);
     },
   });
   const mutate = (

@@ -1,12 +1,12 @@
 import type { Endpoint, RequestOf, ResponseOf } from "@shelftrail/domain/api/endpoint";
 import type { Page } from "@shelftrail/domain/api/fields";
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { queryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import type { QueryKey, UseQueryOptions } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { ApiClient } from "../services/api/client";
 import { allItems } from "../services/api/pages";
 import type { RequestParts } from "../services/api/transport";
-import { queryKeyOf } from "../services/queryService";
+import { queryKeyOf, whileNarrowing } from "../services/queryService";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { useIsShown } from "./useIsShown";
 import { useServices } from "./useServices";
@@ -16,16 +16,20 @@ interface CommonOptions {
   staleTime?: number;
   /** Keeps the answer on the device, for use offline and after a restart. */
   persist?: boolean;
-  /** Goes on showing the last answer while that of a changed request loads. */
+  /** @deprecated */
   keepPrevious?: boolean;
 }
 
 type Options<Data> = CommonOptions & Pick<UseQueryOptions<Data>, "refetchInterval">;
 type ItemOf<E> = ResponseOf<E> extends { items: (infer Item)[] } ? Item : never;
 
-const settingsOf = <Given extends CommonOptions>({ persist, keepPrevious, ...rest }: Given) => ({
+const settingsOf = <Given extends CommonOptions>(
+  queryKey: QueryKey,
+  { persist, ...rest }: Given,
+) => ({
+  queryKey,
+  placeholderData: whileNarrowing(queryKey),
   ...(persist && { meta: { persist }, gcTime: Infinity }),
-  ...(keepPrevious && { placeholderData: keepPreviousData }),
   ...rest,
 });
 
@@ -44,9 +48,8 @@ const apiQueryOptions = <E extends Endpoint>(
   options: Options<ResponseOf<E>> = {},
 ) =>
   queryOptions<ResponseOf<E>, Error, ResponseOf<E>, QueryKey>({
-    queryKey: queryKeyOf(endpoint, request),
     queryFn: ({ signal }) => ask(api, endpoint, { ...request, signal }),
-    ...settingsOf(options),
+    ...settingsOf(queryKeyOf(endpoint, request), options),
   });
 
 /** Reads an endpoint. It rests while its screen is hidden, and refetches if stale on return. */
@@ -66,17 +69,16 @@ export function useApiQuery<E extends Endpoint>(
 export function usePagedQuery<E extends Endpoint>(
   endpoint: E,
   request?: RequestOf<E> & RequestParts,
-  options?: CommonOptions & { refetchInterval?: number },
+  options: CommonOptions & { refetchInterval?: number } = {},
 ) {
   type Reply = ResponseOf<E> & Page<ItemOf<E>>;
   const { api } = useServices();
   const query = useInfiniteQuery({
-    queryKey: [...queryKeyOf(endpoint, request), "pages"],
     queryFn: ({ signal, pageParam: cursor }) =>
       ask<Reply>(api, endpoint, { ...withQuery(request, { cursor }), signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Reply) => page.nextCursor,
-    ...settingsOf({ keepPrevious: true, ...options }),
+    ...settingsOf([...queryKeyOf(endpoint, request), "pages"], options),
     subscribed: useIsShown(),
   });
   const pages = query.data?.pages;
@@ -92,12 +94,11 @@ export function useWholeList<E extends Endpoint>(
 ) {
   const { api } = useServices();
   return useQuery<ItemOf<E>[]>({
-    queryKey: [...queryKeyOf(endpoint, request), "whole"],
     queryFn: ({ signal }) =>
       allItems<ItemOf<E>>((cursor) =>
         ask(api, endpoint, { ...withQuery(request, { limit: LIMITS.pageSize, cursor }), signal }),
       ),
-    ...settingsOf(options),
+    ...settingsOf([...queryKeyOf(endpoint, request), "whole"], options),
     subscribed: useIsShown(),
   });
 }

@@ -19,6 +19,13 @@ const environment = z.object({
   MAIL_FROM: z.string(),
   MEDIA_DIR: z.string(),
   PUSH_URL: z.url().default("https://exp.host/--/api/v2/push/send"),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  OPEN_SIGN_UP: z.stringbool().default(false),
+  PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.2.0")
+    .optional(),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
 });
 

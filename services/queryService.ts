@@ -3,11 +3,13 @@ import { DAY_MS } from "@shelftrail/domain/rules/dates";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   dehydrate,
+  hashKey,
   hydrate,
   onlineManager,
   QueryClient,
   type DehydratedState,
   type Query,
+  type QueryKey,
 } from "@tanstack/react-query";
 import { NoAnswer } from "./api/errors";
 import type { RequestParts } from "./api/transport";
@@ -27,6 +29,25 @@ export const queryKeyOf = (
   endpoint: Endpoint,
   { params = {}, query = {}, body }: RequestParts = {},
 ) => [endpoint.path, { params, query, body }] as const;
+
+/** Search text and a map's area: they narrow what is shown, and no heading names them. */
+const NARROWING = new Set(["q", "south", "west", "north", "east"]);
+
+const subjectOf = (key: QueryKey) =>
+  JSON.stringify(JSON.parse(hashKey(key)), (name, value) =>
+    NARROWING.has(name) ? undefined : value,
+  );
+
+/**
+ * For `placeholderData`: the last answer stays while that of another search loads. That of another
+ * day, brand or filter never does, since it would stand under the wrong heading.
+ */
+export const whileNarrowing =
+  (key: QueryKey) =>
+  <Data>(previous: Data | undefined, from?: { queryKey: QueryKey }) =>
+    from && onlineManager.isOnline() && subjectOf(from.queryKey) === subjectOf(key)
+      ? previous
+      : undefined;
 
 export const photoFileKeyOf = (id: string) => ["photo file", id];
 

@@ -1,54 +1,68 @@
-import { useCallback, useState, type PropsWithChildren } from "react";
+import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTexts } from "../../hooks";
-import { ConfirmContext, type Question } from "../../hooks/useConfirm";
+import { QuestionsContext, type Clash, type Question } from "../../hooks/useConfirm";
+import { useLock } from "../../hooks/useLock";
+import ClashDialog from "./ClashDialog";
 import Dialog from "./Dialog";
 import { LayersContext } from "./layers";
-import { useLock } from "../../hooks/useLock";
 
-interface Asked extends Question {
-  resolve(agreed: boolean): void;
+interface Asked {
+  dialog: ReactNode;
   /** Whether it was asked on the lock screen, where no other question may show. */
   locked: boolean;
 }
 
-export default function ConfirmProvider({ children }: PropsWithChildren) {
+function QuestionDialog({ onAnswer, ...asked }: Question & { onAnswer(agreed: boolean): void }) {
   const t = useTexts("common");
+  return (
+    <Dialog
+      title={asked.title}
+      message={asked.message}
+      onClose={() => onAnswer(false)}
+      action={{ label: asked.confirmLabel, danger: asked.danger, onPress: () => onAnswer(true) }}
+      secondAction={{ label: asked.cancelLabel ?? t("cancel"), onPress: () => onAnswer(false) }}
+    />
+  );
+}
+
+export default function ConfirmProvider({ children }: PropsWithChildren) {
   const { locked } = useLock();
   const [asked, setAsked] = useState<Asked>();
   const [layers, setLayers] = useState<string[]>([]);
-  const confirm = useCallback(
-    (question: Question) =>
-      new Promise<boolean>((resolve) => setAsked({ ...question, resolve, locked })),
-    [locked],
-  );
+  const questions = useMemo(() => {
+    const ask = <Answer,>(draw: (onAnswer: (answer: Answer) => void) => ReactNode) =>
+      new Promise<Answer>((resolve) => {
+        const dialog = draw((answer) => {
+          setAsked(undefined);
+          resolve(answer);
+        });
+        setAsked({ dialog, locked });
+      });
+    return {
+      confirm: (question: Question) =>
+        ask<boolean>((onAnswer) => <QuestionDialog {...question} onAnswer={onAnswer} />),
+      settle: (clashes: Clash[]) =>
+        ask<boolean[] | undefined>((onAnswer) => (
+          <ClashDialog clashes={clashes} onAnswer={onAnswer} />
+        )),
+    };
+  }, [locked]);
   const open = useCallback((id: string) => {
     setLayers((ids) => [...ids, id]);
     return () => setLayers((ids) => ids.filter((each) => each !== id));
   }, []);
-  const answer = (agreed: boolean) => () => {
-    setAsked(undefined);
-    asked?.resolve(agreed);
-  };
 
   const topmost = locked ? undefined : layers.at(-1);
   const question = asked?.locked === locked && (
-    <LayersContext value={null}>
-      <Dialog
-        title={asked.title}
-        message={asked.message}
-        onClose={answer(false)}
-        action={{ label: asked.confirmLabel, danger: asked.danger, onPress: answer(true) }}
-        secondAction={{ label: asked.cancelLabel ?? t("cancel"), onPress: answer(false) }}
-      />
-    </LayersContext>
+    <LayersContext value={null}>{asked.dialog}</LayersContext>
   );
 
   return (
-    <ConfirmContext value={confirm}>
+    <QuestionsContext value={questions}>
       <LayersContext value={{ open, topmost, above: question, hidden: locked }}>
         {children}
       </LayersContext>
       {!topmost && question}
-    </ConfirmContext>
+    </QuestionsContext>
   );
 }

@@ -33,6 +33,7 @@ const environment = {
   MAIL_FROM: "Shelftrail <no-reply@shelftrail.test>",
   MEDIA_DIR: resolve("dev/.data/media"),
   PUSH_URL: receiver.url,
+  OPEN_SIGN_UP: "true",
   WEB_URL: webUrl,
 };
 

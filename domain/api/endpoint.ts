@@ -14,6 +14,11 @@ export interface Endpoint {
   afterDeactivation?: boolean;
   /** It can write thousands of routes, so a client should wait minutes rather than seconds. */
   slow?: boolean;
+  /**
+   * How an office write outlasts a lost reply and a second editor; see `writes.ts`. A `repeatable`
+   * one rests on nothing that the user saw, and a second call adds nothing to the first.
+   */
+  write?: "create" | "change" | "delete" | "repeatable";
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -25,6 +30,9 @@ export interface Endpoint {
   /** By default 200, or 204 when there is nothing to return. */
   status?: number;
 }
+
+/** The app names its version in this header of every call. */
+export const APP_VERSION_HEADER = "x-app-version";
 
 export const defineEndpoint = <const E extends Endpoint>(endpoint: E) => endpoint;
 

@@ -2,10 +2,13 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
-import { byId, id } from "./fields";
+import { byId, id, sentInstant } from "./fields";
 
 export const mediaType = z.enum(["application/pdf", "image/jpeg", "image/png"]);
 export type MediaType = z.infer<typeof mediaType>;
+
+export const photoSource = z.enum(["camera", "gallery"]);
+export type PhotoSource = z.infer<typeof photoSource>;
 
 const PREFIX = "/media/";
 
@@ -20,7 +23,11 @@ export const uploadMedia = defineEndpoint({
   summary: "Store a PDF, JPEG or PNG; a repeat of an id stores nothing new",
   access: "member",
   afterDeactivation: true,
-  upload: z.object({ id: id.optional() }),
+  upload: z.object({
+    id: id.optional(),
+    takenAt: sentInstant.optional().describe("When the picture was taken, if that is known"),
+    source: photoSource.optional(),
+  }),
   response: z.object({ id, url: z.string(), mime: mediaType }),
   status: 201,
 });

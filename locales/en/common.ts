@@ -65,6 +65,12 @@ export default {
     discard: "Discard",
     stay: "Keep editing",
   },
+  clash: {
+    title: "Someone else changed this too",
+    message: "Choose what to keep. Your other changes, and theirs, are kept as well.",
+    mine: "Yours: {{value}}",
+    theirs: "Theirs: {{value}}",
+  },
   failure: {
     network: "Can't reach the server. Check your connection and try again.",
     timeout: "The server is taking too long to answer. Try again.",
@@ -121,6 +127,10 @@ export default {
     week: "Week board",
     schedules: "Repeating days",
     teamPlanner: "Team planner",
+    brands: "Brands",
+    products: "Products",
+    findings: "Findings",
+    review: "Review",
     stores: "Stores",
     templates: "Task templates",
     team: "Team",

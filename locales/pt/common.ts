@@ -66,6 +66,12 @@ export default {
     discard: "Descartar",
     stay: "Continuar editando",
   },
+  clash: {
+    title: "Outra pessoa também alterou isto",
+    message: "Escolha o que manter. As demais alterações, suas e dela, também são mantidas.",
+    mine: "Sua versão: {{value}}",
+    theirs: "Versão dela: {{value}}",
+  },
   failure: {
     network: "Não foi possível falar com o servidor. Confira a conexão e tente de novo.",
     timeout: "O servidor está demorando para responder. Tente de novo.",
@@ -122,6 +128,10 @@ export default {
     week: "Quadro da semana",
     schedules: "Roteiros fixos",
     teamPlanner: "Planejar equipe",
+    brands: "Marcas",
+    products: "Produtos",
+    findings: "Achados",
+    review: "Revisão",
     stores: "Lojas",
     templates: "Modelos de tarefas",
     team: "Equipe",

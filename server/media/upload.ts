@@ -7,7 +7,8 @@ import { filePath, incomingPath, keepFile, removeFile, writeUpload } from "./fil
 import { inspectFile } from "./inspect";
 
 const insertMedia = statement(
-  "insert into media (id, uploader_id, mime, bytes, sha256) values ($1, $2, $3, $4, $5) on conflict do nothing",
+  `insert into media (id, uploader_id, mime, bytes, sha256, taken_at, source)
+   values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing`,
 );
 const findMedia = statement<{ uploaderId: string; sha256: string }>(
   `select uploader_id as "uploaderId", sha256 from media where id = $1`,
@@ -29,7 +30,7 @@ export const upload = handleInSteps(uploadMedia, async ({ request, actor, transa
     await keepFile(incoming, path);
     const [, [stored]] = await transact((tx) =>
       Promise.all([
-        tx.run(insertMedia, [id, actor.id, mime, bytes, sha256]),
+        tx.run(insertMedia, [id, actor.id, mime, bytes, sha256, fields.takenAt, fields.source]),
         tx.run(findMedia, [id]),
       ]),
     );

@@ -1,9 +1,10 @@
 import { SESSION_MODE_HEADER } from "@shelftrail/domain/api/accounts";
-import { pathOf, type Endpoint } from "@shelftrail/domain/api/endpoint";
+import { APP_VERSION_HEADER, pathOf, type Endpoint } from "@shelftrail/domain/api/endpoint";
 import type { Language } from "@shelftrail/domain/language";
 import { problemBody } from "@shelftrail/domain/problem";
 import { create, isAxiosError, isCancel } from "axios";
 import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from "axios";
+import { APP_VERSION } from "../../constants/env";
 import { NoAnswer, Refusal } from "./errors";
 
 const TIMEOUT_MS = 30_000;
@@ -65,6 +66,7 @@ export function createTransport(options: TransportOptions) {
         ...config,
         headers: {
           "Accept-Language": language(),
+          [APP_VERSION_HEADER]: APP_VERSION,
           ...(cookies && { [SESSION_MODE_HEADER]: "cookie" }),
           ...config.headers,
         },

@@ -45,6 +45,7 @@ export async function startTestServer({
     MAIL_FROM: "Shelftrail <no-reply@shelftrail.test>",
     MEDIA_DIR: mediaDir,
     PUSH_URL: receiver.url,
+    OPEN_SIGN_UP: "true",
     ...environment,
   });
   const logLines = [];

@@ -1,4 +1,4 @@
-import type { MediaType } from "@shelftrail/domain/api/media";
+import type { MediaType, PhotoSource } from "@shelftrail/domain/api/media";
 import type { CompanyRow, DefaultInstant } from "./columns";
 
 declare module "." {
@@ -9,6 +9,8 @@ declare module "." {
       mime: MediaType;
       bytes: number;
       sha256: string;
+      takenAt: string | null;
+      source: PhotoSource | null;
       createdAt: DefaultInstant;
     };
   }
