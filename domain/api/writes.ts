@@ -21,7 +21,7 @@ const adding = <E extends Declared, P extends Part, More extends z.ZodRawShape>(
   part: P,
   more: More,
 ) =>
-  ({ ...endpoint, [part]: (endpoint[part] ?? z.object({})).extend(more) }) as Declared as With<
+  ({ ...endpoint, [part]: (endpoint[part] ?? z.object({})).extend(more) }) as unknown as With<
     E,
     P,
     More

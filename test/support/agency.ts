@@ -3,6 +3,7 @@ import { dayIn } from "@shelftrail/domain/rules/dates";
 import argon2 from "argon2";
 import { apiClient } from "../../dev/server/apiClient";
 import { createTokens } from "../../server/http/tokens";
+import { addTemplate } from "../../server/templates/records";
 
 export const PASSWORD = "correct horse battery";
 export const AVENIDA_PAULISTA = { lat: -23.5614, lon: -46.6559 };
@@ -68,15 +69,8 @@ export async function createAgency(
       ...fields,
     });
 
-  async function template({ steps = EVERY_STEP_TYPE, ...fields } = {}) {
-    const row = await insert("templates", { name: "Shelf audit", ...fields });
-    await insert("templateVersions", {
-      templateId: row.id,
-      version: 1,
-      steps: JSON.stringify(steps),
-    });
-    return { ...row, steps };
-  }
+  const template = ({ steps = EVERY_STEP_TYPE, ...fields } = {}) =>
+    inCompany((tx) => addTemplate(tx, { name: "Shelf audit", steps, ...fields }));
 
   /** By default published for today. `stores` is a list of them, or how many to make. */
   async function route(
