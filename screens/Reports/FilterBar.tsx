@@ -1,11 +1,11 @@
-import { listBrands } from "@shelftrail/domain/api/history";
+import { listBrands } from "@shelftrail/domain/api/brands";
 import { visitStatus } from "@shelftrail/domain/api/visits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Row, SelectField } from "../../components";
 import ChainSelect from "../../components/ChainSelect";
 import { spacing } from "../../constants/theme";
-import { useApiQuery, useIsWide, useTexts } from "../../hooks";
+import { useIsWide, useTexts, useWholeList } from "../../hooks";
 import type { VisitFilterParams } from "../../types/navigation/reports";
 import PeriodFilter from "./PeriodFilter";
 import PromoterFilter from "./PromoterFilter";
@@ -29,7 +29,8 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
   const t = useTexts("reports");
   const wide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
-  const brands = new Set([undefined, ...(useApiQuery(listBrands).data?.items ?? []), filter.brand]);
+  const named = useWholeList(listBrands).data?.map(({ name }) => name) ?? [];
+  const brands = new Set([undefined, ...named, filter.brand]);
   const showAll = wide || unfolded;
   const clear = narrowedBy > 0 && (
     <Button
@@ -50,14 +51,16 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
         {wide && clear}
       </Row>
       <Row wrap>
-        <SelectField
-          hideLabel
-          label={t("filter.brand")}
-          options={[...brands].map((value) => ({ value, label: value ?? t("filter.allBrands") }))}
-          value={filter.brand}
-          onChange={(brand) => onChange({ brand })}
-          style={styles.field}
-        />
+        {brands.size > 1 && (
+          <SelectField
+            hideLabel
+            label={t("filter.brand")}
+            options={[...brands].map((value) => ({ value, label: value ?? t("filter.allBrands") }))}
+            value={filter.brand}
+            onChange={(brand) => onChange({ brand })}
+            style={styles.field}
+          />
+        )}
         {!showAll && (
           <Button
             compact

@@ -1,8 +1,6 @@
-import { listBrands } from "@shelftrail/domain/api/history";
 import { isSameBrand } from "@shelftrail/domain/rules/templateEdits";
 import { sql, type RawBuilder } from "kysely";
 import { statement, type Tx } from "../db/transaction";
-import { handle } from "../http/handler";
 
 /** The versions and days in which a template served one brand. Most templates have a single term. */
 export interface BrandTerm {
@@ -61,9 +59,3 @@ export function visitIn(terms: readonly BrandTerm[]) {
   return sql<boolean>`(v.template_ids && ${ids} or v.edited_template_ids && ${ids})
     and ${anyOf([...planned, answered])}`;
 }
-
-export const brands = handle(listBrands, async ({ tx, language }) => {
-  const names = [...new Set((await loadTerms(tx)).flatMap(({ brand }) => brand ?? []))];
-  names.sort(new Intl.Collator(language).compare);
-  return { items: names.filter((name, i) => i === 0 || !isSameBrand(name, names[i - 1])) };
-});

@@ -1,5 +1,4 @@
 import type { Subject } from "../subject";
-import { brands } from "./brands";
 import { dashboard } from "./dashboard";
 import { exceptionHandlers } from "./exceptions";
 import { exportHandlers } from "./exports";
@@ -8,14 +7,5 @@ import { gallery } from "./photos";
 import { trend } from "./trend";
 
 export const reports: Subject = {
-  handlers: [
-    history,
-    detail,
-    dashboard,
-    trend,
-    gallery,
-    brands,
-    ...exceptionHandlers,
-    ...exportHandlers,
-  ],
+  handlers: [history, detail, dashboard, trend, gallery, ...exceptionHandlers, ...exportHandlers],
 };

@@ -1,7 +1,8 @@
 import { expect, test } from "@jest/globals";
+import { listBrands } from "@shelftrail/domain/api/brands";
 import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
-import { getVisit, listBrands, listPhotos, listVisits } from "@shelftrail/domain/api/history";
+import { getVisit, listPhotos, listVisits } from "@shelftrail/domain/api/history";
 import { getStore, listChains } from "@shelftrail/domain/api/stores";
 import {
   getTemplate,
@@ -107,7 +108,7 @@ const open = (path, ...more) =>
       ...new Map([
         [listUsers, pageOf()],
         [listChains, pageOf()],
-        [listBrands, pageOf("Aurora")],
+        [listBrands, pageOf({ name: "Aurora" })],
         [getDashboard, dashboard],
         [
           getTrend,
