@@ -6,6 +6,7 @@ import { documents } from "./documents";
 import { media } from "./media";
 import { notices } from "./notices";
 import { planning } from "./planning";
+import { products } from "./products";
 import { reports } from "./reports";
 import { routes } from "./routes";
 import { stores } from "./stores";
@@ -21,6 +22,7 @@ const subjects = [
   accounts,
   stores,
   brands,
+  products,
   templates,
   documents,
   routes,

@@ -1,66 +1,27 @@
 import { z } from "zod";
-import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
-import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
 import { byId, filledText, id, pageOf, pageQuery, text } from "./fields";
+import { step, stepsInput } from "./steps";
 
-const OPTIONS_PER_STEP = 50;
+export * from "./steps";
 
-export const stepType = z.enum(["checkbox", "number", "text", "photo", "choice"]);
-export type StepType = z.infer<typeof stepType>;
-
-const step = z.object({
-  id: z.string(),
-  label: z.string(),
-  type: stepType,
-  required: z.boolean(),
-  options: z.array(z.string()).optional(),
-});
-export type Step = z.infer<typeof step>;
-
-/** A template at one version. The steps of a version never change. */
+/** A template at one version. A version never changes. */
 export const template = z.object({
   id,
   companyId: id,
   name: z.string(),
   brand: z.string().nullable(),
+  brandId: id.nullish(),
   version: z.int(),
   steps: z.array(step),
 });
 export type Template = z.infer<typeof template>;
 
-const allDiffer = (values: readonly string[]) => new Set(values).size === values.length;
-
-const stepInput = z
-  .object({
-    id: filledText(100).nullish(),
-    label: filledText(300),
-    type: stepType,
-    required: z.boolean().default(false),
-    options: z.array(filledText(200)).max(OPTIONS_PER_STEP).nullish(),
-  })
-  .refine(({ type, options }) => type !== "choice" || Boolean(options?.length), {
-    path: ["options"],
-    ...explain({ en: "Add the options to choose from.", pt: "Adicione as opções de escolha." }),
-  })
-  .refine(({ options }) => allDiffer(options ?? []), {
-    path: ["options"],
-    ...explain({ en: "Two options are the same.", pt: "Há duas opções iguais." }),
-  });
-export type StepInput = z.output<typeof stepInput>;
-
 export const templateInput = z.object({
   name: filledText(200),
   brand: text(100).nullish(),
-  steps: z
-    .array(stepInput)
-    .min(1)
-    .max(LIMITS.stepsPerTemplate)
-    .refine(
-      (steps) => allDiffer(steps.flatMap((given) => given.id ?? [])),
-      explain({ en: "Two steps have the same id.", pt: "Há duas etapas com o mesmo id." }),
-    ),
+  steps: stepsInput,
 });
 
 export const listTemplates = defineEndpoint({
@@ -94,7 +55,7 @@ export const createTemplate = defineEndpoint({
 export const updateTemplate = defineEndpoint({
   method: "PATCH",
   path: "/templates/:id",
-  summary: "Change a task template; other steps or another brand make a new version",
+  summary: "Change a task template; any change makes a new version",
   access: "office",
   params: byId,
   body: templateInput.partial().extend({
@@ -122,3 +83,8 @@ export const templateChanged = defineProblem(
     pt: `Outra pessoa salvou a versão ${version} deste modelo enquanto você editava.`,
   }),
 );
+
+export const hintNotPicture = defineProblem("hint_not_picture", 422, {
+  en: "An example must be a JPG or PNG picture.",
+  pt: "O exemplo deve ser uma imagem JPG ou PNG.",
+});

@@ -1,19 +1,34 @@
-import { id, storableText } from "../api/fields";
-import type { Step, Template } from "../api/templates";
+import { day, id, storableText } from "../api/fields";
+import type { Condition, Step, Template } from "../api/templates";
 import type { Answer, AnswerValue } from "../api/visits";
-import type { Language } from "../language";
+import { LOCALE_TAGS, type Language } from "../language";
 import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
 import { parseTypedNumber } from "./numbers";
+
+/** A signature is an SVG path of straight lines between whole points of this box: `M10 20L14 22`. */
+export const SIGNATURE = { width: 600, height: 240, maxLength: LIMITS.textAnswerLength * 2 };
+const STROKES = /^M\d{1,3} \d{1,3}(?:[ML]\d{1,3} \d{1,3})+$/;
 
 const wrongKind = defineProblem("answer_wrong_kind", 422, {
   en: "This answer does not fit the step.",
   pt: "Esta resposta não corresponde ao tipo da etapa.",
 });
 
-const numberRefused = defineProblem("number_refused", 422, {
-  en: "Enter a number from 0 to 99,999, with at most 2 decimals.",
-  pt: "Digite um número de 0 a 99.999, com no máximo 2 casas decimais.",
+const spelled = (value: number, language: Language) => value.toLocaleString(LOCALE_TAGS[language]);
+
+const numberRefused = defineProblem(
+  "number_refused",
+  422,
+  ({ min, max }: { min: number; max: number }) => ({
+    en: `Enter a number from ${spelled(min, "en")} to ${spelled(max, "en")}, with at most 2 decimals.`,
+    pt: `Digite um número de ${spelled(min, "pt")} a ${spelled(max, "pt")}, com no máximo 2 casas decimais.`,
+  }),
+);
+
+const dateRefused = defineProblem("date_refused", 422, {
+  en: "There is no such date.",
+  pt: "Essa data não existe.",
 });
 
 const textTooLong = defineProblem("text_too_long", 422, {
@@ -39,8 +54,7 @@ export function checkAnswer(step: Step, value: AnswerValue): AnswerValue {
       if (typeof value !== "boolean") throw wrongKind();
       return value;
     case "number":
-      if (typeof value !== "number" || !isAcceptedNumber(value)) throw numberRefused();
-      return value;
+      return checkNumber(step, value);
     case "text":
       if (typeof value !== "string") throw wrongKind();
       if (value.length > LIMITS.textAnswerLength) throw textTooLong();
@@ -48,8 +62,20 @@ export function checkAnswer(step: Step, value: AnswerValue): AnswerValue {
     case "choice":
       if (typeof value !== "string" || !step.options?.includes(value)) throw unknownOption();
       return value;
+    case "choices":
+      return checkChoices(step, value);
+    case "date":
+      if (!day.safeParse(value).success) throw dateRefused();
+      return value;
+    case "signature":
+      if (typeof value !== "string" || value.length > SIGNATURE.maxLength || !STROKES.test(value))
+        throw wrongKind();
+      return value;
     case "photo":
       return checkPhotos(value);
+    // What is seen of each product is an observation of its own.
+    case "products":
+      throw wrongKind();
   }
 }
 
@@ -62,8 +88,18 @@ export function readTyped(step: Step, text: string, language: Language): AnswerV
   );
 }
 
-const isAcceptedNumber = (value: number) =>
-  value >= 0 && value <= LIMITS.numberAnswerMax && Math.round(value * 100) / 100 === value;
+function checkNumber({ min = 0, max = LIMITS.numberAnswerMax }: Step, value: AnswerValue) {
+  const inBounds = typeof value === "number" && value >= min && value <= max;
+  if (!inBounds || Math.round(value * 100) / 100 !== value) throw numberRefused({ min, max });
+  return value;
+}
+
+/** In the order of the step's options. */
+function checkChoices({ options = [] }: Step, value: AnswerValue) {
+  if (!Array.isArray(value) || !value.every((chosen) => options.includes(chosen)))
+    throw unknownOption();
+  return value.length > 0 ? options.filter((option) => value.includes(option)) : null;
+}
 
 const mediaIds = id.array();
 
@@ -74,6 +110,10 @@ function checkPhotos(value: AnswerValue): string[] {
   if (distinct.length < 1 || distinct.length > LIMITS.photosPerStep) throw photoCountRefused();
   return distinct;
 }
+
+/** The media ids that an answer holds. A list is not always photos: it may be chosen options. */
+export const photosOf = ({ type, value }: { type: string; value: AnswerValue | undefined }) =>
+  type === "photo" && Array.isArray(value) ? value : [];
 
 /** 0 is an answer. An unticked box and a blank text are not. */
 export function isAnswered(value: AnswerValue | undefined): boolean {
@@ -88,16 +128,50 @@ export type StepRef = Pick<Answer, "templateId" | "stepId">;
 export const isSameStep = (a: StepRef, b: StepRef) =>
   a.stepId === b.stepId && a.templateId === b.templateId;
 
-/** The required steps that still block a check-out, in the order that they are shown. */
+function meets(value: AnswerValue | undefined, { when, options, value: bound }: Condition) {
+  switch (when) {
+    case "answered":
+      return isAnswered(value);
+    case "empty":
+      return !isAnswered(value);
+    case "anyOf":
+      return [value].flat().some((chosen) => options?.some((option) => option === chosen));
+    case "below":
+      return typeof value === "number" && value < Number(bound);
+    case "above":
+      return typeof value === "number" && value > Number(bound);
+  }
+}
+
+/** The steps that these answers show. A step that depends on a hidden one is hidden too. */
+export function shownSteps(
+  steps: readonly Step[],
+  valueOf: (stepId: string) => AnswerValue | undefined,
+): Step[] {
+  const shown = new Set<string>();
+  for (const { id: stepId, showIf } of steps)
+    if (!showIf || (shown.has(showIf.stepId) && meets(valueOf(showIf.stepId), showIf)))
+      shown.add(stepId);
+  return steps.filter((step) => shown.has(step.id));
+}
+
+/**
+ * The required steps that still block a check-out, in the order that they are shown. A hidden step
+ * never does. A products step has no answer, so `isAudited` tells whether its list is done.
+ */
 export function missingSteps(
   templates: readonly TemplateSteps[],
   answers: readonly (StepRef & Pick<Answer, "value">)[],
+  isAudited: (ref: StepRef, step: Step) => boolean = () => true,
 ): StepRef[] {
-  return templates
-    .flatMap((template) =>
-      template.steps
-        .filter((step) => step.required)
-        .map((step) => ({ templateId: template.id, stepId: step.id })),
-    )
-    .filter((ref) => !isAnswered(answers.find((answer) => isSameStep(answer, ref))?.value));
+  return templates.flatMap(({ id: templateId, steps }) => {
+    const valueOf = (stepId: string) =>
+      answers.find((answer) => isSameStep(answer, { templateId, stepId }))?.value;
+    return shownSteps(steps, valueOf).flatMap((step) => {
+      if (!step.required) return [];
+      const ref = { templateId, stepId: step.id };
+      const done = step.type === "products" ? isAudited(ref, step) : isAnswered(valueOf(step.id));
+      return done ? [] : ref;
+    });
+  });
 }

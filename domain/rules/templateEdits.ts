@@ -1,4 +1,4 @@
-import type { Step, StepInput } from "../api/templates";
+import { hasOptions, productField, type Step, type StepInput } from "../api/templates";
 import { folded } from "./folded";
 
 /** Letter case and accents do not make another brand. */
@@ -7,6 +7,18 @@ export const isSameBrand = (a: string, b: string) => folded(a) === folded(b);
 /** Whether an edit takes a template away from the brand that it served. */
 export const leavesBrand = (before: string | null, after: string | null) =>
   before !== null && !isSameBrand(before, after ?? "");
+
+/** Only what a step of its type uses. */
+function settingsOf({ type, options, min, max, cameraOnly, fields }: StepInput): Partial<Step> {
+  if (hasOptions(type)) return { options: options ?? [] };
+  if (type === "number")
+    return { ...(typeof min === "number" && { min }), ...(typeof max === "number" && { max }) };
+  if (type === "products")
+    return {
+      fields: fields ? productField.options.filter((f) => fields.includes(f)) : ["present"],
+    };
+  return type === "photo" && cameraOnly ? { cameraOnly } : {};
+}
 
 /**
  * The steps as they are stored. One that comes without an id takes that of the earlier step
@@ -27,6 +39,9 @@ export function settleSteps(
     label: step.label,
     type: step.type,
     required: step.required,
-    ...(step.type === "choice" && { options: step.options ?? [] }),
+    ...settingsOf(step),
+    ...(step.hint && { hint: step.hint }),
+    ...(step.hintUrl && { hintUrl: step.hintUrl }),
+    ...(step.showIf && { showIf: step.showIf }),
   }));
 }

@@ -1,10 +1,10 @@
-import { listBrands } from "@shelftrail/domain/api/history";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { leavesBrand } from "@shelftrail/domain/rules/templateEdits";
 import { useWatch } from "react-hook-form";
 import { Chip, Column, Row, SwitchField, TextField } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useApiQuery, useTexts } from "../../hooks";
+import { useTexts } from "../../hooks";
+import { useBrands } from "../../hooks/useBrands";
 import type { TemplateForm } from "./useTemplateForm";
 
 const SUGGESTED = 4;
@@ -14,7 +14,7 @@ export default function BrandField({ form, saved }: { form: TemplateForm; saved:
   const t = useTexts("templates");
   const { control } = form;
   const typed = useWatch({ control, name: "brand" }) ?? "";
-  const known = useApiQuery(listBrands).data?.items ?? [];
+  const known = useBrands().data?.map(({ name }) => name) ?? [];
   const alike = known.includes(typed)
     ? []
     : known.filter((brand) => folded(brand).includes(folded(typed)));

@@ -62,7 +62,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
             </AppText>
             <Row gap={4}>
               <AppText variant="caption" muted style={sharedStyles.shrink}>
-                {t(`common:stepType.${step.type}`)}
+                {t(`kind.${step.type}`)}
                 {step.required && ` · ${t("isRequired")}`}
               </AppText>
               {!open && <Icon name="pencil-outline" size={14} tone="info" />}
@@ -100,7 +100,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
               hint={t(`typeHint.${step.type}`)}
               options={stepType.options.map((value) => ({
                 value,
-                label: t(`common:stepType.${value}`),
+                label: t(`kind.${value}`),
               }))}
               value={step.type}
               onChange={retype}

@@ -69,7 +69,7 @@ export default function StepList({ form, opened, setOpened }: Props) {
               <Chip
                 key={type}
                 icon={STEP_ICONS[type]}
-                label={t(`common:stepType.${type}`)}
+                label={t(`kind.${type}`)}
                 disabled={full}
                 onPress={() => add(type)}
               />

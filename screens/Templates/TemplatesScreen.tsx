@@ -18,12 +18,12 @@ import type { ScreenProps } from "../../types/navigation";
 import { STEP_ICONS } from "./stepIcons";
 
 function StepTypes({ steps }: Pick<Template, "steps">) {
-  const t = useTexts("common");
+  const t = useTexts("templates");
   const used = stepType.options.filter((type) => steps.some((step) => step.type === type));
   return (
     <Row wrap gap={spacing.xs}>
       {used.map((type) => (
-        <Pill key={type} soft tone="info" icon={STEP_ICONS[type]} label={t(`stepType.${type}`)} />
+        <Pill key={type} soft tone="info" icon={STEP_ICONS[type]} label={t(`kind.${type}`)} />
       ))}
     </Row>
   );

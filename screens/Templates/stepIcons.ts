@@ -7,4 +7,8 @@ export const STEP_ICONS: Record<StepType, IconName> = {
   text: "text",
   photo: "camera-outline",
   choice: "radiobox-marked",
+  choices: "format-list-checks",
+  date: "calendar-outline",
+  signature: "draw",
+  products: "barcode",
 };

@@ -5,7 +5,7 @@ import type { Tx } from "../db/transaction";
 
 /** Version `tv` of a template as the API gives it, for hand-written SQL. */
 export const TEMPLATE_JSON = `json_build_object('id', tv.template_id, 'companyId', tv.company_id, 'name', tv.name,
-  'brand', (select name from brands where id = tv.brand_id), 'version', tv.version, 'steps', tv.steps)`;
+  'brandId', tv.brand_id, 'brand', (select name from brands where id = tv.brand_id), 'version', tv.version, 'steps', tv.steps)`;
 
 /** Every version `tv` of every template, as the API gives it. */
 export const templateVersions = ({ db }: Tx) =>

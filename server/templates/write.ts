@@ -6,6 +6,7 @@ import { brandNamed } from "../brands/names";
 import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { endLines, handLinesOver } from "./contractLines";
+import { checkHintPictures } from "./hints";
 import { addTemplate, findTemplate, lockTemplate } from "./records";
 
 /** It starts with a letter, so that no spreadsheet reads it as a number. */
@@ -16,9 +17,11 @@ const movePastWork = statement(`
   with lines as (update contracts set brand_id = $3 where template_id = $1 and brand_id is not distinct from $2)
   update template_versions set brand_id = $3 where template_id = $1 and brand_id is not distinct from $2`);
 
-export const create = handle(createTemplate, ({ tx, body }) =>
-  addTemplate(tx, { ...body, steps: settleSteps(body.steps, [], newStepId) }),
-);
+export const create = handle(createTemplate, async ({ tx, actor, body }) => {
+  const steps = settleSteps(body.steps, [], newStepId);
+  await checkHintPictures(tx, actor.id, steps);
+  return addTemplate(tx, { ...body, steps });
+});
 
 export const update = handle(updateTemplate, async ({ tx, actor, params: { id }, body, now }) => {
   const before = await lockTemplate(tx, id);
@@ -31,6 +34,7 @@ export const update = handle(updateTemplate, async ({ tx, actor, params: { id },
   if (isDeepStrictEqual([name, brandId, steps], [before.name, before.brandId, before.steps]))
     return before;
 
+  await checkHintPictures(tx, actor.id, steps);
   const version = before.version + 1;
   await tx.db
     .insertInto("templateVersions")

@@ -1,0 +1,4 @@
+import type { Subject } from "../subject";
+import { readHandlers } from "./read";
+
+export const products: Subject = { handlers: readHandlers };
