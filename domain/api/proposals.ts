@@ -34,7 +34,7 @@ export const proposalNotReady = defineProblem("proposal_not_ready", 409, {
   pt: "Só é possível aceitar uma proposta concluída.",
 });
 
-const unplacedCause = z.enum([
+export const unplacedCause = z.enum([
   "closed",
   "visit_too_long",
   "out_of_reach",

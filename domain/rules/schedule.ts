@@ -1,8 +1,22 @@
-import type { SpeedBand, SpeedTable } from "../api/speeds";
+import type { SpeedTable } from "../api/speeds";
 import type { User } from "../api/users";
+import type { MealBreak } from "../api/workingTime";
 import { weekdayOf } from "./dates";
-import { metresBetween, type Point } from "./geo";
+import { waitPriceOf } from "./dayCost";
+import type { Point } from "./geo";
 import { clockTime, minutesOf, windowBetween, windowsOn, type TimeWindow } from "./hours";
+import { basisOf, legsOf, type DistanceBasis, type Travel } from "./legs";
+import {
+  arrivalAfter,
+  earliestStart,
+  mealOf,
+  openingsOf,
+  pausesFor,
+  TOO_LATE,
+  type Meal,
+  type Openings,
+} from "./scheduleWindows";
+import { sumOf } from "./sum";
 
 export interface DayStop extends Point {
   plannedMin: number;
@@ -11,13 +25,13 @@ export interface DayStop extends Point {
 }
 
 /** One promoter's day, with its stops in visiting order. Times are minutes from midnight. */
-export interface DayPlan {
+export interface DayPlan extends Travel {
   start: Point;
-  /** `start` is only the first stop's place, so another order starts elsewhere. */
+  /** The day starts at whichever stop comes first, rather than at `start`. */
   startsAtFirstStop?: boolean;
   startMin: number;
   shiftEndMin: number;
-  speeds: readonly SpeedBand[];
+  mealBreak?: MealBreak | null;
   stops: readonly DayStop[];
 }
 
@@ -34,6 +48,8 @@ export interface StopTimes {
   waitMin: number;
   startsAt: string;
   leavesAt: string;
+  /** The day's break, if it is taken before this visit or `during` it. */
+  mealBreak: { startsAt: string; endsAt: string; during: boolean } | null;
   closed: ClosedReason | null;
   pastShift: boolean;
 }
@@ -43,10 +59,14 @@ export interface DaySchedule {
   metres: number;
   /** A route's `plannedKm`. */
   km: number;
-  /** A route's `plannedMin`: travel and visits, without waits. */
+  basis: DistanceBasis;
+  /** A route's `plannedMin`: travel and visits, without waits or the break. */
   min: number;
   travelMin: number;
+  /** For stores to open, and for the break's window. */
   waitMin: number;
+  /** What planning keeps low: the metres, plus the waiting at its price. */
+  cost: number;
   endsAt: string;
   /** The same in minutes from midnight, which go on counting overnight. */
   endMin: number;
@@ -60,12 +80,15 @@ export function dayPlanOf(
   stops: readonly (Point & { plannedMin: number; hours: string | null })[],
   promoter: Pick<User, "travelMode" | "shiftStart" | "shiftEnd">,
   speeds: SpeedTable,
+  mealBreak: MealBreak | null = null,
 ): DayPlan {
   const weekday = weekdayOf(route.date);
   return {
     start: { lat: route.startLat, lon: route.startLon },
     startMin: minutesOf(route.startTime),
     shiftEndMin: windowBetween(promoter.shiftStart, promoter.shiftEnd)[1],
+    mealBreak,
+    travelMode: promoter.travelMode,
     speeds: speeds[promoter.travelMode],
     stops: stops.map(({ lat, lon, plannedMin, hours }) => ({
       lat,
@@ -76,73 +99,130 @@ export function dayPlanOf(
   };
 }
 
-/**
- * A leg goes at the speed of the band that its length falls in, but never takes less time than
- * a shorter leg in a slower band would.
- */
-export function travelSeconds(metres: number, speeds: readonly SpeedBand[]): number {
-  let seconds = 0;
-  for (let band = 0; band < speeds.length; band++) {
-    const upTo = (speeds[band].upToKm ?? Infinity) * 1000;
-    seconds = Math.max(seconds, (Math.min(metres, upTo) * 3.6) / speeds[band].kmh);
-    if (metres <= upTo) break;
-  }
-  return Math.round(seconds);
-}
-
 export const kmOf = (metres: number) => metres / 1000;
 const wholeMinutes = (seconds: number) => Math.round(seconds / 60);
+const clockOf = (seconds: number) => clockTime(seconds / 60);
+
+/** A stop in seconds. */
+interface Step {
+  travel: number;
+  visit: number;
+  openings: Openings;
+}
+
+/** The day's seconds, with a break at one of its steps or with none. */
+function timeSteps(day: DayPlan, steps: Step[], taken?: { meal: Meal; at: number }) {
+  let now = day.startMin * 60;
+  const times = steps.map(({ travel, visit, openings }, index) => {
+    const [setsOut, arrival] = [now, now + travel];
+    const meal = taken?.at === index ? taken.meal : null;
+    const ready = meal ? arrivalAfter(meal, openings, arrival, visit) : arrival;
+    const opens = earliestStart(openings, ready);
+    const start = Math.max(opens, ready);
+    now = start + visit;
+    return { setsOut, arrival, meal, ready, start, leaves: now, closed: opens === TOO_LATE };
+  });
+  return {
+    times,
+    closed: times.filter(({ closed }) => closed).length,
+    overtime: Number(now > day.shiftEndMin * 60),
+    wait: sumOf(times, ({ arrival, start }) => start - arrival) - (taken?.meal.seconds ?? 0),
+    end: now,
+  };
+}
+
+type Timing = ReturnType<typeof timeSteps>;
+
+const betterFirst = (a: Timing, b: Timing) =>
+  a.closed - b.closed || a.overtime - b.overtime || a.wait - b.wait || a.end - b.end;
+
+/** The break goes where it costs least. A day that is over before it must begin can do without. */
+function bestTiming(day: DayPlan, steps: Step[]): Timing {
+  const plain = timeSteps(day, steps);
+  const meal = mealOf(day);
+  if (!meal) return plain;
+  const ways = plain.times.flatMap(({ setsOut, leaves }, at) => {
+    if (setsOut > meal.last || leaves <= meal.first) return [];
+    const timing = timeSteps(day, steps, { meal, at });
+    return { ...timing, delay: timing.times[at].leaves - leaves };
+  });
+  if (plain.end <= meal.last) ways.push({ ...plain, delay: 0 });
+  return ways.sort((a, b) => betterFirst(a, b) || a.delay - b.delay)[0];
+}
+
+/** A stop's times as a promoter lives them. Whoever takes a break is expected only after it. */
+function shownTimes({ arrival, meal, ready, start }: Timing["times"][number], step: Step) {
+  const during = meal !== null && pausesFor(meal, step.openings, arrival, step.visit);
+  const [arrives, starts] = meal && during ? [arrival, start - meal.seconds] : [ready, start];
+  const breakFrom = (begins: number, { seconds }: Meal) => ({
+    startsAt: clockOf(begins),
+    endsAt: clockOf(begins + seconds),
+    during,
+  });
+  return {
+    arrivesAt: clockOf(arrives),
+    waitMin: wholeMinutes(starts) - wholeMinutes(arrives),
+    startsAt: clockOf(starts),
+    mealBreak:
+      meal && breakFrom(during ? meal.first : Math.min(ready - meal.seconds, meal.last), meal),
+  };
+}
 
 /**
  * When each stop is reached. A visit waits for the first window that holds all of it; one that
  * fits none is marked closed and made on arrival. The day ends at its last stop.
  */
 export function scheduleDay(day: DayPlan): DaySchedule {
-  const total = { metres: 0, travel: 0, wait: 0, visits: 0 };
-  let now = day.startMin * 60;
+  const legBetween = legsOf(day);
+  const origin = (day.startsAtFirstStop && day.stops.at(0)) || day.start;
+  const legs = day.stops.map((stop, index) => legBetween(day.stops[index - 1] ?? origin, stop));
+  const steps = day.stops.map(({ windows, plannedMin }, index) => ({
+    travel: legs[index].seconds,
+    visit: plannedMin * 60,
+    openings: openingsOf(windows, plannedMin),
+  }));
+  const { times, closed, wait, end } = bestTiming(day, steps);
 
-  const stops = day.stops.map((stop, index): StopTimes => {
-    const metres = metresBetween(index === 0 ? day.start : day.stops[index - 1], stop);
-    const travel = travelSeconds(metres, day.speeds);
-    const visit = stop.plannedMin * 60;
-    const arrival = now + travel;
-    const startIn = ([open]: TimeWindow) => Math.max(arrival, open * 60);
-    const fitting = stop.windows?.find((window) => startIn(window) + visit <= window[1] * 60);
-    const start = fitting ? startIn(fitting) : arrival;
-    now = start + visit;
-    total.metres += metres;
-    total.travel += travel;
-    total.wait += start - arrival;
-    total.visits += visit;
-    return {
-      km: kmOf(metres),
-      travelMin: wholeMinutes(travel),
-      arrivesAt: clockTime(arrival / 60),
-      waitMin: wholeMinutes(start) - wholeMinutes(arrival),
-      startsAt: clockTime(start / 60),
-      leavesAt: clockTime(now / 60),
-      closed: stop.windows && !fitting ? closedReason(stop.windows, stop.plannedMin) : null,
-      pastShift: now > day.shiftEndMin * 60,
-    };
-  });
-
+  const stops = times.map((time, index): StopTimes => ({
+    km: kmOf(legs[index].metres),
+    travelMin: wholeMinutes(legs[index].seconds),
+    ...shownTimes(time, steps[index]),
+    leavesAt: clockOf(time.leaves),
+    closed: time.closed ? closedReason(day.stops[index], steps[index]) : null,
+    pastShift: time.leaves > day.shiftEndMin * 60,
+  }));
+  const metres = sumOf(legs, (leg) => leg.metres);
   return {
     stops,
-    metres: total.metres,
-    km: kmOf(total.metres),
-    min: wholeMinutes(total.travel + total.visits),
-    travelMin: wholeMinutes(total.travel),
-    waitMin: wholeMinutes(total.wait),
-    endsAt: clockTime(now / 60),
-    endMin: wholeMinutes(now),
-    closedStops: stops.filter((stop) => stop.closed).length,
+    metres,
+    km: kmOf(metres),
+    basis: basisOf(legs),
+    min: wholeMinutes(sumOf(steps, ({ travel, visit }) => travel + visit)),
+    travelMin: wholeMinutes(sumOf(steps, ({ travel }) => travel)),
+    waitMin: wholeMinutes(wait),
+    cost: metres + waitPriceOf(day) * wait,
+    endsAt: clockOf(end),
+    endMin: wholeMinutes(end),
+    closedStops: closed,
     pastShiftStops: stops.filter((stop) => stop.pastShift).length,
   };
 }
 
-function closedReason(windows: readonly TimeWindow[], plannedMin: number): ClosedReason {
-  if (windows.length === 0) return "all_day";
-  return windows.some(([open, close]) => close - open >= plannedMin)
-    ? "too_late"
-    : "visit_too_long";
+function closedReason({ windows }: DayStop, { openings }: Step): ClosedReason {
+  if (windows?.length === 0) return "all_day";
+  return openings.length > 0 ? "too_late" : "visit_too_long";
+}
+
+/** Sorts the better of two days first: the one with fewer closed stores, and then the cheaper. */
+export const betterDayFirst = (a: DaySchedule, b: DaySchedule) =>
+  a.closedStops - b.closedStops || a.cost - b.cost;
+
+/** The position, from `first` on, at which one more stop harms a day least. */
+export function bestPosition(day: DayPlan, stop: DayStop, first = 0): number {
+  const tried = [];
+  for (let position = day.stops.length; position >= first; position--) {
+    const stops = [...day.stops.slice(0, position), stop, ...day.stops.slice(position)];
+    tried.push({ position, schedule: scheduleDay({ ...day, stops }) });
+  }
+  return tried.sort((a, b) => betterDayFirst(a.schedule, b.schedule))[0].position;
 }

@@ -37,6 +37,7 @@ export async function loadTask(planning: Planning, request: ProposalBody): Promi
       home: pointOf(promoter.homeLat, promoter.homeLon),
       startMin,
       shiftEndMin,
+      travelMode: promoter.travelMode,
       speeds: calendar.company.speeds[promoter.travelMode],
       freeDays: dates.flatMap((date, day) => (calendar.isFree(promoter, date) ? day : [])),
       busy: { days: routes.dates.length, min: routes.min },

@@ -1,6 +1,13 @@
 import { metresBetween } from "@shelftrail/domain/rules/geo";
-import { travelSeconds, type DayPlan } from "@shelftrail/domain/rules/schedule";
-import { ANY_TIME, earliestStart, openingsOf, TOO_LATE, type Openings } from "../openings";
+import { travelSeconds } from "@shelftrail/domain/rules/legs";
+import type { DayPlan } from "@shelftrail/domain/rules/schedule";
+import {
+  ANY_TIME,
+  earliestStart,
+  openingsOf,
+  TOO_LATE,
+  type Openings,
+} from "@shelftrail/domain/rules/scheduleWindows";
 
 /**
  * A day as numbers. Node 0 is where it starts and ends, and the stops are the nodes from 1 on.
@@ -48,7 +55,10 @@ export function dayMatrix({
     seconds: metres.map((leg) => travelSeconds(leg, speeds)),
     departure,
     visitSeconds: Int32Array.of(0, ...stops.map((stop) => stop.plannedMin * 60)),
-    openings: [ANY_TIME, ...stops.map(openingsOf).map(inPlay)],
+    openings: [
+      ANY_TIME,
+      ...stops.map((stop) => openingsOf(stop.windows, stop.plannedMin)).map(inPlay),
+    ],
   };
 }
 

@@ -5,7 +5,7 @@ import {
   latestArrival,
   TOO_LATE,
   type Openings,
-} from "../openings";
+} from "@shelftrail/domain/rules/scheduleWindows";
 import type { Random } from "../random";
 import { bitOf, CLOSED_COST, type DayMatrix } from "./dayMatrix";
 

@@ -1,4 +1,4 @@
-import { earliestStart, TOO_LATE } from "../openings";
+import { earliestStart, TOO_LATE } from "@shelftrail/domain/rules/scheduleWindows";
 import { bitOf, CLOSED_COST, costOf, type DayMatrix } from "./dayMatrix";
 
 /** One way through a set of stops that ends at `stop`. */

@@ -1,7 +1,7 @@
 import type { SpeedBand } from "@shelftrail/domain/api/speeds";
 import { metresBetween } from "@shelftrail/domain/rules/geo";
-import { travelSeconds } from "@shelftrail/domain/rules/schedule";
-import { openingsOf } from "../openings";
+import { travelSeconds } from "@shelftrail/domain/rules/legs";
+import { openingsOf } from "@shelftrail/domain/rules/scheduleWindows";
 import { spreadVisits } from "./spread";
 import type { TeamTask } from "./task";
 import { ANYWHERE, Tour, type Site, type Worker } from "./tour";
@@ -73,7 +73,7 @@ function sitesOf({ days, promoters, stores }: TeamTask): Site[] {
   const places = [null, ...stores, ...promoters.map(({ home }) => home)];
   return stores.map((store, index) => {
     const { plannedMin, planned } = store;
-    const week = store.week.map((windows) => openingsOf({ windows, plannedMin }));
+    const week = store.week.map((windows) => openingsOf(windows, plannedMin));
     return {
       index,
       place: 1 + index,

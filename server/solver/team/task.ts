@@ -4,7 +4,10 @@ import type { DayPlan, DayStop } from "@shelftrail/domain/rules/schedule";
 
 // Days count from 0, the first of the range. Promoters and stores go by their place in the task.
 
-export interface TeamPromoter extends Pick<DayPlan, "startMin" | "shiftEndMin" | "speeds"> {
+export interface TeamPromoter extends Pick<
+  DayPlan,
+  "startMin" | "shiftEndMin" | "speeds" | "travelMode"
+> {
   /** Without one, a day starts at its first stop. */
   home: Point | null;
   /** The days on which they can be given a route. */

@@ -1,5 +1,10 @@
 import { LIMITS } from "@shelftrail/domain/limits";
-import { earliestStart, latestArrival, TOO_LATE, type Openings } from "../openings";
+import {
+  earliestStart,
+  latestArrival,
+  TOO_LATE,
+  type Openings,
+} from "@shelftrail/domain/rules/scheduleWindows";
 import type { Random } from "../random";
 import type { TeamStore } from "./task";
 

@@ -1,0 +1,74 @@
+import type { SpeedBand } from "../api/speeds";
+import type { TravelMode } from "../api/users";
+import { metresBetween, type Point } from "./geo";
+
+// Every plan's distances and travel times come from here.
+
+/** Stands in a road table for a leg that has an end far from any road. */
+export const NO_ROAD = -1;
+
+/** Legs along the roads. The one from point `a` to point `b` is at `a * points.length + b`. */
+export interface RoadTable {
+  points: readonly Point[];
+  metres: ArrayLike<number>;
+  seconds: ArrayLike<number>;
+}
+
+/** How someone gets about. Plain data, so that it can go to a thread or to the app. */
+export interface Travel {
+  travelMode: TravelMode;
+  speeds: readonly SpeedBand[];
+  /** Legs that it lacks are straight lines at `speeds`. */
+  roads?: RoadTable | null;
+}
+
+/** In whole numbers. The way back may differ. */
+export interface Leg {
+  metres: number;
+  seconds: number;
+  onRoads: boolean;
+}
+
+export type LegFinder = (from: Point, to: Point) => Leg;
+
+export const pointKey = ({ lat, lon }: Point) => `${lat} ${lon}`;
+
+export function legsOf({ speeds, roads }: Travel): LegFinder {
+  const straight: LegFinder = (from, to) => {
+    const metres = metresBetween(from, to);
+    return { metres, seconds: travelSeconds(metres, speeds), onRoads: false };
+  };
+  if (!roads) return straight;
+
+  const places = new Map(roads.points.map((point, place) => [pointKey(point), place]));
+  return (from, to) => {
+    const [a, b] = [places.get(pointKey(from)), places.get(pointKey(to))];
+    if (a === undefined || b === undefined) return straight(from, to);
+    const at = a * roads.points.length + b;
+    const metres = roads.metres[at];
+    return metres === NO_ROAD
+      ? straight(from, to)
+      : { metres, seconds: roads.seconds[at], onRoads: true };
+  };
+}
+
+/**
+ * A straight leg goes at the speed of the band that its length falls in, but never takes less time
+ * than a shorter leg in a slower band would.
+ */
+export function travelSeconds(metres: number, speeds: readonly SpeedBand[]): number {
+  let seconds = 0;
+  for (let band = 0; band < speeds.length; band++) {
+    const upTo = (speeds[band].upToKm ?? Infinity) * 1000;
+    seconds = Math.max(seconds, (Math.min(metres, upTo) * 3.6) / speeds[band].kmh);
+    if (metres <= upTo) break;
+  }
+  return Math.round(seconds);
+}
+
+export type DistanceBasis = "roads" | "mixed" | "straight";
+
+export function basisOf(legs: readonly Leg[]): DistanceBasis {
+  if (!legs.some(({ onRoads }) => onRoads)) return "straight";
+  return legs.every(({ onRoads, metres }) => onRoads || metres === 0) ? "roads" : "mixed";
+}
