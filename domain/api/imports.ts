@@ -197,6 +197,15 @@ export const sheetTooLarge = defineProblem("sheet_too_large", 413, {
   pt: `O limite é de ${LIMITS.importUnpackedMb} MB descompactados e ${MOST_COLUMNS} colunas. Copie só a lista para um arquivo novo.`,
 });
 
+export const cellTooLong = defineProblem(
+  "sheet_too_large",
+  413,
+  ({ start }: { start: string }) => ({
+    en: `The cell that starts with "${start}" holds over 32,767 characters. Shorten it.`,
+    pt: `A célula que começa com "${start}" tem mais de 32.767 caracteres. Encurte-a.`,
+  }),
+);
+
 export const quotesBroken = defineProblem("quotes_broken", 422, ({ row }: { row: number }) => ({
   en: `Row ${row} opens a quote (") that does not close at the end of its cell. Remove or close it.`,
   pt: `A linha ${row} abre aspas (") que não fecham no fim da célula. Remova-as ou feche-as.`,

@@ -1,5 +1,7 @@
 // Opening hours, stored in OpenStreetMap's notation: `Mo-Fr 08:00-12:00,14:00-18:00; Sa 08:00-13:00`.
 
+import { readTypedHours } from "./typedHours";
+
 const DAY_MIN = 1440;
 
 /** Minutes from midnight. A window that runs past midnight closes after `DAY_MIN`. */
@@ -36,9 +38,18 @@ const RULE = new RegExp(`^(${listOf(DAY_RANGE)})? ?(?:(${listOf(SPAN)})|off|clos
 /** A comma between one rule's times and the next rule's days. */
 const ADDED_RULE = new RegExp(String.raw`(\d|off|closed),(?=${DAY_RANGE})`, "gi");
 
-/** The weekly grid of a text, or null when it is blank or in no notation that planning can use. */
-export function parseHours(text: string | null): WeekHours | null {
-  const tidy = (text ?? "")
+/** The weekly grid of a text, in the notation or as people type it. Null if it is blank or unclear. */
+export const parseHours = (text: string | null): WeekHours | null =>
+  text ? (readNotation(text) ?? readTypedHours(text)?.map(tidyDay) ?? null) : null;
+
+/** Typed hours in the notation. Any other text stays as it is. */
+export function inNotation(text: string): string {
+  const typed = !readNotation(text) && readTypedHours(text);
+  return typed ? formatHours(typed) : text;
+}
+
+function readNotation(text: string): WeekHours | null {
+  const tidy = text
     .replace(/[–—]/g, "-")
     .replace(/\s+/g, " ")
     .replace(/ ?([-,;]) ?/g, "$1")

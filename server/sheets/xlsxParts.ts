@@ -11,9 +11,9 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PART_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml";
 
 /** Places in the list of cell formats. */
-const STYLE = { title: 1, day: 2, moment: 3, number: 4 };
+const STYLE = { title: 1, day: 2, moment: 3, number: 4, link: 5 };
 const DAY_FORMAT: Translated = { en: "yyyy\\-mm\\-dd", pt: "dd/mm/yyyy" };
-const SERIAL_OF_1970 = 25_569;
+export const SERIAL_OF_1970 = 25_569;
 const DEFAULT_WIDTH = 14;
 
 const ENTITIES: Partial<Record<string, string>> = {
@@ -48,6 +48,16 @@ function cellEnd(value: string | number, kind?: keyof typeof STYLE) {
   return `${style} t="inlineStr"><is><t${space}>${escaped(value)}</t></is></c>`;
 }
 
+/** The longest text that a formula may hold. */
+const LONGEST_ARGUMENT = 255;
+
+/** A formula, since a sheet holds only 65,530 links of the other kind. */
+function linkEnd(url: string, label: string) {
+  if (Math.max(url.length, label.length) > LONGEST_ARGUMENT) return cellEnd(label);
+  const texts = [url, label].map((text) => escaped(`"${text.replaceAll('"', '""')}"`));
+  return ` s="${STYLE.link}" t="str"><f>HYPERLINK(${texts.join()})</f><v>${escaped(label)}</v></c>`;
+}
+
 /** Makes the XML of rows. A value like the one above it, as most in a report are, is spelled only once. */
 export function rowWriter<Row>(columns: readonly SheetColumn<Row>[]) {
   const lanes = columns.map((column, i) => ({
@@ -64,7 +74,8 @@ export function rowWriter<Row>(columns: readonly SheetColumn<Row>[]) {
       if (value === null || value === "") continue;
       if (value !== lane.above) lane.end = cellEnd(value, lane.column.kind);
       lane.above = value;
-      xml += lane.start + place + lane.end;
+      const url = lane.column.link?.(row);
+      xml += lane.start + place + (url ? linkEnd(url, String(value)) : lane.end);
     }
     return `${xml}</row>`;
   };
@@ -96,9 +107,10 @@ const styles = (language: Language) => `<styleSheet xmlns="${MAIN}">
     <numFmt numFmtId="164" formatCode="${DAY_FORMAT[language]}"/>
     <numFmt numFmtId="165" formatCode="${DAY_FORMAT[language]} hh:mm"/>
   </numFmts>
-  <fonts count="2">
+  <fonts count="3">
     <font><sz val="11"/><name val="Calibri"/></font>
     <font><b/><sz val="11"/><color rgb="FFFFFFFF"/><name val="Calibri"/></font>
+    <font><u/><sz val="11"/><color rgb="FF2F6FA8"/><name val="Calibri"/></font>
   </fonts>
   <fills count="3">
     <fill><patternFill patternType="none"/></fill>
@@ -107,10 +119,11 @@ const styles = (language: Language) => `<styleSheet xmlns="${MAIN}">
   </fills>
   <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
   <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-  <cellXfs count="5">
+  <cellXfs count="6">
     <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
     <xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1"/>
     ${[164, 165, 0].map(underTitle).join("")}
+    <xf numFmtId="0" fontId="2" fillId="0" borderId="0" xfId="0" applyFont="1"/>
   </cellXfs>
   <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;

@@ -1,4 +1,5 @@
 import { notInSheet, type SheetChoices } from "@shelftrail/domain/api/imports";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { plainText } from "../../addresses/words/normalise";
 import type { TitleCounter } from "./grid";
 import type { Table } from "./readTable";
@@ -37,13 +38,31 @@ export function keysIn(list = ""): string[] {
   return keys;
 }
 
+/** The titles without a first word that most of them share, as in "pdv_nome" and "pdv_lat". */
+function withoutSharedStart(titles: readonly string[]): string[] {
+  const words = titles.map(titleWords);
+  const started = groupBy(
+    words.filter(({ length }) => length > 1),
+    ([first]) => first,
+  );
+  const enough = Math.max(1, titles.filter(Boolean).length / 2);
+  return words.map(([first, ...rest]) =>
+    (started.get(first)?.length ?? 0) > enough ? rest.join(" ") : "",
+  );
+}
+
 export function titleCounter(clues: Clues<string>): TitleCounter {
   const fieldOf = new Map(
     Object.entries(clues).flatMap(([field, { titles, maybe }]) =>
       [...keysIn(titles), ...keysIn(maybe)].map((key) => [key, field] as const),
     ),
   );
-  return (cells) => new Set(cells.flatMap((cell) => fieldOf.get(titleKey(cell)) ?? [])).size;
+  const fieldsIn = (titles: readonly string[]) =>
+    titles.flatMap((title) => fieldOf.get(titleKey(title)) ?? []);
+  return (cells) => {
+    const bare = fieldsIn(withoutSharedStart(cells));
+    return new Set([...fieldsIn(cells), ...(bare.length > 1 ? bare : [])]).size;
+  };
 }
 
 /** Lower is surer; undefined if the column is not this field's. */
@@ -82,14 +101,14 @@ export function mapColumns<Field extends string>(
     if (choice !== null && choice !== "") mapping[field] = chosenColumn(table, choice);
   }
 
+  const bareTitles = withoutSharedStart(table.titles);
   const guesses = table.titles.flatMap((title, index) => {
     const values = table.lines.map(({ cells }) => cells[index]).filter(Boolean);
     return Object.entries<FieldClues>(clues).flatMap(([field, clue]) => {
       const fits = () => values.length > 0 && (clue.fits?.(values, table.lines.length) ?? true);
-      const rank = field in chosen ? undefined : rankOf(clue, title, fits);
-      return rank === undefined
-        ? []
-        : { field, index, rank: rank + (values.length > 0 ? 0 : 1000) };
+      const readings = field in chosen ? [] : [title, bareTitles[index] || []].flat();
+      const rank = Math.min(...readings.map((reading) => rankOf(clue, reading, fits) ?? Infinity));
+      return rank === Infinity ? [] : { field, index, rank: rank + (values.length > 0 ? 0 : 1000) };
     });
   });
   for (const { field, index } of guesses.sort((a, b) => a.rank - b.rank)) {

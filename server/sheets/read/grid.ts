@@ -1,5 +1,5 @@
 import { storableText } from "@shelftrail/domain/api/fields";
-import { MOST_COLUMNS, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { cellTooLong, MOST_COLUMNS, sheetTooLarge } from "@shelftrail/domain/api/imports";
 import { LIMITS } from "@shelftrail/domain/limits";
 
 /** A row that is not blank, with the number that a spreadsheet shows beside it. */
@@ -11,6 +11,7 @@ export interface Line {
 export interface Grid {
   /** Only the sheets of a workbook have names. */
   name?: string;
+  hidden?: boolean;
   lines: Line[];
 }
 
@@ -26,16 +27,35 @@ const NO_VALUE = /^(NA|#?[Nn]\/[AaDd]|NaN|nan|NULL|null|#[A-Z/0]+[!?]|[-–—]+
 
 export const tidyText = (text: string) =>
   storableText(text)
-    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, "")
+    .replace(/\x1b\[[\d;]*m|(?!\s)\p{Cc}|[\u200b\ufeff]/gu, "")
     .replace(/\s+/g, " ")
     .trim()
     .normalize();
 
-export function toLine(row: number, written: readonly string[]): Line | null {
+/** Excel's own limit. */
+const LONGEST_CELL = 32_767;
+
+/** What one file may fill memory with. A few bytes of a workbook can stand for any amount. */
+export class CellBudget {
+  private cells = 6_000_000;
+  private characters = 40_000_000;
+
+  spendCells(count: number) {
+    if ((this.cells -= count) < 0) throw sheetTooLarge();
+  }
+
+  spendText(cell: string, added = cell.length) {
+    if (cell.length > LONGEST_CELL) throw cellTooLong({ start: cell.slice(0, 30) });
+    if ((this.characters -= added) < 0) throw sheetTooLarge();
+  }
+}
+
+export function toLine(row: number, written: readonly string[], budget: CellBudget): Line | null {
   if (written.findLastIndex(Boolean) >= MOST_COLUMNS) throw sheetTooLarge();
   const cells = written
     .slice(0, MOST_COLUMNS)
     .map((cell) => cell && tidyText(cell).replace(NO_VALUE, ""));
+  budget.spendCells(cells.length);
   return cells.some(Boolean) ? { row, cells } : null;
 }
 

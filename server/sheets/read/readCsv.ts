@@ -5,6 +5,7 @@ import Papa from "papaparse";
 import { FORMULA_LIKE } from "../writeCsv";
 import {
   bestOf,
+  CellBudget,
   MOST_LINES,
   MOST_TOP_LINES,
   titlesAtTop,
@@ -47,6 +48,7 @@ export function readCsv(bytes: Buffer, countTitles: TitleCounter): Grid {
     .replace(/^sep=.\n/i, "");
 
   const lines: Line[] = [];
+  const budget = new CellBudget();
   let row = 0;
   Papa.parse<string[]>(text, {
     delimiter: separatorOf(text, countTitles),
@@ -55,7 +57,8 @@ export function readCsv(bytes: Buffer, countTitles: TitleCounter): Grid {
     step({ data, errors }) {
       row += 1;
       if (errors.length > 0) throw quotesBroken({ row });
-      const line = data.some(Boolean) && toLine(row, data.map(unguarded));
+      for (const cell of data) budget.spendText(cell);
+      const line = data.some(Boolean) && toLine(row, data.map(unguarded), budget);
       if (line && lines.push(line) > MOST_LINES) throw tooManyRows();
     },
   });

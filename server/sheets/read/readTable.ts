@@ -9,12 +9,15 @@ import {
   type Line,
   type TitleCounter,
 } from "./grid";
+import { withoutTotals } from "./totalRows";
 
 export interface Table {
   sheets: string[];
   sheet?: string;
   /** One for each column, empty where it has none. */
   titles: string[];
+  /** The cells just above the titles, which may name groups of columns. */
+  above: string[];
   /** In a CSV, a row with a cell beyond these was split at a separator that belongs to a text. */
   mostCells: number;
   lines: Line[];
@@ -52,13 +55,17 @@ export async function readTable(
   if (grids.length === 0) throw fileEmpty();
   const grid = sheet
     ? grids.find(({ name }) => name?.trim() === sheet)
-    : bestOf(grids, ({ lines }) => titlesAtTop(lines.slice(0, -1), countTitles));
+    : bestOf(grids, ({ lines, hidden }) =>
+        hidden ? -1 : titlesAtTop(lines.slice(0, -1), countTitles),
+      );
   if (!grid) throw notInSheet({ name: sheet ?? "" });
 
   const header = headerOf(grid.lines, countTitles);
   const repeatsHeader = ({ cells }: Line) =>
     header?.cells.every((title, i) => title === (cells[i] ?? ""));
-  const lines = grid.lines.filter((line) => line.row > (header?.row ?? 0) && !repeatsHeader(line));
+  const lines = withoutTotals(
+    grid.lines.filter((line) => line.row > (header?.row ?? 0) && !repeatsHeader(line)),
+  );
   if (lines.length === 0) throw sheetHasNoRows();
   if (lines.length > LIMITS.importRows) throw tooManyRows();
 
@@ -71,6 +78,7 @@ export async function readTable(
     sheets: grids.flatMap(({ name }) => name ?? []),
     sheet: grid.name,
     titles: Array.from({ length: Math.min(width, mostCells) }, (_, i) => header?.cells[i] ?? ""),
+    above: grid.lines.find(({ row }) => row + 1 === header?.row)?.cells ?? [],
     mostCells,
     lines,
   };

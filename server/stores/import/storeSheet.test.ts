@@ -31,6 +31,27 @@ const workbook = ([titles, ...rows]) =>
     }),
   );
 
+/** A workbook as other programs write it, around these pieces of XML. */
+function bookWith({ rows, after = "", texts = "", styles = "" }) {
+  const parts = { worksheet: "worksheets/a.xml", sharedStrings: "texts.xml", styles: "styles.xml" };
+  const relations = Object.entries(parts).map(
+    ([type, path]) => `<Relationship Id="${type}1" Type="any/${type}" Target="/xl/${path}"/>`,
+  );
+  const files = {
+    "xl/worksheets/a.xml": `<x:worksheet><x:sheetData>${rows}</x:sheetData>${after}</x:worksheet>`,
+    "xl/texts.xml": `<sst>${texts}</sst>`,
+    "xl/styles.xml": `<styleSheet>${styles}</styleSheet>`,
+    "xl/_rels/workbook.xml.rels": `<Relationships>${relations.join("")}</Relationships>`,
+    "xl/workbook.xml": '<workbook><sheet name="Plan1" r:id="worksheet1"/></workbook>',
+  };
+  return zipSync(
+    Object.fromEntries(Object.entries(files).map(([path, xml]) => [path, strToU8(xml)])),
+    { level: 1 },
+  );
+}
+const textRow = (row, cells) =>
+  `<row r="${row}">${cells.map((text) => `<c t="inlineStr"><is><t>${text}</t></is></c>`).join("")}</row>`;
+
 const TABLE = [
   ["Código", "Nome", "Endereço", "Latitude", "Longitude"],
   ["007", "Pão & Cia", "Rua São João, 12, Sé, São Paulo", -23.5614, -46.6559],
@@ -63,6 +84,8 @@ describe("a re-saved sheet gives the clean sheet's stores", () => {
       "old Mac line ends": CLEAN.replaceAll("\r\n", "\r"),
       "titles in other case": CLEAN.replace(/.*/, " CODIGO ,NOME_DA_LOJA,endereco,LAT,Lng"),
       "Spanish titles": CLEAN.replace(/.*/, "Código,Nombre,Dirección,Latitud,Longitud"),
+      "titles with a prefix": CLEAN.replace(/.*/, "pdv_cod,pdv_nome,pdv_endereco,pdv_lat,pdv_lng"),
+      "a row of totals": `${CLEAN}\r\nTotal,,,-47.1114,-93.2899`,
       "a repeated header": Papa.unparse([TABLE[0], TABLE[1], TABLE[0], TABLE[2]]),
       "an empty first column": Papa.unparse(TABLE.map((cells) => ["", ...cells.toReversed()])),
       "decomposed accents": CLEAN.normalize("NFD"),
@@ -74,6 +97,28 @@ describe("a re-saved sheet gives the clean sheet's stores", () => {
 test("rows keep the numbers that a spreadsheet shows", async () => {
   const rows = await rowsOf('Report\n\nname,address\n"Two\nlines",Rua A\n\nB,Rua B');
   expect(rows).toMatchObject([{ row: 4, name: "Two lines" }, { row: 6 }]);
+});
+
+test("a store may be called Total", async () => {
+  const rows = await rowsOf("name,lat,lon\nShell,-23.5,-46.6\nBP,-23.4,-46.5\nTotal,-23.3,-46.4");
+  expect(rows.map(({ name }) => name)).toEqual(["Shell", "BP", "Total"]);
+});
+
+test("a workbook is read as it shows: merged cells, styled text, kept zeros and far rows", async () => {
+  const book = bookWith({
+    texts: "<si><r><t>P&#227;o </t></r><r><t>&amp; Cia</t></r><rPh><t>pan</t></rPh></si>",
+    styles: `<numFmts><numFmt numFmtId="164" formatCode="0000"/></numFmts>
+      <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs>`,
+    rows: `${textRow(1, ["Código", "Nome", "Cidade"])}
+      <row r="2"><c s="1"><f>3+4</f><v>7</v></c><c t="s"><v>0</v></c><c t="str"><v>Recife</v></c></row>
+      ${textRow(3, ["8", "Lua"])}${textRow(2_000_000_000, ["9", "Sol", "Olinda"])}`,
+    after: '<mergeCells><mergeCell ref="C2:C3"/></mergeCells>',
+  });
+  expect(await rowsOf(book)).toMatchObject([
+    { code: "0007", name: "Pão & Cia", address: "Recife" },
+    { code: "8", address: "Recife" },
+    { row: 2_000_000_000, address: "Olinda" },
+  ]);
 });
 
 test("columns are guessed from their values, and the guess can be corrected", async () => {
@@ -108,9 +153,7 @@ test("a doubtful value is reported with its row, the value and the fix", async (
 
 describe("a file that cannot be imported is refused with its cause", async () => {
   const book = await workbook(TABLE);
-  const withSheet = (xml) =>
-    zipSync({ ...unzipSync(book), "xl/worksheets/sheet1.xml": xml }, { level: 1 });
-  const cell = (at) => `<c r="${at}"><v>1</v></c>`;
+  const cell = (at) => `<row><c r="${at}"><v>1</v></c></row>`;
 
   test.each([
     ["file_empty", () => ""],
@@ -124,18 +167,30 @@ describe("a file that cannot be imported is refused with its cause", async () =>
     [
       "too_many_rows",
       () =>
-        withSheet(strToU8(Array.from({ length: 60_000 }, (_, i) => cell(`A${i + 1}`)).join(""))),
+        bookWith({ rows: Array.from({ length: 60_000 }, (_, i) => cell(`A${i + 1}`)).join("") }),
     ],
     ["sheet_too_large", () => `${"a,".repeat(600)}\n`],
-    ["sheet_too_large", () => withSheet(strToU8(cell("XFD40000")))],
+    ["sheet_too_large", () => bookWith({ rows: cell("XFD40000") })],
+    ["sheet_too_large", () => bookWith({ rows: textRow(1, ["a".repeat(5_000_000)]) })],
+    ["sheet_too_large", () => `name,address\n${"a".repeat(40_000)},b`],
+    [
+      "sheet_too_large",
+      () =>
+        bookWith({
+          texts: `<si><t>${"a".repeat(30_000)}</t></si>`,
+          rows: '<row><c t="s"><v>0</v></c></row>'.repeat(2000),
+        }),
+    ],
   ])("%s", async (code, content) => expect(await refusalOf(content())).toMatchObject({ code }));
 
   test("an archive that unpacks to more than it declares", async () => {
     const megabyte = deflateRawSync(Buffer.alloc(2 ** 20), { finishFlush: constants.Z_FULL_FLUSH });
     const packed = Buffer.concat(Array(300).fill(megabyte));
-    const header = Buffer.from(zipSync({ "xl/a.xml": strToU8("<a/>") })).subarray(0, 38);
+    const path = "xl/worksheets/sheet1.xml";
+    const header = Buffer.from(zipSync({ [path]: strToU8("<a/>") })).subarray(0, 30 + path.length);
     header.writeUInt32LE(packed.length, 18);
-    expect(await refusalOf(Buffer.concat([header, packed]))).toMatchObject({
+    const rest = zipSync(unzipSync(book, { filter: ({ name }) => name !== path }));
+    expect(await refusalOf(Buffer.concat([header, packed, rest]))).toMatchObject({
       code: "sheet_too_large",
     });
   });

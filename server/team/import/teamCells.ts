@@ -1,5 +1,5 @@
 import type { Role, TravelMode } from "@shelftrail/domain/api/users";
-import { plainText } from "../../addresses/words/normalise";
+import { readWeekdays } from "@shelftrail/domain/rules/weekdays";
 import { oneOf, type CellParser } from "../../sheets/read/sheetRow";
 
 export const ROLE = oneOf<Role>(
@@ -50,38 +50,8 @@ export const TIME_OF_DAY: CellParser<string> = {
   fix: { en: "Write a time such as 08:30.", pt: "Escreva um horário como 08:30." },
 };
 
-const DAY_NAMES = [
-  "monday segunda lunes",
-  "tuesday terca martes",
-  "wednesday quarta miercoles",
-  "thursday quinta jueves",
-  "friday sexta viernes",
-  "saturday sabado",
-  "sunday domingo",
-];
-
-/** 1 is Monday. Numbers are not taken: a Brazilian's "2ª" is Monday too. */
-function dayOf(word: string): number | undefined {
-  const days = DAY_NAMES.flatMap((names, i) => (` ${names}`.includes(` ${word}`) ? i + 1 : []));
-  return word.length > 1 && days.length === 1 ? days[0] : undefined;
-}
-
 export const WORK_DAYS: CellParser<number[]> = {
-  parse(text) {
-    const ranges = plainText(text)
-      .replace(/[- ]feira|\./g, "")
-      .replace(/ (a|ate|to) | ?[-–] ?/g, "-")
-      .split(/ (?:e|y|and) |[ ,;/]+/);
-    const days = new Set<number>();
-    for (const range of ranges) {
-      const ends = range.split("-").map(dayOf);
-      const [first, last] = [ends[0], ends.at(-1)];
-      if (!first || !last || ends.length > 2) return undefined;
-      for (let step = 0; step <= (last - first + 7) % 7; step++)
-        days.add(((first + step - 1) % 7) + 1);
-    }
-    return [...days].sort();
-  },
+  parse: (text) => readWeekdays(text, "through"),
   fix: {
     en: "Write days by name, such as Mon-Fri or Mon, Wed, Sat.",
     pt: "Escreva os dias pelo nome, como seg a sex ou seg, qua, sáb.",
