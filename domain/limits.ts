@@ -3,6 +3,7 @@ export const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   fileMb: 20,
   imageMegapixels: 100,
+  interlacedImageMb: 400,
   jsonMb: 1,
   changesPerSync: 200,
   stopsPerRoute: 30,

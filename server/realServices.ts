@@ -2,6 +2,7 @@ import { pino, type Logger } from "pino";
 import { indexedAddressSearch } from "./addresses/addressSearch";
 import type { TownSource } from "./addresses/towns/townTable";
 import { openDatabase } from "./db/database";
+import { openStorage } from "./media/storage";
 import { smtpMailer } from "./notices/mailer";
 import { expoPushSender } from "./notices/pushSender";
 import type { Services } from "./services";
@@ -29,6 +30,7 @@ export async function realServices(
   return {
     settings,
     database,
+    storage: await openStorage(settings),
     mailer: smtpMailer(settings),
     push: expoPushSender(settings.PUSH_URL),
     planner: { ...indexedAddressSearch(database, towns), ...dayOptimizer },

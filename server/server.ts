@@ -1,30 +1,47 @@
 import { mkdir } from "node:fs/promises";
 import { buildApp, type AppOptions } from "./http/app";
 import { startJobs } from "./jobs/runner";
+import { healthHandlers } from "./operations/health";
+import { serveMetrics } from "./operations/metrics";
 import type { Services } from "./services";
 import { handlers, jobs } from "./subjects";
+
+/** A request that is still open this long after the stop began is cut off. A phone sends it again. */
+const CUT_OFF_AFTER_MS = 20_000;
+/** A job that is still running then is taken over by another process, or by the next. */
+const EXIT_AFTER_MS = 24_000;
 
 interface RunningServer {
   url: string;
   /** Finishes the requests and jobs in flight, then lets go of the database. */
-  stop(): Promise<void>;
+  stop(cutOffAfterMs?: number): Promise<void>;
 }
 
 export async function startServer(
   services: Services,
   options: AppOptions = {},
 ): Promise<RunningServer> {
-  const { settings, database, mailer } = services;
-  await mkdir(settings.MEDIA_DIR, { recursive: true });
-  const app = await buildApp(services, handlers, options);
+  const { settings, database, mailer, storage } = services;
+  await mkdir(storage.incoming, { recursive: true });
   const runner = await startJobs(services, jobs);
+  const app = await buildApp(services, [...healthHandlers, ...handlers], {
+    ...options,
+    async extend(unfinished) {
+      serveMetrics(unfinished, services, runner.backlog);
+      await options.extend?.(unfinished);
+    },
+  });
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   return {
     url,
-    async stop() {
+    async stop(cutOffAfterMs = CUT_OFF_AFTER_MS) {
       // A connection that was busy at this moment would otherwise be kept alive after its reply.
       const hangUp = setInterval(() => app.server.closeIdleConnections(), 50);
-      await Promise.all([app.close(), runner.stop()]).finally(() => clearInterval(hangUp));
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), cutOffAfterMs);
+      await Promise.all([app.close(), runner.stop()]).finally(() => {
+        clearInterval(hangUp);
+        clearTimeout(cutOff);
+      });
       mailer.close();
       await database.close();
     },
@@ -33,7 +50,11 @@ export async function startServer(
 
 export function stopOnSignal(server: RunningServer) {
   let stopping: Promise<void> | undefined;
+  const exit = () => process.exit(0);
   for (const signal of ["SIGTERM", "SIGINT"]) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+    process.on(signal, () => {
+      stopping ??= server.stop().then(exit);
+      setTimeout(exit, EXIT_AFTER_MS);
+    });
   }
 }

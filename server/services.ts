@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { AddressSearch } from "./addresses/addressSearch";
 import type { Database } from "./db/database";
+import type { Storage } from "./media/storage/storage";
 import type { Mailer } from "./notices/mailer";
 import type { PushSender } from "./notices/pushSender";
 import type { Settings } from "./settings";
@@ -16,6 +17,7 @@ export type RoutePlanner = AddressSearch & DayOptimizer;
 export interface Services {
   settings: Settings;
   database: Database;
+  storage: Storage;
   mailer: Mailer;
   push: PushSender;
   planner: RoutePlanner;

@@ -16,7 +16,7 @@ const server = await startServer(services, {
       origin: webUrl,
       credentials: true,
       methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
-      exposedHeaders: ["content-disposition"],
+      exposedHeaders: ["content-disposition", "etag"],
     });
     for (const path of ["/", "/app/*"]) {
       app.get(path, { schema: { hide: true } }, (request, reply) =>

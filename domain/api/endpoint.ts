@@ -14,6 +14,8 @@ export interface Endpoint {
   afterDeactivation?: boolean;
   /** It can write thousands of routes, so a client should wait minutes rather than seconds. */
   slow?: boolean;
+  /** Phones ask again and again, so its reply has an ETag, and an unchanged one is not sent twice. */
+  polled?: boolean;
   /**
    * How an office write outlasts a lost reply and a second editor; see `writes.ts`. A `repeatable`
    * one rests on nothing that the user saw, and a second call adds nothing to the first.

@@ -67,6 +67,21 @@ export const imageTooLarge = defineProblem("image_too_large", 413, {
   pt: `Esta imagem é grande demais. O limite é de ${LIMITS.imageMegapixels} megapixels.`,
 });
 
+export const imageTooHeavy = defineProblem("image_too_heavy", 413, {
+  en: `This picture is interlaced or progressive, and unpacks to over ${LIMITS.interlacedImageMb} MB. Save it smaller, or without that option.`,
+  pt: `Esta imagem é entrelaçada ou progressiva e ocupa mais de ${LIMITS.interlacedImageMb} MB ao abrir. Salve-a menor ou sem essa opção.`,
+});
+
+/** No 4xx, so that a phone keeps its photo and tries again. */
+export const allowanceUsedUp = defineProblem(
+  "allowance_used_up",
+  507,
+  ({ allowanceMb }: { allowanceMb: number }) => ({
+    en: `This workspace has used its ${allowanceMb} MB for files. Ask whoever runs your Shelftrail server for more.`,
+    pt: `Este espaço de trabalho já usou seus ${allowanceMb} MB para arquivos. Peça mais a quem cuida do seu servidor Shelftrail.`,
+  }),
+);
+
 export const mediaIdTaken = defineProblem("media_id_taken", 409, {
   en: "A different file was already stored in this one's place.",
   pt: "Outro arquivo já foi guardado no lugar deste.",

@@ -14,14 +14,21 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-export function createPool(url: string, log: Logger, config: pg.PoolConfig): pg.Pool {
+/** Sent as statements, since a pooler refuses them as options. Compiling takes longer than any query of ours. */
+const SESSION = "set timezone = 'UTC'; set jit = off";
+
+/** `session` is SQL that each new connection runs first. */
+export function createPool(
+  url: string,
+  log: Logger,
+  { session = "", ...config }: pg.PoolConfig & { session?: string },
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     types,
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 300_000,
-    // Compiling a query takes longer than any of ours runs.
-    options: "-c TimeZone=UTC -c jit=off",
+    onConnect: (client) => client.query(`${SESSION}; ${session}`),
     ...config,
   });
   // Without both listeners a database restart would end the process.

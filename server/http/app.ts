@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
@@ -10,7 +11,6 @@ import manifest from "../package.json" with { type: "json" };
 import type { Services } from "../services";
 import { replyWithProblem } from "./errors";
 import type { Handler } from "./handler";
-import { health } from "./health";
 import { mountHandlers } from "./mount";
 import { serveWebApp } from "./webApp";
 
@@ -62,6 +62,14 @@ export async function buildApp(
     setSecurityHeaders(request.raw, reply.raw, () => done()),
   );
   await extend?.(app);
+  await app.register(compress, {
+    encodings: ["gzip"],
+    customTypes: /json|csv/,
+    globalDecompression: false,
+    // The threads that would compress small replies are needed for pictures and passwords.
+    syncThreshold: 65_536,
+    zlibOptions: { level: 3 },
+  });
   await app.register(cookie);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.fileMb * MEGABYTE, files: 1, fields: 10, fieldSize: 100_000 },
@@ -74,7 +82,7 @@ export async function buildApp(
     transform: jsonSchemaTransform,
   });
 
-  mountHandlers(app, services, [health, ...handlers]);
+  mountHandlers(app, services, handlers);
   app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
   if (webDir) await serveWebApp(app, webDir);
   return app;

@@ -1,7 +1,9 @@
+import { hash } from "node:crypto";
+import { Readable } from "node:stream";
 import { successStatus, type Endpoint } from "@shelftrail/domain/api/endpoint";
 import { problemBody } from "@shelftrail/domain/problem";
 import { compiled } from "@shelftrail/domain/validation";
-import type { FastifyInstance, FastifySchema } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { z } from "zod";
 import type { Services } from "../services";
 import { readClaims } from "./actor";
@@ -28,6 +30,21 @@ function describe(endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** Parsing a reply drops every field that its schema does not name. */
+const serialize = ({ response }: Endpoint, data: unknown) =>
+  data instanceof ReadyJson
+    ? data.text
+    : JSON.stringify(response && compiled(response).parse(data));
+
+/** A caller who holds this very reply gets a bare 304, since phones poll on prepaid data. */
+function sendIfChanged(request: FastifyRequest, reply: FastifyReply, text: string) {
+  const etag = `W/"${hash("sha1", text, "base64url")}"`;
+  if (request.headers["if-none-match"] !== etag)
+    return reply.header("etag", etag).send(new ReadyJson(text));
+  for (const name of reply.raw.getHeaderNames()) reply.raw.removeHeader(name);
+  return reply.status(304).header("etag", etag).send();
+}
+
 export function mountHandlers(
   app: FastifyInstance,
   services: Services,
@@ -41,11 +58,9 @@ export function mountHandlers(
       schema: describe(endpoint),
       // Handlers validate, since a refused caller comes before a refused input.
       validatorCompiler: () => () => true,
-      // Parsing a reply drops every field that its schema does not name.
-      serializerCompiler: () => (data) =>
-        data instanceof ReadyJson
-          ? data.text
-          : JSON.stringify(endpoint.response && compiled(endpoint.response).parse(data)),
+      serializerCompiler: () => (data) => serialize(endpoint, data),
+      // Sign-in's replies hold tokens, which their packed size could give away.
+      ...(endpoint.access === "public" && endpoint.method === "POST" && { compress: false }),
       // No body is read from someone who holds no token.
       async onRequest(request) {
         if (endpoint.access !== "public") readClaims(request, endpoint, tokens);
@@ -53,7 +68,12 @@ export function mountHandlers(
       async handler(request, reply) {
         reply.status(successStatus(endpoint)).header("cache-control", "no-store");
         if (endpoint.download) reply.type(endpoint.download);
-        return reply.send(await respond({ services, tokens, request, reply }));
+        const result = await respond({ services, tokens, request, reply });
+        if (endpoint.polled) return sendIfChanged(request, reply, serialize(endpoint, result));
+        if (request.method !== "HEAD" || !(result instanceof Readable)) return reply.send(result);
+        // Otherwise the whole file would be made, and thrown away.
+        result.destroy();
+        return reply.send(Readable.from([]));
       },
     });
   }

@@ -13,6 +13,11 @@ export interface Job<Payload> {
   name: string;
   /** A crontab pattern. Such a job also runs at start, and once however many processes there are. */
   every?: string;
+  /**
+   * Marks work of seconds or minutes, which has slots of its own so that no mail waits for it.
+   * Each company runs one job of a lane at a time.
+   */
+  lane?: "imports" | "solving" | "upkeep";
   maxAttempts?: number;
   /** Lower runs first; 0 by default. */
   priority?: number;
@@ -20,7 +25,7 @@ export interface Job<Payload> {
 }
 
 const addJobs = statement(
-  "select enqueue_job($1, payload, $3, $4, $5, $6) from json_array_elements($2) payload",
+  "select enqueue_job($1, payload, $3, $4, $5, $6, $7) from json_array_elements($2) payload",
 );
 
 /** Queues one run for each payload, if and when the transaction commits. */
@@ -40,5 +45,6 @@ export async function enqueue<Payload>(
     key,
     job.maxAttempts,
     job.priority,
+    job.lane && `${job.lane} ${tx.companyId}`,
   ]);
 }

@@ -1,3 +1,4 @@
+import { constants, setPriority } from "node:os";
 import { extname } from "node:path";
 import { parentPort, Worker, workerData } from "node:worker_threads";
 import { Problem } from "@shelftrail/domain/problem";
@@ -50,6 +51,8 @@ export function runThread<Input, Output>(
 export async function serveThread<Input, Output>(
   work: (input: Input, reportProgress: (progress: number) => void) => Output | Promise<Output>,
 ): Promise<void> {
+  // Requests get the processor first. Only Linux keeps a priority for each thread.
+  if (process.platform === "linux") setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
   const send = (message: Message<Output>) => parentPort?.postMessage(message);
   try {
     send({ output: await work(workerData as Input, (progress) => send({ progress })) });

@@ -4,29 +4,26 @@ import { mediaIdOf } from "@shelftrail/domain/api/media";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import type { Tx } from "../db/transaction";
 import { enqueue, type Job } from "../jobs/job";
-import { companyFolder, filePath, incomingFolder, removeFile, type StoredName } from "./files";
+import { removeFile, type StoredName } from "./files";
 
 const ABANDONED_AFTER_MS = 60 * MINUTE_MS;
 
 const removeStoredFile: Job<StoredName> = {
   name: "remove_file",
-  async run(name, { settings }) {
-    await removeFile(filePath(settings.MEDIA_DIR, name));
-  },
+  run: (name, { storage }) => removeFile(storage, name),
 };
 
 const removeCompanyFiles: Job<{ companyId: string }> = {
   name: "remove_company_files",
-  run: ({ companyId }, { settings }) =>
-    rm(companyFolder(settings.MEDIA_DIR, companyId), { recursive: true, force: true }),
+  run: ({ companyId }, { storage }) => storage.removeFolder(companyId),
 };
 
 /** A process that was killed during an upload leaves the part that it had. */
 const removeAbandonedUploads: Job<object> = {
   name: "remove_abandoned_uploads",
   every: "17 * * * *",
-  async run(_, { settings }) {
-    const folder = incomingFolder(settings.MEDIA_DIR);
+  async run(_, { storage }) {
+    const folder = storage.incoming;
     await mkdir(folder, { recursive: true });
     for (const name of await readdir(folder)) {
       const stats = await stat(join(folder, name)).catch(() => null);

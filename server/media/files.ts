@@ -1,11 +1,7 @@
-import { createHash, randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { mkdir, open, rename, rm, stat } from "node:fs/promises";
-import { dirname, join } from "node:path";
-import type { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
+import { buffer } from "node:stream/consumers";
 import { fileLost } from "@shelftrail/domain/api/media";
-import { MEGABYTE } from "@shelftrail/domain/limits";
+import type { Services } from "../services";
+import type { Storage } from "./storage/storage";
 
 export interface StoredName {
   companyId: string;
@@ -13,66 +9,37 @@ export interface StoredName {
   sha256: string;
 }
 
-export const incomingFolder = (mediaDir: string) => join(mediaDir, "incoming");
-export const companyFolder = (mediaDir: string, companyId: string) => join(mediaDir, companyId);
-
 /** The digest is part of the name, so a second upload under one id can never replace the first. */
-export const filePath = (mediaDir: string, { companyId, id, sha256 }: StoredName) =>
-  join(companyFolder(mediaDir, companyId), id.slice(0, 2), `${id}.${sha256.slice(0, 16)}`);
+export const fileKey = ({ companyId, id, sha256 }: StoredName) =>
+  `${companyId}/${id.slice(0, 2)}/${id}.${sha256.slice(0, 16)}`;
 
-export const thumbnailPath = (path: string) => `${path}.thumb`;
+/** The start of an upload's SHA-256. Nothing for a key that is no upload's. */
+export const digestInKey = (key: string) => /\.([\da-f]{16})$/.exec(key)?.[1];
 
-export function unlessMissing(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== "ENOENT") throw error;
-}
+export const thumbnailKey = (name: StoredName) => `${fileKey(name)}.thumb`;
 
 /** The file behind a row, which an unmounted disk or half a restore can take away. */
-export async function findFile(mediaDir: string, name: StoredName) {
-  const path = filePath(mediaDir, name);
-  const stats = await stat(path).catch(unlessMissing);
-  if (!stats) throw fileLost();
-  return { path, bytes: stats.size };
+export async function openFile({ storage, log }: Services, name: StoredName) {
+  const file = await storage.open(fileKey(name));
+  if (file) return file;
+  log.warn({ file: fileKey(name) }, "A file is missing from storage");
+  throw fileLost();
 }
+
+export const readFile = async (services: Services, name: StoredName) =>
+  buffer((await openFile(services, name)).content);
 
 /** The thumbnail goes last, so that whoever is just making one notices. */
-export async function removeFile(path: string) {
-  await rm(path, { force: true });
-  await rm(thumbnailPath(path), { force: true });
+export async function removeFile(storage: Storage, name: StoredName) {
+  await storage.remove(fileKey(name));
+  await storage.remove(thumbnailKey(name));
 }
 
-export async function incomingPath(mediaDir: string): Promise<string> {
-  await mkdir(incomingFolder(mediaDir), { recursive: true });
-  return join(incomingFolder(mediaDir), randomUUID());
-}
-
-/** Streams an upload to disk and flushes it. */
-export async function writeUpload(source: Readable, path: string) {
-  const digest = createHash("sha256");
-  const target = createWriteStream(path, { flush: true, highWaterMark: MEGABYTE });
-  await pipeline(
-    source,
-    async function* (chunks: AsyncIterable<Buffer>) {
-      for await (const chunk of chunks) {
-        digest.update(chunk);
-        yield chunk;
-      }
-    },
-    target,
-  );
-  return { bytes: target.bytesWritten, sha256: digest.digest("hex") };
-}
-
-async function flushFolder(folder: string) {
-  if (process.platform === "win32") return;
-  const handle = await open(folder, "r");
-  await handle.sync().finally(() => handle.close());
-}
-
-/** Moves an upload to its place so that it outlasts a power cut. */
-export async function keepFile(incoming: string, path: string) {
-  const folder = dirname(path);
-  const created = await mkdir(folder, { recursive: true });
-  await rename(incoming, path);
-  const changed = created ? [folder, dirname(folder), dirname(dirname(folder))] : [folder];
-  await Promise.all(changed.map(flushFolder));
+// For the callers that have yet to move.
+export const filePath = (mediaDir: string, name: StoredName) => `${mediaDir}/${fileKey(name)}`;
+export async function findFile(mediaDir: string, name: StoredName) {
+  const path = filePath(mediaDir, name);
+  const stats = await (await import("node:fs/promises")).stat(path).catch(() => null);
+  if (!stats) throw fileLost();
+  return { path, bytes: stats.size };
 }

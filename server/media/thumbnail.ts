@@ -1,42 +1,34 @@
-import { readFile, rename, rm, stat, writeFile } from "node:fs/promises";
-import sharp from "sharp";
+import { buffer } from "node:stream/consumers";
+import type { Sharp } from "sharp";
 import type { Services } from "../services";
-import {
-  filePath,
-  findFile,
-  incomingPath,
-  thumbnailPath,
-  unlessMissing,
-  type StoredName,
-} from "./files";
+import { withPicture } from "./decode";
+import { fileKey, thumbnailKey, type StoredName } from "./files";
+import { keepBytes, type Storage } from "./storage/storage";
 
 /** A fifth of a step photo, so that its JPEG is decoded at a quarter of its size. */
 const SIDE_PX = 320;
 
-const shrink = (path: string) =>
-  sharp(path, { failOn: "none", autoOrient: true })
+const shrink = (picture: Sharp) =>
+  picture
     .resize(SIDE_PX, SIDE_PX, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality: 75 })
     .toBuffer();
 
-async function keepBeside(path: string, thumbnail: Buffer, mediaDir: string) {
-  const incoming = await incomingPath(mediaDir);
-  await writeFile(incoming, thumbnail, { flush: true });
-  await rename(incoming, thumbnailPath(path));
+async function keepBeside(storage: Storage, name: StoredName, thumbnail: Buffer) {
+  await keepBytes(storage, thumbnailKey(name), thumbnail);
   // A picture that was erased meanwhile must leave no small copy behind.
-  if (!(await stat(path).catch(unlessMissing))) await rm(thumbnailPath(path), { force: true });
+  if (!(await storage.has(fileKey(name)))) await storage.remove(thumbnailKey(name));
 }
 
 /** A small upright JPEG of a picture, made when it is first asked for. */
-export async function readThumbnail({ settings, log }: Services, name: StoredName) {
-  const { MEDIA_DIR } = settings;
-  const kept = await readFile(thumbnailPath(filePath(MEDIA_DIR, name))).catch(unlessMissing);
-  if (kept) return kept;
+export async function readThumbnail(services: Services, name: StoredName) {
+  const { storage, log } = services;
+  const kept = await storage.open(thumbnailKey(name));
+  if (kept) return buffer(kept.content);
 
-  const { path } = await findFile(MEDIA_DIR, name);
-  const thumbnail = await shrink(path);
-  await keepBeside(path, thumbnail, MEDIA_DIR).catch((err: Error) =>
+  const thumbnail = await withPicture(services, name, shrink);
+  await keepBeside(storage, name, thumbnail).catch((err: Error) =>
     log.warn({ err }, "A thumbnail could not be kept"),
   );
   return thumbnail;

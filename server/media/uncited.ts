@@ -8,9 +8,11 @@ import { discardMedia } from "./cleanup";
 
 const KEPT_UNCITED_DAYS = 7;
 
-/** One upload may be a document, a badge photo and the proof of a visit at once. */
+/** One upload may be a document, a step's example, a badge photo and the proof of a visit at once. */
 const UNCITED = sql<boolean>`
   '/media/' || media.id not in (select file_url from documents)
+  and '/media/' || media.id not in (
+    select jsonb_path_query(steps, '$[*].hintUrl ? (@ != null)') #>> '{}' from template_versions)
   and not exists (
     select from users where id = uploader_id and '/media/' || media.id in (photo_url, pending_photo_url))
   and not exists (

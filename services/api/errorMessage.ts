@@ -9,6 +9,6 @@ export function errorMessage(error: unknown): string {
   if (error instanceof Problem) return error.text[currentLanguage()];
   if (!(error instanceof NoAnswer)) return i18n.t("failure.unexpected");
   if (error.reason === "server")
-    return errorMessage(error.status === 500 ? serverFault() : unavailable());
+    return error.explanation ?? errorMessage(error.status === 500 ? serverFault() : unavailable());
   return i18n.t(error.reason === "timeout" ? "failure.timeout" : "failure.network");
 }

@@ -23,6 +23,8 @@ export class NoAnswer extends Error {
   constructor(
     readonly reason: "network" | "timeout" | "cancelled" | "server" | "foreign",
     readonly status?: number,
+    /** What our own server said of its failure, for people. */
+    readonly explanation?: string,
   ) {
     super(`No answer: ${reason}`);
   }

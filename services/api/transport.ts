@@ -28,21 +28,19 @@ export interface RequestParts {
   timeoutMs?: number;
 }
 
-function judge(endpoint: Endpoint, reply: AxiosResponse): AxiosResponse {
-  const { status, data, headers } = reply;
+function judge(endpoint: Endpoint, { status, data, headers }: AxiosResponse) {
   const type = String(headers["content-type"]);
-  if (status >= 500) throw new NoAnswer("server", status);
   if (status >= 300) {
     const isBytes = type.includes("json") && data?.byteLength > 0;
     const problem = problemBody.safeParse(
       isBytes ? JSON.parse(new TextDecoder().decode(data)) : data,
     );
+    if (status >= 500) throw new NoAnswer("server", status, problem.data?.message);
     throw problem.success ? new Refusal(status, problem.data) : new NoAnswer("foreign", status);
   }
   if (type.includes("text/html") || (endpoint.response && typeof data !== "object")) {
     throw new NoAnswer("foreign", status);
   }
-  return reply;
 }
 
 /** Sends one request, with no session. It gives our server's reply, or throws `Refusal` or `NoAnswer`. */
@@ -54,7 +52,11 @@ export function createTransport(options: TransportOptions) {
     params: query,
   });
 
+  /** The last reply of each polled endpoint. Its tag is a digest, so it fits whoever asks next. */
+  const polled = new Map<Endpoint, AxiosResponse>();
+
   async function send(endpoint: Endpoint, parts: RequestParts, config: AxiosRequestConfig = {}) {
+    const last = polled.get(endpoint);
     let reply: AxiosResponse;
     try {
       reply = await http.request({
@@ -68,6 +70,7 @@ export function createTransport(options: TransportOptions) {
           "Accept-Language": language(),
           [APP_VERSION_HEADER]: APP_VERSION,
           ...(cookies && { [SESSION_MODE_HEADER]: "cookie" }),
+          ...(last && { "If-None-Match": last.headers.etag }),
           ...config.headers,
         },
       });
@@ -77,7 +80,10 @@ export function createTransport(options: TransportOptions) {
       const timedOut = isAxiosError(error) && error.code === "ECONNABORTED";
       throw new NoAnswer(timedOut ? "timeout" : "network");
     }
-    return judge(endpoint, reply);
+    if (last && reply.status === 304) return last;
+    judge(endpoint, reply);
+    if (endpoint.polled && reply.headers.etag) polled.set(endpoint, reply);
+    return reply;
   }
 
   return {

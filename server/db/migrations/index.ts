@@ -22,6 +22,11 @@ import contractProposals from "./021_contract_proposals";
 import attention from "./022_attention";
 import products from "./023_products";
 import observations from "./024_observations";
+import findings from "./025_findings";
+import photoReuse from "./026_photo_reuse";
+import months from "./027_months";
+import clientLinks from "./028_client_links";
+import roads from "./029_roads";
 import foundation from "./000_foundation";
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -51,4 +56,9 @@ export const MIGRATIONS: Record<string, string> = {
   "022_attention": attention,
   "023_products": products,
   "024_observations": observations,
+  "025_findings": findings,
+  "026_photo_reuse": photoReuse,
+  "027_months": months,
+  "028_client_links": clientLinks,
+  "029_roads": roads,
 };

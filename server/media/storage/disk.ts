@@ -1,0 +1,34 @@
+import { mkdir, open, rename, rm, stat } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { Storage } from "./storage";
+
+function unlessMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== "ENOENT") throw error;
+}
+
+async function flushFolder(folder: string) {
+  if (process.platform === "win32") return;
+  const handle = await open(folder, "r");
+  await handle.sync().finally(() => handle.close());
+}
+
+export const diskStorage = (root: string): Storage => ({
+  incoming: join(root, "incoming"),
+
+  async keep(key, path) {
+    const folder = dirname(join(root, key));
+    const created = await mkdir(folder, { recursive: true });
+    await rename(path, join(root, key));
+    const changed = created ? [folder, dirname(folder), dirname(dirname(folder))] : [folder];
+    await Promise.all(changed.map(flushFolder));
+  },
+
+  async open(key) {
+    const file = await open(join(root, key)).catch(unlessMissing);
+    return file && { bytes: (await file.stat()).size, content: file.createReadStream() };
+  },
+
+  has: async (key) => Boolean(await stat(join(root, key)).catch(unlessMissing)),
+  remove: (key) => rm(join(root, key), { force: true }),
+  removeFolder: (key) => rm(join(root, key), { recursive: true, force: true }),
+});
