@@ -1,6 +1,5 @@
 import type { Step } from "@shelftrail/domain/api/templates";
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
-import { LIMITS } from "@shelftrail/domain/limits";
 import { isAnswered } from "@shelftrail/domain/rules/steps";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -8,12 +7,9 @@ import { sharedStyles } from "../constants/styles";
 import { spacing, tones } from "../constants/theme";
 import { useTexts } from "../hooks";
 import { useTypedAnswer, type Typing } from "../hooks/useTypedAnswer";
-import { AppText, Card, CheckboxField, Icon, RadioField, Row, SourceTiles, TextField } from ".";
-
-const KEYBOARDS = {
-  number: { inputMode: "decimal", enterKeyHint: "done", maxLength: 12 },
-  text: { multiline: true, maxLength: LIMITS.textAnswerLength },
-} as const;
+import { AppText, Card, CheckboxField, Icon, Row } from ".";
+import StepControl from "./steps/StepControl";
+import StepHint from "./steps/StepHint";
 
 interface Props {
   step: Step;
@@ -25,8 +21,10 @@ interface Props {
   blocking?: boolean;
   /** Why the last answer was not saved. */
   failure?: string;
-  /** A photo step's pictures and controls. Without them it shows its sources, switched off. */
-  photos?: ReactNode;
+  /** In place of the step's own control: a visit's photos or products. */
+  control?: ReactNode;
+  /** For a step whose work is not one value. */
+  done?: boolean;
 }
 
 /** One step of a task template, as the promoter fills it in. */
@@ -37,19 +35,20 @@ export default function StepCard({
   typing,
   blocking,
   failure,
-  photos,
+  control,
+  done,
 }: Props) {
   const t = useTexts("field");
   const { label, type } = step;
   const typed = useTypedAnswer(step, value, typing ?? { onLeave: onAnswer });
-  const missing = blocking && step.required && !isAnswered(typed.value);
+  const missing = blocking && step.required && !(done ?? isAnswered(typed.value));
   const error =
     failure ??
     (blocking || !typed.editing ? typed.error : undefined) ??
     (missing ? t(`step.missing.${type}`) : undefined);
 
   const mark =
-    isAnswered(value) && !typed.unsaved ? (
+    (done ?? isAnswered(value)) && !typed.unsaved ? (
       <Row gap={3} style={styles.mark}>
         <Icon name="check-circle" size={16} tone="success" />
         <AppText variant="caption" tone="success" bold>
@@ -73,7 +72,10 @@ export default function StepCard({
     <Card
       tone={error ? "error" : undefined}
       gap={type === "checkbox" ? 0 : spacing.sm}
-      style={[type === "checkbox" && styles.slim, error !== undefined && styles.wrong]}
+      style={[
+        type === "checkbox" && !step.hintUrl && styles.slim,
+        error !== undefined && styles.wrong,
+      ]}
     >
       {type === "checkbox" ? (
         <Row>
@@ -91,27 +93,8 @@ export default function StepCard({
           {mark}
         </Row>
       )}
-      {(type === "number" || type === "text") && (
-        <TextField
-          label={label}
-          hideLabel
-          placeholder={t(`step.placeholder.${type}`)}
-          {...KEYBOARDS[type]}
-          {...typed.field}
-        />
-      )}
-      {type === "choice" && (
-        <RadioField
-          label={label}
-          hideLabel
-          options={step.options?.map((option) => ({ value: option, label: option })) ?? []}
-          value={value}
-          onChange={(chosen) => onAnswer(chosen === value && !step.required ? null : chosen)}
-          style={styles.options}
-        />
-      )}
-      {type === "photo" &&
-        (photos ?? <SourceTiles sources={["camera", "library"]} onPick={onAnswer} disabled />)}
+      {step.hint || step.hintUrl ? <StepHint hint={step.hint} hintUrl={step.hintUrl} /> : null}
+      {control || <StepControl step={step} value={value} field={typed.field} onAnswer={onAnswer} />}
       {error ? (
         <AppText variant="small" tone="error" bold role="alert">
           {error}
@@ -126,5 +109,4 @@ const styles = StyleSheet.create({
   wrong: { backgroundColor: tones.error.tint },
   // As wide as its longest word, so that saving moves nothing under the thumb.
   mark: { justifyContent: "flex-end", minHeight: 22, minWidth: 70 },
-  options: { marginVertical: -spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { RouteStatus } from "@shelftrail/domain/api/routes";
 import type { UserStatus } from "@shelftrail/domain/api/users";
-import type { ExceptionKind, VisitStatus } from "@shelftrail/domain/api/visits";
+import type { VisitStatus } from "@shelftrail/domain/api/visits";
 import type { Tone } from "./theme";
 
 export const VISIT_TONES: Record<VisitStatus, Tone> = {
@@ -25,7 +25,7 @@ export const USER_TONES: Record<UserStatus, Tone> = {
   inactive: "neutral",
 };
 
-export const EXCEPTION_TONES: Record<ExceptionKind, Tone> = {
+export const EXCEPTION_TONES = {
   outside_radius: "warning",
   pin_unconfirmed: "waiting",
   skipped: "warning",
@@ -37,4 +37,11 @@ export const EXCEPTION_TONES: Record<ExceptionKind, Tone> = {
   left_open: "warning",
   after_deactivation: "error",
   refused_change: "error",
-};
+  weak_position: "waiting",
+  left_far: "warning",
+  short_visit: "warning",
+  photo_old: "warning",
+  photo_reused: "warning",
+  unplanned: "info",
+  pin_moved: "info",
+} satisfies Record<string, Tone>;

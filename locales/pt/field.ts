@@ -99,10 +99,24 @@ export default {
     notAnswered: "Sem resposta",
   },
   step: {
+    bounds: { between: "De {{min}} a {{max}}", atLeast: "{{min}} ou mais", atMost: "Até {{max}}" },
+    example: "Foto de exemplo",
+    signature: "Assinatura",
+    signed: "Assinado",
+    sign: "Coletar assinatura",
+    signAgain: "Assinar de novo",
+    signHere: "Assine no quadro com o dedo.",
+    signatureFull: "Não cabem mais traços. Salve, ou limpe e assine de novo.",
+    removeSignature: "Remover esta assinatura?",
     required: "Obrigatória",
     optional: "Opcional",
     placeholder: { number: "Digite um número", text: "Escreva aqui" },
     missing: {
+      choices: "Escolha ao menos uma opção para fazer o check-out.",
+      date: "Escolha uma data para fazer o check-out.",
+      signature: "Colete a assinatura para fazer o check-out.",
+      products: "Confira todos os produtos para fazer o check-out.",
+      unknown: "Atualize o app para responder.",
       checkbox: "Marque para fazer o check-out.",
       number: "Digite um número para fazer o check-out.",
       text: "Escreva uma resposta para fazer o check-out.",
@@ -113,9 +127,32 @@ export default {
     photoWaiting: "Na fila",
     photoFailed: "Não enviada",
     savingPhoto: "Adicionando a foto…",
-    cameraTitle: "A câmera está bloqueada",
     removeTitle: "Remover esta foto?",
     removeMessage: "Ela deixa de fazer parte desta visita.",
+  },
+  camera: {
+    shoot: "Tirar foto",
+    torchOn: "Ligar a lanterna",
+    torchOff: "Desligar a lanterna",
+    off: "A câmera não abriu",
+    denied: "Permita que o Shelftrail use a câmera nas configurações do celular.",
+    deniedInBrowser:
+      "Permita a câmera para este site nas configurações do navegador e tente de novo.",
+    broken: "Outro app pode estar usando a câmera.",
+    useSystem: "Usar o app de câmera",
+    shotFailed: "Essa foto não foi tirada. Tente de novo.",
+  },
+  products: {
+    open: "Conferir os produtos",
+  },
+  update: {
+    title: "Atualize o app",
+    step: "Esta etapa precisa de um Shelftrail mais novo. Você pode concluir a visita sem ela.",
+    asked:
+      "O escritório pede um Shelftrail mais novo. Baixe na loja de apps quando puder. Seu trabalho continua sendo recebido.",
+    askedInBrowser:
+      "O escritório pede um Shelftrail mais novo. Recarregue esta página quando tiver sinal. Seu trabalho continua sendo recebido.",
+    reload: "Recarregar",
   },
   skip: {
     action: "Pular parada",
@@ -123,12 +160,6 @@ export default {
     message: "Uma parada pulada não pode ser reaberta.",
     keepsAnswers: "Suas respostas até aqui são mantidas. Uma parada pulada não pode ser reaberta.",
     reason: "Motivo",
-    reasons: {
-      closed: "Loja fechada",
-      refused: "Entrada negada",
-      noStock: "Sem estoque",
-      noTime: "Faltou tempo",
-    },
     done: "Parada pulada: {{store}}",
   },
   unsent: {

@@ -2,15 +2,17 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useServices } from "../../hooks";
 import { useDocumentReads } from "../../hooks/useDocumentReads";
-import { myDocumentsQuery, stockDocuments } from "../../services/documents";
+import { useKeptAhead } from "../../hooks/useKeptFile";
+import { discardOtherDocuments, fileOf, myDocumentsQuery } from "../../services/documents";
 import { fetchPdfScriptsAhead } from "./pdf/scripts";
 
 /** Keeps a promoter's list, and the files that are needed at the door, ready for when there is no signal. */
 export default function DocumentsAhead() {
   const services = useServices();
   const { data, dataUpdatedAt } = useQuery(myDocumentsQuery(services));
+  useKeptAhead(data?.filter(({ neededAtDoor }) => neededAtDoor).map(fileOf) ?? []);
   useEffect(() => {
-    if (data) void stockDocuments(services, data);
+    if (data) void Promise.allSettled([discardOtherDocuments(services, data)]);
     if (data?.some(({ mime }) => mime === "application/pdf")) fetchPdfScriptsAhead();
   }, [services, data, dataUpdatedAt]);
 

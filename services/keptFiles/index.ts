@@ -13,6 +13,26 @@ const noRoom = defineProblem("no_room_for_file", 507, {
 
 export type OnProgress = (fraction: number) => void;
 
+export interface FileToKeep {
+  /** `/media/:id` */
+  url: string;
+  /** By default its id. */
+  name?: string;
+  size?: "full" | "thumb";
+}
+
+/** The start of the key of each query that tells what is kept. */
+export const KEPT_NOW = ["kept now"];
+
+export const PICTURE_PREFIX = "picture-";
+
+/** A picture that belongs to the plan, and is kept for as long as the plan has it. */
+export const pictureToKeep = (url: string, size: "full" | "thumb") => ({
+  url,
+  size,
+  name: `${PICTURE_PREFIX}${size}-${mediaIdOf(url)}`,
+});
+
 interface Dependencies {
   api: ApiClient;
   session: SessionService;
@@ -35,11 +55,12 @@ export function createKeptFiles({ api, session, shelf }: Dependencies) {
     await Promise.allSettled(names.map((name) => shelf.remove(userId, name)));
   }
 
-  async function fetchUnlessKept(userId: string, url: string, name: string) {
+  async function fetchUnlessKept(userId: string, name: string, { url, size }: FileToKeep) {
     if (!(await shelf.names(userId)).includes(name)) {
       const download: Download = async (adapter) => {
         const file = await api.download(downloadMedia, {
           params: { id: mediaIdOf(url) },
+          query: { size },
           asUser: userId,
           adapter,
           onProgress: (fraction) => watchers.get(userId + name)?.(fraction),
@@ -57,13 +78,14 @@ export function createKeptFiles({ api, session, shelf }: Dependencies) {
   session.onSignOut((userId) => discard(userId));
 
   return {
-    /** The local URI of a `/media/:id` URL. It is downloaded once, however many ask. */
-    async keep(url: string, name = mediaIdOf(url), onProgress?: OnProgress) {
+    /** The local URI of a file. It is downloaded once, however many ask. */
+    async keep(file: FileToKeep, onProgress?: OnProgress) {
+      const { name = mediaIdOf(file.url) } = file;
       const key = owner() + name;
       if (onProgress) watchers.set(key, onProgress);
       const uri =
         arriving.get(key) ??
-        fetchUnlessKept(owner(), url, name).finally(() => {
+        fetchUnlessKept(owner(), name, file).finally(() => {
           arriving.delete(key);
           watchers.delete(key);
         });
@@ -71,6 +93,11 @@ export function createKeptFiles({ api, session, shelf }: Dependencies) {
       return uri;
     },
     names: async () => shelf.names(owner()),
-    discard: async (unwanted: (name: string) => boolean) => discard(owner(), unwanted),
+    /** Null unless it is kept already. */
+    uriOf: async (name: string) =>
+      (await shelf.names(owner())).includes(name) ? shelf.uriOf(owner(), name) : null,
+    /** Drops the files whose names have this prefix, but for those that are `wanted`. */
+    keepOnly: async (prefix: string, wanted: readonly string[]) =>
+      discard(owner(), (name) => name.startsWith(prefix) && !wanted.includes(name)),
   };
 }

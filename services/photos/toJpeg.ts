@@ -1,10 +1,10 @@
 import { LIMITS } from "@shelftrail/domain/limits";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
-import { JPEG_QUALITY, type Photo } from "./photo";
+import { JPEG_QUALITY, type Jpeg } from "./photo";
 
 /** Always encodes anew, since a picture from the library may be HEIC. */
-export async function toJpeg(source: string): Promise<Photo> {
+export async function toJpeg(source: string): Promise<Jpeg> {
   const context = ImageManipulator.manipulate(source);
   let image: ImageRef | undefined;
   try {

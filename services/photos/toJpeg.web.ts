@@ -1,8 +1,8 @@
 import { LIMITS } from "@shelftrail/domain/limits";
-import { JPEG_QUALITY, type Photo } from "./photo";
+import { JPEG_QUALITY, type Jpeg } from "./photo";
 
 /** The browser's own decoder and scaler: the image manipulator resamples in script there, for seconds. */
-export async function toJpeg(source: string): Promise<Photo> {
+export async function toJpeg(source: string): Promise<Jpeg> {
   const image = new Image();
   image.src = source;
   await image.decode().finally(() => URL.revokeObjectURL(source));

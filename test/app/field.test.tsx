@@ -4,9 +4,12 @@ import { addDays, DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { startStandIn } from "../standIn";
+import { camera } from "./fieldCamera";
 import { fakeDevice } from "./support/fakeDevice";
 import { renderApp } from "./support/renderApp";
 import { fire, type } from "./support/user";
+
+jest.mock("expo-camera", () => jest.requireActual("./fieldCamera"));
 
 const STEPS = [
   { label: "Shelf is tidy", type: "checkbox", required: true },
@@ -74,7 +77,7 @@ describe("a visit", () => {
     await press("Check out");
     expect(screen.getByText(/^Enter a number from 0/)).toBeVisible();
     await type("Shelf price", "0");
-    await press("Camera");
+    await press("Gallery");
     await press("Low", "radio");
     await press("Check out");
     await screen.findByText("1 of 2 finished");
@@ -106,18 +109,41 @@ describe("a visit", () => {
     expect(screen.queryByRole("checkbox")).toBeNull();
   });
 
-  test("reopens after a kill behind the camera, with its text and its photo", async () => {
+  test("reopens after a kill behind the gallery, with its text and its photo", async () => {
     await open();
     await press("Check in");
     await screen.findByText("Received by the office");
     await type("Notes", "Two facings short");
     device.photos.pick.mockReturnValue(new Promise(() => undefined));
-    await press("Camera");
+    await press("Gallery");
 
     device.photos.recover.mockResolvedValue([PHOTO]);
     await reopenOffline();
     await screen.findByText("1 of 5 photos");
     expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Two facings short");
+  });
+
+  test("takes several photos in a row inside the app, and a kill loses none", async () => {
+    await open();
+    await press("Check in");
+    await press("Camera");
+    await press("Turn the torch on");
+    expect(camera.props.enableTorch).toBe(true);
+    camera.takePictureAsync.mockRejectedValueOnce(new Error("Failed to capture image"));
+    await press("Take photo");
+    await screen.findByText("That photo was not taken. Try again.");
+    for (const count of [1, 2]) {
+      await press("Take photo");
+      await screen.findAllByText(`${count} of 5 photos`);
+    }
+
+    await reopenOffline();
+    await screen.findByText("2 of 5 photos");
+    await press("Camera");
+    await screen.findByRole("button", { name: "Take photo", disabled: false });
+    await act(async () => camera.props.onMountError({ message: "In use" }));
+    await press("Use the camera app");
+    await screen.findByText("3 of 5 photos");
   });
 
   test("says so when storage is full, and is skipped only with a reason", async () => {

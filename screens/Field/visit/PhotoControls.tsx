@@ -1,13 +1,10 @@
 import { LIMITS } from "@shelftrail/domain/limits";
-import { Problem } from "@shelftrail/domain/problem";
 import type { StepRef } from "@shelftrail/domain/rules/steps";
-import { openSettings } from "expo-linking";
-import { useState } from "react";
-import { AppText, errorMessage, Row, SourceTiles, Spinner } from "../../../components";
-import { useConfirm, useServices, useTexts } from "../../../hooks";
+import { useConfirm, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
+import { usePhotoUrls } from "../../../hooks/usePhotoUrls";
 import type { StopBasis } from "../../../services/outbox/stop";
-import { cameraDenied, type PhotoSource } from "../../../services/photos";
+import PhotoSources from "./PhotoSources";
 import StepPhotos from "./StepPhotos";
 
 interface Props {
@@ -15,32 +12,17 @@ interface Props {
   step: StepRef;
   label: string;
   ids: string[];
+  cameraOnly?: boolean;
+  failure?: string;
   /** Shows on the step whether this was saved. */
   report(saving: Promise<void>): Promise<unknown>;
 }
 
-export default function PhotoControls({ stop, step, label, ids, report }: Props) {
+export default function PhotoControls({ stop, step, ids, report, ...sources }: Props) {
   const t = useTexts("field");
-  const { photos } = useServices();
   const outbox = useOutbox();
   const confirm = useConfirm();
-  const [adding, setAdding] = useState(false);
-  const room = LIMITS.photosPerStep - ids.length;
-
-  async function offerSettings(error: unknown) {
-    if (!(error instanceof Problem) || error.code !== cameraDenied.code) throw error;
-    const question = { title: t("step.cameraTitle"), message: errorMessage(error) };
-    if (await confirm({ ...question, confirmLabel: t("checkIn.openSettings") }))
-      await openSettings();
-  }
-
-  async function add(source: PhotoSource) {
-    setAdding(true);
-    await report(
-      outbox.addPhotos(stop, step, () => photos.pick(source, { limit: room })).catch(offerSettings),
-    );
-    setAdding(false);
-  }
+  const [lastUrl] = usePhotoUrls(ids.slice(-1));
 
   async function remove(id: string) {
     const question = { title: t("step.removeTitle"), message: t("step.removeMessage") };
@@ -50,18 +32,14 @@ export default function PhotoControls({ stop, step, label, ids, report }: Props)
 
   return (
     <>
-      <StepPhotos ids={ids} caption={label} onRemove={remove} />
-      {room > 0 && <SourceTiles sources={["camera", "library"]} onPick={add} />}
-      {(adding || ids.length > 0) && (
-        <Row>
-          {adding && <Spinner />}
-          <AppText variant="caption" muted aria-live="polite">
-            {adding
-              ? t("step.savingPhoto")
-              : t("step.photoCount", { count: ids.length, most: LIMITS.photosPerStep })}
-          </AppText>
-        </Row>
-      )}
+      <StepPhotos ids={ids} caption={sources.label} onRemove={remove} />
+      <PhotoSources
+        {...sources}
+        count={ids.length}
+        most={LIMITS.photosPerStep}
+        lastUrl={lastUrl}
+        onAdd={(picking) => report(outbox.addPhotos(stop, step, picking))}
+      />
     </>
   );
 }

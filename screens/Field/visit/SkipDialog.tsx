@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { reasonsToOffer } from "@shelftrail/domain/api/companyReasons";
 import { skipVisit } from "@shelftrail/domain/api/sync";
 import { useWatch } from "react-hook-form";
 import { Chip, Dialog, Row, TextField, toast } from "../../../components";
-import { useApiForm, useTexts } from "../../../hooks";
+import { useApiForm, useLanguage, useSession, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
 import type { Stop } from "../../../services/outbox/stop";
 
-const USUAL_REASONS = ["closed", "refused", "noStock", "noTime"] as const;
 const reasonOnly = skipVisit.body.pick({ reason: true });
 
 interface Props {
@@ -19,6 +19,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
   const t = useTexts("field");
   const navigation = useNavigation();
   const outbox = useOutbox();
+  const reasons = reasonsToOffer(useSession().company.notDoneReasons, useLanguage());
   const form = useApiForm(reasonOnly, {
     defaultValues: { reason: "" },
     guard: false,
@@ -40,7 +41,7 @@ export default function SkipDialog({ stop, visible, onClose }: Props) {
       action={{ label: t("skip.action"), danger: true, busy: form.saving, onPress: form.submit }}
     >
       <Row wrap gap={8} lineGap={0}>
-        {USUAL_REASONS.map((key) => t(`skip.reasons.${key}`)).map((reason) => (
+        {reasons.map((reason) => (
           <Chip
             key={reason}
             label={reason}

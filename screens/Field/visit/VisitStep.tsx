@@ -1,5 +1,6 @@
 import type { Step } from "@shelftrail/domain/api/templates";
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
+import { photosOf } from "@shelftrail/domain/rules/steps";
 import { memo, useState } from "react";
 import { errorMessage } from "../../../components";
 import StepCard from "../../../components/StepCard";
@@ -43,14 +44,17 @@ function VisitStep({ stop, templateId, step, value, blocking }: Props) {
         // Written once more, in case storage refused the last keystroke.
         onLeave: (_, text) => report(type(text).then(() => outbox.finishTyping(stop, at))),
       }}
-      photos={
-        <PhotoControls
-          stop={stop}
-          step={at}
-          label={step.label}
-          ids={Array.isArray(value) ? value : []}
-          report={report}
-        />
+      control={
+        step.type === "photo" && (
+          <PhotoControls
+            stop={stop}
+            step={at}
+            label={step.label}
+            ids={photosOf({ type: step.type, value })}
+            failure={failure}
+            report={report}
+          />
+        )
       }
     />
   );

@@ -1,6 +1,8 @@
 import { jest } from "@jest/globals";
 import { createListeners } from "../../../utils/listeners";
 
+const JPEG = { uri: "file:///cache/photo.jpg", width: 1600, height: 1200 };
+
 function memoryStore(values = new Map()) {
   return {
     values,
@@ -65,12 +67,15 @@ export const fakeDevice = () => ({
       fix: { lat: near.lat, lon: near.lon, accuracyM: 10, mocked: false },
       approximate: false,
     })),
+    glance: jest.fn(async ({ lat, lon }) => ({ lat, lon, accuracyM: 10, mocked: false })),
     isAllowed: jest.fn(async () => true),
     openSettings: jest.fn(async () => {}),
   },
   photoFiles: memoryPhotoFiles(),
   photos: {
-    pick: jest.fn(async () => [{ uri: "file:///cache/photo.jpg", width: 1600, height: 1200 }]),
+    pick: jest.fn(async () => [{ ...JPEG, source: "gallery", takenAt: null }]),
+    shrink: jest.fn(async () => JPEG),
+    hasCamera: jest.fn(async () => true),
     recover: jest.fn(async () => []),
   },
 });

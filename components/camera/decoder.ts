@@ -1,2 +1,2 @@
 /** A phone's camera has its decoder built in. */
-export async function prepareQrDecoder() {}
+export async function prepareDecoder() {}

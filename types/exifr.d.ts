@@ -1,0 +1,3 @@
+declare module "exifr/dist/mini.umd.js" {
+  export { default } from "exifr";
+}
