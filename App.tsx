@@ -6,6 +6,7 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import AppSurface from "./components/frame/AppSurface";
+import { KeyboardProvider } from "./components/frame/keyboard";
 import ConfirmProvider from "./components/overlays/ConfirmProvider";
 import { paperTheme } from "./constants/libraryThemes";
 import { ServicesContext } from "./hooks/useServices";
@@ -32,14 +33,16 @@ export default function App({ services, children }: PropsWithChildren<{ services
           <StoreProvider store={store}>
             <QueryClientProvider client={services.queries.client}>
               <PaperProvider theme={paperTheme}>
-                <ConfirmProvider>
-                  <AppSurface>
-                    <LockCover>
-                      <RootNavigator />
-                    </LockCover>
-                    {children}
-                  </AppSurface>
-                </ConfirmProvider>
+                <KeyboardProvider>
+                  <ConfirmProvider>
+                    <AppSurface>
+                      <LockCover>
+                        <RootNavigator />
+                      </LockCover>
+                      {children}
+                    </AppSurface>
+                  </ConfirmProvider>
+                </KeyboardProvider>
               </PaperProvider>
             </QueryClientProvider>
           </StoreProvider>

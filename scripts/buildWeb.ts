@@ -6,6 +6,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { cutIconFont } from "./web/iconFont";
+import { addManifest } from "./web/manifest";
 
 const OUTPUT = "dist/web";
 const ICON_FONT = "icons.woff2";
@@ -50,6 +51,7 @@ async function compress(path: string) {
 }
 
 exportApp();
+await addManifest(OUTPUT);
 await Promise.all([addIconFont(), addServiceWorker()]);
 await Promise.all((await built()).filter((path) => COMPRESSIBLE.test(path)).map(compress));
 console.log(`The web app is in ${OUTPUT}.`);

@@ -4,6 +4,8 @@ import { WEB_BASE_PATH } from "../constants/env";
 
 /** Takes up the two files that scripts/buildWeb.ts adds: the cut-down icon font and the worker. */
 export function preparePage() {
+  // An installed app may keep its storage, which the browser would otherwise clear when space is short.
+  if (matchMedia("(display-mode: standalone)").matches) void navigator.storage?.persist();
   void Promise.allSettled([
     loadAsync(MaterialCommunityIcons.getFontFamily(), `${WEB_BASE_PATH}/icons.woff2`),
     // Browsers offer no service workers to a page without HTTPS.

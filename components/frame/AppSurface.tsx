@@ -1,12 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
-import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { LOCALE_TAGS } from "@shelftrail/domain/language";
 import { sharedStyles } from "../../constants/styles";
 import { colors } from "../../constants/theme";
 import { useLanguage } from "../../hooks";
 import ToastHost from "../overlays/ToastHost";
+import { KeyboardAvoidingView } from "./keyboard";
 import OfflineStrip from "./OfflineStrip";
 
 /** Keeps the whole app clear of the status bar, the home bar and the keyboard. */

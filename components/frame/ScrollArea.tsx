@@ -1,6 +1,6 @@
-import type { Ref } from "react";
-import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
-import { useFieldInView } from "./useFieldInView";
+import type { ComponentRef, Ref } from "react";
+import { Platform, StyleSheet, type ScrollView, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "./keyboard";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface Props extends ScrollViewProps {
@@ -14,11 +14,15 @@ export const SCROLL_HABITS = {
   ...(Platform.OS === "web" && { tabIndex: 0 }),
 } as const satisfies ScrollViewProps;
 
+/** The buttons of a screen or dialog ride on the keyboard, and a field has its error beneath it. */
+const ABOVE_KEYBOARD = 110;
+
 export default function ScrollArea({ ref, onRefresh, style, ...view }: Props) {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       {...SCROLL_HABITS}
-      {...useFieldInView(ref)}
+      ref={ref as Ref<ComponentRef<typeof KeyboardAwareScrollView>>}
+      bottomOffset={ABOVE_KEYBOARD}
       refreshControl={usePullToRefresh(onRefresh)}
       style={[styles.area, style]}
       {...view}

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
@@ -9,6 +9,7 @@ import AppText from "../basics/AppText";
 import Button from "../basics/Button";
 import IconButton from "../basics/IconButton";
 import Note from "../feedback/Note";
+import { KeyboardAvoidingView } from "../frame/keyboard";
 import ScrollArea from "../frame/ScrollArea";
 import { Column, Row } from "../layout/Flow";
 import { OutsideList } from "./listScope";
@@ -70,9 +71,10 @@ export default function Dialog({
     </>
   );
 
+  const isForm = Boolean(action && children);
   const dialog = (
-    <Overlay label={title} onClose={close} firm={Boolean(action && children)} ground={colors.scrim}>
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <Overlay label={title} onClose={close} firm={isForm} ground={colors.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, isForm && styles.formStage]}>
         <View
           style={[
             styles.dialog,
@@ -125,6 +127,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     pointerEvents: "box-none",
   },
+  // A centred form would move as the keyboard opens, and its field be scrolled out of view.
+  formStage: { justifyContent: Platform.OS === "web" ? "center" : "flex-start" },
   dialog: {
     backgroundColor: colors.card,
     borderRadius: radii.dialog,
