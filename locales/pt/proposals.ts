@@ -1,6 +1,32 @@
 import type english from "../en/proposals";
 
 export default {
+  optimized: {
+    shorter: "{{distance}} a menos",
+    longer: "{{distance}} a mais, para respeitar os horários",
+    longerWaitsLess: "{{distance}} a mais, para esperar menos",
+    opensMore: "A mesma distância, com mais lojas abertas",
+    waitsLess: "A mesma distância, com menos espera",
+    same: "A ordem fica como está",
+    before: "Antes",
+    after: "Depois",
+    waiting: "+ {{wait}} de espera",
+    noWaiting: "Sem espera",
+    ends: "Termina às {{time}}",
+    approximate: "Aproximado",
+    approximateHint: "Pode existir uma ordem melhor.",
+    offer: {
+      allOpen:
+        "Outra ordem encontra todas as lojas abertas, com {{distance}} a mais. Termina às {{time}}.",
+      moreOpen:
+        "Outra ordem encontra menos lojas fechadas, com {{distance}} a mais. Termina às {{time}}.",
+      allOpenButLater: "Outra ordem encontra todas as lojas abertas, mas termina às {{time}}.",
+      moreOpenButLater: "Outra ordem encontra menos lojas fechadas, mas termina às {{time}}.",
+      waitsLess: "Outra ordem espera menos e termina às {{time}}, com {{distance}} a mais.",
+      shorterButLater: "Outra ordem tem {{distance}} a menos, mas termina às {{time}}.",
+    },
+    keepHours: "Usar essa ordem",
+  },
   intro:
     "Diga quem trabalha e quais lojas precisam de visita. Nós calculamos quem vai aonde, e quando.",
   promoters_one: "{{count}} promotor",

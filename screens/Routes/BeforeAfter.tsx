@@ -1,18 +1,21 @@
-import type { RouteLength } from "@shelftrail/domain/api/routes";
+import type { RouteLength } from "@shelftrail/domain/api/optimize";
 import { StyleSheet } from "react-native";
 import { AppText, Column, Icon, Pill, Row } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 
+/** Many days together have no end. */
+type Figures = RouteLength & { endsAt?: string };
+
 interface Props {
-  before: RouteLength;
-  after: RouteLength;
+  before: Figures;
+  after: Figures;
   approximate: boolean;
 }
 
 export default function BeforeAfter({ approximate, ...lengths }: Props) {
-  const t = useTexts("routes");
+  const t = useTexts("proposals");
   const format = useFormat();
   const waits = lengths.before.waitMin + lengths.after.waitMin > 0;
   const figure = (side: "before" | "after") => (
@@ -25,8 +28,13 @@ export default function BeforeAfter({ approximate, ...lengths }: Props) {
       {waits && (
         <AppText variant="caption" muted>
           {lengths[side].waitMin > 0
-            ? t("waiting", { wait: format.duration(lengths[side].waitMin) })
-            : t("noWaiting")}
+            ? t("optimized.waiting", { wait: format.duration(lengths[side].waitMin) })
+            : t("optimized.noWaiting")}
+        </AppText>
+      )}
+      {lengths[side].endsAt && (
+        <AppText variant="caption" muted>
+          {t("optimized.ends", { time: lengths[side].endsAt })}
         </AppText>
       )}
     </Column>

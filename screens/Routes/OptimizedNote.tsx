@@ -1,29 +1,49 @@
+import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
+import type { optimizeRoute, OrderedDay } from "@shelftrail/domain/api/optimize";
 import type { PropsWithChildren } from "react";
 import { Note } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import BeforeAfter from "./BeforeAfter";
-import type { Optimized } from "./usePlanActions";
+
+type Optimized = ResponseOf<typeof optimizeRoute>;
 
 interface Props extends PropsWithChildren {
   result: Optimized;
   onKeepHours(): void;
 }
 
+function outcomeOf(before: OrderedDay, after: OrderedDay) {
+  const opensMore = after.closedStops < before.closedStops;
+  if (after.km < before.km) return "shorter";
+  if (after.km > before.km) return opensMore ? "longer" : "longerWaitsLess";
+  if (opensMore) return "opensMore";
+  return after.waitMin < before.waitMin ? "waitsLess" : "same";
+}
+
+function offerOf(applied: OrderedDay, other: OrderedDay) {
+  const longer = other.km > applied.km;
+  if (other.closedStops === applied.closedStops) return longer ? "waitsLess" : "shorterButLater";
+  if (other.closedStops === 0) return longer ? "allOpen" : "allOpenButLater";
+  return longer ? "moreOpen" : "moreOpenButLater";
+}
+
 /** The gain, then children that say what still does not fit, then the order that would mend it. */
 export default function OptimizedNote({ result, onKeepHours, children }: Props) {
-  const t = useTexts("routes");
+  const t = useTexts("proposals");
   const format = useFormat();
   const { before, after, alternative } = result;
   const distance = (km: number) => ({ distance: format.metres(Math.abs(km) * 1000) });
   const gain = before.km - after.km;
   const gainAsShown = (Math.round(before.km * 10) - Math.round(after.km * 10)) / 10;
-  const outcome = gain > 0 ? "shorter" : gain < 0 ? "longer" : "same";
 
   return (
     <>
       <Note
         tone="success"
-        title={t(`optimized.${outcome}`, distance(Math.abs(gain) < 1 ? gain : gainAsShown))}
+        title={t(
+          `optimized.${outcomeOf(before, after)}`,
+          distance(Math.abs(gain) < 1 ? gain : gainAsShown),
+        )}
       >
         <BeforeAfter {...result} />
       </Note>
@@ -31,10 +51,10 @@ export default function OptimizedNote({ result, onKeepHours, children }: Props) 
       {alternative && (
         <Note
           icon="store-clock-outline"
-          message={t(
-            alternative.closedStops === 0 ? "optimized.offer" : "optimized.partOffer",
-            distance(alternative.extraKm),
-          )}
+          message={t(`optimized.offer.${offerOf(after, alternative)}`, {
+            ...distance(alternative.extraKm),
+            time: alternative.endsAt,
+          })}
           action={{ label: t("optimized.keepHours"), onPress: onKeepHours }}
         />
       )}

@@ -1,9 +1,10 @@
-import { optimizeWeek } from "@shelftrail/domain/api/week";
+import { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { kmOf, type DaySchedule } from "@shelftrail/domain/rules/schedule";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { handleInSteps } from "../http/handler";
 import { inBatches, mapGently } from "../jobs/batches";
 import { workAhead } from "../jobs/workAhead";
+import { withRoads } from "../roads/tables";
 import { idsOf, lockRoutes, readRoutes, startPlanning, type Planning } from "../routes/held";
 import { reordering } from "../routes/optimize";
 import type { HeldRoute } from "../routes/plan";
@@ -61,12 +62,14 @@ export const optimizeAll = handleInSteps(optimizeWeek, async (call) => {
   const { transact, actor, body, services } = call;
 
   async function solve(ids: string[]) {
-    const { drafts, setting } = await transact(async (tx) => {
+    const { drafts, setting, plans } = await transact(async (tx) => {
       const read = await readRoutes(tx, ids);
       const stillDrafts = read.filter(({ published }) => !published);
-      return { drafts: stillDrafts, setting: await loadSetting(tx, stillDrafts) };
+      const loaded = await loadSetting(tx, stillDrafts);
+      const timed = await withRoads(tx, await mapGently(stillDrafts, loaded.dayOf));
+      return { drafts: stillDrafts, setting: loaded, plans: timed };
     });
-    const days = await optimizeDays(services, await mapGently(drafts, setting.dayOf));
+    const days = await optimizeDays(services, plans);
     return drafts.map((draft, index) => ({
       ...days[index],
       draft,

@@ -1,7 +1,9 @@
+import { optimizeRoute } from "@shelftrail/domain/api/optimize";
 import { notFound } from "@shelftrail/domain/api/problems";
-import { notADraft } from "@shelftrail/domain/api/routeProblems";
-import { optimizeRoute } from "@shelftrail/domain/api/routes";
+import { notADraft, routeChanged } from "@shelftrail/domain/api/routeProblems";
 import { handle } from "../http/handler";
+import { checkVersion } from "../http/writes";
+import { withRoads } from "../roads/tables";
 import type { Order } from "../solver/dayOptimizer";
 import { optimizeDay } from "../solver/optimize";
 import { lockRoute, readRoutes, startPlanning } from "./held";
@@ -20,8 +22,9 @@ export const optimize = handle(optimizeRoute, async ({ tx, actor, params, body, 
   // Solving comes before the locks, so that nobody waits for it.
   const draft = (await readRoutes(tx, [params.id])).at(0);
   if (!draft) throw notFound();
+  checkVersion(body.version, draft, routeChanged);
   if (draft.published) throw notADraft();
-  const day = (await loadSetting(tx, [draft])).dayOf(draft);
+  const [day] = await withRoads(tx, [(await loadSetting(tx, [draft])).dayOf(draft)]);
   const { order, ...outcome } = optimizeDay(services, day, body.keepHours);
 
   const planning = await startPlanning(tx, actor.today);

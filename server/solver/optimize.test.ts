@@ -1,8 +1,14 @@
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
-import { scheduleDay } from "@shelftrail/domain/rules/schedule";
+import { betterDayFirst, scheduleDay } from "@shelftrail/domain/rules/schedule";
 import fc from "fast-check";
 import { describe, expect, test, vi } from "vitest";
-import { aPlace, aSpeedTable, someWindows } from "../../test/support/solverInputs";
+import {
+  aMealBreak,
+  aPlace,
+  someRoads,
+  aSpeedTable,
+  someWindows,
+} from "../../test/support/solverInputs";
 import { dayOptimizer } from "./dayOptimizer";
 import { optimizeDay, optimizeDays } from "./optimize";
 import { nearestFirst, orderDay } from "./orderDay";
@@ -16,8 +22,11 @@ const aDay = (minLength, maxLength) =>
   fc.record({
     start: aPlace,
     startMin: fc.constantFrom(420, 480, 700),
-    shiftEndMin: fc.constant(1080),
+    shiftEndMin: fc.constant(3000),
     speeds: aSpeedTable,
+    roads: someRoads,
+    mealBreak: aMealBreak,
+    startsAtFirstStop: fc.boolean(),
     stops: fc.array(aStop, { minLength, maxLength, size: "max" }),
   });
 
@@ -27,8 +36,8 @@ const ordersOf = (items) =>
     : items.flatMap((item, i) => ordersOf(items.toSpliced(i, 1)).map((rest) => [item, ...rest]));
 
 function badness(day, order) {
-  const { closedStops, metres } = scheduleDay({ ...day, stops: order.map((i) => day.stops[i]) });
-  return closedStops * 1e9 + metres;
+  const { closedStops, cost } = scheduleDay({ ...day, stops: order.map((i) => day.stops[i]) });
+  return closedStops * 1e9 + cost;
 }
 
 const north = (steps, windows = null) => ({ lat: steps / 100, lon: 0, plannedMin: 30, windows });
@@ -94,15 +103,47 @@ describe("the day solver", () => {
 describe("optimizing", () => {
   const farOneClosesEarly = dayOf(north(1), north(3, [[480, 530]]), north(2));
 
-  test("never lengthens a route unasked", () => {
+  const harms = (before, after) =>
+    ["metres", "endMin", "closedStops"].filter((figure) => after[figure] > before[figure]);
+
+  test("never makes a day longer, later or poorer in open stores unasked, and offers only better", () => {
     fc.assert(
       fc.property(aDay(0, 16), (day) => {
         const { before, after, alternative } = optimizeDay(tools, day);
-        expect(after.metres).toBeLessThanOrEqual(before.metres);
-        expect(alternative?.closedStops ?? -1).toBeLessThan(after.closedStops);
+        expect(harms(before, after)).toEqual([]);
+        if (!alternative) return;
+        expect(betterDayFirst(alternative, after)).toBeLessThan(0);
+        expect(harms(before, alternative)).not.toEqual([]);
       }),
       { numRuns: 40 },
     );
+  });
+
+  test("applies the best of the orders that do no harm", () => {
+    fc.assert(
+      fc.property(aDay(3, 6), (shuffled) => {
+        const day = { ...shuffled, stops: nearestFirst(shuffled).map((i) => shuffled.stops[i]) };
+        const { before, after } = optimizeDay(tools, day);
+        const [best] = ordersOf(day.stops)
+          .map((stops) => scheduleDay({ ...day, stops }))
+          .filter((other) => harms(before, other).length === 0)
+          .sort(betterDayFirst);
+        expect(betterDayFirst(after, best)).toBe(0);
+      }),
+    );
+  });
+
+  test("does not start with the nearest store when that opens at 13:00", async () => {
+    const anHour = (...place) => ({ ...north(...place), plannedMin: 60 });
+    const [late, ...others] = [anHour(1, [[780, 1080]]), ...[2, 3, 4, 5].map((n) => anHour(n))];
+    expect(optimizeDay(tools, dayOf(...others, late)).after.endsAt).toBe("14:00");
+    expect(optimizeDay(tools, dayOf(late, ...others))).toMatchObject({
+      after: { endsAt: "18:18" },
+      alternative: { endsAt: "14:00", extraKm: 4.448 },
+    });
+    expect(await optimizeDays(tools, [dayOf(late, ...others)])).toMatchObject([
+      { after: { endsAt: "14:00" } },
+    ]);
   });
 
   test("keeps the hours where that is no longer than the present order", () => {
@@ -130,14 +171,12 @@ describe("optimizing", () => {
     ]);
   });
 
-  test("many routes at once are not shortened into overtime, unless a store is then open", async () => {
-    const nearOneOpensAt = (open) => [north(3), north(2), north(1, [[open, 1320]])];
-    const inTime = dayOf(...nearOneOpensAt(780));
-    const overtime = dayOf(...nearOneOpensAt(1020));
-    const onlyInOvertime = dayOf(north(1, [[1040, 1320]]), north(2, [[1030, 1062]]));
-    expect(await optimizeDays(tools, [inTime, overtime, onlyInOvertime])).toMatchObject([
-      { order: [2, 1, 0], after: { endsAt: "14:39", pastShiftStops: 0 } },
-      { order: [0, 1, 2], after: { endsAt: "17:30", pastShiftStops: 0 } },
+  test("many routes at once end later only if a store is then open", async () => {
+    const shorterButLater = dayOf(north(3), north(1.5, [[495, 1080]]));
+    const onlyInOvertime = dayOf(north(1, [[1020, 1320]]), north(2, [[1030, 1062]]));
+    expect(optimizeDay(tools, shorterButLater).alternative).toMatchObject({ extraKm: -1.668 });
+    expect(await optimizeDays(tools, [shorterButLater, onlyInOvertime])).toMatchObject([
+      { order: [0, 1] },
       { order: [1, 0], after: { closedStops: 0, pastShiftStops: 1 } },
     ]);
   });

@@ -1,4 +1,5 @@
 import {
+  betterDayFirst,
   kmOf,
   scheduleDay,
   type DayPlan,
@@ -21,9 +22,8 @@ interface OptimizedDay {
   before: DaySchedule;
   after: DaySchedule;
   approximate: boolean;
-  /** A longer order that meets fewer closed stores, which `keepHours` would apply. */
-  alternative:
-    (Pick<DaySchedule, "km" | "min" | "waitMin" | "closedStops"> & { extraKm: number }) | null;
+  /** A better order that is longer or ends later than the present one, which `keepHours` would apply. */
+  alternative: (DaySchedule & { extraKm: number }) | null;
 }
 
 interface Candidate {
@@ -32,8 +32,8 @@ interface Candidate {
 }
 
 /**
- * Applies the shortest order that keeps the opening hours. Where that is longer than the present
- * order and `keepHours` does not allow it, applies the shortest of all and offers the other.
+ * Applies the best order. Where that is longer or ends later than the present one, and `keepHours`
+ * does not allow it, applies the best that is neither and offers the other.
  */
 export function optimizeDay(
   { planner, log }: Tools,
@@ -41,82 +41,73 @@ export function optimizeDay(
   keepHours = false,
 ): OptimizedDay {
   try {
-    const inHours = keepingHours(day, planner.orderStops(day));
-    if (keepHours || inHours.after.metres <= inHours.before.metres) return inHours;
+    const best = applying(day, planner.orderStops(day));
+    if (keepHours || harmless(best)) return best;
 
-    const alwaysOpen = { ...day, stops: day.stops.map((stop) => ({ ...stop, windows: null })) };
-    const { order, schedule } = noLonger(day, planner.orderStops(alwaysOpen));
-    const { km, min, waitMin, metres, closedStops } = inHours.after;
-    const extraKm = kmOf(metres - schedule.metres);
-    const alternative =
-      closedStops < schedule.closedStops ? { km, min, waitMin, extraKm, closedStops } : null;
-    return { ...inHours, order, after: schedule, alternative };
+    const safe = ifHarmless(applying(day, planner.orderStops(limited(day, best))));
+    const extraKm = kmOf(best.after.metres - safe.after.metres);
+    const worthOffering = betterDayFirst(best.after, safe.after) < 0;
+    return { ...safe, alternative: worthOffering ? { ...best.after, extraKm } : null };
   } catch (err) {
     log.warn({ err }, "The day solver failed");
     return withoutSolver(day);
   }
 }
 
-/** Optimizes many days off the event loop, keeping the opening hours and then the shift. */
+/** Optimizes many days off the event loop. A day ends later only to find more stores open. */
 export async function optimizeDays(
   { planner, log }: Tools,
   days: readonly DayPlan[],
 ): Promise<OptimizedDay[]> {
-  if (days.length === 0) return [];
+  async function solve(some: readonly DayPlan[]) {
+    const orders = some.length > 0 ? await planner.orderMany(some) : [];
+    return mapGently([...some.keys()], (index) => applying(some[index], orders[index]));
+  }
   try {
-    const orders = await planner.orderMany(days);
-    return await mapGently([...days.keys()], (index) =>
-      keepingShift(keepingHours(days[index], orders[index])),
-    );
+    const results = await solve(days);
+    const later = [...days.keys()].filter((index) => needlesslyLater(results[index]));
+    const safe = await solve(later.map((index) => limited(days[index], results[index])));
+    later.forEach((index, turn) => (results[index] = ifHarmless(safe[turn])));
+    return results;
   } catch (err) {
     log.warn({ err }, "The day solver failed");
-    return mapGently(days, (day) => keepingShift(withoutSolver(day)));
+    return mapGently(days, withoutSolver);
   }
 }
 
-/** The solver's order, unless the present one is as good. */
-function keepingHours(day: DayPlan, solved: Order): OptimizedDay {
-  const [now, found] = [present(day), judged(day, solved)];
-  const gain =
-    now.schedule.closedStops - found.schedule.closedStops ||
-    now.schedule.metres - found.schedule.metres;
-  return applying(gain > 0 ? found : now, now, day.stops.length > EXACT_UP_TO);
-}
+const harmless = ({ before, after }: OptimizedDay) =>
+  after.metres <= before.metres &&
+  after.endMin <= before.endMin &&
+  after.closedStops <= before.closedStops;
 
-/** A shorter order can wait longer for stores to open. Distance alone is not worth overtime. */
-function keepingShift(solved: OptimizedDay): OptimizedDay {
-  const { order, before, after } = solved;
-  const addsOvertime =
-    after.pastShiftStops > 0 && (before.pastShiftStops === 0 || after.endMin > before.endMin);
-  return addsOvertime && after.closedStops >= before.closedStops
-    ? { ...solved, order: [...order.keys()], after: before }
-    : solved;
-}
+const needlesslyLater = ({ before, after }: OptimizedDay) =>
+  after.endMin > before.endMin && after.closedStops === before.closedStops;
 
-const withoutSolver = (day: DayPlan) =>
-  applying(noLonger(day, nearestFirst(day)), present(day), true);
+const ifHarmless = (result: OptimizedDay): OptimizedDay =>
+  harmless(result) ? result : { ...result, order: [...result.order.keys()], after: result.before };
 
-function noLonger(day: DayPlan, order: Order): Candidate {
-  const [now, found] = [present(day), judged(day, order)];
-  return found.schedule.metres < now.schedule.metres ? found : now;
-}
-
-const applying = (chosen: Candidate, now: Candidate, approximate: boolean): OptimizedDay => ({
-  order: chosen.order,
-  before: now.schedule,
-  after: chosen.schedule,
-  approximate,
-  alternative: null,
+const limited = (day: DayPlan, { before: { metres, endMin } }: OptimizedDay) => ({
+  ...day,
+  within: { metres, endMin },
 });
 
-const present = (day: DayPlan) => judged(day, [...day.stops.keys()]);
+const withoutSolver = (day: DayPlan) => ({
+  ...ifHarmless(applying(day, nearestFirst(day))),
+  approximate: true,
+});
+
+/** This order, unless the present one is as good. */
+function applying(day: DayPlan, solved: Order): OptimizedDay {
+  const [now, found] = [judged(day, [...day.stops.keys()]), judged(day, solved)];
+  const { order, schedule } = betterDayFirst(found.schedule, now.schedule) < 0 ? found : now;
+  const approximate = day.stops.length > EXACT_UP_TO;
+  return { order, before: now.schedule, after: schedule, approximate, alternative: null };
+}
 
 /** No order is taken on trust: the schedule rule measures it. */
 function judged(day: DayPlan, order: Order): Candidate {
   const complete =
     order.length === day.stops.length && day.stops.every((_, i) => order.includes(i));
   if (!complete) throw new Error("The order does not hold each stop once");
-  const stops = order.map((index) => day.stops[index]);
-  const start = (day.startsAtFirstStop && stops.at(0)) || day.start;
-  return { order, schedule: scheduleDay({ ...day, start, stops }) };
+  return { order, schedule: scheduleDay({ ...day, stops: order.map((i) => day.stops[i]) }) };
 }

@@ -1,9 +1,8 @@
-import type { DayPlan } from "@shelftrail/domain/rules/schedule";
-import { dayMatrix, nearestNeighbour } from "./day/dayMatrix";
+import { dayMatrix, nearestNeighbour, type DayToOrder } from "./day/dayMatrix";
 import { solveDay } from "./day/solveDay";
 
 const asOrder = (nodes: number[]) => nodes.map((node) => node - 1);
 
-export const orderDay = (day: DayPlan) => asOrder(solveDay(dayMatrix(day)));
+export const orderDay = (day: DayToOrder) => asOrder(solveDay(dayMatrix(day)));
 
-export const nearestFirst = (day: DayPlan) => asOrder(nearestNeighbour(dayMatrix(day)));
+export const nearestFirst = (day: DayToOrder) => asOrder(nearestNeighbour(dayMatrix(day)));

@@ -1,5 +1,5 @@
-import type { DayPlan } from "@shelftrail/domain/rules/schedule";
 import { serveThread } from "../jobs/thread";
+import type { DayToOrder } from "./day/dayMatrix";
 import { orderDay } from "./orderDay";
 
-await serveThread((days: DayPlan[]) => days.map(orderDay));
+await serveThread((days: DayToOrder[]) => days.map(orderDay));

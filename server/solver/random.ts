@@ -1,6 +1,10 @@
 /** Marsaglia's xorshift from a fixed seed, so that the same input always gives the same plan. */
 export class Random {
-  private state = 0x2545f491;
+  private state: number;
+
+  constructor(seed = 0) {
+    this.state = 0x2545f491 ^ Math.imul(seed, 0x9e3779b8);
+  }
 
   /** Above 0 and below 1. */
   fraction(): number {

@@ -1,5 +1,6 @@
 import {
   ANY_TIME,
+  arrivalAfter,
   earliestStart,
   END_OF_TIME,
   latestArrival,
@@ -21,18 +22,21 @@ export class DraftOrder {
   readonly stops: Int32Array;
   /** Metres, plus `CLOSED_COST` for each stop whose hours were given up. */
   baseCost = 0;
-  secondsLate = 0;
   /** Metres for each second late. */
   price = 0.5;
   /** Never late: a stop that cannot be on time has its hours given up. */
   strict = false;
+  /** Whether a stop is drawn to a wait that it would fill, although a later one might do so too. */
+  fillsWaits = false;
 
   /** Node 0, the stops that are in, and node 0 again. */
   private readonly nodes: Int32Array;
   private length = 0;
-  /** By position: the soonest that it is left, and the seconds late up to there. */
+  /** By position: the soonest that it is left, and the seconds late, waiting and on break up to there. */
   private readonly leaves: Int32Array;
   private readonly lateBefore: Int32Array;
+  private readonly waited: Int32Array;
+  private readonly rested: Int32Array;
   /** By position: the last arrival that delays nothing more, and the seconds late from there on. */
   private readonly latest: Int32Array;
   private readonly lateAfter: Int32Array;
@@ -48,13 +52,24 @@ export class DraftOrder {
     this.stops = this.nodes.subarray(1, -1);
     this.leaves = column().fill(day.departure);
     this.lateBefore = column();
+    this.waited = column();
+    this.rested = column();
     this.latest = column();
     this.lateAfter = column();
     this.hours = [...day.openings];
   }
 
-  get cost(): number {
+  get secondsLate(): number {
+    return this.lateBefore[this.length];
+  }
+
+  /** Without the waiting, which is the one cost that more stops can lower. */
+  get costSoFar(): number {
     return this.baseCost + this.price * this.secondsLate;
+  }
+
+  get waitCost(): number {
+    return this.day.waitPrice * this.waited[this.length];
   }
 
   /** Starts from an order without the set `out`, and gives the stops that are left to put in. */
@@ -77,7 +92,6 @@ export class DraftOrder {
     for (let at = length; at > 0; at--) this.timeBackwards(at);
     this.length = length;
     this.baseCost = total + metres[nodes[length] * size];
-    this.secondsLate = this.lateBefore[length];
     return left;
   }
 
@@ -85,13 +99,12 @@ export class DraftOrder {
   insert(stop: number): void {
     const { nodes, latest, lateAfter } = this;
     let gap = this.cheapestGap(stop);
-    if (this.strict && this.lateWith(stop, gap) > 0) {
+    if (this.strict && this.timeCost(stop, gap, 1, 0) > 0) {
       this.hours[stop] = ANY_TIME;
       this.baseCost += CLOSED_COST;
       gap = this.cheapestGap(stop);
     }
     this.baseCost += this.detour(stop, gap);
-    this.secondsLate = this.lateWith(stop, gap);
     for (let at = ++this.length; at > gap; at--) {
       nodes[at + 1] = nodes[at];
       latest[at + 1] = latest[at];
@@ -99,18 +112,21 @@ export class DraftOrder {
     }
     nodes[gap + 1] = stop;
     for (let at = gap + 1; at <= this.length; at++) this.timeForwards(at);
-    for (let at = gap + 1; at > 0; at--) this.timeBackwards(at);
+    // The break may have moved.
+    for (let at = this.day.meal ? this.length : gap + 1; at > 0; at--) this.timeBackwards(at);
   }
 
   /** A gap has the number of the position before it. */
   private cheapestGap(stop: number): number {
+    const { waited } = this;
+    const waitPrice = this.fillsWaits ? this.day.waitPrice : 0;
     const paidAlready = this.price * this.secondsLate;
     let best = this.length;
-    let least = this.detour(stop, best) + this.price * this.lateWith(stop, best);
+    let least = this.detour(stop, best) + this.timeCost(stop, best, this.price, waitPrice);
     for (let gap = 0; gap < this.length; gap++) {
       const detour = this.detour(stop, gap);
-      if (detour + paidAlready >= least) continue;
-      const cost = detour + this.price * this.lateWith(stop, gap);
+      if (detour + paidAlready + waitPrice * waited[gap] >= least) continue;
+      const cost = detour + this.timeCost(stop, gap, this.price, waitPrice);
       if (cost >= least || this.random.chance(BLINK)) continue;
       best = gap;
       least = cost;
@@ -125,13 +141,20 @@ export class DraftOrder {
     return metres[before + stop] + metres[stop * size + after] - metres[before + after];
   }
 
-  private lateWith(stop: number, gap: number): number {
+  /** The day's lateness and waiting with a stop in this gap, if the others kept their windows and break. */
+  private timeCost(stop: number, gap: number, latePrice: number, waitPrice: number): number {
     const { size, seconds, visitSeconds } = this.day;
-    const arrival = this.leaves[gap] + seconds[this.nodes[gap] * size + stop];
+    const { nodes, leaves, waited } = this;
+    const arrival = leaves[gap] + seconds[nodes[gap] * size + stop];
     const start = this.startOf(stop, arrival);
-    const nextArrival = start + visitSeconds[stop] + seconds[stop * size + this.nodes[gap + 1]];
-    const added = Math.max(0, arrival - start) + Math.max(0, nextArrival - this.latest[gap + 1]);
-    return this.lateBefore[gap] + added + this.lateAfter[gap + 1];
+    const nextArrival = start + visitSeconds[stop] + seconds[stop * size + nodes[gap + 1]];
+    const added = Math.max(0, arrival - start) + Math.max(0, nextArrival - this.deadlineAfter(gap));
+    const lateCost = latePrice * (this.lateBefore[gap] + added + this.lateAfter[gap + 1]);
+    if (waitPrice === 0) return lateCost;
+
+    const delay = nextArrival - leaves[gap] - seconds[nodes[gap] * size + nodes[gap + 1]];
+    const othersWait = Math.max(waited[gap], waited[this.length] - delay);
+    return lateCost + waitPrice * (othersWait + Math.max(0, start - arrival));
   }
 
   private startOf(stop: number, arrival: number): number {
@@ -140,14 +163,31 @@ export class DraftOrder {
     return start === TOO_LATE ? hours[hours.length - 1] : start;
   }
 
-  /** Gives the seconds late so far. */
+  /** Gives the seconds late so far. The break is taken where it is free, or else at its last chance. */
   private timeForwards(at: number): number {
-    const { size, seconds, visitSeconds } = this.day;
+    const { size, seconds, visitSeconds, meal } = this.day;
     const stop = this.nodes[at];
     const arrival = this.leaves[at - 1] + seconds[this.nodes[at - 1] * size + stop];
-    const start = this.startOf(stop, arrival);
+    let ready = arrival;
+    let start = this.startOf(stop, arrival);
+    let rest = 0;
+    if (meal && this.rested[at - 1] === 0) {
+      const after = arrivalAfter(meal, this.hours[stop], arrival, visitSeconds[stop]);
+      if (after <= start || start + visitSeconds[stop] > meal.last) {
+        ready = after;
+        start = this.startOf(stop, after);
+        rest = meal.seconds;
+      }
+    }
     this.leaves[at] = start + visitSeconds[stop];
-    return (this.lateBefore[at] = this.lateBefore[at - 1] + Math.max(0, arrival - start));
+    this.rested[at] = this.rested[at - 1] + rest;
+    this.waited[at] = this.waited[at - 1] + Math.max(start, ready) - arrival - rest;
+    return (this.lateBefore[at] = this.lateBefore[at - 1] + Math.max(0, ready - start));
+  }
+
+  /** The last arrival at the next position, allowing for a break on the way. */
+  private deadlineAfter(at: number): number {
+    return this.latest[at + 1] - (at < this.length ? this.rested[at + 1] - this.rested[at] : 0);
   }
 
   private timeBackwards(at: number): void {
@@ -155,7 +195,7 @@ export class DraftOrder {
     const stop = this.nodes[at];
     const hours = this.hours[stop];
     const deadline =
-      this.latest[at + 1] - seconds[stop * size + this.nodes[at + 1]] - visitSeconds[stop];
+      this.deadlineAfter(at) - seconds[stop * size + this.nodes[at + 1]] - visitSeconds[stop];
     this.latest[at] = latestArrival(hours, Math.max(deadline, hours[0]));
     this.lateAfter[at] = this.lateAfter[at + 1] + Math.max(0, hours[0] - deadline);
   }

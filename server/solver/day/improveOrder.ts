@@ -1,5 +1,5 @@
 import { Random } from "../random";
-import { CLOSED_COST, costOf, type DayMatrix } from "./dayMatrix";
+import { CLOSED_COST, costOf, lastWaitOf, metresOf, type DayMatrix } from "./dayMatrix";
 import { DraftOrder } from "./draftOrder";
 import { Ruin } from "./ruin";
 
@@ -12,6 +12,7 @@ const PRICE_RISE = 1.03;
 const PRICE_FALL = 1 / 1.01;
 /** The search ends early once so many rounds have each found the same best order. */
 const ENOUGH_AGREEING = 8;
+const FILL_WAITS_CHANCE = 0.5;
 const EVERY_STOP = -1;
 
 /**
@@ -37,6 +38,7 @@ export function improveOrder(
 class Search {
   bestCost: number;
   private readonly averageLeg: number;
+  private readonly mayWait: boolean;
   private readonly random = new Random();
   private readonly draft: DraftOrder;
   private readonly ruin: Ruin;
@@ -46,7 +48,8 @@ class Search {
     public best: number[],
   ) {
     this.bestCost = costOf(day, best);
-    this.averageLeg = 1 + (this.bestCost % CLOSED_COST) / best.length;
+    this.averageLeg = 1 + metresOf(day, best) / best.length;
+    this.mayWait = day.waitPrice > 0 && lastWaitOf(day) > day.departure;
     this.draft = new DraftOrder(day, this.random);
     this.ruin = new Ruin(day, this.random);
   }
@@ -54,7 +57,7 @@ class Search {
   /** Gives the cost of the best order that this round found. */
   anneal(round: number, steps: number): number {
     const { draft, random, averageLeg } = this;
-    const current = { order: Int32Array.from(this.best), baseCost: Infinity, secondsLate: 0 };
+    const current = { order: Int32Array.from(this.best), cost: Infinity, secondsLate: 0 };
     const trial = current.order.slice();
     // Where the hours cannot all be kept, being least late is not the same as missing fewest.
     draft.strict = this.bestCost >= CLOSED_COST && round % 3 > 0;
@@ -66,14 +69,16 @@ class Search {
     for (let step = 0; step < steps; step++, temperature *= cooling) {
       if (!draft.strict) draft.price *= current.secondsLate > 0 ? PRICE_RISE : PRICE_FALL;
       const limit =
-        current.baseCost + draft.price * current.secondsLate + random.tolerance(temperature);
+        current.cost + draft.price * current.secondsLate + random.tolerance(temperature);
       trial.set(current.order);
       const out = step === 0 && round > 0 ? EVERY_STOP : this.ruin.strike(trial);
+      draft.fillsWaits = this.mayWait && random.chance(FILL_WAITS_CHANCE);
       if (!this.recreate(draft.load(trial, out), limit)) continue;
-      if (draft.secondsLate === 0 && draft.baseCost < found) found = Math.min(found, this.judge());
-      if (draft.cost >= limit) continue;
+      const cost = draft.baseCost + draft.waitCost;
+      if (draft.secondsLate === 0 && cost < found) found = Math.min(found, this.judge());
+      if (cost + draft.price * draft.secondsLate >= limit) continue;
       current.order.set(draft.stops);
-      current.baseCost = draft.baseCost;
+      current.cost = cost;
       current.secondsLate = draft.secondsLate;
     }
     return found;
@@ -89,7 +94,7 @@ class Search {
   /** Puts stops back in random order, and gives up once the cost has passed the limit. */
   private recreate(stops: number[], limit: number): boolean {
     for (const stop of this.random.shuffle(stops)) {
-      if (this.draft.cost >= limit) return false;
+      if (this.draft.costSoFar >= limit) return false;
       this.draft.insert(stop);
     }
     return true;

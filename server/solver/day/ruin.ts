@@ -88,7 +88,7 @@ export class Ruin {
   }
 }
 
-function reverse(order: Int32Array, first: number, last: number): void {
+export function reverse(order: Int32Array, first: number, last: number): void {
   for (; first < last; first++, last--) {
     const stop = order[first];
     order[first] = order[last];
