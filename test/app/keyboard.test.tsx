@@ -2,6 +2,8 @@ import { expect, jest, test } from "@jest/globals";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import ScrollArea from "../../components/frame/ScrollArea";
 
+jest.mock("../../components/frame/usePullToRefresh", () => ({ usePullToRefresh() {} }));
+
 test("a scrolling area keeps the typed field above the keyboard and its buttons, whatever else it measures", () => {
   const onLayout = jest.fn();
   render(<ScrollArea testID="page" onLayout={onLayout} />);
