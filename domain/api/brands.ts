@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, filledText, id, pageOf, pageQuery, queryFlag } from "./fields";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export const DEFAULT_NEAR_EXPIRY_DAYS = 30;
 
@@ -20,6 +21,7 @@ export const brand = z.object({
   name: z.string(),
   /** An expiry within so many days of the visit is a finding. */
   nearExpiryDays: z.int(),
+  products: z.int(),
   version: z.int(),
 });
 export type Brand = z.infer<typeof brand>;
@@ -47,7 +49,7 @@ export const getBrand = defineEndpoint({
   response: brand,
 });
 
-export const createBrand = defineEndpoint({
+export const createBrand = defineCreate({
   method: "POST",
   path: "/brands",
   summary: "Add a brand; naming a new one on a template or product adds it too",
@@ -57,7 +59,7 @@ export const createBrand = defineEndpoint({
   status: 201,
 });
 
-export const updateBrand = defineEndpoint({
+export const updateBrand = defineChange({
   method: "PATCH",
   path: "/brands/:id",
   summary: "Change a brand; a new name shows on past work too",
@@ -67,7 +69,7 @@ export const updateBrand = defineEndpoint({
   response: brand,
 });
 
-export const deleteBrand = defineEndpoint({
+export const deleteBrand = defineDelete({
   method: "DELETE",
   path: "/brands/:id",
   summary: "Delete a brand that nothing names",

@@ -1,9 +1,13 @@
 import { z } from "zod";
-import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
+import { explain } from "../validation";
 import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id, pageOf, pageQuery, text } from "./fields";
+import { byId, day, id, pageOf, pageQuery, queryFlag, text } from "./fields";
+import { defineChange, defineCreate, defineDelete } from "./writes";
+
+/** As many as fit in one call. */
+export const LINES_AT_ONCE = 20_000;
 
 export const per = z.enum(["week", "fortnight", "month"]);
 export type Per = z.infer<typeof per>;
@@ -82,7 +86,7 @@ export const getContract = defineEndpoint({
   response: contract,
 });
 
-export const createContract = defineEndpoint({
+export const createContract = defineCreate({
   method: "POST",
   path: "/contracts",
   summary: "Add a contract line",
@@ -97,12 +101,79 @@ export const createContracts = defineEndpoint({
   path: "/contracts/many",
   summary: "Add the same line for many stores; a store that has one on those days is left alone",
   access: "office",
+  write: "repeatable",
   slow: true,
   body: contractTerms.extend({
     templateId: id,
-    storeIds: z.array(id).min(1).max(LIMITS.importRows),
+    storeIds: z
+      .array(id)
+      .min(1)
+      .max(LINES_AT_ONCE)
+      .overwrite((ids) => [...new Set(ids)]),
   }),
   response: z.object({ created: z.int(), unchanged: z.int(), overlapping: z.int() }),
+});
+
+export const updateContract = defineChange({
+  method: "PATCH",
+  path: "/contracts/:id",
+  summary: "Correct a line, or with `from` end it and start the next on these terms",
+  access: "office",
+  params: byId,
+  body: contractTerms.partial().extend({ from: day.optional() }),
+  response: contract,
+});
+
+export const deleteContract = defineDelete({
+  method: "DELETE",
+  path: "/contracts/:id",
+  summary: "Delete a line, as if it had never been agreed",
+  access: "office",
+  params: byId,
+  query: z.object({ takeOff: queryFlag.optional().describe("Also take its tasks off the plan") }),
+});
+
+export const endContracts = defineEndpoint({
+  method: "POST",
+  path: "/contracts/end",
+  summary: "End a brand's matching lines on a day; those that would start later are deleted",
+  access: "office",
+  write: "repeatable",
+  body: contractFilter.extend({ endsOn: day }).refine(({ brand, own }) => Boolean(brand ?? own), {
+    path: ["brand"],
+    ...explain({ en: "Name the brand.", pt: "Informe a marca." }),
+  }),
+  response: z.object({ ended: z.int(), deleted: z.int() }),
+});
+
+const surplus = contract
+  .pick({ storeName: true, storeAddress: true, templateName: true })
+  .extend({ contractId: id, dates: z.array(day), repeatingDays: z.int() });
+export type Surplus = z.infer<typeof surplus>;
+
+export const listSurplus = defineEndpoint({
+  method: "GET",
+  path: "/contracts/surplus",
+  summary: "The lines that have tasks planned after their end or beyond their frequency",
+  access: "office",
+  query: brandFilter,
+  response: z.object({ items: z.array(surplus) }),
+});
+
+export const removeSurplus = defineEndpoint({
+  method: "POST",
+  path: "/contracts/surplus/remove",
+  summary: "Take those tasks of these lines off routes and repeating days",
+  access: "office",
+  write: "repeatable",
+  slow: true,
+  body: z.object({ contractIds: z.array(id).max(LINES_AT_ONCE) }),
+  response: z.object({ tasks: z.int(), repeatingDays: z.int() }),
+});
+
+export const lineEndsEarlier = defineProblem("line_ends_earlier", 422, {
+  en: "This line ends before that day.",
+  pt: "Esta linha termina antes desse dia.",
 });
 
 export const contractOverlaps = defineProblem("contract_overlaps", 409, {

@@ -5,6 +5,7 @@ import { explain } from "../validation";
 import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
 import { byId, filledText, id, pageOf, pageQuery, text } from "./fields";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export const PRODUCTS_PER_BRAND = 10_000;
 
@@ -71,6 +72,7 @@ export const getShelfList = defineEndpoint({
   path: "/products/shelf-list",
   summary: "All of a brand's products by category and name, for a phone to keep",
   access: "member",
+  polled: true,
   query: z.object({ brandId: id.optional().describe("Left out, the company's own") }),
   response: z.object({ items: z.array(listedProduct) }),
 });
@@ -82,6 +84,34 @@ export const getProduct = defineEndpoint({
   access: "office",
   params: byId,
   response: product,
+});
+
+export const createProduct = defineCreate({
+  method: "POST",
+  path: "/products",
+  summary: "Add a product",
+  access: "office",
+  body: productBody,
+  response: product,
+  status: 201,
+});
+
+export const updateProduct = defineChange({
+  method: "PATCH",
+  path: "/products/:id",
+  summary: "Change a product",
+  access: "office",
+  params: byId,
+  body: productBody.partial(),
+  response: product,
+});
+
+export const deleteProduct = defineDelete({
+  method: "DELETE",
+  path: "/products/:id",
+  summary: "Take a product off its list; what was seen of it stays",
+  access: "office",
+  params: byId,
 });
 
 export const barcodeTaken = defineProblem("barcode_taken", 409, {

@@ -3,6 +3,7 @@ import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, filledText, id, pageOf, pageQuery, text } from "./fields";
 import { step, stepsInput } from "./steps";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export * from "./steps";
 
@@ -42,7 +43,7 @@ export const getTemplate = defineEndpoint({
   response: template,
 });
 
-export const createTemplate = defineEndpoint({
+export const createTemplate = defineCreate({
   method: "POST",
   path: "/templates",
   summary: "Add a task template",
@@ -52,22 +53,20 @@ export const createTemplate = defineEndpoint({
   status: 201,
 });
 
-export const updateTemplate = defineEndpoint({
+export const updateTemplate = defineChange({
   method: "PATCH",
   path: "/templates/:id",
   summary: "Change a task template; any change makes a new version",
   access: "office",
   params: byId,
   body: templateInput.partial().extend({
-    /** The version that was edited. When given, a newer one refuses the change. */
-    version: z.int32().optional(),
-    /** The new brand corrects the old one's name, so work already done moves to it. */
+    /** Work already done moves to the new brand. By default it does only if it had no brand. */
     rebrandPastWork: z.boolean().optional(),
   }),
   response: template,
 });
 
-export const deleteTemplate = defineEndpoint({
+export const deleteTemplate = defineDelete({
   method: "DELETE",
   path: "/templates/:id",
   summary: "Delete a task template; it leaves the stops still to do, and its answers stay",

@@ -1,11 +1,8 @@
 import type { Contract } from "../api/contracts";
 import { addDays, daysBetween, mondayOf } from "./dates";
+import type { DayRange } from "./repeating";
 
-/** Both days are included. */
-export interface DayRange {
-  from: string;
-  to: string;
-}
+export type { DayRange };
 
 export type Rhythm = Pick<Contract, "times" | "per" | "startsOn" | "endsOn">;
 

@@ -1,12 +1,18 @@
+import { dequal } from "dequal";
 import { hasOptions, productField, type Step, type StepInput } from "../api/templates";
 import { folded } from "./folded";
 
 /** Letter case and accents do not make another brand. */
 export const isSameBrand = (a: string, b: string) => folded(a) === folded(b);
 
-/** Whether an edit takes a template away from the brand that it served. */
-export const leavesBrand = (before: string | null, after: string | null) =>
-  before !== null && !isSameBrand(before, after ?? "");
+/** The steps that were added, edited or removed. */
+export const changedSteps = (before: readonly Step[], after: readonly Step[]) => [
+  ...after.filter((step) => !before.some((old) => dequal(old, step))),
+  ...before.filter((old) => !after.some(({ id }) => id === old.id)),
+];
+
+/** It starts with a letter, so that no spreadsheet reads it as a number. */
+export const stepIdFrom = (uuid: string) => `s${uuid.slice(-10)}`;
 
 /** Only what a step of its type uses. */
 function settingsOf({ type, options, min, max, cameraOnly, fields }: StepInput): Partial<Step> {

@@ -1,5 +1,5 @@
+import type { Template } from "@shelftrail/domain/api/templates";
 import { folded } from "@shelftrail/domain/rules/folded";
-import { leavesBrand } from "@shelftrail/domain/rules/templateEdits";
 import { useWatch } from "react-hook-form";
 import { Chip, Column, Row, SwitchField, TextField } from "../../components";
 import { spacing } from "../../constants/theme";
@@ -10,7 +10,7 @@ import type { TemplateForm } from "./useTemplateForm";
 const SUGGESTED = 4;
 
 /** Suggests the brands in use, so that one brand keeps one spelling. */
-export default function BrandField({ form, saved }: { form: TemplateForm; saved: string | null }) {
+export default function BrandField({ form, saved }: { form: TemplateForm; saved?: Template }) {
   const t = useTexts("templates");
   const { control } = form;
   const typed = useWatch({ control, name: "brand" }) ?? "";
@@ -34,12 +34,12 @@ export default function BrandField({ form, saved }: { form: TemplateForm; saved:
           ))}
         </Row>
       )}
-      {leavesBrand(saved, typed) && (
+      {saved && folded(saved.brand ?? "") !== folded(typed) && (
         <SwitchField
           control={control}
           name="rebrandPastWork"
           label={t("rebrand")}
-          hint={t("rebrandHint", { brand: saved })}
+          hint={saved.brand ? t("rebrandHint", { brand: saved.brand }) : undefined}
         />
       )}
     </Column>

@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { TextField } from "../../components";
 import { useTexts } from "../../hooks";
-import type { TemplateForm } from "./useTemplateForm";
+import type { StepFieldProps } from "./useTemplateForm";
 
-interface Props extends Pick<TemplateForm, "control"> {
-  index: number;
+interface Props extends StepFieldProps {
   onFocus(): void;
 }
 

@@ -1,4 +1,5 @@
-import { stepType, type StepType } from "@shelftrail/domain/api/templates";
+import { hasOptions, stepType, type StepType } from "@shelftrail/domain/api/templates";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import {
@@ -17,25 +18,32 @@ import {
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
-import OptionsField from "./OptionsField";
+import ConditionField from "./ConditionField";
+import HintFields from "./HintFields";
 import { STEP_ICONS } from "./stepIcons";
-import type { TemplateForm } from "./useTemplateForm";
+import StepSettings from "./StepSettings";
+import { newStepId, type TemplateForm } from "./useTemplateForm";
 
 interface Props {
   form: TemplateForm;
   index: number;
   last: boolean;
+  /** The template has room for no other step. */
+  full: boolean;
   open: boolean;
   onOpen(open: boolean): void;
   onMove(by: number): void;
+  onDuplicate(): void;
   onRemove(): void;
 }
 
-export default function StepEditor({ form, index, last, open, onOpen, onMove, onRemove }: Props) {
+export default function StepEditor(props: Props) {
+  const { form, index, last, open, onOpen, onMove, onDuplicate, onRemove } = props;
   const t = useTexts("templates");
   const { control } = form;
   const path = `steps.${index}` as const;
   const step = useWatch({ control, name: path });
+  const [unfolded, setUnfolded] = useState(Boolean(step?.hint || step?.hintUrl || step?.showIf));
   const number = index + 1;
   if (!step) return null;
 
@@ -43,7 +51,14 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
   const retype = (type: StepType) =>
     form.setValue(
       path,
-      { ...step, id: null, type, options: [] },
+      {
+        ...step,
+        id: newStepId(),
+        type,
+        min: null,
+        max: null,
+        options: hasOptions(type) ? step.options : [],
+      },
       { shouldDirty: true, shouldValidate: form.formState.isSubmitted },
     );
 
@@ -64,6 +79,7 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
               <AppText variant="caption" muted style={sharedStyles.shrink}>
                 {t(`kind.${step.type}`)}
                 {step.required && ` · ${t("isRequired")}`}
+                {step.showIf && ` · ${t("conditional")}`}
               </AppText>
               {!open && <Icon name="pencil-outline" size={14} tone="info" />}
             </Row>
@@ -107,24 +123,51 @@ export default function StepEditor({ form, index, last, open, onOpen, onMove, on
               style={styles.type}
             />
           </Row>
-          {step.type === "choice" && (
-            <OptionsField control={control} index={index} onFocus={() => onOpen(true)} />
-          )}
+          <StepSettings
+            control={control}
+            index={index}
+            type={step.type}
+            onFocus={() => onOpen(true)}
+          />
           <SwitchField
             control={control}
             name={`${path}.required`}
             label={t("isRequired")}
             hint={t("requiredHint")}
           />
-          <Button
-            variant="text"
-            compact
-            danger
-            icon="trash-can-outline"
-            label={t("removeStep")}
-            onPress={onRemove}
-            style={styles.remove}
-          />
+          {unfolded ? (
+            <>
+              <HintFields control={control} index={index} />
+              <ConditionField control={control} index={index} />
+            </>
+          ) : (
+            <Button
+              variant="outlined"
+              compact
+              icon="tune-variant"
+              label={t(index === 0 ? "addHint" : "addHintOrCondition")}
+              onPress={() => setUnfolded(true)}
+            />
+          )}
+          <Row wrap gap={0} style={styles.buttons}>
+            <Button
+              variant="text"
+              compact
+              icon="content-copy"
+              label={t("duplicate")}
+              spokenLabel={t("duplicateStep", { number })}
+              disabled={props.full}
+              onPress={onDuplicate}
+            />
+            <Button
+              variant="text"
+              compact
+              danger
+              icon="trash-can-outline"
+              label={t("removeStep")}
+              onPress={onRemove}
+            />
+          </Row>
         </Column>
       )}
     </View>
@@ -142,5 +185,5 @@ const styles = StyleSheet.create({
   },
   label: { flexBasis: 240, flexGrow: 3, flexShrink: 1 },
   type: { flexBasis: 200, flexGrow: 1 },
-  remove: { alignSelf: "flex-end" },
+  buttons: { justifyContent: "flex-end" },
 });

@@ -5,9 +5,11 @@ import { StyleSheet } from "react-native";
 import { Card, Chip, Column, FieldFrame, Row, SectionTitle } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
+import ExampleList from "./ExampleList";
+import { exampleTemplate, type Example } from "./examples";
 import StepEditor from "./StepEditor";
 import { STEP_ICONS } from "./stepIcons";
-import type { TemplateForm } from "./useTemplateForm";
+import { newStepId, typedStep, type TemplateForm } from "./useTemplateForm";
 
 interface Props {
   form: TemplateForm;
@@ -19,7 +21,7 @@ interface Props {
 export default function StepList({ form, opened, setOpened }: Props) {
   const t = useTexts("templates");
   const { control } = form;
-  const { fields, append, swap, remove } = useFieldArray({
+  const { fields, append, insert, replace, swap, remove } = useFieldArray({
     control,
     name: "steps",
     keyName: "key",
@@ -29,10 +31,24 @@ export default function StepList({ form, opened, setOpened }: Props) {
 
   function add(type: StepType) {
     setOpened(fields.length);
-    append(
-      { label: "", type, required: false, options: [] },
-      { focusName: `steps.${fields.length}.label` },
+    append(typedStep({ id: newStepId(), label: "", type, required: false }), {
+      focusName: `steps.${fields.length}.label`,
+    });
+  }
+
+  function duplicate(index: number) {
+    setOpened(index + 1);
+    insert(
+      index + 1,
+      { ...form.getValues(`steps.${index}`), id: newStepId() },
+      { focusName: `steps.${index + 1}.label` },
     );
+  }
+
+  function startFrom(example: Example) {
+    const { name, steps } = exampleTemplate(example);
+    if (!form.getValues("name")) form.setValue("name", name, { shouldValidate: true });
+    replace(steps.map(typedStep));
   }
 
   function move(from: number, to: number) {
@@ -52,6 +68,8 @@ export default function StepList({ form, opened, setOpened }: Props) {
           open={index === opened || Boolean(errors.steps?.[index])}
           onOpen={(open) => setOpened(open ? index : undefined)}
           onMove={(by) => move(index, index + by)}
+          full={full}
+          onDuplicate={() => duplicate(index)}
           onRemove={() => {
             setOpened(undefined);
             remove(index);
@@ -77,6 +95,7 @@ export default function StepList({ form, opened, setOpened }: Props) {
           </Row>
         </FieldFrame>
       </Card>
+      {fields.length === 0 && <ExampleList title={t("fromExample")} onPick={startFrom} />}
     </Column>
   );
 }

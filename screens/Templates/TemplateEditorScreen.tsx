@@ -1,4 +1,4 @@
-import { deleteTemplate, getTemplate } from "@shelftrail/domain/api/templates";
+import { deleteTemplate, getTemplate, type Template } from "@shelftrail/domain/api/templates";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -17,30 +17,35 @@ import { colors, spacing } from "../../constants/theme";
 import { useApiMutation, useApiQuery, useConfirm, useIsWide, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import BrandField from "./BrandField";
+import { EXAMPLES, exampleTemplate } from "./examples";
 import StepList from "./StepList";
 import TemplatePreview from "./TemplatePreview";
 import { useTemplateForm, type Draft } from "./useTemplateForm";
 
 type Props = ScreenProps<"TemplateEditorScreen">;
 
-function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigation">) {
+interface EditorProps extends Pick<Props, "navigation"> {
+  saved?: Template;
+  draft: Draft;
+}
+
+function Editor({ saved, draft, navigation }: EditorProps) {
   const t = useTexts("templates");
   const wide = useIsWide();
   const confirm = useConfirm();
-  const form = useTemplateForm(draft);
+  const form = useTemplateForm(saved, draft);
   const remove = useApiMutation(deleteTemplate, { success: t("deleted") });
   const [previewing, setPreviewing] = useState(false);
   const [opened, setOpened] = useState<number>();
-  const { id, name, version } = draft;
 
-  async function askToDelete(templateId: string) {
+  async function askToDelete({ id, name, version }: Template) {
     const question = { title: t("deleteTitle", { name }), message: t("deleteMessage") };
     if (!(await confirm({ ...question, confirmLabel: t("common:delete"), danger: true }))) return;
     const onSuccess = () => {
       form.allowLeaving();
       navigation.goBack();
     };
-    remove.mutate({ params: { id: templateId } }, { onSuccess });
+    remove.mutate({ params: { id }, query: { version } }, { onSuccess });
   }
 
   const preview = <TemplatePreview control={form.control} />;
@@ -53,7 +58,7 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
           label={t("name")}
           placeholder={t("forExample", { text: t("nameExample") })}
         />
-        <BrandField form={form} saved={id ? draft.brand : null} />
+        <BrandField form={form} saved={saved} />
       </Card>
       <StepList form={form} opened={opened} setOpened={setOpened} />
     </>
@@ -61,8 +66,8 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
 
   return (
     <Screen
-      title={t(id ? "editTitle" : "newTitle")}
-      subtitle={id && t("editHint", { version })}
+      title={t(saved ? "editTitle" : "newTitle")}
+      subtitle={saved && t("editHint", { version: saved.version })}
       scroll={!wide}
       failure={form.failure}
       mainAction={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
@@ -70,18 +75,18 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
         !wide && { label: t("preview"), icon: "eye-outline", onPress: () => setPreviewing(true) },
       ]}
       menu={
-        id
+        saved
           ? [
               {
                 label: t("duplicate"),
                 icon: "content-copy",
-                onPress: () => navigation.replace("TemplateEditorScreen", { copyOf: id }),
+                onPress: () => navigation.replace("TemplateEditorScreen", { copyOf: saved.id }),
               },
               {
                 label: t("common:delete"),
                 icon: "trash-can-outline",
                 danger: true,
-                onPress: () => askToDelete(id),
+                onPress: () => askToDelete(saved),
               },
             ]
           : []
@@ -111,19 +116,23 @@ function Editor({ draft, navigation }: { draft: Draft } & Pick<Props, "navigatio
 
 export default function TemplateEditorScreen({ navigation, route }: Props) {
   const t = useTexts("templates");
-  const { templateId, copyOf } = route.params ?? {};
+  const { templateId, copyOf, example, brand = null } = route.params ?? {};
   const id = templateId ?? copyOf ?? "";
   const query = useApiQuery(getTemplate, { params: { id } }, { enabled: id !== "", staleTime: 0 });
-  const [draft, setDraft] = useState<Draft | undefined>(
-    id ? undefined : { name: "", brand: null, steps: [] },
-  );
+  const [draft, setDraft] = useState((): Draft | undefined => {
+    const known = EXAMPLES.find((name) => name === example);
+    return id ? undefined : { name: "", brand, steps: [], ...(known && exampleTemplate(known)) };
+  });
 
   // A cached copy may be older than the last save, so the form starts from a fresh one.
-  if (!draft && query.isSuccess && query.fetchStatus === "idle") {
-    const { name, brand, steps } = query.data;
-    setDraft(templateId ? query.data : { name: t("copyName", { name }), brand, steps });
-  }
-  if (draft) return <Editor draft={draft} navigation={navigation} />;
+  if (!draft && query.isSuccess && query.fetchStatus === "idle")
+    setDraft(
+      templateId ? query.data : { ...query.data, name: t("copyName", { name: query.data.name }) },
+    );
+  if (draft)
+    return (
+      <Editor saved={templateId ? query.data : undefined} draft={draft} navigation={navigation} />
+    );
   return (
     <Screen title={t(templateId ? "editTitle" : "newTitle")}>
       <Awaited query={query} />

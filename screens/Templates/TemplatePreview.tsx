@@ -1,22 +1,24 @@
-import type { Step } from "@shelftrail/domain/api/templates";
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
+import { shownSteps } from "@shelftrail/domain/rules/steps";
+import { settleSteps } from "@shelftrail/domain/rules/templateEdits";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { AppText, Column, SectionTitle } from "../../components";
 import StepCard from "../../components/StepCard";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
-import type { TemplateForm } from "./useTemplateForm";
-
-function TrialStep({ step }: { step: Step }) {
-  const [value, setValue] = useState<AnswerValue>(null);
-  return <StepCard step={step} value={value} onAnswer={setValue} />;
-}
+import { newStepId, type TemplateForm } from "./useTemplateForm";
 
 /** The form's steps in the promoter's own controls. They can be tried, and nothing is kept. */
 export default function TemplatePreview({ control }: Pick<TemplateForm, "control">) {
   const t = useTexts("templates");
-  const [name, brand, steps] = useWatch({ control, name: ["name", "brand", "steps"] });
+  const [name, brand, typed] = useWatch({ control, name: ["name", "brand", "steps"] });
+  const [tried, setTried] = useState(new Map<string, AnswerValue>());
+  const steps = settleSteps(
+    typed.map((step) => ({ required: false, ...step, label: step.label || t("untitled") })),
+    [],
+    newStepId,
+  );
   return (
     <Column gap={spacing.sm} role="group" aria-label={t("preview")}>
       <SectionTitle title={name || t("newTitle")} hint={brand ?? undefined} />
@@ -25,15 +27,14 @@ export default function TemplatePreview({ control }: Pick<TemplateForm, "control
           {t("previewEmpty")}
         </AppText>
       )}
-      {steps.map(({ label, type, required = false, options }, index) => {
-        const id = `${index} ${type}`;
-        return (
-          <TrialStep
-            key={id}
-            step={{ id, label: label || t("untitled"), type, required, options: options ?? [] }}
-          />
-        );
-      })}
+      {shownSteps(steps, (id) => tried.get(id)).map((step) => (
+        <StepCard
+          key={step.id}
+          step={step}
+          value={tried.get(step.id) ?? null}
+          onAnswer={(value) => setTried((earlier) => new Map(earlier).set(step.id, value))}
+        />
+      ))}
     </Column>
   );
 }

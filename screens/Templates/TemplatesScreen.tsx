@@ -1,10 +1,12 @@
 import { stepType, type Template } from "@shelftrail/domain/api/templates";
 import { folded } from "@shelftrail/domain/rules/folded";
+import { useState } from "react";
 import {
   AppText,
   Card,
   Column,
   DataList,
+  Dialog,
   Pill,
   Row,
   Screen,
@@ -15,6 +17,7 @@ import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
 import type { ScreenProps } from "../../types/navigation";
+import ExampleList from "./ExampleList";
 import { STEP_ICONS } from "./stepIcons";
 
 function StepTypes({ steps }: Pick<Template, "steps">) {
@@ -41,6 +44,12 @@ export default function TemplatesScreen({ navigation, route }: ScreenProps<"Temp
     icon: "plus",
     onPress: () => navigation.navigate("TemplateEditorScreen"),
   };
+  const [choosing, setChoosing] = useState(false);
+  const fromExample: Action = {
+    label: t("fromExample"),
+    icon: "lightbulb-outline",
+    onPress: () => setChoosing(true),
+  };
 
   function sizeOf({ steps }: Template) {
     const count = steps.filter((step) => step.required).length;
@@ -52,6 +61,7 @@ export default function TemplatesScreen({ navigation, route }: ScreenProps<"Temp
       title={t("common:sections.templates")}
       scroll={false}
       mainAction={all.length > 0 && add}
+      actions={[all.length > 0 && fromExample]}
     >
       {all.length > 0 && (
         <SearchBox
@@ -72,6 +82,7 @@ export default function TemplatesScreen({ navigation, route }: ScreenProps<"Temp
           title: t("emptyTitle"),
           message: t("emptyMessage"),
           action: { ...add, label: t("addFirst") },
+          secondAction: fromExample,
         }}
         onPressItem={open}
         columns={[
@@ -92,6 +103,14 @@ export default function TemplatesScreen({ navigation, route }: ScreenProps<"Temp
           </Card>
         )}
       />
+      <Dialog visible={choosing} title={t("fromExample")} onClose={() => setChoosing(false)}>
+        <ExampleList
+          onPick={(example) => {
+            setChoosing(false);
+            navigation.navigate("TemplateEditorScreen", { example });
+          }}
+        />
+      </Dialog>
     </Screen>
   );
 }

@@ -1,50 +1,83 @@
 import { useNavigation } from "@react-navigation/native";
 import {
   createTemplate,
-  templateChanged,
+  getTemplate,
   templateInput,
   updateTemplate,
+  type Step,
   type Template,
 } from "@shelftrail/domain/api/templates";
-import { useApiForm, useApiMutation, useConfirm, useTexts } from "../../hooks";
-import { isRefusal } from "../../services/api/errors";
+import { changedSteps, settleSteps, stepIdFrom } from "@shelftrail/domain/rules/templateEdits";
+import { useState } from "react";
+import { v4 as uuid } from "uuid";
+import { z } from "zod";
+import { toast } from "../../components";
+import { useServices, useTexts } from "../../hooks";
+import { useRecordForm } from "../../hooks/useRecordForm";
 
-const fields = updateTemplate.body.extend(templateInput.shape);
+const fields = templateInput.extend({ rebrandPastWork: z.boolean() });
 
-export type Draft = Pick<Template, "name" | "brand" | "steps"> &
-  Partial<Pick<Template, "id" | "version">>;
+export type Draft = Pick<Template, "name" | "brand" | "steps">;
 
-/** Saves over the draft's template when it has an id, and else adds one. */
-export function useTemplateForm({ id, version, name, brand, steps }: Draft) {
+export const newStepId = () => stepIdFrom(uuid());
+
+/** With every setting present, since the form fills a gap from whichever step stood there before. */
+export const typedStep = (step: Step) => ({
+  options: [],
+  min: null,
+  max: null,
+  cameraOnly: false,
+  fields: ["present" as const, "price" as const],
+  hint: "",
+  hintUrl: null,
+  showIf: null,
+  ...step,
+});
+
+/** Changes `saved`, or else adds a template that starts as `draft`. */
+export function useTemplateForm(saved: Template | undefined, draft: Draft) {
   const t = useTexts("templates");
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const create = useApiMutation(createTemplate, { success: t("saved") });
-  const update = useApiMutation(updateTemplate, { success: t("saved") });
+  const { api } = useServices();
+  const [opened] = useState(draft.steps);
 
-  const mayReplace = async (error: unknown) =>
-    isRefusal(error, templateChanged) &&
-    confirm({ title: t("conflictTitle"), message: error.message, confirmLabel: t("replace") });
+  function stepsInWords({ steps }: Draft) {
+    const changed = changedSteps(opened, steps).map(({ label }) => label);
+    const count = t("steps", { count: steps.length });
+    return `${count}, ${changed.length ? t("changedSteps", { labels: changed.join("; ") }) : t("reordered")}`;
+  }
 
-  return useApiForm(fields, {
-    defaultValues: {
-      name,
-      brand: brand ?? "",
-      steps: steps.map((step) => ({ ...step, options: step.options ?? [] })),
-      version,
-      rebrandPastWork: false,
+  return useRecordForm(fields, {
+    record: saved,
+    create: createTemplate,
+    update: updateTemplate,
+    read: (id) => api.call(getTemplate, { params: { id } }),
+    formOf(record) {
+      const { name, brand, steps } = record ?? draft;
+      return { name, brand: brand ?? "", steps: steps.map(typedStep), rebrandPastWork: !brand };
     },
-    async onSubmit(body) {
-      if (!id) await create.mutateAsync({ body });
-      else {
-        await update.mutateAsync({ params: { id }, body }).catch(async (error: unknown) => {
-          if (!(await mayReplace(error))) throw error;
-          await update.mutateAsync({ params: { id }, body: { ...body, version: undefined } });
-        });
-      }
+    bodyOf: ({ name, brand, steps }): Draft => ({
+      name,
+      brand: brand || null,
+      steps: settleSteps(steps, [], newStepId),
+    }),
+    // For a first brand the server decides, since a colleague may have given it one meanwhile.
+    alsoSend: ({ rebrandPastWork }) => (rebrandPastWork && !draft.brand ? {} : { rebrandPastWork }),
+    labels: {
+      name: t("name"),
+      brand: t("brand"),
+      steps: { label: t("stepsTitle"), show: stepsInWords },
+    },
+    onSaved() {
+      toast.success(t("saved"));
       navigation.goBack();
     },
   });
 }
 
 export type TemplateForm = ReturnType<typeof useTemplateForm>;
+
+/** What the fields of one step are given. */
+export interface StepFieldProps extends Pick<TemplateForm, "control"> {
+  index: number;
+}

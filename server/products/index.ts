@@ -1,4 +1,5 @@
 import type { Subject } from "../subject";
 import { readHandlers } from "./read";
+import { writeHandlers } from "./write";
 
-export const products: Subject = { handlers: readHandlers };
+export const products: Subject = { handlers: [...readHandlers, ...writeHandlers] };

@@ -1,8 +1,7 @@
-import { statement } from "../db/transaction";
+import { sql, type Expression } from "kysely";
+import { statement, type Tx } from "../db/transaction";
 
-// What becomes of a template's contract lines. $1 is the template.
-
-/** From day $2 on they are brand $3's. The days before stay with the brand that bought them. */
+/** From day $2 on, template $1's lines are brand $3's. The days before stay with the brand that bought them. */
 export const handLinesOver = statement(`
   with running as (select * from contracts where template_id = $1 and (ends_on is null or ends_on >= $2)),
   changed as (
@@ -14,8 +13,18 @@ export const handLinesOver = statement(`
   select template_id, store_id, times, per, planned_min, $2, ends_on, weekdays, price_cents
   from changed where starts_on < $2`);
 
-/** They end on day $2, and those that would start later go. */
-export const endLines = statement(`
-  with unstarted as (delete from contracts where template_id = $1 and starts_on > $2)
-  update contracts set ends_on = $2
-  where template_id = $1 and starts_on <= $2 and (ends_on is null or ends_on > $2)`);
+/** Ends the lines `c` that match on a day, and deletes those that would start later. */
+export async function endLines({ db }: Tx, matching: Expression<boolean>, endsOn: string) {
+  const { numDeletedRows } = await db
+    .deleteFrom("contracts as c")
+    .where(matching)
+    .where("startsOn", ">", endsOn)
+    .executeTakeFirstOrThrow();
+  const { numUpdatedRows } = await db
+    .updateTable("contracts as c")
+    .set({ endsOn })
+    .where(matching)
+    .where(sql<boolean>`(ends_on is null or ends_on > ${endsOn})`)
+    .executeTakeFirstOrThrow();
+  return { ended: Number(numUpdatedRows), deleted: Number(numDeletedRows) };
+}
