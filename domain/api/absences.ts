@@ -3,6 +3,7 @@ import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, pageOf, pageQuery } from "./fields";
 import { movedStops } from "./routes";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export const promoterAbsent = defineProblem("promoter_absent", 409, (who: { name: string }) => ({
   en: `${who.name} is absent on that day.`,
@@ -27,6 +28,7 @@ export const absence = z.object({
   to: day,
   coverId: id.nullable(),
   coverName: z.string().nullable(),
+  version: z.int(),
 });
 export type Absence = z.infer<typeof absence>;
 
@@ -39,20 +41,47 @@ export const listAbsences = defineEndpoint({
   response: pageOf(absence),
 });
 
-export const createAbsence = defineEndpoint({
+export const getAbsence = defineEndpoint({
+  method: "GET",
+  path: "/absences/:id",
+  summary: "One absence",
+  access: "office",
+  params: byId,
+  response: absence,
+});
+
+const absenceFields = z.object({ from: day, to: day, coverId: id.nullish() });
+
+const savedAbsence = absence.extend(movedStops.shape);
+export type SavedAbsence = z.infer<typeof savedAbsence>;
+
+export const createAbsence = defineCreate({
   method: "POST",
   path: "/absences",
-  summary: "Record an absence and move its stops to the cover, or else back to draft",
+  summary:
+    "Record an absence and move its stops to the cover, or else leave them waiting to be placed",
   access: "office",
-  body: z.object({ promoterId: id, from: day, to: day, coverId: id.nullish() }),
-  response: absence.extend(movedStops.shape),
+  body: absenceFields.extend({
+    promoterId: id,
+    /** Refuses, rather than replaces, an absence that lies within these days. */
+    onlyNew: z.boolean().optional(),
+  }),
+  response: savedAbsence,
   status: 201,
 });
 
-export const deleteAbsence = defineEndpoint({
+export const updateAbsence = defineChange({
+  ...getAbsence,
+  method: "PATCH",
+  summary: "Change an absence's days or cover; its pending stops move on or back",
+  body: absenceFields.partial(),
+  response: savedAbsence,
+});
+
+export const deleteAbsence = defineDelete({
   method: "DELETE",
   path: "/absences/:id",
-  summary: "Call off an absence; stops that were moved stay with the cover",
+  summary: "Call off an absence from today on; its pending stops move back",
   access: "office",
   params: byId,
 });

@@ -8,6 +8,20 @@ export const routeChanged = defineProblem("route_changed", 409, {
   pt: "Outra pessoa alterou este roteiro desde que você o abriu.",
 });
 
+export const routeMerged = defineProblem(
+  "route_merged",
+  404,
+  (heir: { routeId: string; promoterId: string; promoterName: string; date: string }) => ({
+    en: `This route's stops were moved to a route of ${heir.promoterName}.`,
+    pt: `As paradas deste roteiro passaram para um roteiro de ${heir.promoterName}.`,
+  }),
+);
+
+export const stopGone = defineProblem("stop_gone", 409, {
+  en: "One of these visits has already been placed, removed or worked.",
+  pt: "Uma destas visitas já foi encaixada, removida ou atendida.",
+});
+
 export const dayTaken = defineProblem("day_taken", 409, {
   en: "This promoter already has a route on that day.",
   pt: "Este promotor já tem um roteiro nesse dia.",

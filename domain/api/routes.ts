@@ -2,12 +2,15 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id, latitude, longitude, pageOf, pageQuery, timeOfDay } from "./fields";
+import { byId, day, id, latitude, longitude, pageOf, pageQuery, text, timeOfDay } from "./fields";
 import { store } from "./stores";
 import { user } from "./users";
 import { visit } from "./visits";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export const DEFAULT_VISIT_MIN = 30;
+export const LONGEST_VISIT_MIN = 1440;
+export const NOTE_LENGTH = 500;
 
 export const routeStatus = z.enum(["draft", "published", "in_progress", "done"]);
 export type RouteStatus = z.infer<typeof routeStatus>;
@@ -34,7 +37,15 @@ export const route = routeHead.extend({
   /** How many stops are expected to meet a closed store, and to end after the shift. */
   closedStops: z.int(),
   pastShiftStops: z.int(),
-  visits: z.array(visit.extend({ storeName: z.string(), storeAddress: z.string() })),
+  /** Whether its legs follow the roads or straight lines. */
+  distanceBasis: z.enum(["roads", "mixed", "straight"]),
+  visits: z.array(
+    visit.extend({
+      storeName: z.string(),
+      storeAddress: z.string(),
+      coversForName: z.string().nullable(),
+    }),
+  ),
 });
 export type Route = z.infer<typeof route>;
 
@@ -49,13 +60,15 @@ const routePromoter = user.pick({
   shiftStart: true,
   shiftEnd: true,
   workDays: true,
+  mealBreak: true,
+  weeklyLimitMin: true,
 });
 export type RoutePromoter = z.infer<typeof routePromoter>;
 
 const routeDetail = route.extend({ promoter: routePromoter, stores: z.array(store) });
 export type RouteDetail = z.infer<typeof routeDetail>;
 
-const visitMinutes = z.int().min(1).max(1440);
+const visitMinutes = z.int().min(1).max(LONGEST_VISIT_MIN);
 const templateIds = z
   .array(id)
   .max(LIMITS.templatesPerStop)
@@ -69,8 +82,20 @@ export const newStop = stopPlan.extend({
   plannedMin: visitMinutes.default(DEFAULT_VISIT_MIN),
 });
 
+/** What the office says about one stop on one day. Copies and repeats leave it out. */
+export const stopRemarks = z.object({
+  note: text(NOTE_LENGTH).nullish(),
+  /** The phone offers it before the other pending stops. */
+  doNext: z.boolean().optional(),
+});
+export type StopRemarks = z.infer<typeof stopRemarks>;
+
+export const remarkedStop = newStop.extend(stopRemarks.shape);
+
 /** A kept stop carries its visit's id, and keeps whatever it does not name. */
-const editedStop = stopPlan.partial().extend({ id: id.optional(), storeId: id });
+const editedStop = stopPlan
+  .partial()
+  .extend({ ...stopRemarks.shape, id: id.optional(), storeId: id });
 
 /** Without a start point, or with null, a day starts at home or else at its first stop. */
 export const startFields = {
@@ -89,8 +114,6 @@ export const wholeStart = z.refine<{ startLat?: number | null; startLon?: number
     }),
   },
 );
-
-const version = z.int32();
 
 export const listRoutes = defineEndpoint({
   method: "GET",
@@ -112,7 +135,7 @@ export const getRoute = defineEndpoint({
   response: routeDetail,
 });
 
-export const createRoute = defineEndpoint({
+export const createRoute = defineCreate({
   method: "POST",
   path: "/routes",
   summary: "Plan a promoter's day as a draft",
@@ -122,7 +145,7 @@ export const createRoute = defineEndpoint({
       promoterId: id,
       date: day,
       ...startFields,
-      stops: z.array(newStop).max(LIMITS.stopsPerRoute).default([]),
+      stops: z.array(remarkedStop).max(LIMITS.stopsPerRoute).default([]),
     })
     .check(wholeStart),
   response: routeDetail,
@@ -134,10 +157,11 @@ export const updateRoute = defineEndpoint({
   path: "/routes/:id",
   summary: "Edit or reassign a route; worked stops stay behind when its promoter or date changes",
   access: "office",
+  write: "change",
   params: byId,
   body: z
     .object({
-      version,
+      version: z.int32(),
       promoterId: id.optional(),
       date: day.optional(),
       ...startFields,
@@ -147,7 +171,7 @@ export const updateRoute = defineEndpoint({
   response: routeDetail,
 });
 
-export const deleteRoute = defineEndpoint({
+export const deleteRoute = defineDelete({
   method: "DELETE",
   path: "/routes/:id",
   summary: "Delete a route on which no work was done",
@@ -176,13 +200,12 @@ export const optimizeRoute = defineEndpoint({
   }),
 });
 
-export const publishRoute = defineEndpoint({
+export const publishRoute = defineChange({
   method: "POST",
   path: "/routes/:id/publish",
   summary: "Send a draft to its promoter",
   access: "office",
   params: byId,
-  body: z.object({ version: version.optional() }),
   response: routeDetail,
 });
 
@@ -196,52 +219,60 @@ export const movedStops = z.object({
   moved: z.int(),
   /** Stops that nobody took, or for which the other route had no room. They stay where they were. */
   unplaced: z.array(z.object({ routeId: id, date: day, storeId: id, storeName: z.string() })),
+  /** Drafts that took published stops. No phone has those stops until the draft is published. */
+  drafts: z.array(z.object({ routeId: id, date: day, promoterName: z.string() })),
 });
 export type MovedStops = z.infer<typeof movedStops>;
 
-export const moveRoute = defineEndpoint({
+export const slot = z.object({ promoterId: id, date: day });
+
+export const moveRoute = defineChange({
   method: "POST",
   path: "/routes/:id/move",
   summary: "Move a route's pending stops to another promoter or day, joining any route there",
   access: "office",
   params: byId,
-  body: z.object({ promoterId: id, date: day }),
+  body: slot,
   /** `routeId` is the route that took them. */
   response: movedStops.extend({ routeId: id }),
 });
 
-export const copyRoute = defineEndpoint({
-  ...moveRoute,
+export const copyRoute = defineCreate({
+  method: "POST",
   path: "/routes/:id/copy",
   summary: "Copy a route to a free day, as a draft",
+  access: "office",
+  params: byId,
+  body: slot,
   response: routeDetail,
   status: 201,
 });
 
-export const addStop = defineEndpoint({
+export const addStop = defineCreate({
   method: "POST",
   path: "/visits",
   summary: "Add a stop at the end of a route",
   access: "office",
-  body: newStop.extend({ routeId: id }),
+  body: remarkedStop.extend({ routeId: id }),
   response: visit,
   status: 201,
 });
 
-export const updateStop = defineEndpoint({
+export const updateStop = defineChange({
   method: "PATCH",
   path: "/visits/:id",
-  summary: "Change a pending stop; once published, another store or route makes it a new visit",
+  summary:
+    "Change a pending stop, by its route's `version`; once published, another store or route makes it a new visit",
   access: "office",
   params: byId,
-  body: stopPlan.extend({ routeId: id }).partial(),
+  body: stopPlan.extend({ ...stopRemarks.shape, routeId: id }).partial(),
   response: visit,
 });
 
-export const removeStop = defineEndpoint({
+export const removeStop = defineDelete({
   method: "DELETE",
   path: "/visits/:id",
-  summary: "Take a pending stop off its route",
+  summary: "Take a pending or waiting stop off its route, by that route's `version`",
   access: "office",
   params: byId,
 });

@@ -4,6 +4,8 @@ import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, pageOf, pageQuery, queryFlag, timeOfDay } from "./fields";
 import { newStop, startFields, stopPlan, wholeStart } from "./routes";
+import { store } from "./stores";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 /** Drafts of repeating days appear this far ahead by themselves. */
 export const DAYS_GENERATED_AHEAD = 14;
@@ -46,10 +48,16 @@ export const schedule = z.object({
   startLat: z.number().nullable(),
   startLon: z.number().nullable(),
   startTime: timeOfDay.nullable(),
+  version: z.int(),
+  /** Its promoter no longer works routes, so it gives no drafts. */
+  orphaned: z.boolean(),
   /** `storeName` is null once the store is inactive or gone, and the stop is then left out. */
   stops: z.array(stopPlan.extend({ storeName: z.string().nullable() })),
 });
 export type Schedule = z.infer<typeof schedule>;
+
+const scheduleDetail = schedule.extend({ stores: z.array(store) });
+export type ScheduleDetail = z.infer<typeof scheduleDetail>;
 
 const scheduleBody = z.object({
   promoterId: id,
@@ -73,30 +81,30 @@ export const listSchedules = defineEndpoint({
 export const getSchedule = defineEndpoint({
   method: "GET",
   path: "/schedules/:id",
-  summary: "One repeating day",
+  summary: "One repeating day, with its active stores",
   access: "office",
   params: byId,
-  response: schedule,
+  response: scheduleDetail,
 });
 
-export const createSchedule = defineEndpoint({
+export const createSchedule = defineCreate({
   method: "POST",
   path: "/schedules",
   summary: "Repeat a day every 1, 2 or 4 weeks",
   access: "office",
   body: scheduleBody.check(wholeStart),
-  response: schedule,
+  response: scheduleDetail,
   status: 201,
 });
 
-export const updateSchedule = defineEndpoint({
+export const updateSchedule = defineChange({
   ...getSchedule,
   method: "PATCH",
   summary: "Change a repeating day, and with it the drafts of it that nobody has touched",
   body: scheduleBody.partial().check(wholeStart),
 });
 
-export const deleteSchedule = defineEndpoint({
+export const deleteSchedule = defineDelete({
   method: "DELETE",
   path: "/schedules/:id",
   summary: "Stop repeating a day; `removeDrafts` also removes its drafts that nobody has touched",
@@ -112,7 +120,9 @@ export const repeatRoutes = defineEndpoint({
   method: "POST",
   path: "/schedules/from-routes",
   slow: true,
-  summary: "Make a repeating day of each route, in place of any that falls on the same days",
+  write: "repeatable",
+  summary:
+    "Repeat the usual plan of each route's day, changing in place any repeating day on the same dates",
   access: "office",
   body: z.object({
     routeIds: z.array(id).min(1).max(ROUTES_REPEATED_AT_ONCE),
@@ -127,6 +137,7 @@ export const generateDrafts = defineEndpoint({
   method: "POST",
   path: "/schedules/generate",
   slow: true,
+  write: "repeatable",
   summary: "Make the drafts of repeating days; a day that has a route is left alone",
   access: "office",
   body: z.object({ from: day, to: day }),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { defineProblem } from "../problem";
 import { absence } from "./absences";
 import { defineEndpoint } from "./endpoint";
 import { day, id, pageOf, pageQuery, text, timeOfDay } from "./fields";
@@ -6,6 +7,17 @@ import { route, routeLength } from "./routes";
 import { everyWeeks, repeated } from "./schedules";
 import { store } from "./stores";
 import { user } from "./users";
+import { defineChange } from "./writes";
+
+export const weekChanged = defineProblem("week_changed", 409, {
+  en: "This week's routes have changed since they were shown. Look at them again first.",
+  pt: "Os roteiros desta semana mudaram desde que foram exibidos. Confira de novo antes.",
+});
+
+export const onHoliday = defineProblem("on_holiday", 409, {
+  en: "That day is a holiday. To have it worked, open the route and publish it there.",
+  pt: "Esse dia é feriado. Para que seja trabalhado, abra o roteiro e publique por lá.",
+});
 
 /** The seven days from `from`, for one supervisor's promoters or for everyone. */
 const week = z.object({ from: day, supervisorId: id.optional() });
@@ -14,6 +26,7 @@ export type Week = z.infer<typeof week>;
 const boardDay = route
   .pick({
     id: true,
+    version: true,
     date: true,
     status: true,
     plannedKm: true,
@@ -21,14 +34,25 @@ const boardDay = route
     closedStops: true,
     pastShiftStops: true,
   })
-  .extend({ stops: z.int() });
+  .extend({
+    stops: z.int(),
+    /** Those of them that are another promoter's. */
+    covering: z.int(),
+  });
 export type BoardDay = z.infer<typeof boardDay>;
 
 const boardRow = user
-  .pick({ id: true, name: true, status: true, photoUrl: true, workDays: true })
+  .pick({
+    id: true,
+    name: true,
+    status: true,
+    photoUrl: true,
+    workDays: true,
+    weeklyLimitMin: true,
+  })
   .extend({
     days: z.array(boardDay),
-    absences: z.array(absence.pick({ from: true, to: true, coverName: true })),
+    absences: z.array(absence.pick({ id: true, from: true, to: true, coverName: true })),
   });
 export type BoardRow = z.infer<typeof boardRow>;
 
@@ -52,6 +76,10 @@ const weekSummary = z.object({
   /** Active stores on nobody's route that week, whoever supervises them. */
   unvisitedStores: z.int(),
   lastWeekPlanned: z.boolean(),
+  /** Visits that wait to be placed, in this week or any other. */
+  waiting: z.int(),
+  /** For the actions on the whole week. It differs once any of its routes has changed. */
+  version: z.int(),
 });
 export type WeekSummary = z.infer<typeof weekSummary>;
 
@@ -77,8 +105,10 @@ export const copyLastWeek = defineEndpoint({
   method: "POST",
   path: "/week/copy",
   slow: true,
-  summary: "Copy the week before as drafts, leaving out holidays, past days and days with a route",
+  summary:
+    "Copy the usual plan of the week before as drafts, leaving out holidays, past days and planned days",
   access: "office",
+  write: "repeatable",
   body: week,
   response: z.object({ created: z.int(), skipped: z.int() }),
 });
@@ -110,7 +140,7 @@ export const optimizeWeek = defineEndpoint({
   }),
 });
 
-export const publishWeek = defineEndpoint({
+export const publishWeek = defineChange({
   method: "POST",
   path: "/week/publish",
   slow: true,
@@ -128,7 +158,7 @@ export const publishWeek = defineEndpoint({
   }),
 });
 
-export const repeatWeek = defineEndpoint({
+export const repeatWeek = defineChange({
   method: "POST",
   path: "/week/repeat",
   slow: true,

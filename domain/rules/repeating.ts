@@ -1,5 +1,7 @@
+import type { StopPlan } from "../api/routes";
 import { endsBeforeStart, LONGEST_RANGE_DAYS, rangeTooLong, type Schedule } from "../api/schedules";
 import { addDays, daysBetween, weekdayOf } from "./dates";
+import { joinedWork } from "./routePlan";
 import { sumOf } from "./sum";
 
 type Rhythm = Pick<Schedule, "weekday" | "everyWeeks" | "startsOn" | "endsOn">;
@@ -13,6 +15,12 @@ export const laterOf = (a: string, b: string) => (a > b ? a : b);
 
 export const holdsDay = ({ from, to }: DayRange, day: string) => from <= day && day <= to;
 
+/** From the first day of any of these ranges to the last. There must be one. */
+export const spanOf = (ranges: readonly DayRange[]): DayRange => ({
+  from: ranges.map(({ from }) => from).sort()[0],
+  to: ranges.map(({ to }) => to).reduce(laterOf),
+});
+
 export function checkRange({ from, to }: DayRange) {
   if (to < from) throw endsBeforeStart();
   if (daysBetween(from, to) >= LONGEST_RANGE_DAYS) throw rangeTooLong();
@@ -24,6 +32,16 @@ export function nextOccurrence({ weekday, everyWeeks, startsOn, endsOn }: Rhythm
   const cycle = 7 * everyWeeks;
   const next = addDays(first, Math.max(0, Math.ceil(daysBetween(first, from) / cycle)) * cycle);
   return endsOn !== null && next > endsOn ? null : next;
+}
+
+/** The same, but never a holiday. */
+export function nextWorked(
+  rhythm: Rhythm,
+  from: string,
+  holidays: readonly string[],
+): string | null {
+  const next = nextOccurrence(rhythm, from);
+  return next && holidays.includes(next) ? nextWorked(rhythm, addDays(next, 1), holidays) : next;
 }
 
 export function occurrences(rhythm: Rhythm, { from, to }: DayRange): string[] {
@@ -50,4 +68,48 @@ export function mostStopsOnOneDate(days: readonly (Rhythm & { stops: unknown[] }
   const stopsOn = (date: string) =>
     sumOf(days, (day) => (fallsOn(day, date) ? day.stops.length : 0));
   return Math.max(0, ...[...dates].map(stopsOn));
+}
+
+type Stops = { stops: readonly StopPlan[] };
+
+/** The route of repeating days that share a date. A store that two of them visit gets one stop. */
+export function stopsTogether(days: readonly Stops[]): StopPlan[] {
+  const together: StopPlan[] = [];
+  for (const { stops } of days) {
+    const earlier = [...together];
+    for (const stop of stops) {
+      const index = earlier.findIndex(({ storeId }) => storeId === stop.storeId);
+      if (index < 0) together.push(stop);
+      else together[index] = { ...stop, ...joinedWork(together[index], stop) };
+    }
+  }
+  return together;
+}
+
+/** A route's stops without what the `leaving` repeating days gave it, but for what the `staying` give too. */
+export function withoutStops(
+  stops: readonly StopPlan[],
+  leaving: readonly Stops[],
+  staying: readonly Stops[],
+) {
+  const rest = [...stops];
+  const kept = stopsTogether(staying);
+  for (const gone of stopsTogether(leaving)) {
+    const index = rest.findIndex(({ storeId }) => storeId === gone.storeId);
+    if (index < 0) continue;
+    const also = kept.find(({ storeId }) => storeId === gone.storeId);
+    const { storeId, templateIds: had, plannedMin } = rest[index];
+    const templateIds = had.filter(
+      (id) => !gone.templateIds.includes(id) || also?.templateIds.includes(id),
+    );
+    const shorter = templateIds.length < had.length && plannedMin > gone.plannedMin;
+    if (templateIds.length === 0 && !also) rest.splice(index, 1);
+    else
+      rest[index] = {
+        storeId,
+        templateIds,
+        plannedMin: plannedMin - (shorter ? gone.plannedMin : 0),
+      };
+  }
+  return rest;
 }

@@ -1,4 +1,4 @@
-import type { RoutePromoter, StopPlan } from "../api/routes";
+import { LONGEST_VISIT_MIN, type RoutePromoter, type StopPlan } from "../api/routes";
 import type { VisitStatus } from "../api/visits";
 import type { Point } from "./geo";
 
@@ -27,6 +27,6 @@ export function joinedWork(own: Work, added: Work): Work {
   const plannedMin =
     more.length === 0
       ? Math.max(own.plannedMin, added.plannedMin)
-      : own.plannedMin + added.plannedMin;
+      : Math.min(own.plannedMin + added.plannedMin, LONGEST_VISIT_MIN);
   return { templateIds: [...own.templateIds, ...more], plannedMin };
 }

@@ -3,6 +3,7 @@ import { enqueue, type Job } from "../jobs/job";
 import { sendLetter } from "./letter";
 import { queuePushes } from "./push";
 import { findRecipient } from "./recipient";
+import { mailLeftWork } from "./routesLeft";
 import {
   destinationOf,
   routeLetter,
@@ -50,11 +51,13 @@ const spreadRouteNotices: Job<{ companyId: string; notices: RouteNotice[] }> = {
     }),
 };
 
-export const routeNoticeJobs = [spreadRouteNotices, mailRouteNotice];
+export const routeNoticeJobs = [spreadRouteNotices, mailRouteNotice, mailLeftWork];
 
 /** One change a day for each promoter: a route that they now have outranks one that they lost. */
 function byPromoter(changes: readonly RouteChange[], absence?: Absence): RouteNotice[] {
-  const parties = [absence?.absent, absence?.cover].flatMap((person) => person?.id ?? []);
+  const parties = [absence?.absent, absence?.cover, ...(absence?.relieved ?? [])].flatMap(
+    (person) => person?.id ?? [],
+  );
   const daysOf = new Map(parties.map((id) => [id, new Map<string, RouteChange>()]));
   for (const change of changes) {
     const days = daysOf.get(change.promoterId) ?? new Map<string, RouteChange>();

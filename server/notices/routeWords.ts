@@ -1,6 +1,15 @@
 import { LOCALE_TAGS, type Language, type Translated } from "@shelftrail/domain/language";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import type { Letter } from "./letter";
 import type { Recipient } from "./recipient";
+
+export interface StopNews {
+  /** `changed` is about its tasks or minutes, and `noted` about the office's remarks alone. */
+  kind: "added" | "removed" | "changed" | "noted";
+  store: string;
+  note?: string;
+  doNext?: boolean;
+}
 
 export interface RouteChange {
   /** `taken_over` is told to the promoter who receives another's stops. */
@@ -9,6 +18,11 @@ export interface RouteChange {
   routeId: string;
   date: string;
   stops?: number;
+  news?: StopNews[];
+  newTime?: string;
+  newStart?: boolean;
+  /** Who had already done the stops that were removed. */
+  doneBy?: string;
 }
 
 interface Person {
@@ -19,6 +33,9 @@ interface Person {
 export interface Absence {
   absent: Person;
   cover?: Person | null;
+  /** Those who covered it and no longer do. */
+  relieved?: Person[];
+  calledOff?: boolean;
   from: string;
   to: string;
 }
@@ -36,7 +53,13 @@ interface Words {
   day: Intl.DateTimeFormat;
   newRoutes(count: number): string;
   changedRoutes(count: number): string;
+  stopNews: Record<StopNews["kind"] | "doNext", (stores: string) => string>;
+  newTime(time: string): string;
+  newStart: string;
+  doneBy(name: string): string;
   away: string;
+  back: string;
+  relieved(name: string): string;
   coveredBy(name: string): string;
   covering(name: string): string;
   span(from: string, to: string): string;
@@ -65,7 +88,19 @@ const WORDS: Translated<Words> = {
     day: dayFormat("en"),
     newRoutes: (count) => `${count} new routes`,
     changedRoutes: (count) => `Changes to ${count} routes`,
+    stopNews: {
+      doNext: (stores) => `Do next: ${stores}`,
+      added: (stores) => `Added: ${stores}`,
+      removed: (stores) => `Removed: ${stores}`,
+      changed: (stores) => `Tasks or minutes changed: ${stores}`,
+      noted: (stores) => `Note: ${stores}`,
+    },
+    newTime: (time) => `Starts at ${time}`,
+    newStart: "New start point",
+    doneBy: (name) => `${name} has already been there`,
     away: "Your absence is recorded",
+    back: "Your absence is called off",
+    relieved: (name) => `You no longer cover for ${name}`,
     coveredBy: (name) => `${name} covers your routes`,
     covering: (name) => `You cover for ${name}`,
     span: (from, to) => `${from} to ${to}`,
@@ -84,7 +119,19 @@ const WORDS: Translated<Words> = {
     day: dayFormat("pt"),
     newRoutes: (count) => `${count} novos roteiros`,
     changedRoutes: (count) => `Mudanças em ${count} roteiros`,
+    stopNews: {
+      doNext: (stores) => `Faça em seguida: ${stores}`,
+      added: (stores) => `Entrou: ${stores}`,
+      removed: (stores) => `Saiu: ${stores}`,
+      changed: (stores) => `Tarefas ou minutos alterados: ${stores}`,
+      noted: (stores) => `Recado: ${stores}`,
+    },
+    newTime: (time) => `Começa às ${time}`,
+    newStart: "Novo ponto de partida",
+    doneBy: (name) => `${name} já esteve lá`,
     away: "Sua ausência foi registrada",
+    back: "Sua ausência foi cancelada",
+    relieved: (name) => `Você não cobre mais a ausência de ${name}`,
     coveredBy: (name) => `${name} cobre os seus roteiros`,
     covering: (name) => `Você cobre a ausência de ${name}`,
     span: (from, to) => `${from} a ${to}`,
@@ -98,6 +145,25 @@ const WORDS: Translated<Words> = {
 const withStops = (text: string, { kind, stops }: RouteChange, words: Words) =>
   stops && kind !== "withdrawn" ? `${text} · ${words.stops(stops)}` : text;
 
+const isUrgent = ({ doNext }: StopNews) => doNext === true;
+
+/** What changed on a day, a phrase for each kind, the most pressing first. */
+function detailsOf({ news = [], newTime, newStart, doneBy }: RouteChange, words: Words) {
+  const byKind = groupBy(news, (stop) => (isUrgent(stop) ? "doNext" : stop.kind));
+  const stops = (["doNext", "added", "removed", "changed", "noted"] as const).map((kind) => {
+    const stores = byKind
+      .get(kind)
+      ?.map(({ store, note }) => (note ? `${store} (“${note}”)` : store));
+    return stores && words.stopNews[kind](stores.join(", "));
+  });
+  const rest = [
+    newTime && words.newTime(newTime),
+    newStart && words.newStart,
+    doneBy && words.doneBy(doneBy),
+  ];
+  return [...stops, ...rest].flatMap((phrase) => phrase || []);
+}
+
 /** The first route that there still is to look at. */
 export function destinationOf({ changes }: RouteNotice): Record<string, string> {
   const change = changes.find(({ kind }) => kind !== "withdrawn") ?? changes.at(0);
@@ -107,16 +173,20 @@ export function destinationOf({ changes }: RouteNotice): Record<string, string> 
 }
 
 function titleOf({ userId, changes, absence }: RouteNotice, words: Words) {
+  if (absence?.relieved?.some(({ id }) => id === userId))
+    return words.relieved(absence.absent.name);
+  if (absence?.calledOff) return words.back;
   if (absence?.cover?.id === userId) return words.covering(absence.absent.name);
   if (absence) return absence.cover ? words.coveredBy(absence.cover.name) : words.away;
+  const urgent = changes.length === 1 && changes[0].news?.find(isUrgent);
+  if (urgent) return words.stopNews.doNext(urgent.store);
   if (changes.length === 1) return words.titles[changes[0].kind];
   return changes.every(({ kind }) => kind === "published")
     ? words.newRoutes(changes.length)
     : words.changedRoutes(changes.length);
 }
 
-export function summarise(notice: RouteNotice, language: Language) {
-  const words = WORDS[language];
+function headlineOf(notice: RouteNotice, words: Words) {
   const { changes, absence } = notice;
   const { from, to } = absence ?? { from: changes[0].date, to: changes[changes.length - 1].date };
   const [first, last] = [from, to].map((day) => words.day.format(new Date(day)));
@@ -127,16 +197,32 @@ export function summarise(notice: RouteNotice, language: Language) {
   };
 }
 
+/** More would not show on a lock screen, and push services refuse a long message. */
+const PUSH_LENGTH = 240;
+
+export function summarise(notice: RouteNotice, language: Language) {
+  const words = WORDS[language];
+  const { title, body } = headlineOf(notice, words);
+  const details = notice.changes.length === 1 ? detailsOf(notice.changes[0], words) : [];
+  const letters = [...[body, ...details].join(". ")];
+  const shown =
+    letters.length > PUSH_LENGTH ? [...letters.slice(0, PUSH_LENGTH - 1), "…"] : letters;
+  return { title, body: shown.join("") };
+}
+
 export function routeLetter(recipient: Recipient, notice: RouteNotice): Letter {
   const words = WORDS[recipient.language];
-  const { title, body } = summarise(notice, recipient.language);
+  const { title, body } = headlineOf(notice, words);
   return {
     subject: `${title}: ${body}`,
     heading: title,
     paragraphs: [words.greeting(recipient)],
     rows: notice.changes.map((change) => ({
       label: words.day.format(new Date(change.date)),
-      value: withStops(words.titles[change.kind], change, words),
+      value: [
+        withStops(words.titles[change.kind], change, words),
+        ...detailsOf(change, words),
+      ].join(". "),
     })),
     actions: [{ label: words.open, path: destinationOf(notice).path }],
     footnote: words.footnote,

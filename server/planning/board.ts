@@ -3,16 +3,20 @@ import {
   getBoard,
   getWeekSummary,
   listUnvisitedStores,
+  weekChanged,
   type BoardRow,
   type Week,
 } from "@shelftrail/domain/api/week";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { addDays, daysOf } from "@shelftrail/domain/rules/dates";
 import { sql } from "kysely";
 import { z } from "zod";
 import { cursorText, readCursor, toPage } from "../db/paging";
+import { inTeamOf } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { checkVersion } from "../http/writes";
 import { liveRoutes } from "../routes/held";
+import { isWaiting } from "../routes/waiting";
 
 const byNameAndId = z.tuple([cursorText, id]);
 
@@ -22,11 +26,34 @@ const inWeek = (from: string) => sql<boolean>`date between ${from} and ${lastDay
 
 export const weekBefore = (week: Week) => ({ ...week, from: addDays(week.from, -7) });
 
-export function routesOfWeek(tx: Tx, { from, supervisorId }: Week) {
-  const routes = liveRoutes(tx).where(inWeek(from));
-  if (!supervisorId) return routes;
-  const team = tx.db.selectFrom("users").select("id").where("supervisorId", "=", supervisorId);
-  return routes.where("promoterId", "in", team);
+export const routesOfWeek = (tx: Tx, { from, supervisorId }: Week) =>
+  liveRoutes(tx).where(inWeek(from)).where(inTeamOf(supervisorId, "promoterId"));
+
+/** Each day of the week for each promoter, since cover may have left a planned day without a route. */
+export async function daysOfWeek({ db }: Tx, week: Week) {
+  const promoters = await db
+    .selectFrom("users")
+    .select("id as promoterId")
+    .where("role", "=", "promoter")
+    .where(inTeamOf(week.supervisorId, "users.id"))
+    .orderBy("id")
+    .execute();
+  const dates = daysOf(week.from, lastDayOf(week));
+  return promoters.flatMap(({ promoterId }) => dates.map((date) => ({ promoterId, date })));
+}
+
+/** Differs once any of the routes is added, removed or changed by the office. */
+const WEEK_VERSION =
+  sql<number>`coalesce(bit_xor(hashtext(id::text || version)) & 2147483647, 0)`.as("version");
+
+/** For an action on a whole week, which must be the week that its caller saw. */
+export async function checkWeekVersion(tx: Tx, week: Week & { version?: number }) {
+  if (week.version === undefined) return;
+  checkVersion(
+    week.version,
+    await routesOfWeek(tx, week).select(WEEK_VERSION).executeTakeFirstOrThrow(),
+    weekChanged,
+  );
 }
 
 export const draftsOfWeek = (tx: Tx, week: Week, today: string) =>
@@ -48,21 +75,22 @@ const board = handle(getBoard, async ({ tx, query }) => {
   const theirRoutes = sql`routes r where promoter_id = users.id and ${inWeek(from)} and not deleted`;
   const days = sql<BoardRow["days"]>`(
     select coalesce(json_agg(day order by date), '[]') from (
-      select id, date, status, planned_km as "plannedKm", planned_min as "plannedMin",
+      select id, version, date, status, planned_km as "plannedKm", planned_min as "plannedMin",
         closed_stops as "closedStops", past_shift_stops as "pastShiftStops",
-        (select count(*) from visits where route_id = r.id and not cancelled) as stops
+        (select count(*) from visits where route_id = r.id and not cancelled) as stops,
+        (select count(covers_for) from visits where route_id = r.id and not cancelled) as covering
       from ${theirRoutes}) day)`;
   const absences = sql<BoardRow["absences"]>`(
     select coalesce(json_agg(absence), '[]') from (
-      select starts_on as "from", ends_on as "to", (select name from users where id = cover_id) as "coverName"
+      select id, starts_on as "from", ends_on as "to", (select name from users where id = cover_id) as "coverName"
       from absences where promoter_id = users.id and ends_on >= ${from} and starts_on <= ${lastDayOf(query)}
     ) absence)`;
 
   // Someone who has left still gets a row for as long as the week holds routes of theirs.
   let promoters = tx.db
     .selectFrom("users")
-    .select(["id", "name", "nameKey", "status", "photoUrl", "workDays"])
-    .where((eb) => eb.and({ supervisorId }))
+    .select(["id", "name", "nameKey", "status", "photoUrl", "workDays", "weeklyLimitMin"])
+    .where(inTeamOf(supervisorId, "users.id"))
     .where(
       sql<boolean>`(role = 'promoter' and status <> 'inactive' or exists (select from ${theirRoutes}))`,
     );
@@ -83,7 +111,7 @@ const board = handle(getBoard, async ({ tx, query }) => {
 
 const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
   const ahead = sql`date >= ${actor.today}`;
-  const [totals, stores, lastWeek] = await Promise.all([
+  const [totals, stores, lastWeek, waiting] = await Promise.all([
     routesOfWeek(tx, query)
       .select([
         sql<number>`count(*)`.as("routes"),
@@ -91,14 +119,21 @@ const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
         sql<number>`coalesce(sum(planned_min), 0)`.as("min"),
         sql<number>`count(*) filter (where ${ahead} and status = 'draft')`.as("drafts"),
         sql<number>`count(*) filter (where ${ahead} and past_shift_stops > 0)`.as("overloaded"),
+        WEEK_VERSION,
       ])
       .executeTakeFirstOrThrow(),
     unvisitedStores(tx, query.from)
       .select(sql<number>`count(*)`.as("unvisitedStores"))
       .executeTakeFirstOrThrow(),
     routesOfWeek(tx, weekBefore(query)).select("id").limit(1).execute(),
+    tx.db
+      .selectFrom("visits")
+      .select(sql<number>`count(*)`.as("waiting"))
+      .where(isWaiting("id", actor.today))
+      .where(inTeamOf(query.supervisorId, "promoterId"))
+      .executeTakeFirstOrThrow(),
   ]);
-  return { ...totals, ...stores, lastWeekPlanned: lastWeek.length > 0 };
+  return { ...totals, ...stores, ...waiting, lastWeekPlanned: lastWeek.length > 0 };
 });
 
 const unvisited = handle(listUnvisitedStores, async ({ tx, query }) => {

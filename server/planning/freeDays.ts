@@ -1,24 +1,35 @@
-import { followAbsences } from "../routes/cover";
-import { onFreeDays, type Planning } from "../routes/held";
-import { newPlan, type Draft } from "../routes/plan";
-import { saveRoutes } from "../routes/save";
-import { loadSetting } from "../routes/setting";
+import { loadCover } from "../routes/cover";
+import type { Planning } from "../routes/held";
+import { slotKey, type Draft, type Slot } from "../routes/plan";
+import { rearrange } from "../routes/rearrange";
+import { usualDays } from "./usual";
 
 /**
- * Plans earlier work again on those of these days that have no route, without the promoters, stores
- * and templates that were retired since. Returns the drafts that added work, a cover's included.
+ * Plans earlier work again, without the promoters, stores and templates that were retired since. An
+ * absent promoter's goes to their cover. Returns the drafts that added work.
  */
-export async function fillFreeDays(planning: Planning, drafts: readonly Draft[]) {
-  const free = await onFreeDays(planning.tx, drafts);
-  if (free.length === 0) return [];
-  const setting = await loadSetting(planning.tx, free);
-  const plans = free
-    .map((draft) =>
-      newPlan({ ...draft, published: false, stops: setting.stillUsable(draft.stops) }),
-    )
-    .filter(({ promoterId, stops }) => stops.length > 0 && !setting.whyNotAssignable(promoterId));
-  const edits = plans.map((after) => ({ after }));
-  await saveRoutes(planning, edits, setting);
-  const { needless } = await followAbsences(planning, plans);
-  return plans.filter(({ id }) => !needless.includes(id));
+export async function planAgain(planning: Planning, drafts: readonly Draft[], generated = false) {
+  if (drafts.length === 0) return [];
+  const cover = await loadCover(planning);
+  const plans = await rearrange(planning, cover, [
+    ...drafts,
+    ...drafts.flatMap((draft) => cover.wayFrom(draft).slice(1)),
+  ]);
+  const usable = drafts
+    .map((draft) => ({ ...draft, stops: plans.setting.stillUsable(draft.stops) }))
+    .filter((draft) => draft.stops.length > 0 && !plans.hasLeft(draft));
+  for (const draft of usable) {
+    const way = cover.wayFrom(draft);
+    const starting = { start: draft.start ?? null, startTime: draft.startTime ?? null };
+    for (const [position, stop] of draft.stops.entries())
+      plans.add(way.with(0, draft), { stop: { ...stop, generated }, position, starting });
+  }
+  await plans.save({ automatic: true });
+  return usable;
+}
+
+/** Tells the days that have no plan of their own. Holding only someone else's stops is not one. */
+export async function loadFreeDays(planning: Planning, days: readonly Slot[]) {
+  const planned = await usualDays(planning, days);
+  return (day: Slot) => !planned.has(slotKey(day));
 }

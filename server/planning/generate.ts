@@ -1,17 +1,21 @@
 import { DAYS_GENERATED_AHEAD } from "@shelftrail/domain/api/schedules";
 import { addDays, daysOf } from "@shelftrail/domain/rules/dates";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
-import { fallsOn, laterOf } from "@shelftrail/domain/rules/repeating";
+import { fallsOn, laterOf, stopsTogether } from "@shelftrail/domain/rules/repeating";
 import { pointOf } from "@shelftrail/domain/rules/routePlan";
 import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
-import { amongPromoters, idsOf, lockRoutes, type Planning } from "../routes/held";
-import { slotKey } from "../routes/plan";
-import { saveRoutes } from "../routes/save";
-import { fillFreeDays } from "./freeDays";
+import { loadCover } from "../routes/cover";
+import { amongPromoters, idsOf, type Planning } from "../routes/held";
+import { usualSlot } from "../routes/parts";
+import { sameSlot, slotKey, type Slot } from "../routes/plan";
+import { rearrange } from "../routes/rearrange";
+import { loadFreeDays, planAgain } from "./freeDays";
+import { usualDays } from "./usual";
 
-const markGenerated = statement(`
-  insert into generated_days (date, schedule_id, route_id) select * from unnest($1::date[], $2::uuid[], $3::uuid[])`);
+const markGenerated = statement(
+  "insert into generated_days (date, schedule_id) select * from unnest($1::date[], $2::uuid[])",
+);
 
 export const HOLIDAYS = sql<string[]>`(select holidays from companies)::date[]`;
 
@@ -21,6 +25,8 @@ export const horizon = (today: string) => addDays(today, DAYS_GENERATED_AHEAD);
 interface Reach {
   from?: string;
   to?: string;
+  /** Repeating days that have just changed hands, and so also go into days that are planned. */
+  joining?: string[];
 }
 
 /** Each repeating day with every `date` of its weekday that it has not given yet. `fallsOn` has the last word. */
@@ -51,51 +57,60 @@ export async function generate(planning: Planning, promoterIds: string[], reach:
   const due = candidates.filter((day) => fallsOn(day, day.date));
   if (due.length === 0) return 0;
 
+  const isFree = await loadFreeDays(planning, due);
+  const wanted = due.filter((day) => isFree(day) || reach.joining?.includes(day.id));
   // Repeating days that fall on the same date share one draft, the most frequent first.
-  const drafts = [...groupBy(due, slotKey).values()].map((days) => ({
+  const drafts = [...groupBy(wanted, slotKey).values()].map((days) => ({
     ...days[0],
     start: pointOf(days[0].startLat, days[0].startLon),
-    stops: days.flatMap(({ stops }) => stops),
+    stops: stopsTogether(days),
   }));
-  const routes = await fillFreeDays(planning, drafts);
-  const routeOf = new Map(routes.map((route) => [slotKey(route), route.id]));
-  const routeIds = due.map((day) => routeOf.get(slotKey(day)));
-  await tx.run(markGenerated, [due.map(({ date }) => date), idsOf(due), routeIds]);
-  return routes.length;
+  const planned = await planAgain(planning, drafts, true);
+  await tx.run(markGenerated, [due.map(({ date }) => date), idsOf(due)]);
+  return planned.length;
 }
 
-/** The generated drafts, from today on, that nobody has changed or published. */
-export const untouchedDrafts = (tx: Tx, today: string) =>
+/** The days, from today on, that these promoters' repeating days have given. */
+export const generatedDaysOf = ({ tx, today }: Planning, promoterIds: string[]) =>
   tx.db
-    .selectFrom("generatedDays")
-    // The limit keeps this one look-up a day, where a join might read all of the company's routes.
+    .selectFrom("schedules")
+    // The offset keeps this one look-up a repeating day, where a join might read all of the company's.
     .crossJoinLateral((eb) =>
       eb
-        .selectFrom("routes")
+        .selectFrom("generatedDays")
         .selectAll()
-        .whereRef("routes.id", "=", "routeId")
-        .limit(1)
-        .as("routes"),
+        .whereRef("scheduleId", "=", "schedules.id")
+        .offset(0)
+        .as("given"),
     )
-    .where("generatedDays.date", ">=", today)
-    .where("version", "=", 1);
+    .select(["scheduleId", "promoterId", "date"])
+    .where(amongPromoters(promoterIds))
+    .where("date", ">=", today);
 
-export const untouchedDraftsOf = ({ tx, today }: Planning, scheduleIds: string[]) =>
-  untouchedDrafts(tx, today)
-    .select(["routes.id", "routes.date", "scheduleId"])
-    .where((eb) => eb("scheduleId", "=", eb.fn.any(eb.val(scheduleIds))))
-    .execute();
+const forgetGenerated = statement(`
+  delete from generated_days given using unnest($1::uuid[], $2::date[]) day (promoter_id, date)
+  where given.date = day.date
+    and schedule_id = any (array(select id from schedules where promoter_id = day.promoter_id))`);
 
-/** Takes generated drafts back as if they had never been made. */
-export async function retract(planning: Planning, drafts: readonly { id: string }[]) {
-  const { db } = planning.tx;
-  const routes = await lockRoutes(planning, idsOf(drafts));
-  const edits = routes.map((before) => ({ before }));
-  await saveRoutes(planning, edits);
-  const theirs = amongPromoters(routes.map(({ promoterId }) => promoterId));
-  await db
-    .deleteFrom("generatedDays")
-    .where("scheduleId", "in", db.selectFrom("schedules").select("id").where(theirs))
-    .where((eb) => eb("routeId", "=", eb.fn.any(eb.val(idsOf(routes)))))
-    .execute();
+/** Takes back those of these days that are untouched drafts, as if they had never been made, and returns them. */
+export async function retract(planning: Planning, slots: readonly Slot[]) {
+  const days = [...(await usualDays(planning, slots)).values()].filter(
+    ({ untouched }) => untouched,
+  );
+  if (days.length === 0) return days;
+  const plans = await rearrange(
+    planning,
+    await loadCover(planning),
+    days.flatMap(({ holders }) => holders),
+  );
+  for (const day of days) {
+    for (const holder of day.holders)
+      plans.take(holder, (part) => !part.once && sameSlot(usualSlot(part, holder), day));
+  }
+  await plans.save({ automatic: true });
+  await planning.tx.run(forgetGenerated, [
+    days.map(({ promoterId }) => promoterId),
+    days.map(({ date }) => date),
+  ]);
+  return days;
 }

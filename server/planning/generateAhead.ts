@@ -3,11 +3,9 @@ import type { Tx } from "../db/transaction";
 import { forEachCompany, type CompanyDay } from "../jobs/eachCompany";
 import type { Job } from "../jobs/job";
 import { amongPromoters } from "../routes/held";
-import { generate, HOLIDAYS, horizon, retract, untouchedDrafts } from "./generate";
+import { whilePlanning } from "../routes/inBatches";
+import { generate, generatedDaysOf, HOLIDAYS, retract } from "./generate";
 import { inTurns, sharesOf } from "./turns";
-
-const onHolidays = (tx: Tx, today: string) =>
-  untouchedDrafts(tx, today).where((eb) => eb("generatedDays.date", "=", eb.fn.any(HOLIDAYS)));
 
 const behind = (tx: Tx, today: string) =>
   tx.db.selectFrom("schedules").where("generatedOn", "<", today);
@@ -15,17 +13,18 @@ const behind = (tx: Tx, today: string) =>
 async function keepAhead(company: CompanyDay) {
   const { transact, today } = company;
   const turns = await inTurns(company, {
-    until: horizon(today),
-    shares: async (tx) => [
-      ...(await sharesOf(onHolidays(tx, today))),
-      ...(await sharesOf(behind(tx, today))),
-    ],
+    shares: (tx) => sharesOf(behind(tx, today)),
     async turn(planning, promoterIds) {
-      const { tx } = planning;
-      const theirs = amongPromoters(promoterIds);
-      await retract(planning, await onHolidays(tx, today).select("id").where(theirs).execute());
+      const onHolidays = generatedDaysOf(planning, promoterIds).where((eb) =>
+        eb("date", "=", eb.fn.any(HOLIDAYS)),
+      );
+      await retract(planning, await onHolidays.execute());
       await generate(planning, promoterIds);
-      await tx.db.updateTable("schedules").set({ generatedOn: today }).where(theirs).execute();
+      await planning.tx.db
+        .updateTable("schedules")
+        .set({ generatedOn: today })
+        .where(amongPromoters(promoterIds))
+        .execute();
     },
   });
   if (turns.length === 0) return;
@@ -39,4 +38,18 @@ export const generateAhead: Job<object> = {
   name: "generate_repeating_days",
   every: "* * * * *",
   run: (_, services) => forEachCompany(services, keepAhead),
+};
+
+/** A trigger queues it when the holidays change: a new one loses its drafts, and a former one gets them. */
+export const followHolidays: Job<{ companyId: string }> = {
+  name: "follow_holidays",
+  lane: "upkeep",
+  async run({ companyId }, context) {
+    const today = await whilePlanning(context, companyId, async ({ tx, today: date }) => {
+      await tx.db.updateTable("schedules").set({ generatedOn: "-infinity" }).execute();
+      return date;
+    });
+    if (today)
+      await keepAhead({ today, transact: (work) => context.database.inCompany(companyId, work) });
+  },
 };

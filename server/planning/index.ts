@@ -1,7 +1,8 @@
 import type { Subject } from "../subject";
 import { absenceHandlers } from "./absences";
 import { boardHandlers } from "./board";
-import { generateAhead } from "./generateAhead";
+import { followHolidays, generateAhead } from "./generateAhead";
+import { placementHandlers } from "./placements";
 import { proposalHandlers } from "./proposals/handlers";
 import { workOutProposal } from "./proposals/job";
 import { scheduleHandlers } from "./schedules";
@@ -13,7 +14,8 @@ export const planning: Subject = {
     ...weekHandlers,
     ...scheduleHandlers,
     ...absenceHandlers,
+    ...placementHandlers,
     ...proposalHandlers,
   ],
-  jobs: [generateAhead, workOutProposal],
+  jobs: [generateAhead, followHolidays, workOutProposal],
 };

@@ -1,107 +1,111 @@
 import type { EveryWeeks } from "@shelftrail/domain/api/schedules";
 import { addDays, weekdayOf } from "@shelftrail/domain/rules/dates";
-import { everCoincide, fallsOn, laterOf } from "@shelftrail/domain/rules/repeating";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { everCoincide, fallsOn, laterOf, withoutStops } from "@shelftrail/domain/rules/repeating";
 import { sumOf } from "@shelftrail/domain/rules/sum";
-import { statement, type Tx } from "../db/transaction";
+import { statement } from "../db/transaction";
 import type { CompanyDay } from "../jobs/eachCompany";
-import { amongPromoters, idsOf, readRoutes, type Planning, type RouteQuery } from "../routes/held";
-import { asNewStop, sameStops, type HeldRoute } from "../routes/plan";
-import { generate, horizon, retract, untouchedDraftsOf } from "./generate";
-import { routesInTurns } from "./turns";
+import { idsOf, type Planning } from "../routes/held";
+import { sameStops, type Slot } from "../routes/plan";
+import { repeatingDaysOf, type RepeatingDay } from "../routes/repeatingRoom";
+import { generate } from "./generate";
+import { saveSchedules } from "./scheduleWrites";
+import { daysInTurns } from "./turns";
+import { usualDays, type UsualDay } from "./usual";
 
-const insertSchedules = statement(`
-  insert into schedules (generated_on, promoter_id, weekday, every_weeks, starts_on, start_lat, start_lon, start_time, stops)
-  select $2, * from json_to_recordset($1) as day ("promoterId" uuid, weekday int, "everyWeeks" int, "startsOn" date,
-    "startLat" float8, "startLon" float8, "startTime" text, stops jsonb)`);
-
-const deleteSchedules = statement("delete from schedules where id = any ($1::uuid[])");
-
-const scheduleOf = (route: HeldRoute, everyWeeks: EveryWeeks) => ({
-  promoterId: route.promoterId,
-  weekday: weekdayOf(route.date),
-  everyWeeks,
-  startsOn: route.date,
-  endsOn: null as string | null,
-  startLat: route.start?.lat ?? null,
-  startLon: route.start?.lon ?? null,
-  startTime: route.startTime,
-  stops: route.stops.map(asNewStop),
-});
-
-type RepeatingDay = ReturnType<typeof scheduleOf>;
-
-const SETTINGS = ["everyWeeks", "endsOn", "startLat", "startLon", "startTime"] as const;
-
-const alreadyGives = (old: RepeatingDay, day: RepeatingDay) =>
-  fallsOn(old, day.startsOn) &&
-  SETTINGS.every((setting) => old[setting] === day[setting]) &&
-  sameStops(old.stops, day.stops);
-
-const clash = (a: RepeatingDay, b: RepeatingDay) =>
-  a.promoterId === b.promoterId && everCoincide(a, b);
-
-/** Ends repeating days, each on the date given, with their later drafts that nobody has touched. */
-async function replace(
-  planning: Planning,
-  replaced: { id: string; on: string }[],
-  models: HeldRoute[],
-) {
-  if (replaced.length === 0) return;
-  // Until its heir starts, a replaced day still gives its drafts.
-  const to = addDays(replaced.map(({ on }) => on).reduce(laterOf), -1);
-  const promoterIds = models.map(({ promoterId }) => promoterId);
-  await generate(planning, promoterIds, { to });
-  const modelIds = new Set(idsOf(models));
-  const outdated = (await untouchedDraftsOf(planning, idsOf(replaced))).filter(
-    ({ id, date, scheduleId }) =>
-      !modelIds.has(id) && replaced.some((old) => old.id === scheduleId && date > old.on),
-  );
-  await retract(planning, outdated);
-  await planning.tx.run(deleteSchedules, [idsOf(replaced)]);
+interface Rhythm {
+  everyWeeks: EveryWeeks;
+  /** Stops that repeat more seldom go on doing so, rather than take this rhythm. */
+  keepsRarer?: boolean;
 }
 
-/** The routes come by date, and of two that would fall on the same dates the later one stands. */
-async function repeatSome(planning: Planning, routes: HeldRoute[], everyWeeks: EveryWeeks) {
-  const { tx, today } = planning;
-  const models = routes.filter(({ stops }) => stops.length > 0);
-  const wanted = models
-    .map((route) => scheduleOf(route, everyWeeks))
-    .filter((day, index, all) => !all.slice(index + 1).some((later) => clash(day, later)));
-  const promoterIds = wanted.map(({ promoterId }) => promoterId);
-  const present = await tx.db
-    .selectFrom("schedules")
-    .selectAll()
-    .where(amongPromoters(promoterIds))
-    .execute();
+const inheritGeneratedDays = statement(`
+  insert into generated_days (schedule_id, date)
+  select heir, date from unnest($1::uuid[], $2::uuid[]) line (ended, heir) join generated_days on schedule_id = ended
+  on conflict do nothing`);
 
-  const changed = wanted.filter((day) => {
-    const rivals = present.filter((old) => clash(old, day));
-    return rivals.length !== 1 || !alreadyGives(rivals[0], day);
+/** What a day is to become, with the repeating days that it takes the place of: its own first, if it has one. */
+function successionOf(model: UsualDay, theirs: RepeatingDay[], { everyWeeks, keepsRarer }: Rhythm) {
+  const rhythm = { weekday: weekdayOf(model.date), everyWeeks, startsOn: model.date, endsOn: null };
+  const gives = (day: RepeatingDay) => fallsOn(day, model.date);
+  const rarer = theirs.filter((day) => keepsRarer && day.everyWeeks > everyWeeks);
+  const rivals = theirs
+    .filter((day) => !rarer.includes(day) && everCoincide(day, rhythm))
+    .sort((a, b) => Number(gives(b)) - Number(gives(a)));
+  const ends = rivals.flatMap(({ endsOn }) => endsOn ?? []);
+  const inStep = rivals.slice(0, 1).find((day) => gives(day) && day.everyWeeks === everyWeeks);
+  const day = {
+    ...rhythm,
+    promoterId: model.promoterId,
+    startsOn: inStep?.startsOn ?? model.date,
+    endsOn: ends.length > 0 && ends.length === rivals.length ? ends.reduce(laterOf) : null,
+    startLat: model.start?.lat ?? null,
+    startLon: model.start?.lon ?? null,
+    startTime: model.startTime,
+    stops: withoutStops(model.stops, rarer.filter(gives), rivals.filter(gives)),
+  };
+  const same =
+    rivals.length === 1 &&
+    inStep !== undefined &&
+    (["startLat", "startLon", "startTime"] as const).every(
+      (field) => inStep[field] === day[field],
+    ) &&
+    sameStops(inStep.stops, day.stops);
+  return { model, day, rivals, same };
+}
+
+async function repeatSome(planning: Planning, slots: Slot[], rhythm: Rhythm) {
+  const promoterIds = slots.map(({ promoterId }) => promoterId);
+  const [models, present] = await Promise.all([
+    usualDays(planning, slots),
+    repeatingDaysOf(planning.tx, promoterIds),
+  ]);
+  const daysOf = groupBy(present, ({ promoterId }) => promoterId);
+  // Of two days that would fall on the same dates, the later one stands.
+  const wanted = [...models.values()]
+    .sort((a, b) => b.date.localeCompare(a.date))
+    .map((model) => successionOf(model, daysOf.get(model.promoterId) ?? [], rhythm))
+    .filter(({ day }) => day.stops.length > 0)
+    .filter(
+      ({ day }, index, all) =>
+        !all
+          .slice(0, index)
+          .some((later) => later.day.promoterId === day.promoterId && everCoincide(day, later.day)),
+    );
+  const changing = wanted.filter(({ same }) => !same);
+  const replacing = changing.filter(({ rivals }) => rivals.length > 0);
+  const ended = replacing.flatMap(({ rivals: [heir, ...rest] }) =>
+    rest.map(({ id }) => ({ id, heirId: heir.id })),
+  );
+
+  if (replacing.length > 0) {
+    // Up to its model, a day still gives the drafts that it would have.
+    const to = addDays(replacing.map(({ model }) => model.date).reduce(laterOf), -1);
+    await generate(planning, promoterIds, { to });
+    await planning.tx.run(inheritGeneratedDays, [idsOf(ended), ended.map(({ heirId }) => heirId)]);
+  }
+  const modelsOf = groupBy(
+    changing.map(({ model }) => model),
+    ({ promoterId, date }) => promoterId + weekdayOf(date),
+  );
+  const redone = await saveSchedules(planning, {
+    created: changing.flatMap(({ day, rivals }) => (rivals.length === 0 ? day : [])),
+    changed: replacing.map(({ day, rivals }) => ({ ...day, id: rivals[0].id })),
+    removed: idsOf(ended),
+    spared: ({ promoterId, date }) =>
+      modelsOf.get(promoterId + weekdayOf(date))?.some((model) => date <= model.date) ?? false,
   });
-  const replaced = present.flatMap((old) => {
-    const heir = changed.find((day) => clash(old, day));
-    return heir ? { id: old.id, on: heir.startsOn } : [];
-  });
-  await replace(planning, replaced, models);
-  await tx.run(insertSchedules, [JSON.stringify(changed), today]);
-  return { schedules: wanted.length, created: await generate(planning, promoterIds) };
+  return { schedules: wanted.length, created: redone + (await generate(planning, promoterIds)) };
 }
 
 /**
- * Makes a repeating day of each of these routes, the last of which is on `lastDate`. It replaces
- * the promoter's repeating days that would fall on the same dates, unless that changes nothing.
+ * Repeats the usual plan of each of these days. A repeating day that would fall on the same dates is
+ * changed in place, so it keeps its end and remembers which drafts it has given.
  */
-export async function repeat(
-  company: CompanyDay,
-  routes: (tx: Tx) => RouteQuery,
-  { everyWeeks, lastDate }: { everyWeeks: EveryWeeks; lastDate: string },
-) {
-  const turns = await routesInTurns(company, {
-    until: laterOf(lastDate, horizon(company.today)),
-    routes,
-    turn: async (planning, ids) =>
-      repeatSome(planning, await readRoutes(planning.tx, ids), everyWeeks),
-  });
+export async function repeat(company: CompanyDay, slots: readonly Slot[], rhythm: Rhythm) {
+  const turns = await daysInTurns(company, slots, (planning, some) =>
+    repeatSome(planning, some, rhythm),
+  );
   return {
     schedules: sumOf(turns, ({ schedules }) => schedules),
     created: sumOf(turns, ({ created }) => created),

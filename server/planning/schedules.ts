@@ -3,7 +3,6 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import {
   createSchedule,
   deleteSchedule,
-  endsBeforeStart,
   generateDrafts,
   getSchedule,
   listSchedules,
@@ -13,20 +12,21 @@ import {
   type Schedule,
 } from "@shelftrail/domain/api/schedules";
 import { daysBetween } from "@shelftrail/domain/rules/dates";
-import { checkRange, laterOf } from "@shelftrail/domain/rules/repeating";
+import { checkRange } from "@shelftrail/domain/rules/repeating";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
 import { z } from "zod";
-import { onViolation } from "../db/errors";
 import { cursorText, readCursor, toPage } from "../db/paging";
+import { inTeamOf } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { handle, handleInSteps } from "../http/handler";
+import { checkVersion, createOnce } from "../http/writes";
 import { FROM_HOME_AT_SHIFT_START } from "../routes/handOver";
-import { liveRoutes, startPlanning, type Planning } from "../routes/held";
-import { checkRepeatingRoom } from "../routes/repeatingRoom";
-import { checkPromoter } from "../routes/setting";
-import { daysToGenerate, generate, horizon, retract, untouchedDraftsOf } from "./generate";
+import { liveRoutes, startPlanning } from "../routes/held";
+import { storesOf } from "../routes/read";
+import { daysToGenerate, generate } from "./generate";
 import { repeat } from "./repeat";
+import { saveSchedules } from "./scheduleWrites";
 import { inTurns, sharesOf } from "./turns";
 
 const namedStops = sql<Schedule["stops"]>`(
@@ -41,31 +41,32 @@ const selectSchedules = (tx: Tx) =>
     .select([
       "schedules.id",
       "schedules.companyId",
+      "schedules.version",
       "promoterId",
       "name as promoterName",
       "nameKey",
     ])
     .select(["weekday", "everyWeeks", "startsOn", "endsOn", "startLat", "startLon", "startTime"])
+    .select(sql<boolean>`role <> 'promoter' or status = 'inactive'`.as("orphaned"))
     .select(namedStops.as("stops"));
 
-const loadSchedule = (tx: Tx, scheduleId: string) =>
-  selectSchedules(tx)
-    .where("schedules.id", "=", scheduleId)
-    .executeTakeFirstOrThrow(() => notFound());
+async function findSchedule(tx: Tx, scheduleId: string) {
+  const day = await selectSchedules(tx).where("schedules.id", "=", scheduleId).executeTakeFirst();
+  return day && { ...day, stores: (await storesOf(tx, day.stops)).filter(({ active }) => active) };
+}
 
-const backwards = onViolation("schedules_end", endsBeforeStart);
-
-/** Takes back a repeating day's untouched drafts. Returns the day through which to generate again. */
-async function retractDraftsOf(planning: Planning, scheduleId: string) {
-  const drafts = await untouchedDraftsOf(planning, [scheduleId]);
-  await retract(planning, drafts);
-  return drafts.map(({ date }) => date).reduce(laterOf, horizon(planning.today));
+async function loadSchedule(tx: Tx, scheduleId: string) {
+  const day = await findSchedule(tx, scheduleId);
+  if (!day) throw notFound();
+  return day;
 }
 
 const list = handle(listSchedules, async ({ tx, query }) => {
   const { promoterId, supervisorId } = query;
   const after = readCursor(query, z.tuple([cursorText, id, z.int32(), id]));
-  let found = selectSchedules(tx).where((eb) => eb.and({ promoterId, supervisorId }));
+  let found = selectSchedules(tx)
+    .where((eb) => eb.and({ promoterId }))
+    .where(inTeamOf(supervisorId, "promoterId"));
   const key = sql`name_key, users.id, weekday, schedules.id`;
   if (after) found = found.where(sql<boolean>`(${key}) > (${sql.join(after)})`);
   const rows = await found
@@ -79,53 +80,45 @@ const one = handle(getSchedule, ({ tx, params }) => loadSchedule(tx, params.id))
 
 const create = handle(createSchedule, async ({ tx, actor, body }) => {
   const planning = await startPlanning(tx, actor.today);
-  const promoter = await checkPromoter(tx, body.promoterId, body.stops);
-  const created = await tx.db
-    .insertInto("schedules")
-    .values({ ...body, stops: JSON.stringify(body.stops) })
-    .returning("id")
-    .executeTakeFirstOrThrow()
-    .catch(backwards);
-  await checkRepeatingRoom(planning, promoter);
-  return loadSchedule(tx, created.id);
+  return createOnce(tx, body.id, {
+    find: (scheduleId) => findSchedule(tx, scheduleId),
+    async create(scheduleId) {
+      await saveSchedules(planning, { created: [{ ...body, id: scheduleId }] });
+      return loadSchedule(tx, scheduleId);
+    },
+  });
 });
 
 const update = handle(updateSchedule, async ({ tx, actor, params, body }) => {
   const planning = await startPlanning(tx, actor.today);
   const before = await loadSchedule(tx, params.id);
-  const { promoterId = before.promoterId, stops } = body;
-  const promoter = await checkPromoter(tx, promoterId, stops);
-
+  const { version, promoterId = before.promoterId, ...fields } = body;
+  checkVersion(version, before);
   const start = promoterId === before.promoterId ? {} : FROM_HOME_AT_SHIFT_START;
-  const to = await retractDraftsOf(planning, before.id);
-  await tx.db
-    .updateTable("schedules")
-    .set({ ...start, ...body, promoterId, stops: stops && JSON.stringify(stops) })
-    .where("id", "=", before.id)
-    .execute()
-    .catch(backwards);
-  await checkRepeatingRoom(planning, promoter);
-  await generate(planning, [before.promoterId, promoterId], { to });
+  await saveSchedules(planning, { changed: [{ ...start, ...fields, promoterId, id: before.id }] });
   return loadSchedule(tx, before.id);
 });
 
 const remove = handle(deleteSchedule, async ({ tx, actor, params, query }) => {
   const planning = await startPlanning(tx, actor.today);
-  const { promoterId } = await loadSchedule(tx, params.id);
-  const to = query.removeDrafts && (await retractDraftsOf(planning, params.id));
-  await tx.db.deleteFrom("schedules").where("id", "=", params.id).execute();
-  // Another repeating day may have shared those drafts.
-  if (to) await generate(planning, [promoterId], { to });
+  checkVersion(query.version, await loadSchedule(tx, params.id));
+  await saveSchedules(planning, { removed: [params.id], spared: () => !query.removeDrafts });
 });
 
 const fromRoutes = handleInSteps(repeatRoutes, async ({ transact, actor: { today }, body }) => {
-  const chosen = (tx: Tx) => liveRoutes(tx).where(sql<boolean>`id = any (${body.routeIds})`);
-  const routes = await transact((tx) => chosen(tx).select("date").orderBy("date").execute());
+  const routes = await transact((tx) =>
+    liveRoutes(tx)
+      .select(["promoterId", "date"])
+      .where(sql<boolean>`id = any (${body.routeIds})`)
+      .orderBy("date")
+      .execute(),
+  );
   if (routes.length < new Set(body.routeIds).size) throw notFound();
-  const lastDate = routes[routes.length - 1].date;
-  const span = daysBetween(routes[0].date, lastDate);
+  const span = daysBetween(routes[0].date, routes[routes.length - 1].date);
   const everyWeeks = body.everyWeeks ?? REPEAT_WEEKS.find((weeks) => span < 7 * weeks) ?? 4;
-  return repeat({ transact, today }, chosen, { everyWeeks, lastDate });
+  // Only a rhythm that is chosen for one day overrules the one that the day had.
+  const keepsRarer = routes.length > 1 || !body.everyWeeks;
+  return repeat({ transact, today }, routes, { everyWeeks, keepsRarer });
 });
 
 const generateRange = handleInSteps(generateDrafts, async ({ transact, actor, body }) => {
@@ -134,7 +127,6 @@ const generateRange = handleInSteps(generateDrafts, async ({ transact, actor, bo
   const turns = await inTurns(
     { transact, today },
     {
-      until: body.to,
       shares: (tx) => sharesOf(daysToGenerate(tx, today, body)),
       turn: (planning, promoterIds) => generate(planning, promoterIds, body),
     },

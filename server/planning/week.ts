@@ -1,59 +1,33 @@
 import { promoterAbsent } from "@shelftrail/domain/api/absences";
-import { copyLastWeek, publishWeek, repeatWeek } from "@shelftrail/domain/api/week";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { onHoliday, publishWeek, repeatWeek } from "@shelftrail/domain/api/week";
 import { sumOf } from "@shelftrail/domain/rules/sum";
-import { sql } from "kysely";
-import type { Tx } from "../db/transaction";
+import { loadCompany } from "../accounts/records";
 import { handleInSteps } from "../http/handler";
 import { whyNotPublishable } from "../routes/checks";
 import { loadAbsences } from "../routes/cover";
-import { lockRoutes, readRoutes, type Planning } from "../routes/held";
+import { lockRoutes, type Planning } from "../routes/held";
 import { saveRoutes } from "../routes/save";
 import { loadSetting } from "../routes/setting";
-import { draftsOfWeek, lastDayOf, routesOfWeek, weekBefore } from "./board";
-import { fillFreeDays } from "./freeDays";
-import { HOLIDAYS } from "./generate";
+import { checkWeekVersion, daysOfWeek, draftsOfWeek } from "./board";
+import { copyWeek } from "./copyWeek";
 import { optimizeAll } from "./optimizeWeek";
 import { repeat } from "./repeat";
 import { routesInTurns } from "./turns";
 
-const freeAWeekLater = (today: string) => sql<boolean>`
-  date + 7 >= ${today} and date + 7 <> all (${HOLIDAYS}) and not exists (
-    select from routes later
-    where later.promoter_id = routes.promoter_id and later.date = routes.date + 7 and not later.deleted)`;
-
-const copy = handleInSteps(copyLastWeek, async ({ transact, actor: { today }, body }) => {
-  const lastWeek = (tx: Tx) => routesOfWeek(tx, weekBefore(body));
-  const { models } = await transact((tx) =>
-    lastWeek(tx)
-      .select(sql<number>`count(*)`.as("models"))
-      .executeTakeFirstOrThrow(),
-  );
-  const turns = await routesInTurns(
-    { transact, today },
-    {
-      until: lastDayOf(body),
-      routes: (tx) => lastWeek(tx).where(freeAWeekLater(today)),
-      async turn(planning, ids) {
-        const routes = await readRoutes(planning.tx, ids);
-        const drafts = routes.map((route) => ({ ...route, date: addDays(route.date, 7) }));
-        return (await fillFreeDays(planning, drafts)).length;
-      },
-    },
-  );
-  const created = sumOf(turns, (count) => count);
-  return { created, skipped: Math.max(0, models - created) };
-});
-
 async function publishSome(planning: Planning, ids: string[]) {
   const { tx, today } = planning;
   const drafts = await lockRoutes(planning, ids);
-  const [setting, absenceOn] = await Promise.all([loadSetting(tx, drafts), loadAbsences(planning)]);
+  const [setting, absenceOn, { holidays }] = await Promise.all([
+    loadSetting(tx, drafts),
+    loadAbsences(planning),
+    loadCompany(tx),
+  ]);
 
   const judged = drafts.map((draft) => {
     const { name } = setting.promoter(draft.promoterId);
     const absent = absenceOn(draft) && promoterAbsent({ name });
-    return { draft, name, problem: whyNotPublishable(draft, setting, today) ?? absent };
+    const holiday = holidays.includes(draft.date) ? onHoliday() : undefined;
+    return { draft, name, problem: whyNotPublishable(draft, setting, today) ?? absent ?? holiday };
   });
   const ready = judged.flatMap(({ draft, problem }) => (problem ? [] : draft));
   const edits = ready.map((before) => ({ before, after: { ...before, published: true } }));
@@ -72,9 +46,10 @@ async function publishSome(planning: Planning, ids: string[]) {
 
 const publish = handleInSteps(publishWeek, async ({ transact, actor, body, language }) => {
   const { today } = actor;
+  await transact((tx) => checkWeekVersion(tx, body));
   const turns = await routesInTurns(
     { transact, today },
-    { until: lastDayOf(body), routes: (tx) => draftsOfWeek(tx, body, today), turn: publishSome },
+    { routes: (tx) => draftsOfWeek(tx, body, today), turn: publishSome },
   );
   return {
     published: sumOf(turns, ({ published }) => published),
@@ -87,11 +62,10 @@ const publish = handleInSteps(publishWeek, async ({ transact, actor, body, langu
   };
 });
 
-const repeatAll = handleInSteps(repeatWeek, ({ transact, actor: { today }, body }) =>
-  repeat({ transact, today }, (tx) => routesOfWeek(tx, body), {
-    everyWeeks: body.everyWeeks,
-    lastDate: lastDayOf(body),
-  }),
-);
+const repeatAll = handleInSteps(repeatWeek, async ({ transact, actor: { today }, body }) => {
+  await transact((tx) => checkWeekVersion(tx, body));
+  const slots = await transact((tx) => daysOfWeek(tx, body));
+  return repeat({ transact, today }, slots, { everyWeeks: body.everyWeeks, keepsRarer: true });
+});
 
-export const weekHandlers = [copy, optimizeAll, publish, repeatAll];
+export const weekHandlers = [copyWeek, optimizeAll, publish, repeatAll];

@@ -10,7 +10,7 @@ import {
 } from "@shelftrail/domain/api/routeProblems";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { isWorked, sameIds } from "@shelftrail/domain/rules/routePlan";
-import { sameStop, slotKey, type Edit, type HeldRoute, type RoutePlan } from "./plan";
+import { everyStop, sameSlot, sameStop, type Edit, type HeldRoute, type RoutePlan } from "./plan";
 import type { Setting } from "./setting";
 
 export function whyNotPublishable(plan: RoutePlan, setting: Setting, today: string) {
@@ -20,13 +20,13 @@ export function whyNotPublishable(plan: RoutePlan, setting: Setting, today: stri
 
 /** Throws the `Problem` that refuses an edit. */
 export function checkEdit({ before, after }: Edit, setting: Setting, today: string) {
-  const sameSlot = before && after && slotKey(before) === slotKey(after);
-  if (before) checkRecordStands(before, sameSlot ? after : undefined, setting, today);
+  const inPlace = before && after && sameSlot(before, after);
+  if (before) checkRecordStands(before, inPlace ? after : undefined, setting, today);
   if (!after) return;
 
   if (after.promoterId !== before?.promoterId) setting.checkAssignable(after.promoterId);
   checkStops(before, after, setting);
-  if (after.published && !(before?.published && sameSlot)) {
+  if (after.published && !(before?.published && inPlace)) {
     const problem = whyNotPublishable(after, setting, today);
     if (problem) throw problem;
   }
@@ -49,11 +49,19 @@ function checkRecordStands(
 
 function checkStops(before: HeldRoute | undefined, after: RoutePlan, setting: Setting) {
   if (after.stops.length > LIMITS.stopsPerRoute) throw tooManyStops();
-  const held = before?.stops ?? [];
+  const held = before ? everyStop(before) : [];
   const keptIds = after.stops.flatMap(({ id }) => id ?? []);
-  const inFormerOrder = held.map(({ id }) => id).filter((id) => keptIds.includes(id));
-  if (inFormerOrder.length !== keptIds.length) throw unknownStop();
-  if (before?.published && !sameIds(keptIds, inFormerOrder)) throw notADraft();
+  if (held.filter(({ id }) => keptIds.includes(id)).length !== keptIds.length) throw unknownStop();
+  if (before?.published) {
+    const inFormerOrder = before.stops.map(({ id }) => id).filter((id) => keptIds.includes(id));
+    if (
+      !sameIds(
+        keptIds.filter((id) => inFormerOrder.includes(id)),
+        inFormerOrder,
+      )
+    )
+      throw notADraft();
+  }
 
   for (const stop of after.stops) {
     setting.checkStop(stop, stop.moved ? stop : held.find(({ id }) => id === stop.id));

@@ -1,8 +1,10 @@
 import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
+import { announceLeftWork } from "../notices/routesLeft";
 import { loadCover } from "./cover";
-import { liveRoutes, startPlanning } from "./held";
-import { moveStops } from "./move";
+import { liveRoutes, startPlanning, type Planning } from "./held";
+import type { Slot } from "./plan";
+import { rearrange } from "./rearrange";
 import { checkRepeatingRoom } from "./repeatingRoom";
 import { checkPromoter } from "./setting";
 
@@ -10,32 +12,56 @@ export const FROM_HOME_AT_SHIFT_START = { startLat: null, startLon: null, startT
 
 /**
  * Gives a leaving promoter's pending stops, from today on, and their repeating days to a
- * successor. What nobody takes stays as a draft, for a supervisor to move.
+ * successor. What nobody takes waits to be placed, and their supervisor is told.
  */
 export async function handOverRoutes(tx: Tx, today: string, { promoterId, successorId }: HandOver) {
   const planning = await startPlanning(tx, today);
   const successor = successorId && (await checkPromoter(tx, successorId));
-  await passOnStandingPlans(tx, promoterId, successorId ?? null);
-  if (successor) await checkRepeatingRoom(planning, successor);
-  const routes = await liveRoutes(tx)
-    .select(["id", "date"])
-    .where("promoterId", "=", promoterId)
-    .where("date", ">=", today)
-    .orderBy("date")
-    .execute();
-  const whoWorks = await loadCover(planning);
-  const moves = routes.map(({ id, date }) => ({
-    routeId: id,
-    to: successorId ? whoWorks({ promoterId: successorId, date }) : null,
-  }));
-  return moveStops(planning, moves, { withdrawRest: true });
+  await passOnStandingPlans(planning, promoterId, successorId ?? null);
+  if (successor) await checkRepeatingRoom(planning, [successor.id]);
+  const [cover, days] = await Promise.all([
+    loadCover(planning),
+    liveRoutes(tx)
+      .select(["promoterId", "date"])
+      .where("promoterId", "=", promoterId)
+      .where("date", ">=", today)
+      .orderBy("date")
+      .execute(),
+  ]);
+  const wayOn = ({ date }: Slot) =>
+    successor ? cover.wayFrom({ promoterId: successor.id, date }) : [];
+  const plans = await rearrange(planning, cover, [...days, ...days.flatMap(wayOn)], promoterId);
+  for (const day of days) {
+    if (successor) plans.move(day, wayOn(day));
+    plans.review(day);
+  }
+  const outcome = await plans.save({ automatic: true });
+  const [{ repeatingDays }] = await tx.run(countPlans, [promoterId, today]);
+  await announceLeftWork(tx, promoterId, { stops: outcome.unplaced.length, repeatingDays });
+  return outcome;
 }
 
-async function passOnStandingPlans({ db }: Tx, promoterId: string, successorId: string | null) {
+const countPlans = statement<{ stops: number; repeatingDays: number }>(`
+  select (select count(*) from visits where promoter_id = $1 and date >= $2
+      and status = 'pending' and (not cancelled or waiting))::int as stops,
+    (select count(*) from schedules where promoter_id = $1 and coalesce(ends_on, $2) >= $2)::int as "repeatingDays"`);
+
+/** Whether deleting this user would take work that the office has planned with them. */
+export async function hasPlans(tx: Tx, today: string, userId: string) {
+  const [{ stops, repeatingDays }] = await tx.run(countPlans, [userId, today]);
+  return stops + repeatingDays > 0;
+}
+
+async function passOnStandingPlans(
+  { tx: { db }, today }: Planning,
+  promoterId: string,
+  successorId: string | null,
+) {
   await db
     .updateTable("absences")
     .set({ coverId: sql`nullif(${successorId}::uuid, promoter_id)` })
     .where("coverId", "=", promoterId)
+    .where("endsOn", ">=", today)
     .execute();
   if (!successorId) return;
   await db
@@ -52,6 +78,8 @@ interface HandOver {
 
 const lockOwn = statement("select from routes where promoter_id = $1 order by id for update");
 
+const endCovering = statement("update absences set cover_id = null where cover_id = $1");
+
 const deleteVisits = statement("delete from visits where promoter_id = $1");
 
 // A reassigned route still holds the cancelled visits of those who had it before.
@@ -64,7 +92,6 @@ const deleteRoutes = statement("delete from routes where promoter_id = $1");
 /** Clears the way for deleting a user who has no past visits, and leaves everyone else's alone. */
 export async function dropRoutesOf(tx: Tx, today: string, userId: string) {
   await startPlanning(tx, today);
-  await passOnStandingPlans(tx, userId, null);
-  const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes];
+  const steps = [lockOwn, endCovering, deleteVisits, returnToEarlierPromoter, deleteRoutes];
   await Promise.all(steps.map((step) => tx.run(step, [userId])));
 }

@@ -5,8 +5,9 @@ import { readHandlers } from "./read";
 import { retimeRoutes } from "./retime";
 import { clearRetiredTemplate, retireTemplate } from "./retireTemplate";
 import { stopHandlers } from "./stops";
+import { withdrawCopies } from "./withdrawCopies";
 
 export const routes: Subject = {
   handlers: [...readHandlers, ...editHandlers, optimize, ...stopHandlers, retireTemplate],
-  jobs: [retimeRoutes, clearRetiredTemplate],
+  jobs: [retimeRoutes, clearRetiredTemplate, withdrawCopies],
 };

@@ -36,6 +36,7 @@ async function retime(planning: Planning, ids: readonly string[]) {
 /** Triggers queue it when a store's pin or hours, how a promoter works, or the speeds change. */
 export const retimeRoutes: Job<Scope> = {
   name: "retime_routes",
+  lane: "upkeep",
   async run(scope, services) {
     const affected = (planning: Planning) => affectedRoutes(planning, scope);
     await changeRoutesInBatches(services, scope.companyId, affected, retime);

@@ -2,7 +2,7 @@ import { deleteTemplate } from "@shelftrail/domain/api/templates";
 import { sql } from "kysely";
 import { handle } from "../http/handler";
 import { enqueue, type Job } from "../jobs/job";
-import { lockTemplate } from "../templates/records";
+import { markDeleted } from "../templates/write";
 import { idsOf, lockRouteRows, startPlanning, type Planning } from "./held";
 import { changeRoutesInBatches } from "./inBatches";
 
@@ -42,6 +42,7 @@ async function takeOffStops(planning: Planning, routeIds: string[], templateId: 
 
 export const clearRetiredTemplate: Job<{ companyId: string; templateId: string }> = {
   name: "clear_retired_template",
+  lane: "upkeep",
   async run({ companyId, templateId }, services) {
     // Between batches a stop may move to a route that is cleared already, so it looks again.
     let changed;
@@ -58,8 +59,8 @@ export const clearRetiredTemplate: Job<{ companyId: string; templateId: string }
 
 export const retireTemplate = handle(deleteTemplate, async ({ tx, actor, params }) => {
   const planning = await startPlanning(tx, actor.today);
-  const { id } = await lockTemplate(tx, params.id);
-  await tx.db.updateTable("templates").set({ deleted: true }).where("id", "=", id).execute();
+  const { id } = params;
+  await markDeleted(tx, id, actor.today);
   const soonest = await stopsUsing(planning, id).limit(STOPS_CLEARED_AT_ONCE).execute();
   await takeOffStops(planning, [...new Set(idsOf(soonest))], id);
   if (soonest.length === STOPS_CLEARED_AT_ONCE)

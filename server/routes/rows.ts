@@ -1,9 +1,20 @@
 import { randomUUID } from "node:crypto";
-import type { RouteStatus, StopPlan } from "@shelftrail/domain/api/routes";
+import type { RouteStatus } from "@shelftrail/domain/api/routes";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
-import { scheduleDay } from "@shelftrail/domain/rules/schedule";
+import { scheduleDay, type DayPlan } from "@shelftrail/domain/rules/schedule";
+import { dequal } from "dequal";
 import { statement, type Tx } from "../db/transaction";
-import { sameStop, slotKey, type Edit, type HeldRoute, type RoutePlan } from "./plan";
+import { withRoads } from "../roads/tables";
+import { coveredPromoter, partsToStore } from "./parts";
+import {
+  everyStop,
+  sameRemarks,
+  sameSlot,
+  sameStop,
+  type CausedEdit,
+  type HeldRoute,
+  type RoutePlan,
+} from "./plan";
 import type { Setting } from "./setting";
 
 /** Few enough that other requests are answered in between. */
@@ -13,77 +24,100 @@ const UNTOUCHED = { status: "pending", checkInAt: null } as const;
 
 // A phone may hold work for any visit that was ever published, so such a visit and its route stay.
 const dropVisits = statement(`
-  with cancelled as (update visits set cancelled = true where id = any ($1::uuid[]) and published)
+  with cancelled as (update visits set cancelled = true, waiting = false where id = any ($1::uuid[]) and published)
   delete from visits where id = any ($1::uuid[]) and not published`);
 
 const dropRoutes = statement(`
   with marked as (
-    update routes r set deleted = true, version = version + 1
-    where id = any ($1::uuid[]) and (select true from visits where route_id = r.id limit 1) returning id)
+    update routes r set deleted = true, version = version + 1, merged_into = ($2::uuid[])[array_position($1, id)]
+    where id = any ($1::uuid[]) and (($2::uuid[])[array_position($1, id)] is not null
+      or (select true from visits where route_id = r.id limit 1))
+    returning id)
   delete from routes where id = any ($1::uuid[]) and id not in (select id from marked)`);
 
 const upsertRoutes = statement(`
   insert into routes (id, promoter_id, date, status, start_lat, start_lon, custom_start, start_time,
-    custom_time, planned_km, planned_min, closed_stops, past_shift_stops)
+    custom_time, planned_km, planned_min, closed_stops, past_shift_stops, distance_basis)
   select * from json_to_recordset($1) as plan (id uuid, "promoterId" uuid, date date, status text,
     "startLat" float8, "startLon" float8, "customStart" boolean, "startTime" text, "customTime" boolean,
-    km float8, min int, "closedStops" int, "pastShiftStops" int)
+    km float8, min int, "closedStops" int, "pastShiftStops" int, basis text)
   on conflict (company_id, id) do update set promoter_id = excluded.promoter_id, date = excluded.date,
     status = excluded.status, start_lat = excluded.start_lat, start_lon = excluded.start_lon,
     custom_start = excluded.custom_start, start_time = excluded.start_time, custom_time = excluded.custom_time,
     planned_km = excluded.planned_km, planned_min = excluded.planned_min, closed_stops = excluded.closed_stops,
-    past_shift_stops = excluded.past_shift_stops, version = routes.version + $2`);
+    past_shift_stops = excluded.past_shift_stops, distance_basis = excluded.distance_basis,
+    version = routes.version + $2`);
 
 const upsertVisits = statement(`
   insert into visits (id, route_id, promoter_id, date, store_id, seq, planned_min, planned_arrival,
-    template_ids, published)
-  select * from json_to_recordset($1) as stop (id uuid, "routeId" uuid, "promoterId" uuid, date date,
-    "storeId" uuid, seq int, "plannedMin" int, "plannedArrival" text, "templateIds" uuid[], published boolean)
+    template_ids, published, note, do_next, parts, covers_for, generated, waiting, cancelled)
+  select *, waiting from json_to_recordset($1) as stop (id uuid, "routeId" uuid, "promoterId" uuid, date date,
+    "storeId" uuid, seq int, "plannedMin" int, "plannedArrival" text, "templateIds" uuid[], published boolean,
+    note text, "doNext" boolean, parts jsonb, "coversFor" uuid, generated boolean, waiting boolean)
   on conflict (company_id, id) do update set promoter_id = excluded.promoter_id, date = excluded.date,
     store_id = excluded.store_id, seq = excluded.seq, planned_min = excluded.planned_min,
     planned_arrival = excluded.planned_arrival, template_ids = excluded.template_ids,
-    published = excluded.published`);
+    published = excluded.published, note = excluded.note, do_next = excluded.do_next, parts = excluded.parts,
+    covers_for = excluded.covers_for, generated = excluded.generated, waiting = excluded.waiting,
+    cancelled = excluded.cancelled`);
 
-/** The visit that a stop goes on being. Once published, a visit keeps its promoter, day and store. */
-function continued(stop: StopPlan & { id?: string }, before: HeldRoute, after: RoutePlan) {
-  const was = before.stops.find(({ id }) => id === stop.id);
-  const inPlace = was?.storeId === stop.storeId && slotKey(before) === slotKey(after);
-  return was?.published && !inPlace ? undefined : was;
-}
+const linkCopies = statement(`
+  update visits set replaced_by = ($2::jsonb ->> id::text)::uuid, waiting = false
+  where id = any ($1::uuid[]) and replaced_by is distinct from ($2::jsonb ->> id::text)::uuid`);
 
-function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Setting) {
-  const { id: routeId, promoterId, date, stops } = after;
-  const day = setting.dayOf(after);
+function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, setting: Setting) {
+  const { id: routeId, promoterId, date } = after;
   const times = scheduleDay(day);
-  const kept = stops.map((stop) => before && continued(stop, before, after));
-  const sameSlot = before !== undefined && slotKey(before) === slotKey(after);
+  const held = before ? everyStop(before) : [];
+  const inPlace = before !== undefined && sameSlot(before, after);
+  const copies: [original: string, copy: string][] = [];
 
-  const visits = stops.flatMap(({ storeId, plannedMin, templateIds }, index) => {
-    const was = kept[index];
+  const placed = everyStop(after).map((stop, index) => {
+    const former = held.find(({ id }) => id === stop.id);
+    // Once published, a visit keeps its promoter, day and store.
+    const sameStore = former?.storeId === stop.storeId;
+    const was = former?.published && !(inPlace && sameStore) ? undefined : former;
+    const parts = partsToStore(stop, after);
     const row = {
-      id: was?.id ?? randomUUID(),
+      id: was?.id ?? stop.newId ?? randomUUID(),
       routeId,
       promoterId,
       date,
-      storeId,
-      plannedMin,
-      templateIds,
+      storeId: stop.storeId,
+      plannedMin: stop.plannedMin,
+      templateIds: stop.templateIds,
       seq: index + 1,
-      plannedArrival: times.stops[index].arrivesAt,
+      plannedArrival: times.stops.at(index)?.arrivesAt ?? null,
       published: after.published || (was?.published ?? false),
+      note: stop.note || null,
+      doNext: stop.doNext ?? false,
+      parts,
+      coversFor: coveredPromoter(parts, promoterId),
+      generated: stop.generated ?? false,
+      waiting: index >= after.stops.length,
     };
+    const originals = stop.parts?.flatMap(({ copyOf = [] }) => copyOf) ?? [];
+    if (former && sameStore) originals.push(former.id);
+    for (const id of originals) if (id !== row.id) copies.push([id, row.id]);
+
     const unchanged =
       was &&
-      sameSlot &&
+      inPlace &&
       sameStop(was, row) &&
+      sameRemarks(was, row) &&
       was.seq === row.seq &&
       was.plannedArrival === row.plannedArrival &&
-      was.published === row.published;
-    return unchanged ? [] : row;
+      was.published === row.published &&
+      was.generated === row.generated &&
+      before.waiting.includes(was) === row.waiting &&
+      dequal(was.parts, parts);
+    return { was, row, unchanged };
   });
+  const kept = placed.map(({ was }) => was);
+  const visits = placed.flatMap(({ row, unchanged }) => (unchanged ? [] : row));
 
   const status: RouteStatus = after.published
-    ? publishedStatusOf(kept.map((was) => was ?? UNTOUCHED))
+    ? publishedStatusOf(kept.slice(0, after.stops.length).map((was) => was ?? UNTOUCHED))
     : "draft";
   const startTime = setting.startTimeOf(after);
   const route = {
@@ -100,14 +134,15 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, setting: Settin
     min: times.min,
     closedStops: times.closedStops,
     pastShiftStops: times.pastShiftStops,
+    basis: times.basis,
   };
-  return { route, visits, dropped: before?.stops.filter((was) => !kept.includes(was)) ?? [] };
+  return { route, visits, copies, dropped: held.filter((was) => !kept.includes(was)) };
 }
 
 /** Writes any number of edits, touching only the visits that differ. */
 export async function writeEdits(
   tx: Tx,
-  edits: readonly Edit[],
+  edits: readonly CausedEdit[],
   setting: Setting,
   { newVersion }: { newVersion: boolean },
 ) {
@@ -121,22 +156,38 @@ export async function writeEdits(
   await writing;
 }
 
-function writeBatch(tx: Tx, edits: readonly Edit[], setting: Setting, newVersion: boolean) {
-  const written = edits.flatMap(({ before, after }) =>
-    after ? rowsOf(before, after, setting) : [],
+async function writeBatch(
+  tx: Tx,
+  edits: readonly CausedEdit[],
+  setting: Setting,
+  newVersion: boolean,
+) {
+  const staying = edits.flatMap(({ before, after }) => (after ? { before, after } : []));
+  const days = await withRoads(
+    tx,
+    staying.map(({ after }) => setting.dayOf(after)),
   );
-  const deleted = edits.flatMap(({ before, after }) => (before && !after ? before : []));
-  const dropped = [
-    ...written.flatMap((rows) => rows.dropped),
-    ...deleted.flatMap(({ stops }) => stops),
-  ];
+  const written = staying.map(({ before, after }, index) =>
+    rowsOf(before, after, days[index], setting),
+  );
+  const deleted = edits.flatMap(({ before, after, mergedInto }) =>
+    before && !after ? { ...before, mergedInto } : [],
+  );
+  const dropped = [...written.flatMap((rows) => rows.dropped), ...deleted.flatMap(everyStop)];
   const routes = written.map(({ route }) => route);
   const visits = written.flatMap((rows) => rows.visits);
+  const copies = Object.fromEntries(written.flatMap((rows) => rows.copies));
+  const originals = Object.keys(copies);
 
   return Promise.all([
     dropped.length && tx.run(dropVisits, [dropped.map(({ id }) => id)]),
-    deleted.length && tx.run(dropRoutes, [deleted.map(({ id }) => id)]),
+    deleted.length &&
+      tx.run(dropRoutes, [
+        deleted.map(({ id }) => id),
+        deleted.map(({ mergedInto }) => mergedInto),
+      ]),
     routes.length && tx.run(upsertRoutes, [JSON.stringify(routes), Number(newVersion)]),
     visits.length && tx.run(upsertVisits, [JSON.stringify(visits)]),
+    originals.length && tx.run(linkCopies, [originals, JSON.stringify(copies)]),
   ]);
 }

@@ -9,18 +9,20 @@ import {
 import type { RoutePromoter, StopPlan } from "@shelftrail/domain/api/routes";
 import type { Store } from "@shelftrail/domain/api/stores";
 import type { Role } from "@shelftrail/domain/api/users";
+import { workingTimeOf } from "@shelftrail/domain/api/workingTime";
 import { startOf } from "@shelftrail/domain/rules/routePlan";
 import { dayPlanOf } from "@shelftrail/domain/rules/schedule";
 import { loadCompany } from "../accounts/records";
 import { statement, type Tx } from "../db/transaction";
-import { asNewStop, type RoutePlan } from "./plan";
+import { asNewStop, everyStop, type RoutePlan } from "./plan";
 
 /** Stands in for the start of a draft that has no start point, no home and no stop yet. */
 const NOWHERE = { lat: 0, lon: 0 };
 
 const selectPromoters = statement<RoutePromoter & { role: Role }>(`
   select id, name, role, status, home_lat as "homeLat", home_lon as "homeLon", travel_mode as "travelMode",
-    shift_start as "shiftStart", shift_end as "shiftEnd", work_days as "workDays"
+    shift_start as "shiftStart", shift_end as "shiftEnd", work_days as "workDays",
+    meal_break as "mealBreak", weekly_limit_min as "weeklyLimitMin"
   from users where id = any ($1::uuid[])`);
 
 // The lock keeps a store from being deleted between this check and the new visit.
@@ -45,10 +47,16 @@ export type Setting = Awaited<ReturnType<typeof loadSetting>>;
 /** The promoters, stores, templates and speeds on which these plans rest. */
 export async function loadSetting(
   tx: Tx,
-  plans: readonly { promoterId: string; stops?: readonly StopPlan[] }[],
+  plans: readonly {
+    promoterId: string;
+    stops?: readonly StopPlan[];
+    waiting?: readonly StopPlan[];
+  }[],
 ) {
-  const storeIds = plans.flatMap(({ stops = [] }) => stops.map(({ storeId }) => storeId));
-  const [promoters, stores, liveTemplates, { speeds }] = await Promise.all([
+  const storeIds = plans.flatMap(({ stops = [], waiting }) =>
+    everyStop({ stops, waiting }).map(({ storeId }) => storeId),
+  );
+  const [promoters, stores, liveTemplates, company] = await Promise.all([
     tx.run(selectPromoters, [[...new Set(plans.map(({ promoterId }) => promoterId))]]),
     tx.run(selectStores, [[...new Set(storeIds)]]),
     tx.run(selectTemplates),
@@ -102,7 +110,8 @@ export async function loadSetting(
       const { lat, lon } = startOf(start, person, places) ?? NOWHERE;
       const head = { date, startLat: lat, startLon: lon, startTime: startTimeOf(plan) };
       const startsAtFirstStop = startOf(start, person, []) === null;
-      return { ...dayPlanOf(head, places, person, speeds), startsAtFirstStop };
+      const { mealBreak } = workingTimeOf(company, person);
+      return { ...dayPlanOf(head, places, person, company.speeds, mealBreak), startsAtFirstStop };
     },
   };
 }

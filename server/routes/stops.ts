@@ -1,24 +1,24 @@
+import { randomUUID } from "node:crypto";
 import { notFound } from "@shelftrail/domain/api/problems";
+import { routeChanged } from "@shelftrail/domain/api/routeProblems";
 import { addStop, removeStop, updateStop } from "@shelftrail/domain/api/routes";
-import type { Tx } from "../db/transaction";
+import { sql } from "kysely";
+import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { checkVersion, createOnce } from "../http/writes";
 import { lockRoute, lockRoutes, startPlanning } from "./held";
-import { asNewStop, type HeldRoute, type PlannedStop } from "./plan";
+import { asCopy } from "./move";
+import { onceIfUrgent } from "./parts";
+import type { HeldRoute, PlannedStop } from "./plan";
 import { saveRoutes } from "./save";
 
-const stopsOnPlan = (tx: Tx) =>
-  tx.db.selectFrom("visits").selectAll().where("cancelled", "=", false);
+const visits = (tx: Tx) => tx.db.selectFrom("visits").selectAll();
 
 const findStop = (tx: Tx, id: string) =>
-  stopsOnPlan(tx)
+  visits(tx)
     .where("id", "=", id)
+    .where(sql<boolean>`(not cancelled or waiting)`)
     .executeTakeFirstOrThrow(() => notFound());
-
-const stopAt = (tx: Tx, route: HeldRoute, index: number) =>
-  stopsOnPlan(tx)
-    .where("routeId", "=", route.id)
-    .where("seq", "=", index + 1)
-    .executeTakeFirstOrThrow();
 
 const having = (before: HeldRoute, stops: PlannedStop[]) => ({
   before,
@@ -31,35 +31,57 @@ const without = (route: HeldRoute, visitId: string) =>
     route.stops.filter(({ id }) => id !== visitId),
   );
 
-const add = handle(addStop, async ({ tx, actor, body }) => {
+const add = handle(addStop, async ({ tx, actor, body: { id, routeId, ...stop } }) => {
   const planning = await startPlanning(tx, actor.today);
-  const route = await lockRoute(planning, body.routeId);
-  await saveRoutes(planning, [having(route, [...route.stops, body])]);
-  return stopAt(tx, route, route.stops.length);
+  return createOnce(tx, id, {
+    find: (visitId) => visits(tx).where("id", "=", visitId).executeTakeFirst(),
+    async create(newId) {
+      const route = await lockRoute(planning, routeId);
+      await saveRoutes(planning, [
+        having(route, [...route.stops, onceIfUrgent({ ...stop, newId })]),
+      ]);
+      return findStop(tx, newId);
+    },
+  });
 });
 
 const update = handle(updateStop, async ({ tx, actor, params, body }) => {
   const planning = await startPlanning(tx, actor.today);
   const visit = await findStop(tx, params.id);
-  const changed = { ...visit, ...body };
-  const routes = await lockRoutes(planning, [visit.routeId, changed.routeId]);
-  const [from, to] = [visit, changed].map(({ routeId }) => routes.find(({ id }) => id === routeId));
-  if (!from || !to) throw notFound();
+  const { version, routeId = visit.routeId, ...fields } = body;
+  const routes = await lockRoutes(planning, [visit.routeId, routeId]);
+  const [from, to] = [visit.routeId, routeId].map((wanted) =>
+    routes.find(({ id }) => id === wanted),
+  );
+  const held = from?.stops.find(({ id }) => id === visit.id);
+  if (!from || !to || !held) throw notFound();
+  checkVersion(version, from, routeChanged);
 
-  if (from !== to) {
-    const arriving = having(to, [...to.stops, asNewStop(changed)]);
-    await saveRoutes(planning, [without(from, visit.id), arriving]);
-    return stopAt(tx, to, to.stops.length);
-  }
-  const index = from.stops.findIndex(({ id }) => id === visit.id);
-  await saveRoutes(planning, [having(from, from.stops.with(index, changed))]);
-  return stopAt(tx, from, index);
+  const changed = { ...held, ...fields, newId: randomUUID() };
+  const edits =
+    from === to
+      ? [
+          having(
+            from,
+            from.stops.map((stop) => (stop === held ? changed : stop)),
+          ),
+        ]
+      : [without(from, held.id), having(to, [...to.stops, { ...asCopy(changed), moved: false }])];
+  await saveRoutes(planning, edits);
+  return visits(tx)
+    .where("id", "in", [held.id, changed.newId])
+    .where("cancelled", "=", false)
+    .executeTakeFirstOrThrow();
 });
 
-const remove = handle(removeStop, async ({ tx, actor, params }) => {
+const giveUpWaiting = statement("update visits set waiting = false where id = $1");
+
+const remove = handle(removeStop, async ({ tx, actor, params, query }) => {
   const planning = await startPlanning(tx, actor.today);
-  const { routeId } = await findStop(tx, params.id);
-  await saveRoutes(planning, [without(await lockRoute(planning, routeId), params.id)]);
+  const { id, routeId, cancelled } = await findStop(tx, params.id);
+  const route = await lockRoute(planning, routeId, query.version);
+  if (cancelled) await tx.run(giveUpWaiting, [id]);
+  else await saveRoutes(planning, [without(route, id)]);
 });
 
 export const stopHandlers = [add, update, remove];

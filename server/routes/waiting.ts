@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 /** How long a stop that was taken off a started route goes on asking for a promoter. */
 const DAYS_WAITING = 7;
 
@@ -14,3 +16,8 @@ export const waitingVisitIds = (today: string) => `array(
     ) away (id, first, last), lateral (
       select id from visits where promoter_id = away.id and date between away.first and away.last
         and status = 'pending' and not cancelled offset 0) theirs)`;
+
+/** The same as a condition on the visit id in `column`. */
+export const isWaiting = (column: string, today: string) =>
+  sql<boolean>`${sql.ref(column)} = any ((select ${sql.raw(waitingVisitIds("today"))}
+    from (select ${today}::date as today) now)::uuid[])`;

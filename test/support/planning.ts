@@ -39,6 +39,11 @@ export async function planningOffice(server, storeCount = 4) {
     draft,
     publish,
     published: async (...plan) => publish(await draft(...plan)),
+    async deletedTemplate() {
+      const template = await agency.template();
+      await supervisor.send("DELETE", `/templates/${template.id}`);
+      return template;
+    },
     reread: ({ id }) => supervisor.call(getRoute, { params: { id } }),
     routesOf: async ({ id }) =>
       (await supervisor.call(listRoutes, { query: { promoterId: id } })).items,

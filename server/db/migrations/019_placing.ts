@@ -20,6 +20,25 @@ create index visits_waiting on visits (company_id, date) where waiting;
 update visits v set generated = true from routes r
 where (r.company_id, r.id) = (v.company_id, v.route_id) and r.version = 1 and r.status = 'draft'
   and (r.company_id, r.id) in (select company_id, route_id from generated_days);
+alter table generated_days drop column route_id;
+
+alter table routes
+  add column distance_basis text not null default 'straight',
+  -- On a deleted route: the one that took its stops.
+  add column merged_into uuid;
+
+create or replace function queue_retiming(scope jsonb) returns void language sql as $$
+  select enqueue_job('retime_routes', scope::json, null, null, null, null, 'upkeep ' || (scope ->> 'companyId'))
+$$;
+
+create function follow_holidays() returns trigger language plpgsql as $$
+begin
+  perform enqueue_job('follow_holidays', json_build_object('companyId', new.id), null, null, null, null,
+    'upkeep ' || new.id);
+  return null;
+end $$;
+create trigger follow_holidays after update of holidays on companies for each row
+  when (old.holidays <> new.holidays) execute function follow_holidays();
 
 ${versionedBy("schedules", ["promoter_id", "weekday", "every_weeks", "starts_on", "ends_on", "start_lat", "start_lon", "start_time", "stops"])}
 ${versionedBy("absences", ["starts_on", "ends_on", "cover_id"])}

@@ -1,4 +1,4 @@
-import type { RouteStatus } from "@shelftrail/domain/api/routes";
+import type { Route, RouteStatus } from "@shelftrail/domain/api/routes";
 import type { Generated } from "kysely";
 import type { CompanyRow } from "./columns";
 
@@ -18,8 +18,10 @@ declare module "." {
       plannedMin: Generated<number>;
       closedStops: Generated<number>;
       pastShiftStops: Generated<number>;
+      distanceBasis: Generated<Route["distanceBasis"]>;
       version: Generated<number>;
       deleted: Generated<boolean>;
+      mergedInto: string | null;
     };
   }
 }

@@ -17,14 +17,16 @@ declare module "." {
       startTime: string | null;
       stops: Json<StopPlan[]>;
       generatedOn: Generated<string>;
+      version: Generated<number>;
     };
-    generatedDays: CompanyRow & { scheduleId: string; date: string; routeId: string | null };
+    generatedDays: CompanyRow & { scheduleId: string; date: string };
     absences: CompanyRow & {
       id: Generated<string>;
       promoterId: string;
       startsOn: string;
       endsOn: string;
       coverId: string | null;
+      version: Generated<number>;
     };
   }
 }

@@ -2,6 +2,7 @@ import { addDays } from "@shelftrail/domain/rules/dates";
 import { OFFICE, OUR_OFFICE } from "../../support/accessRows";
 
 let daysUsed = 0;
+const freeDay = (agency) => addDays(agency.today(), 100 + (daysUsed += 1));
 const week = ({ agency }) => ({ from: agency.today() });
 const asQuery = async (world) => ({ query: week(world) });
 const asBody = async (world) => ({ body: week(world) });
@@ -19,6 +20,20 @@ const onSchedule = (body) => async (world) => {
   const stops = JSON.stringify(fields.stops);
   return { params: await world.agency.insert("schedules", { ...fields, stops }), body };
 };
+
+const onAbsence =
+  (body) =>
+  async ({ agency, promoter }) => {
+    const day = freeDay(agency);
+    return {
+      params: await agency.insert("absences", {
+        promoterId: promoter.id,
+        startsOn: day,
+        endsOn: day,
+      }),
+      body,
+    };
+  };
 
 export default {
   "GET /week": [OFFICE, asQuery],
@@ -45,15 +60,23 @@ export default {
   "POST /absences": [
     OUR_OFFICE,
     async ({ agency, promoter }) => {
-      const day = addDays(agency.today(), (daysUsed += 1));
+      const day = freeDay(agency);
       return { body: { promoterId: promoter.id, from: day, to: day } };
     },
   ],
-  "DELETE /absences/:id": [
+  "GET /absences/:id": [OUR_OFFICE, onAbsence()],
+  "PATCH /absences/:id": [OUR_OFFICE, onAbsence({ coverId: null })],
+  "DELETE /absences/:id": [OUR_OFFICE, onAbsence()],
+  "GET /placements": [OFFICE, async ({ agency }) => ({ query: { date: agency.today() } })],
+  "POST /placements": [
     OUR_OFFICE,
-    async ({ agency, promoter }) => {
-      const days = { startsOn: agency.today(), endsOn: agency.today() };
-      return { params: await agency.insert("absences", { promoterId: promoter.id, ...days }) };
+    async ({ agency, promoter, store }) => {
+      const { visits } = await agency.route(promoter, { date: freeDay(agency), stores: [store] });
+      return {
+        body: {
+          visits: [{ visitId: visits[0].id, promoterId: promoter.id, date: freeDay(agency) }],
+        },
+      };
     },
   ],
 };
