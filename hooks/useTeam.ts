@@ -7,5 +7,11 @@ const FRESH_MS = 60_000;
 export const useTeam = (role: Role) =>
   useWholeList(listUsers, { query: { role } }, { staleTime: FRESH_MS });
 
+/** Supervisors, then admins. */
+export const useOffice = () => [
+  ...(useTeam("supervisor").data ?? []),
+  ...(useTeam("admin").data ?? []),
+];
+
 export const useMember = (id: string | null | undefined) =>
   useApiQuery(getUser, { params: { id: id ?? "" } }, { enabled: Boolean(id) });

@@ -1,3 +1,4 @@
+import { PUSH_CHANNEL } from "@shelftrail/domain/api/accounts";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { i18n } from "../locales";
@@ -17,7 +18,7 @@ async function token(projectId: string | undefined, mayAsk: boolean) {
   if (!projectId) return null;
   // Android shows no permission prompt until a channel exists.
   if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync("default", {
+    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
       name: i18n.t("account:pushChannel"),
       importance: Notifications.AndroidImportance.HIGH,
     });

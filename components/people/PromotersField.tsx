@@ -23,7 +23,7 @@ interface DialogProps {
 function PromotersDialog({ title, ids, onChange, onClose }: DialogProps) {
   const t = useTexts("team");
   const search = usePromoterSearch();
-  const query = useWholeList(listUsers, { query: search.query }, { keepPrevious: true });
+  const query = useWholeList(listUsers, { query: search.query });
   const [onlyChosen, setOnlyChosen] = useState(false);
   const chosen = new Set(ids);
   const shown = (query.data ?? []).filter(({ id }) => !onlyChosen || chosen.has(id));

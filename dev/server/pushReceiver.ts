@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { createServer } from "node:http";
+import { createServer, type IncomingMessage } from "node:http";
 import { json } from "node:stream/consumers";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { listen } from "./listen";
 
 export interface ReceivedPush {
@@ -8,6 +9,7 @@ export interface ReceivedPush {
   title: string;
   body: string;
   data?: Record<string, string>;
+  channelId?: string;
   ticketId: string;
   receivedAt: Date;
 }
@@ -32,6 +34,10 @@ export async function startPushReceiver() {
     deadInReceipt: new Set<string>(),
     /** Tokens that have been sent too much for now. */
     throttled: new Set<string>(),
+    /** Tokens that another Expo project gave out. */
+    foreign: new Set<string>(),
+    /** When set, as with Expo's enhanced security, every request must carry it. */
+    accessToken: "",
   };
 
   function ticketFor(message: ReceivedPush) {
@@ -52,7 +58,9 @@ export async function startPushReceiver() {
         ]),
     );
 
-  function answer(path: string, body: unknown): [number, object] {
+  function answer({ url: path = "", headers }: IncomingMessage, body: unknown): [number, object] {
+    if (state.accessToken && headers.authorization !== `Bearer ${state.accessToken}`)
+      return [403, { errors: [{ code: "UNAUTHORIZED" }] }];
     if (state.down) return [503, { errors: [{ code: "INTERNAL_SERVER_ERROR" }] }];
     if (!body) return [400, { errors: [{ code: "VALIDATION_ERROR" }] }];
     if (path.endsWith("/getReceipts"))
@@ -60,11 +68,19 @@ export async function startPushReceiver() {
     const messages = [body].flat() as ReceivedPush[];
     if (messages.length > MESSAGES_PER_REQUEST)
       return [400, { errors: [{ code: "PUSH_TOO_MANY_NOTIFICATIONS" }] }];
+    const projects = groupBy(
+      messages.map(({ to }) => to),
+      (token) => (state.foreign.has(token) ? "@other/app" : "@agency/shelftrail"),
+    );
+    if (projects.size > 1) {
+      const details = Object.fromEntries(projects);
+      return [400, { errors: [{ code: "PUSH_TOO_MANY_EXPERIENCE_IDS", details }] }];
+    }
     return [200, { data: messages.map(ticketFor) }];
   }
 
   const server = createServer(async (request, response) => {
-    const [status, reply] = answer(request.url ?? "", await json(request).catch(() => null));
+    const [status, reply] = answer(request, await json(request).catch(() => null));
     response.writeHead(status, { "content-type": "application/json" }).end(JSON.stringify(reply));
   });
   const port = await listen(server);

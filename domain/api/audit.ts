@@ -7,7 +7,14 @@ export const LOGGED_ACTIONS = {
   access: ["deactivated", "reactivated", "signed_out", "access_link_made"],
   badges: ["badge_revoked", "badge_renewed", "badge_reissued", "photo_approved"],
   settings: ["settings_changed"],
-  pay: ["work_accepted"],
+  pay: [
+    "work_accepted",
+    "task_voided",
+    "task_restored",
+    "minutes_corrected",
+    "photo_hidden",
+    "photo_shown",
+  ],
 } as const;
 
 export const logTopic = z.enum(["people", "access", "badges", "settings", "pay"]);
@@ -29,7 +36,7 @@ const logEntry = z.object({
   action: loggedAction,
   actorId: id,
   actorName: z.string(),
-  /** The person whom it concerns. */
+  /** The person whom it concerns. One who was deleted has a pseudonym and no id. */
   userId: id.nullable(),
   userName: z.string().nullable(),
   visitId: id.nullable(),

@@ -63,6 +63,7 @@ export const openDoorPage = defineEndpoint({
 const onBadge = {
   method: "POST",
   access: "admin",
+  write: "repeatable",
   params: byBadgeId,
   response: badgeSummary,
 } as const;
@@ -83,7 +84,7 @@ export const renewBadge = defineEndpoint({
 export const reissueBadge = defineEndpoint({
   ...onBadge,
   path: "/badges/:id/reissue",
-  summary: "Revoke the holder's badge and give them one with a new id",
+  summary: "Revoke the holder's badge and give them one with a new id; a repeat makes no third",
 });
 
 export const badgeUnknown = defineProblem("badge_unknown", 404, {
@@ -94,6 +95,11 @@ export const badgeUnknown = defineProblem("badge_unknown", 404, {
 export const badgeRevoked = defineProblem("badge_revoked", 409, {
   en: "A revoked badge cannot be renewed. Issue a new one.",
   pt: "Um crachá revogado não pode ser renovado. Emita um novo.",
+});
+
+export const badgeReplaced = defineProblem("badge_replaced", 409, {
+  en: "This badge has been replaced by a new one, which was not changed.",
+  pt: "Este crachá foi substituído por um novo, que não foi alterado.",
 });
 
 export const holderInactive = defineProblem("holder_inactive", 409, {

@@ -1,11 +1,11 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
 import { explain } from "../validation";
-import { defineEndpoint } from "./endpoint";
 import { day, filledText, id, instant } from "./fields";
 import { speedBands, speedTable } from "./speeds";
 import { travelMode } from "./users";
 import { mealBreak, weeklyLimitMin } from "./workingTime";
+import { defineChange } from "./writes";
 
 export const timeZone = filledText(64).refine(
   (name) => /^(UTC|[A-Z][a-z]+\/[\w+/-]+)$/.test(name) && IANAZone.isValidZone(name),
@@ -26,7 +26,7 @@ export const currency = filledText(3)
   );
 
 export const MOST_REASONS = 12;
-export const reasonText = filledText(60);
+export const REASON_LENGTH = 60;
 
 // The defaults complete a company that an older version of the app has stored.
 export const company = z.object({
@@ -34,6 +34,7 @@ export const company = z.object({
   name: z.string(),
   timezone: z.string(),
   createdAt: instant,
+  version: z.int().default(0),
   speeds: speedTable,
   /** Days on which no repeating route is generated. */
   holidays: z.array(day),
@@ -48,7 +49,7 @@ export const company = z.object({
 });
 export type Company = z.infer<typeof company>;
 
-export const updateCompany = defineEndpoint({
+export const updateCompany = defineChange({
   method: "PATCH",
   path: "/company",
   summary: "Change the company; a travel mode left out of speeds keeps its table",
@@ -61,7 +62,7 @@ export const updateCompany = defineEndpoint({
       holidays: z.array(day).max(500),
       currency,
       notDoneReasons: z
-        .array(reasonText)
+        .array(filledText(REASON_LENGTH))
         .max(MOST_REASONS)
         .overwrite((reasons) => [...new Set(reasons)]),
       mealBreak: mealBreak.nullable(),

@@ -13,6 +13,7 @@ import {
   sentInstant,
 } from "./fields";
 import { mediaType, mediaUrl } from "./media";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 const MOST_CHOSEN_PROMOTERS = 10_000;
 
@@ -32,6 +33,7 @@ const document = z.object({
   neededAtDoor: z.boolean(),
   createdBy: id,
   createdAt: instant,
+  version: z.int().default(0),
   /** For a promoter: when they first opened it. */
   readAt: instant.nullable().optional(),
   /** For the office: who was chosen, who has read it, and both as counts of today's audience. */
@@ -56,6 +58,7 @@ export const listDocuments = defineEndpoint({
   path: "/documents",
   summary: "Documents, newest first; for a promoter, those that they may open today",
   access: "member",
+  polled: true,
   query: pageQuery.extend({
     withReads: queryFlag
       .optional()
@@ -73,7 +76,7 @@ export const getDocument = defineEndpoint({
   response: document,
 });
 
-export const createDocument = defineEndpoint({
+export const createDocument = defineCreate({
   method: "POST",
   path: "/documents",
   summary: "Share a file that the caller sent to POST /media",
@@ -83,7 +86,7 @@ export const createDocument = defineEndpoint({
   status: 201,
 });
 
-export const updateDocument = defineEndpoint({
+export const updateDocument = defineChange({
   method: "PATCH",
   path: "/documents/:id",
   summary: "Edit a document; with another file it is unread again",
@@ -93,7 +96,7 @@ export const updateDocument = defineEndpoint({
   response: document,
 });
 
-export const deleteDocument = defineEndpoint({
+export const deleteDocument = defineDelete({
   method: "DELETE",
   path: "/documents/:id",
   summary: "Delete a document with its file and its reads",

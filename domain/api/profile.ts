@@ -12,10 +12,13 @@ export const getProfile = defineEndpoint({
   path: "/me",
   summary: "The signed-in user and their company",
   access: "member",
+  polled: true,
   response: z.object({
     user,
     company,
     emailProven: z.boolean(),
+    /** False once a magic link has ended a founder's unproven password, until they choose another. */
+    hasPassword: z.boolean().default(true),
     /** False shortly after signing in by magic link, which is the way to a new password. */
     needsCurrentPassword: z.boolean(),
   }),
@@ -37,7 +40,7 @@ export const updateProfile = defineEndpoint({
 export const changePassword = defineEndpoint({
   method: "POST",
   path: "/me/password",
-  summary: "Choose a new password and end one's other sessions",
+  summary: "Choose a new password and end one's other sessions and unused links",
   access: "member",
   body: z.object({ currentPassword: givenPassword.optional(), password: newPassword }),
 });
@@ -47,6 +50,7 @@ export const eraseAccount = defineEndpoint({
   path: "/me/erase",
   summary: "Delete one's own account; past visits stay under a pseudonym",
   access: "member",
+  afterDeactivation: true,
   body: z.object({ password: givenPassword }),
 });
 

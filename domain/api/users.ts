@@ -20,6 +20,7 @@ import {
   timeOfDay,
 } from "./fields";
 import { mealBreak, weeklyLimitMin } from "./workingTime";
+import { defineChange, defineCreate } from "./writes";
 
 export const role = z.enum(["admin", "supervisor", "promoter"]);
 export type Role = z.infer<typeof role>;
@@ -70,12 +71,15 @@ export const user = z.object({
   lateNotices: z.boolean().default(true),
   lastContactAt: instant.nullable(),
   erasedAt: instant.nullable().default(null),
+  version: z.int().default(0),
 });
 export type User = z.infer<typeof user>;
 
 /** A user as the office sees them. */
 export const member = user.extend({
   supervisorName: z.string().nullable(),
+  /** How many people report to them. */
+  teamSize: z.int().default(0),
   badge: badgeSummary.nullable(),
 });
 export type Member = z.infer<typeof member>;
@@ -120,10 +124,19 @@ export const getUser = defineEndpoint({
   response: member,
 });
 
-/** What only an admin may set. */
+/** Left blank, it is `blank`. */
+const blankOr = <const Blank>(blank: Blank, field: z.ZodString) =>
+  z
+    .string()
+    .nullable()
+    .transform((typed) => typed?.trim() || null)
+    .pipe(field.nullable())
+    .transform((given) => given ?? blank);
+
+/** What only an admin may set. A person needs an e-mail or a phone. */
 export const identityFields = z.object({
-  email,
-  phone: phone.nullish(),
+  email: blankOr("", email).optional(),
+  phone: blankOr(null, phone).optional(),
   name: filledText(120),
   role,
   supervisorId: id.nullish(),
@@ -140,27 +153,27 @@ export const workFields = z.object({
     .array(z.int().min(1).max(7))
     .max(7)
     .overwrite((days) => [...new Set(days)].sort()),
+  mealBreak: mealBreak.nullable(),
+  weeklyLimitMin: weeklyLimitMin.nullable(),
 });
 
-const userFields = identityFields.extend(workFields.partial().shape).extend({
-  mealBreak: mealBreak.nullish(),
-  weeklyLimitMin: weeklyLimitMin.nullish(),
-});
+export const userFields = identityFields.extend(workFields.partial().shape);
 
-export const inviteUser = defineEndpoint({
+export const inviteUser = defineCreate({
   method: "POST",
   path: "/users",
-  summary: "Create a pending user and mail the invitation",
+  summary: "Create a pending user, and mail the invitation if they have an e-mail",
   access: "admin",
   body: userFields,
   response: member,
   status: 201,
 });
 
-export const updateUser = defineEndpoint({
+export const updateUser = defineChange({
   method: "PATCH",
   path: "/users/:id",
-  summary: "Change a user; a supervisor may change only a promoter's home, travel mode and shift",
+  summary:
+    "Change a user; a supervisor may change only a promoter's home, travel mode and working time",
   access: "office",
   params: byId,
   body: userFields.partial(),
@@ -172,6 +185,7 @@ export const resendInvitation = defineEndpoint({
   path: "/users/:id/resend",
   summary: "Mail a pending user a new invitation",
   access: "admin",
+  write: "repeatable",
   params: byId,
   status: 202,
 });
@@ -179,6 +193,21 @@ export const resendInvitation = defineEndpoint({
 export const emailTaken = defineProblem("email_taken", 409, {
   en: "Someone on the team already has this e-mail.",
   pt: "Alguém da equipe já usa este e-mail.",
+});
+
+export const phoneTaken = defineProblem("phone_taken", 409, {
+  en: "Someone on the team already has this phone number.",
+  pt: "Alguém da equipe já usa este telefone.",
+});
+
+export const noWayToSignIn = defineProblem("no_email_or_phone", 422, {
+  en: "Give an e-mail or a phone number.",
+  pt: "Informe um e-mail ou um telefone.",
+});
+
+export const hasNoEmail = defineProblem("no_email", 409, {
+  en: "This person has no e-mail. Give them an access link.",
+  pt: "Esta pessoa não tem e-mail. Entregue a ela um link de acesso.",
 });
 
 export const emailFixed = defineProblem("email_fixed", 409, {

@@ -1,9 +1,10 @@
+import { signedOutEverywhere } from "../api/accounts";
 import type { Access, Endpoint } from "../api/endpoint";
-import { accountInactive, wrongRole } from "../api/problems";
+import { accountInactive, noSession, wrongRole } from "../api/problems";
 import type { Role, UserStatus } from "../api/users";
 import { DAY_MS } from "./dates";
 
-const HAND_IN_DAYS = 7;
+const HAND_IN_MS = 7 * DAY_MS;
 
 const ROLES: Record<Exclude<Access, "public">, readonly Role[]> = {
   member: ["admin", "supervisor", "promoter"],
@@ -18,20 +19,25 @@ export const roleAllows = (role: Role, access: Access) =>
 interface Caller {
   role: Role;
   status: UserStatus;
+  /** When their access ended: the user's by deactivation, or this session's by "Sign out everywhere". */
   deactivatedAt: string | null;
   lastContactAt: string | null;
 }
 
-/** A deactivated promoter's session lives on for a week, good only for handing in finished work. */
+export const hasAccess = ({ status, deactivatedAt }: Caller) =>
+  status === "active" && deactivatedAt === null;
+
+/** A promoter's session lives a week past its access, good only for handing in finished work. */
 export const mayStillHandIn = ({ role, deactivatedAt }: Caller, now: Date) =>
   role === "promoter" &&
   deactivatedAt !== null &&
-  now.getTime() - Date.parse(deactivatedAt) < HAND_IN_DAYS * DAY_MS;
+  now.getTime() - Date.parse(deactivatedAt) < HAND_IN_MS;
 
 /** Throws unless this user may call this endpoint now. */
 export function checkAccess(caller: Caller, endpoint: Endpoint, now: Date): void {
-  if (caller.status !== "active" && !(endpoint.afterDeactivation && mayStillHandIn(caller, now))) {
-    throw accountInactive();
+  if (!hasAccess(caller) && !(endpoint.afterDeactivation && mayStillHandIn(caller, now))) {
+    if (caller.status !== "active") throw accountInactive();
+    throw mayStillHandIn(caller, now) ? signedOutEverywhere() : noSession();
   }
   // A promoter who moves to the office may still have work on their phone.
   const handsIn = endpoint.afterDeactivation && caller.lastContactAt;

@@ -3,7 +3,7 @@ const LONGEST_NATIONAL_NUMBER = 11;
 /** No country's calling code is the start of another's. Those not listed here have three digits. */
 const CALLING_CODE = /^([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})0*/;
 
-const digitsOf = (phone: string) => phone.replace(/\D/g, "");
+export const digitsOf = (phone: string) => phone.replace(/\D/g, "");
 
 /** Without the invisible marks and typographic dashes that come along from a phone's contacts. */
 export const tidyPhone = (typed: string) =>

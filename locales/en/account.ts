@@ -5,8 +5,14 @@ export default {
   passwordHint: "At least 8 characters.",
   toSignIn: "Back to sign in",
   toApp: "Go to Shelftrail",
+  privacy: "Privacy",
   signIn: {
     title: "Sign in",
+    contact: "E-mail or phone",
+    noEmail: "No e-mail?",
+    noEmailHint:
+      "Ask your company's admin for an access link, with which you choose a new password. If your account has an e-mail, type that instead.",
+    haveLink: "I have a link",
     byLink: "E-mail me a sign-in link",
     byLinkHint: "First time here, or forgot your password?",
     newCompany: "Create a workspace",
@@ -39,8 +45,11 @@ export default {
   },
   invitation: {
     title: "Choose your password",
-    message: "Welcome! From now on you sign in with your e-mail and this password.",
+    message:
+      "Welcome! From now on you sign in with your e-mail or phone number, and this password.",
     submit: "Save and sign in",
+    code: "Code or link",
+    remedy: "Go back to sign in and have a link e-mailed to you, or ask your admin for one.",
   },
   confirmEmail: {
     title: "Confirm your e-mail",
@@ -61,6 +70,16 @@ export default {
     photoPending: "New photo sent",
     photoPendingHint: "It appears on your badge once a supervisor approves it.",
     language: "Language",
+    lateNotices: "Tell me of late promoters",
+    lateNoticesHint: "One notice for all who have not checked in on time.",
+  },
+  elsewhere: {
+    action: "Sign out everywhere else",
+    title: "Sign out everywhere else?",
+    message:
+      "Every other phone and browser loses its access at once. You stay signed in here. If a phone was lost, also ask an admin for a new badge.",
+    confirm: "Sign them out",
+    done: "Your other devices were signed out.",
   },
   changePassword: {
     title: "Change password",
@@ -68,6 +87,10 @@ export default {
     current: "Current password",
     currentMissing: "Enter your current password.",
     currentHint: "Forgot it? Sign in with an e-mailed link, then come back here.",
+    currentHintByPhone: "Forgot it? Ask your admin for an access link.",
+    choose: "Choose a new password",
+    removed:
+      "Your link confirmed this e-mail. Anyone could have set the password before that, so it was removed and other devices were signed out.",
     next: "New password",
     done: "Password changed",
   },
@@ -75,7 +98,7 @@ export default {
     title: "Delete my account",
     warning: "This cannot be undone.",
     removed: "Your personal data is erased",
-    removedDetail: "Your name, e-mail, photo, badge and home position.",
+    removedDetail: "Your name, e-mail, phone, photo, badge and home position.",
     kept: "Past visits stay with {{company}}",
     keptDetail: "They are kept under a pseudonym.",
     workspace: "If you are the only admin",
@@ -92,11 +115,16 @@ export default {
     title: "Your account was deactivated",
     message: "You no longer have access to {{company}}. If that is a mistake, talk to its admin.",
     unsent_one:
-      "{{count}} change is still on this device. It can be sent for 7 days after the deactivation.",
+      "{{count}} change is still on this device. It can be sent for 7 days after its access ended.",
     unsent_other:
-      "{{count}} changes are still on this device. They can be sent for 7 days after the deactivation.",
+      "{{count}} changes are still on this device. They can be sent for 7 days after its access ended.",
     send: "Send now",
     allSent: "All your work has been sent.",
+  },
+  signedOut: {
+    title: "This device was signed out",
+    message: "You or an admin of {{company}} signed your account out everywhere.",
+    action: "Sign in again",
   },
   lock: {
     title: "App lock",

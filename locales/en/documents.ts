@@ -31,6 +31,7 @@ export default {
     title: "Edit document",
     fileHint: "PDF, JPG or PNG, up to {{limit}} MB.",
     replaceHint: "With another file, the document is unread again for everyone.",
+    otherFile: "Another file",
     changeFile: "Choose another file",
     name: "Title",
     chosen: "Chosen promoters",

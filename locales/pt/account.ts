@@ -7,8 +7,14 @@ export default {
   passwordHint: "Pelo menos 8 caracteres.",
   toSignIn: "Voltar para o login",
   toApp: "Ir para o Shelftrail",
+  privacy: "Privacidade",
   signIn: {
     title: "Entrar",
+    contact: "E-mail ou telefone",
+    noEmail: "Não tem e-mail?",
+    noEmailHint:
+      "Peça ao administrador da sua empresa um link de acesso, com o qual você cria uma nova senha. Se a sua conta tem e-mail, digite-o no lugar do telefone.",
+    haveLink: "Tenho um link",
     byLink: "Receber link por e-mail",
     byLinkHint: "Primeiro acesso ou esqueceu a senha?",
     newCompany: "Cadastrar empresa",
@@ -41,8 +47,10 @@ export default {
   },
   invitation: {
     title: "Escolha sua senha",
-    message: "Boas-vindas! Daqui em diante, você entra com seu e-mail e esta senha.",
+    message: "Boas-vindas! Daqui em diante, você entra com seu e-mail ou telefone e esta senha.",
     submit: "Salvar e entrar",
+    code: "Código ou link",
+    remedy: "Volte para o login e receba um link por e-mail, ou peça um ao administrador.",
   },
   confirmEmail: {
     title: "Confirme seu e-mail",
@@ -63,6 +71,16 @@ export default {
     photoPending: "Nova foto enviada",
     photoPendingHint: "Ela aparece no crachá depois que um supervisor aprovar.",
     language: "Idioma",
+    lateNotices: "Avisar sobre promotores atrasados",
+    lateNoticesHint: "Um só aviso com todos os que não fizeram check-in na hora.",
+  },
+  elsewhere: {
+    action: "Desconectar outros aparelhos",
+    title: "Desconectar os outros aparelhos?",
+    message:
+      "Todos os outros celulares e navegadores perdem o acesso na hora. Você continua conectado aqui. Se perdeu um celular, peça também um novo crachá ao administrador.",
+    confirm: "Desconectar",
+    done: "Seus outros aparelhos foram desconectados.",
   },
   changePassword: {
     title: "Alterar senha",
@@ -70,6 +88,10 @@ export default {
     current: "Senha atual",
     currentMissing: "Digite sua senha atual.",
     currentHint: "Esqueceu? Entre com um link por e-mail e volte aqui.",
+    currentHintByPhone: "Esqueceu? Peça um link de acesso ao administrador.",
+    choose: "Escolha uma nova senha",
+    removed:
+      "O link confirmou este e-mail. Antes disso, qualquer pessoa poderia ter criado a senha; por isso ela foi removida e os outros aparelhos foram desconectados.",
     next: "Nova senha",
     done: "Senha alterada",
   },
@@ -77,7 +99,7 @@ export default {
     title: "Excluir minha conta",
     warning: "Não é possível desfazer.",
     removed: "Seus dados pessoais são apagados",
-    removedDetail: "Nome, e-mail, foto, crachá e localização de casa.",
+    removedDetail: "Nome, e-mail, telefone, foto, crachá e localização de casa.",
     kept: "As visitas feitas ficam com {{company}}",
     keptDetail: "Elas são mantidas com um pseudônimo.",
     workspace: "Se você é o único administrador",
@@ -95,11 +117,16 @@ export default {
     title: "Sua conta foi desativada",
     message: "Você não tem mais acesso a {{company}}. Se foi um engano, fale com o administrador.",
     unsent_one:
-      "{{count}} alteração ainda está neste aparelho. Ela pode ser enviada até 7 dias após a desativação.",
+      "{{count}} alteração ainda está neste aparelho. Ela pode ser enviada até 7 dias após o fim do acesso.",
     unsent_other:
-      "{{count}} alterações ainda estão neste aparelho. Elas podem ser enviadas até 7 dias após a desativação.",
+      "{{count}} alterações ainda estão neste aparelho. Elas podem ser enviadas até 7 dias após o fim do acesso.",
     send: "Enviar agora",
     allSent: "Todo o seu trabalho foi enviado.",
+  },
+  signedOut: {
+    title: "Este aparelho foi desconectado",
+    message: "Você ou um administrador de {{company}} desconectou os aparelhos da sua conta.",
+    action: "Entrar de novo",
   },
   lock: {
     title: "Bloqueio do aplicativo",

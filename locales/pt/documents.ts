@@ -33,6 +33,7 @@ export default {
     title: "Editar documento",
     fileHint: "PDF, JPG ou PNG, de até {{limit}} MB.",
     replaceHint: "Com outro arquivo, o documento volta a ficar não lido para todos.",
+    otherFile: "Outro arquivo",
     changeFile: "Escolher outro arquivo",
     name: "Título",
     chosen: "Promotores escolhidos",

@@ -3,6 +3,7 @@ import ConfirmEmailScreen from "../../screens/Account/ConfirmEmailScreen";
 import CreateWorkspaceScreen from "../../screens/Account/CreateWorkspaceScreen";
 import DeleteAccountScreen from "../../screens/Account/DeleteAccountScreen";
 import MagicLinkScreen from "../../screens/Account/MagicLinkScreen";
+import PasswordPrompt from "../../screens/Account/PasswordPrompt";
 import ProfileRefresher from "../../screens/Account/ProfileRefresher";
 import ProfileScreen from "../../screens/Account/ProfileScreen";
 import PushLink from "../../screens/Account/PushLink";
@@ -45,6 +46,7 @@ export const account: Area = {
   ],
   companions: [
     { component: ProfileRefresher, access: "member" },
-    { component: PushLink, access: "promoter" },
+    { component: PushLink, access: "member" },
+    { component: PasswordPrompt, access: "member" },
   ],
 };

@@ -1,11 +1,14 @@
 import { changePassword, getProfile } from "@shelftrail/domain/api/profile";
-import { Card, PasswordField, Screen } from "../../components";
-import { useApiForm, useApiMutation, useApiQuery, useTexts } from "../../hooks";
+import { Card, Note, PasswordField, Screen } from "../../components";
+import { useApiForm, useApiMutation, useApiQuery, useSession, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 
 export default function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePasswordScreen">) {
   const t = useTexts("account");
-  const needsCurrent = useApiQuery(getProfile).data?.needsCurrentPassword ?? true;
+  const profile = useApiQuery(getProfile).data;
+  const needsCurrent = profile?.needsCurrentPassword ?? true;
+  const wasRemoved = profile?.hasPassword === false;
+  const { email } = useSession().user;
   const change = useApiMutation(changePassword, {
     success: t("changePassword.done"),
     onSuccess: () => navigation.goBack(),
@@ -22,18 +25,19 @@ export default function ChangePasswordScreen({ navigation }: ScreenProps<"Change
   return (
     <Screen
       narrow
-      title={t("changePassword.title")}
-      subtitle={t("changePassword.message")}
+      title={t(wasRemoved ? "changePassword.choose" : "changePassword.title")}
+      subtitle={wasRemoved ? undefined : t("changePassword.message")}
       failure={form.refusal}
       mainAction={{ label: t("common:save"), busy: form.saving, onPress: form.submit }}
     >
+      {wasRemoved && <Note tone="warning" message={t("changePassword.removed")} />}
       <Card>
         {needsCurrent && (
           <PasswordField
             control={form.control}
             name="currentPassword"
             label={t("changePassword.current")}
-            hint={t("changePassword.currentHint")}
+            hint={t(email ? "changePassword.currentHint" : "changePassword.currentHintByPhone")}
           />
         )}
         <PasswordField

@@ -1,23 +1,17 @@
 import { eraseAccount } from "@shelftrail/domain/api/profile";
-import { Card, ListGroup, ListRow, Note, PasswordField, Screen, toast } from "../../components";
-import {
-  useApiForm,
-  useApiMutation,
-  useConfirm,
-  useServices,
-  useSession,
-  useTexts,
-} from "../../hooks";
+import { Card, Note, PasswordField, Screen } from "../../components";
+import { useApiForm, useConfirm, useSession, useTexts } from "../../hooks";
 import { useOutboxStatus } from "../../hooks/useOutboxStatus";
 import type { ScreenProps } from "../../types/navigation";
+import ErasureFacts from "./ErasureFacts";
+import { useErasure } from "./useErasure";
 
 export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccountScreen">) {
   const t = useTexts("account");
   const confirm = useConfirm();
-  const { user, company } = useSession();
-  const { session } = useServices();
+  const { user } = useSession();
   const { waiting } = useOutboxStatus();
-  const erase = useApiMutation(eraseAccount, { invalidates: [] });
+  const erase = useErasure();
 
   const form = useApiForm(eraseAccount.body, {
     defaultValues: { password: "" },
@@ -29,10 +23,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteA
         confirmLabel: t("erase.confirm"),
         danger: true,
       };
-      if (!(await confirm(question))) return;
-      await erase.mutateAsync({ body });
-      await session.signOut();
-      toast.success(t("erase.done"));
+      if (await confirm(question)) await erase.mutateAsync({ body });
     },
   });
 
@@ -62,17 +53,7 @@ export default function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteA
           }
         />
       )}
-      <ListGroup>
-        <ListRow icon="eraser" title={t("erase.removed")} detail={t("erase.removedDetail")} />
-        <ListRow
-          icon="incognito"
-          title={t("erase.kept", { company: company.name })}
-          detail={t("erase.keptDetail")}
-        />
-        {user.role === "admin" && (
-          <ListRow icon="domain" title={t("erase.workspace")} detail={t("erase.workspaceDetail")} />
-        )}
-      </ListGroup>
+      <ErasureFacts />
       <Card>
         <PasswordField control={form.control} name="password" label={t("changePassword.current")} />
       </Card>

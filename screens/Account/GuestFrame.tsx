@@ -13,21 +13,24 @@ import {
 import { APP_NAME } from "../../constants/env";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useAppDispatch, useIdentity, useIsWide, useLanguage } from "../../hooks";
+import { useAppDispatch, useIdentity, useIsWide, useLanguage, useTexts } from "../../hooks";
 import { usePageTitle } from "../../hooks/usePageTitle";
 import { LANGUAGE_NAMES } from "../../locales";
 import { preferencesChanged } from "../../store/preferencesSlice";
+import { usePrivacyPage } from "./usePrivacyPage";
 import VersionLine from "./VersionLine";
 
 interface Props extends PropsWithChildren {
   title: string;
   message?: string;
   /** The way to another screen, beneath the card. */
-  exit?: Action;
+  exit?: Action | false;
 }
 
 /** The page of every screen that can be seen without signing in. */
 export default function GuestFrame({ title, message, exit, children }: Props) {
+  const t = useTexts("account");
+  const openPrivacy = usePrivacyPage();
   const dispatch = useAppDispatch();
   const signedIn = useIdentity() !== null;
   const language = useLanguage() === "en" ? "pt" : "en";
@@ -64,6 +67,7 @@ export default function GuestFrame({ title, message, exit, children }: Props) {
             onPress={() => dispatch(preferencesChanged({ language }))}
           />
         )}
+        <Button variant="text" compact label={t("privacy")} onPress={openPrivacy} />
       </Row>
     </ScrollArea>
   );

@@ -79,7 +79,7 @@ export default function ProfileCard() {
               {t(`common:role.${user.role}`)} · {company.name}
             </AppText>
             <AppText variant="small" muted>
-              {user.email}
+              {[user.email, user.phone].filter(Boolean).join("\n")}
             </AppText>
           </Column>
         </Row>

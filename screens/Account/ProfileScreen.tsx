@@ -1,9 +1,19 @@
+import { signOutEverywhere } from "@shelftrail/domain/api/membership";
 import { getProfile, resendConfirmation, updateProfile } from "@shelftrail/domain/api/profile";
 import { LANGUAGES } from "@shelftrail/domain/language";
-import { Card, ListGroup, ListRow, Note, Screen, SegmentedField } from "../../components";
+import {
+  Card,
+  ListGroup,
+  ListRow,
+  Note,
+  Screen,
+  SegmentedField,
+  SwitchField,
+} from "../../components";
 import {
   useApiMutation,
   useApiQuery,
+  useConfirm,
   useServices,
   useSession,
   useSignOut,
@@ -13,6 +23,7 @@ import { LANGUAGE_NAMES } from "../../locales";
 import type { ScreenProps } from "../../types/navigation";
 import LockSettings from "./Lock/LockSettings";
 import ProfileCard from "./ProfileCard";
+import { usePrivacyPage } from "./usePrivacyPage";
 import VersionLine from "./VersionLine";
 
 export default function ProfileScreen({ navigation }: ScreenProps<"ProfileScreen">) {
@@ -25,6 +36,21 @@ export default function ProfileScreen({ navigation }: ScreenProps<"ProfileScreen
   const save = useApiMutation(updateProfile, {
     onSuccess: (saved) => session.update({ user: saved }),
   });
+  const shown = { ...user, ...(save.isPending && save.variables.body) };
+  const confirm = useConfirm();
+  const openPrivacy = usePrivacyPage();
+  const signOutOthers = useApiMutation(signOutEverywhere, { success: t("elsewhere.done") });
+
+  async function askToSignOutOthers() {
+    const agreed = await confirm({
+      title: t("elsewhere.title"),
+      message: t("elsewhere.message"),
+      confirmLabel: t("elsewhere.confirm"),
+      danger: true,
+    });
+    if (agreed)
+      signOutOthers.mutate({ params: { id: user.id }, body: { exceptThisSession: true } });
+  }
 
   return (
     <Screen narrow title={t("common:sections.profile")}>
@@ -46,16 +72,33 @@ export default function ProfileScreen({ navigation }: ScreenProps<"ProfileScreen
         <SegmentedField
           label={t("profile.language")}
           options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={save.isPending ? save.variables.body?.language : user.language}
+          value={shown.language}
           onChange={(language) => save.mutate({ body: { language } })}
         />
+        {user.role !== "promoter" && (
+          <SwitchField
+            label={t("profile.lateNotices")}
+            hint={t("profile.lateNoticesHint")}
+            value={shown.lateNotices}
+            onChange={(lateNotices) => save.mutate({ body: { lateNotices } })}
+          />
+        )}
       </Card>
       {lock.available && <LockSettings />}
       <ListGroup>
         <ListRow
           icon="key-outline"
-          title={t("changePassword.title")}
+          title={t(
+            profile?.hasPassword === false ? "changePassword.choose" : "changePassword.title",
+          )}
           onPress={() => navigation.navigate("ChangePasswordScreen")}
+        />
+        <ListRow icon="shield-lock-outline" title={t("privacy")} onPress={openPrivacy} />
+        <ListRow
+          icon="cellphone-remove"
+          title={t("elsewhere.action")}
+          trailing={false}
+          onPress={askToSignOutOthers}
         />
         <ListRow
           icon="logout"

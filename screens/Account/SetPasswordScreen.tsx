@@ -27,7 +27,7 @@ export default function SetPasswordScreen({ route }: ScreenProps<"SetPasswordScr
         <TextField
           control={form.control}
           name="code"
-          label={t("link.code")}
+          label={t("invitation.code")}
           autoCapitalize="none"
           autoCorrect={false}
         />
@@ -40,7 +40,7 @@ export default function SetPasswordScreen({ route }: ScreenProps<"SetPasswordScr
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
-      <LinkRefusal error={form.thrown} remedy={t("link.remedy")} />
+      <LinkRefusal error={form.thrown} remedy={t("invitation.remedy")} />
       <Button label={t("invitation.submit")} busy={form.saving} onPress={form.submit} />
     </LinkFrame>
   );

@@ -1,4 +1,9 @@
-import { chooseWorkspace, requestMagicLink, signIn } from "@shelftrail/domain/api/accounts";
+import {
+  chooseWorkspace,
+  getSignUp,
+  requestMagicLink,
+  signIn,
+} from "@shelftrail/domain/api/accounts";
 import { accountInactive } from "@shelftrail/domain/api/problems";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
@@ -18,6 +23,7 @@ import { spacing } from "../../constants/theme";
 import {
   useApiForm,
   useApiMutation,
+  useApiQuery,
   useAppDispatch,
   useAppSelector,
   useServices,
@@ -28,6 +34,7 @@ import { preferencesChanged } from "../../store/preferencesSlice";
 import type { ScreenProps } from "../../types/navigation";
 import { EMAIL_INPUT } from "./emailInput";
 import GuestFrame from "./GuestFrame";
+import { contactIn, signInForm } from "./signInForm";
 
 const PATIENCE_MS = 10_000;
 
@@ -41,17 +48,20 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignInScreen">
   const lastEmail = useAppSelector((state) => state.preferences.lastEmail);
   const passwordInput = useRef<TextInput>(null);
   const [choice, setChoice] = useState<Choice>();
+  const [hasNoMailbox, setHasNoMailbox] = useState(false);
+  const signUp = useApiQuery(getSignUp).data;
   const mailLink = useApiMutation(requestMagicLink, {
     onSuccess(_, { body }) {
-      dispatch(preferencesChanged({ lastEmail: body.email.trim() }));
+      dispatch(preferencesChanged({ lastEmail: body.email }));
       navigation.navigate("MagicLinkScreen");
     },
   });
 
-  const form = useApiForm(signIn.body, {
-    defaultValues: { email: lastEmail ?? "", password: "" },
+  const form = useApiForm(signInForm, {
+    defaultValues: { contact: lastEmail ?? "", password: "" },
     guard: false,
-    async onSubmit(body) {
+    async onSubmit({ contact, ...typed }) {
+      const body = { ...contactIn(contact), ...typed };
       try {
         await session.begin(await api.call(signIn, { body, timeoutMs: PATIENCE_MS }));
       } catch (error) {
@@ -69,17 +79,21 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignInScreen">
   }
 
   async function askForLink() {
-    if (!(await form.trigger("email", { shouldFocus: true }))) return;
-    mailLink.mutate({ body: { email: form.getValues("email") }, timeoutMs: PATIENCE_MS });
+    if (!(await form.trigger("contact", { shouldFocus: true }))) return;
+    const { email } = contactIn(form.getValues("contact"));
+    if (email) mailLink.mutate({ body: { email }, timeoutMs: PATIENCE_MS });
+    else setHasNoMailbox(true);
   }
 
   return (
     <GuestFrame
       title={t("signIn.title")}
-      exit={{
-        label: t("signIn.newCompany"),
-        onPress: () => navigation.navigate("CreateWorkspaceScreen"),
-      }}
+      exit={
+        signUp?.open && {
+          label: t("signIn.newCompany"),
+          onPress: () => navigation.navigate("CreateWorkspaceScreen"),
+        }
+      }
     >
       {lastEnd === "expired" && <Note message={t("signIn.expired")} />}
       {lastEnd === "deactivated" && (
@@ -88,8 +102,9 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignInScreen">
       <TextField
         {...EMAIL_INPUT}
         control={form.control}
-        name="email"
-        label={t("email")}
+        name="contact"
+        label={t("signIn.contact")}
+        autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
@@ -117,6 +132,19 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignInScreen">
           onPress={askForLink}
         />
       </Column>
+      <Dialog
+        visible={hasNoMailbox}
+        title={t("signIn.noEmail")}
+        message={t("signIn.noEmailHint")}
+        onClose={() => setHasNoMailbox(false)}
+        action={{
+          label: t("signIn.haveLink"),
+          onPress() {
+            setHasNoMailbox(false);
+            navigation.navigate("SetPasswordScreen");
+          },
+        }}
+      />
       {choice && (
         <Dialog
           title={t("signIn.chooseWorkspace")}

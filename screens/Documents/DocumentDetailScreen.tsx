@@ -47,7 +47,7 @@ export default function DocumentDetailScreen({
         danger: true,
       })
     )
-      remove.mutate({ params });
+      remove.mutate({ params, query: { version: document.version } });
   };
 
   return (

@@ -22,10 +22,11 @@ import {
 } from "../../components";
 import PromotersField from "../../components/people/PromotersField";
 import {
-  useApiForm,
-  useApiMutation,
   useApiQuery,
+  useFormat,
   useLeaveGuard,
+  useRecordForm,
+  useServices,
   useTexts,
   useToday,
 } from "../../hooks";
@@ -48,34 +49,54 @@ const documentForm = documentBody
     ...explain(audienceEmpty().text),
   });
 
+const formOf = (document: CompanyDocument | undefined) => ({
+  file: document
+    ? { uri: document.fileUrl, name: document.title, mime: document.mime, bytes: document.bytes }
+    : null,
+  title: document?.title ?? "",
+  audience: document?.audience ?? "all",
+  promoterIds: document?.promoterIds ?? [],
+  expiresAt: document?.expiresAt ?? null,
+  neededAtDoor: document?.neededAtDoor ?? false,
+});
+
 function DocumentForm({ document, onSaved }: { document?: CompanyDocument; onSaved(): void }) {
   const t = useTexts("documents");
   const today = useToday();
   const upload = useUpload();
-  const create = useApiMutation(createDocument);
-  const update = useApiMutation(updateDocument);
-  const form = useApiForm(documentForm, {
+  const format = useFormat();
+  const { api } = useServices();
+  const form = useRecordForm(documentForm, {
     guard: false,
-    defaultValues: {
-      file: document
-        ? {
-            uri: document.fileUrl,
-            name: document.title,
-            mime: document.mime,
-            bytes: document.bytes,
-          }
-        : null,
-      title: document?.title ?? "",
-      audience: document?.audience ?? "all",
-      promoterIds: document?.promoterIds ?? [],
-      expiresAt: document?.expiresAt ?? null,
-      neededAtDoor: document?.neededAtDoor ?? false,
+    record: document,
+    create: createDocument,
+    update: updateDocument,
+    read: (id) => api.call(getDocument, { params: { id } }),
+    formOf,
+    bodyOf: async ({ file, promoterIds = [], ...fields }: z.output<typeof documentForm>) => ({
+      ...fields,
+      promoterIds: fields.audience === "all" ? [] : promoterIds,
+      fileUrl: await upload.urlOf(file),
+    }),
+    sets: ["promoterIds"],
+    labels: {
+      title: t("editor.name"),
+      fileUrl: {
+        label: t("common:media.file"),
+        show: ({ fileUrl }) => upload.nameOf(fileUrl) ?? t("editor.otherFile"),
+      },
+      audience: {
+        label: t("audience"),
+        show: (fields) => t(fields.audience === "all" ? "everyone" : "editor.chosen"),
+      },
+      promoterIds: t("editor.promoters"),
+      expiresAt: {
+        label: t("validity"),
+        show: ({ expiresAt }) => (expiresAt ? format.day(expiresAt, "dated") : t("noExpiry")),
+      },
+      neededAtDoor: t("neededAtDoor"),
     },
-    async onSubmit({ file, ...fields }) {
-      const body = { ...fields, fileUrl: await upload.urlOf(file) };
-      await (document
-        ? update.mutateAsync({ params: { id: document.id }, body })
-        : create.mutateAsync({ body }));
+    onSaved() {
       toast.success(t(document ? "editor.saved" : "editor.uploaded"));
       allowLeaving();
       onSaved();

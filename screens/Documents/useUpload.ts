@@ -7,21 +7,23 @@ import type { LocalFile } from "../../services/api/client";
 export function useUpload() {
   const { api } = useServices();
   const [progress, setProgress] = useState<number>();
-  const sent = useRef(new Map<string, string>());
+  const sent = useRef(new Map<string, { url: string; name: string }>());
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
 
   async function urlOf(file: LocalFile) {
-    const known = mediaUrl.safeParse(file.uri).data ?? sent.current.get(file.uri);
+    const known = mediaUrl.safeParse(file.uri).data ?? sent.current.get(file.uri)?.url;
     if (known) return known;
     running.current = new AbortController();
     setProgress(0);
     const { url } = await api
       .upload(uploadMedia, file, {}, { onProgress: setProgress, signal: running.current.signal })
       .finally(() => setProgress(undefined));
-    sent.current.set(file.uri, url);
+    sent.current.set(file.uri, { url, name: file.name });
     return url;
   }
 
-  return { urlOf, progress };
+  const nameOf = (url: string) => [...sent.current.values()].find((file) => file.url === url)?.name;
+
+  return { urlOf, nameOf, progress };
 }

@@ -1,32 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
 import { updateCompany, type Company } from "@shelftrail/domain/api/company";
 import { getProfile } from "@shelftrail/domain/api/profile";
 import { travelMode } from "@shelftrail/domain/api/users";
-import { useEffect, useEffectEvent } from "react";
-import { AppText, Awaited, Card, Screen, TextField, TimeZoneField } from "../../components";
-import { useApiForm, useApiMutation, useApiQuery, useServices, useTexts } from "../../hooks";
-import { companyForm, settingsOf } from "./companyForm";
+import {
+  AppText,
+  Awaited,
+  Card,
+  Screen,
+  SwitchField,
+  TextField,
+  TimeZoneField,
+  toast,
+} from "../../components";
+import { useApiQuery, useRecordForm, useServices, useTexts } from "../../hooks";
+import { companyForm, settingsOf, type SettingsValues } from "./companyForm";
 import Halves from "./Halves";
 import HolidaysCard from "./HolidaysCard";
+import ReasonsField from "./ReasonsField";
 import SpeedBandsField from "./SpeedBandsField";
+import { useFieldWords } from "./useFieldWords";
+import { MealBreakField, WeeklyLimitField } from "./WorkingTimeFields";
 
 function Settings({ company }: { company: Company }) {
   const t = useTexts("team");
-  const { session } = useServices();
-  const save = useApiMutation(updateCompany, { success: t("common:saved") });
-  const { control, reset, ...form } = useApiForm(companyForm, {
-    defaultValues: settingsOf(company),
-    onSubmit: async (body) => session.update({ company: await save.mutateAsync({ body }) }),
+  const navigation = useNavigation();
+  const { api, session } = useServices();
+  const words = useFieldWords();
+  const { control, ...form } = useRecordForm(companyForm, {
+    record: company,
+    update: updateCompany,
+    read: async () => (await api.call(getProfile)).company,
+    formOf: (saved = company) => settingsOf(saved),
+    bodyOf: (values: SettingsValues) => values,
+    sets: ["holidays"],
+    labels: {
+      ...words.forForm("name", "timezone", "currency", "holidays", "mealBreak", "weeklyLimitMin"),
+      ...words.forForm("notDoneReasons", "unplannedVisits"),
+      speeds: {
+        label: t("company.speeds"),
+        show: ({ speeds }) =>
+          travelMode.options
+            .map((mode) => `\n${t(`common:travelMode.${mode}`)}: ${words.say(mode, speeds[mode])}`)
+            .join(""),
+      },
+    },
+    onSaved(saved) {
+      session.update({ company: saved });
+      toast.success(t("common:saved"));
+    },
   });
-  const follow = useEffectEvent((fresh: Company) => {
-    if (!form.formState.isDirty) reset(settingsOf(fresh));
-  });
-  useEffect(() => follow(company), [company]);
 
   return (
     <Screen
       title={t("common:sections.company")}
       failure={form.failure}
       mainAction={{ label: t("common:save"), onPress: form.submit, busy: form.saving }}
+      menu={[
+        {
+          label: t("log.title"),
+          icon: "history",
+          onPress: () => navigation.navigate("LogScreen", { topic: "settings" }),
+        },
+      ]}
     >
       <Halves
         first={
@@ -42,22 +77,50 @@ function Settings({ company }: { company: Company }) {
               <TimeZoneField
                 control={control}
                 name="timezone"
-                label={t("company.timeZone")}
+                label={t("labels.timezone")}
                 hint={t("company.timeZoneHint")}
               />
+              <TextField
+                control={control}
+                name="currency"
+                label={t("labels.currency")}
+                hint={t("company.currencyHint")}
+                maxLength={3}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                onSubmitEditing={form.submit}
+              />
             </Card>
-            <HolidaysCard control={control} />
+            <Card title={t("company.workingTime")}>
+              <AppText variant="small" muted>
+                {t("company.workingTimeHint")}
+              </AppText>
+              <MealBreakField control={control} name="mealBreak" />
+              <WeeklyLimitField control={control} name="weeklyLimitMin" />
+            </Card>
+            <Card title={t("company.inField")}>
+              <SwitchField
+                control={control}
+                name="unplannedVisits"
+                label={t("labels.unplannedVisits")}
+                hint={t("company.unplannedHint")}
+              />
+              <ReasonsField control={control} />
+            </Card>
           </>
         }
         second={
-          <Card title={t("company.speeds")}>
-            <AppText variant="small" muted>
-              {t("company.speedsHint")}
-            </AppText>
-            {travelMode.options.map((mode) => (
-              <SpeedBandsField key={mode} control={control} mode={mode} />
-            ))}
-          </Card>
+          <>
+            <HolidaysCard control={control} />
+            <Card title={t("company.speeds")}>
+              <AppText variant="small" muted>
+                {t("company.speedsHint")}
+              </AppText>
+              {travelMode.options.map((mode) => (
+                <SpeedBandsField key={mode} control={control} mode={mode} />
+              ))}
+            </Card>
+          </>
         }
       />
     </Screen>

@@ -1,15 +1,30 @@
 import { deactivateUser } from "@shelftrail/domain/api/membership";
 import type { Member } from "@shelftrail/domain/api/users";
 import { useState } from "react";
-import { AppText, Dialog, errorMessage, Note, ResultDialog, toast } from "../../components";
+import {
+  AppText,
+  Dialog,
+  errorMessage,
+  Note,
+  ResultDialog,
+  SelectField,
+  toast,
+} from "../../components";
 import PromoterField from "../../components/people/PromoterField";
-import { useApiMutation, useFormat, useTexts } from "../../hooks";
+import { useApiMutation, useFormat, useSession, useTexts } from "../../hooks";
+import { useOffice } from "../../hooks/useTeam";
 
 export default function DeactivateDialog({ member, onClose }: { member: Member; onClose(): void }) {
   const t = useTexts("team");
   const format = useFormat();
-  const { id, name } = member;
-  const [successorId, setSuccessorId] = useState<string>();
+  const { id, name, version, teamSize } = member;
+  const viewerId = useSession().user.id;
+  const heirs = useOffice().filter((other) => other.id !== id && other.status !== "inactive");
+  const [chosenId, setSuccessorId] = useState<string>();
+  const nextInLine = [member.supervisorId, viewerId].flatMap((wanted) =>
+    heirs.filter((heir) => heir.id === wanted),
+  );
+  const successorId = chosenId ?? (teamSize > 0 ? [...nextInLine, ...heirs].at(0)?.id : undefined);
   const deactivate = useApiMutation(deactivateUser, {
     onSuccess({ handOver }) {
       if (handOver.moved + handOver.unplaced.length > 0) return;
@@ -56,9 +71,17 @@ export default function DeactivateDialog({ member, onClose }: { member: Member; 
         danger: true,
         busy: deactivate.isPending,
         onPress: () =>
-          deactivate.mutate({ params: { id }, body: { successorId } }, { onError() {} }),
+          deactivate.mutate({ params: { id }, body: { successorId, version } }, { onError() {} }),
       }}
     >
+      {teamSize > 0 && (
+        <SelectField
+          label={t("deactivate.heir", { count: teamSize })}
+          options={heirs.map((heir) => ({ value: heir.id, label: heir.name }))}
+          value={successorId}
+          onChange={setSuccessorId}
+        />
+      )}
       {member.role === "promoter" && (
         <>
           <PromoterField

@@ -13,20 +13,19 @@ interface Props {
 
 export default function DeleteDialog({ member, onDeleted, onDeactivate, onClose }: Props) {
   const t = useTexts("team");
-  const { id, name } = member;
+  const { id, name, version } = member;
   const { mutate, isPending, error } = useApiMutation(deleteUser, {
     success: t("remove.done"),
     onSuccess: onDeleted,
   });
 
   if (isRefusal(error, userHasVisits) || isRefusal(error, userClosedExceptions)) {
-    const inactive = member.status === "inactive";
     return (
       <Dialog
         title={t("remove.refused", { name })}
-        message={inactive ? t("remove.kept") : errorMessage(error)}
+        message={errorMessage(error)}
         onClose={onClose}
-        action={!inactive && { label: t("remove.instead"), onPress: onDeactivate }}
+        action={{ label: t("remove.instead"), onPress: onDeactivate }}
       />
     );
   }
@@ -40,7 +39,7 @@ export default function DeleteDialog({ member, onDeleted, onDeactivate, onClose 
         label: t("common:delete"),
         danger: true,
         busy: isPending,
-        onPress: () => mutate({ params: { id } }, { onError() {} }),
+        onPress: () => mutate({ params: { id }, query: { version } }, { onError() {} }),
       }}
     />
   );

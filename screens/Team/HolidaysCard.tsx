@@ -14,7 +14,7 @@ export default function HolidaysCard({ control }: { control: CompanyControl }) {
   const coming = field.value.filter((day) => day >= today);
 
   return (
-    <Card title={t("company.holidays")}>
+    <Card title={t("labels.holidays")}>
       <AppText variant="small" muted>
         {t("company.holidaysHint")}
       </AppText>

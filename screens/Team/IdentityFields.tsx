@@ -1,7 +1,7 @@
 import type { Member } from "@shelftrail/domain/api/users";
 import { RadioField, SelectField, TextField } from "../../components";
 import { useTexts } from "../../hooks";
-import { useTeam } from "../../hooks/useTeam";
+import { useOffice } from "../../hooks/useTeam";
 import type { MemberControl } from "./memberForm";
 
 const ROLES = ["promoter", "supervisor", "admin"] as const;
@@ -15,8 +15,7 @@ interface Props {
 
 export default function IdentityFields({ control, member, onSubmit }: Props) {
   const t = useTexts("team");
-  const office = [...(useTeam("supervisor").data ?? []), ...(useTeam("admin").data ?? [])];
-  const supervisors = office
+  const supervisors = useOffice()
     .filter(
       ({ id, status }) =>
         id === member?.supervisorId || (status !== "inactive" && id !== member?.id),
@@ -29,27 +28,38 @@ export default function IdentityFields({ control, member, onSubmit }: Props) {
       <TextField
         control={control}
         name="name"
-        label={t("fields.name")}
+        label={t("labels.name")}
         autoCapitalize="words"
         autoComplete="off"
         onSubmitEditing={onSubmit}
       />
+      {(!joined || member.email !== "") && (
+        <TextField
+          control={control}
+          name="email"
+          label={t("labels.email")}
+          hint={member && t(joined ? "fields.emailFixed" : "fields.emailResends")}
+          disabled={joined}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={onSubmit}
+        />
+      )}
       <TextField
         control={control}
-        name="email"
-        label={t("fields.email")}
-        hint={member && t(joined ? "fields.emailFixed" : "fields.emailResends")}
-        disabled={joined}
-        inputMode="email"
-        autoCapitalize="none"
+        name="phone"
+        label={t("labels.phone")}
+        hint={t(member ? "fields.phoneSignsIn" : "fields.phoneHint")}
+        inputMode="tel"
         autoComplete="off"
-        autoCorrect={false}
         onSubmitEditing={onSubmit}
       />
       <RadioField
         control={control}
         name="role"
-        label={t("fields.role")}
+        label={t("labels.role")}
         options={ROLES.map((value) => ({
           value,
           label: t(`common:role.${value}`),
@@ -59,7 +69,7 @@ export default function IdentityFields({ control, member, onSubmit }: Props) {
       <SelectField
         control={control}
         name="supervisorId"
-        label={t("fields.reportsTo")}
+        label={t("labels.supervisor")}
         optional
         options={[{ value: null, label: t("fields.nobody") }, ...supervisors]}
       />

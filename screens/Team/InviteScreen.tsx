@@ -1,20 +1,23 @@
-import { inviteUser } from "@shelftrail/domain/api/users";
-import { Card, Screen } from "../../components";
-import { useApiForm, useApiMutation, useTexts } from "../../hooks";
+import type { Member } from "@shelftrail/domain/api/users";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { Card, Screen, toast } from "../../components";
+import { useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
+import AccessLinkDialog from "./AccessLinkDialog";
 import IdentityFields from "./IdentityFields";
-import { memberForm } from "./memberForm";
+import { useMemberForm } from "./useMemberForm";
 
 export default function InviteScreen({ navigation }: ScreenProps<"InviteScreen">) {
   const t = useTexts("team");
-  const invite = useApiMutation(inviteUser, { success: t("invite.sent") });
-  const form = useApiForm(memberForm, {
-    defaultValues: { name: "", email: "", role: "promoter", supervisorId: null },
-    async onSubmit(body) {
-      await invite.mutateAsync({ body });
-      navigation.goBack();
-    },
+  const [needsLink, setNeedsLink] = useState<Member>();
+  const form = useMemberForm(undefined, (invited) => {
+    if (!invited.email) return setNeedsLink(invited);
+    toast.success(t("invite.sent"));
+    navigation.goBack();
   });
+  const [email, phone] = useWatch({ control: form.control, name: ["email", "phone"] });
+  const byLink = Boolean(phone) && !email?.trim();
 
   return (
     <Screen
@@ -23,8 +26,8 @@ export default function InviteScreen({ navigation }: ScreenProps<"InviteScreen">
       subtitle={t("invite.subtitle")}
       failure={form.failure}
       mainAction={{
-        label: t("invite.send"),
-        icon: "email-fast-outline",
+        label: t(byLink ? "invite.byLink" : "invite.send"),
+        icon: byLink ? "link-variant" : "email-fast-outline",
         onPress: form.submit,
         busy: form.saving,
       }}
@@ -32,6 +35,15 @@ export default function InviteScreen({ navigation }: ScreenProps<"InviteScreen">
       <Card>
         <IdentityFields control={form.control} onSubmit={form.submit} />
       </Card>
+      {needsLink && (
+        <AccessLinkDialog
+          member={needsLink}
+          onClose={() => {
+            setNeedsLink(undefined);
+            navigation.goBack();
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,8 +4,14 @@ import { useApiMutation, useFormat, useTexts } from "../../hooks";
 import BadgePanel from "./BadgePanel";
 import PhotoReview from "./PhotoReview";
 
+interface Props {
+  member: Member;
+  isAdmin: boolean;
+  onMakeLink(): void;
+}
+
 /** How someone stands, with what can be done about it at once, without saving the form. */
-export default function MemberOverview({ member, isAdmin }: { member: Member; isAdmin: boolean }) {
+export default function MemberOverview({ member, isAdmin, onMakeLink }: Props) {
   const t = useTexts("team");
   const format = useFormat();
   const resend = useApiMutation(resendInvitation, { success: t("invite.sent"), invalidates: [] });
@@ -20,24 +26,24 @@ export default function MemberOverview({ member, isAdmin }: { member: Member; is
       <ContextCard
         leading={<Avatar name={member.name} url={member.photoUrl} size={64} />}
         title={t(`common:role.${member.role}`)}
-        detail={email}
+        detail={[email, member.phone].filter(Boolean).join("\n")}
         note={remarks.filter(Boolean).join("\n")}
       />
       {status === "pending" && (
         <Note
           tone="waiting"
-          message={t("invite.waiting")}
+          message={t(email ? "invite.waiting" : "invite.needsLink")}
           action={
             isAdmin && {
-              label: t("invite.resend"),
+              label: t(email ? "invite.resend" : "link.make"),
               busy: resend.isPending,
-              onPress: () => resend.mutate({ params: { id } }),
+              onPress: email ? () => resend.mutate({ params: { id } }) : onMakeLink,
             }
           }
         />
       )}
       {status === "inactive" && (
-        <Note tone="neutral" message={t(email ? "member.inactive" : "member.erased")} />
+        <Note tone="neutral" message={t(member.erasedAt ? "member.erased" : "member.inactive")} />
       )}
       {status === "active" && pendingPhotoUrl && (
         <PhotoReview member={member} photoUrl={pendingPhotoUrl} />

@@ -14,7 +14,7 @@ import { BADGE_LOOKS } from "../../constants/badgeLooks";
 import { spacing } from "../../constants/theme";
 import { useFormat, useIsWide, useTexts, useToday } from "../../hooks";
 
-function Person({ member, detail }: { member: Member; detail: string }) {
+function Person({ member, detail }: { member: Member; detail: string | null }) {
   const inTable = useIsWide();
   return (
     <Row gap={12}>
@@ -89,11 +89,11 @@ export function useMemberColumns(): TableColumn<Member>[] {
     badge ? t("badge.until", { day: format.day(badge.validUntil, "dated") }) : undefined;
   return [
     {
-      title: t("fields.name"),
+      title: t("labels.name"),
       flex: 3,
-      render: (member) => <Person member={member} detail={member.email} />,
+      render: (member) => <Person member={member} detail={member.email || member.phone} />,
     },
-    { title: t("fields.role"), width: 100, render: ({ role }) => t(`common:role.${role}`) },
+    { title: t("labels.role"), width: 100, render: ({ role }) => t(`common:role.${role}`) },
     { title: t("fields.supervisor"), flex: 1.3, render: ({ supervisorName }) => supervisorName },
     {
       title: t("common:sections.badge"),

@@ -1,39 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
 import { reactivateUser } from "@shelftrail/domain/api/membership";
-import { updateUser, type Member } from "@shelftrail/domain/api/users";
-import { useEffect, useState } from "react";
+import type { Member } from "@shelftrail/domain/api/users";
+import { useState } from "react";
 import { Awaited, Card, Screen, UserPill } from "../../components";
-import { useApiForm, useApiMutation, useServices, useSession, useTexts } from "../../hooks";
+import { useApiMutation, useServices, useSession, useTexts } from "../../hooks";
 import { useMember } from "../../hooks/useTeam";
 import type { ScreenProps } from "../../types/navigation";
 import RecentVisits from "../Reports/RecentVisits";
+import AccessLinkDialog from "./AccessLinkDialog";
 import DeactivateDialog from "./DeactivateDialog";
 import DeleteDialog from "./DeleteDialog";
+import EraseMemberDialog from "./EraseMemberDialog";
 import Halves from "./Halves";
 import IdentityFields from "./IdentityFields";
-import { editsTo, memberForm, valuesOf } from "./memberForm";
 import MemberOverview from "./MemberOverview";
+import SignOutDialog from "./SignOutDialog";
+import { useMemberForm } from "./useMemberForm";
 import WorkCard from "./WorkCard";
 
 function MemberPage({ member }: { member: Member }) {
   const t = useTexts("team");
   const navigation = useNavigation();
   const { session } = useServices();
-  const isAdmin = useSession().user.role === "admin";
-  const [asking, setAsking] = useState<"deactivate" | "delete">();
-  const params = { id: member.id };
+  const viewer = useSession().user;
+  const isAdmin = viewer.role === "admin";
+  const [asking, setAsking] = useState<"link" | "signOut" | "deactivate" | "delete" | "erase">();
+  const { id, version } = member;
 
   const reactivate = useApiMutation(reactivateUser, { success: t("reactivate.done") });
-  const save = useApiMutation(updateUser, { success: t("common:saved") });
-  const { reset, ...form } = useApiForm(memberForm, {
-    defaultValues: valuesOf(member),
-    async onSubmit(values) {
-      const user = await save.mutateAsync({ params, body: editsTo(member, values) });
-      navigation.goBack();
-      session.update({ user });
-    },
+  const form = useMemberForm(member, (user) => {
+    navigation.goBack();
+    session.update({ user });
   });
-  useEffect(() => reset(valuesOf(member), { keepDirtyValues: true }), [member, reset]);
 
   const inactive = member.status === "inactive";
   const worksRoutes = member.role === "promoter" && !inactive;
@@ -66,31 +64,55 @@ function MemberPage({ member }: { member: Member }) {
         },
         isAdmin &&
           inactive &&
-          member.email !== "" && {
+          !member.erasedAt && {
             label: t("reactivate.action"),
             busy: reactivate.isPending,
-            onPress: () => reactivate.mutate({ params }),
+            onPress: () => reactivate.mutate({ params: { id }, body: { version } }),
           },
       ]}
       menu={[
+        isAdmin &&
+          member.status === "active" &&
+          !member.email && {
+            label: t("link.recover"),
+            icon: "link-variant",
+            onPress: () => setAsking("link"),
+          },
+        isAdmin && {
+          label: t("log.title"),
+          icon: "history",
+          onPress: () => navigation.navigate("LogScreen", { userId: id }),
+        },
+        isAdmin &&
+          member.status === "active" &&
+          id !== viewer.id && {
+            label: t("signOut.action"),
+            icon: "cellphone-remove",
+            onPress: () => setAsking("signOut"),
+          },
         editsDetails && {
           label: t("deactivate.action"),
           icon: "account-off-outline",
           danger: true,
           onPress: () => setAsking("deactivate"),
         },
-        isAdmin && {
-          label: t("common:delete"),
-          icon: "trash-can-outline",
-          danger: true,
-          onPress: () => setAsking("delete"),
-        },
+        isAdmin &&
+          !member.erasedAt && {
+            label: t(inactive ? "erase.action" : "common:delete"),
+            icon: "trash-can-outline",
+            danger: true,
+            onPress: () => setAsking(inactive ? "erase" : "delete"),
+          },
       ]}
     >
       <Halves
         first={
           <>
-            <MemberOverview member={member} isAdmin={isAdmin} />
+            <MemberOverview
+              member={member}
+              isAdmin={isAdmin}
+              onMakeLink={() => setAsking("link")}
+            />
             {hasVisits && <RecentVisits promoterId={member.id} />}
           </>
         }
@@ -105,7 +127,10 @@ function MemberPage({ member }: { member: Member }) {
           </>
         }
       />
+      {asking === "link" && <AccessLinkDialog member={member} onClose={close} />}
+      {asking === "signOut" && <SignOutDialog member={member} onClose={close} />}
       {asking === "deactivate" && <DeactivateDialog member={member} onClose={close} />}
+      {asking === "erase" && <EraseMemberDialog member={member} onClose={close} onErased={leave} />}
       {asking === "delete" && (
         <DeleteDialog
           member={member}

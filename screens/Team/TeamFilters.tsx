@@ -25,7 +25,7 @@ export default function TeamFilters({ filter, waiting, onChange }: Props) {
         />
         <SelectField
           hideLabel
-          label={t("fields.role")}
+          label={t("labels.role")}
           value={filter.role}
           onChange={(chosen) => onChange({ role: chosen })}
           options={[

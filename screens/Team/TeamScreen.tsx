@@ -38,6 +38,11 @@ export default function TeamScreen({ navigation, route: { params } }: ScreenProp
     icon: "table-arrow-up",
     onPress: () => navigation.navigate("SheetImportScreen", { kind: "team" }),
   };
+  const log: Action = {
+    label: t("log.title"),
+    icon: "history",
+    onPress: () => navigation.navigate("LogScreen"),
+  };
   const headcount = (["active", "pending", "inactive"] as const).flatMap((status) => {
     const count = summary.data?.status[status];
     return count ? t(`counts.${status}`, { count }) : [];
@@ -58,8 +63,8 @@ export default function TeamScreen({ navigation, route: { params } }: ScreenProp
       subtitle={headcount.join(" · ")}
       scroll={alone}
       mainAction={manages && invite}
-      actions={[manages && wide && importSheet]}
-      menu={[manages && !wide && importSheet]}
+      actions={[isAdmin && wide && log, manages && wide && importSheet]}
+      menu={[manages && !wide && importSheet, isAdmin && !wide && log]}
     >
       {alone ? (
         <Column fill>

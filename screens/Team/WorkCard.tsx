@@ -13,8 +13,9 @@ import {
 import PlacePicker from "../../components/PlacePicker";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useSession, useTexts } from "../../hooks";
 import type { MemberControl } from "./memberForm";
+import { MealBreakField, WeeklyLimitField } from "./WorkingTimeFields";
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
@@ -34,7 +35,7 @@ function HomeField({ control }: { control: MemberControl }) {
 
   return (
     <Column gap={spacing.xs}>
-      <PlacePicker label={t("work.home")} value={home} onChange={move} />
+      <PlacePicker label={t("labels.home")} value={home} onChange={move} />
       <AppText variant="caption" muted>
         {t("work.homeHint")}
       </AppText>
@@ -48,13 +49,14 @@ function HomeField({ control }: { control: MemberControl }) {
 export default function WorkCard({ control }: { control: MemberControl }) {
   const t = useTexts("team");
   const format = useFormat();
+  const { company } = useSession();
   const [start, end] = useWatch({ control, name: ["shiftStart", "shiftEnd"] });
   return (
     <Card title={t("work.title")}>
       <SelectField
         control={control}
         name="travelMode"
-        label={t("work.travelMode")}
+        label={t("labels.travelMode")}
         options={travelMode.options.map((value) => ({
           value,
           label: t(`common:travelMode.${value}`),
@@ -64,13 +66,13 @@ export default function WorkCard({ control }: { control: MemberControl }) {
         <TimeField
           control={control}
           name="shiftStart"
-          label={t("work.shiftStart")}
+          label={t("labels.shiftStart")}
           style={sharedStyles.fill}
         />
         <TimeField
           control={control}
           name="shiftEnd"
-          label={t("work.shiftEnd")}
+          label={t("labels.shiftEnd")}
           hint={start && end && end <= start ? t("work.overnight") : undefined}
           style={sharedStyles.fill}
         />
@@ -78,9 +80,11 @@ export default function WorkCard({ control }: { control: MemberControl }) {
       <ChipsField
         control={control}
         name="workDays"
-        label={t("work.workDays")}
+        label={t("labels.workDays")}
         options={WEEK.map((value) => ({ value, label: format.weekday(value, "short") }))}
       />
+      <MealBreakField control={control} name="mealBreak" company={company} />
+      <WeeklyLimitField control={control} name="weeklyLimitMin" company={company} />
       <HomeField control={control} />
     </Card>
   );

@@ -1,21 +1,23 @@
-import { inviteUser, type Member } from "@shelftrail/domain/api/users";
+import { noWayToSignIn, userFields, type Member } from "@shelftrail/domain/api/users";
+import { explain } from "@shelftrail/domain/validation";
 import type { Control } from "react-hook-form";
 import type { z } from "zod";
 
-export const memberForm = inviteUser.body;
-type Values = z.output<typeof memberForm>;
+export const memberForm = userFields.refine(({ email, phone }) => email || phone, {
+  path: ["email"],
+  // Also while other fields are wrong, so that all are marked at once.
+  when: () => true,
+  ...explain(noWayToSignIn().text),
+});
+export type Values = z.output<typeof memberForm>;
 export type MemberControl = Control<z.input<typeof memberForm>, unknown, Values>;
 
-const FIELDS = memberForm.keyof().options;
+const NEWCOMER: Values = { name: "", email: "", phone: "", role: "promoter", supervisorId: null };
 
-const pick = (source: Values, fields: typeof FIELDS): Partial<Values> =>
-  Object.fromEntries(fields.map((field) => [field, source[field]]));
-
-export const valuesOf = (member: Member) => pick(member, FIELDS);
-
-/** Only what was edited is sent, so a colleague's change to another field stands. */
-export const editsTo = (member: Member, values: Values) =>
-  pick(
-    values,
-    FIELDS.filter((field) => JSON.stringify(values[field]) !== JSON.stringify(member[field])),
-  );
+export const valuesOf = (member: Member | undefined): Partial<Values> =>
+  member
+    ? {
+        ...Object.fromEntries(userFields.keyof().options.map((field) => [field, member[field]])),
+        phone: member.phone ?? "",
+      }
+    : NEWCOMER;

@@ -15,7 +15,8 @@ export const refreshCookie = (exchange: Exchange) =>
 const attributes = ({ services }: Exchange, path: string) => ({
   path,
   httpOnly: true,
-  sameSite: "strict" as const,
+  // The files cookie only downloads, and a link in a sheet or a mail must be able to use it.
+  sameSite: path === REFRESH_PATH ? ("strict" as const) : ("lax" as const),
   secure: services.settings.PUBLIC_URL.startsWith("https:"),
   maxAge: SESSION_LIFE_MS / 1000,
 });

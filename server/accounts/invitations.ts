@@ -3,6 +3,7 @@ import {
   linkNotValid,
   setPassword,
   tooManyInvitations,
+  tooManyInvitationsToday,
 } from "@shelftrail/domain/api/accounts";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { sql } from "kysely";
@@ -13,54 +14,93 @@ import { enqueue } from "../jobs/job";
 import { mailInvitation } from "./linkMail";
 import { findLink } from "./links";
 import { hashPassword, storeHash } from "./passwords";
-import { changeUser, loadCompany, loadUser, type UserRow } from "./records";
-import { openSession } from "./sessions";
+import { changeUser, loadCompany, loadUser } from "./records";
+import { dropCredentials, openSession } from "./sessions";
 
-/** How many more people the company may invite: without end, once its founder's address is proven. */
-export async function invitationsLeft({ db }: Tx): Promise<number> {
-  const unproven = await db
-    .selectFrom(["companies", "users"])
-    .select("invitationsSent")
-    .where("emailProven", "=", false)
-    .where("status", "=", "active")
-    .executeTakeFirst();
-  return unproven ? ACCOUNT_LIMITS.unprovenInvitations - unproven.invitationsSent : Infinity;
+// In UTC, since a company can change its own zone.
+const utcToday = sql<string>`(now() at time zone 'UTC')::date`;
+const sentToday = sql<number>`case when invitations_day = ${utcToday} then invitations_that_day else 0 end`;
+
+/** How many more invitations the company may mail, and the refusal of the one after those. */
+export async function invitationRoom({ db }: Tx) {
+  const { invitationsSent, dailyInvitations, today, unproven } = await db
+    .selectFrom("companies")
+    .select(["invitationsSent", "dailyInvitations", sentToday.as("today")])
+    .select(
+      sql<boolean>`exists (select from users where not email_proven and status = 'active')`.as(
+        "unproven",
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  const limit = dailyInvitations ?? Infinity;
+  const untilProven = unproven ? ACCOUNT_LIMITS.unprovenInvitations - invitationsSent : Infinity;
+  return untilProven <= limit - today
+    ? { left: untilProven, refusal: tooManyInvitations() }
+    : { left: limit - today, refusal: tooManyInvitationsToday({ limit }) };
 }
 
-export const queueInvitations = (tx: Tx, inviter: UserRow, userIds: readonly string[]) =>
-  enqueue(
+export const invitationsLeft = async (tx: Tx) => (await invitationRoom(tx)).left;
+
+/** Each mail counts against the day's allowance, also one that is sent again. */
+export async function queueInvitations(tx: Tx, inviterId: string, userIds: readonly string[]) {
+  const { invitationsThatDay, dailyInvitations: limit } = await tx.db
+    .updateTable("companies")
+    .set({ invitationsDay: utcToday, invitationsThatDay: sql`${sentToday} + ${userIds.length}` })
+    .returning(["invitationsThatDay", "dailyInvitations"])
+    .executeTakeFirstOrThrow();
+  if (limit !== null && invitationsThatDay > limit) throw tooManyInvitationsToday({ limit });
+  await enqueue(
     tx,
     mailInvitation,
-    userIds.map((userId) => ({ companyId: tx.companyId, userId, inviter: inviter.name })),
+    userIds.map((userId) => ({ companyId: tx.companyId, userId, inviterId })),
   );
-
-/** Invites pending users at addresses that are new to the company, in the inviter's language. */
-export async function invitePeople(tx: Tx, inviterId: string, userIds: readonly string[]) {
-  if (userIds.length === 0) return;
-  await tx.db
-    .updateTable("companies")
-    .set((eb) => ({ invitationsSent: eb("invitationsSent", "+", userIds.length) }))
-    .execute();
-  if ((await invitationsLeft(tx)) < 0) throw tooManyInvitations();
-
-  const inviter = await loadUser(tx, inviterId);
-  await tx.db
-    .updateTable("users")
-    .set({ language: inviter.language })
-    .where("id", "=", sql<string>`any(${userIds})`)
-    .where("language", "<>", inviter.language)
-    .execute();
-  await queueInvitations(tx, inviter, userIds);
 }
 
+/**
+ * Gives pending users the inviter's language, and mails those who have an address, which is new to
+ * the company. The others need an access link.
+ */
+export async function invitePeople(tx: Tx, inviterId: string, userIds: readonly string[]) {
+  if (userIds.length === 0) return;
+  const invited = sql<boolean>`id = any (${userIds})`;
+  const { language } = await loadUser(tx, inviterId);
+  await tx.db
+    .updateTable("users")
+    .set({ language })
+    .where(invited)
+    .where("language", "<>", language)
+    .execute();
+
+  const mailed = await tx.db
+    .selectFrom("users")
+    .select("id")
+    .where(invited)
+    .where("email", "<>", "")
+    .execute();
+  if (mailed.length === 0) return;
+  const { left, refusal } = await invitationRoom(tx);
+  if (mailed.length > left) throw refusal;
+  await tx.db
+    .updateTable("companies")
+    .set((eb) => ({ invitationsSent: eb("invitationsSent", "+", mailed.length) }))
+    .execute();
+  await queueInvitations(
+    tx,
+    inviterId,
+    mailed.map(({ id }) => id),
+  );
+}
+
+/** Someone with an e-mail sets only a first password by it: a magic link is their way to a new one. */
 export const acceptInvitation = handlePublic(setPassword, async (call) => {
   const spend = await findLink(call.services, "invite", call.body.code);
   const hash = await hashPassword(call.body.password);
-  return spend(async (tx, { id, status }) => {
-    if (status !== "pending") throw linkNotValid();
+  return spend(async (tx, { id, email, status }) => {
+    if (status !== "pending" && email) throw linkNotValid();
+    await dropCredentials(tx, id);
     await storeHash(tx, id, hash);
-    const { timezone } = await loadCompany(tx);
-    await issueBadge(tx, id, dayIn(timezone, call.now));
+    if (status === "pending")
+      await issueBadge(tx, id, dayIn((await loadCompany(tx)).timezone, call.now));
     return openSession(tx, call, await changeUser(tx, id, { status: "active" }));
   });
 });

@@ -59,21 +59,36 @@ export function confirmationLetter({ companyName, language }: Recipient, link: L
   return letters[language];
 }
 
-export function magicLetter(language: Language, links: (Link & { companyName: string })[]): Letter {
+type MagicLink = Link & { companyName: string; endsPassword: boolean };
+
+export function magicLetter(language: Language, links: MagicLink[]): Letter {
+  const unproven = links.filter(({ endsPassword }) => endsPassword);
   const actions = (verb: string) =>
     links.map((link) => ({ ...link, label: `${verb} ${link.companyName}` }));
   const letters: Translated<Letter> = {
     en: {
       subject: "Your sign-in link for Shelftrail",
       heading: "Sign in to Shelftrail",
-      paragraphs: ["No password is needed. If you forgot yours, choose a new one in Profile."],
+      paragraphs: [
+        "No password is needed. If you forgot yours, choose a new one in Profile.",
+        ...unproven.map(
+          ({ companyName }) =>
+            `This address is not confirmed yet for ${companyName}. Its link confirms it and removes the password that was set before, and you then choose a new one.`,
+        ),
+      ],
       actions: actions("Sign in to"),
       footnote: `A link works once, for ${MAGIC_LINK_MINUTES} minutes. If you did not ask for it, ignore this mail, and do not pass it on.`,
     },
     pt: {
       subject: "Seu link de acesso ao Shelftrail",
       heading: "Entre no Shelftrail",
-      paragraphs: ["Não precisa de senha. Se esqueceu a sua, crie uma nova em Perfil."],
+      paragraphs: [
+        "Não precisa de senha. Se esqueceu a sua, crie uma nova em Perfil.",
+        ...unproven.map(
+          ({ companyName }) =>
+            `Este e-mail ainda não foi confirmado em ${companyName}. O link o confirma e remove a senha criada antes; em seguida, você escolhe uma nova.`,
+        ),
+      ],
       actions: actions("Entrar em"),
       footnote: `O link funciona uma vez, por ${MAGIC_LINK_MINUTES} minutos. Se você não o pediu, ignore este e-mail e não o repasse.`,
     },

@@ -1,9 +1,14 @@
-import { ACCOUNT_LIMITS, tooManyLinks, tooManySignIns } from "@shelftrail/domain/api/accounts";
+import {
+  ACCOUNT_LIMITS,
+  tooManyLinks,
+  tooManySignIns,
+  tooManyWorkspaces,
+} from "@shelftrail/domain/api/accounts";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import type { Services } from "../services";
 import { digestOf } from "./secrets";
 
-const { failedSignIns, mailedLinks } = ACCOUNT_LIMITS;
+const { failedSignIns, mailedLinks, foundings } = ACCOUNT_LIMITS;
 
 function countAttempt(
   { database, clock }: Services,
@@ -19,6 +24,11 @@ function countAttempt(
 export async function limitLinks(services: Services, target: string) {
   if (!(await countAttempt(services, digestOf(`link ${target}`), mailedLinks)))
     throw tooManyLinks();
+}
+
+export async function limitFoundings(services: Services, ip: string) {
+  if (!(await countAttempt(services, digestOf(`workspace ${ip}`), foundings)))
+    throw tooManyWorkspaces();
 }
 
 /**

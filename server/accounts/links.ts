@@ -18,28 +18,38 @@ const LIFE_MS: Record<LinkPurpose, number> = {
 export interface Link {
   path: LinkPurpose;
   code: string;
+  expiresAt: string;
 }
+
+type Holder = Pick<UserRow, "id" | "email" | "phoneKey">;
+
+/** A link is void once this has changed, since it went to the wrong person. */
+const addressOf = ({ email, phoneKey }: Holder) => email || (phoneKey ?? "");
 
 /** Makes a code that can be spent once, for one purpose. Only its digest is kept. */
 export async function createLink(
   { db }: Tx,
   purpose: LinkPurpose,
-  user: { id: string; email: string },
+  user: Holder,
   now: Date,
 ): Promise<Link> {
   const code = newSecret();
+  const expiresAt = new Date(now.getTime() + LIFE_MS[purpose]).toISOString();
   await db
     .insertInto("links")
     .values({
       codeHash: digestOf(code),
       purpose,
       userId: user.id,
-      sentTo: user.email,
-      expiresAt: new Date(now.getTime() + LIFE_MS[purpose]),
+      sentTo: addressOf(user),
+      expiresAt,
     })
     .execute();
-  return { path: purpose, code };
+  return { path: purpose, code, expiresAt };
 }
+
+export const voidSignInLinks = ({ db }: Tx, userId: string) =>
+  db.deleteFrom("links").where("userId", "=", userId).where("purpose", "<>", "confirm").execute();
 
 /** Refuses an unknown code at once. The function that it gives spends the code, unless `work` throws. */
 export async function findLink({ database, clock }: Services, purpose: LinkPurpose, code: string) {
@@ -52,7 +62,7 @@ export async function findLink({ database, clock }: Services, purpose: LinkPurpo
       const user = await lockUser(tx, owner.userId);
       const { numDeletedRows } = await tx.db
         .deleteFrom("links")
-        .where((eb) => eb.and({ codeHash, purpose, sentTo: user.email }))
+        .where((eb) => eb.and({ codeHash, purpose, sentTo: addressOf(user) }))
         .where("expiresAt", ">", clock.now().toISOString())
         .executeTakeFirst();
       if (!numDeletedRows || user.status === "inactive") throw linkNotValid();

@@ -22,11 +22,10 @@ export const signInByLink = handlePublic(redeemMagicLink, async (call) => {
       const { code } = await createLink(tx, "invite", user, call.now);
       return { mustSetPassword: true as const, code };
     }
+    if (user.emailProven) return openSession(tx, call, user, { byLink: true });
     // Whoever founded this workspace may have typed another person's address.
-    if (!user.emailProven) {
-      await dropCredentials(tx, user.id);
-      await changeUser(tx, user.id, { emailProven: true });
-    }
-    return openSession(tx, call, user, { byLink: true });
+    await dropCredentials(tx, user.id);
+    await changeUser(tx, user.id, { emailProven: true });
+    return { ...(await openSession(tx, call, user, { byLink: true })), passwordRemoved: true };
   });
 });

@@ -13,6 +13,7 @@ import { limitGuesses } from "./limits";
 import { hashPassword, passwordFits, storedHash, storeHash } from "./passwords";
 import { changePhotos, placePhoto } from "./photos";
 import { changeUser, loadCompany, loadUser, lockUser } from "./records";
+import { dropCredentials } from "./sessions";
 
 /** For this long after a magic link, its session may set a password without knowing the last. */
 const RESET_WINDOW_MS = 30 * MINUTE_MS;
@@ -44,6 +45,7 @@ export const showProfile = handle(getProfile, async ({ tx, actor, now }) => {
     user,
     company: await loadCompany(tx),
     emailProven: user.emailProven,
+    hasPassword: (await storedHash(tx, actor.id)) !== undefined,
     needsCurrentPassword: await needsCurrentPassword(tx, actor, now),
   };
 });
@@ -64,12 +66,8 @@ export const choosePassword = handleInSteps(changePassword, async (call) => {
     await lockUser(tx, actor.id);
     // This session may itself have been ended during the hashing.
     await authorise(tx, actor, changePassword, now);
+    await dropCredentials(tx, actor.id, actor.sessionId);
     await storeHash(tx, actor.id, hash);
-    await tx.db
-      .deleteFrom("sessions")
-      .where("userId", "=", actor.id)
-      .where("id", "<>", actor.sessionId)
-      .execute();
     await tx.db
       .updateTable("sessions")
       .set({ openedByLinkAt: null })

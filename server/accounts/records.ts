@@ -16,6 +16,8 @@ export async function loadCompany({ db }: Tx): Promise<Company> {
 const selectUser = ({ db }: Tx, id: string) =>
   db.selectFrom("users").selectAll().where("id", "=", id);
 
+export const findUser = (tx: Tx, id: string) => selectUser(tx, id).executeTakeFirst();
+
 export const loadUser = (tx: Tx, id: string) =>
   selectUser(tx, id).executeTakeFirstOrThrow(() => notFound());
 

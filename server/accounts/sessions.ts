@@ -1,27 +1,27 @@
-import { createHmac } from "node:crypto";
 import { refreshSession, signOut, type Session } from "@shelftrail/domain/api/accounts";
-import { id } from "@shelftrail/domain/api/fields";
 import { noSession } from "@shelftrail/domain/api/problems";
-import { mayStillHandIn } from "@shelftrail/domain/rules/access";
-import { z } from "zod";
+import { hasAccess, mayStillHandIn } from "@shelftrail/domain/rules/access";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import type { Tx } from "../db/transaction";
 import { handlePublic, type Call, type Exchange } from "../http/handler";
-import { SESSION_LIFE_MS, type Claims } from "../http/tokens";
+import { SESSION_LIFE_MS } from "../http/tokens";
 import { clearCookies, refreshCookie, setCookies, usesCookies } from "./cookies";
+import { voidSignInLinks } from "./links";
 import { loadCompany, loadUser, type UserRow } from "./records";
+import {
+  readToken,
+  secretAfter,
+  writeToken,
+  type HeldToken,
+  type RefreshToken,
+} from "./refreshTokens";
 import { digestOf, newSecret } from "./secrets";
 
-/** A refresh token is these three, joined by dots. */
-interface RefreshToken extends Claims {
-  secret: string;
-}
-
-const refreshTokenParts = z
-  .tuple([id, id, z.string()])
-  .transform(([companyId, sessionId, secret]): RefreshToken => ({ companyId, sessionId, secret }));
+/** How late a request may arrive, and how many refreshes may have overtaken it. */
+const DELAY = { ms: 10 * MINUTE_MS, refreshes: 50 };
 
 const heldToken = (call: Call<typeof refreshSession | typeof signOut>) =>
-  refreshTokenParts.safeParse((call.body.refreshToken ?? refreshCookie(call))?.split(".")).data;
+  readToken(call.services.settings, call.body.refreshToken ?? refreshCookie(call));
 
 async function sessionReply(
   tx: Tx,
@@ -29,8 +29,8 @@ async function sessionReply(
   user: UserRow,
   token: RefreshToken,
 ): Promise<Session> {
-  const { tokens } = exchange;
-  const refreshToken = [token.companyId, token.sessionId, token.secret].join(".");
+  const { tokens, services } = exchange;
+  const refreshToken = writeToken(services.settings, token);
   const reply = {
     accessToken: tokens.issue("access", token),
     user,
@@ -62,48 +62,98 @@ export async function openSession(
 }
 
 /** Takes away every way in that this user has, and with the sessions their push tokens. */
-export async function dropCredentials({ db }: Tx, userId: string) {
-  for (const table of ["passwords", "sessions"] as const)
-    await db.deleteFrom(table).where("userId", "=", userId).execute();
+export async function dropCredentials(tx: Tx, userId: string, keptSessionId: string | null = null) {
+  await tx.db.deleteFrom("passwords").where("userId", "=", userId).execute();
+  await tx.db
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("id", "is distinct from", keptSessionId)
+    .execute();
+  await voidSignInLinks(tx, userId);
 }
 
-/** The session whose present token this is, or whose token just before that. */
-const lockSession = ({ db }: Tx, { sessionId, secret }: RefreshToken) =>
-  db
+/**
+ * Ends a user's sessions for good, with their push tokens and unused links. The rows stay for a
+ * while: with them a promoter's phone hands in the work that it still holds.
+ */
+export async function endSessionsOf(
+  tx: Tx,
+  userId: string,
+  now: Date,
+  keptSessionId: string | null = null,
+) {
+  await tx.db
+    .updateTable("sessions")
+    .set({ endedAt: now })
+    .where("userId", "=", userId)
+    .where("endedAt", "is", null)
+    .where("id", "is distinct from", keptSessionId)
+    .execute();
+  await tx.db
+    .deleteFrom("devices")
+    .where("userId", "=", userId)
+    .where("sessionId", "is distinct from", keptSessionId)
+    .execute();
+  await voidSignInLinks(tx, userId);
+}
+
+/** A token is live until the one that replaced it has been used, since that reply may have been lost. */
+async function lockSession({ db }: Tx, { sessionId, secret }: RefreshToken) {
+  const session = await db
     .selectFrom("sessions")
     .selectAll()
     .where("id", "=", sessionId)
-    .where((eb) => eb.or({ tokenHash: digestOf(secret), previousTokenHash: digestOf(secret) }))
     .forNoKeyUpdate()
     .executeTakeFirst();
+  const isLive = [session?.tokenHash, session?.previousTokenHash].includes(digestOf(secret));
+  return { session, isLive };
+}
+
+const deleteSession = ({ db }: Tx, { sessionId }: RefreshToken) =>
+  db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+
+/** Gives nothing when it refuses, since a throw would undo the end of a copied session. */
+async function trade(tx: Tx, call: Call<typeof refreshSession>, held: HeldToken) {
+  const { services, now } = call;
+  const { session, isLive } = await lockSession(tx, held);
+  if (!session || now.getTime() - Date.parse(session.lastUsedAt) >= SESSION_LIFE_MS) return;
+
+  const heldHash = digestOf(held.secret);
+  const retired = session.retiredTokens.filter(({ at }) => now.getTime() - at < DELAY.ms);
+  if (!isLive) {
+    // Two parties hold this session, and there is no telling which is its owner.
+    if (held.isSealed && !retired.some(({ hash }) => hash === heldHash))
+      await deleteSession(tx, held);
+    return;
+  }
+
+  const user = await loadUser(tx, session.userId);
+  const caller = { ...user, deactivatedAt: session.endedAt ?? user.deactivatedAt };
+  if (!hasAccess(caller) && !mayStillHandIn(caller, now)) return;
+
+  if (session.previousTokenHash && session.previousTokenHash !== heldHash)
+    retired.push({ hash: session.previousTokenHash, at: now.getTime() });
+  const secret = secretAfter(services.settings, held.secret);
+  await tx.db
+    .updateTable("sessions")
+    .set({
+      tokenHash: digestOf(secret),
+      previousTokenHash: heldHash,
+      retiredTokens: JSON.stringify(retired.slice(-DELAY.refreshes)),
+      lastUsedAt: now,
+    })
+    .where("id", "=", session.id)
+    .execute();
+  const reply = await sessionReply(tx, call, user, { ...held, secret });
+  return session.endedAt && user.status === "active" ? { ...reply, signedOut: true } : reply;
+}
 
 export const refresh = handlePublic(refreshSession, async (call) => {
-  const { services, now } = call;
   const held = heldToken(call);
-  if (!held) throw noSession();
-
-  return services.database.inCompany(held.companyId, async (tx) => {
-    const session = await lockSession(tx, held);
-    if (!session || now.getTime() - Date.parse(session.lastUsedAt) >= SESSION_LIFE_MS)
-      throw noSession();
-    const user = await loadUser(tx, session.userId);
-    if (user.status !== "active" && !mayStillHandIn(user, now)) throw noSession();
-
-    // The next token follows from the one held, so asking again after a lost reply gives the same.
-    const secret = createHmac("sha256", services.settings.APP_SECRET)
-      .update(`refresh ${held.secret}`)
-      .digest("base64url");
-    await tx.db
-      .updateTable("sessions")
-      .set({
-        tokenHash: digestOf(secret),
-        previousTokenHash: digestOf(held.secret),
-        lastUsedAt: now,
-      })
-      .where("id", "=", session.id)
-      .execute();
-    return sessionReply(tx, call, user, { ...held, secret });
-  });
+  const renewed =
+    held && (await call.services.database.inCompany(held.companyId, (tx) => trade(tx, call, held)));
+  if (!renewed) throw noSession();
+  return renewed;
 });
 
 export const endSession = handlePublic(signOut, async (call) => {
@@ -111,7 +161,6 @@ export const endSession = handlePublic(signOut, async (call) => {
   if (usesCookies(call)) clearCookies(call);
   if (!held) return;
   await call.services.database.inCompany(held.companyId, async (tx) => {
-    const session = await lockSession(tx, held);
-    if (session) await tx.db.deleteFrom("sessions").where("id", "=", session.id).execute();
+    if (held.isSealed || (await lockSession(tx, held)).isLive) await deleteSession(tx, held);
   });
 });

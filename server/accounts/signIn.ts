@@ -1,6 +1,12 @@
-import { chooseWorkspace, signIn, wrongCredentials } from "@shelftrail/domain/api/accounts";
+import {
+  chooseWorkspace,
+  signIn,
+  wrongCredentials,
+  wrongPhoneCredentials,
+} from "@shelftrail/domain/api/accounts";
 import type { Parsed } from "@shelftrail/domain/api/endpoint";
 import { accountInactive } from "@shelftrail/domain/api/problems";
+import { phoneKey } from "@shelftrail/domain/rules/phone";
 import { handlePublic } from "../http/handler";
 import type { Services } from "../services";
 import { limitGuesses } from "./limits";
@@ -11,9 +17,9 @@ import { openSession } from "./sessions";
 /** The accounts that the password opens, or undefined if it opens none. */
 async function fittingAccounts(
   { database }: Services,
-  { email, password, companyId }: Parsed<typeof signIn, "body">,
+  { password, companyId, ...contact }: Parsed<typeof signIn, "body">,
 ) {
-  const accounts = (await database.privileged.accountsOf(email)).filter(
+  const accounts = (await database.privileged.accountsOf(contact)).filter(
     (account) => account.hash && (!companyId || account.companyId === companyId),
   );
   const hashes = accounts.length > 0 ? accounts.map(({ hash }) => hash) : [null];
@@ -23,10 +29,11 @@ async function fittingAccounts(
 
 export const signInByPassword = handlePublic(signIn, async (call) => {
   const { body, request, services } = call;
-  const fitting = await limitGuesses(services, `${body.email} ${request.ip}`, () =>
+  const target = body.phone ? phoneKey(body.phone) : body.email;
+  const fitting = await limitGuesses(services, `${target} ${request.ip}`, () =>
     fittingAccounts(services, body),
   );
-  if (!fitting) throw wrongCredentials();
+  if (!fitting) throw body.phone ? wrongPhoneCredentials() : wrongCredentials();
 
   const active = fitting.filter(({ status }) => status === "active");
   if (active.length === 0) throw accountInactive();

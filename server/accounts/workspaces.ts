@@ -1,18 +1,27 @@
 import { randomUUID } from "node:crypto";
-import { confirmEmail, createWorkspace, emailUnproven } from "@shelftrail/domain/api/accounts";
+import {
+  confirmEmail,
+  createWorkspace,
+  emailUnproven,
+  signUpClosed,
+} from "@shelftrail/domain/api/accounts";
 import { resendConfirmation } from "@shelftrail/domain/api/profile";
+import type { Translated } from "@shelftrail/domain/language";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { issueBadge } from "../badges/records";
 import { onViolation } from "../db/errors";
 import type { Tx } from "../db/transaction";
 import { handleInSteps, handlePublic } from "../http/handler";
 import { enqueue } from "../jobs/job";
-import { limitLinks } from "./limits";
+import { limitFoundings, limitLinks } from "./limits";
 import { mailConfirmation } from "./linkMail";
 import { findLink } from "./links";
 import { hashPassword, storeHash } from "./passwords";
 import { changeUser } from "./records";
 import { openSession } from "./sessions";
+import { admitCompany, isSignUpOpen } from "./signUp";
+
+export const USUAL_CURRENCY: Translated = { en: "USD", pt: "BRL" };
 
 export const onSecondUnproven = onViolation("users_one_unproven", emailUnproven);
 
@@ -22,12 +31,16 @@ const askToConfirm = (tx: Tx, userId: string) =>
 export const foundWorkspace = handlePublic(createWorkspace, async (call) => {
   const { services, language, now } = call;
   const { companyName, timezone, name, email, password } = call.body;
+  const currency = call.body.currency ?? USUAL_CURRENCY[language];
+  if (!(await isSignUpOpen(services))) throw signUpClosed();
+  await limitFoundings(services, call.request.ip);
   const hash = await hashPassword(password);
 
   return services.database.inCompany(randomUUID(), async (tx) => {
+    const allowances = await admitCompany(tx, services);
     await tx.db
       .insertInto("companies")
-      .values({ name: companyName, timezone, createdAt: now })
+      .values({ name: companyName, timezone, currency, createdAt: now, ...allowances })
       .execute();
     const founder = await tx.db
       .insertInto("users")

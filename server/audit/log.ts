@@ -21,6 +21,11 @@ export async function logChange(tx: Tx, actorId: string, change: Change | readon
   await tx.run(addEntries, [actorId, JSON.stringify([change].flat())]);
 }
 
+/** A save that changed nothing leaves no entry. */
+export async function logEdit(tx: Tx, actorId: string, edit: Change & { changes: FieldChanges }) {
+  if (Object.keys(edit.changes).length > 0) await logChange(tx, actorId, edit);
+}
+
 /** Those of `fields` in which two states of a record differ. */
 export function differences<Row>(
   before: Row,

@@ -79,7 +79,7 @@ export function doorPage(language: Language, card?: Card, photo?: string): strin
         <meta name="robots" content="noindex, nofollow" />
         <title>${title} · Shelftrail</title>
         <link rel="icon" href="data:," />
-        ${DOOR_STYLE}
+        ${DOOR_STYLE.element}
       </head>
       <body>
         <main>

@@ -1,8 +1,7 @@
-import { createHash } from "node:crypto";
-import { Markup } from "../notices/html";
 import { LOOK } from "../notices/look";
+import { pageStyle } from "../notices/pageStyle";
 
-const RULES = `
+export const DOOR_STYLE = pageStyle(`
 body { margin: 0; padding: 16px; background: ${LOOK.ground}; color: ${LOOK.text};
   font: 16px/1.4 ${LOOK.font}; text-align: center; overflow-wrap: anywhere }
 main { max-width: 420px; margin: 2vh auto 0; overflow: hidden; background: ${LOOK.card};
@@ -27,15 +26,4 @@ dt, footer { color: ${LOOK.muted}; font-size: 14px }
 dd { color: ${LOOK.heading}; font-size: 18px; font-weight: 600 }
 footer { padding: 14px 0 }
 footer strong { display: block; color: ${LOOK.heading}; font-size: 16px }
-`;
-
-export const DOOR_STYLE = new Markup(`<style>${RULES}</style>`);
-
-export const DOOR_CONTENT_POLICY = [
-  "default-src 'none'",
-  `style-src 'sha256-${createHash("sha256").update(RULES).digest("base64")}'`,
-  "img-src data:",
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join("; ");
+`);

@@ -1,3 +1,4 @@
+import { phoneKey } from "@shelftrail/domain/rules/phone";
 import { sql } from "kysely";
 import type { Db } from "./transaction";
 
@@ -12,7 +13,10 @@ const liveCount = (now: Date) => sql<number>`cardinality(${liveAttempts(now)})`;
 export const privilegedLookups = (db: Db) => ({
   companies: () => db.selectFrom("companies").select(["id", "timezone"]).execute(),
 
-  accountsOf: (email: string) =>
+  hasCompanies: async () =>
+    (await db.selectFrom("companies").select("id").limit(1).execute()).length > 0,
+
+  accountsOf: ({ email, phone }: { email?: string; phone?: string }) =>
     db
       .selectFrom("users")
       .innerJoin("companies", "companies.id", "users.companyId")
@@ -21,10 +25,14 @@ export const privilegedLookups = (db: Db) => ({
           .onRef("passwords.companyId", "=", "users.companyId")
           .onRef("passwords.userId", "=", "users.id"),
       )
-      .select(["users.id", "users.companyId", "email", "status", "language", "hash"])
+      .select(["users.id", "users.companyId", "email", "emailProven", "phoneKey"])
+      .select(["status", "language", "hash"])
       .select("companies.name as companyName")
-      .where("email", "=", email)
-      .where("email", "<>", sql.lit(""))
+      .where(
+        phone
+          ? sql<boolean>`phone_key = ${phoneKey(phone)}`
+          : sql<boolean>`email = ${email} and email <> ''`,
+      )
       .orderBy(sql`plain_words(companies.name) collate "C"`)
       .execute(),
 

@@ -10,6 +10,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { checkVersion, createOnce } from "../http/writes";
 import { ownMedia } from "../media/records";
 import { discardUnlessCited } from "../media/uncited";
 import { documentSeenBy } from "./views";
@@ -38,28 +39,38 @@ async function describeFile(tx: Tx, uploaderId: string, fileUrl: string) {
   return { mime, bytes };
 }
 
+const selectDocument = ({ db }: Tx, id: string) =>
+  db
+    .selectFrom("documents")
+    .select(["id", "fileUrl", "audience", "promoterIds", "version"])
+    .where("id", "=", id);
+
 const create = handle(createDocument, async ({ tx, actor, body, now }) => {
-  const { id } = await tx.db
-    .insertInto("documents")
-    .values({
-      ...body,
-      ...(await describeFile(tx, actor.id, body.fileUrl)),
-      promoterIds: await chosenPromoters(tx, body),
-      createdBy: actor.id,
-      createdAt: now,
-    })
-    .returning("id")
-    .executeTakeFirstOrThrow();
-  return documentSeenBy(tx, actor, id);
+  const made = await createOnce<{ id: string }>(tx, body.id, {
+    find: (id) => selectDocument(tx, id).executeTakeFirst(),
+    create: async (id) =>
+      tx.db
+        .insertInto("documents")
+        .values({
+          ...body,
+          ...(await describeFile(tx, actor.id, body.fileUrl)),
+          id,
+          promoterIds: await chosenPromoters(tx, body),
+          createdBy: actor.id,
+          createdAt: now,
+        })
+        .returning("id")
+        .executeTakeFirstOrThrow(),
+  });
+  return documentSeenBy(tx, actor, made.id);
 });
 
-const update = handle(updateDocument, async ({ tx, actor, params: { id }, body, now }) => {
-  const before = await tx.db
-    .selectFrom("documents")
-    .select(["fileUrl", "audience", "promoterIds"])
-    .where("id", "=", id)
+const update = handle(updateDocument, async ({ tx, actor, params: { id }, body: sent, now }) => {
+  const { version, ...body } = sent;
+  const before = await selectDocument(tx, id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound());
+  checkVersion(version, before);
   const after = { ...before, ...body };
   const replaced = after.fileUrl !== before.fileUrl;
   await tx.db
@@ -83,13 +94,14 @@ const update = handle(updateDocument, async ({ tx, actor, params: { id }, body, 
   return documentSeenBy(tx, actor, id);
 });
 
-const remove = handle(deleteDocument, async ({ tx, params }) => {
-  const { fileUrl } = await tx.db
+const remove = handle(deleteDocument, async ({ tx, params, query }) => {
+  const removed = await tx.db
     .deleteFrom("documents")
     .where("id", "=", params.id)
-    .returning("fileUrl")
+    .returning(["fileUrl", "version"])
     .executeTakeFirstOrThrow(() => notFound());
-  await discardUnlessCited(tx, fileUrl);
+  checkVersion(query.version, removed);
+  await discardUnlessCited(tx, removed.fileUrl);
 });
 
 export const recordHandlers = [create, update, remove];

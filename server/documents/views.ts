@@ -27,7 +27,7 @@ function documentsSeenBy(tx: Tx, actor: Actor, withReads = true) {
   const isPromoter = inScope(actor, { company: () => false, own: () => true });
   return (isPromoter ? documentsFor(tx, actor) : tx.db.selectFrom("documents"))
     .select(["id", "companyId", "title", "fileUrl", "mime", "bytes", "audience"])
-    .select(["expiresAt", "neededAtDoor", "createdBy", "createdAt"])
+    .select(["expiresAt", "neededAtDoor", "createdBy", "createdAt", "version"])
     .$if(isPromoter, (query) =>
       query.select(
         sql<string | null>`(select read_at from ${itsReads} and user_id = ${actor.id})`.as(

@@ -12,6 +12,7 @@ export interface Actor extends Claims {
   id: string;
   role: Role;
   status: UserStatus;
+  /** When the user was deactivated, or this session was signed out from elsewhere. */
   deactivatedAt: string | null;
   lastContactAt: string | null;
   timezone: string;
@@ -20,9 +21,11 @@ export interface Actor extends Claims {
 }
 
 const findCaller = statement<Omit<Actor, keyof Claims | "today">>(`
-  select u.id, u.role, u.status, u.deactivated_at as "deactivatedAt", u.last_contact_at as "lastContactAt",
+  with session as (select user_id, ended_at from sessions where id = $1)
+  select u.id, u.role, u.status, u.last_contact_at as "lastContactAt",
+    coalesce((select ended_at from session), u.deactivated_at) as "deactivatedAt",
     (select timezone from companies) as timezone
-  from users u where u.id = (select user_id from sessions where id = $1)`);
+  from users u where u.id = (select user_id from session)`);
 
 function presentedClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {
   const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];

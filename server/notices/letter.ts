@@ -12,6 +12,11 @@ interface Action {
   code?: string;
 }
 
+export const appAddress = (
+  { PUBLIC_URL }: { PUBLIC_URL: string },
+  { path, code }: Omit<Action, "label">,
+) => `${PUBLIC_URL}/app/${path}${code ? `?code=${code}` : ""}`;
+
 /** What a mail says. Its HTML and its plain text are both drawn from this. */
 export interface Letter {
   subject: string;
@@ -118,7 +123,7 @@ export async function sendLetter(
   if (!email) return;
   const setting: Setting = {
     language,
-    linkTo: ({ path, code }) => `${settings.PUBLIC_URL}/app/${path}${code ? `?code=${code}` : ""}`,
+    linkTo: (action) => appAddress(settings, action),
   };
   try {
     await mailer.send({

@@ -22,12 +22,24 @@ const DEFAULT_OPTIONS = {
   socketTimeout: "30000",
 };
 
-export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const url = new URL(SMTP_URL);
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** The password and the links in mail cross no network in clear, unless the query says `requireTLS=false`. */
+export function withDefaults(smtpUrl: string) {
+  const url = new URL(smtpUrl);
+  const requireTLS = String(!LOOPBACK.test(url.hostname));
   url.search = String(
-    new URLSearchParams({ ...DEFAULT_OPTIONS, ...Object.fromEntries(url.searchParams) }),
+    new URLSearchParams({
+      ...DEFAULT_OPTIONS,
+      requireTLS,
+      ...Object.fromEntries(url.searchParams),
+    }),
   );
-  const transport = createTransport(url.href, { from: MAIL_FROM });
+  return url;
+}
+
+export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+  const transport = createTransport(withDefaults(SMTP_URL).href, { from: MAIL_FROM });
   return {
     async send(mail) {
       await transport.sendMail(mail);

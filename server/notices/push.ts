@@ -1,10 +1,11 @@
 import type { Translated } from "@shelftrail/domain/language";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { enqueue, type Job } from "../jobs/job";
 import type { Services } from "../services";
-import type { PushMessage, PushOutcome } from "./pushSender";
+import { MixedProjects, type PushMessage, type PushOutcome } from "./pushSender";
 
 const MESSAGES_PER_REQUEST = 100;
 const MESSAGES_PER_SECOND = 600;
@@ -81,9 +82,15 @@ const sendPushes: Job<{ companyId: string; notices: Addressed[] }> = {
     );
     if (due.length === 0) return;
 
-    const tickets = await push.send(
-      due.map(({ notice, words }) => ({ to: notice.token, ...words, data: notice.data })),
-    );
+    let tickets: PushOutcome[];
+    try {
+      tickets = await push.send(
+        due.map(({ notice, words }) => ({ to: notice.token, ...words, data: notice.data })),
+      );
+    } catch (error) {
+      if (!(error instanceof MixedProjects)) throw error;
+      return database.inCompany(companyId, (tx) => queueByProject(tx, notices, error));
+    }
     const outcomes = due.map(({ notice }, i) => ({ ...tickets[i], token: notice.token, notice }));
     await heedFailures(services, outcomes);
     const taken = outcomes.flatMap(({ id, token }) => (id ? [{ id, token }] : []));
@@ -104,6 +111,15 @@ async function queueRequests(tx: Tx, all: Addressed[], afterMs = 0) {
       delayMs: afterMs + Math.floor(start / MESSAGES_PER_SECOND) * 1000,
     });
   }
+}
+
+/** A job for each project, so that one which refuses us holds back no other. */
+async function queueByProject(tx: Tx, notices: Addressed[], mixed: MixedProjects) {
+  const projectOf = ({ token }: Addressed) =>
+    mixed.tokensByProject.find((tokens) => tokens.includes(token)) ?? token;
+  const groups = [...groupBy(notices, projectOf).values()];
+  if (groups.length < 2) throw mixed;
+  for (const group of groups) await queueRequests(tx, group);
 }
 
 /** Queues each user's one notice for all of their phones. */

@@ -1,3 +1,4 @@
+import { PUSH_CHANNEL } from "@shelftrail/domain/api/accounts";
 import { z } from "zod";
 
 export interface PushMessage {
@@ -25,25 +26,52 @@ export interface PushSender {
   receipts(ticketIds: string[]): Promise<Partial<Record<string, PushOutcome>>>;
 }
 
-const PATIENCE_MS = 15_000;
+const mixedProjects = z.object({
+  errors: z.tuple(
+    [
+      z.object({
+        code: z.literal("PUSH_TOO_MANY_EXPERIENCE_IDS"),
+        details: z.record(z.string(), z.array(z.string())).catch({}),
+      }),
+    ],
+    z.unknown(),
+  ),
+});
 
-async function post(url: URL, body: object): Promise<unknown> {
-  const reply = await fetch(url, {
-    method: "POST",
-    headers: { "content-type": "application/json", accept: "application/json" },
-    body: JSON.stringify(body),
-    signal: AbortSignal.timeout(PATIENCE_MS),
-  });
-  if (reply.ok) return reply.json();
-  await reply.body?.cancel();
-  throw new Error(`The push service answered ${reply.status}`);
+/** One request may name only one Expo project's tokens. Nothing of this one was sent. */
+export class MixedProjects extends Error {
+  constructor(readonly tokensByProject: string[][]) {
+    super("The push tokens belong to several projects");
+  }
 }
 
-export const expoPushSender = (sendUrl: string): PushSender => ({
-  async send(messages) {
-    const audible = messages.map((message) => ({ ...message, sound: "default", priority: "high" }));
-    return tickets.parse(await post(new URL(sendUrl), audible)).data;
-  },
-  receipts: async (ids) =>
-    receipts.parse(await post(new URL("getReceipts", sendUrl), { ids })).data,
-});
+const PATIENCE_MS = 15_000;
+
+export function expoPushSender(sendUrl: string, accessToken?: string): PushSender {
+  async function post(url: URL, body: object): Promise<unknown> {
+    const reply = await fetch(url, {
+      method: "POST",
+      headers: {
+        "content-type": "application/json",
+        accept: "application/json",
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(PATIENCE_MS),
+    });
+    if (reply.ok) return reply.json();
+    const mixed = mixedProjects.safeParse(await reply.json().catch(() => null)).data;
+    if (mixed) throw new MixedProjects(Object.values(mixed.errors[0].details));
+    throw new Error(`The push service answered ${reply.status}`);
+  }
+
+  const audible = { sound: "default", priority: "high", channelId: PUSH_CHANNEL };
+  return {
+    async send(messages) {
+      const body = messages.map((message) => ({ ...message, ...audible }));
+      return tickets.parse(await post(new URL(sendUrl), body)).data;
+    },
+    receipts: async (ids) =>
+      receipts.parse(await post(new URL("getReceipts", sendUrl), { ids })).data,
+  };
+}

@@ -6,7 +6,7 @@ export const findRecipient = ({ db }: Tx, userId: string) =>
     .selectFrom("users")
     .innerJoin("companies", "companies.id", "users.companyId")
     .select(["users.id", "users.name", "email", "emailProven", "language", "role", "status"])
-    .select("companies.name as companyName")
+    .select(["phoneKey", "companies.name as companyName"])
     .where("users.id", "=", userId)
     .where("status", "<>", "inactive")
     .executeTakeFirst();

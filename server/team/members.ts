@@ -9,6 +9,7 @@ import {
 } from "@shelftrail/domain/api/users";
 import type { BadgeSummary } from "@shelftrail/domain/api/badgeSummary";
 import { badgeStatusOn, renewalHorizon } from "@shelftrail/domain/rules/badge";
+import { digitsOf } from "@shelftrail/domain/rules/phone";
 import { sql, type Expression } from "kysely";
 import { z } from "zod";
 import { ensureBadge } from "../badges/records";
@@ -25,11 +26,18 @@ const supervisorName = sql<
   string | null
 >`(select s.name from users s where s.id = users.supervisor_id)`;
 
+const teamSize = sql<number>`case when role = 'promoter' then 0 else (
+  select count(*) from users led where led.supervisor_id = users.id and led.status <> 'inactive') end`;
+
 const selectMembers = ({ db }: Tx) =>
   db
     .selectFrom("users")
     .selectAll()
-    .select([currentBadge.as("badge"), supervisorName.as("supervisorName")]);
+    .select([
+      currentBadge.as("badge"),
+      supervisorName.as("supervisorName"),
+      teamSize.as("teamSize"),
+    ]);
 
 const asOf = (today: string, { badge, ...user }: Member): Member => ({
   ...user,
@@ -54,6 +62,13 @@ export const showMember = handle(getUser, ({ tx, actor, params }) =>
   loadMember(tx, params.id, actor.today),
 );
 
+function matches(word: string) {
+  const digits = /\p{L}/u.test(word) ? "" : digitsOf(word);
+  return sql<boolean>`(strpos(name_key, plain_words(${word})) > 0
+    or strpos(email, ${word.toLowerCase()}) > 0
+    or strpos(regexp_replace(phone, '[^0-9]', '', 'g'), ${digits || null}) > 0)`;
+}
+
 export const listMembers = handle(listUsers, async ({ tx, actor: { today }, query }) => {
   const { role, status, supervisorId, attention } = query;
   let select = selectMembers(tx)
@@ -61,10 +76,7 @@ export const listMembers = handle(listUsers, async ({ tx, actor: { today }, quer
     .where(inTeamOf(supervisorId, "users.id"));
   if (!query.withInactive) select = select.where("status", "<>", "inactive");
   if (attention) select = select.where(needs(today)[attention]);
-  for (const word of query.q?.match(/\S+/g) ?? [])
-    select = select.where(
-      sql<boolean>`(strpos(name_key, plain_words(${word})) > 0 or strpos(email, ${word.toLowerCase()}) > 0)`,
-    );
+  for (const word of query.q?.match(/\S+/g) ?? []) select = select.where(matches(word));
   const after = readCursor(query, z.tuple([cursorText, id]));
   if (after) select = select.where(sql<boolean>`(name_key, id) > (${after[0]}, ${after[1]})`);
 

@@ -1,19 +1,29 @@
-import { deleteUser, userClosedExceptions, userHasVisits } from "@shelftrail/domain/api/membership";
+import { signedOutEverywhere } from "@shelftrail/domain/api/accounts";
+import {
+  deleteUser,
+  eraseUser,
+  stillActive,
+  userClosedExceptions,
+  userHasVisits,
+} from "@shelftrail/domain/api/membership";
 import { eraseAccount } from "@shelftrail/domain/api/profile";
-import type { Translated } from "@shelftrail/domain/language";
 import { sql } from "kysely";
 import { changePhotos } from "../accounts/photos";
 import { demandPassword } from "../accounts/profile";
 import { changeUser, type UserRow } from "../accounts/records";
 import { dropCredentials } from "../accounts/sessions";
+import { logChange } from "../audit/log";
+import { pseudonymOf } from "../audit/pseudonym";
 import { revokeBadgeOf } from "../badges/records";
 import { statement, type Tx } from "../db/transaction";
+import type { Actor } from "../http/actor";
 import { handle, handleInSteps } from "../http/handler";
+import { checkVersion } from "../http/writes";
 import { discardCompanyMedia } from "../media/cleanup";
 import { dropRoutesOf, handOverRoutes } from "../routes/handOver";
-import { holdMember, keepAnAdmin, releaseTeamOf } from "./roster";
+import { holdMember, keepAnAdmin } from "./roster";
+import { passOnTeam } from "./supervision";
 
-const FORMER_MEMBER: Translated = { en: "Former member", pt: "Ex-integrante" };
 const NO_PHOTOS = { photoUrl: null, pendingPhotoUrl: null };
 
 // A phone that has been in touch ($3) may hold unsent work on any visit published up to today.
@@ -33,10 +43,22 @@ async function reasonToKeep(tx: Tx, user: UserRow, today: string) {
   return closed ? userClosedExceptions() : undefined;
 }
 
-async function removeUser(tx: Tx, user: UserRow, today: string) {
-  await dropRoutesOf(tx, today, user.id);
-  await releaseTeamOf(tx, user.id);
+// A report quotes its sheet, where a name may be spelled in any way.
+const forgetImports = statement(`
+  delete from imports i where kind in ('team', 'schedules') and (progress = 1 or exists (
+    select from import_batches, unnest($1::text[]) trace
+    where import_id = i.id and strpos(lower(rows), lower(trace)) > 0))`);
+
+/** What goes with a person, whether or not their row stays. */
+async function letGo(tx: Tx, user: UserRow, actor: Actor) {
+  if (user.role !== "promoter") await passOnTeam(tx, user.id, { actorId: actor.id });
   await changePhotos(tx, user, NO_PHOTOS);
+  await tx.run(forgetImports, [[user.name, user.email, user.phone].filter(Boolean)]);
+}
+
+async function removeUser(tx: Tx, user: UserRow, actor: Actor) {
+  await dropRoutesOf(tx, actor.today, user.id);
+  await letGo(tx, user, actor);
   await tx.db
     .updateTable("documents")
     .set({ promoterIds: sql`array_remove(promoter_ids, ${user.id})` })
@@ -45,8 +67,8 @@ async function removeUser(tx: Tx, user: UserRow, today: string) {
   await tx.db.deleteFrom("users").where("id", "=", user.id).execute();
 }
 
-async function leavePseudonym(tx: Tx, user: UserRow, today: string, now: Date) {
-  await handOverRoutes(tx, today, { promoterId: user.id });
+async function leavePseudonym(tx: Tx, user: UserRow, actor: Actor, now: Date) {
+  await handOverRoutes(tx, actor.today, { promoterId: user.id });
   // Routes start at home, so their starts are blurred to about a kilometre.
   for (const table of ["routes", "schedules"] as const) {
     await tx.db
@@ -58,21 +80,26 @@ async function leavePseudonym(tx: Tx, user: UserRow, today: string, now: Date) {
       .where("promoterId", "=", user.id)
       .execute();
   }
-  await releaseTeamOf(tx, user.id);
-  await changePhotos(tx, user, NO_PHOTOS);
+  await letGo(tx, user, actor);
   await changeUser(tx, user.id, {
-    name: `${FORMER_MEMBER[user.language]} ${user.id.slice(0, 6).toUpperCase()}`,
+    name: pseudonymOf(user.id, user.language),
     email: "",
     phone: null,
     erasedAt: now,
     status: "inactive",
-    deactivatedAt: now,
+    deactivatedAt: user.deactivatedAt ?? now,
     homeLat: null,
     homeLon: null,
   });
   await revokeBadgeOf(tx, user.id);
   await dropCredentials(tx, user.id);
   await tx.db.deleteFrom("links").where("userId", "=", user.id).execute();
+}
+
+async function erase(tx: Tx, user: UserRow, actor: Actor, now: Date) {
+  if (await reasonToKeep(tx, user, actor.today)) await leavePseudonym(tx, user, actor, now);
+  else await removeUser(tx, user, actor);
+  await logChange(tx, actor.id, { action: "erased", userId: user.id });
 }
 
 async function isAlone({ db }: Tx, user: UserRow) {
@@ -86,30 +113,38 @@ async function isAlone({ db }: Tx, user: UserRow) {
   return !colleague;
 }
 
-async function removeWorkspace(tx: Tx) {
+export async function removeWorkspace(tx: Tx) {
   // The cascade reaches tables in no set order.
   await sql`set constraints all deferred`.execute(tx.db);
   await tx.db.deleteFrom("companies").where("id", "=", tx.companyId).execute();
   await discardCompanyMedia(tx);
 }
 
-export const deleteMember = handle(deleteUser, async ({ tx, actor, params }) => {
+export const deleteMember = handle(deleteUser, async ({ tx, actor, params, query }) => {
   const user = await holdMember(tx, params.id);
+  checkVersion(query.version, user);
   await keepAnAdmin(tx, user);
   const refusal = await reasonToKeep(tx, user, actor.today);
   if (refusal) throw refusal;
-  await removeUser(tx, user, actor.today);
+  await removeUser(tx, user, actor);
+  await logChange(tx, actor.id, { action: "deleted", userId: user.id });
+});
+
+export const eraseMember = handle(eraseUser, async ({ tx, actor, params, now }) => {
+  const user = await holdMember(tx, params.id);
+  if (user.status !== "inactive") throw stillActive();
+  if (!user.erasedAt) await erase(tx, user, actor, now);
 });
 
 export const eraseOwnAccount = handleInSteps(eraseAccount, async (call) => {
   const { actor, body, now, transact } = call;
+  // A deactivated promoter may. A phone that was signed out from elsewhere may not.
+  if (actor.status === "active" && actor.deactivatedAt) throw signedOutEverywhere();
   await demandPassword(call, body.password);
   await transact(async (tx) => {
     const user = await holdMember(tx, actor.id);
     if (user.role === "admin" && (await isAlone(tx, user))) return removeWorkspace(tx);
     await keepAnAdmin(tx, user);
-    return (await reasonToKeep(tx, user, actor.today))
-      ? leavePseudonym(tx, user, actor.today, now)
-      : removeUser(tx, user, actor.today);
+    await erase(tx, user, actor, now);
   });
 });

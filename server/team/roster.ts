@@ -2,13 +2,17 @@ import { lastAdmin, type Role } from "@shelftrail/domain/api/users";
 import { loadUser, type UserRow } from "../accounts/records";
 import type { Tx } from "../db/transaction";
 import { handOverRoutes } from "../routes/handOver";
+import { passOnTeam } from "./supervision";
+
+export const holdCompany = ({ db }: Tx) =>
+  db.selectFrom("companies").select("id").forNoKeyUpdate().execute();
 
 /**
  * Loads a user under the company's lock. Changes to the team thus happen one at a time, and two
  * admins cannot each remove the other.
  */
 export async function holdMember(tx: Tx, userId: string): Promise<UserRow> {
-  await tx.db.selectFrom("companies").select("id").forNoKeyUpdate().execute();
+  await holdCompany(tx);
   return loadUser(tx, userId);
 }
 
@@ -24,14 +28,6 @@ export async function keepAnAdmin({ db }: Tx, leaving: UserRow) {
     .executeTakeFirstOrThrow(() => lastAdmin());
 }
 
-/** Those whom this user supervised are left without a supervisor. */
-export const releaseTeamOf = ({ db }: Tx, supervisorId: string) =>
-  db
-    .updateTable("users")
-    .set({ supervisorId: null })
-    .where("supervisorId", "=", supervisorId)
-    .execute();
-
 /** A promoter supervises nobody, and only a promoter has routes. */
 export async function leaveRole(
   tx: Tx,
@@ -40,6 +36,6 @@ export async function leaveRole(
   next: Role,
 ) {
   if (next === user.role) return;
-  if (next === "promoter") await releaseTeamOf(tx, user.id);
+  if (next === "promoter") await passOnTeam(tx, user.id);
   if (user.role === "promoter") await handOverRoutes(tx, today, { promoterId: user.id });
 }

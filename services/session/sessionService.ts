@@ -1,10 +1,15 @@
-import { refreshSession, signOut, type Session } from "@shelftrail/domain/api/accounts";
+import {
+  refreshSession,
+  signedOutEverywhere,
+  signOut,
+  type Session,
+} from "@shelftrail/domain/api/accounts";
 import { accountInactive, noSession } from "@shelftrail/domain/api/problems";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { createListeners } from "../../utils/listeners";
 import { isRefusal, Refusal } from "../api/errors";
 import type { Transport } from "../api/transport";
-import { createSessionStorage } from "./sessionStorage";
+import { completed, createSessionStorage } from "./sessionStorage";
 import type { Identity, KeyValueStore, Tokens } from "./sessionStorage";
 
 /** Access tokens last 15 minutes. */
@@ -19,6 +24,13 @@ interface Dependencies {
   storage: KeyValueStore;
   secrets?: KeyValueStore;
 }
+
+/** Deactivated or signed out from elsewhere, this device can only hand in its work. */
+const withoutAccess = ({ user, company }: Identity, signedOut: boolean): Identity => ({
+  user: { ...user, status: "inactive" },
+  company,
+  signedOut,
+});
 
 /** Who is signed in, and their tokens. Only the server's own refusal, or the user, ends a session. */
 export function createSessionService({ transport, storage, secrets }: Dependencies) {
@@ -38,11 +50,12 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
     tell();
   }
 
-  async function adopt({ accessToken, refreshToken, user, company }: Session) {
+  async function adopt({ accessToken, refreshToken, user, company, signedOut }: Session) {
+    const next = signedOut ? withoutAccess({ user, company }, true) : { user, company };
     tokens = { accessToken, refreshToken, receivedAt: Date.now() };
     lastEnd = null;
     // A full disk must not stop the session from working until the app closes.
-    await Promise.allSettled([saved.tokens.write(tokens), remember({ user, company })]);
+    await Promise.allSettled([saved.tokens.write(tokens), remember(next)]);
   }
 
   async function remember(next: Identity) {
@@ -142,7 +155,7 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
       (restoring ??= saved.identity.read().then(
         async (stored) => {
           if (era > 0) return;
-          if (stored) show(stored);
+          if (stored) show(completed(stored));
           // The iOS keychain outlives an uninstall.
           else await Promise.allSettled([saved.tokens.write(null)]);
         },
@@ -174,9 +187,13 @@ export function createSessionService({ transport, storage, secrets }: Dependenci
           return attempt(await accessToken(userId, token));
         });
       } catch (error) {
-        if (isRefusal(error, accountInactive) && identity && identity.user.id === userId) {
-          update({ user: { ...identity.user, status: "inactive" } });
-        }
+        const signedOut = isRefusal(error, signedOutEverywhere);
+        if (
+          (signedOut || isRefusal(error, accountInactive)) &&
+          identity &&
+          identity.user.id === userId
+        )
+          update(withoutAccess(identity, signedOut));
         throw error;
       }
     },

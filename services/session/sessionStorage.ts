@@ -1,4 +1,6 @@
 import type { Session } from "@shelftrail/domain/api/accounts";
+import { company } from "@shelftrail/domain/api/company";
+import { user } from "@shelftrail/domain/api/users";
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -6,7 +8,14 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
-export type Identity = Pick<Session, "user" | "company">;
+export type Identity = Pick<Session, "user" | "company" | "signedOut">;
+
+/** Gives an identity that an older version stored the fields that it lacks. */
+export const completed = (stored: Identity): Identity => ({
+  ...stored,
+  user: user.safeParse(stored.user).data ?? stored.user,
+  company: company.safeParse(stored.company).data ?? stored.company,
+});
 
 export interface Tokens extends Pick<Session, "accessToken" | "refreshToken"> {
   receivedAt: number;

@@ -5,7 +5,7 @@ import { accountInactive, noSession } from "@shelftrail/domain/api/problems";
 import { changePassword, getProfile, updateProfile } from "@shelftrail/domain/api/profile";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { createPushService } from "../../services/pushService";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
 import { fire, press, see, type } from "./support/user";
@@ -46,7 +46,7 @@ test("sign-in offers a retry, asks which workspace, and then follows the link th
     path: "profile",
     answers: [[accounts.signIn, refusing(new Error("lost"))]],
   });
-  await type("E-mail", " Marina@Vitrine.test");
+  await type("E-mail or phone", " Marina@Vitrine.test");
   await type("Password", "secret");
   await press("Sign in");
   await see(/Check your connection and try again/);
@@ -148,7 +148,7 @@ test("an ended session returns to sign-in", async () => {
     ],
   });
   await see(/Your session has ended/);
-  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("marina@vitrine.test");
+  expect(screen.getByLabelText("E-mail or phone")).toHaveDisplayValue("marina@vitrine.test");
 });
 
 test("a promoter who is deactivated sees only a notice, until they are reactivated", async () => {
@@ -164,6 +164,44 @@ test("a promoter who is deactivated sees only a notice, until they are reactivat
   server.answer(getProfile, { user, company: COMPANY });
   await askAgain();
   expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
+});
+
+test("a phone that was signed out from elsewhere stays shut, also after a restart offline", async () => {
+  const { device } = await renderApp({
+    role: "promoter",
+    path: "profile",
+    answers: [[getProfile, refusing(accounts.signedOutEverywhere())]],
+  });
+  await see("This device was signed out");
+  await restart(device, { online: false });
+  await see("This device was signed out");
+  expect(screen.queryByRole("tab")).toBeNull();
+});
+
+test("sign-in links to the privacy page, and offers a new workspace only where one can be made", async () => {
+  const opened = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const { server, services } = await renderApp({ answers: [[accounts.getSignUp, { open: true }]] });
+  await see("Create a workspace");
+  server.answer(accounts.getSignUp, { open: false });
+  await act(() => services.queries.invalidate());
+  await waitFor(() => expect(screen.queryByText("Create a workspace")).toBeNull());
+  await press("Privacy");
+  expect(opened).toHaveBeenCalledWith(expect.stringMatching(/\/privacy\?language=en$/));
+});
+
+test("a session that 1.1.0 stored opens offline with the fields added since", async () => {
+  const { device } = await renderApp({ role: "promoter", path: "profile", online: false });
+  const { id, name, timezone, createdAt, speeds, holidays } = COMPANY;
+  const stored = {
+    user: aUser("promoter", { phone: undefined }),
+    company: { id, name, timezone, createdAt, speeds, holidays },
+  };
+  await device.storage.setItem("shelftrail.session.identity", JSON.stringify(stored));
+  const { services } = await restart(device, { online: false });
+  expect(services.session.current()).toMatchObject({
+    user: { phone: null },
+    company: { notDoneReasons: [], unplannedVisits: true },
+  });
 });
 
 test("push registers its token, and a tapped notice opens its screen", async () => {

@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { badgeUnknown, checkBadge, getMyBadge } from "@shelftrail/domain/api/badges";
+import { listBrands } from "@shelftrail/domain/api/brands";
 import { updateCompany } from "@shelftrail/domain/api/company";
-import { listBrands, listVisits } from "@shelftrail/domain/api/history";
+import { listVisits } from "@shelftrail/domain/api/history";
+import { makeAccessLink } from "@shelftrail/domain/api/membership";
 import { accountInactive, serverFault } from "@shelftrail/domain/api/problems";
 import { getProfile } from "@shelftrail/domain/api/profile";
 import { listChains } from "@shelftrail/domain/api/stores";
@@ -16,7 +18,8 @@ import {
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Brightness from "expo-brightness";
 import { Camera } from "expo-camera";
-import { AppState, Platform } from "react-native";
+import { setStringAsync } from "expo-clipboard";
+import { AppState, Platform, Share } from "react-native";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
 import { fire, press, type } from "./support/user";
 
@@ -34,6 +37,8 @@ jest.mock("expo-camera", () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
   CameraView: "CameraView",
 }));
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const BADGE = {
   id: "K7M3XA9C",
@@ -130,6 +135,7 @@ describe("the team", () => {
     id: "00000000-0000-4000-8000-0000000000b2",
     name: "Renata Lopes",
     supervisorName: null,
+    version: 4,
     badge: { ...BADGE, status: "expired" },
   });
   const answers = [
@@ -171,7 +177,7 @@ describe("the team", () => {
     expect(screen.queryAllByRole("button", { name: /^(More actions|Renew)$/ })).toHaveLength(0);
     await press("Save");
     await waitFor(() =>
-      expect(server.sentTo(updateUser)[0]?.body).toEqual({ workDays: [1, 2, 3, 4, 5] }),
+      expect(server.sentTo(updateUser)[0]?.body).toEqual({ workDays: [1, 2, 3, 4, 5], version: 4 }),
     );
   });
 
@@ -193,6 +199,25 @@ describe("the team", () => {
     await press("Send invitation");
     await screen.findByText(emailTaken().message);
     expect(screen.getByDisplayValue("Renata Lopes")).toBeTruthy();
+  });
+
+  test("someone with only a phone gets a link through the share sheet or the clipboard", async () => {
+    const url = "https://trade.example/app/invite?code=abc";
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    const { server } = await renderApp({ role: "admin", path: "team/invite", answers });
+    server.answer(inviteUser, ({ body }) => ({ ...renata, ...body }));
+    server.answer(makeAccessLink, { url, expiresAt: "2026-03-18T13:00:00.000Z" });
+    await press("Send invitation");
+    await screen.findByText("Give an e-mail or a phone number.");
+    await type("Name", "Renata Lopes");
+    await type("Phone", "(11) 98765-4321");
+    await press("Invite with a link");
+    await press("Share");
+    await press("Copy link");
+    await screen.findByText("Copied");
+    expect(share.mock.calls[0][0].message).toContain(`(11) 98765-4321.\n${url}`);
+    expect(setStringAsync).toHaveBeenCalledWith(url);
+    expect(server.sentTo(makeAccessLink)).toHaveLength(1);
   });
 
   test("a speed table is checked before it is saved", async () => {

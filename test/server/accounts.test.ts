@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { forgetExpired } from "../../server/accounts/expiry";
-import { announceRouteChanges } from "../../server/notices/routeNotices";
 import { PASSWORD } from "../support/agency";
 import { codesIn, lastCode, mailsTo } from "../support/mail";
+import { statusOf, waysIn } from "../support/sessions";
 import { startTestServer, TEST_NOW } from "../support/testServer";
 
 const server = await startTestServer({ environment: { TRUST_PROXY: "true" } });
@@ -12,35 +12,14 @@ afterAll(server.stop);
 beforeEach(() => server.clock.set(TEST_NOW));
 const agency = await server.agency();
 
-const post = (path, body, headers = {}) => server.nobody.send("POST", path, body, headers);
-const statusOf = async (reply) => (await reply).status;
-const login = ({ email }, fields = {}, headers = {}) =>
-  post("/auth/login", { email, password: PASSWORD, ...fields }, headers);
-const sessionOf = async (user) => (await login(user)).body;
-const refresh = ({ refreshToken }) => post("/auth/refresh", { refreshToken });
-const as = (session) => server.withToken(session.accessToken);
-const me = (session) => as(session).send("GET", "/me");
+const { post, login, as, found, sessionOf, refresh, me, accept, redeem, magicCode } =
+  waysIn(server);
 const newEmail = () => `${randomUUID()}@agency.test`;
-const found = (email) =>
-  post("/workspaces", {
-    companyName: "Nova",
-    timezone: "UTC",
-    name: "Nina",
-    email,
-    password: PASSWORD,
-  });
 const inviteBy = (admin, fields = {}) =>
   admin.send("POST", "/users", { email: newEmail(), name: "Rita", role: "promoter", ...fields });
 const invite = async (fields = {}) => (await inviteBy(agency.admin, fields)).body;
-const accept = (code) => post("/auth/set-password", { code, password: PASSWORD });
-const redeem = (code) => post("/auth/magic/redeem", { code });
 const atOnce = async (count, send) =>
   (await Promise.all(Array.from({ length: count }, send))).map(({ status }) => status).sort();
-
-async function magicCode(user) {
-  await post("/auth/magic", { email: user.email });
-  return lastCode(server, user);
-}
 
 describe("e-mail", () => {
   test("is trimmed, case-blind and unique within a company", async () => {
@@ -99,13 +78,17 @@ describe("an address not yet proven", () => {
 
   test("loses its password and sessions to whoever signs in by magic link", async () => {
     const { body: squatter } = await found(newEmail());
+    await server.jobsDone();
     const { body: owner } = await redeem(await magicCode(squatter.user));
     for (const attempt of [me(squatter), refresh(squatter), login(squatter.user)])
       expect(await statusOf(attempt)).toBe(401);
     expect((await me(owner)).body).toMatchObject({
       emailProven: true,
+      hasPassword: false,
       needsCurrentPassword: false,
     });
+    expect(owner.passwordRemoved).toBe(true);
+    expect((await mailsTo(server, owner.user)).at(-1).text).toContain("removes the password");
   });
 });
 
@@ -187,83 +170,75 @@ describe("links in mail", () => {
   });
 });
 
-describe("sessions", () => {
-  test("an access token lasts 15 minutes, a refresh token 60 days from its last use", async () => {
-    let session = await sessionOf(await agency.user("promoter"));
-    server.clock.advance(15 * MINUTE_MS);
-    expect(await statusOf(me(session))).toBe(401);
-    for (let round = 0; round < 2; round += 1) {
-      server.clock.advance(59 * DAY_MS);
-      session = (await refresh(session)).body;
-      expect(await statusOf(me(session))).toBe(200);
+describe("a person with no e-mail", () => {
+  const { admin } = agency;
+  const linkFor = (user) => admin.send("POST", `/users/${user.id}/access-link`);
+  const codeFor = async (user) => new URL((await linkFor(user)).body.url).searchParams.get("code");
+  const byPhone = (phone, password = PASSWORD) => post("/auth/login", { phone, password });
+
+  test("joins by a link, signs in by phone however it is written, and recovers by another link", async () => {
+    await server.jobsDone();
+    const mailed = server.inbox.mails.length;
+    const user = await invite({ email: undefined, phone: "\u202a+55 11 98765\u20114321\u202c" });
+    expect(user).toMatchObject({ email: "", phone: "+55 11 98765-4321", status: "pending" });
+    const [first, spare] = [await codeFor(user), await codeFor(user)];
+    const { body: joined } = await accept(first);
+    const badge = (await as(joined).send("GET", "/me/badge")).body.id;
+    for (const code of [first, spare]) expect(await statusOf(accept(code))).toBe(400);
+    for (const typed of ["11987654321", "(011) 9 8765-4321", "5511987654321"])
+      expect((await byPhone(typed)).body.user.id).toBe(user.id);
+    expect((await byPhone("21987654321")).body.message).toBe("Wrong phone number or password");
+
+    const { body: recovered } = await accept(await codeFor(user), "another password");
+    expect(await Promise.all([me(joined), byPhone("11987654321")].map(statusOf))).toEqual([
+      401, 401,
+    ]);
+    expect(await statusOf(byPhone("11987654321", "another password"))).toBe(200);
+    expect((await as(recovered).send("GET", "/me/badge")).body.id).toBe(badge);
+
+    const { body: log } = await admin.send("GET", `/audit?topic=access&userId=${user.id}`);
+    expect(log.items).toMatchObject(
+      Array(3).fill({ action: "access_link_made", actorId: admin.id }),
+    );
+    await server.jobsDone();
+    expect(server.inbox.mails).toHaveLength(mailed);
+    expect((await admin.send("GET", "/users?q=98765-43")).body.items).toMatchObject([
+      { id: user.id },
+    ]);
+  });
+
+  test("needs a phone that nobody else on the team has", async () => {
+    const user = await invite({ email: "", phone: "(21) 99999-0001" });
+    const refusals = [
+      await invite({ phone: "+5521999990001" }),
+      await invite({ email: undefined }),
+      await invite({ phone: "9999" }),
+      (await admin.send("PATCH", `/users/${user.id}`, { phone: null })).body,
+      (await admin.send("POST", `/users/${user.id}/resend`)).body,
+    ];
+    expect(refusals.map(({ code }) => code)).toEqual([
+      "phone_taken",
+      "no_email_or_phone",
+      "invalid_input",
+      "no_email_or_phone",
+      "no_email",
+    ]);
+  });
+
+  test("is the only one for whom an admin's link works", async () => {
+    expect((await linkFor(await agency.user("supervisor"))).body.code).toBe("has_email");
+    const user = await invite({ email: "", phone: "21 99999-0002" });
+    for (const correction of [{ phone: "21 99999-0003" }, { email: newEmail() }]) {
+      const code = await codeFor(user);
+      await admin.send("PATCH", `/users/${user.id}`, correction);
+      expect(await statusOf(accept(code))).toBe(400);
     }
-    server.clock.advance(60 * DAY_MS);
-    expect(await statusOf(refresh(session))).toBe(401);
   });
 
-  test("a lost refresh reply signs nobody out, but a token two back is dead", async () => {
-    const first = await sessionOf(await agency.user("promoter"));
-    const [lost, second] = await Promise.all([refresh(first), refresh(first)]);
-    expect(second.body.refreshToken).toBe(lost.body.refreshToken);
-    const third = await refresh(second.body);
-    expect(await statusOf(refresh(first))).toBe(401);
-    expect(await statusOf(refresh(third.body))).toBe(200);
-  });
-
-  test("signing out ends both tokens at once", async () => {
-    const session = await sessionOf(agency.admin);
-    expect(await statusOf(post("/auth/logout", session))).toBe(204);
-    expect([await statusOf(me(session)), await statusOf(refresh(session))]).toEqual([401, 401]);
-  });
-
-  test("a browser's refresh token lives in a cookie that only our own pages can use", async () => {
-    const mode = { "x-session-mode": "cookie" };
-    const { body, headers } = await login(agency.admin, {}, mode);
-    expect(body.refreshToken).toBeUndefined();
-    const guarded = expect.stringContaining("HttpOnly; SameSite=Strict");
-    expect(headers.getSetCookie()).toEqual([guarded, guarded]);
-    const cookie = headers
-      .getSetCookie()
-      .map((line) => line.split(";")[0])
-      .join("; ");
-    const get = (path) => statusOf(server.nobody.send("GET", path, undefined, { cookie }));
-
-    expect(await statusOf(post("/auth/refresh", {}, { cookie }))).toBe(401);
-    expect(await statusOf(post("/auth/refresh", {}, { cookie, ...mode }))).toBe(200);
-    expect([await get(`/media/${randomUUID()}`), await get("/users")]).toEqual([404, 401]);
-    await post("/auth/logout", {}, { cookie, ...mode });
-    expect(await get(`/media/${randomUUID()}`)).toBe(401);
-  });
-
-  test("a new password needs the old one or a fresh magic link, and ends other sessions", async () => {
-    const user = await agency.user("promoter");
-    const elsewhere = await sessionOf(user);
-    const change = (session, body) => statusOf(as(session).send("POST", "/me/password", body));
-    const password = "ação entre amigos";
-    expect(await change(elsewhere, { password })).toBe(422);
-    expect(await change(elsewhere, { password, currentPassword: "wrong" })).toBe(422);
-
-    const { body: linked } = await redeem(await magicCode(user));
-    expect(await change(linked, { password })).toBe(204);
-    expect(await statusOf(me(elsewhere))).toBe(401);
-    expect(await change(linked, { password: PASSWORD })).toBe(422);
-    expect(await statusOf(login(user))).toBe(401);
-    expect(await statusOf(login(user, { password: password.normalize("NFD") }))).toBe(200);
-  });
-
-  test("after deactivation only a promoter's session refreshes, for 7 days", async () => {
-    const users = [await agency.user("promoter"), await agency.user("supervisor")];
-    const [promoter, supervisor] = await Promise.all(users.map(sessionOf));
-    const code = await magicCode(users[0]);
-    for (const { id } of users) await agency.admin.send("POST", `/users/${id}/deactivate`);
-
-    const refused = [me(promoter), login(users[0]), redeem(code), refresh(supervisor)];
-    expect(await Promise.all(refused.map(statusOf))).toEqual([403, 403, 400, 401]);
-    server.clock.advance(6 * DAY_MS);
-    const { body: renewed } = await refresh(promoter);
-    expect(await statusOf(me(renewed))).toBe(403);
-    server.clock.advance(DAY_MS);
-    expect(await statusOf(refresh(renewed))).toBe(401);
+  test("has wrong passwords counted for the number, whatever its spelling", async () => {
+    await agency.user("promoter", { email: "", phone: "31 98888-0000" });
+    await atOnce(10, (_, index) => byPhone(`31 98888${"-".repeat(index)}0000`, "wrong"));
+    expect(await statusOf(byPhone("+55 31 988880000"))).toBe(429);
   });
 });
 
@@ -295,108 +270,16 @@ describe("limits", () => {
   });
 });
 
-describe("route notices", () => {
-  const routeId = randomUUID();
-  const change = ({ id }, fields = {}) => ({
-    kind: "published",
-    promoterId: id,
-    routeId,
-    date: "2026-03-12",
-    stops: 6,
-    ...fields,
-  });
-  const pushesTo = ({ phone }) => server.receiver.pushes.filter(({ to }) => to === phone);
-
-  async function announce(changes, absence = undefined) {
-    await agency.inCompany((tx) => announceRouteChanges(tx, changes, absence));
-    await server.jobsDone();
-  }
-
-  async function withPhone(fields = {}) {
-    const user = await agency.user("promoter", fields);
-    const phone = `ExponentPushToken[${user.id}]`;
-    await user.send("POST", "/devices", { token: phone });
-    return { ...user, phone };
-  }
-
-  test("each promoter gets one mail and one push for a batch, in their language", async () => {
-    const [ann, bia] = [await withPhone(), await withPhone({ language: "pt" })];
-    await announce([change(bia, { date: "2026-03-13" }), change(ann), change(bia)]);
-    const data = { routeId, path: "today?date=2026-03-12" };
-    expect(pushesTo(ann)).toMatchObject([
-      { title: "New route", body: "Thu, March 12 · 6 stops", data },
-    ]);
-    expect(pushesTo(bia)).toMatchObject([{ title: "2 novos roteiros", data }]);
-    expect(await mailsTo(server, bia)).toMatchObject([
-      { text: expect.stringContaining("13 de março: Novo roteiro · 6 paradas") },
-    ]);
-  });
-
-  test("both sides of an absence are told, also when no route moved", async () => {
-    const [absent, cover] = [await withPhone({ name: "Ana" }), await withPhone({ name: "Caio" })];
-    await announce([], { absent, cover, from: "2026-03-12", to: "2026-03-13" });
-    expect(pushesTo(absent)).toMatchObject([{ title: "Caio covers your routes" }]);
-    expect(await mailsTo(server, cover)).toMatchObject([
-      { subject: "You cover for Ana: Thu, March 12 to Fri, March 13" },
-    ]);
-  });
-
-  test("pushes go 100 to a request, and tokens dead in a ticket or a receipt are dropped", async () => {
-    const user = await agency.user("promoter");
-    await server.sql(
-      `insert into devices (company_id, token, user_id, session_id)
-       select company_id, 'many' || n, user_id, id from sessions, generate_series(1, 230) n where user_id = $1`,
-      [user.id],
-    );
-    server.receiver.deadInTicket.add("many7");
-    server.receiver.deadInReceipt.add("many8");
-    const bound = () => server.sql("select from devices where user_id = $1", [user.id]);
-    await announce([change(user)]);
-    expect(server.receiver.pushes.filter(({ to }) => to.startsWith("many"))).toHaveLength(229);
-    expect(await bound()).toHaveLength(229);
-    await server.jobsDone({ hurry: true });
-    expect(await bound()).toHaveLength(228);
-  });
-
-  test("a throttled push is sent again later, alone", async () => {
-    const [free, busy] = [await withPhone(), await withPhone()];
-    const received = () => [free, busy].map((user) => pushesTo(user).length);
-    server.receiver.throttled.add(busy.phone);
-    await announce([change(free), change(busy)]);
-    expect(received()).toEqual([1, 0]);
-    server.receiver.throttled.clear();
-    await server.jobsDone({ hurry: true });
-    expect(received()).toEqual([1, 1]);
-  });
-
-  test("mail to a mailbox that does not exist is not tried again", async () => {
-    const user = await withPhone();
-    server.inbox.unknown.add(user.email);
-    await announce([change(user)]);
-    server.inbox.unknown.clear();
-    await server.jobsDone({ hurry: true });
-    expect(await mailsTo(server, user)).toEqual([]);
-    expect(pushesTo(user)).toHaveLength(1);
-  });
-
-  test("a push outage delays the push alone, and skips phones that changed hands", async () => {
-    const [stays, lends, leaves] = [await withPhone(), await withPhone(), await withPhone()];
-    const session = await sessionOf(leaves);
-    await as(session).send("POST", "/devices", { token: leaves.phone });
-    server.receiver.down = true;
-    await announce([stays, lends, leaves].map((user) => change(user)));
-    expect(pushesTo(stays)).toEqual([]);
-
-    await post("/auth/logout", session);
-    await (await server.agency()).admin.send("POST", "/devices", { token: lends.phone });
-    server.receiver.down = false;
-    await server.jobsDone({ hurry: true });
-    expect([stays, lends, leaves].map((user) => pushesTo(user).length)).toEqual([1, 0, 0]);
-    expect(await mailsTo(server, stays)).toHaveLength(1);
-  });
+test("the privacy page needs no account, and gives way to the operator's own", async () => {
+  const open = (query = "") => fetch(`${server.url}/privacy${query}`, { redirect: "manual" });
+  expect(await (await open()).text()).toContain("What is collected");
+  expect(await (await open("?language=pt")).text()).toContain("O que é coletado");
+  server.services.settings.PRIVACY_URL = "https://agency.example/política";
+  expect((await open()).headers.get("location")).toBe("https://agency.example/pol%C3%ADtica");
 });
 
 test("what has run out is forgotten, and nothing else", async () => {
+  await server.jobsDone();
   server.clock.advance(400 * DAY_MS);
   const session = await sessionOf(agency.admin);
   await server.runJob(forgetExpired);

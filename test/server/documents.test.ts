@@ -139,6 +139,23 @@ test("an edit keeps the reads, but another file is unread", async () => {
   expect(await fileStatus(admin, params)).toBe(404);
 });
 
+test("a read made offline counts only for the file that was read", async () => {
+  const params = await shareDocument(admin);
+  const at = server.clock.now().toISOString();
+  server.clock.advance(60_000);
+  const { url } = await admin.upload(uploadMedia, await jpeg({ shade: 3 }));
+  await admin.call(updateDocument, { params, body: { fileUrl: url } });
+  const readersAfter = async (user, body) => {
+    await user.call(markDocumentRead, { params, body });
+    return (await admin.call(getDocument, { params })).readCount;
+  };
+  expect(await readersAfter(agata, { fileUrl: params.fileUrl })).toBe(0);
+  expect(await readersAfter(agata, { at })).toBe(0);
+  // A phone whose clock is behind.
+  expect(await readersAfter(agata, { at, fileUrl: url })).toBe(1);
+  expect(await readersAfter(bruno, {})).toBe(2);
+});
+
 test("a file goes with the last document that cites it", async () => {
   const first = await shareDocument(admin);
   const second = await shareDocument(admin, { fileUrl: first.fileUrl });

@@ -93,7 +93,7 @@ describe("the team", () => {
       await expect(assign(supervisor, wrong)).rejects.toThrow("supervisor_not_valid");
     expect((await assign(promoter, supervisor)).supervisorId).toBe(supervisor.id);
     await admin.call(updateUser, on(supervisor, { role: "promoter" }));
-    expect((await admin.call(getUser, on(promoter))).supervisorId).toBeNull();
+    expect((await admin.call(getUser, on(promoter))).supervisorId).toBe(admin.id);
   });
 
   test("the last active admin stays, also when two remove each other at once", async () => {
@@ -170,6 +170,31 @@ describe("leaving", () => {
     expect((await promoter.call(getMyBadge)).status).toBe("valid");
   });
 
+  test("a leaving supervisor's people go to the successor, or else up the line, who is told", async () => {
+    const manager = await agency.user("supervisor");
+    const [first, second] = [
+      await agency.user("supervisor"),
+      await agency.user("supervisor", { supervisorId: manager.id }),
+    ];
+    const supervisorId = async () => (await admin.call(getUser, on(promoter))).supervisorId;
+    await admin.call(updateUser, on(promoter, { supervisorId: first.id }));
+    expect((await admin.call(getUser, on(first))).teamSize).toBe(1);
+    for (const { id } of [first, promoter])
+      await expect(admin.call(deactivateUser, on(first, { successorId: id }))).rejects.toThrow(
+        "supervisor_not_valid",
+      );
+
+    await admin.call(deactivateUser, on(first, { successorId: second.id }));
+    expect(await supervisorId()).toBe(second.id);
+    await erase(second);
+    expect(await supervisorId()).toBe(manager.id);
+    expect(await mailsTo(server, manager)).toMatchObject([
+      { subject: "1 more person reports to you" },
+    ]);
+    await admin.call(deleteUser, on(manager));
+    expect(await supervisorId()).toBe(admin.id);
+  });
+
   test("a promoter who moves to the office keeps no published route", async () => {
     await agency.route(promoter, { date: TOMORROW });
     await admin.call(updateUser, on(promoter, { role: "supervisor" }));
@@ -229,7 +254,9 @@ describe("leaving", () => {
     expect(await isStored(photo.url)).toBe(false);
     await expect(promoter.call(getMyBadge)).rejects.toThrow("401");
     await expect(admin.call(reactivateUser, on(promoter))).rejects.toThrow("account_erased");
-    expect((await admin.call(inviteUser, { body: promoter })).status).toBe("pending");
+    expect((await admin.call(inviteUser, { body: { ...promoter, id: undefined } })).status).toBe(
+      "pending",
+    );
   });
 
   test("the last admin must name another or be alone, and then the workspace goes too", async () => {
@@ -292,8 +319,10 @@ describe("the badge", () => {
     expect((await promoter.call(getMyBadge)).token).not.toBe(badge.token);
     expect((await openDoor(badge.qr)).page).toMatch(/Valid badge[^]+Apr 1, 2028/);
 
-    const next = await admin.call(reissueBadge, on(badge));
+    const [next, twin] = await Promise.all([1, 2].map(() => admin.call(reissueBadge, on(badge))));
+    expect(twin).toEqual(next);
     expect([await statusOf(badge), await statusOf(next)]).toEqual(["revoked", "valid"]);
+    await expect(admin.call(revokeBadge, on(badge))).rejects.toThrow("badge_replaced");
     await expect(admin.call(renewBadge, on(badge))).rejects.toThrow("badge_revoked");
     await admin.call(deactivateUser, on(promoter));
     await expect(admin.call(reissueBadge, on(next))).rejects.toThrow("holder_inactive");

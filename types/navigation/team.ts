@@ -3,6 +3,7 @@ export type TeamFilterParams = { q?: string; role?: string; status?: string; att
 export type TeamParams = {
   TeamScreen: TeamFilterParams | undefined;
   InviteScreen: undefined;
+  LogScreen: { topic?: string; userId?: string } | undefined;
   MemberScreen: { userId: string };
   CompanySettingsScreen: undefined;
 };

@@ -10,9 +10,26 @@ alter table companies
   add unplanned_visits boolean not null default true,
   -- The operator's allowances. Null for no limit.
   add media_allowance_mb int,
-  add daily_invitations int;
+  add daily_invitations int,
+  add invitations_day date,
+  add invitations_that_day int not null default 0;
 update companies set currency = 'BRL'
   where id in (select company_id from users where role = 'admin' and language = 'pt');
+
+-- Founders take turns until they commit, so only one of them finds the server empty.
+create function claim_first_company() returns boolean
+language sql security definer set search_path = public, pg_temp as $$
+  select pg_advisory_xact_lock(hashtext('first company'));
+  select not exists (select from companies);
+$$;
+
+alter table sessions
+  -- From then on it can only hand in finished work.
+  add ended_at timestamptz,
+  -- The digests of the tokens that were replaced in the last minutes, with their times.
+  add retired_tokens jsonb not null default '[]';
+update sessions s set ended_at = u.deactivated_at
+  from users u where (u.company_id, u.id) = (s.company_id, s.user_id) and u.status = 'inactive';
 
 create function phone_key(phone text) returns text language sql immutable parallel safe
   return regexp_replace(

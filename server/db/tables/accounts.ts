@@ -24,6 +24,8 @@ declare module "." {
       version: Generated<number>;
       mediaAllowanceMb: number | null;
       dailyInvitations: number | null;
+      invitationsDay: string | null;
+      invitationsThatDay: Generated<number>;
       invitationsSent: Generated<number>;
       createdAt: DefaultInstant;
     };
@@ -61,6 +63,8 @@ declare module "." {
       userId: string;
       tokenHash: string | null;
       previousTokenHash: string | null;
+      retiredTokens: DefaultJson<{ hash: string; at: number }[]>;
+      endedAt: Instant | null;
       openedByLinkAt: Instant | null;
       lastUsedAt: DefaultInstant;
     };

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { signIn } from "@shelftrail/domain/api/accounts";
 import { getMyBadge } from "@shelftrail/domain/api/badges";
 import { uploadMedia } from "@shelftrail/domain/api/media";
@@ -46,6 +46,8 @@ async function onBadge({ promoter }) {
 }
 
 export default {
+  "GET /privacy": [ANYONE],
+  "GET /workspaces/sign-up": [ANYONE],
   "POST /workspaces": [
     ANYONE,
     () => ({
@@ -85,6 +87,13 @@ export default {
   "POST /users/:id/resend": [OUR_ADMIN, onNewUser({ status: "pending" })],
   "POST /users/:id/deactivate": [OUR_ADMIN, onNewUser()],
   "POST /users/:id/reactivate": [OUR_ADMIN, onNewUser({ status: "inactive" })],
+  "POST /users/:id/erase": [OUR_ADMIN, onNewUser({ status: "inactive" })],
+  "POST /users/:id/sign-out": [OUR_ADMIN, onNewUser()],
+  "POST /users/:id/access-link": [
+    OUR_ADMIN,
+    (world) => onNewUser({ email: "", phone: String(randomInt(1e10, 1e11)) })(world),
+  ],
+  "GET /audit": [ADMIN],
   "POST /users/:id/photo-review": [
     OUR_OFFICE,
     async (world) => {
