@@ -7,6 +7,7 @@ const SERVER_LAYERS = [
   "clients",
   "statements",
   "review",
+  "reuse",
   "reports",
   "findings",
   "planning",

@@ -32,7 +32,7 @@ export async function realServices(
     database,
     storage: await openStorage(settings),
     mailer: smtpMailer(settings),
-    push: expoPushSender(settings.PUSH_URL),
+    push: expoPushSender(settings.PUSH_URL, settings.EXPO_ACCESS_TOKEN),
     planner: { ...indexedAddressSearch(database, towns), ...dayOptimizer },
     clock: { now: () => new Date() },
     log,

@@ -5,6 +5,12 @@ const DOWNLOAD_START_MS = 60_000;
 export const deviceFiles = {
   formPart: async ({ uri }: LocalFile) => (await fetch(uri)).blob(),
 
+  fromText: (text: string, name: string): LocalFile => ({
+    uri: URL.createObjectURL(new Blob([text])),
+    name,
+    mime: "text/csv",
+  }),
+
   async save(download: Download) {
     const { bytes, name, mime } = await download();
     const link = document.createElement("a");

@@ -22,7 +22,10 @@ export const preferencesSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(sessionSlice.actions.changed, (state, { payload: { identity, lastEnd } }) => {
       if (identity)
-        Object.assign(state, { language: identity.user.language, lastEmail: identity.user.email });
+        Object.assign(state, {
+          language: identity.user.language,
+          lastEmail: identity.user.email || identity.user.phone || undefined,
+        });
       else if (lastEnd === "signedOut") delete state.lastEmail;
     }),
 });

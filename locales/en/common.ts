@@ -131,6 +131,7 @@ export default {
     products: "Products",
     findings: "Findings",
     review: "Review",
+    month: "Month",
     stores: "Stores",
     templates: "Task templates",
     team: "Team",

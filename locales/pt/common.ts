@@ -132,6 +132,7 @@ export default {
     products: "Produtos",
     findings: "Achados",
     review: "Revisão",
+    month: "Mês",
     stores: "Lojas",
     templates: "Modelos de tarefas",
     team: "Equipe",

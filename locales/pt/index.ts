@@ -8,6 +8,7 @@ import imports from "./imports";
 import proposals from "./proposals";
 import reports from "./reports";
 import routes from "./routes";
+import statements from "./statements";
 import stores from "./stores";
 import team from "./team";
 import templates from "./templates";
@@ -24,6 +25,7 @@ export default {
   proposals,
   reports,
   routes,
+  statements,
   stores,
   team,
   templates,

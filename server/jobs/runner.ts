@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
 import { createPool } from "../db/pool";
 import type { Services } from "../services";
+import { forgetGivenUp, readBacklog } from "./backlog";
 import type { Job } from "./job";
 import { orphanRecovery, proveAlive } from "./orphans";
 
@@ -11,20 +12,6 @@ const SHORT = { concurrency: 6 };
 const LONG = { concurrency: 6, pollInterval: 1000 };
 const CONNECTIONS = 6;
 const RESTART_AFTER_MS = 2000;
-
-export interface Backlog {
-  job: string;
-  waiting: number;
-  oldestSeconds: number;
-  givenUp: number;
-}
-
-const BACKLOG = `
-  select task_identifier as job, count(*) filter (where due) as waiting,
-    coalesce(extract(epoch from now() - min(run_at) filter (where due)), 0) as "oldestSeconds",
-    count(*) filter (where attempts >= max_attempts) as "givenUp"
-  from graphile_worker.jobs, lateral (select run_at <= now() and attempts < max_attempts as due) state
-  where locked_at is null group by 1`;
 
 export async function startJobs(services: Services, subjectJobs: readonly Job<never>[]) {
   const { settings, log } = services;
@@ -80,13 +67,17 @@ export async function startJobs(services: Services, subjectJobs: readonly Job<ne
     return { ended: supervise() };
   }
 
-  const short = [...subjectJobs.filter(({ lane }) => !lane), orphanRecovery(pool)];
+  const short = [
+    ...subjectJobs.filter(({ lane }) => !lane),
+    orphanRecovery(pool),
+    forgetGivenUp(pool),
+  ];
   const long = subjectJobs.filter(({ lane }) => lane);
   const served = [await serve(short, SHORT)];
   if (long.length > 0) served.push(await serve(long, LONG));
 
   return {
-    backlog: async () => (await pool.query<Backlog>(BACKLOG)).rows,
+    backlog: () => readBacklog(pool),
     async stop() {
       stopping.abort();
       await Promise.all(served.map(({ ended }) => ended));

@@ -3,7 +3,7 @@ import { statfs } from "node:fs/promises";
 import { noSession } from "@shelftrail/domain/api/problems";
 import type { FastifyInstance } from "fastify";
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
-import type { Backlog } from "../jobs/runner";
+import type { Backlog } from "../jobs/backlog";
 import type { Services } from "../services";
 import { storageWorks } from "./health";
 

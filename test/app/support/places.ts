@@ -15,5 +15,10 @@ export const aStore = (fields = {}) => ({
   radiusM: 150,
   hours: null,
   active: true,
+  contact: null,
+  phone: null,
+  entryNotes: null,
+  pinSource: "given",
+  version: 1,
   ...fields,
 });

@@ -16,6 +16,12 @@ export const COMPANY = {
   createdAt: "2026-01-05T12:00:00.000Z",
   speeds: DEFAULT_SPEEDS,
   holidays: [],
+  currency: "BRL",
+  notDoneReasons: [],
+  mealBreak: null,
+  weeklyLimitMin: null,
+  unplannedVisits: true,
+  version: 1,
 };
 
 export const aUser = (role, fields = {}) => ({
@@ -36,6 +42,12 @@ export const aUser = (role, fields = {}) => ({
   shiftEnd: "18:00",
   workDays: [1, 2, 3, 4, 5, 6],
   lastContactAt: null,
+  phone: null,
+  mealBreak: null,
+  weeklyLimitMin: null,
+  lateNotices: true,
+  erasedAt: null,
+  version: 1,
   ...fields,
 });
 

@@ -1,0 +1,5 @@
+import type english from "../en/statements";
+
+export default {
+  title: "Mês",
+} satisfies typeof english;
