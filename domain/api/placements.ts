@@ -5,6 +5,9 @@ import { movedStops, remarkedStop, slot } from "./routes";
 import { SUGGESTED_AT_ONCE } from "./suggestions";
 import { visitStatus } from "./visits";
 
+/** Their ids must fit in an address. */
+export const VISITS_NAMED_AT_ONCE = 150;
+
 const visitToPlace = z.object({
   id,
   date: day,
@@ -34,7 +37,7 @@ export const listVisitsToPlace = defineEndpoint({
       visitIds: z
         .string()
         .transform((ids) => ids.split(","))
-        .pipe(z.array(id).max(SUGGESTED_AT_ONCE)),
+        .pipe(z.array(id).max(VISITS_NAMED_AT_ONCE)),
     })
     .partial(),
   response: z.object({ items: z.array(visitToPlace), total: z.int() }),

@@ -43,6 +43,9 @@ export const route = routeHead.extend({
     visit.extend({
       storeName: z.string(),
       storeAddress: z.string(),
+      note: z.string().nullable(),
+      doNext: z.boolean(),
+      coversFor: id.nullable(),
       coversForName: z.string().nullable(),
     }),
   ),
@@ -218,7 +221,9 @@ export const unpublishRoute = defineEndpoint({
 export const movedStops = z.object({
   moved: z.int(),
   /** Stops that nobody took, or for which the other route had no room. They stay where they were. */
-  unplaced: z.array(z.object({ routeId: id, date: day, storeId: id, storeName: z.string() })),
+  unplaced: z.array(
+    z.object({ visitId: id, routeId: id, date: day, storeId: id, storeName: z.string() }),
+  ),
   /** Drafts that took published stops. No phone has those stops until the draft is published. */
   drafts: z.array(z.object({ routeId: id, date: day, promoterName: z.string() })),
 });

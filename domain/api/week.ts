@@ -73,6 +73,8 @@ const weekSummary = z.object({
   drafts: z.int(),
   /** Days from today on that run past the shift. */
   overloaded: z.int(),
+  /** Drafts that fall on a holiday, which publishing the week leaves out. */
+  onHolidays: z.int(),
   /** Active stores on nobody's route that week, whoever supervises them. */
   unvisitedStores: z.int(),
   lastWeekPlanned: z.boolean(),

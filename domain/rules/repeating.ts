@@ -34,14 +34,13 @@ export function nextOccurrence({ weekday, everyWeeks, startsOn, endsOn }: Rhythm
   return endsOn !== null && next > endsOn ? null : next;
 }
 
-/** The same, but never a holiday. */
-export function nextWorked(
-  rhythm: Rhythm,
-  from: string,
-  holidays: readonly string[],
-): string | null {
-  const next = nextOccurrence(rhythm, from);
-  return next && holidays.includes(next) ? nextWorked(rhythm, addDays(next, 1), holidays) : next;
+/** The next days, up to `count` of them, for which it gives a draft. */
+export function nextDates(rhythm: Rhythm, from: string, holidays: readonly string[], count = 1) {
+  const dates = [];
+  let day = nextOccurrence(rhythm, from);
+  for (; day !== null && dates.length < count; day = nextOccurrence(rhythm, addDays(day, 1)))
+    if (!holidays.includes(day)) dates.push(day);
+  return dates;
 }
 
 export function occurrences(rhythm: Rhythm, { from, to }: DayRange): string[] {

@@ -10,10 +10,18 @@ interface Props {
   promoter?: RoutePromoter;
   ended: boolean;
   onOpen(routeId: string): void;
+  /** Takes the stops of a route that is not saved yet to the one that has its day. */
+  onCarry(routeId: string): void;
 }
 
 /** What a supervisor should know about giving this day to this promoter. */
-export default function DayNotes({ editor: { form, route }, promoter, ended, onOpen }: Props) {
+export default function DayNotes({
+  editor: { form, route },
+  promoter,
+  ended,
+  onOpen,
+  onCarry,
+}: Props) {
   const t = useTexts("routes");
   const askToDiscard = useAskToDiscard();
   const today = useToday();
@@ -29,7 +37,10 @@ export default function DayNotes({ editor: { form, route }, promoter, ended, onO
 
   const ownSlot = route?.promoterId === form.promoterId && route.date === form.date;
   if (planned && !ownSlot && planned.id !== route?.id) {
-    const action = { label: t("notes.openOther"), onPress: () => open(planned.id) };
+    const action =
+      !route && form.stops.length > 0
+        ? { label: t("notes.addToOther"), onPress: () => onCarry(planned.id) }
+        : { label: t("notes.openOther"), onPress: () => open(planned.id) };
     return <Note tone="warning" message={t("notes.taken", { name })} action={action} />;
   }
 

@@ -1,11 +1,11 @@
-import { copyRoute, moveRoute, type Route } from "@shelftrail/domain/api/routes";
+import { copyRoute, moveRoute, slot, type Route } from "@shelftrail/domain/api/routes";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { laterOf } from "@shelftrail/domain/rules/repeating";
 import { useWatch } from "react-hook-form";
 import { DateField, Dialog, Note, toast } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import { useApiForm, useApiMutation, useTexts, useToday } from "../../hooks";
-import MovedDialog from "./MovedDialog";
+import MovedDialog, { needsAttention } from "./MovedDialog";
 import { useSlot } from "./useSlot";
 
 interface Props {
@@ -27,7 +27,7 @@ export default function PlaceDayDialog({ kind, route, onPlaced, onClose }: Props
     onPlaced?.(routeId);
   }
 
-  const form = useApiForm(moveRoute.body, {
+  const form = useApiForm(slot, {
     defaultValues: {
       promoterId: route.promoterId,
       date: laterOf(today, addDays(route.date, kind === "copy" ? 1 : 0)),
@@ -36,23 +36,39 @@ export default function PlaceDayDialog({ kind, route, onPlaced, onClose }: Props
     async onSubmit(body) {
       const request = { params: { id: route.id }, body };
       if (kind === "copy") return finish((await copy.mutateAsync(request)).id);
-      const { moved, unplaced, routeId } = await move.mutateAsync(request);
-      if (unplaced.length > 0) return;
-      toast.success(t("move.done", { count: moved }));
-      finish(routeId);
+      const result = await move.mutateAsync({
+        ...request,
+        body: { ...body, version: route.version },
+      });
+      if (needsAttention(result)) return;
+      toast.success(t("move.done", { count: result.moved }));
+      finish(result.routeId);
     },
   });
   const [promoterId, date] = useWatch({ control: form.control, name: ["promoterId", "date"] });
   const { planned, absent } = useSlot({ promoterId, date });
-  if (move.data?.unplaced.length) return <MovedDialog result={move.data} onClose={onClose} />;
+  if (move.data && needsAttention(move.data)) {
+    const { unplaced, routeId } = move.data;
+    return (
+      <MovedDialog
+        result={move.data}
+        onClose={unplaced.length > 0 ? onClose : () => finish(routeId)}
+      />
+    );
+  }
 
   const inPlace = promoterId === route.promoterId && date === route.date;
   const other = !inPlace && planned && { name: planned.promoterName, count: planned.visits.length };
-  const published = [route, planned].some((each) => each && each.status !== "draft");
+  const published = (other ? planned : route).status !== "draft";
+  const hidden = !published && route.status !== "draft";
   const effects =
     kind === "copy"
       ? [other && t("notes.taken", other)]
-      : [other && t("move.joins", other), !inPlace && published && t("move.published")];
+      : [
+          other && t("move.joins", other),
+          !inPlace && published && t("move.published"),
+          hidden && t("move.staysDraft"),
+        ];
   const message = [absent && t("move.absent"), ...effects].filter(Boolean).join(" ");
 
   return (
@@ -66,7 +82,7 @@ export default function PlaceDayDialog({ kind, route, onPlaced, onClose }: Props
         label: t(`${kind}.confirm`),
         onPress: form.submit,
         busy: form.saving,
-        disabled: inPlace || (kind === "copy" && planned !== undefined),
+        disabled: inPlace || (kind === "copy" ? planned !== undefined : absent),
       }}
     >
       <PromoterField control={form.control} name="promoterId" label={t("promoter")} known={route} />

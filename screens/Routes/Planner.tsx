@@ -81,6 +81,12 @@ export default function Planner({ saved, blank, onOpen }: Props) {
     busy: actions.busy === "publish",
     disabled: form.stops.length === 0,
   };
+  const optimize: Action = {
+    label: t("optimize"),
+    icon: "auto-fix",
+    busy: actions.busy === "optimize",
+    onPress: () => actions.optimize(false),
+  };
   const fit = !ended && status !== "done" && <FitNote view={view} />;
 
   return (
@@ -112,9 +118,10 @@ export default function Planner({ saved, blank, onOpen }: Props) {
           route?.visits.every(({ checkInAt }) => !checkInAt) && {
             label: t("unpublish.action"),
             icon: "undo",
-            onPress: () => actions.unpublish(route.promoterName),
+            onPress: () => actions.unpublish(),
           },
         (draft || !wide) && dialogs.move,
+        dialogs.place,
         dialogs.repeat,
         !ended && dialogs.copy,
         unworked && {
@@ -137,7 +144,7 @@ export default function Planner({ saved, blank, onOpen }: Props) {
                 scrollRef={scrollRef}
                 above={0}
               >
-                <ClashNote editor={editor} />
+                <ClashNote editor={editor} actions={actions} onOpen={switchTo} />
               </ScrolledTo>
             )}
             <DayFields
@@ -146,7 +153,13 @@ export default function Planner({ saved, blank, onOpen }: Props) {
               status={status}
               showErrors={actions.tried}
             />
-            <DayNotes editor={editor} promoter={view.promoter} ended={ended} onOpen={switchTo} />
+            <DayNotes
+              editor={editor}
+              promoter={view.promoter}
+              ended={ended}
+              onOpen={switchTo}
+              onCarry={actions.carryTo}
+            />
           </>
         }
       >
@@ -158,8 +171,8 @@ export default function Planner({ saved, blank, onOpen }: Props) {
           openKey={openKey}
           onOpen={openStop}
           onClose={() => setOpenKey(undefined)}
-          optimizing={actions.busy === "optimize"}
-          onOptimize={() => actions.optimize(false)}
+          optimize={draft && optimize}
+          placeStop={dialogs.placeStop}
         >
           {actions.optimized ? (
             <ScrolledTo scrollRef={scrollRef} above={ABOVE_RESULT_PX[wide ? "desk" : "phone"]}>

@@ -2,6 +2,7 @@ import { day } from "@shelftrail/domain/api/fields";
 import { listRoutes, type Route } from "@shelftrail/domain/api/routes";
 import { mondayOf } from "@shelftrail/domain/rules/dates";
 import { isFinished, shownStatusOf } from "@shelftrail/domain/rules/routeState";
+import { useState } from "react";
 import {
   AppText,
   Avatar,
@@ -20,6 +21,7 @@ import { sharedStyles } from "../../constants/styles";
 import { useApiQuery, useFormat, useIsWide, usePagedQuery, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
+import PlaceDialog from "../Placing/PlaceDialog";
 import RouteWarnings from "./RouteWarnings";
 import { storeTally } from "./storeNames";
 
@@ -33,12 +35,13 @@ export default function RoutesScreen({
   const format = useFormat();
   const today = useToday();
   const wide = useIsWide();
+  const [placing, setPlacing] = useState(false);
   const date = day.safeParse(params?.date).data ?? today;
   const scope = useTeamScope(params?.team);
   const query = usePagedQuery(
     listRoutes,
     { query: { date, supervisorId: scope.supervisorId, limit: PAGE_SIZE } },
-    { enabled: scope.ready, keepPrevious: false },
+    { enabled: scope.ready },
   );
   const dayIsEmpty = query.data !== undefined && query.items.length === 0;
   const anyRoute = useApiQuery(listRoutes, { query: { limit: 1 } }, { enabled: dayIsEmpty }).data;
@@ -54,6 +57,11 @@ export default function RoutesScreen({
     icon: "calendar-week",
     onPress: () =>
       navigation.navigate("WeekBoardScreen", { from: mondayOf(date), team: params?.team }),
+  };
+  const urgent: Action = {
+    label: t("urgent.action"),
+    icon: "flash-outline",
+    onPress: () => setPlacing(true),
   };
   const open = ({ id }: Route) => navigation.navigate("RoutePlannerScreen", { routeId: id });
   const pill = (route: Route) => <RoutePill status={shownStatusOf(route, today)} />;
@@ -111,8 +119,8 @@ export default function RoutesScreen({
       scroll={false}
       title={t("common:sections.routes")}
       mainAction={!dayIsEmpty && plan}
-      actions={[wide && board]}
-      menu={[!wide && board]}
+      actions={wide ? [urgent, board] : []}
+      menu={wide ? [] : [urgent, board]}
     >
       <Row wrap>
         <DateStepper value={date} onChange={(next) => navigation.setParams({ date: next })} />
@@ -151,6 +159,7 @@ export default function RoutesScreen({
           </TwoColumnCard>
         )}
       />
+      {placing && <PlaceDialog what={{ kind: "urgent" }} onClose={() => setPlacing(false)} />}
     </Screen>
   );
 }

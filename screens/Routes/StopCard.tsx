@@ -16,10 +16,12 @@ import { useTemplates } from "../../hooks/useTemplates";
 import StopMarks, { type StopMarksProps } from "./StopMarks";
 import { useIsRoomy } from "./useIsRoomy";
 
+export type StopAction = Action & { icon: IconName };
+
 interface Props extends StopMarksProps {
   /** Its number, which is also the handle to drag it by. */
   leading: ReactNode;
-  actions: (Action & { icon: IconName })[];
+  actions: StopAction[];
   onPress(): void;
 }
 

@@ -7,20 +7,29 @@ import { sharedStyles } from "../../constants/styles";
 import { radii, sizes } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import type { ShownStatus } from "./planForm";
-import StopCard from "./StopCard";
+import StopCard, { type StopAction } from "./StopCard";
 import { stopColor } from "./stopColor";
 import type { DayView, ViewedStop } from "./useDayView";
-import type { PlanEditor } from "./usePlanForm";
+import type { StopsEditor } from "./usePlanForm";
 
 export interface StopListProps {
-  editor: PlanEditor;
+  editor: StopsEditor;
   view: DayView;
   status: ShownStatus;
   scrollRef: AnimatedRef<ScrollView>;
   onOpen(stopKey: string): void;
+  /** The action that gives a stop to someone else, where there is one. */
+  placeStop?(stop: ViewedStop): StopAction | false;
 }
 
-export default function StopList({ editor, view, status, scrollRef, onOpen }: StopListProps) {
+export default function StopList({
+  editor,
+  view,
+  status,
+  scrollRef,
+  onOpen,
+  placeStop,
+}: StopListProps) {
   const t = useTexts("routes");
   const { stops, date } = editor.form;
 
@@ -71,7 +80,9 @@ export default function StopList({ editor, view, status, scrollRef, onOpen }: St
         times={times}
         date={date}
         leading={movable ? <Sortable.Handle>{number}</Sortable.Handle> : <View>{number}</View>}
-        actions={[...(movable ? [up, down] : []), ...(removable ? [remove] : [])]}
+        actions={[movable && up, movable && down, placeStop?.(stop), removable && remove].flatMap(
+          (action) => action || [],
+        )}
         onPress={() => onOpen(stop.key)}
       />
     );

@@ -20,7 +20,7 @@ export function WaitPill({ waitMin, startsAt: time }: Pick<StopTimes, "waitMin" 
 }
 
 /** What happened at a stop, or else what is expected to get in its way. */
-export default function StopMarks({ stop: { store, visit }, times, date }: StopMarksProps) {
+function Outlook({ stop: { store, visit, doNext }, times, date }: StopMarksProps) {
   const t = useTexts("routes");
   const format = useFormat();
   if (visit && visit.status !== "pending") {
@@ -39,6 +39,17 @@ export default function StopMarks({ stop: { store, visit }, times, date }: StopM
     .join(", ");
   return (
     <Row wrap gap={spacing.xs}>
+      {doNext && <Pill tone="warning" icon="flash" label={t("remarks.doNext")} />}
+      {times?.mealBreak && (
+        <Pill
+          soft
+          icon="silverware-fork-knife"
+          label={t(times.mealBreak.during ? "stops.breakDuring" : "stops.breakBefore", {
+            from: times.mealBreak.startsAt,
+            to: times.mealBreak.endsAt,
+          })}
+        />
+      )}
       {times?.closed && (
         <Pill
           soft
@@ -59,5 +70,21 @@ export default function StopMarks({ stop: { store, visit }, times, date }: StopM
         />
       )}
     </Row>
+  );
+}
+
+export default function StopMarks(props: StopMarksProps) {
+  const t = useTexts("routes");
+  const { note, visit } = props.stop;
+  return (
+    <>
+      {visit?.coversForName ? (
+        <AppText variant="caption" bold tone="info">
+          {t("stops.coversFor", { name: visit.coversForName })}
+        </AppText>
+      ) : null}
+      {note ? <AppText variant="caption" numberOfLines={3}>{`“${note}”`}</AppText> : null}
+      <Outlook {...props} />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
 import type { StorePoint } from "@shelftrail/domain/api/stores";
 import { LIMITS } from "@shelftrail/domain/limits";
-import { isWorked } from "@shelftrail/domain/rules/routePlan";
+import { isWorked, type Work } from "@shelftrail/domain/rules/routePlan";
 import { useState, type PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EmptyState, SectionTitle, type Action } from "../../components";
@@ -9,8 +9,9 @@ import StorePicker from "../../components/StorePicker";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
+import AllTasksDialog from "./AllTasksDialog";
 import ButtonRow from "./ButtonRow";
-import { withStops, type FormStop, type Tasks } from "./planForm";
+import { withStops, type FormStop } from "./planForm";
 import StopList, { type StopListProps } from "./StopList";
 import TasksDialog from "./TasksDialog";
 
@@ -18,16 +19,17 @@ interface Props extends StopListProps, PropsWithChildren {
   /** The stop whose tasks are being edited. */
   openKey?: string;
   onClose(): void;
-  optimizing: boolean;
-  onOptimize(): void;
+  optimize?: Action | false;
+  /** They are a repeating day's. */
+  repeating?: boolean;
 }
 
 /** The stops, and the buttons that act on all of them. Children stand above the list. */
 export default function StopsSection({
   openKey,
   onClose,
-  optimizing,
-  onOptimize,
+  optimize = false,
+  repeating = false,
   children,
   ...list
 }: Props) {
@@ -41,7 +43,7 @@ export default function StopsSection({
   const close = () => setDialog(undefined);
 
   // A new stop is most often like the one before it.
-  const usual: Tasks = {
+  const usual: Work = {
     templateIds: stops.at(-1)?.templateIds ?? (templates?.length === 1 ? [templates[0].id] : []),
     plannedMin: stops.at(-1)?.plannedMin ?? DEFAULT_VISIT_MIN,
   };
@@ -51,8 +53,10 @@ export default function StopsSection({
     editor.change({ stops: withStops(stops, added) });
   }
 
-  const setTasks = (applies: (stop: FormStop) => boolean) => (tasks: Partial<Tasks>) =>
-    editor.change({ stops: stops.map((stop) => (applies(stop) ? { ...stop, ...tasks } : stop)) });
+  const changeStops = (applies: (stop: FormStop) => boolean, change: (stop: FormStop) => Work) =>
+    editor.change({
+      stops: stops.map((stop) => (applies(stop) ? { ...stop, ...change(stop) } : stop)),
+    });
 
   const add: Action = {
     label: t("stops.add"),
@@ -60,15 +64,6 @@ export default function StopsSection({
     disabled: room <= 0,
     onPress: () => setDialog("stores"),
   };
-  const tools: (Action | false)[] = [
-    add,
-    status === "draft" && {
-      label: t("optimize"),
-      icon: "auto-fix",
-      busy: optimizing,
-      onPress: onOptimize,
-    },
-  ];
 
   return (
     <>
@@ -100,7 +95,7 @@ export default function StopsSection({
               )
             }
           />
-          {status !== "ended" && <ButtonRow actions={tools} />}
+          {status !== "ended" && <ButtonRow actions={[add, optimize]} />}
           {children}
           <StopList {...list} />
           <AppText variant="caption" muted centred>
@@ -117,20 +112,25 @@ export default function StopsSection({
         near={[...(view.start ? [view.start] : []), ...stops.map(({ store }) => store)]}
       />
       {dialog === "allTasks" && (
-        <TasksDialog
-          title={t("tasks.allTitle")}
-          message={t("tasks.allHint")}
-          tasks={usual}
-          onApply={setTasks((stop) => !isWorked(stop))}
+        <AllTasksDialog
+          usual={usual}
+          addsFirst={
+            stops.some(({ templateIds }) => templateIds.length > 0) && templates?.length !== 1
+          }
+          onApply={(change) => changeStops((stop) => !isWorked(stop), change)}
           onClose={close}
         />
       )}
       {open && (
         <TasksDialog
-          title={open.store.name}
-          message={open.store.address}
-          tasks={open}
-          onApply={setTasks(({ key }) => key === open.key)}
+          stop={open}
+          withRemarks={!repeating}
+          onApply={(values) =>
+            changeStops(
+              ({ key }) => key === open.key,
+              () => values,
+            )
+          }
           onClose={onClose}
         />
       )}

@@ -1,67 +1,37 @@
-import { stopPlan } from "@shelftrail/domain/api/routes";
-import { Dialog, NumberField, SegmentedField } from "../../components";
-import { Controller } from "react-hook-form";
-import TemplatePicker from "../../components/TemplatePicker";
+import { Dialog } from "../../components";
 import { useApiForm, useTexts } from "../../hooks";
-import type { Tasks } from "./planForm";
-
-const tasksSchema = stopPlan.pick({ templateIds: true, plannedMin: true });
-const USUAL_MINUTES = [15, 30, 45, 60, 90].map((value) => ({ value, label: String(value) }));
+import type { FormStop } from "./planForm";
+import { RemarkFields, TaskFields, taskFields, type TaskValues } from "./TaskFields";
 
 interface Props {
-  title: string;
-  message?: string;
-  tasks: Tasks;
-  onApply(tasks: Tasks): void;
+  stop: FormStop;
+  /** A note and "Do next" are for one day, so a repeating day has none. */
+  withRemarks: boolean;
+  onApply(values: TaskValues): void;
   onClose(): void;
 }
 
-export default function TasksDialog({
-  tasks: { templateIds, plannedMin },
-  onApply,
-  ...dialog
-}: Props) {
+export default function TasksDialog({ stop, withRemarks, onApply, onClose }: Props) {
   const t = useTexts("routes");
-  const { control, submit, formState } = useApiForm(tasksSchema, {
-    defaultValues: { templateIds, plannedMin },
+  const { store, templateIds, plannedMin, note, doNext = false } = stop;
+  const { control, submit, formState } = useApiForm(taskFields, {
+    defaultValues: { templateIds, plannedMin, note: note ?? "", doNext },
     guard: false,
-    onSubmit(tasks) {
-      onApply(tasks);
-      dialog.onClose();
+    onSubmit(values) {
+      onApply(values);
+      onClose();
     },
   });
   return (
     <Dialog
-      {...dialog}
+      title={store.name}
+      message={store.address}
+      onClose={onClose}
       edited={formState.isDirty}
       action={{ label: t("tasks.apply"), onPress: submit }}
     >
-      <Controller
-        control={control}
-        name="templateIds"
-        render={({ field, fieldState }) => (
-          <TemplatePicker
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <NumberField
-        whole
-        control={control}
-        name="plannedMin"
-        label={t("tasks.minutes")}
-        unit="min"
-        onSubmitEditing={submit}
-      />
-      <SegmentedField
-        hideLabel
-        control={control}
-        name="plannedMin"
-        label={t("tasks.usualMinutes")}
-        options={USUAL_MINUTES}
-      />
+      <TaskFields control={control} onSubmit={submit} />
+      {withRemarks && <RemarkFields control={control} />}
     </Dialog>
   );
 }

@@ -1,15 +1,14 @@
-import type { RouteDetail, StopPlan } from "@shelftrail/domain/api/routes";
+import type { RouteDetail, StopRemarks } from "@shelftrail/domain/api/routes";
 import type { Store, StorePoint } from "@shelftrail/domain/api/stores";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
+import { editsBetween } from "@shelftrail/domain/rules/edits";
 import type { Point } from "@shelftrail/domain/rules/geo";
-import { isWorked, pointOf, sameIds } from "@shelftrail/domain/rules/routePlan";
+import { pointOf, type Work } from "@shelftrail/domain/rules/routePlan";
 import type { shownStatusOf } from "@shelftrail/domain/rules/routeState";
 
 export type ShownStatus = ReturnType<typeof shownStatusOf>;
 
-export type Tasks = Pick<StopPlan, "templateIds" | "plannedMin">;
-
-export interface FormStop extends Tasks {
+export interface FormStop extends Work, StopRemarks {
   /** The same in every version of a route, also when its visit was made anew. */
   key: string;
   /** Of its visit, once it is saved. */
@@ -38,6 +37,13 @@ export function withStops(stops: readonly FormStop[], added: readonly Omit<FormS
   return all;
 }
 
+const fieldsOf = ({ templateIds, plannedMin, note, doNext = false }: Work & StopRemarks) => ({
+  templateIds,
+  plannedMin,
+  note: note || null,
+  doNext,
+});
+
 export const formOf = (route: RouteDetail): PlanForm => ({
   promoterId: route.promoterId,
   date: route.date,
@@ -45,10 +51,10 @@ export const formOf = (route: RouteDetail): PlanForm => ({
   startTime: route.startTime,
   stops: withStops(
     [],
-    route.visits.flatMap(({ id, status, storeId, templateIds, plannedMin }) =>
+    route.visits.flatMap((visit) =>
       route.stores
-        .filter((store) => store.id === storeId)
-        .map((store) => ({ id, status, store, templateIds, plannedMin })),
+        .filter(({ id }) => id === visit.storeId)
+        .map((store) => ({ id: visit.id, status: visit.status, store, ...fieldsOf(visit) })),
     ),
   ),
 });
@@ -59,58 +65,33 @@ export const bodyOf = ({ promoterId, date, start, startTime, stops }: PlanForm) 
   startLat: start?.lat ?? null,
   startLon: start?.lon ?? null,
   startTime: startTime || null,
-  stops: stops.map(({ id, store, templateIds, plannedMin }) => ({
-    id,
-    storeId: store.id,
-    templateIds,
-    plannedMin,
-  })),
+  stops: stops.map((stop) => ({ id: stop.id, storeId: stop.store.id, ...fieldsOf(stop) })),
 });
 
-const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+export const samePlan = (a: PlanForm, b: PlanForm) =>
+  JSON.stringify(bodyOf(a)) === JSON.stringify(bodyOf(b));
 
-export const samePlan = (a: PlanForm, b: PlanForm) => same(bodyOf(a), bodyOf(b));
-
-const stopIn = (form: PlanForm, { key }: FormStop) => form.stops.find((stop) => stop.key === key);
-
-/** The stops of one form that another lacks. */
-export const stopsNotIn = (form: PlanForm, other: PlanForm) =>
-  form.stops.filter((stop) => !stopIn(other, stop));
-
-const sharedKeys = (form: PlanForm, other: PlanForm) =>
-  form.stops.filter((stop) => stopIn(other, stop)).map(({ key }) => key);
-
-/** Their record, with each of these fields that I changed. */
-function overlay<Item>(base: Item, mine: Item, theirs: Item, fields: (keyof Item)[]) {
-  const merged = { ...theirs };
-  for (const field of fields) if (!same(mine[field], base[field])) merged[field] = mine[field];
-  return merged;
+/** Whether a route is what saving this form would make it. */
+export function isStoredAs(form: PlanForm, route: RouteDetail) {
+  const bare = ({ stops, startTime, ...day }: PlanForm) => ({
+    ...day,
+    startTime: startTime || route.promoter.shiftStart,
+    stops: stops.map((stop) => ({ ...stop, id: undefined })),
+  });
+  return samePlan(bare(form), bare(formOf(route)));
 }
 
-/** Lays my changes since `base` over the route as it now stands. Worked stops stay as they are. */
-export function mergePlans(
-  base: PlanForm,
-  mine: PlanForm,
-  theirs: PlanForm,
-  { mayReorder }: { mayReorder: boolean },
-): PlanForm {
-  const stops = theirs.stops.flatMap((stop) => {
-    const [was, own] = [stopIn(base, stop), stopIn(mine, stop)];
-    if (isWorked(stop)) return stop;
-    if (!own) return was ? [] : stop;
-    return overlay(was ?? stop, own, stop, ["templateIds", "plannedMin"]);
-  });
+export const stopIn = (form: PlanForm, { key }: FormStop) =>
+  form.stops.find((stop) => stop.key === key);
 
-  mine.stops.forEach((own, index) => {
-    if (stopIn(theirs, own)) return;
-    const was = stopIn(base, own);
-    if (was?.plannedMin === own.plannedMin && sameIds(was.templateIds, own.templateIds)) return;
-    stops.splice(index, 0, { ...own, id: undefined, status: undefined });
-  });
+export const stopEdits = (was: FormStop, now: FormStop) =>
+  editsBetween(fieldsOf(was), fieldsOf(now));
 
-  if (mayReorder && !sameIds(sharedKeys(mine, base), sharedKeys(base, mine))) {
-    const order = [...mine.stops, ...stops].map(({ key }) => key);
-    stops.sort((a, b) => order.indexOf(a.key) - order.indexOf(b.key));
-  }
-  return { ...overlay(base, mine, theirs, ["promoterId", "date", "start", "startTime"]), stops };
-}
+const dayOf = ({ promoterId, date, start, startTime }: PlanForm) => ({
+  promoterId,
+  date,
+  start,
+  startTime,
+});
+
+export const dayEdits = (was: PlanForm, now: PlanForm) => editsBetween(dayOf(was), dayOf(now));

@@ -1,5 +1,6 @@
 import { timeOfDay } from "@shelftrail/domain/api/fields";
 import type { RouteDetail } from "@shelftrail/domain/api/routes";
+import { workingTimeOf } from "@shelftrail/domain/api/workingTime";
 import { startOf } from "@shelftrail/domain/rules/routePlan";
 import { dayPlanOf, scheduleDay } from "@shelftrail/domain/rules/schedule";
 import { useSession } from "../../hooks";
@@ -9,7 +10,7 @@ import type { PlanForm } from "./planForm";
 
 /** The form with its promoter and stores in full, and the times that follow from them. */
 export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
-  const { speeds } = useSession().company;
+  const { company } = useSession();
   const own = route?.promoter.id === form.promoterId ? route.promoter : undefined;
   const chosen = useMember(own ? null : form.promoterId).data;
   const promoter = own ?? chosen;
@@ -27,7 +28,8 @@ export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
 
   const startTime = timeOfDay.safeParse(form.startTime).data ?? promoter.shiftStart;
   const head = { date: form.date, startLat: start.lat, startLon: start.lon, startTime };
-  const schedule = scheduleDay(dayPlanOf(head, places, promoter, speeds));
+  const { mealBreak } = workingTimeOf(company, promoter);
+  const schedule = scheduleDay(dayPlanOf(head, places, promoter, company.speeds, mealBreak));
   return { promoter, stops, start, schedule };
 }
 

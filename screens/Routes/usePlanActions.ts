@@ -1,15 +1,17 @@
 import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
+import { optimizeRoute } from "@shelftrail/domain/api/optimize";
 import {
   createRoute,
   deleteRoute,
-  optimizeRoute,
   publishRoute,
   unpublishRoute,
 } from "@shelftrail/domain/api/routes";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { errorMessage, toast } from "../../components";
 import { useConfirm, useServices, useTexts } from "../../hooks";
-import { bodyOf } from "./planForm";
+import { isRefusal } from "../../services/api/errors";
+import { inOrderOf } from "./mergePlans";
+import { bodyOf, formOf, type PlanForm } from "./planForm";
 import { storesInWords } from "./storeNames";
 import type { PlanEditor } from "./usePlanForm";
 
@@ -26,6 +28,7 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
   const [failure, setFailure] = useState<string>();
   const [tried, setTried] = useState(false);
   const [optimized, setOptimized] = useState<Optimized>();
+  const lastWentUnanswered = useRef(false);
   const valid = createRoute.body.safeParse(bodyOf(editor.form)).success;
 
   async function run(step: Step, work: () => Promise<unknown>) {
@@ -34,17 +37,28 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
     setFailure(undefined);
     if (!valid && step !== "delete") return;
     setBusy(step);
+    const unsure = lastWentUnanswered.current;
+    lastWentUnanswered.current = false;
     try {
       await work();
     } catch (error) {
-      if (!(await editor.reconcile(error).catch(() => false))) setFailure(errorMessage(error));
+      lastWentUnanswered.current = !isRefusal(error);
+      if (!(await editor.reconcile(error, { unsure }).catch(() => false)))
+        setFailure(errorMessage(error));
+      if (isRefusal(error)) void queries.invalidate();
     }
     setBusy(undefined);
   }
 
   async function send(endpoint: typeof publishRoute | typeof unpublishRoute) {
     const { id, version } = await editor.save();
-    return editor.adopt(await api.call(endpoint, { params: { id }, body: { version } }));
+    return api.call(endpoint, { params: { id }, body: { version } });
+  }
+
+  async function backToDraft(order?: PlanForm) {
+    const route = await send(unpublishRoute);
+    const form = formOf(route);
+    await editor.adopt(route, order && { form: { ...form, stops: inOrderOf(order, form.stops) } });
   }
 
   function agreeToPins() {
@@ -74,8 +88,11 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
 
     optimize: (keepHours: boolean) =>
       run("optimize", async () => {
-        const { id } = await editor.save();
-        const result = await api.call(optimizeRoute, { params: { id }, body: { keepHours } });
+        const { id, version } = await editor.save();
+        const result = await api.call(optimizeRoute, {
+          params: { id },
+          body: { keepHours, version },
+        });
         await editor.adopt(result.route);
         setOptimized(result);
       }),
@@ -83,17 +100,21 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
     publish: async () =>
       (await agreeToPins()) &&
       run("publish", async () => {
-        toast.success(t("published", { name: (await send(publishRoute)).promoterName }));
+        const { promoterName: name } = await editor.adopt(await send(publishRoute));
+        toast.success(t("published", { name }));
       }),
 
-    unpublish: async (name: string) =>
+    carryTo: (routeId: string) => run("save", () => editor.carryTo(routeId)),
+
+    /** With `order`, the draft then takes that form's order. */
+    unpublish: async (order?: PlanForm) =>
       (await confirm({
         title: t("unpublish.title"),
-        message: t("unpublish.message", { name }),
+        message: t("unpublish.message", { name: editor.route?.promoterName }),
         confirmLabel: t("unpublish.action"),
-      })) && run("unpublish", () => send(unpublishRoute)),
+      })) && run("unpublish", () => backToDraft(order)),
 
-    async remove({ id, status, promoterName: name }: Optimized["route"]) {
+    async remove({ id, version, status, promoterName: name }: Optimized["route"]) {
       const agreed = await confirm({
         title: t("delete.title"),
         message: status === "draft" ? t("delete.draft") : t("delete.published", { name }),
@@ -102,7 +123,7 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
       });
       if (!agreed) return;
       await run("delete", async () => {
-        await api.call(deleteRoute, { params: { id } });
+        await api.call(deleteRoute, { params: { id }, query: { version } });
         toast.success(t("delete.done"));
         onDeleted();
         void queries.invalidate();
@@ -110,3 +131,5 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
     },
   };
 }
+
+export type PlanActions = ReturnType<typeof usePlanActions>;

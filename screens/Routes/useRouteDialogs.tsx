@@ -4,7 +4,9 @@ import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
 import { useState } from "react";
 import type { Action, IconName } from "../../components";
 import { useTexts, useToday } from "../../hooks";
+import PlaceDialog from "../Placing/PlaceDialog";
 import PlaceDayDialog from "./PlaceDayDialog";
+import type { FormStop } from "./planForm";
 import RepeatRouteDialog from "./RepeatRouteDialog";
 
 type Kind = "move" | "copy" | "repeat";
@@ -16,7 +18,7 @@ interface Options {
   onClose?(): void;
 }
 
-/** The actions that move, copy and repeat a saved route, each false where it cannot be done. */
+/** The actions that move, share out, copy and repeat a saved route, each false where it cannot be done. */
 export function useRouteDialogs(
   route: Route | undefined,
   { disabled, onPlaced, onClose }: Options,
@@ -24,9 +26,11 @@ export function useRouteDialogs(
   const t = useTexts("routes");
   const today = useToday();
   const [open, setOpen] = useState<{ kind: Kind; route: Route }>();
+  const [visitIds, setVisitIds] = useState<string[]>();
 
   function close() {
     setOpen(undefined);
+    setVisitIds(undefined);
     onClose?.();
   }
   const action = (kind: Kind, icon: IconName): Action | false =>
@@ -40,16 +44,37 @@ export function useRouteDialogs(
   const movable =
     route !== undefined && shownStatusOf(route, today) !== "ended" && !route.visits.every(isWorked);
 
+  const placing = (label: string, ids: string[]) =>
+    ({ label, icon: "account-switch-outline", disabled, onPress: () => setVisitIds(ids) }) as const;
+  const undone =
+    route?.visits.flatMap(({ id, status }) =>
+      status === "pending" || status === "missed" ? id : [],
+    ) ?? [];
+
   return {
+    place: undone.length > 0 && placing(t(movable ? "place.share" : "place.reschedule"), undone),
+    placeStop: ({ id, status }: Pick<FormStop, "id" | "status">) =>
+      id !== undefined &&
+      status !== "done" &&
+      status !== "checked_in" &&
+      placing(t(status === "pending" ? "place.give" : "place.reschedule"), [id]),
     move: movable && action("move", "account-arrow-right-outline"),
     copy: action("copy", "content-copy"),
     repeat: action("repeat", "repeat"),
-    dialog:
+    dialog: visitIds ? (
+      <PlaceDialog what={{ kind: "visits", visitIds }} onClose={close} />
+    ) : (
       open &&
       (open.kind === "repeat" ? (
         <RepeatRouteDialog route={open.route} onClose={close} />
       ) : (
-        <PlaceDayDialog kind={open.kind} route={open.route} onPlaced={onPlaced} onClose={close} />
-      )),
+        <PlaceDayDialog
+          kind={open.kind}
+          route={route ?? open.route}
+          onPlaced={onPlaced}
+          onClose={close}
+        />
+      ))
+    ),
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { listAbsences } from "@shelftrail/domain/api/absences";
 import { AppText, Dialog, QueryView, SkeletonBlock } from "../../components";
 import { useTexts, useWholeList } from "../../hooks";
@@ -7,19 +6,15 @@ import { useAbsences } from "./useAbsences";
 
 export default function AbsenceDialog({ row, date, onClose }: BoardCell & { onClose(): void }) {
   const t = useTexts("week");
-  const navigation = useNavigation();
   const query = useWholeList(listAbsences, { query: { promoterId: row.id } });
   const absence = absenceOn(query.data ?? [], date);
-  const { detailOf, cover, callOff } = useAbsences(({ promoterId, from, to }) => {
-    onClose();
-    navigation.navigate("AbsenceScreen", { promoterId, from, to });
-  }, onClose);
+  const { detailOf, change, callOff } = useAbsences(onClose);
 
   return (
     <Dialog
       title={t("absence.of", { name: row.name })}
       onClose={onClose}
-      action={(absence && cover(absence)) || { label: t("common:done"), onPress: onClose }}
+      action={absence ? change(absence) : { label: t("common:done"), onPress: onClose }}
       secondAction={absence ? callOff(absence) : false}
     >
       <QueryView query={query} skeleton={<SkeletonBlock height={22} width="70%" />}>

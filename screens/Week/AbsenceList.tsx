@@ -1,15 +1,15 @@
-import { listAbsences, type Absence } from "@shelftrail/domain/api/absences";
+import { listAbsences } from "@shelftrail/domain/api/absences";
 import { ActionMenu, Button, ListGroup, ListRow, QueryView } from "../../components";
 import { usePagedQuery, useTexts } from "../../hooks";
 import { useAbsences } from "./useAbsences";
 
 const PAGE_SIZE = 20;
 
-/** Present and coming absences. `onCover` is asked to find someone for one that has no cover. */
-export default function AbsenceList({ onCover }: { onCover(absence: Absence): void }) {
+/** Present and coming absences. */
+export default function AbsenceList() {
   const t = useTexts("week");
   const query = usePagedQuery(listAbsences, { query: { limit: PAGE_SIZE } });
-  const { detailOf, cover, callOff } = useAbsences(onCover);
+  const { detailOf, change, callOff } = useAbsences();
 
   return (
     <QueryView query={query}>
@@ -26,7 +26,7 @@ export default function AbsenceList({ onCover }: { onCover(absence: Absence): vo
               trailing={
                 <ActionMenu
                   label={`${t("common:moreActions")}: ${absence.promoterName}`}
-                  actions={[cover(absence), callOff(absence)]}
+                  actions={[change(absence), callOff(absence)]}
                 />
               }
             />

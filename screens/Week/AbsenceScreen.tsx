@@ -1,17 +1,25 @@
-import { createAbsence } from "@shelftrail/domain/api/absences";
+import {
+  getAbsence,
+  listAbsences,
+  type Absence,
+  type SavedAbsence,
+} from "@shelftrail/domain/api/absences";
 import { day, id } from "@shelftrail/domain/api/fields";
 import { addDays, mondayOf } from "@shelftrail/domain/rules/dates";
 import { laterOf, type DayRange } from "@shelftrail/domain/rules/repeating";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { Card, Chip, Column, DateField, Row, Screen, toast } from "../../components";
+import { Awaited, Card, Chip, Column, DateField, Note, Row, Screen, toast } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
-import { useApiForm, useApiMutation, useTexts, useToday } from "../../hooks";
+import { useApiQuery, useFormat, useTexts, useToday, useWholeList } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
-import MovedDialog from "../Routes/MovedDialog";
+import PlaceDialog from "../Placing/PlaceDialog";
+import MovedDialog, { needsAttention } from "../Routes/MovedDialog";
 import AbsenceList from "./AbsenceList";
 import AffectedRoutes from "./AffectedRoutes";
+import { useAbsenceForm } from "./useAbsenceForm";
 
 const usualRanges = (today: string) =>
   [
@@ -25,35 +33,51 @@ const usualRanges = (today: string) =>
     },
   ] as const;
 
-export default function AbsenceScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<"AbsenceScreen">) {
+type Props = ScreenProps<"AbsenceScreen">;
+
+function AbsenceForm({ record, navigation, route: { params } }: Props & { record?: Absence }) {
   const t = useTexts("week");
+  const format = useFormat();
   const today = useToday();
   const firstDay = day.safeParse(params?.from).data ?? today;
-  const record = useApiMutation(createAbsence);
+  const [outcome, setOutcome] = useState<SavedAbsence>();
 
-  const { control, setValue, ...form } = useApiForm(createAbsence.body, {
-    defaultValues: {
+  const { control, setValue, ...form } = useAbsenceForm({
+    record,
+    blank: {
       promoterId: id.safeParse(params?.promoterId).data,
       from: firstDay,
       to: laterOf(firstDay, day.safeParse(params?.to).data ?? firstDay),
       coverId: null,
     },
-    async onSubmit(body) {
-      const { moved, unplaced, coverName: name } = await record.mutateAsync({ body });
-      if (unplaced.length > 0) return;
-      toast.success(
-        moved > 0 ? t("absence.covered", { count: moved, name }) : t("absence.recorded"),
-      );
-      navigation.goBack();
+    replaces: (): boolean => replaced !== undefined,
+    onSaved(saved) {
+      const count = "moved" in saved ? saved.moved : 0;
+      if (count === 0) toast.success(t("absence.recorded"));
+      else
+        toast.success(
+          t((record ?? replaced) ? "absence.changed" : "absence.covered", {
+            count,
+            name: saved.coverName,
+          }),
+        );
+      if ("moved" in saved && needsAttention(saved)) setOutcome(saved);
+      else navigation.goBack();
     },
   });
   const [promoterId, coverId, from, to] = useWatch({
     control,
     name: ["promoterId", "coverId", "from", "to"],
   });
+
+  const theirs = useWholeList(
+    listAbsences,
+    { query: { promoterId } },
+    { enabled: Boolean(promoterId) && !record && !outcome },
+  ).data;
+  const replaced = record
+    ? undefined
+    : theirs?.find((other) => other.from >= from && other.to <= to);
 
   function setDays(days: DayRange) {
     setValue("from", days.from, { shouldDirty: true });
@@ -62,13 +86,19 @@ export default function AbsenceScreen({
 
   return (
     <Screen
-      title={t("absence.record")}
+      title={t(record ? "absence.change" : "absence.record")}
       failure={form.failure}
       mainAction={{ label: t("absence.save"), onPress: form.submit, busy: form.saving }}
     >
       <Row wrap top gap={spacing.lg}>
         <Card style={styles.half}>
-          <PromoterField control={control} name="promoterId" label={t("absence.who")} />
+          <PromoterField
+            control={control}
+            name="promoterId"
+            label={t("absence.who")}
+            known={record}
+            disabled={record !== undefined}
+          />
           <Column gap={spacing.xs}>
             <Row wrap top>
               <DateField
@@ -106,26 +136,52 @@ export default function AbsenceScreen({
             exceptId={promoterId}
             onClear={() => setValue("coverId", null, { shouldDirty: true })}
           />
+          {replaced && (
+            <Note
+              message={t("absence.replaces", { days: format.dayRange(replaced.from, replaced.to) })}
+            />
+          )}
         </Card>
         <Column gap={spacing.lg} style={styles.half}>
           {promoterId ? (
-            <AffectedRoutes promoterId={promoterId} coverId={coverId} from={from} to={to} />
+            <AffectedRoutes
+              promoterId={promoterId}
+              coverId={coverId}
+              formerCoverId={(record ?? replaced)?.coverId}
+              from={laterOf(from, today)}
+              to={to}
+            />
           ) : null}
-          <AbsenceList
-            onCover={(absence) => {
-              setValue("promoterId", absence.promoterId);
-              setDays(absence);
-            }}
-          />
+          {!record && <AbsenceList />}
         </Column>
       </Row>
-      {record.data && record.data.unplaced.length > 0 && (
-        <MovedDialog
-          result={record.data}
-          message={coverId ? undefined : t("absence.nobodyHint")}
-          onClose={navigation.goBack}
-        />
-      )}
+      {outcome &&
+        (outcome.coverId || outcome.unplaced.length === 0 ? (
+          <MovedDialog
+            result={outcome}
+            message={t("absence.leftHint")}
+            onClose={navigation.goBack}
+          />
+        ) : (
+          <PlaceDialog what={{ kind: "waiting", promoterId }} onClose={navigation.goBack} />
+        ))}
+    </Screen>
+  );
+}
+
+export default function AbsenceScreen(props: Props) {
+  const t = useTexts("week");
+  const absenceId = props.route.params?.absenceId ?? "";
+  const query = useApiQuery(
+    getAbsence,
+    { params: { id: absenceId } },
+    { enabled: absenceId !== "" },
+  );
+  if (!absenceId || query.data)
+    return <AbsenceForm key={absenceId} {...props} record={query.data} />;
+  return (
+    <Screen title={t("absence.change")}>
+      <Awaited query={query} />
     </Screen>
   );
 }

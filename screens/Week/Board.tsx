@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { BoardRow, getBoard } from "@shelftrail/domain/api/week";
+import { workingTimeOf } from "@shelftrail/domain/api/workingTime";
 import { addDays, daysOf, weekdayOf } from "@shelftrail/domain/rules/dates";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -28,10 +29,12 @@ interface Props {
   onOpenDay(row: BoardRow, date: string): void;
 }
 
-function Person({ row: { name, status, days } }: { row: BoardRow }) {
+function Person({ row: { name, status, days, weeklyLimitMin } }: { row: BoardRow }) {
   const t = useTexts("week");
   const format = useFormat();
   const minutes = days.reduce((sum, day) => sum + day.plannedMin, 0);
+  const { company } = useSession();
+  const limit = workingTimeOf(company, { mealBreak: null, weeklyLimitMin }).weeklyLimitMin;
   const km = days.reduce((sum, day) => sum + day.plannedKm, 0);
   return (
     <Column gap={2} style={styles.person}>
@@ -41,6 +44,11 @@ function Person({ row: { name, status, days } }: { row: BoardRow }) {
       <AppText variant="caption" muted>
         {days.length > 0 ? `${format.duration(minutes)} · ${format.km(km)}` : t("nothingPlanned")}
       </AppText>
+      {limit !== null && minutes > limit && (
+        <AppText variant="caption" bold tone="warning">
+          {t("overLimit", { limit: format.duration(limit) })}
+        </AppText>
+      )}
       {status !== "active" && <UserPill status={status} />}
     </Column>
   );

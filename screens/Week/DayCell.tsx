@@ -27,6 +27,7 @@ function PlannedDay({ day, row, date, today, small, onPress }: Props & { day: Bo
     stops: t("common:stops", { count: day.stops }),
     length: `${format.number(day.plannedMin / 60, 1)} h · ${format.km(Math.round(day.plannedKm))}`,
     status: t(`common:routeStatus.${status}`),
+    covering: day.covering > 0 && t("covering", { count: day.covering }),
     trouble: trouble && t(`trouble.${trouble}`),
   };
 
@@ -62,6 +63,7 @@ function PlannedDay({ day, row, date, today, small, onPress }: Props & { day: Bo
             {mark && <Icon name={mark.icon} tone={mark.tone} size={16} />}
           </Row>
           <AppText variant="caption">{words.length}</AppText>
+          {words.covering && <AppText variant="caption">{words.covering}</AppText>}
           <AppText variant="caption" bold tone={ROUTE_TONES[status]}>
             {words.status}
           </AppText>

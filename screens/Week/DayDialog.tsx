@@ -20,7 +20,7 @@ export default function DayDialog({ routeId, row, date, onClose }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const query = useApiQuery(getRoute, { params: { id: routeId } });
-  const { move, copy, repeat, dialog } = useRouteDialogs(query.data, { onClose });
+  const { move, place, copy, repeat, dialog } = useRouteDialogs(query.data, { onClose });
   if (dialog) return dialog;
 
   function open() {
@@ -28,13 +28,15 @@ export default function DayDialog({ routeId, row, date, onClose }: Props) {
     navigation.navigate("RoutePlannerScreen", { routeId });
   }
   const absence = absenceOn(row.absences, date);
-  const { from, to } = absence ?? { from: date, to: date };
   const away: Action = {
     label: t(absence ? "absence.findCover" : "absence.record"),
     icon: ABSENT_ICON,
     onPress() {
       onClose();
-      navigation.navigate("AbsenceScreen", { promoterId: row.id, from, to });
+      navigation.navigate(
+        "AbsenceScreen",
+        absence ? { absenceId: absence.id } : { promoterId: row.id, from: date },
+      );
     },
   };
 
@@ -53,7 +55,7 @@ export default function DayDialog({ routeId, row, date, onClose }: Props) {
               hint={`${format.duration(route.plannedMin)} · ${format.km(route.plannedKm)}`}
               trailing={<RoutePill status={shownStatusOf(route, today)} />}
             />
-            <ButtonRow inPairs actions={[move, copy, repeat, date >= today && away]} />
+            <ButtonRow inPairs actions={[move, place, copy, repeat, date >= today && away]} />
             <DayStops route={route} />
           </>
         )}

@@ -1,7 +1,6 @@
 import { id } from "@shelftrail/domain/api/fields";
-import { deleteSchedule, listSchedules, type Schedule } from "@shelftrail/domain/api/schedules";
-import { nextOccurrence } from "@shelftrail/domain/rules/repeating";
-import { useState } from "react";
+import { listSchedules, type Schedule } from "@shelftrail/domain/api/schedules";
+import { nextDates } from "@shelftrail/domain/rules/repeating";
 import { StyleSheet } from "react-native";
 import {
   AppText,
@@ -15,21 +14,17 @@ import {
 } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import TeamScopeSwitch from "../../components/TeamScopeSwitch";
-import {
-  useApiMutation,
-  useConfirm,
-  useFormat,
-  useIsWide,
-  usePagedQuery,
-  useTexts,
-  useToday,
-} from "../../hooks";
+import { useFormat, useIsWide, usePagedQuery, useSession, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import { storeTally } from "../Routes/storeNames";
-import ScheduleDialog, { usableStopsOf } from "./ScheduleDialog";
+import { useStopRepeating } from "./useStopRepeating";
 
 const PAGE_SIZE = 50;
+
+/** Without the stores that are inactive or gone. */
+const usableStopsOf = ({ stops }: Schedule) =>
+  stops.flatMap(({ storeName }) => (storeName === null ? [] : { storeName }));
 
 export default function SchedulesScreen({
   navigation,
@@ -38,10 +33,9 @@ export default function SchedulesScreen({
   const t = useTexts("week");
   const words = useTexts("routes");
   const format = useFormat();
-  const confirm = useConfirm();
   const today = useToday();
   const wide = useIsWide();
-  const [editing, setEditing] = useState<Schedule>();
+  const { holidays } = useSession().company;
 
   const scope = useTeamScope(params?.team);
   const promoterId = id.safeParse(params?.promoterId).data;
@@ -51,22 +45,14 @@ export default function SchedulesScreen({
     { query: { ...filter, limit: PAGE_SIZE } },
     { enabled: scope.ready },
   );
-  const removal = useApiMutation(deleteSchedule, { success: t("schedules.stopped") });
-
-  async function stopRepeating(schedule: Schedule) {
-    setEditing(undefined);
-    const agreed = await confirm({
-      title: t("schedules.stopQuestion"),
-      message: `${schedule.promoterName}, ${format.weekday(schedule.weekday)}. ${t("schedules.stopHint")}`,
-      confirmLabel: t("schedules.stop"),
-      danger: true,
-    });
-    if (agreed) removal.mutate({ params: { id: schedule.id }, query: { removeDrafts: true } });
-  }
+  const stopRepeating = useStopRepeating();
+  const open = (schedule?: Schedule) =>
+    navigation.navigate("ScheduleEditorScreen", { scheduleId: schedule?.id });
 
   const rhythmOf = ({ everyWeeks }: Schedule) => words("repeat.every", { count: everyWeeks });
   function nextOf(schedule: Schedule) {
-    const next = nextOccurrence(schedule, today);
+    if (schedule.orphaned) return t("schedules.orphaned");
+    const next = nextDates(schedule, today, holidays).at(0);
     return next ? format.nearDay(next, "short") : t("schedules.ended");
   }
   const stopsOf = (schedule: Schedule) => (
@@ -85,7 +71,15 @@ export default function SchedulesScreen({
     { title: t("schedules.weekday"), width: 84, render: ({ weekday }) => format.weekday(weekday) },
     { title: t("schedules.rhythm"), flex: 1.2, render: rhythmOf },
     { title: words("columns.stops"), flex: 3, render: stopsOf },
-    { title: t("schedules.next"), width: 76, render: nextOf },
+    {
+      title: t("schedules.next"),
+      width: 96,
+      render: (schedule) => (
+        <AppText variant="small" tone={schedule.orphaned ? "error" : undefined}>
+          {nextOf(schedule)}
+        </AppText>
+      ),
+    },
     {
       title: "",
       controls: true,
@@ -106,6 +100,7 @@ export default function SchedulesScreen({
       scroll={false}
       title={t("common:sections.schedules")}
       subtitle={t("schedules.subtitle")}
+      mainAction={{ label: t("schedules.add"), icon: "plus", onPress: () => open() }}
     >
       <Row wrap>
         <TeamScopeSwitch
@@ -130,7 +125,7 @@ export default function SchedulesScreen({
         keyOf={(schedule) => schedule.id}
         filtered={promoterId !== undefined}
         columns={columns}
-        onPressItem={setEditing}
+        onPressItem={open}
         empty={{
           icon: "repeat",
           title: t("schedules.none"),
@@ -143,7 +138,7 @@ export default function SchedulesScreen({
         }}
         renderCard={(schedule) => (
           <TwoColumnCard
-            onPress={() => setEditing(schedule)}
+            onPress={() => open(schedule)}
             left={
               <>
                 <AppText variant="heading">{format.weekday(schedule.weekday, "short")}</AppText>
@@ -157,18 +152,11 @@ export default function SchedulesScreen({
             {stopsOf(schedule)}
             <AppText
               variant="caption"
-              tone="info"
+              tone={schedule.orphaned ? "error" : "info"}
             >{`${t("schedules.next")}: ${nextOf(schedule)}`}</AppText>
           </TwoColumnCard>
         )}
       />
-      {editing && (
-        <ScheduleDialog
-          schedule={editing}
-          onStop={() => stopRepeating(editing)}
-          onClose={() => setEditing(undefined)}
-        />
-      )}
     </Screen>
   );
 }

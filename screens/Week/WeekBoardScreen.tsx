@@ -8,12 +8,14 @@ import TeamScopeSwitch from "../../components/TeamScopeSwitch";
 import { useApiQuery, useIsWide, usePagedQuery, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
+import PlaceDialog from "../Placing/PlaceDialog";
 import AbsenceDialog from "./AbsenceDialog";
 import Board from "./Board";
 import DayDialog from "./DayDialog";
 import { ABSENT_ICON, absenceOn, routeOn, type BoardCell } from "./dayMarks";
 import UnvisitedDialog from "./UnvisitedDialog";
 import { useWeekActions } from "./useWeekActions";
+import WeekNeeds from "./WeekNeeds";
 import WeekTotals from "./WeekTotals";
 
 const PAGE_SIZE = 40;
@@ -32,7 +34,7 @@ export default function WeekBoardScreen({
   const scope = useTeamScope(params?.team);
   const from = mondayOf(day.safeParse(params?.from).data ?? today);
   const week = { from, supervisorId: scope.supervisorId };
-  const options = { enabled: scope.ready, keepPrevious: false };
+  const options = { enabled: scope.ready };
   const board = usePagedQuery(
     getBoard,
     { query: { ...week, q: params?.q, limit: PAGE_SIZE } },
@@ -69,7 +71,14 @@ export default function WeekBoardScreen({
     </>
   );
   const totals = summary && !nobody && (
-    <WeekTotals summary={summary} copy={actions.copy} onListUnvisited={() => setListing(true)} />
+    <>
+      <WeekTotals summary={summary} copy={actions.copy} onListUnvisited={() => setListing(true)} />
+      <WeekNeeds
+        from={from}
+        waiting={summary.waiting}
+        onPlace={() => navigation.setParams({ place: "waiting" })}
+      />
+    </>
   );
 
   return (
@@ -111,6 +120,12 @@ export default function WeekBoardScreen({
           from={from}
           count={summary.unvisitedStores}
           onClose={() => setListing(false)}
+        />
+      )}
+      {params?.place && scope.ready && (
+        <PlaceDialog
+          what={{ kind: "waiting", supervisorId: scope.supervisorId }}
+          onClose={() => navigation.setParams({ place: undefined })}
         />
       )}
       {actions.dialog}

@@ -1,6 +1,6 @@
+import { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import {
   copyLastWeek,
-  optimizeWeek,
   publishWeek,
   repeatWeek,
   type Week,
@@ -20,7 +20,8 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
   const confirm = useConfirm();
   const over = addDays(week.from, 6) < useToday();
   const [repeating, setRepeating] = useState(false);
-  const { routes = 0, drafts = 0, overloaded = 0 } = summary ?? {};
+  const { routes = 0, drafts = 0, overloaded = 0, onHolidays = 0, version } = summary ?? {};
+  const asSeen = { ...week, version };
 
   const copying = useApiMutation(copyLastWeek, {
     onSuccess({ created, skipped }) {
@@ -33,13 +34,17 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
   const repeat = useApiMutation(repeatWeek);
 
   async function publish() {
-    const warning = overloaded > 0 ? ` ${t("publish.overloaded", { count: overloaded })}` : "";
+    const sentences = [
+      t("publish.hint"),
+      overloaded > 0 && t("publish.overloaded", { count: overloaded }),
+      onHolidays > 0 && t("publish.onHolidays", { count: onHolidays }),
+    ];
     const agreed = await confirm({
       title: t("publish.question", { count: drafts }),
-      message: t("publish.hint") + warning,
+      message: sentences.filter(Boolean).join(" "),
       confirmLabel: t("publish.confirm"),
     });
-    if (agreed) publishing.mutate({ body: week });
+    if (agreed) publishing.mutate({ body: asSeen });
   }
 
   const actions = {
@@ -55,7 +60,7 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
       icon: "auto-fix",
       busy: optimizing.isPending,
       disabled: drafts === 0,
-      onPress: () => optimizing.mutate({ body: week }),
+      onPress: () => optimizing.mutate({ body: asSeen }),
     },
     publish: {
       label: t("publish.action"),
@@ -80,7 +85,7 @@ export function useWeekActions(week: Week, summary: WeekSummary | undefined) {
         <RepeatDialog
           title={t("repeat.action")}
           message={t("repeat.message", { count: routes })}
-          repeat={(everyWeeks) => repeat.mutateAsync({ body: { ...week, everyWeeks } })}
+          repeat={(everyWeeks) => repeat.mutateAsync({ body: { ...asSeen, everyWeeks } })}
           onClose={() => setRepeating(false)}
         />
       )}

@@ -17,6 +17,7 @@ import { handle } from "../http/handler";
 import { checkVersion } from "../http/writes";
 import { liveRoutes } from "../routes/held";
 import { isWaiting } from "../routes/waiting";
+import { HOLIDAYS } from "./generate";
 
 const byNameAndId = z.tuple([cursorText, id]);
 
@@ -119,6 +120,9 @@ const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
         sql<number>`coalesce(sum(planned_min), 0)`.as("min"),
         sql<number>`count(*) filter (where ${ahead} and status = 'draft')`.as("drafts"),
         sql<number>`count(*) filter (where ${ahead} and past_shift_stops > 0)`.as("overloaded"),
+        sql<number>`count(*) filter (where ${ahead} and status = 'draft' and date = any (${HOLIDAYS}))`.as(
+          "onHolidays",
+        ),
         WEEK_VERSION,
       ])
       .executeTakeFirstOrThrow(),

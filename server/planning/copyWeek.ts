@@ -6,27 +6,26 @@ import { sumOf } from "@shelftrail/domain/rules/sum";
 import { loadCompany } from "../accounts/records";
 import { handleInSteps } from "../http/handler";
 import type { Planning } from "../routes/held";
-import type { Slot } from "../routes/plan";
+import { slotKey, type Slot } from "../routes/plan";
 import { repeatingDaysOf, type RepeatingDay } from "../routes/repeatingRoom";
 import { daysOfWeek, weekBefore } from "./board";
-import { loadFreeDays, planAgain } from "./freeDays";
+import { planAgain } from "./freeDays";
 import { daysInTurns } from "./turns";
 import { usualDays, type UsualDay } from "./usual";
 
-/** The same day a week later. Stops that repeat to a rhythm of their own keep to it. */
-function aWeekLater(model: UsualDay, repeating: RepeatingDay[] = []) {
-  const date = addDays(model.date, 7);
-  const [then, now] = [model.date, date].map((on) => repeating.filter((day) => fallsOn(day, on)));
-  const kept = withoutStops(
-    model.stops,
-    then.filter((day) => !now.includes(day)),
-    now,
+/** What a day gives to the one a week later. Stops that repeat to a rhythm of their own keep to it. */
+function stopsToCopy(model: UsualDay, there: UsualDay | undefined, repeating: RepeatingDay[] = []) {
+  const [then, now] = [0, 7].map((later) =>
+    repeating.filter((day) => fallsOn(day, addDays(model.date, later))),
   );
-  return {
-    ...model,
-    date,
-    stops: stopsTogether([{ stops: kept }, ...now.filter((day) => !then.includes(day))]),
-  };
+  const [ended, begun] = [
+    then.filter((day) => !now.includes(day)),
+    now.filter((day) => !then.includes(day)),
+  ];
+  const kept = withoutStops(model.stops, ended, now);
+  if (!there) return stopsTogether([{ stops: kept }, ...begun]);
+  // A draft of only those repeating days that the model lacks is not yet that day's plan.
+  return there.untouched && begun.length === now.length ? withoutStops(kept, [there], []) : [];
 }
 
 async function copySome(planning: Planning, slots: Slot[]) {
@@ -40,10 +39,18 @@ async function copySome(planning: Planning, slots: Slot[]) {
     loadCompany(tx),
   ]);
   const daysOf = groupBy(repeating, ({ promoterId }) => promoterId);
-  const drafts = [...models.values()]
-    .map((model) => aWeekLater(model, daysOf.get(model.promoterId)))
+  const targets = [...models.values()]
+    .map((model) => ({ ...model, date: addDays(model.date, 7), model }))
     .filter(({ date }) => date >= today && !holidays.includes(date));
-  const { length } = await planAgain(planning, drafts.filter(await loadFreeDays(planning, drafts)));
+  const planned = await usualDays(planning, targets);
+  const drafts = targets.map(({ model, ...day }) => ({
+    ...day,
+    stops: stopsToCopy(model, planned.get(slotKey(day)), daysOf.get(day.promoterId)),
+  }));
+  const { length } = await planAgain(
+    planning,
+    drafts.filter(({ stops }) => stops.length > 0),
+  );
   return { created: length, skipped: models.size - length };
 }
 

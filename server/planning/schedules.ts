@@ -113,7 +113,7 @@ const fromRoutes = handleInSteps(repeatRoutes, async ({ transact, actor: { today
       .orderBy("date")
       .execute(),
   );
-  if (routes.length < new Set(body.routeIds).size) throw notFound();
+  if (routes.length === 0) throw notFound();
   const span = daysBetween(routes[0].date, routes[routes.length - 1].date);
   const everyWeeks = body.everyWeeks ?? REPEAT_WEEKS.find((weeks) => span < 7 * weeks) ?? 4;
   // Only a rhythm that is chosen for one day overrules the one that the day had.

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { promoterAbsent } from "@shelftrail/domain/api/absences";
 import type { MovedStops } from "@shelftrail/domain/api/routes";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
@@ -198,7 +199,8 @@ export async function rearrange(
     everyStop(plan)
       .filter((stop) => !isWorked(stop))
       .filter((stop) => isUnworked(plan) || unmoved.has(stop.id) || plan.waiting.includes(stop))
-      .map(({ storeId }) => ({
+      .map(({ id, newId = "", storeId }) => ({
+        visitId: id ?? newId,
         routeId: plan.id,
         date: plan.date,
         storeId,
@@ -228,7 +230,9 @@ function withOwnIds(edit: CausedEdit): CausedEdit {
   const stays = before && (!before.published || slotKey(before) === slotKey(after));
   const own = new Set(stays ? everyStop(before).map(({ id }) => id) : []);
   const renewed = (stop: PlannedStop) =>
-    !stop.id || own.delete(stop.id) ? stop : { ...stop, id: undefined };
+    stop.id && own.delete(stop.id)
+      ? stop
+      : { ...stop, id: undefined, newId: stop.newId ?? randomUUID() };
   return {
     ...edit,
     after: { ...after, stops: after.stops.map(renewed), waiting: after.waiting.map(renewed) },

@@ -57,10 +57,10 @@ export const clearRetiredTemplate: Job<{ companyId: string; templateId: string }
   },
 };
 
-export const retireTemplate = handle(deleteTemplate, async ({ tx, actor, params }) => {
+export const retireTemplate = handle(deleteTemplate, async ({ tx, actor, params, query }) => {
   const planning = await startPlanning(tx, actor.today);
   const { id } = params;
-  await markDeleted(tx, id, actor.today);
+  await markDeleted(tx, id, actor.today, query.version);
   const soonest = await stopsUsing(planning, id).limit(STOPS_CLEARED_AT_ONCE).execute();
   await takeOffStops(planning, [...new Set(idsOf(soonest))], id);
   if (soonest.length === STOPS_CLEARED_AT_ONCE)

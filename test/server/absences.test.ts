@@ -262,6 +262,15 @@ describe("cover and the usual plan", () => {
     });
   });
 
+  test("a day that holds only a fortnightly draft still gets last week's stores, once", async () => {
+    await mondays(ana, { everyWeeks: 2, stops: stopsAt([stores[0]]) });
+    await post(generateDrafts, MAY);
+    await draft(ana, [stores[1]], { date: "2026-05-11" });
+    for (const created of [1, 0])
+      expect(await post(copyLastWeek, { from: "2026-05-18" })).toMatchObject({ created });
+    expect(await planOf(ana)).toMatchObject({ "05-18": "10" });
+  });
+
   test("stopping a repeating day finds its drafts with the cover", async () => {
     const params = await mondays(ana, { stops: stopsAt([stores[0]]), endsOn: "2026-05-04" });
     await mondays(bruno, { stops: stopsAt([stores[1]]), endsOn: "2026-05-04" });
