@@ -17,7 +17,7 @@ export interface Job<Payload> {
    * Marks work of seconds or minutes, which has slots of its own so that no mail waits for it.
    * Each company runs one job of a lane at a time.
    */
-  lane?: "imports" | "solving" | "upkeep";
+  lane?: "imports" | "solving" | "photos" | "upkeep";
   maxAttempts?: number;
   /** Lower runs first; 0 by default. */
   priority?: number;
