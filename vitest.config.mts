@@ -19,6 +19,7 @@ export default defineConfig({
         120_000,
       ),
       project("browser", "test/browser/**/*.test.ts", 180_000),
+      project("dev", "test/dev/**/*.test.ts", 600_000),
       project("screenshots", "test/screenshots/**/*.tour.ts", 600_000),
     ],
   },

@@ -11,7 +11,8 @@ import { startMailInbox } from "./mailInbox";
 import { startPushReceiver } from "./pushReceiver";
 
 const given = loadEnvironment();
-const databaseUrl = await createDatabase("shelftrail_dev").catch((error: Error) => {
+const databaseName = given.DEV_DATABASE || "shelftrail_dev";
+const databaseUrl = await createDatabase(databaseName).catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });
@@ -31,7 +32,9 @@ const environment = {
   APP_SECRET: "for development only, since anyone can read it here",
   SMTP_URL: inbox.url,
   MAIL_FROM: "Shelftrail <no-reply@shelftrail.test>",
-  MEDIA_DIR: resolve("dev/.data/media"),
+  MEDIA_DIR: resolve(given.DEV_MEDIA_DIR || "dev/.data/media"),
+  // Whatever .env says for production.
+  S3_URL: "",
   PUSH_URL: receiver.url,
   OPEN_SIGN_UP: "true",
   WEB_URL: webUrl,
@@ -68,6 +71,13 @@ result.then(
 for (const url of [`${apiUrl}/health`, webUrl]) {
   while (!(await fetch(url).catch(() => null))?.ok) await sleep(300);
 }
+
+// Metro builds on the first request, which would otherwise keep the browser waiting.
+console.log("Building the web app…");
+const page = await (await fetch(`${webUrl}/app/`)).text();
+for (const [, script] of page.matchAll(/<script src="([^"]+)"/g))
+  await (await fetch(new URL(script, webUrl))).arrayBuffer();
+
 console.log(`
 Shelftrail is running. Ctrl-C ends it.
 
