@@ -24,6 +24,8 @@ export interface Place extends Point {
   address: string;
   /** False when only the street or the town was found. */
   confirmed: boolean;
+  /** It was found from the address, and not given as a point. */
+  fromAddress: boolean;
 }
 
 interface Props {
@@ -47,7 +49,7 @@ export default function AddressSearch({ label, text, onText, onPick, onFocus, er
   const search = useApiQuery(
     geocode,
     { query: { q } },
-    { enabled: open && !pasted && q.length > 1, keepPrevious: true },
+    { enabled: open && !pasted && q.length > 1 },
   );
   const isCurrent = q === text.trim() && !search.isPlaceholderData;
   const hits: AddressHit[] = pasted
@@ -71,7 +73,13 @@ export default function AddressSearch({ label, text, onText, onPick, onFocus, er
     if (Platform.OS !== "web") Keyboard.dismiss();
     setSearching(false);
     onText(address);
-    onPick({ lat: hit.lat, lon: hit.lon, address, confirmed: pinsTheDoor(hit) });
+    onPick({
+      lat: hit.lat,
+      lon: hit.lon,
+      address,
+      confirmed: pinsTheDoor(hit),
+      fromAddress: !pasted,
+    });
   }
 
   function outcome() {

@@ -32,7 +32,7 @@ export default function PlacePicker({
   const [text, onText] = useState("");
   const typed = address ?? { text, onText };
   const place = (point: Point, confirmed = true) =>
-    onChange({ ...point, address: typed.text, confirmed });
+    onChange({ ...point, address: typed.text, confirmed, fromAddress: false });
 
   return (
     <Column>

@@ -2,6 +2,7 @@ import {
   listStorePoints,
   listStores,
   MOST_STORE_POINTS,
+  type FoundByCodes,
   type Store,
   type StoreFilter,
   type StorePoint,
@@ -21,12 +22,15 @@ import {
   Dialog,
   errorMessage,
   IconButton,
+  Note,
   PagedList,
   Row,
-  SearchBox,
 } from ".";
 import ChainSelect from "./ChainSelect";
 import { TrailMap } from "./map";
+import StoreSearch from "./stores/StoreSearch";
+
+const CODES_NAMED = 12;
 
 interface Props {
   visible?: boolean;
@@ -48,6 +52,7 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
   const [onMap, setOnMap] = useState(false);
   const [chosen, setChosen] = useState<StorePoint[]>([]);
   const [failure, setFailure] = useState<string>();
+  const [unmatched, setUnmatched] = useState("");
   const list = usePagedQuery(listStores, { query: filter });
   const points = useStorePoints(filter);
   const fetchAll = useApiMutation(listStorePoints, { invalidates: [] });
@@ -60,10 +65,19 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
     if (stores.length <= most) setChosen(stores);
   }
   function toggle(store: StorePoint | undefined) {
-    if (store)
-      choose(
-        ticked.has(store.id) ? chosen.filter(({ id }) => id !== store.id) : [...chosen, store],
-      );
+    if (!store) return;
+    if (ticked.has(store.id)) choose(chosen.filter(({ id }) => id !== store.id));
+    else choose([...chosen, store]);
+  }
+  function choosePasted({ items, ...others }: FoundByCodes) {
+    choose([...chosen, ...items.filter(({ id }) => !ticked.has(id))]);
+    const remarks = (["unknown", "ambiguous"] as const).flatMap((why) => {
+      const count = others[why].length;
+      const codes =
+        others[why].slice(0, CODES_NAMED).join(", ") + (count > CODES_NAMED ? "…" : ".");
+      return count > 0 ? t(`picker.${why}`, { count, codes }) : [];
+    });
+    setUnmatched(remarks.join(" "));
   }
   const chooseAll = (within?: StoreFilter) =>
     fetchAll.mutate(
@@ -112,11 +126,12 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
     >
       <Column fill gap={spacing.xs}>
         <Row wrap>
-          <SearchBox
-            label={t("search")}
+          <StoreSearch
             autoFocus={wide}
-            value={filter.q}
-            onChange={(q) => setFilter({ ...filter, q })}
+            chain={filter.chain}
+            onSearch={(q) => setFilter({ ...filter, q: q || undefined })}
+            onCodes={choosePasted}
+            onError={(error) => setFailure(errorMessage(error))}
             style={styles.search}
           />
           <ChainSelect
@@ -133,6 +148,7 @@ function OpenPicker({ onClose, onPick, takenIds = [], most = MOST_STORE_POINTS, 
             />
           )}
         </Row>
+        {unmatched ? <Note tone="warning" message={unmatched} /> : null}
         <Row spread gap={0}>
           <Row gap={0}>
             {total > 1 && (wide || !onMap) && (

@@ -26,11 +26,15 @@ export function useSheetImport(kind: ImportKind, { dryRun, resumedId, onQueued }
   const { api } = useServices();
   const [sent, setSent] = useState(0);
   const upload = useMutation({
-    mutationFn: ({ file, mapping, sheet }: SheetChoices & { file: LocalFile }) =>
+    mutationFn: ({ file, mapping, answers, ...fields }: SheetChoices & { file: LocalFile }) =>
       api.upload(
         IMPORT_CALLS[kind],
         file,
-        { mapping: mapping && JSON.stringify(mapping), sheet },
+        {
+          ...fields,
+          mapping: mapping && JSON.stringify(mapping),
+          answers: answers && JSON.stringify(answers),
+        },
         { query: { dryRun }, onProgress: setSent },
       ),
     onMutate: () => setSent(0),

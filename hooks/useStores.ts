@@ -4,6 +4,7 @@ import {
   listStorePoints,
   listStores,
   STORE_IDS_PER_CALL,
+  type Store,
   type StoreFilter,
 } from "@shelftrail/domain/api/stores";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
@@ -23,7 +24,7 @@ export function useStoresByIds(wanted: readonly string[]) {
   const ids = [...new Set(wanted)].sort();
   return useQuery({
     queryKey: queryKeyOf(listStores, { query: { ids } }),
-    async queryFn({ signal }) {
+    async queryFn({ signal }): Promise<Store[]> {
       const calls = [];
       for (let first = 0; first < ids.length; first += STORE_IDS_PER_CALL) {
         const query = {
@@ -47,13 +48,13 @@ export const useChains = () => useApiQuery(listChains);
  */
 export function useStorePoints(filter: StoreFilter) {
   const [area, setArea] = useState<MapArea>();
-  const query = useApiQuery(listStorePoints, { query: filter }, { keepPrevious: true });
+  const query = useApiQuery(listStorePoints, { query: filter });
   const all = query.data;
   const sampled = all !== undefined && all.total > all.items.length;
   const { data: near } = useApiQuery(
     listStorePoints,
     { query: { ...filter, ...area } },
-    { enabled: sampled && area !== undefined, keepPrevious: true },
+    { enabled: sampled && area !== undefined },
   );
   const stores = useMemo(() => {
     const both = [...(all?.items ?? []), ...((sampled && near?.items) || [])];

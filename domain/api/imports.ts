@@ -26,11 +26,24 @@ export const PLACE_FIELDS = [
 ] as const;
 
 export const IMPORT_FIELDS = {
-  stores: ["name", "code", "chain", ...PLACE_FIELDS, "hours", "radiusM", "pinConfirmed", "active"],
+  stores: [
+    "name",
+    "code",
+    "chain",
+    ...PLACE_FIELDS,
+    "hours",
+    "contact",
+    "phone",
+    "entryNotes",
+    "radiusM",
+    "pinConfirmed",
+    "active",
+  ],
   team: [
     "name",
     "lastName",
     "email",
+    "phone",
     "role",
     "supervisor",
     "travelMode",
@@ -70,6 +83,12 @@ const uploadFields = (kind: ImportKind) =>
         `JSON that corrects the guess: for a field, its column's title, its index from 0, or null for none. Fields: ${IMPORT_FIELDS[kind].join(", ")}`,
       ),
     sheet: text(100).optional().describe("Which sheet of a workbook to read"),
+    answers: z
+      .string()
+      .transform(parseJson)
+      .pipe(z.record(z.string().regex(/^\w{1,40}$/), text(100)))
+      .optional()
+      .describe("JSON that answers a dry run's `questions`: for a `key`, the `value` of an option"),
   });
 export type SheetChoices = z.output<ReturnType<typeof uploadFields>>;
 
@@ -86,22 +105,80 @@ export const sheetOutline = z.object({
 export type SheetOutline = z.infer<typeof sheetOutline>;
 
 const rowRemark = z.object({ row: z.int(), message: z.string() });
-export type RowRemark = z.infer<typeof rowRemark>;
+
+/** From those that most need a look to those that least do. */
+export const NOTE_KINDS = [
+  "far_away",
+  "pin_outdated",
+  "cut_short",
+  "bad_coordinates",
+  "supervisor_unknown",
+  "contact_unused",
+  "pin_kept",
+  "hours_unused",
+  "home_not_found",
+  "name_made_up",
+  "pin_guessed",
+  "other",
+] as const;
+
+const rowNote = rowRemark.extend({ kind: z.enum(NOTE_KINDS) });
+export type RowNote = z.infer<typeof rowNote>;
+
+/** Answers that any question of their kind takes. */
+export const LEAVE_OUT = "leave_out";
+export const NEW_RECORD = "new";
+
+const importQuestion = z.object({
+  key: z.string(),
+  /** One about a promoter, store or template also takes the id of any other. */
+  kind: z.enum(["reading", "promoter", "template", "store", "same_or_new"]),
+  message: z.string(),
+  /** How many rows it settles, from which on. None if it is about the whole sheet. */
+  rows: z.int(),
+  firstRow: z.int().optional(),
+  options: z.array(
+    z.object({ value: z.string(), label: z.string(), detail: z.string().optional() }),
+  ),
+  /** The one that holds. While it is null, the rows are among the `problems`. */
+  answer: z.string().nullable(),
+  /** It has an answer even if none is sent. */
+  assumed: z.boolean(),
+});
+export type ImportQuestion = z.infer<typeof importQuestion>;
+
+const shownField = z.enum([...new Set(Object.values(IMPORT_FIELDS).flat()), "home"]);
+export type ShownField = z.infer<typeof shownField>;
+
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.array(z.int()), z.null()]);
+export type FieldValue = z.infer<typeof fieldValue>;
+
+const changedRow = z.object({
+  row: z.int(),
+  name: z.string(),
+  changes: z.array(z.object({ field: shownField, from: fieldValue, to: fieldValue })),
+});
+export type ChangedRow = z.infer<typeof changedRow>;
 
 const previewRow = z.object({
   row: z.int(),
   outcome: z.enum(["created", "updated", "unchanged"]),
   name: z.string(),
-  /** A store's address, or a person's e-mail. */
+  /** A store's address, or a person's e-mail or phone. */
   detail: z.string(),
   code: z.string().nullish(),
   chain: z.string().nullish(),
   role: role.optional(),
-  lat: z.number().nullable(),
-  lon: z.number().nullable(),
+  /** What else was read, by field. */
+  values: z.partialRecord(shownField, fieldValue).optional(),
+  lat: z.number().nullish(),
+  lon: z.number().nullish(),
   pinConfirmed: z.boolean().optional(),
 });
 export type PreviewRow = z.infer<typeof previewRow>;
+
+const removal = z.object({ name: z.string(), detail: z.string() });
+export type Removal = z.infer<typeof removal>;
 
 const importReport = sheetOutline.extend({
   /** Only a long import has one. */
@@ -115,10 +192,18 @@ const importReport = sheetOutline.extend({
   updated: z.int(),
   unchanged: z.int(),
   toConfirm: z.int(),
-  /** The rows that were not stored. */
-  problems: z.array(rowRemark),
+  /** The rows that were not stored, each with the key of any question that would settle it. */
+  problems: z.array(rowRemark.extend({ question: z.string().optional() })),
   /** What was guessed or left aside in rows that were stored. */
-  notes: z.array(rowRemark),
+  notes: z.array(rowNote),
+  /** What the sheet leaves open. `answers` settles them. */
+  questions: z.array(importQuestion),
+  /** Every updated row, with its old and new values. */
+  changed: z.array(changedRow),
+  /** The visits that a route sheet takes off the plan. */
+  removals: z.array(removal),
+  /** New people with no e-mail, who need a link to get in. */
+  withoutEmail: z.int().optional(),
   /** The first rows, and for the map an even sample of all. */
   preview: z.array(previewRow),
   points: z.array(
@@ -132,6 +217,7 @@ export type ImportReport = z.infer<typeof importReport>;
 const importCall = (kind: ImportKind) =>
   ({
     method: "POST",
+    write: "repeatable",
     query: z.object({
       dryRun: z.union([queryFlag, z.literal("").transform(() => true)]).default(false),
     }),

@@ -13,6 +13,7 @@ import {
   queryNumber,
   text,
 } from "./fields";
+import { defineChange, defineCreate, defineDelete } from "./writes";
 
 export const DEFAULT_RADIUS_M = 150;
 /** As many as fit in an address line that any proxy accepts. */
@@ -44,6 +45,10 @@ export type Store = z.infer<typeof store>;
 const pinSource = z.enum(["given", "address", "former_address"]);
 export type PinSource = z.infer<typeof pinSource>;
 
+/** A store as the office edits it. */
+const storeRecord = store.extend({ pinSource, version: z.int() });
+export type StoreRecord = z.infer<typeof storeRecord>;
+
 /** Blank and null both mean that there is none. */
 const optionalText = (maxLength: number) =>
   text(maxLength)
@@ -65,6 +70,8 @@ export const storeBody = z.object({
   entryNotes: optionalText(1000),
   /** Left out, new coordinates count as confirmed. */
   pinConfirmed: z.boolean().optional(),
+  /** Of new coordinates. A pin from the address follows that when it changes. */
+  pinSource: pinSource.optional(),
   active: z.boolean().optional(),
 });
 export type StoreBody = z.infer<typeof storeBody>;
@@ -95,7 +102,7 @@ export const listStores = defineEndpoint({
   summary: "List or search stores, in order of name",
   access: "office",
   query: pageQuery.extend(storeFilter.shape),
-  response: pageOf(store),
+  response: pageOf(storeRecord),
 });
 
 const storePoint = store.pick({
@@ -119,6 +126,30 @@ export const listStorePoints = defineEndpoint({
   response: z.object({ items: z.array(storePoint), total: z.int() }),
 });
 
+export const MOST_PASTED_CODES = 10_000;
+
+const foundByCodes = z.object({
+  /** In the order of their codes. */
+  items: z.array(storePoint),
+  unknown: z.array(z.string()),
+  /** Codes that stores of several chains have. */
+  ambiguous: z.array(z.string()),
+});
+export type FoundByCodes = z.infer<typeof foundByCodes>;
+
+export const findStoresByCodes = defineEndpoint({
+  method: "POST",
+  path: "/stores/by-codes",
+  summary: "The active stores that have these codes; it changes nothing",
+  access: "office",
+  write: "repeatable",
+  body: z.object({
+    codes: z.array(filledText(60)).max(MOST_PASTED_CODES),
+    chain: storeFilter.shape.chain,
+  }),
+  response: foundByCodes,
+});
+
 export const listChains = defineEndpoint({
   method: "GET",
   path: "/stores/chains",
@@ -135,13 +166,13 @@ export const countStores = defineEndpoint({
   response: z.object({ active: z.int(), inactive: z.int(), toConfirm: z.int() }),
 });
 
-export const createStore = defineEndpoint({
+export const createStore = defineCreate({
   method: "POST",
   path: "/stores",
   summary: "Add a store",
   access: "office",
   body: storeBody,
-  response: store,
+  response: storeRecord,
   status: 201,
 });
 
@@ -151,23 +182,24 @@ export const getStore = defineEndpoint({
   summary: "One store, active or not",
   access: "office",
   params: byId,
-  response: store,
+  response: storeRecord,
 });
 
-export const updateStore = defineEndpoint({
+export const updateStore = defineChange({
   method: "PATCH",
   path: "/stores/:id",
-  summary: "Edit a store; past check-ins keep their verdicts",
+  summary:
+    "Edit a store; a new address moves its pin or leaves it to confirm, and past check-ins keep their verdicts",
   access: "office",
   params: byId,
   body: storeBody.partial(),
-  response: store,
+  response: storeRecord,
 });
 
-export const deleteStore = defineEndpoint({
+export const deleteStore = defineDelete({
   method: "DELETE",
   path: "/stores/:id",
-  summary: "Delete a store; one with past visits turns inactive instead",
+  summary: "Delete a store; one with past visits or contract lines turns inactive instead",
   access: "office",
   params: byId,
 });
@@ -175,7 +207,7 @@ export const deleteStore = defineEndpoint({
 const point = store.pick({ lat: true, lon: true });
 
 const pinSuggestion = z.object({
-  store,
+  store: storeRecord,
   spot: point,
   /** The check-ins that agree on the spot, and how many promoters made them. */
   checkIns: z.array(point),
@@ -192,7 +224,7 @@ export const listPinSuggestions = defineEndpoint({
   response: pageOf(pinSuggestion),
 });
 
-export const dismissPinSuggestion = defineEndpoint({
+export const dismissPinSuggestion = defineDelete({
   method: "DELETE",
   path: "/stores/:id/pin-suggestion",
   summary: "Keep the pin where it is, until three new check-ins disagree",
@@ -201,8 +233,8 @@ export const dismissPinSuggestion = defineEndpoint({
 });
 
 export const storeCodeTaken = defineProblem("store_code_taken", 409, {
-  en: "Another store, active or inactive, already has this code.",
-  pt: "Outra loja, ativa ou inativa, já tem este código.",
+  en: "Another store of this chain, active or inactive, already has this code.",
+  pt: "Outra loja desta rede, ativa ou inativa, já tem este código.",
 });
 
 export const storeHasVisits = defineProblem(

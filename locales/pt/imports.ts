@@ -8,13 +8,13 @@ export default {
     apply_other: "Importar {{count, number}} lojas",
     created_one: "Loja nova",
     created_other: "Lojas novas",
-    map: "Mapa das lojas da planilha",
+    detail: "Endereço",
     tips: {
       columns:
-        "Nome ou código, e endereço, cidade ou coordenadas. Rede, raio e horário de funcionamento também são lidos.",
+        "Nome ou código, e endereço, cidade ou coordenadas. Rede, horário, contato e telefone também são lidos.",
       next: "Você vê as lojas no mapa, e cada linha com problema, antes de salvar qualquer coisa.",
       again:
-        "A loja é reconhecida pelo código, ou pelo nome e local, e é atualizada em vez de duplicada.",
+        "A loja é reconhecida pela rede e pelo código, ou pelo nome e local. Na dúvida, você decide.",
     },
   },
   team: {
@@ -24,12 +24,12 @@ export default {
     apply_other: "Importar {{count, number}} pessoas",
     created_one: "Convite",
     created_other: "Convites",
-    map: "Mapa das casas da planilha",
+    detail: "E-mail ou telefone",
     tips: {
       columns:
-        "Nome e e-mail. Função, supervisor, casa, meio de transporte e jornada também são lidos. Sem função, a pessoa entra como promotor.",
+        "Nome, e e-mail ou telefone. Função, supervisor, casa, meio de transporte e jornada também são lidos. Sem função, a pessoa entra como promotor.",
       next: "Nenhum convite sai antes de você ver a lista e confirmar.",
-      again: "A pessoa é reconhecida pelo e-mail e nunca é convidada duas vezes.",
+      again: "A pessoa é reconhecida pelo e-mail ou telefone e nunca é convidada duas vezes.",
     },
   },
   tips: {
@@ -48,10 +48,16 @@ export default {
   rows_other: "{{count, number}} linhas",
   oneSheetOf: "só “{{sheet}}”, de {{count}} abas",
   firstRows: "As primeiras {{shown}} de {{total, number}} linhas",
-  nothingNew: "Nada a importar: estas linhas já estão aqui, exatamente assim.",
-  pinsAhead_one: "{{count}} pino é aproximado. Você pode confirmá-lo depois de importar.",
+  map: "Mapa dos locais da planilha",
+  asRead: "As linhas, como foram lidas",
+  showMore: "Mostrar mais {{count}}",
+  blank: "em branco",
+  applyRemovals: "Retirar estas visitas",
+  nothingNew_one: "{{count}} linha já está aqui, exatamente assim.",
+  nothingNew_other: "{{count, number}} linhas já estão aqui, exatamente assim.",
+  pinsAhead_one: "{{count}} pino é duvidoso. Você pode confirmá-lo depois de importar.",
   pinsAhead_other:
-    "{{count, number}} pinos são aproximados. Você pode confirmá-los depois de importar.",
+    "{{count, number}} pinos são duvidosos. Você pode confirmá-los depois de importar.",
   progress: {
     yourSheet: "Sua planilha",
     sending: "Enviando o arquivo",
@@ -85,8 +91,12 @@ export default {
     postcode: "CEP",
     lat: "Latitude",
     lon: "Longitude",
-    coordinates: "Coordenadas juntas",
+    coordinates: "Coordenadas",
     hours: "Horário de funcionamento",
+    contact: "Contato",
+    phone: "Telefone",
+    entryNotes: "Instruções de entrada",
+    home: "Casa",
     radiusM: "Raio (m)",
     pinConfirmed: "Pino confirmado",
     active: "Ativa",
@@ -105,15 +115,47 @@ export default {
     leave: "Sair",
     stay: "Ficar",
   },
-  tabs: { label: "Linhas a mostrar", preview: "Prévia", problems: "De fora", notes: "Avisos" },
-  explain: {
-    problems_one:
-      "Esta linha não será importada. Corrija-a na planilha e importe de novo, agora ou depois.",
-    problems_other:
-      "Estas {{count, number}} linhas não serão importadas. Corrija-as na planilha e importe de novo, agora ou depois.",
-    notes_one: "{{count}} aviso sobre uma linha que será importada.",
-    notes_other: "{{count, number}} avisos sobre linhas que serão importadas.",
+  questions: {
+    open: "Para decidir",
+    openHint: "Até você decidir, estas linhas ficam de fora.",
+    settled: "Escolhas que você pode mudar",
+    rows_one: "Linha {{row}}",
+    rows_other: "{{count, number}} linhas, a partir da {{row}}",
+    leaveOut_one: "Deixar esta linha de fora",
+    leaveOut_other: "Deixar estas linhas de fora",
+    other: {
+      promoter: "Escolher um promotor",
+      store: "Escolher uma loja",
+      template: "Escolher um modelo de tarefa",
+    },
+    allSame: "Todas as {{count, number}} são as mesmas",
+    allNew: "Todas as {{count, number}} são novas",
+    allSuggested: "Aceitar as {{count, number}} sugestões",
+    apply: "Atualizar a prévia",
   },
+  removals: {
+    title: "Saem do plano",
+    hint: "Estas visitas estão no plano e não constam da planilha.",
+  },
+  faults: {
+    title: "Linhas que ficam de fora",
+    hint: "Corrija-as na planilha e importe de novo, agora ou depois.",
+  },
+  notes: {
+    far_away: "Coordenadas duvidosas",
+    pin_outdated: "Endereço novo, pino antigo",
+    cut_short: "Números encurtados",
+    bad_coordinates: "Coordenadas não usadas",
+    supervisor_unknown: "Supervisores não encontrados",
+    contact_unused: "Telefones e e-mails não usados",
+    pin_kept: "Pinos que ficam onde estão",
+    hours_unused: "Horários fora do planejamento",
+    home_not_found: "Casas não encontradas",
+    name_made_up: "Nomes em branco",
+    pin_guessed: "Pinos aproximados",
+    other: "Outros avisos",
+  },
+  changes: "O que muda",
   outcome: { title: "Resultado", created: "Novo", updated: "Alterado", unchanged: "Sem mudança" },
   totals: {
     updated_one: "Atualização",
@@ -125,12 +167,16 @@ export default {
     title: "Importação concluída",
     partly: "Importação com linhas de fora",
     pins_one:
-      "{{count}} pino é aproximado. Confirme-o para que os check-ins sejam avaliados corretamente.",
+      "{{count}} pino é duvidoso. Confirme-o para que os check-ins sejam avaliados corretamente.",
     pins_other:
-      "{{count, number}} pinos são aproximados. Confirme-os para que os check-ins sejam avaliados corretamente.",
+      "{{count, number}} pinos são duvidosos. Confirme-os para que os check-ins sejam avaliados corretamente.",
     confirmPins: "Confirmar pinos",
     invited_one: "O convite está a caminho, por e-mail.",
-    invited_other: "Os convites estão a caminho, por e-mail.",
+    invited_other: "{{count, number}} convites estão a caminho, por e-mail.",
+    needLinks_one:
+      "{{count}} pessoa não tem e-mail. Envie o link dela pela página da pessoa em Equipe.",
+    needLinks_other:
+      "{{count, number}} pessoas não têm e-mail. Envie o link de cada uma pela página da pessoa em Equipe.",
     seeProblems: "Ver as linhas que ficaram de fora",
     problems: "Linhas que ficaram de fora",
   },

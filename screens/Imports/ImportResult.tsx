@@ -3,7 +3,7 @@ import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
 import { useEffect, useState } from "react";
 import { Button, DataList, Dialog, Note, ResultDialog } from "../../components";
 import { useServices, useTexts } from "../../hooks";
-import RemarkCard from "./RemarkCard";
+import RowRemark from "./RowRemark";
 import { useTotals } from "./useTotals";
 
 export default function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
@@ -12,7 +12,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
   const { queries } = useServices();
   const totals = useTotals(kind, report).filter(({ count }) => count > 0);
   const [showingProblems, setShowingProblems] = useState(false);
-  const { problems, toConfirm, created } = report;
+  const { problems, toConfirm, created, withoutEmail = 0 } = report;
   useEffect(() => void queries.invalidate(["/stores", "/users"]), [queries]);
 
   const openList = () => navigation.navigate(kind === "stores" ? "StoresScreen" : "TeamScreen");
@@ -27,7 +27,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
         <DataList
           items={problems}
           keyOf={({ row }) => String(row)}
-          renderCard={(problem) => <RemarkCard {...problem} tone="error" />}
+          renderCard={(problem) => <RowRemark {...problem} />}
         />
       </Dialog>
     );
@@ -47,8 +47,18 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
           message={t("result.pins", { count: toConfirm })}
         />
       )}
-      {kind === "team" && created > 0 && (
-        <Note icon="email-fast-outline" message={t("result.invited", { count: created })} />
+      {kind === "team" && created > withoutEmail && (
+        <Note
+          icon="email-fast-outline"
+          message={t("result.invited", { count: created - withoutEmail })}
+        />
+      )}
+      {withoutEmail > 0 && (
+        <Note
+          tone="waiting"
+          icon="link-variant"
+          message={t("result.needLinks", { count: withoutEmail })}
+        />
       )}
       {problems.length > 0 && (
         <Button

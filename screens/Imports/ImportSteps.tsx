@@ -17,6 +17,7 @@ import ColumnsDialog from "./ColumnsDialog";
 import FileCard from "./FileCard";
 import ImportProgress from "./ImportProgress";
 import ImportResult from "./ImportResult";
+import type { Answers } from "./Questions";
 import SheetReview from "./SheetReview";
 import SheetSource from "./SheetSource";
 
@@ -32,12 +33,20 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
   const t = useTexts("imports");
   const language = useLanguage();
   const [sheet, setSheet] = useState<SheetChoices & { file: LocalFile }>();
+  const [answers, setAnswers] = useState<Answers>({});
   const [choosingColumns, setChoosingColumns] = useState(false);
   const preview = useSheetImport(kind, { dryRun: true });
   const saving = useSheetImport(kind, { dryRun: false, resumedId: importId, onQueued: onImportId });
   const { report } = preview;
   const changes = report ? report.created + report.updated : 0;
-  const begun = report ? changes > 0 : preview.busy || sheet?.mapping !== undefined;
+  const hasEffect = changes > 0 || Boolean(report?.removals.length);
+  const isAnswered = report?.questions.some(
+    ({ key, answer }) =>
+      (answers[key] ?? answer) !== answer && answers[key] !== sheet?.answers?.[key],
+  );
+  const begun = report
+    ? hasEffect || Boolean(isAnswered)
+    : preview.busy || sheet?.mapping !== undefined;
   useLeaveGuard(begun && !saving.report && !saving.busy, {
     title: t("leave.title"),
     message: t("leave.message"),
@@ -47,6 +56,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
 
   function check(next: NonNullable<typeof sheet>) {
     setSheet(next);
+    setAnswers(next.answers ?? {});
     setChoosingColumns(false);
     saving.reset();
     onImportId(undefined);
@@ -109,24 +119,29 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
       onOtherFile={pickFile}
     />
   );
-  const mainAction = report
-    ? changes > 0 && {
-        label: t(`${kind}.apply`, { count: changes }),
-        icon: "check" as const,
-        onPress: () => saving.start(sheet),
-      }
-    : { label: t("columns.choose"), onPress: chooseColumns };
+  const apply = {
+    label: changes > 0 ? t(`${kind}.apply`, { count: changes }) : t("applyRemovals"),
+    icon: "check" as const,
+    onPress: () => saving.start(sheet),
+  };
+  const recheck = { label: t("questions.apply"), onPress: () => check({ ...sheet, answers }) };
+  const nextStep = isAnswered ? recheck : hasEffect && apply;
 
   return (
     <Screen
       title={title}
       narrow={!report}
-      scroll={!report}
-      mainAction={mainAction}
+      mainAction={report ? nextStep : { label: t("columns.choose"), onPress: chooseColumns }}
       failure={saving.failure}
     >
       {report ? (
-        <SheetReview kind={kind} report={report} fileCard={fileCard} />
+        <SheetReview
+          kind={kind}
+          report={report}
+          fileCard={fileCard}
+          answers={answers}
+          onAnswers={setAnswers}
+        />
       ) : (
         <>
           <Note tone="warning" title={t("columns.notFound")} message={preview.failure} />

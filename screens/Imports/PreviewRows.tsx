@@ -1,4 +1,4 @@
-import type { ImportKind, PreviewRow } from "@shelftrail/domain/api/imports";
+import type { ImportKind, PreviewRow, ShownField } from "@shelftrail/domain/api/imports";
 import { formatPoint } from "@shelftrail/domain/rules/coordinates";
 import { useState } from "react";
 import {
@@ -13,6 +13,7 @@ import {
 } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useIsWide, useTexts } from "../../hooks";
+import { useValueText } from "./useValueText";
 
 const OUTCOME_TONES = { created: "success", updated: "info", unchanged: "neutral" } as const;
 const ROWS_A_STEP = 20;
@@ -24,14 +25,23 @@ interface Props {
   total: number;
 }
 
-const detailOf = ({ detail, lat, lon }: PreviewRow) =>
+const detailOf = ({ detail, lat = null, lon = null }: PreviewRow) =>
   detail || (lat !== null && lon !== null ? formatPoint({ lat, lon }) : "");
 
 export default function PreviewRows({ kind, rows, total }: Props) {
   const t = useTexts("imports");
   const wide = useIsWide();
   const [most, setMost] = useState(ROWS_A_STEP);
+  const textOf = useValueText();
   const shown = rows.slice(0, most);
+  const fields = [
+    ...new Set(rows.flatMap(({ values = {} }) => Object.keys(values) as ShownField[])),
+  ];
+  const valuesOf = ({ values = {} }: PreviewRow) =>
+    fields.flatMap((field) => {
+      const text = textOf(field, values[field]);
+      return text ? `${t(`fields.${field}`)}: ${text}` : [];
+    });
 
   const roleOf = ({ role }: PreviewRow) => role && t(`common:role.${role}`);
   const pillsOf = ({ outcome, pinConfirmed }: PreviewRow) => (
@@ -47,9 +57,14 @@ export default function PreviewRows({ kind, rows, total }: Props) {
     { title: t("fields.name"), flex: 2, render: ({ name }) => name },
     { title: t("fields.code"), render: ({ code }) => code },
     { title: t("fields.chain"), render: ({ chain }) => chain },
-    { title: t(kind === "stores" ? "fields.address" : "fields.email"), flex: 3, render: detailOf },
+    { title: t(`${kind}.detail`), flex: 3, render: detailOf },
     { title: t("fields.role"), render: roleOf },
-    { title: t("outcome.title"), width: 220, render: pillsOf },
+    ...fields.map((field) => ({
+      title: t(`fields.${field}`),
+      flex: rows.some(({ values }) => typeof values?.[field] === "string") ? 2 : 1,
+      render: ({ values }: PreviewRow) => textOf(field, values?.[field]),
+    })),
+    { title: t("outcome.title"), width: kind === "stores" ? 220 : 120, render: pillsOf },
   ];
 
   return (
@@ -60,7 +75,11 @@ export default function PreviewRows({ kind, rows, total }: Props) {
         shown.map((row) => (
           <Card key={row.row} gap={spacing.xs}>
             <AppText variant="title">{row.name}</AppText>
-            <AppText variant="small">{detailOf(row)}</AppText>
+            {[detailOf(row), ...valuesOf(row)].filter(Boolean).map((line) => (
+              <AppText key={line} variant="small">
+                {line}
+              </AppText>
+            ))}
             <AppText variant="caption" muted>
               {[t("rowNumber", { row: row.row }), row.code, row.chain, roleOf(row)]
                 .filter(Boolean)

@@ -1,50 +1,47 @@
-import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
-import { useMemo, useState, type ReactNode } from "react";
+import { NOTE_KINDS, type ImportKind, type ImportReport } from "@shelftrail/domain/api/imports";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Column, DataList, Note, Row, SegmentedField, StatTile } from "../../components";
+import { AppText, Column, Note, Row, SectionTitle, StatTile } from "../../components";
 import { TrailMap } from "../../components/map";
 import { spacing } from "../../constants/theme";
 import { useIsWide, useTexts } from "../../hooks";
+import ChangedValues from "./ChangedValues";
 import PreviewRows from "./PreviewRows";
-import RemarkCard from "./RemarkCard";
+import Questions, { type Answers } from "./Questions";
+import RowRemark from "./RowRemark";
+import Section from "./Section";
 import { useTotals } from "./useTotals";
 
 interface Props {
   kind: ImportKind;
   report: ImportReport;
   fileCard: ReactNode;
+  answers: Answers;
+  onAnswers(answers: Answers): void;
 }
 
-/** What an import would do: its totals, its places on the map, and its rows. */
-export default function SheetReview({ kind, report, fileCard }: Props) {
+/** What an import would do, from what needs a decision to what needs no look at all. */
+export default function SheetReview({ kind, report, fileCard, ...answering }: Props) {
   const t = useTexts("imports");
   const wide = useIsWide();
   const totals = useTotals(kind, report);
-  const [tab, setTab] = useState<"preview" | "problems" | "notes">(
-    report.problems.length > 0 ? "problems" : "preview",
-  );
-  const stores = useMemo(
-    () => report.points.map((point) => ({ ...point, id: String(point.row) })),
-    [report],
-  );
-  const remarks = useMemo(
-    () =>
-      tab === "preview"
-        ? []
-        : report[tab].map((remark, index) => ({ ...remark, key: `${tab}${index}` })),
-    [report, tab],
-  );
-  const tabs = (["preview", "problems", "notes"] as const).filter(
-    (name) => report[name].length > 0,
-  );
-  const ready = report.rows - report.problems.length;
+  const { stores, faults, notes } = useMemo(() => {
+    const asked = new Set(report.questions.map(({ key }) => key));
+    return {
+      stores: report.points.map((point) => ({ ...point, id: String(point.row) })),
+      faults: report.problems.filter(({ question = "" }) => !asked.has(question)),
+      notes: groupBy(report.notes, (note) => note.kind),
+    };
+  }, [report]);
+  const ready = report.created + report.updated + report.unchanged;
 
   const map = stores.length > 0 && (
-    <TrailMap label={t(`${kind}.map`)} stores={stores} style={wide ? styles.wideMap : styles.map} />
+    <TrailMap label={t("map")} stores={stores} style={wide ? styles.wideMap : styles.map} />
   );
 
-  const header = (
-    <Column gap={spacing.md}>
+  return (
+    <>
       <View style={[styles.summary, wide && styles.sideBySide]}>
         <Column gap={spacing.sm} fill={wide}>
           {fileCard}
@@ -55,8 +52,8 @@ export default function SheetReview({ kind, report, fileCard }: Props) {
               </View>
             ))}
           </Row>
-          {ready > 0 && ready === report.unchanged && (
-            <Note tone="success" message={t("nothingNew")} />
+          {ready > 0 && ready === report.unchanged && report.removals.length === 0 && (
+            <Note tone="success" message={t("nothingNew", { count: ready })} />
           )}
           {report.toConfirm > 0 && (
             <Note
@@ -68,36 +65,57 @@ export default function SheetReview({ kind, report, fileCard }: Props) {
         </Column>
         {wide && map}
       </View>
-      {tabs.length > 1 && (
-        <SegmentedField
-          label={t("tabs.label")}
-          hideLabel
-          options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-          style={styles.tabs}
-        />
-      )}
-      {tab === "preview" && !wide && map}
-      {tab === "preview" ? (
-        <PreviewRows kind={kind} rows={report.preview} total={ready} />
-      ) : (
-        <AppText variant="small" muted>
-          {t(`explain.${tab}`, { count: remarks.length })}
-        </AppText>
-      )}
-    </Column>
-  );
 
-  return (
-    <DataList
-      header={header}
-      items={remarks}
-      keyOf={({ key }) => key}
-      renderCard={({ row, message }) => (
-        <RemarkCard row={row} message={message} tone={tab === "problems" ? "error" : "waiting"} />
+      <Questions questions={report.questions} {...answering} />
+      <Section
+        title={t("removals.title")}
+        hint={t("removals.hint")}
+        tone="warning"
+        items={report.removals}
+        render={({ name, detail }) => (
+          <Column gap={0}>
+            <AppText variant="small" bold>
+              {name}
+            </AppText>
+            <AppText variant="small" muted>
+              {detail}
+            </AppText>
+          </Column>
+        )}
+      />
+      <Section
+        title={t("faults.title")}
+        hint={t("faults.hint")}
+        tone="error"
+        items={faults}
+        render={(fault) => <RowRemark {...fault} />}
+      />
+      {NOTE_KINDS.map((noteKind) => (
+        <Section
+          key={noteKind}
+          title={t(`notes.${noteKind}`)}
+          tone="waiting"
+          first={2}
+          items={notes.get(noteKind) ?? []}
+          render={(note) => <RowRemark {...note} />}
+        />
+      ))}
+      <Section
+        title={t("changes")}
+        tone="info"
+        first={10}
+        items={report.changed}
+        render={(row) => <ChangedValues {...row} />}
+      />
+
+      {ready > 0 && (
+        <>
+          <SectionTitle title={t("asRead")} />
+          {!wide && map}
+          <PreviewRows kind={kind} rows={report.preview} total={ready} />
+        </>
       )}
-    />
+    </>
   );
 }
 
@@ -107,5 +125,4 @@ const styles = StyleSheet.create({
   total: { flexBasis: 110, flexDirection: "row", flexGrow: 1 },
   map: { height: 200 },
   wideMap: { flex: 1, height: "auto", minHeight: 260 },
-  tabs: { maxWidth: 480 },
 });

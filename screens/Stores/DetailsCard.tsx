@@ -1,3 +1,4 @@
+import { chainKey } from "@shelftrail/domain/rules/storeKeys";
 import { useController } from "react-hook-form";
 import { Card, Chip, Column, Row, TextField } from "../../components";
 import { spacing } from "../../constants/theme";
@@ -22,9 +23,7 @@ export default function DetailsCard({ control, onSubmit }: Props) {
   const names = useChains().data?.items.map((chain) => chain.name) ?? [];
   const alike =
     value && fieldState.isDirty && !names.includes(value)
-      ? names
-          .filter((name) => name.toLowerCase().includes(value.trim().toLowerCase()))
-          .slice(0, MOST_SUGGESTIONS)
+      ? names.filter((name) => chainKey(name).includes(chainKey(value))).slice(0, MOST_SUGGESTIONS)
       : [];
 
   return (

@@ -1,36 +1,40 @@
-import { usedForPlanning } from "@shelftrail/domain/rules/hours";
+import { formatWindow, parseHours, usedForPlanning } from "@shelftrail/domain/rules/hours";
 import { useController } from "react-hook-form";
-import { AppText, Button, Card, FieldFrame, Note, TextField } from "../../components";
-import { useTexts } from "../../hooks";
+import { Button, Card, FieldFrame, Note, TextField } from "../../components";
+import { useFormat, useTexts } from "../../hooks";
 import DayHours from "./DayHours";
-import type { Period, StoreControl, WeekGrid } from "./storeForm";
+import { gridOf, type Period, type StoreControl, type WeekGrid } from "./storeForm";
 
 const WORKING_DAY: Period[] = [["08:00", "18:00"]];
 const USUAL_WEEK: WeekGrid = [...Array<Period[]>(6).fill(WORKING_DAY), []];
 
 export default function HoursCard({ control }: { control: StoreControl }) {
   const t = useTexts("stores");
+  const format = useFormat();
   const {
     field: { value: hours, onChange },
     fieldState,
   } = useController({ control, name: "hours" });
 
   if (!Array.isArray(hours)) {
+    const week = parseHours(hours ?? null);
+    const reading = week?.map((windows, index) => {
+      const times = windows.map(formatWindow).join(", ") || t("hours.closed");
+      return `${format.weekday(index + 1)}: ${times}`;
+    });
     return (
       <Card title={t("hours.title")}>
-        {typeof hours === "string" ? (
-          <TextField
-            multiline
-            label={t("hours.asWritten")}
-            maxLength={500}
-            value={hours}
-            onChange={onChange}
-          />
-        ) : (
-          <AppText variant="small" muted>
-            {t("hours.none")}
-          </AppText>
-        )}
+        <TextField
+          optional
+          label={t("hours.asWritten")}
+          placeholder={t("hours.example")}
+          hint={hours ? undefined : t("hours.none")}
+          autoCorrect={false}
+          maxLength={500}
+          value={hours ?? ""}
+          onChange={onChange}
+        />
+        {reading && <Note tone="success" title={t("hours.readAs")} message={reading.join("\n")} />}
         {!usedForPlanning(hours ?? null) && (
           <Note tone="waiting" title={t("hours.unusedTitle")} message={t("hours.unused")} />
         )}
@@ -38,7 +42,7 @@ export default function HoursCard({ control }: { control: StoreControl }) {
           variant="outlined"
           icon="clock-outline"
           label={t("hours.set")}
-          onPress={() => onChange(USUAL_WEEK)}
+          onPress={() => onChange(gridOf(hours) ?? USUAL_WEEK)}
         />
       </Card>
     );
@@ -61,7 +65,7 @@ export default function HoursCard({ control }: { control: StoreControl }) {
           />
         ))}
       </FieldFrame>
-      <Button variant="text" compact label={t("hours.remove")} onPress={() => onChange(null)} />
+      <Button variant="text" compact label={t("hours.remove")} onPress={() => onChange("")} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
-import { storeBody } from "@shelftrail/domain/api/stores";
+import { storeBody, type StoreRecord } from "@shelftrail/domain/api/stores";
+import { folded } from "@shelftrail/domain/rules/folded";
 import { useController, useWatch } from "react-hook-form";
 import { Card, Note, NumberField } from "../../components";
 import PlacePicker from "../../components/PlacePicker";
@@ -7,11 +8,12 @@ import type { StoreControl } from "./storeForm";
 
 interface Props {
   control: StoreControl;
+  saved?: StoreRecord;
   onSearch?(): void;
   onSubmit(): void;
 }
 
-export default function LocationCard({ control, onSearch, onSubmit }: Props) {
+export default function LocationCard({ control, saved, onSearch, onSubmit }: Props) {
   const t = useTexts("stores");
   const { value: text, onChange: onText } = useController({ control, name: "address" }).field;
   const {
@@ -19,6 +21,21 @@ export default function LocationCard({ control, onSearch, onSubmit }: Props) {
     fieldState,
   } = useController({ control, name: "pin" });
   const radiusM = useWatch({ control, name: "radiusM" });
+  const pinStays = useController({ control, name: "pinStays" }).field;
+  const isReaddressed = saved?.address && text.trim() && folded(text) !== folded(saved.address);
+  const lags = isReaddressed && pin?.lat === saved.lat && pin.lon === saved.lon && !pinStays.value;
+
+  function doubt() {
+    if (lags) return saved.pinSource === "address" ? "willFollow" : "willWait";
+    if (pin?.pinConfirmed !== false) return undefined;
+    return pin.pinSource === "former_address" ? "outdated" : "guess";
+  }
+  const why = doubt();
+
+  function vouch() {
+    pinStays.onChange(true);
+    onChange({ ...pin, pinConfirmed: true });
+  }
 
   return (
     <Card title={t("editor.location")}>
@@ -28,19 +45,23 @@ export default function LocationCard({ control, onSearch, onSubmit }: Props) {
         onSearch={onSearch}
         value={pin}
         radiusM={storeBody.shape.radiusM.safeParse(radiusM).data}
-        onChange={({ lat, lon, confirmed }) => onChange({ lat, lon, pinConfirmed: confirmed })}
+        onChange={({ lat, lon, confirmed, fromAddress }) =>
+          onChange({
+            lat,
+            lon,
+            pinConfirmed: confirmed,
+            pinSource: fromAddress ? "address" : "given",
+          })
+        }
         error={fieldState.error?.message}
       />
-      {pin && !pin.pinConfirmed && (
+      {why && (
         <Note
           tone="waiting"
           icon="map-marker-question-outline"
-          title={t("editor.guessTitle")}
-          message={t("editor.guess")}
-          action={{
-            label: t("editor.pinIsRight"),
-            onPress: () => onChange({ ...pin, pinConfirmed: true }),
-          }}
+          title={t(lags ? "editor.newAddress" : "editor.guessTitle")}
+          message={t(`editor.${why}`)}
+          action={{ label: t(lags ? "editor.pinStays" : "editor.pinIsRight"), onPress: vouch }}
         />
       )}
       <NumberField

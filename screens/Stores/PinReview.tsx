@@ -2,7 +2,7 @@ import {
   dismissPinSuggestion,
   updateStore,
   type PinSuggestion,
-  type Store,
+  type StoreRecord,
 } from "@shelftrail/domain/api/stores";
 import { metresBetween, type Point } from "@shelftrail/domain/rules/geo";
 import { useState } from "react";
@@ -24,11 +24,11 @@ import { useApiMutation, useAskToDiscard, useFormat, useLeaveGuard, useTexts } f
 import { referenceOf } from "./StoreList";
 
 interface Props {
-  store: Store;
+  store: StoreRecord;
   suggestion?: PinSuggestion;
-  next: Store[];
+  next: StoreRecord[];
   left: number;
-  onShow(store: Store): void;
+  onShow(store: StoreRecord): void;
   onSettled(): void;
 }
 
@@ -36,14 +36,16 @@ interface Props {
 export default function PinReview({ store, suggestion, next, left, onShow, onSettled }: Props) {
   const t = useTexts("stores");
   const format = useFormat();
-  const [moved, setMoved] = useState<Point>();
+  const [moved, setMoved] = useState<Point & { fromAddress?: boolean }>();
   const [searched, setSearched] = useState("");
   const confirm = useApiMutation(updateStore, { onSuccess: onSettled });
   const dismiss = useApiMutation(dismissPinSuggestion, { onSuccess: onSettled });
   const params = { id: store.id };
+  const { version } = store;
+  const pinSource = moved?.fromAddress ? "address" : "given";
   const { lat, lon } = moved ?? suggestion?.spot ?? store;
   const askToDiscard = useAskToDiscard();
-  const turnTo = async (other: Store) => (!moved || (await askToDiscard())) && onShow(other);
+  const turnTo = async (other: StoreRecord) => (!moved || (await askToDiscard())) && onShow(other);
   useLeaveGuard(moved !== undefined);
 
   const lead = (
@@ -78,7 +80,8 @@ export default function PinReview({ store, suggestion, next, left, onShow, onSet
         label: t(suggestion ? "pins.accept" : "pins.confirm"),
         icon: "map-marker-check-outline",
         busy: confirm.isPending,
-        onPress: () => confirm.mutate({ params, body: { lat, lon, pinConfirmed: true } }),
+        onPress: () =>
+          confirm.mutate({ params, body: { lat, lon, pinConfirmed: true, pinSource, version } }),
       }}
     >
       <SplitView lead={lead} aside={map}>
@@ -93,11 +96,15 @@ export default function PinReview({ store, suggestion, next, left, onShow, onSet
             action={{
               label: t("pins.dismiss"),
               busy: dismiss.isPending,
-              onPress: () => dismiss.mutate({ params }),
+              onPress: () => dismiss.mutate({ params, query: { version } }),
             }}
           />
         ) : (
-          <Note tone="waiting" icon="map-marker-question-outline" message={t("pins.guess")} />
+          <Note
+            tone="waiting"
+            icon="map-marker-question-outline"
+            message={t(`pins.why.${store.pinSource}`)}
+          />
         )}
         <Card>
           <AddressSearch

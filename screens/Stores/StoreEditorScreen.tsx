@@ -1,38 +1,29 @@
-import { createStore, deleteStore, updateStore, type Store } from "@shelftrail/domain/api/stores";
+import { deleteStore, updateStore, type StoreRecord } from "@shelftrail/domain/api/stores";
 import { useRef, useState } from "react";
 import { View, type ScrollView } from "react-native";
 import { Awaited, Column, Note, Row, Screen } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useApiForm, useApiMutation, useConfirm, useIsWide, useTexts } from "../../hooks";
+import { useApiMutation, useConfirm, useIsWide, useTexts } from "../../hooks";
 import { useStore } from "../../hooks/useStores";
 import type { ScreenProps } from "../../types/navigation";
 import RecentVisits from "../Reports/RecentVisits";
 import DetailsCard from "./DetailsCard";
+import DoorCard from "./DoorCard";
 import HoursCard from "./HoursCard";
 import LocationCard from "./LocationCard";
-import { bodyOf, editsTo, formOf, storeForm } from "./storeForm";
+import { useStoreForm } from "./useStoreForm";
 
-function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
+function StoreEditor({ store, onDone }: { store?: StoreRecord; onDone(): void }) {
   const t = useTexts("stores");
   const wide = useIsWide();
   const confirm = useConfirm();
   const page = useRef<ScrollView>(null);
   const [locationTop, setLocationTop] = useState(0);
-  const [original] = useState(store);
-  const create = useApiMutation(createStore, { success: t("editor.saved") });
   const update = useApiMutation(updateStore, { success: t("editor.saved") });
   const remove = useApiMutation(deleteStore, { success: t("editor.deleted") });
-  const { control, ...form } = useApiForm(storeForm, {
-    defaultValues: formOf(original),
-    async onSubmit(values) {
-      if (original)
-        await update.mutateAsync({ params: { id: original.id }, body: editsTo(original, values) });
-      else await create.mutateAsync({ body: bodyOf(values) });
-      onDone();
-    },
-  });
+  const { control, ...form } = useStoreForm(store, onDone);
 
-  async function askToDelete({ id, name }: Store) {
+  async function askToDelete({ id, name, version }: StoreRecord) {
     const title = t("editor.deleteTitle", { name });
     if (
       !(await confirm({
@@ -47,7 +38,7 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
       form.allowLeaving();
       onDone();
     };
-    remove.mutate({ params: { id } }, { onSuccess: leave });
+    remove.mutate({ params: { id }, query: { version } }, { onSuccess: leave });
   }
 
   const history = store && <RecentVisits storeId={store.id} />;
@@ -77,7 +68,11 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
           action={{
             label: t("editor.reactivate"),
             busy: update.isPending && !form.saving,
-            onPress: () => update.mutate({ params: { id: store.id }, body: { active: true } }),
+            onPress: () =>
+              update.mutate({
+                params: { id: store.id },
+                body: { active: true, version: store.version },
+              }),
           }}
         />
       )}
@@ -88,17 +83,19 @@ function StoreEditor({ store, onDone }: { store?: Store; onDone(): void }) {
             <View onLayout={({ nativeEvent }) => setLocationTop(nativeEvent.layout.y)}>
               <LocationCard
                 control={control}
+                saved={store}
                 onSearch={() => page.current?.scrollTo({ y: locationTop })}
                 onSubmit={form.submit}
               />
             </View>
           )}
           <HoursCard control={control} />
+          <DoorCard control={control} onSubmit={form.submit} />
           {!wide && history}
         </Column>
         {wide && (
           <Column fill>
-            <LocationCard control={control} onSubmit={form.submit} />
+            <LocationCard control={control} saved={store} onSubmit={form.submit} />
             {history}
           </Column>
         )}

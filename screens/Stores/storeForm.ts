@@ -1,11 +1,12 @@
 import { timeOfDay } from "@shelftrail/domain/api/fields";
+import { DEFAULT_RADIUS_M, storeBody, type StoreRecord } from "@shelftrail/domain/api/stores";
 import {
-  DEFAULT_RADIUS_M,
-  storeBody,
-  type Store,
-  type StoreBody,
-} from "@shelftrail/domain/api/stores";
-import { clockTime, formatHours, parseHours, windowBetween } from "@shelftrail/domain/rules/hours";
+  clockTime,
+  formatHours,
+  inNotation,
+  parseHours,
+  windowBetween,
+} from "@shelftrail/domain/rules/hours";
 import { explain } from "@shelftrail/domain/validation";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
@@ -15,11 +16,13 @@ export type Period = [from: string, to: string];
 /** Monday first. A day with no periods is closed. */
 export type WeekGrid = Period[][];
 
-const pin = storeBody.pick({ lat: true, lon: true, pinConfirmed: true });
+const pin = storeBody.pick({ lat: true, lon: true, pinConfirmed: true, pinSource: true });
 
 export const storeForm = storeBody
-  .pick({ name: true, address: true, chain: true, code: true, radiusM: true })
+  .omit({ lat: true, lon: true, pinConfirmed: true, pinSource: true, active: true })
   .extend({
+    /** The user has said that the pin is right for the new address too. */
+    pinStays: z.boolean(),
     pin: pin.nullable().refine(
       (placed) => placed !== null,
       explain({
@@ -27,7 +30,7 @@ export const storeForm = storeBody
         pt: "Coloque o pino: escolha uma sugestão ou cole as coordenadas.",
       }),
     ),
-    /** A grid, or text that planning cannot use. */
+    /** A grid, or text as it was typed. */
     hours: z.union([storeBody.shape.hours, z.custom<WeekGrid>(Array.isArray)]).refine(
       (hours) =>
         !Array.isArray(hours) || hours.flat(2).every((time) => timeOfDay.safeParse(time).success),
@@ -42,42 +45,40 @@ type Typed = z.input<typeof storeForm>;
 type Checked = z.output<typeof storeForm>;
 export type StoreControl = Control<Typed, unknown, Checked>;
 
-export function formOf(store?: Store): Typed {
-  const week = parseHours(store?.hours ?? null);
+export const gridOf = (hours: string | null | undefined): WeekGrid | undefined =>
+  parseHours(hours ?? null)?.map((day) =>
+    day.map(([from, to]) => [clockTime(from), clockTime(to)]),
+  );
+
+export function formOf(store?: StoreRecord): Typed {
   return {
     name: store?.name ?? "",
     address: store?.address ?? "",
     chain: store?.chain ?? "",
     code: store?.code ?? "",
+    contact: store?.contact ?? "",
+    phone: store?.phone ?? "",
+    entryNotes: store?.entryNotes ?? "",
+    pinStays: false,
     radiusM: store?.radiusM ?? DEFAULT_RADIUS_M,
     pin: store ? pin.parse(store) : null,
-    hours:
-      week?.map((day) => day.map(([from, to]): Period => [clockTime(from), clockTime(to)])) ??
-      store?.hours ??
-      null,
+    hours: gridOf(store?.hours) ?? store?.hours ?? "",
   };
 }
 
-export const bodyOf = ({ pin: placed, hours, ...fields }: Checked): StoreBody => ({
+const hoursText = (hours: Checked["hours"]) =>
+  Array.isArray(hours)
+    ? formatHours(hours.map((day) => day.map((period) => windowBetween(...period))))
+    : hours && inNotation(hours);
+
+export const bodyOf = ({ pin: placed, pinStays, hours, ...fields }: Checked) => ({
   ...fields,
   ...placed,
-  hours: Array.isArray(hours)
-    ? formatHours(hours.map((day) => day.map((period) => windowBetween(...period))))
-    : hours,
+  hours: hoursText(hours),
 });
 
-/** Only what was edited, so that a colleague's other edits and the wording of untouched hours both stay. */
-export function editsTo(store: Store, values: Checked): Partial<StoreBody> {
-  const before = bodyOf({
-    ...formOf(store),
-    chain: store.chain,
-    code: store.code,
-    pin: pin.parse(store),
-  });
-  const edits = Object.fromEntries(
-    Object.entries(bodyOf(values)).filter(
-      ([field, value]) => value !== before[field as keyof StoreBody],
-    ),
-  );
-  return "lat" in edits || "lon" in edits ? { ...edits, ...values.pin } : edits;
-}
+/** Its hours as the grid would write them, so that untouched hours keep their wording. */
+export const fieldsOf = (store: StoreRecord) => ({
+  ...store,
+  hours: hoursText(formOf(store).hours),
+});

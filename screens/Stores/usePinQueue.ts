@@ -3,7 +3,7 @@ import {
   listPinSuggestions,
   listStores,
   type PinSuggestion,
-  type Store,
+  type StoreRecord,
 } from "@shelftrail/domain/api/stores";
 import { useEffect, useState } from "react";
 import { useApiQuery, usePagedQuery, useWholeList } from "../../hooks";
@@ -21,7 +21,10 @@ export function usePinQueue(storeId: string | undefined) {
   const counts = useApiQuery(countStores).data;
   const [settled, setSettled] = useState<ReadonlySet<string>>(new Set());
 
-  const all: Store[] = [...(suggested.data ?? []).map(({ store }) => store), ...guessed.items];
+  const all: StoreRecord[] = [
+    ...(suggested.data ?? []).map(({ store }) => store),
+    ...guessed.items,
+  ];
   const queue = [...new Map(all.map((store) => [store.id, store])).values()].filter(
     ({ id }) => !settled.has(id),
   );

@@ -3,10 +3,11 @@ import { formatPoint, parsePoint } from "@shelftrail/domain/rules/coordinates";
 import type { Point } from "@shelftrail/domain/rules/geo";
 import type { Database } from "../db/database";
 import { searchIndex } from "./search/searchIndex";
+import { gazetteer, type Gazetteer } from "./towns/gazetteer";
 import { ensureTowns, type TownSource } from "./towns/townTable";
 import { worldTowns } from "./towns/worldTowns";
 
-export interface AddressSearch {
+export interface AddressSearch extends Gazetteer {
   /** Best first. Places around `near` are preferred. */
   findAddresses(query: string, near: readonly Point[]): Promise<AddressHit[]>;
 }
@@ -28,6 +29,7 @@ export function indexedAddressSearch(
   void townsLoaded();
 
   return {
+    ...gazetteer(addressPool, townsLoaded),
     async findAddresses(query, near) {
       const pasted = parsePoint(query);
       if (pasted) return [{ label: formatPoint(pasted), ...pasted, precision: "exact" }];

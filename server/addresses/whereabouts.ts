@@ -11,7 +11,7 @@ const storeClusters = statement<Point>(`
 const townsOfZones = new WeakMap<AddressSearch, Map<string, Point[]>>();
 
 /** The city that names a time zone, or none. */
-export async function cityOfZone(search: AddressSearch, timezone: string): Promise<Point[]> {
+async function cityOfZone(search: AddressSearch, timezone: string): Promise<Point[]> {
   const known = townsOfZones.get(search) ?? new Map<string, Point[]>();
   townsOfZones.set(search, known);
   if (!known.has(timezone)) {

@@ -5,8 +5,14 @@ import type { SheetLayout } from "./layout";
 import { writeCsv } from "./writeCsv";
 import { writeXlsx } from "./writeXlsx";
 
-export const offerAs = (reply: FastifyReply, fileName: string) =>
-  void reply.header("content-disposition", contentDisposition(fileName));
+/** In plain letters, which are all that Android can read from the header. */
+export function offerAs(reply: FastifyReply, fileName: string) {
+  const plain = fileName
+    .normalize("NFKD")
+    .replace(/\p{M}/gu, "")
+    .replace(/[^\w .-]+/g, "-");
+  void reply.header("content-disposition", contentDisposition(plain));
+}
 
 /** The body of a download, which is offered as `baseName` with the format's ending. */
 export function sheetDownload<Row>(

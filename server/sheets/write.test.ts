@@ -2,6 +2,7 @@ import { buffer } from "node:stream/consumers";
 import fc from "fast-check";
 import readExcelFile from "read-excel-file/node";
 import { expect, test } from "vitest";
+import { offerAs } from "./send";
 import { writeCsv } from "./writeCsv";
 import { writeXlsx } from "./writeXlsx";
 
@@ -64,4 +65,10 @@ test.each([writeCsv, writeXlsx])("a failure half way fails the file: %#", async 
     throw new Error("The database went away");
   }
   await expect(buffer(write(sheetOf(failing())))).rejects.toThrow("went away");
+});
+
+test("a download's name is plain, so that Android can read it", () => {
+  const headers = {};
+  offerAs({ header: (name, value) => (headers[name] = value) }, 'Pão "Чай" 2.pdf');
+  expect(headers["content-disposition"]).toBe('attachment; filename="Pao - 2.pdf"');
 });

@@ -24,6 +24,9 @@ const COLUMNS = [
   { field: "lon", en: "Longitude", pt: "Longitude", width: 14 },
   { field: "radiusM", en: "Radius (m)", pt: "Raio (m)", width: 12 },
   { field: "hours", en: "Opening hours", pt: "Horário de funcionamento", width: 36 },
+  { field: "contact", en: "Contact name", pt: "Nome do contato", width: 22 },
+  { field: "phone", en: "Phone", pt: "Telefone", width: 18 },
+  { field: "entryNotes", en: "Entry notes", pt: "Instruções de entrada", width: 40 },
   { field: "pinConfirmed", en: "Pin confirmed", pt: "Pino confirmado", width: 17 },
   { field: "active", en: "Active", pt: "Ativa", width: 9 },
 ] as const;

@@ -6,6 +6,7 @@ import { agreedSpot, CHECK_INS_TO_AGREE, SAME_SPOT_M } from "@shelftrail/domain/
 import { sql } from "kysely";
 import { readCursor, toPage } from "../db/paging";
 import { handle } from "../http/handler";
+import { checkVersion } from "../http/writes";
 import { mapGently } from "../jobs/batches";
 import { nameKey } from "./search";
 
@@ -49,13 +50,14 @@ const list = handle(listPinSuggestions, async ({ tx, actor, query }) => {
   return toPage(suggestions.flat(), query, ({ store }) => [store.sortName, store.id]);
 });
 
-const dismiss = handle(dismissPinSuggestion, async ({ tx, params, now }) => {
-  await tx.db
+const dismiss = handle(dismissPinSuggestion, async ({ tx, params, query, now }) => {
+  const store = await tx.db
     .updateTable("stores")
     .set({ pinReviewedAt: now })
     .where("id", "=", params.id)
-    .returning("id")
+    .returning("version")
     .executeTakeFirstOrThrow(() => notFound());
+  checkVersion(query.version, store);
 });
 
 export const pinSuggestionHandlers = [list, dismiss];

@@ -1,11 +1,14 @@
 import { id } from "@shelftrail/domain/api/fields";
 import {
   countStores,
+  findStoresByCodes,
   listChains,
   listStorePoints,
   listStores,
   type storeFilter,
 } from "@shelftrail/domain/api/stores";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { chainKey, codeKey } from "@shelftrail/domain/rules/storeKeys";
 import { sql } from "kysely";
 import { z } from "zod";
 import { cursorText, readCursor, toPage } from "../db/paging";
@@ -52,6 +55,22 @@ const points = handle(listStorePoints, async ({ tx, query }) => {
   return { items: rows, total: rows.at(0)?.total ?? 0 };
 });
 
+const byCodes = handle(findStoresByCodes, async ({ tx, body: { codes, chain } }) => {
+  const stores = await tx.db
+    .selectFrom("stores")
+    .select(["id", "name", "address", "lat", "lon", "pinConfirmed", "codeKey"])
+    .where((eb) => eb("codeKey", "=", eb.fn.any(eb.val(codes.map(codeKey)))))
+    .where((eb) => eb.and({ active: true, chainKey: chainKey(chain) || undefined }))
+    .execute();
+  const holders = groupBy(stores, (store) => store.codeKey);
+  const having = (code: string) => holders.get(codeKey(code)) ?? [];
+  return {
+    items: [...new Set(codes.flatMap((code) => (having(code).length === 1 ? having(code) : [])))],
+    unknown: codes.filter((code) => having(code).length === 0),
+    ambiguous: codes.filter((code) => having(code).length > 1),
+  };
+});
+
 const chains = handle(listChains, async ({ tx }) => ({
   items: await tx.db
     .selectFrom("stores")
@@ -76,4 +95,4 @@ const counts = handle(countStores, ({ tx }) =>
     .executeTakeFirstOrThrow(),
 );
 
-export const searchHandlers = [list, points, chains, counts];
+export const searchHandlers = [list, points, byCodes, chains, counts];

@@ -40,6 +40,9 @@ const REPORT = {
   toConfirm: 1,
   problems: [{ row: 3, message: "There is no name or code." }],
   notes: [],
+  questions: [],
+  changed: [],
+  removals: [],
   preview: [ROW],
   points: [ROW],
 };
@@ -59,12 +62,50 @@ test("a sheet is previewed with its problems, and imported only when asked", asy
   await press("File");
   await screen.findByText("Loja → Name");
   screen.getByText("There is no name or code.");
-  await press("Preview", "radio");
   screen.getByText("Campinas");
 
   await press("Import 1 store");
   await screen.findByText("Confirm pins");
   expect(server.sentTo(importStores).map(({ query }) => query.dryRun)).toEqual([true, false]);
+});
+
+test("what is unclear is asked first, and the answers go with the import", async () => {
+  const question = (key) => ({
+    key,
+    kind: "same_or_new",
+    message: `Is ${key} the same?`,
+    rows: 1,
+    firstRow: 3,
+    options: [
+      { value: `old ${key}`, label: `The same as ${key}` },
+      { value: "new", label: `A new ${key}` },
+    ],
+    answer: null,
+    assumed: false,
+  });
+  const report = {
+    ...REPORT,
+    questions: ["a", "b", "c"].map(question),
+    changed: [{ row: 5, name: "Lua", changes: [{ field: "radiusM", from: 150, to: 80 }] }],
+    notes: [7, 8, 9].map((row) => ({ row, kind: "pin_guessed", message: `Guess ${row}` })),
+  };
+  const { server } = await renderApp({
+    role: "supervisor",
+    path: "import/stores",
+    answers: [[importStores, report]],
+  });
+  await press("File");
+  await screen.findByText("Radius (m): 150 → 80");
+  expect(screen.queryByText("Guess 9")).toBeNull();
+  await press("Show 1 more");
+  screen.getByText("Guess 9");
+
+  await press("A new b", "radio");
+  await press("All 2 are the same");
+  await press("Update the preview");
+  await press("Import 1 store");
+  await screen.findByText("Confirm pins");
+  expect(server.sentTo(importStores).map(({ query }) => query.dryRun)).toEqual([true, true, false]);
 });
 
 test("leaving a preview that was not imported asks first", async () => {

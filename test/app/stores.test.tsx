@@ -1,4 +1,5 @@
 import { expect, test } from "@jest/globals";
+import { geocode } from "@shelftrail/domain/api/geocode";
 import { listVisits } from "@shelftrail/domain/api/history";
 import {
   createStore,
@@ -25,7 +26,7 @@ const open = (path, store = aStore(), ...answers) =>
       [listStores, ({ query }) => (query.pinConfirmed === false ? pageOf() : pageOf(store))],
       [listStorePoints, pageOf(store)],
       [countStores, { active: 1, inactive: 0, toConfirm: 0 }],
-      ...[listChains, listPinSuggestions, listVisits].map((list) => [list, pageOf()]),
+      ...[listChains, listPinSuggestions, listVisits, geocode].map((list) => [list, pageOf()]),
       ...[getStore, updateStore].map((call) => [call, store]),
       ...answers,
     ],
@@ -45,8 +46,27 @@ test("hours that planning cannot use are marked, and the grid replaces them", as
   await press("Save");
   await screen.findByText("Store saved");
   expect(server.sentTo(updateStore).map((sent) => sent.body)).toEqual([
-    { hours: "Mo-Tu,Th-Fr 08:00-18:00; Sa 08:00-13:00" },
+    { hours: "Mo-Tu,Th-Fr 08:00-18:00; Sa 08:00-13:00", version: 1 },
   ]);
+});
+
+test("typed hours are read back, and a new address asks about its pin", async () => {
+  const { server } = await open("stores");
+  await press(/Mercado Sol/);
+  await type("Hours in your own words", "seg a sex 8h às 18h30");
+  await screen.findByText(/Friday: 08:00-18:30\sSaturday: Closed/);
+  await type("Contact", "Dona Marta");
+  await type("Address", "Rua Augusta, 10");
+  await press("Keep it here");
+  await press("Save");
+  await screen.findByText("Store saved");
+  expect(server.sentTo(updateStore)[0].body).toEqual({
+    hours: "Mo-Fr 08:00-18:30",
+    contact: "Dona Marta",
+    address: "Rua Augusta, 10",
+    pinConfirmed: true,
+    version: 1,
+  });
 });
 
 test("with no inactive stores their list says so, and leads back to the active ones", async () => {
@@ -94,7 +114,11 @@ test("a store needs a pin, pasted coordinates keep its address, and a refusal lo
 });
 
 test.each([
-  ["Move the pin here", updateStore, { lat: -23.5578, lon: -46.6559, pinConfirmed: true }],
+  [
+    "Move the pin here",
+    updateStore,
+    { lat: -23.5578, lon: -46.6559, pinConfirmed: true, pinSource: "given", version: 1 },
+  ],
   ["Keep the current pin", dismissPinSuggestion, {}],
 ])("a suggested spot: %s", async (choice, call, body) => {
   const spot = { lat: -23.5578, lon: -46.6559 };

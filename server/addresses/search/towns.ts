@@ -163,6 +163,7 @@ export async function findTowns(
   near: readonly Point[],
   { loosely }: { loosely: boolean },
 ): Promise<TownMention[]> {
+  if (words.length === 0) return [];
   const spans = spansOf(words).map((name) => ({ name, key: townKey(name) }));
   const { spellings, beginnings } = (loosely ? looseGuesses : plainGuesses)(spans, words);
   if (spellings.length === 0) return [];

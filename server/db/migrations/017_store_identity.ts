@@ -82,5 +82,14 @@ begin
   using ids, chain, active, pin_confirmed, south, west, north, east, after_name, after_id, most;
 end $$;
 
-alter table imports drop constraint imports_kind_check;
+alter table imports drop constraint imports_kind_check, add seq bigint generated always as identity;
+
+-- Results gain the lists that they lack, and imports under way end as interrupted.
+delete from import_batches;
+update imports set progress = 1, report = (
+  report::jsonb || '{"questions": [], "changed": [], "removals": []}'
+  || case when progress < 1 then '{"status": "failed"}' else '{}' end::jsonb
+  || jsonb_build_object('notes', (
+    select coalesce(jsonb_agg(note || '{"kind": "other"}'), '[]')
+    from jsonb_array_elements(report::jsonb -> 'notes') note)))::json;
 `;

@@ -1,8 +1,12 @@
+import { isDeepStrictEqual } from "node:util";
 import type {
+  ChangedRow,
+  FieldValue,
   ImportKind,
   ImportReport,
   PreviewRow,
   SheetOutline,
+  ShownField,
 } from "@shelftrail/domain/api/imports";
 import type { Language } from "@shelftrail/domain/language";
 import { setImmediate as letOthersRun } from "node:timers/promises";
@@ -11,23 +15,45 @@ import type { Actor } from "../../http/actor";
 import type { Transact } from "../../http/handler";
 import type { Services } from "../../services";
 import type { ReadRow } from "../read/parseSheet";
-import type { RefusedRow } from "../read/sheetRow";
+import type { RefusedRow, WordedNote } from "../read/sheetRow";
+import type { Questions } from "./questions";
 
 export interface ImportOrder {
   actor: Pick<Actor, "id" | "companyId" | "timezone" | "today">;
   language: Language;
   dryRun: boolean;
+  answers: Record<string, string>;
 }
 
 export interface ImportContext extends ImportOrder {
   services: Services;
   transact: Transact;
+  /** How many rows the reader refused. */
+  unreadRows: number;
   /** Hears what share of the work is done. It throws if the import must stop. */
   onProgress(share: number): void;
 }
 
-type StoredRow = PreviewRow & { notes: string[] };
+export type Outcome = Pick<PreviewRow, "outcome"> & Pick<ChangedRow, "changes">;
+export type StoredRow = PreviewRow & Outcome & { notes: WordedNote[] };
 export type RowResult = StoredRow | RefusedRow;
+
+export interface ImportResult extends Partial<Pick<ImportReport, "removals" | "withoutEmail">> {
+  rows: RowResult[];
+  questions?: Questions;
+}
+
+export type Shown = Partial<Record<ShownField, FieldValue>>;
+
+/** What becomes of a record, given its fields as the preview shows them. */
+export function outcomeOf(before: Shown | undefined, after: Shown): Outcome {
+  if (!before) return { outcome: "created", changes: [] };
+  const changes = (Object.keys(after) as ShownField[]).flatMap((field) => {
+    const [from = null, to = null] = [before[field], after[field]];
+    return from === to || isDeepStrictEqual(from, to) ? [] : { field, from, to };
+  });
+  return { outcome: changes.length > 0 ? "updated" : "unchanged", changes };
+}
 
 export interface Importer<Values> {
   kind: ImportKind;
@@ -37,7 +63,7 @@ export interface Importer<Values> {
   prepare(
     rows: ReadRow<Values>[],
     context: ImportContext,
-  ): Promise<(tx: Tx) => Promise<RowResult[]>>;
+  ): Promise<(tx: Tx) => Promise<ImportResult>>;
 }
 
 export const isRefused = (row: object): row is RefusedRow => "problem" in row;
@@ -48,7 +74,7 @@ const MAP_POINTS = 2000;
 export function reportOf(
   outline: SheetOutline,
   dryRun: boolean,
-  results: RowResult[],
+  { rows: results, questions, removals = [], withoutEmail }: ImportResult,
 ): ImportReport {
   results.sort((a, b) => a.row - b.row);
   const stored = results.filter((row): row is StoredRow => !isRefused(row));
@@ -64,10 +90,18 @@ export function reportOf(
     updated: count("updated"),
     unchanged: count("unchanged"),
     toConfirm: stored.filter((row) => row.pinConfirmed === false).length,
-    problems: results.filter(isRefused).map(({ row, problem }) => ({ row, message: problem })),
-    notes: stored.flatMap(({ row, notes }) => notes.map((message) => ({ row, message }))),
+    problems: results
+      .filter(isRefused)
+      .map(({ problem, ...row }) => ({ ...row, message: problem })),
+    notes: stored.flatMap(({ row, notes }) => notes.map((note) => ({ row, ...note }))),
+    questions: questions?.list() ?? [],
+    changed: stored.flatMap(({ row, name, changes }) =>
+      changes.length > 0 ? { row, name, changes } : [],
+    ),
+    removals,
+    withoutEmail,
     preview: stored.slice(0, PREVIEW_ROWS),
-    points: stored.flatMap(({ row, name, lat, lon, pinConfirmed }, i) =>
+    points: stored.flatMap(({ row, name, lat = null, lon = null, pinConfirmed }, i) =>
       i % step === 0 && lat !== null && lon !== null ? { row, name, lat, lon, pinConfirmed } : [],
     ),
   };
@@ -77,16 +111,20 @@ export function reportOf(
 export async function prepareImport<Values>(
   importer: Importer<Values>,
   batches: readonly string[],
-  context: ImportContext,
+  context: Omit<ImportContext, "unreadRows">,
 ) {
   const rows: (ReadRow<Values> | RefusedRow)[] = [];
   for (const batch of batches) {
     rows.push(...(JSON.parse(batch) as typeof rows));
     await letOthersRun();
   }
+  const unread = rows.filter(isRefused);
   const store = await importer.prepare(
     rows.filter((row): row is ReadRow<Values> => !isRefused(row)),
-    context,
+    { ...context, unreadRows: unread.length },
   );
-  return async (tx: Tx) => (await store(tx)).concat(rows.filter(isRefused));
+  return async (tx: Tx): Promise<ImportResult> => {
+    const result = await store(tx);
+    return { ...result, rows: result.rows.concat(unread) };
+  };
 }

@@ -8,6 +8,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { Problem } from "@shelftrail/domain/problem";
 import { roleAllows } from "@shelftrail/domain/rules/access";
 import { DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { sql } from "kysely";
 import type { Tx } from "../../db/transaction";
 import { handle, type Transact } from "../../http/handler";
 import { enqueue, type Job, type JobContext } from "../../jobs/job";
@@ -18,24 +19,57 @@ type Payload = ImportOrder & { id: string };
 
 const PROGRESS_EVERY_MS = 300;
 
-/** With no sign of life for this long, its process was killed. It is then told as failed, and never resumed. */
+/**
+ * With no sign of life for this long, from it or from one that it may be waiting behind, its process
+ * was killed. It is then told as failed, and never resumed.
+ */
 const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
 async function findImport({ db }: Tx, id: string, now: Date) {
-  const found = await db.selectFrom("imports").selectAll().where("id", "=", id).executeTakeFirst();
+  const found = await db
+    .selectFrom("imports")
+    .selectAll()
+    .select(
+      sql<string>`(select max(touched_at) from imports ahead where ahead.seq <= imports.seq)`.as(
+        "lastSign",
+      ),
+    )
+    .where("id", "=", id)
+    .executeTakeFirst();
   if (!found) return undefined;
-  const isSilent = now.getTime() - Date.parse(found.touchedAt) > ABANDONED_AFTER_MS;
+  const isSilent = now.getTime() - Date.parse(found.lastSign) > ABANDONED_AFTER_MS;
   return { ...found, isAbandoned: found.report.status === "running" && isSilent };
 }
 
+/** False if the import had ended already. */
 async function finish({ db }: Tx, id: string, report: ImportReport) {
-  await db
+  const { numUpdatedRows } = await db
     .updateTable("imports")
     .set({ progress: 1, report: JSON.stringify(report) })
     .where("id", "=", id)
     .where("progress", "<", 1)
-    .execute();
+    .executeTakeFirstOrThrow();
   await db.deleteFrom("importBatches").where("importId", "=", id).execute();
+  return numUpdatedRows > 0;
+}
+
+/**
+ * For when a person is erased: a sheet of any kind may name them, in any cell. Results are dropped,
+ * and imports under way end as interrupted.
+ */
+export async function forgetImports({ db }: Tx) {
+  const blank = reportOf({ sheets: [], columns: [], mapping: {}, rows: 0 }, false, { rows: [] });
+  const stopped = await db
+    .updateTable("imports")
+    .set({ progress: 1, report: JSON.stringify({ ...blank, status: "failed" }) })
+    .where("progress", "<", 1)
+    .returning("id")
+    .execute();
+  await db
+    .deleteFrom("imports")
+    .where(sql<boolean>`id <> all (${stopped.map(({ id }) => id)})`)
+    .execute();
+  await db.deleteFrom("importBatches").execute();
 }
 
 /** Saves progress now and then, and never makes the import wait for that. */
@@ -59,6 +93,7 @@ function progressSaver(id: string, transact: Transact, { clock, signal, log }: J
 
 export const importJob = <Values>(importer: Importer<Values>): Job<Payload> => ({
   name: `import_${importer.kind}`,
+  lane: "imports",
   maxAttempts: 3,
   // Someone is watching.
   priority: -1,
@@ -82,9 +117,10 @@ export const importJob = <Values>(importer: Importer<Values>): Job<Payload> => (
         batches.map(({ rows }) => rows),
         { ...order, services, transact, onProgress },
       );
-      await transact(async (tx) =>
-        finish(tx, id, reportOf(found.report, order.dryRun, await store(tx))),
-      );
+      await transact(async (tx) => {
+        const report = reportOf(found.report, order.dryRun, await store(tx));
+        if (!(await finish(tx, id, report))) throw importInterrupted();
+      });
     } catch (err) {
       // A process that is stopping leaves the import to the next one.
       if (services.signal.aborted) throw err;
@@ -103,7 +139,7 @@ export async function queueImport<Values>(
   now: Date,
 ): Promise<ImportReport> {
   const report = {
-    ...reportOf(outline, order.dryRun, []),
+    ...reportOf(outline, order.dryRun, { rows: [] }),
     status: "running",
     progress: 0,
   } as const;
@@ -129,7 +165,7 @@ export const followImport = handle(
     const found = await findImport(tx, id, now);
     if (!found || !roleAllows(actor.role, IMPORT_CALLS[found.kind].access)) throw notFound();
     const report = { ...found.report, id, progress: found.progress };
-    return found.isAbandoned
+    return found.isAbandoned || (report.status === "failed" && !report.error)
       ? { ...report, status: "failed" as const, error: importInterrupted().toBody(language) }
       : report;
   },

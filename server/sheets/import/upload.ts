@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
 import { IMPORT_CALLS, MOST_ROWS_AT_ONCE, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { fairGate } from "../../fairGate";
 import { handleInSteps } from "../../http/handler";
 import { readUpload } from "../../http/upload";
 import { runThread } from "../../jobs/thread";
@@ -7,7 +8,10 @@ import type { ParsedSheet, SheetUpload } from "../read/parseSheet";
 import { prepareImport, reportOf, type Importer } from "./importer";
 import { queueImport } from "./longImport";
 
-const READER_HEAP_MB = 512;
+const READER_HEAP_MB = 320;
+
+/** A thread costs tens of megabytes, however small its file. */
+const readers = fairGate({ total: 2, each: 1 });
 
 const parseOnThread = (thread: string, upload: SheetUpload) =>
   runThread<SheetUpload, ParsedSheet>(thread, upload, { maxHeapMb: READER_HEAP_MB }).catch(
@@ -22,13 +26,16 @@ export function importHandler<Values>(importer: Importer<Values>) {
   return handleInSteps(endpoint, async (call) => {
     const { request, reply, services, transact, language, now } = call;
     const { id, companyId, timezone, today } = call.actor;
+    const { content, fields } = await readUpload(request, endpoint, buffer);
     const order = {
       actor: { id, companyId, timezone, today },
       language,
       dryRun: call.query.dryRun,
+      answers: fields.answers ?? {},
     };
-    const { content, fields } = await readUpload(request, endpoint, buffer);
-    const sheet = await parseOnThread(importer.thread, { ...fields, bytes: content, language });
+    const sheet = await readers.run(companyId, () =>
+      parseOnThread(importer.thread, { ...fields, bytes: content, language }),
+    );
 
     if (sheet.outline.rows > MOST_ROWS_AT_ONCE) {
       reply.status(202);

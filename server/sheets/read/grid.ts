@@ -32,6 +32,16 @@ export const tidyText = (text: string) =>
     .trim()
     .normalize();
 
+/** A blank cell changes nothing, and nor does one that differs only in its spaces, or not by `keyOf`. */
+export function textAfter<Kept extends string | null>(
+  written: string | null | undefined,
+  kept: Kept,
+  keyOf = (text: string) => text,
+) {
+  if (!written || written === kept) return kept;
+  return kept && keyOf(written) === keyOf(tidyText(kept)) ? kept : written;
+}
+
 /** Excel's own limit. */
 const LONGEST_CELL = 32_767;
 

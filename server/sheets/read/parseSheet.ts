@@ -9,7 +9,14 @@ import type { Language } from "@shelftrail/domain/language";
 import { inBatches } from "../../jobs/batches";
 import { mapColumns, titleCounter, type Clues, type Mapping } from "./columns";
 import { readTable, type Table } from "./readTable";
-import { quote, RowRefusal, SheetRow, unlessRefused } from "./sheetRow";
+import {
+  inLanguage,
+  quote,
+  RowRefusal,
+  SheetRow,
+  unlessRefused,
+  type WordedNote,
+} from "./sheetRow";
 
 /** What one kind of import reads from a sheet. */
 export interface SheetReader<Kind extends ImportKind, Values> {
@@ -26,7 +33,7 @@ export interface SheetUpload extends SheetChoices {
 
 export type ReadRow<Values> = Values & {
   row: number;
-  notes: string[];
+  notes: WordedNote[];
   /** An earlier row with the very same cells. */
   repeats?: number;
 };
@@ -88,7 +95,7 @@ export async function parseSheet<Kind extends ImportKind, Values>(
         ...readRow(reading),
         row,
         repeats,
-        notes: reading.notes.map((note) => note[language]),
+        notes: reading.notes.map((note) => inLanguage(note, language)),
       };
     });
   });

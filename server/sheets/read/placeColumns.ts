@@ -1,10 +1,9 @@
 import type { PLACE_FIELDS } from "@shelftrail/domain/api/imports";
-import type { Translated } from "@shelftrail/domain/language";
 import { parseCoordinate, parsePoint, type Axis } from "@shelftrail/domain/rules/coordinates";
 import type { Point } from "@shelftrail/domain/rules/geo";
 import { wordsOf } from "../../addresses/words/normalise";
 import { mostly, titleKey, type Clues, type Mapping } from "./columns";
-import { quote, type SheetRow } from "./sheetRow";
+import { quote, type Note, type SheetRow } from "./sheetRow";
 
 type PlaceField = (typeof PLACE_FIELDS)[number];
 
@@ -103,8 +102,35 @@ export function readAddress(row: PlaceRow): string {
   return [street, ...added].filter(Boolean).join(", ");
 }
 
+/** A row's coordinates, and the town that they can be held against. */
+export interface Place {
+  point?: Point;
+  town: string;
+  /** It has a column of its own, and is not just how the address ends. */
+  townIsSure: boolean;
+}
+
+export function readTown(row: PlaceRow): Omit<Place, "point"> {
+  const city = row.text("city");
+  const parts = city
+    ? [city, row.text("region")]
+    : readAddress(row)
+        .split(/[,/]| - /)
+        .slice(1)
+        .filter((part) => !/\d/.test(part))
+        .slice(-2);
+  return {
+    town: parts
+      .map((part) => part.trim())
+      .filter(Boolean)
+      .join(", ")
+      .slice(0, 200),
+    townIsSure: city !== "",
+  };
+}
+
 /** The row's own coordinates, or what is wrong with them, or neither if it has none. */
-export function readPosition(row: PlaceRow): { point?: Point; fault?: Translated } {
+export function readPosition(row: PlaceRow): { point?: Point; fault?: Note } {
   const written = [row.text("lat"), row.text("lon")];
   const apart = written.some(Boolean);
   if (!apart && !row.text("coordinates")) return {};
@@ -117,6 +143,7 @@ export function readPosition(row: PlaceRow): { point?: Point; fault?: Translated
   const shown = (apart ? written : [row.text("coordinates")]).map(quote).join(", ");
   return {
     fault: {
+      kind: "bad_coordinates",
       en: `The coordinates ${shown} cannot be used. Write latitude and longitude in degrees, such as -23.5614 and -46.6559.`,
       pt: `As coordenadas ${shown} não podem ser usadas. Escreva latitude e longitude em graus, como -23,5614 e -46,6559.`,
     },

@@ -1,3 +1,4 @@
+import type { RowNote } from "@shelftrail/domain/api/imports";
 import type { Language, Translated } from "@shelftrail/domain/language";
 import { describeIssue } from "@shelftrail/domain/validation";
 import type { z } from "zod";
@@ -5,12 +6,26 @@ import { keysIn, titleKey, type Mapping } from "./columns";
 
 /** Why one row cannot be stored. The rest of its sheet goes on. */
 export class RowRefusal {
-  constructor(readonly text: Translated) {}
+  constructor(
+    readonly text: Translated,
+    /** The key of a question whose answer would let it in. */
+    readonly question?: string,
+  ) {}
 }
+
+/** What the user should know of a row that is stored. */
+export type Note = Translated & Pick<RowNote, "kind">;
+export type WordedNote = Omit<RowNote, "row">;
+
+export const inLanguage = (note: Note, language: Language): WordedNote => ({
+  kind: note.kind,
+  message: note[language],
+});
 
 export interface RefusedRow {
   row: number;
   problem: string;
+  question?: string;
 }
 
 export function unlessRefused<Result>(
@@ -22,7 +37,7 @@ export function unlessRefused<Result>(
     return work();
   } catch (error) {
     if (!(error instanceof RowRefusal)) throw error;
-    return { row, problem: error.text[language] };
+    return { row, problem: error.text[language], question: error.question };
   }
 }
 
@@ -42,13 +57,12 @@ export function oneOf<Value>(spellings: [Value, string][], fix: Translated): Cel
   const values = new Map(
     spellings.flatMap(([value, list]) => keysIn(list).map((key) => [key, value] as const)),
   );
-  return { parse: (text) => values.get(titleKey(text)), fix };
+  return { parse: (text) => values.get(titleKey(text.replace(/^(\d)[.,]0+$/, "$1"))), fix };
 }
 
 /** One row, read field by field. A blank cell gives undefined, and a wrong one a `RowRefusal`. */
 export class SheetRow<Field extends string> {
-  /** What the user should know if the row is stored. */
-  readonly notes: Translated[] = [];
+  readonly notes: Note[] = [];
 
   constructor(
     private readonly cells: readonly string[],

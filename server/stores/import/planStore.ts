@@ -1,68 +1,74 @@
 import { randomUUID } from "node:crypto";
-import { pinsTheDoor } from "@shelftrail/domain/api/geocode";
-import type { PreviewRow } from "@shelftrail/domain/api/imports";
 import { DEFAULT_RADIUS_M } from "@shelftrail/domain/api/stores";
-import type { Translated } from "@shelftrail/domain/language";
+import { formatPoint } from "@shelftrail/domain/rules/coordinates";
 import type { Point } from "@shelftrail/domain/rules/geo";
-import { plainText } from "../../addresses/words/normalise";
+import { inNotation } from "@shelftrail/domain/rules/hours";
+import { codeKey } from "@shelftrail/domain/rules/storeKeys";
+import { outcomeOf, type Outcome } from "../../sheets/import/importer";
 import type { Located } from "../../sheets/import/locate";
-import { tidyText } from "../../sheets/read/grid";
-import { RowRefusal } from "../../sheets/read/sheetRow";
-import { positionKey, type KnownStore, type StoreFields } from "./matchStores";
-import { REMARKS } from "./remarks";
+import { textAfter } from "../../sheets/read/grid";
+import { RowRefusal, type Note } from "../../sheets/read/sheetRow";
+import { followsAddress, pinAfterAddress, pinAt, type Pin } from "../pins";
+import { positionKey, type KnownStore, type StoreFields } from "./knownStores";
+import { NOTES, REMARKS } from "./remarks";
 import type { StoreRow } from "./storeSheet";
 
-export interface StorePlan {
+export interface StorePlan extends Outcome {
   store: StoreFields;
-  outcome: PreviewRow["outcome"];
   /** The row's coordinates, if they are not yet the store's sheet position. */
   typed?: Point;
-  notes: Translated[];
+  note?: Note;
 }
-
-type Pin = Point & { pinConfirmed: boolean; note?: Translated };
 
 const isAt = (a: Point, b: Point | null | undefined) =>
   Boolean(b && positionKey(a) === positionKey(b));
 
-const changesAddress = ({ address }: StoreRow, known: KnownStore) =>
-  address !== "" &&
-  address !== known.address &&
-  plainText(address) !== plainText(tidyText(known.address));
+/** The row's coordinates, unless the store has them or was moved since the sheet last gave them. */
+export const newPoint = ({ point }: StoreRow, known: KnownStore | undefined) =>
+  point && (isAt(point, known) || isAt(point, known?.sheetPosition)) ? undefined : point;
 
-/** An address is looked up once: looking again could give another guess, and a second import would differ. */
 export const needsLookUp = (row: StoreRow, known: KnownStore | undefined) =>
-  !row.point &&
-  row.address !== "" &&
-  (!known || (!known.pinConfirmed && changesAddress(row, known)));
+  row.address !== "" && !newPoint(row, known) && (!known || followsAddress(known, row.address));
 
-function typedPin(row: StoreRow, point: Point, known: KnownStore | undefined): Pin {
-  if (known && isAt(point, known))
-    return { ...known, pinConfirmed: known.pinConfirmed || row.pinConfirmed === true };
-  // The pin was corrected since the sheet last said this, or the sheet itself calls this a guess.
-  if (known?.pinConfirmed && (isAt(point, known.sheetPosition) || row.pinConfirmed === false)) {
-    return { ...known, note: REMARKS.pinKept };
-  }
-  return { ...point, pinConfirmed: row.pinConfirmed ?? true };
-}
+type NotedPin = Pin & { note?: Note };
 
-function pinOf(row: StoreRow, known: KnownStore | undefined, located: Located): Pin {
-  if (row.point) return typedPin(row, row.point, known);
-  if (known && !needsLookUp(row, known)) {
-    return { ...known, note: changesAddress(row, known) ? REMARKS.pinKept : undefined };
-  }
+const givenPin = (point: Point, { pinConfirmed = true }: StoreRow): Pin => ({
+  ...point,
+  pinConfirmed,
+  pinSource: "given",
+});
+
+function firstPin(row: StoreRow, located: Located): NotedPin {
+  if (row.point) return givenPin(row.point, row);
   const hit = located.get(row.address);
   if (!hit)
     throw new RowRefusal(
       row.address ? REMARKS.addressNotFound(row.address) : REMARKS.noPlace(row.name),
     );
-  const pinConfirmed = pinsTheDoor(hit) && !hit.doubtful;
-  return { ...hit, pinConfirmed, note: pinConfirmed ? undefined : REMARKS.pinGuessed(hit) };
+  const pin = pinAt(hit);
+  return { ...pin, note: pin.pinConfirmed ? undefined : NOTES.pinGuessed(hit) };
 }
 
-/** A blank cell changes nothing, and nor does one that differs only in its spaces. */
-const textAfter = <Kept extends string | null>(written: string | null | undefined, kept: Kept) =>
-  !written || written === kept || (kept && written === tidyText(kept)) ? kept : written;
+function laterPin(row: StoreRow, known: KnownStore, located: Located): NotedPin {
+  const point = newPoint(row, known);
+  // A guess never moves a confirmed pin.
+  if (point && !(known.pinConfirmed && row.pinConfirmed === false)) return givenPin(point, row);
+
+  const hit = located.get(row.address);
+  const pin = pinAfterAddress(known, row.address, hit);
+  if (hit && !isAt(pin, known))
+    return { ...pin, note: pin.pinConfirmed ? undefined : NOTES.pinGuessed(hit) };
+  if (known.pinConfirmed && !pin.pinConfirmed) return { ...pin, note: NOTES.pinOutdated };
+  if (row.point && !isAt(row.point, known)) return { ...pin, note: NOTES.pinKept };
+  // An export's "yes" was said of the address that the store had then.
+  const vouches = row.point && row.pinConfirmed && pin.pinSource !== "former_address";
+  return vouches ? { ...pin, pinConfirmed: true } : pin;
+}
+
+const shown = ({ id, lat, lon, pinSource, ...fields }: StoreFields) => ({
+  ...fields,
+  coordinates: formatPoint({ lat, lon }),
+});
 
 /** What a row makes of its store, or of a new one. Throws a `RowRefusal` if it cannot be placed. */
 export function planStore(
@@ -70,30 +76,23 @@ export function planStore(
   known: KnownStore | undefined,
   located: Located,
 ): StorePlan {
-  const { lat, lon, pinConfirmed, note } = pinOf(row, known, located);
+  const { note, ...pin } = known ? laterPin(row, known, located) : firstPin(row, located);
   const store: StoreFields = {
     id: known?.id ?? randomUUID(),
     name: known && row.nameMadeUp ? known.name : textAfter(row.name, known?.name ?? ""),
-    address: textAfter(row.address, known?.address ?? ""),
-    code: textAfter(row.code, known?.code ?? null),
+    code: textAfter(row.code, known?.code ?? null, codeKey),
     chain: textAfter(row.chain, known?.chain ?? null),
-    hours: textAfter(row.hours, known?.hours ?? null),
+    address: textAfter(row.address, known?.address ?? ""),
+    hours: textAfter(row.hours, known?.hours ?? null, inNotation),
+    contact: textAfter(row.contact, known?.contact ?? null),
+    phone: textAfter(row.phone, known?.phone ?? null),
+    entryNotes: textAfter(row.entryNotes, known?.entryNotes ?? null),
     radiusM: row.radiusM ?? known?.radiusM ?? DEFAULT_RADIUS_M,
     active: row.active ?? known?.active ?? true,
-    lat,
-    lon,
-    pinConfirmed,
+    ...pin,
   };
-  const notes = note ? [note] : [];
-  if (!known) return { store, outcome: "created", typed: row.point, notes };
-
-  const moved = !isAt(store, known);
-  if (row.code && store.name !== known.name && (moved || changesAddress(row, known))) {
-    notes.push(REMARKS.replaces(row.code, known.name));
-  }
-  const isSame = Object.entries(store).every(
-    ([field, value]) => value === known[field as keyof StoreFields],
-  );
-  const typed = moved || !known.sheetPosition ? row.point : undefined;
-  return { store, outcome: isSame ? "unchanged" : "updated", typed, notes };
+  const wasUsed = row.point && (isAt(row.point, store) || isAt(row.point, known));
+  const typed =
+    wasUsed && row.point && !isAt(row.point, known?.sheetPosition) ? row.point : undefined;
+  return { store, typed, note, ...outcomeOf(known && shown(known), shown(store)) };
 }

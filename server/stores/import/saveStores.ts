@@ -4,8 +4,10 @@ import { statement, type Tx } from "../../db/transaction";
 import type { StorePlan } from "./planStore";
 
 const SENT = `json_to_recordset($1) sent (id uuid, code text, name text, chain text, address text,
-  lat float8, lon float8, "pinConfirmed" boolean, "radiusM" int, hours text, active boolean)`;
-const COLUMNS = "code, name, chain, address, lat, lon, pin_confirmed, radius_m, hours, active";
+  lat float8, lon float8, "pinConfirmed" boolean, "pinSource" text, "radiusM" int, hours text,
+  contact text, phone text, "entryNotes" text, active boolean)`;
+const COLUMNS = `code, name, chain, address, lat, lon, pin_confirmed, pin_source, radius_m, hours,
+  contact, phone, entry_notes, active`;
 
 const insertStores = statement(`insert into stores (id, ${COLUMNS}) select * from ${SENT}`);
 

@@ -1,19 +1,27 @@
-import { identityFields, type User } from "@shelftrail/domain/api/users";
-import type { Point } from "@shelftrail/domain/rules/geo";
+import { email as emailField } from "@shelftrail/domain/api/fields";
+import { identityFields, phone as phoneField, type User } from "@shelftrail/domain/api/users";
+import { digitsIn } from "../../sheets/read/cells";
 import { mostly } from "../../sheets/read/columns";
 import type { ReadRow, SheetReader } from "../../sheets/read/parseSheet";
-import { PLACE_CLUES, readAddress, readPosition } from "../../sheets/read/placeColumns";
+import { EMAIL_CLUES, PHONE_CLUES } from "../../sheets/read/personColumns";
+import {
+  PLACE_CLUES,
+  readAddress,
+  readPosition,
+  readTown,
+  type Place,
+} from "../../sheets/read/placeColumns";
 import { RowRefusal } from "../../sheets/read/sheetRow";
-import { REMARKS } from "./remarks";
+import { NOTES, REMARKS } from "./remarks";
 import { ROLE, TIME_OF_DAY, TRAVEL_MODE, WORK_DAYS } from "./teamCells";
 
 /** What a row says of a person. What it leaves blank is undefined, and stays as it is. */
 export type PersonValues = Pick<User, "name" | "email"> &
-  Partial<Pick<User, "role" | "travelMode" | "shiftStart" | "shiftEnd" | "workDays">> & {
+  Place &
+  Partial<Pick<User, "phone" | "role" | "travelMode" | "shiftStart" | "shiftEnd" | "workDays">> & {
     /** A name or an e-mail. */
     supervisor: string;
     address: string;
-    point?: Point;
   };
 export type PersonRow = ReadRow<PersonValues>;
 
@@ -30,12 +38,8 @@ export const teamSheet: SheetReader<"team", PersonValues> = {
       starts: "nome, nombre",
     },
     lastName: { titles: "last name, surname, sobrenome, apellido, apellidos" },
-    email: {
-      titles: "e-mail, correo, correo electrónico, e-mail address, endereço de e-mail, mail",
-      starts: "email, correo",
-      fits: mostly((text) => text.includes("@")),
-      byValues: true,
-    },
+    email: { ...EMAIL_CLUES, byValues: true },
+    phone: PHONE_CLUES,
     role: {
       titles: "role, função, cargo, rol, papel, perfil, puesto",
       fits: mostly(ROLE.parse),
@@ -69,7 +73,7 @@ export const teamSheet: SheetReader<"team", PersonValues> = {
     ...PLACE_CLUES,
   },
 
-  hasEnough: ({ name, email }) => name !== undefined && email !== undefined,
+  hasEnough: ({ name, email, phone }) => name !== undefined && (email ?? phone) !== undefined,
 
   readRow(row) {
     const name = row.checked(
@@ -77,13 +81,20 @@ export const teamSheet: SheetReader<"team", PersonValues> = {
       shape.name,
       `${row.text("name")} ${row.text("lastName")}`.trim(),
     );
-    const email = row.checked("email", shape.email);
-    if (!name || !email) throw new RowRefusal(REMARKS.incomplete);
+    const email = row.checked("email", emailField) ?? "";
+    // Beside an e-mail, a phone that cannot be used does not cost the row.
+    const digits = digitsIn(row, "phone");
+    const phone = email
+      ? phoneField.safeParse(digits).data
+      : row.checked("phone", phoneField, digits || row.text("phone"));
+    if (digits && !phone) row.notes.push(NOTES.notAPhone(digits));
+    if (!name || !(email || phone)) throw new RowRefusal(REMARKS.incomplete);
     const { point, fault } = readPosition(row);
     if (fault) row.notes.push(fault);
     return {
       name,
       email,
+      phone,
       role: row.parsed("role", ROLE),
       supervisor: row.text("supervisor"),
       travelMode: row.parsed("travelMode", TRAVEL_MODE),
@@ -93,6 +104,7 @@ export const teamSheet: SheetReader<"team", PersonValues> = {
       // A town alone says where someone works, not where their day starts.
       address: row.text("address") && readAddress(row).slice(0, 300),
       point,
+      ...readTown(row),
     };
   },
 };

@@ -14,7 +14,7 @@ export default {
     OUR_OFFICE,
     async ({ agency, server }) => {
       const outline = { sheets: [OUR_MARK], columns: [], mapping: {}, rows: 0 };
-      const report = JSON.stringify(reportOf(outline, false, []));
+      const report = JSON.stringify(reportOf(outline, false, { rows: [] }));
       const { id } = await agency.insert("imports", {
         kind: "stores",
         touchedAt: server.clock.now(),

@@ -6,6 +6,7 @@ const ourStore = async ({ store }) => ({ params: store });
 export default {
   "GET /stores": [OFFICE, async ({ store }) => ({ query: { q: store.name, ids: store.id } })],
   "GET /stores/points": [OFFICE],
+  "POST /stores/by-codes": [OFFICE, async () => ({ body: { codes: ["7"], chain: "Sol" } })],
   "GET /stores/chains": [OFFICE],
   "GET /stores/counts": [OFFICE],
   "GET /stores/pin-suggestions": [OFFICE],
