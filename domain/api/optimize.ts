@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { defineEndpoint } from "./endpoint";
 import { byId, day, id, timeOfDay } from "./fields";
 import { getRoute } from "./routes";
 import { getWeekSummary } from "./week";
@@ -34,13 +33,12 @@ export const optimizeRoute = defineChange({
   }),
 });
 
-export const optimizeWeek = defineEndpoint({
+export const optimizeWeek = defineChange({
   method: "POST",
   path: "/week/optimize",
   slow: true,
   summary: "Optimize a week's drafts, keeping opening hours",
   access: "office",
-  write: "repeatable",
   body: getWeekSummary.query,
   response: z.object({
     routes: z.int(),

@@ -4,13 +4,15 @@ import { defineProblem } from "../problem";
 import { daysBetween } from "../rules/dates";
 import { sumOf } from "../rules/sum";
 import { explain } from "../validation";
+import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, instant, timeOfDay } from "./fields";
-import { newStop } from "./routes";
+import { newStop, stopPlan } from "./routes";
 import { endsBeforeStart } from "./schedules";
+import { defineCreate } from "./writes";
 
 export const PROPOSAL_LIMITS = {
-  days: 28,
+  days: 31,
   promoters: 500,
   stores: 5000,
   visits: 30_000,
@@ -29,6 +31,11 @@ export const tooManyProposals = defineProblem("too_many_proposals", 429, {
   pt: `Já há ${most.runningInCompany} propostas em cálculo. Espere uma terminar ou cancele-a.`,
 });
 
+export const tooMuchToPlan = defineProblem("too_much_to_plan", 422, {
+  en: `One proposal takes at most ${most.promoters} promoters, ${most.stores} stores and ${most.visits} visits. Choose promoters, one brand or fewer days.`,
+  pt: `Uma proposta aceita no máximo ${most.promoters} promotores, ${most.stores} lojas e ${most.visits} visitas. Escolha os promotores, uma marca ou menos dias.`,
+});
+
 export const proposalNotReady = defineProblem("proposal_not_ready", 409, {
   en: "Only a finished proposal can be accepted.",
   pt: "Só é possível aceitar uma proposta concluída.",
@@ -41,39 +48,45 @@ export const unplacedCause = z.enum([
   "too_few_days",
   "nobody_free",
   "shifts_full",
+  "weekly_limit",
 ]);
 export type UnplacedCause = z.infer<typeof unplacedCause>;
 
+/** Each cause, and what would help. */
 export const UNPLACED_REASONS: Record<UnplacedCause, Translated> = {
   closed: {
-    en: "The store is closed on every day that someone is free.",
-    pt: "A loja está fechada em todos os dias em que há alguém livre.",
+    en: "The store is closed whenever someone could go. Try another day, or correct its hours.",
+    pt: "A loja está fechada sempre que alguém poderia ir. Tente outro dia ou corrija o horário dela.",
   },
   visit_too_long: {
-    en: "The visit is longer than the store stays open.",
-    pt: "A visita dura mais do que a loja fica aberta.",
+    en: "The visit is longer than the store stays open. Shorten it.",
+    pt: "A visita dura mais do que a loja fica aberta. Reduza a duração.",
   },
   out_of_reach: {
-    en: "Nobody can get there and finish within their shift and the store's hours.",
-    pt: "Ninguém consegue chegar e terminar dentro da jornada e do horário da loja.",
+    en: "Nobody can get there and finish within their shift and the store's hours. Try a nearer promoter, or check the store's pin.",
+    pt: "Ninguém consegue chegar e terminar dentro da jornada e do horário da loja. Tente um promotor mais próximo ou confira o local da loja.",
   },
   too_few_days: {
-    en: "It needs more visits than there are days on which it can be visited.",
-    pt: "A loja precisa de mais visitas do que há dias para visitá-la.",
+    en: "It needs more visits than there are days on which it can be visited. Allow more days.",
+    pt: "A loja precisa de mais visitas do que há dias para visitá-la. Inclua mais dias.",
   },
   nobody_free: {
-    en: "None of these promoters has a free work day in the range.",
-    pt: "Nenhum desses promotores tem dia de trabalho livre no período.",
+    en: "Nobody has working time left then. Try another day or more promoters.",
+    pt: "Ninguém tem tempo de trabalho livre nesse período. Tente outro dia ou mais promotores.",
   },
   shifts_full: {
-    en: "Everyone who could go has a full day.",
-    pt: "Todos que poderiam ir estão com o dia cheio.",
+    en: "Everyone who could go has a full day. Try another day or more promoters.",
+    pt: "Todos que poderiam ir estão com o dia cheio. Tente outro dia ou mais promotores.",
+  },
+  weekly_limit: {
+    en: "Those who have room for it would pass their weekly limit. Try another week or more promoters.",
+    pt: "Quem tem espaço no dia passaria do limite semanal. Tente outra semana ou mais promotores.",
   },
 };
 
 const distinct = (ids: string[]) => new Set(ids).size === ids.length;
 
-/** `times` counts the visits that routes in the range hold already. */
+/** `times` counts the visits with these tasks that routes in the range hold already. */
 export const need = newStop.extend({ times: z.int().min(1).max(99).default(1) });
 
 const proposalRange = z.object({ from: day, to: day }).check(
@@ -87,7 +100,8 @@ const proposalRange = z.object({ from: day, to: day }).check(
   }),
 );
 
-const proposalBody = proposalRange.safeExtend({
+const proposalTerms = proposalRange.safeExtend({
+  /** By default everyone. */
   promoterIds: z
     .array(id)
     .max(most.promoters)
@@ -95,16 +109,18 @@ const proposalBody = proposalRange.safeExtend({
       (ids) => ids.length > 0,
       explain({ en: "Choose at least one promoter.", pt: "Escolha pelo menos um promotor." }),
     )
-    .overwrite((ids) => [...new Set(ids)]),
-  /** False minimises distance alone. */
-  balance: z.boolean().default(true),
+    .overwrite((ids) => [...new Set(ids)])
+    .optional(),
+  /** False minimises travel and waiting alone. By default true, unless there are routes to fill. */
+  balance: z.boolean().optional(),
+  /** Days that have a route are given more work too. */
+  fill: z.boolean().default(false),
+  /** Plans what the contracts still need, in place of `needs`. */
+  fromContracts: z.boolean().default(false),
+  ...brandFilter.shape,
   needs: z
     .array(need)
     .max(most.stores)
-    .refine(
-      (needs) => needs.length > 0,
-      explain({ en: "Add at least one store.", pt: "Adicione pelo menos uma loja." }),
-    )
     .refine(
       (needs) => distinct(needs.map(({ storeId }) => storeId)),
       explain({
@@ -118,8 +134,23 @@ const proposalBody = proposalRange.safeExtend({
         en: `Plan at most ${most.visits} visits at a time.`,
         pt: `Planeje no máximo ${most.visits} visitas por vez.`,
       }),
-    ),
+    )
+    .default([]),
 });
+
+const proposalBody = proposalTerms.check(
+  z.refine(({ fromContracts, needs }) => fromContracts || needs.length > 0, {
+    ...explain({ en: "Add at least one store.", pt: "Adicione pelo menos uma loja." }),
+    path: ["needs"],
+  }),
+  z.refine(({ fromContracts, needs }) => !fromContracts || needs.length === 0, {
+    ...explain({
+      en: "Plan from the contracts or from a list of stores, not from both.",
+      pt: "Planeje pelos contratos ou por uma lista de lojas, não pelos dois.",
+    }),
+    path: ["needs"],
+  }),
+);
 export type ProposalBody = z.output<typeof proposalBody>;
 
 const proposalHead = z.object({
@@ -139,26 +170,52 @@ export type ProposalHead = z.infer<typeof proposalHead>;
 const proposedRoute = z.object({
   promoterId: id,
   date: day,
-  /** In visiting order. */
+  /** In visiting order, with the stops that the day has already. */
   storeIds: z.array(id),
   plannedKm: z.number(),
   plannedMin: z.int(),
   /** The stores that are reached before they open. `plannedMin` does not count this time. */
   waits: z.array(z.object({ storeId: id, waitMin: z.int(), startsAt: timeOfDay })),
+  endsAt: timeOfDay.nullable(),
+  /** The route that the day has, if it has one. */
+  before: z.object({ km: z.number(), endsAt: timeOfDay, published: z.boolean() }).nullable(),
+  /** The new visits. One that `joins` becomes part of a stop that the day has. */
+  added: z.array(stopPlan.extend({ joins: z.boolean() })),
 });
 export type ProposedRoute = z.infer<typeof proposedRoute>;
 
-/** `leftOut` counts visits that clashed with what changed after the proposal was made. */
-const acceptance = z.object({ created: z.int(), routeIds: z.array(id), leftOut: z.int() });
+const acceptance = z.object({
+  /** New drafts. */
+  created: z.int(),
+  /** Routes that gained work, and how many of those were published. */
+  changed: z.int(),
+  published: z.int(),
+  /** Of both kinds, as far as they still exist. */
+  routeIds: z.array(id),
+  /** Visits that clashed with what changed after the proposal was made. */
+  leftOut: z.int(),
+  /** Visits that went into the repeating days too. */
+  repeating: z.int(),
+});
 export type Acceptance = z.infer<typeof acceptance>;
+
+const storePlace = { name: z.string(), address: z.string(), lat: z.number(), lon: z.number() };
 
 const proposal = proposalHead.extend({
   routes: z.array(proposedRoute),
   /** `visits` is how many of the store's visits have no place. */
   unplaced: z.array(
-    z.object({ storeId: id, reason: z.string(), cause: unplacedCause, visits: z.int() }),
+    z.object({
+      storeId: id,
+      templateIds: z.array(id),
+      reason: z.string(),
+      cause: unplacedCause,
+      visits: z.int(),
+    }),
   ),
-  /** The needed visits that existing routes make. */
+  /** Those that `routes` and `unplaced` name, unless they were deleted since. */
+  stores: z.array(z.object({ storeId: id, ...storePlace })),
+  /** The visits of `needs` that existing routes make. */
   alreadyPlanned: z.int(),
   acceptance: acceptance.nullable(),
 });
@@ -167,7 +224,11 @@ export type Proposal = z.infer<typeof proposal>;
 const proposalRequest = z.object({
   from: day,
   to: day,
-  balance: z.boolean(),
+  balance: z.boolean().optional(),
+  fill: z.boolean(),
+  fromContracts: z.boolean(),
+  brand: z.string().optional(),
+  own: z.boolean().optional(),
   promoters: z.array(
     z.object({
       id,
@@ -177,16 +238,14 @@ const proposalRequest = z.object({
       homeLon: z.number().nullable(),
     }),
   ),
-  needs: z.array(
-    need.extend({ name: z.string(), address: z.string(), lat: z.number(), lon: z.number() }),
-  ),
+  needs: z.array(need.extend(storePlace)),
 });
 export type ProposalRequest = z.infer<typeof proposalRequest>;
 
-export const createProposal = defineEndpoint({
+export const createProposal = defineCreate({
   method: "POST",
   path: "/proposals",
-  summary: "Start working out routes for a team; days that have a route are left alone",
+  summary: "Start working out who makes a list of visits, or those that the contracts still need",
   access: "office",
   body: proposalBody,
   response: proposalHead,
@@ -222,7 +281,10 @@ export const acceptProposal = defineEndpoint({
   method: "POST",
   path: "/proposals/:id/accept",
   slow: true,
-  summary: "Make draft routes of a proposal; a repeat makes no more",
+  summary: "Put a proposal's visits on the plan, new routes as drafts; a second call adds no more",
+  write: "repeatable",
+  /** `repeat` also puts contracted visits into the repeating days. */
+  body: z.object({ repeat: z.boolean().default(false) }),
   response: acceptance,
 });
 
@@ -230,6 +292,7 @@ export const discardProposal = defineEndpoint({
   method: "DELETE",
   path: "/proposals/:id",
   summary: "Cancel or discard a proposal; drafts that were made of it stay",
+  write: "repeatable",
   access: "office",
   params: byId,
 });

@@ -29,26 +29,31 @@ export interface Leg {
   onRoads: boolean;
 }
 
-export type LegFinder = (from: Point, to: Point) => Leg;
-
 export const pointKey = ({ lat, lon }: Point) => `${lat} ${lon}`;
 
-export function legsOf({ speeds, roads }: Travel): LegFinder {
-  const straight: LegFinder = (from, to) => {
-    const metres = metresBetween(from, to);
+/** A team's table is asked about by each of its thousands of days. */
+const rowsByTable = new WeakMap<RoadTable, Map<string, number>>();
+
+function rowsIn(roads: RoadTable, points: readonly Point[]) {
+  const rows = rowsByTable.get(roads) ?? new Map(roads.points.map((p, row) => [pointKey(p), row]));
+  rowsByTable.set(roads, rows);
+  return points.map((point) => rows.get(pointKey(point)) ?? NO_ROAD);
+}
+
+/** Finds the leg from one of these points to another, by their positions in the list. */
+export function legsAmong({ speeds, roads }: Travel, points: readonly Point[]) {
+  function straight(from: number, to: number): Leg {
+    const metres = metresBetween(points[from], points[to]);
     return { metres, seconds: travelSeconds(metres, speeds), onRoads: false };
-  };
+  }
   if (!roads) return straight;
 
-  const places = new Map(roads.points.map((point, place) => [pointKey(point), place]));
-  return (from, to) => {
-    const [a, b] = [places.get(pointKey(from)), places.get(pointKey(to))];
-    if (a === undefined || b === undefined) return straight(from, to);
-    const at = a * roads.points.length + b;
-    const metres = roads.metres[at];
-    return metres === NO_ROAD
+  const rows = rowsIn(roads, points);
+  return (from: number, to: number): Leg => {
+    const at = rows[from] * roads.points.length + rows[to];
+    return rows[from] === NO_ROAD || rows[to] === NO_ROAD || roads.metres[at] === NO_ROAD
       ? straight(from, to)
-      : { metres, seconds: roads.seconds[at], onRoads: true };
+      : { metres: roads.metres[at], seconds: roads.seconds[at], onRoads: true };
   };
 }
 

@@ -5,7 +5,7 @@ import { weekdayOf } from "./dates";
 import { waitPriceOf } from "./dayCost";
 import type { Point } from "./geo";
 import { clockTime, minutesOf, windowBetween, windowsOn, type TimeWindow } from "./hours";
-import { basisOf, legsOf, type DistanceBasis, type Travel } from "./legs";
+import { basisOf, legsAmong, type DistanceBasis, type Travel } from "./legs";
 import {
   arrivalAfter,
   earliestStart,
@@ -173,9 +173,9 @@ function shownTimes({ arrival, meal, ready, start }: Timing["times"][number], st
  * fits none is marked closed and made on arrival. The day ends at its last stop.
  */
 export function scheduleDay(day: DayPlan): DaySchedule {
-  const legBetween = legsOf(day);
   const origin = (day.startsAtFirstStop && day.stops.at(0)) || day.start;
-  const legs = day.stops.map((stop, index) => legBetween(day.stops[index - 1] ?? origin, stop));
+  const legBetween = legsAmong(day, [origin, ...day.stops]);
+  const legs = day.stops.map((_, index) => legBetween(index, index + 1));
   const steps = day.stops.map(({ windows, plannedMin }, index) => ({
     travel: legs[index].seconds,
     visit: plannedMin * 60,

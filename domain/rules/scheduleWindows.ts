@@ -38,6 +38,10 @@ export function latestArrival(openings: Openings, deadline: number): number {
   return TOO_LATE;
 }
 
+/** A store that is closed however soon it is reached is visited on arrival, like one that is always open. */
+export const unlessOver = (openings: Openings, departure: number) =>
+  earliestStart(openings, departure) === TOO_LATE ? ANY_TIME : openings;
+
 /** A day's break: its length, and the first and the last second at which it may begin. */
 export interface Meal {
   seconds: number;
@@ -64,14 +68,17 @@ export function mealOf(day: {
 /** A visit that is longer than the break's whole window, and would run through it, stops for it. */
 export function pausesFor(meal: Meal, openings: Openings, arrival: number, visit: number) {
   if (visit <= meal.last + meal.seconds - meal.first) return false;
-  const start = earliestStart(openings, arrival);
-  if (start === TOO_LATE || start >= meal.first || start + visit <= meal.last) return false;
-  return earliestStart(openings, start + meal.seconds) === start + meal.seconds;
+  const opens = earliestStart(openings, arrival);
+  const start = Math.max(opens, arrival);
+  if (start >= meal.first || start + visit <= meal.last) return false;
+  return (
+    opens === TOO_LATE || earliestStart(openings, start + meal.seconds) === start + meal.seconds
+  );
 }
 
 /** The arrival that a stop's times count from, when the break is taken on the way to it or in it. */
 export function arrivalAfter(meal: Meal, openings: Openings, arrival: number, visit: number) {
   return pausesFor(meal, openings, arrival, visit)
-    ? earliestStart(openings, arrival) + meal.seconds
+    ? Math.max(arrival, earliestStart(openings, arrival)) + meal.seconds
     : Math.max(arrival, meal.first) + meal.seconds;
 }

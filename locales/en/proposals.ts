@@ -29,13 +29,26 @@ export default {
   promoters_other: "{{count, number}} promoters",
   days_one: "{{count}} day",
   days_other: "{{count}} days",
+  newVisits_one: "{{count}} new visit",
+  newVisits_other: "{{count, number}} new visits",
+  contracts: {
+    title: "Plan what is missing",
+    intro:
+      "The visits that your contracts still need are fitted into the team's days. You see the result before anything changes.",
+    instead: "Take the stores and visits from your contracts",
+    which: "Contracts",
+    all: "All contracts",
+    own: "Those with no brand",
+  },
   form: {
     whoAndWhen: "Who and when",
     from: "First day",
     to: "Last day",
     promoters: "Promoters",
-    promotersHint:
-      "Their homes, shifts and work days are used. Days with a route, absences and holidays are left alone.",
+    everyone: "Everyone",
+    promotersHint: "Their shifts, breaks, weekly limits and days off are kept.",
+    fill: "Add to existing routes",
+    fillHint: "Their stops stay, in the same order. Off uses free days only.",
     balance: "Balance workloads",
     balanceHint: "Off gives the fewest km, but some may get far more work than others.",
     submit: "Plan routes",
@@ -71,6 +84,23 @@ export default {
   },
   result: {
     accept: "Accept as drafts",
+    acceptForRange: "Accept for these days",
+    acceptAndRepeat: "Accept and repeat",
+    repeatTitle: "Add these visits to the repeating days too?",
+    repeatMessage:
+      "Each comes back with the same promoter on the same weekday, as often as its contract needs and until that ends.",
+    published_one:
+      "{{count}} of these routes is published. Its promoter is told as soon as you accept.",
+    published_other:
+      "{{count, number}} of these routes are published. Their promoters are told as soon as you accept.",
+    newVisits: "New visits",
+    extraDistance: "Extra distance",
+    ends: "ends {{time}}",
+    newStop: "New stop",
+    joined: "New task",
+    nothingMissing: "Nothing is missing on these days",
+    nothingMissingHint:
+      "A contract that starts or ends partway through its week, fortnight or month needs no visits in that period.",
     adjust: "Change choices",
     discard: "Discard",
     discardTitle: "Discard this proposal?",
@@ -82,7 +112,8 @@ export default {
     day: "Day",
     allDays: "All days",
     workloads: "Hours and km by promoter",
-    workloadsHint: "Estimated travel and visits. Choose a promoter to see their routes.",
+    workloadsHint:
+      "Estimated travel and visits on these routes. Choose a promoter to see their routes.",
     noRoutes: "No new routes",
     nothing: "No new routes to propose",
     nothingHint: "Try other days, more promoters or other stores.",
@@ -103,7 +134,15 @@ export default {
   accepted: {
     title_one: "{{count}} draft route was created",
     title_other: "{{count, number}} draft routes were created",
-    hint: "Promoters see them once you publish them on the week board.",
+    changed_one: "{{count}} route got new visits",
+    changed_other: "{{count, number}} routes got new visits",
+    alsoCreated_one: "{{count}} new draft was created too.",
+    alsoCreated_other: "{{count, number}} new drafts were created too.",
+    notified: "Promoters whose published routes changed will be notified.",
+    hint: "Promoters see drafts once you publish them on the week board.",
+    repeating_one: "{{count}} visit is now in the repeating days.",
+    repeating_other: "{{count, number}} visits are now in the repeating days.",
+    repeatedAlready: "Accepted. The repeating days hold these contracts already.",
     leftOut_one:
       "{{count}} visit was left out, because its day, promoter or store changed after the proposal was made.",
     leftOut_other:

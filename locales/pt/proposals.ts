@@ -33,13 +33,26 @@ export default {
   promoters_other: "{{count, number}} promotores",
   days_one: "{{count}} dia",
   days_other: "{{count}} dias",
+  newVisits_one: "{{count}} visita nova",
+  newVisits_other: "{{count, number}} visitas novas",
+  contracts: {
+    title: "Planejar o que falta",
+    intro:
+      "As visitas que seus contratos ainda pedem são encaixadas nos dias da equipe. Você vê o resultado antes de qualquer mudança.",
+    instead: "Usar as lojas e visitas dos seus contratos",
+    which: "Contratos",
+    all: "Todos os contratos",
+    own: "Os que não têm marca",
+  },
   form: {
     whoAndWhen: "Quem e quando",
     from: "Primeiro dia",
     to: "Último dia",
     promoters: "Promotores",
-    promotersHint:
-      "Valem a casa, a jornada e os dias de trabalho de cada um. Dias com roteiro, ausências e feriados ficam como estão.",
+    everyone: "Todos",
+    promotersHint: "Jornadas, intervalos, limites semanais e folgas são respeitados.",
+    fill: "Encaixar em roteiros existentes",
+    fillHint: "As paradas deles ficam, na mesma ordem. Desligado, só valem os dias livres.",
     balance: "Equilibrar a carga",
     balanceHint: "Desligado, roda-se menos km, mas alguns podem trabalhar bem mais que outros.",
     submit: "Planejar roteiros",
@@ -75,6 +88,23 @@ export default {
   },
   result: {
     accept: "Aceitar como rascunhos",
+    acceptForRange: "Aceitar para estes dias",
+    acceptAndRepeat: "Aceitar e repetir",
+    repeatTitle: "Incluir estas visitas também nos roteiros fixos?",
+    repeatMessage:
+      "Cada uma volta com o mesmo promotor e no mesmo dia da semana, na frequência do contrato e até ele terminar.",
+    published_one:
+      "{{count}} destes roteiros está publicado. O promotor é avisado assim que você aceitar.",
+    published_other:
+      "{{count, number}} destes roteiros estão publicados. Os promotores são avisados assim que você aceitar.",
+    newVisits: "Visitas novas",
+    extraDistance: "Distância extra",
+    ends: "término {{time}}",
+    newStop: "Parada nova",
+    joined: "Tarefa nova",
+    nothingMissing: "Não falta nada nestes dias",
+    nothingMissingHint:
+      "Um contrato que começa ou termina no meio da semana, da quinzena ou do mês não pede visitas nesse período.",
     adjust: "Mudar escolhas",
     discard: "Descartar",
     discardTitle: "Descartar esta proposta?",
@@ -107,7 +137,15 @@ export default {
   accepted: {
     title_one: "{{count}} rascunho de roteiro foi criado",
     title_other: "{{count, number}} rascunhos de roteiro foram criados",
-    hint: "Os promotores só os veem depois que você os publica no quadro da semana.",
+    changed_one: "{{count}} roteiro recebeu visitas novas",
+    changed_other: "{{count, number}} roteiros receberam visitas novas",
+    alsoCreated_one: "Também foi criado {{count}} rascunho novo.",
+    alsoCreated_other: "Também foram criados {{count, number}} rascunhos novos.",
+    notified: "Os promotores cujos roteiros publicados mudaram serão avisados.",
+    hint: "Os promotores só veem os rascunhos depois que você os publica no quadro da semana.",
+    repeating_one: "{{count}} visita agora está nos roteiros fixos.",
+    repeating_other: "{{count, number}} visitas agora estão nos roteiros fixos.",
+    repeatedAlready: "Aceita. Os roteiros fixos já atendem a estes contratos.",
     leftOut_one:
       "{{count}} visita ficou de fora, porque o dia, o promotor ou a loja mudou depois da proposta.",
     leftOut_other:

@@ -2,6 +2,7 @@ import { id } from "@shelftrail/domain/api/fields";
 import { getProposalRequest } from "@shelftrail/domain/api/proposals";
 import { useState } from "react";
 import { useApiQuery } from "../../hooks";
+import ContractsForm from "./ContractsForm";
 import ProposalForm, { type ProposalFormProps } from "./ProposalForm";
 import Unloaded from "./Unloaded";
 
@@ -19,6 +20,7 @@ export default function NewProposal({ like, onStartOver, ...form }: Props) {
     { params: { id: like ?? "" } },
     { enabled: awaited },
   );
+  if (earlier?.fromContracts) return <ContractsForm {...form} earlier={earlier} />;
   if (!awaited) return <ProposalForm {...form} earlier={earlier} />;
 
   if (query.data) setEarlier(query.data);

@@ -1,86 +1,57 @@
-import {
-  createProposal,
-  PROPOSAL_LIMITS,
-  type ProposalRequest,
-} from "@shelftrail/domain/api/proposals";
-import { addDays, daysBetween, mondayOf } from "@shelftrail/domain/rules/dates";
+import { listContracts } from "@shelftrail/domain/api/contracts";
 import { useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
-  Card,
   Column,
-  DateField,
+  ListGroup,
+  ListRow,
   Row,
   Screen,
   ScrollArea,
   SwitchField,
   type Action,
 } from "../../components";
-import PromotersField from "../../components/people/PromotersField";
 import { spacing } from "../../constants/theme";
-import {
-  useApiForm,
-  useApiMutation,
-  useIsWide,
-  useLeaveGuard,
-  useTexts,
-  useToday,
-} from "../../hooks";
+import { useApiQuery, useAskToDiscard, useIsWide, useTexts } from "../../hooks";
 import LatestProposals from "./LatestProposals";
 import { needAt } from "./needAt";
 import NeedList from "./NeedList";
 import type { NamedNeed } from "./types";
+import { useProposalForm, type FormProps } from "./useProposalForm";
 import { useUnvisitedStores } from "./useUnvisitedStores";
+import WhoAndWhen from "./WhoAndWhen";
 
-export interface ProposalFormProps {
-  /** Choices to start from. */
-  earlier?: ProposalRequest;
-  /** Those choices are kept nowhere else, so leaving asks first even before an edit. */
-  unsaved: boolean;
+export interface ProposalFormProps extends FormProps {
   /** The week whose stores with no visit are to be added. */
   unvisited?: string;
   onUnvisitedAdded(): void;
-  onOpen(proposalId: string): void;
+  onPlanContracts(): void;
 }
 
-function firstRange(today: string, earlier?: ProposalRequest) {
-  if (earlier && earlier.to >= today) return { from: earlier.from, to: earlier.to };
-  const from = addDays(mondayOf(today), 7);
-  return { from, to: addDays(from, earlier ? daysBetween(earlier.from, earlier.to) : 6) };
-}
-
+/** Plans a list of stores. */
 export default function ProposalForm({
   earlier,
-  unsaved,
   unvisited,
   onUnvisitedAdded,
-  onOpen,
+  onPlanContracts,
+  ...props
 }: ProposalFormProps) {
   const t = useTexts("proposals");
-  const today = useToday();
   const wide = useIsWide();
+  const askToDiscard = useAskToDiscard();
   const [needs, setNeeds] = useState(earlier?.needs ?? []);
   const [picking, setPicking] = useState(false);
-  const create = useApiMutation(createProposal, { invalidates: ["/proposals"] });
-  const { control, ...form } = useApiForm(createProposal.body, {
-    defaultValues: {
-      ...firstRange(today, earlier),
-      promoterIds: earlier?.promoters.map(({ id }) => id) ?? [],
-      balance: earlier?.balance ?? true,
-      needs: earlier?.needs ?? [],
-    },
-    guard: false,
-    onSubmit: async (body) => onOpen((await create.mutateAsync({ body })).id),
+  const form = useProposalForm({
+    ...props,
+    earlier: { balance: true, fill: false, needs: [], ...earlier },
   });
-  const edited = form.formState.isDirty || unsaved;
-  useLeaveGuard(edited);
-  const [from, to] = useWatch({ control, name: ["from", "to"] });
+  const { control, edited, moveRange } = form;
   const needsField = useController({ control, name: "needs" });
+  const contracts = useApiQuery(listContracts, { query: { limit: 1 } }).data?.items ?? [];
 
-  function moveRange(start: string, daysAfter = daysBetween(from, to)) {
-    form.setValue("from", start, { shouldDirty: true });
-    form.setValue("to", addDays(start, daysAfter), { shouldDirty: true });
+  async function planContracts() {
+    if (!edited || (await askToDiscard())) onPlanContracts();
   }
 
   function changeNeeds(next: NamedNeed[]) {
@@ -97,39 +68,33 @@ export default function ProposalForm({
   });
 
   const choices = (
-    <Card title={t("form.whoAndWhen")}>
-      <Row wrap top>
-        <DateField
-          label={t("form.from")}
-          value={from}
-          onChange={(start) => moveRange(start)}
-          min={today}
-          style={styles.date}
-        />
-        <DateField
+    <Column gap={spacing.md}>
+      {contracts.length > 0 && (
+        <ListGroup>
+          <ListRow
+            title={t("contracts.title")}
+            detail={t("contracts.instead")}
+            onPress={planContracts}
+          />
+        </ListGroup>
+      )}
+      <WhoAndWhen form={form}>
+        <SwitchField
           control={control}
-          name="to"
-          label={t("form.to")}
-          min={from}
-          max={addDays(from, PROPOSAL_LIMITS.days - 1)}
-          style={styles.date}
+          name="fill"
+          label={t("form.fill")}
+          hint={t("form.fillHint")}
         />
-      </Row>
-      <PromotersField
-        control={control}
-        name="promoterIds"
-        label={t("form.promoters")}
-        hint={t("form.promotersHint")}
-      />
-      <SwitchField
-        control={control}
-        name="balance"
-        label={t("form.balance")}
-        hint={t("form.balanceHint")}
-      />
-    </Card>
+        <SwitchField
+          control={control}
+          name="balance"
+          label={t("form.balance")}
+          hint={t("form.balanceHint")}
+        />
+      </WhoAndWhen>
+    </Column>
   );
-  const latest = <LatestProposals edited={edited} onOpen={onOpen} />;
+  const latest = <LatestProposals edited={edited} onOpen={props.onOpen} />;
   const plan: Action = {
     label: t("form.submit"),
     icon: "auto-fix",
@@ -179,5 +144,4 @@ const styles = StyleSheet.create({
   panes: { alignItems: "stretch" },
   side: { flexBasis: "42%", flexGrow: 0, maxWidth: 440 },
   sideContent: { gap: spacing.md, paddingBottom: spacing.lg },
-  date: { flexBasis: 160, flexGrow: 1 },
 });

@@ -39,8 +39,8 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
     ...(wide ? { actions } : { menu: actions }),
   };
   const stores = useMemo(
-    () => new Map(request.needs.map((need) => [need.storeId, need])),
-    [request],
+    () => new Map(proposal.stores.map((store) => [store.storeId, store])),
+    [proposal],
   );
   const { dates, date, routes, workloads } = useMemo(
     () => partInView(proposal, request, focus.date),
@@ -48,17 +48,26 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
   );
   const chosen = workloads.find(({ id }) => id === focus.promoterId);
   const totals = totalsOf(routes);
+  const addedKm = totals.km - totals.kmBefore;
   const notes = <ProposalNotes proposal={proposal} stores={stores} />;
 
   if (proposal.routes.length === 0) {
     return (
       <Screen {...frame}>
         {notes}
-        <EmptyState
-          icon="map-marker-off-outline"
-          title={t("result.nothing")}
-          message={t("result.nothingHint")}
-        />
+        {proposal.unplaced.length === 0 ? (
+          <EmptyState
+            icon="check-circle-outline"
+            title={t("result.nothingMissing")}
+            message={request.fromContracts ? t("result.nothingMissingHint") : undefined}
+          />
+        ) : (
+          <EmptyState
+            icon="map-marker-off-outline"
+            title={t("result.nothing")}
+            message={t("result.nothingHint")}
+          />
+        )}
       </Screen>
     );
   }
@@ -98,12 +107,16 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
               />
             )}
             <Row wrap>
-              <StatTile compact label={t("result.visits")} value={format.number(totals.visits)} />
+              <StatTile
+                compact
+                label={t(totals.fills ? "result.newVisits" : "result.visits")}
+                value={format.number(totals.visits)}
+              />
               <StatTile compact label={t("result.routes")} value={format.number(routes.length)} />
               <StatTile
                 compact
-                label={t("result.distance")}
-                value={format.km(Math.round(totals.km))}
+                label={t(totals.fills ? "result.extraDistance" : "result.distance")}
+                value={format.km(addedKm < 10 ? addedKm : Math.round(addedKm))}
               />
             </Row>
           </>
@@ -131,5 +144,7 @@ function partInView(proposal: Proposal, request: ProposalRequest, wanted?: strin
     color: routeColor(index),
     routes: routes.filter(({ promoterId }) => promoterId === promoter.id),
   }));
-  return { dates, date, routes, workloads };
+  // A team that is only being filled up has many members to whom nothing happens.
+  const shown = workloads.filter((workload) => !request.fill || workload.routes.length > 0);
+  return { dates, date, routes, workloads: shown };
 }

@@ -1,13 +1,15 @@
+import type { ProposedRoute } from "@shelftrail/domain/api/proposals";
 import { StyleSheet } from "react-native";
-import { AppText, Column, Row } from "../../components";
+import { AppText, Column, Pill, Row } from "../../components";
 import { routeColor } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useFormat } from "../../hooks";
+import { useFormat, useTexts } from "../../hooks";
 import { WaitPill } from "../Routes/StopMarks";
 import StoreWords from "../Routes/StoreWords";
 import ColorDot, { DOT_PX } from "./ColorDot";
 import type { StoresById, Workload } from "./types";
+import { useTaskNames } from "./useTaskNames";
 
 interface Props {
   workload: Workload;
@@ -15,29 +17,60 @@ interface Props {
 }
 
 export default function ProposedDays({ workload, stores }: Props) {
+  const t = useTexts("proposals");
   const format = useFormat();
-  return workload.routes.map(({ date, storeIds, plannedKm, plannedMin, waits }, day) => (
-    <Column key={date} gap={spacing.xs} style={styles.day}>
+  const namesOf = useTaskNames();
+
+  function figures({ before, plannedKm, endsAt }: ProposedRoute) {
+    const change = (was: string | undefined, now: string) =>
+      was && was !== now ? `${was} → ${now}` : now;
+    const distance = change(before ? format.km(before.km) : undefined, format.km(plannedKm));
+    return endsAt
+      ? `${distance} · ${t("result.ends", { time: change(before?.endsAt, endsAt) })}`
+      : distance;
+  }
+
+  function stop({ storeIds, before, added, waits }: ProposedRoute, storeId: string, index: number) {
+    const store = stores.get(storeId);
+    // An earlier stop at the same store is one that was worked already.
+    const here = (each: { storeId: string }) =>
+      each.storeId === storeId && storeIds.lastIndexOf(storeId) === index;
+    const [work, wait] = [added.filter(here), waits.find(here)];
+    const tasks = namesOf(work.flatMap(({ templateIds }) => templateIds));
+    return (
+      store && (
+        <StoreWords key={index} name={`${index + 1}. ${store.name}`} address={store.address}>
+          <Row wrap gap={spacing.xs}>
+            {before && work.length > 0 && (
+              <Pill
+                soft
+                tone="success"
+                icon="plus"
+                label={t(work[0].joins ? "result.joined" : "result.newStop")}
+              />
+            )}
+            {tasks !== "" && <AppText variant="caption">{tasks}</AppText>}
+            {wait && <WaitPill {...wait} />}
+          </Row>
+        </StoreWords>
+      )
+    );
+  }
+
+  return workload.routes.map((route, day) => (
+    <Column key={route.date} gap={spacing.xs} style={styles.day}>
       <Row>
         <ColorDot color={routeColor(day)} />
         <AppText variant="title" style={sharedStyles.fill}>
-          {format.day(date)}
+          {format.day(route.date)}
         </AppText>
         <AppText variant="small" muted>
-          {format.duration(plannedMin)} · {format.km(plannedKm)}
+          {format.duration(route.plannedMin)}
         </AppText>
       </Row>
       <Column gap={spacing.xs} style={styles.stops}>
-        {storeIds
-          .flatMap((id) => stores.get(id) ?? [])
-          .map(({ storeId, name, address }, index) => {
-            const wait = waits.find((each) => each.storeId === storeId);
-            return (
-              <StoreWords key={storeId} name={`${index + 1}. ${name}`} address={address}>
-                {wait && <WaitPill {...wait} />}
-              </StoreWords>
-            );
-          })}
+        <AppText variant="small">{figures(route)}</AppText>
+        {route.storeIds.map((storeId, index) => stop(route, storeId, index))}
       </Column>
     </Column>
   ));

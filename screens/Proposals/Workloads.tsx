@@ -19,20 +19,19 @@ interface Props extends TeamView {
 /** Each promoter's hours, as a bar against the longest. The chosen one opens into their days. */
 export default function Workloads({ workloads, chosen, stores, onChoose, scrollRef }: Props) {
   const t = useTexts("proposals");
-  const words = useTexts("routes");
   const format = useFormat();
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const longest = Math.max(...workloads.map(({ routes }) => totalsOf(routes).min));
 
   function card(workload: Workload) {
     const { id, name, color, routes } = workload;
-    const { visits, km, min, waitMin } = totalsOf(routes);
+    const { visits, km, kmBefore, fills, min, waitMin } = totalsOf(routes);
     const open = workload === chosen;
     const idle = routes.length === 0;
     const figures = [
       t("days", { count: routes.length }),
-      t("common:visits", { count: visits }),
-      format.km(km),
+      t(fills ? "newVisits" : "common:visits", { count: visits }),
+      fills ? `${format.km(kmBefore)} → ${format.km(km)}` : format.km(km),
     ];
     return (
       <ScrolledTo key={id} scrollRef={scrollRef} above={spacing.sm} when={open}>
@@ -58,7 +57,7 @@ export default function Workloads({ workloads, chosen, stores, onChoose, scrollR
               soft
               tone="waiting"
               icon="timer-sand"
-              label={words("waiting", { wait: format.duration(waitMin) })}
+              label={t("optimized.waiting", { wait: format.duration(waitMin) })}
             />
           )}
           {open && <ProposedDays workload={workload} stores={stores} />}

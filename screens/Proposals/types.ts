@@ -1,7 +1,7 @@
-import type { ProposalRequest, ProposedRoute } from "@shelftrail/domain/api/proposals";
+import type { Proposal, ProposalRequest, ProposedRoute } from "@shelftrail/domain/api/proposals";
 
 export type NamedNeed = ProposalRequest["needs"][number];
-export type StoresById = ReadonlyMap<string, NamedNeed>;
+export type StoresById = ReadonlyMap<string, Proposal["stores"][number]>;
 
 /** A promoter with their proposed routes. */
 export type Workload = ProposalRequest["promoters"][number] & {

@@ -17,7 +17,7 @@ export interface Exits {
 /** What can be done with a finished proposal, before and after it is accepted. */
 export function useResultActions(
   { id, from, to, routes, acceptance }: Proposal,
-  { promoters }: ProposalRequest,
+  { promoters, fromContracts }: ProposalRequest,
   { onPlanAgain, discard }: Exits,
 ): { mainAction: Action; actions: Action[] } {
   const t = useTexts("proposals");
@@ -27,6 +27,11 @@ export function useResultActions(
   const { user } = useSession();
   const params = { id };
   const accept = useApiMutation(acceptProposal);
+  const acceptAndRepeat = useApiMutation(acceptProposal, {
+    onSuccess: ({ repeating, leftOut }) =>
+      repeating + leftOut === 0 && toast.success(t("accepted.repeatedAlready")),
+  });
+  const everyWeeks = REPEAT_WEEKS.find((weeks) => daysBetween(from, to) < 7 * weeks);
   const repeat = useApiMutation(repeatRoutes, {
     onSuccess: ({ schedules }) => toast.success(t("accepted.repeated", { count: schedules })),
   });
@@ -37,7 +42,6 @@ export function useResultActions(
   };
 
   async function askAndRepeat(routeIds: string[]) {
-    const everyWeeks = REPEAT_WEEKS.find((weeks) => daysBetween(from, to) < 7 * weeks);
     const agreed = await confirm({
       title: t("accepted.repeatQuestion", { count: routeIds.length }),
       message: words("repeat.hint"),
@@ -46,27 +50,27 @@ export function useResultActions(
     if (agreed) repeat.mutate({ body: { routeIds, everyWeeks } });
   }
 
-  if (routes.length === 0 || acceptance?.created === 0) return { mainAction: again, actions: [] };
+  if (routes.length === 0 || acceptance?.routeIds.length === 0)
+    return { mainAction: again, actions: [] };
   if (acceptance) {
     const firstDay = routes.map(({ date }) => date).sort()[0];
     // "My team" would hide the drafts of everyone else.
     const team = promoters.every(({ supervisorId }) => supervisorId === user.id) ? "mine" : "all";
+    const repeatThis: Action = {
+      label: t("accepted.repeat"),
+      icon: repeat.isSuccess ? "check" : "repeat",
+      onPress: () => askAndRepeat(acceptance.routeIds),
+      busy: repeat.isPending,
+      disabled: repeat.isSuccess,
+    };
     return {
       mainAction: {
         label: t("accepted.openBoard"),
         icon: "calendar-week",
         onPress: () => navigation.navigate("WeekBoardScreen", { from: mondayOf(firstDay), team }),
       },
-      actions: [
-        {
-          label: t("accepted.repeat"),
-          icon: repeat.isSuccess ? "check" : "repeat",
-          onPress: () => askAndRepeat(acceptance.routeIds),
-          busy: repeat.isPending,
-          disabled: repeat.isSuccess,
-        },
-        again,
-      ],
+      // Whole routes would repeat a contract's visits at the wrong rhythm.
+      actions: everyWeeks && !fromContracts ? [repeatThis, again] : [again],
     };
   }
 
@@ -76,14 +80,28 @@ export function useResultActions(
       discard.onPress();
   }
 
+  async function askAndAccept() {
+    const question = { title: t("result.repeatTitle"), message: t("result.repeatMessage") };
+    if (await confirm({ ...question, confirmLabel: t("result.acceptAndRepeat") }))
+      acceptAndRepeat.mutate({ params, body: { repeat: true } });
+  }
+
+  const repeating: Action = {
+    label: t("result.acceptAndRepeat"),
+    icon: "repeat",
+    onPress: askAndAccept,
+    busy: acceptAndRepeat.isPending,
+  };
+  const onlyNewDrafts = !fromContracts && routes.every(({ before }) => !before);
   return {
     mainAction: {
-      label: t("result.accept"),
+      label: t(onlyNewDrafts ? "result.accept" : "result.acceptForRange"),
       icon: "check",
       onPress: () => accept.mutate({ params }),
       busy: accept.isPending,
     },
     actions: [
+      ...(fromContracts ? [repeating] : []),
       again,
       {
         label: t("result.discard"),

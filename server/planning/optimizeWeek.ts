@@ -12,7 +12,7 @@ import { saveRoutes } from "../routes/save";
 import { loadSetting } from "../routes/setting";
 import type { Order } from "../solver/dayOptimizer";
 import { optimizeDays } from "../solver/optimize";
-import { draftsOfWeek } from "./board";
+import { checkWeekVersion, draftsOfWeek } from "./board";
 import { ROUTES_A_TURN } from "./turns";
 
 /** Enough to be worth a thread, and few enough that handing them over holds nothing up. */
@@ -77,6 +77,7 @@ export const optimizeAll = handleInSteps(optimizeWeek, async (call) => {
     }));
   }
 
+  await transact((tx) => checkWeekVersion(tx, body));
   const all = await transact((tx) =>
     draftsOfWeek(tx, body, actor.today).select("id").orderBy("promoterId").execute(),
   );

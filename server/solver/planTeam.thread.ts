@@ -1,4 +1,5 @@
 import { serveThread } from "../jobs/thread";
 import { planTeam } from "./team/planTeam";
+import type { TeamTask } from "./team/task";
 
-await serveThread(planTeam);
+await serveThread((task: TeamTask, onProgress) => planTeam(task, { onProgress }));

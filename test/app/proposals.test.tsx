@@ -1,4 +1,6 @@
 import { expect, test } from "@jest/globals";
+import { listBrands } from "@shelftrail/domain/api/brands";
+import { listContracts } from "@shelftrail/domain/api/contracts";
 import {
   createProposal,
   discardProposal,
@@ -16,14 +18,23 @@ const [id, ana, bruno, storeId] = [1, 2, 3, 4].map(
 );
 const range = { from: "2099-03-16", to: "2099-03-22" };
 const need = { storeId, times: 2, plannedMin: 45, templateIds: [] };
+const store = {
+  storeId,
+  name: "Mercado Sol",
+  address: "Rua Augusta, 900",
+  lat: -23.56,
+  lon: -46.65,
+};
 const request = {
   ...range,
   balance: false,
+  fill: false,
+  fromContracts: false,
   promoters: [
     { id: ana, name: "Ana Souza", supervisorId: null, homeLat: -23.5, homeLon: -46.6 },
     { id: bruno, name: "Bruno Lima", supervisorId: null, homeLat: null, homeLon: null },
   ],
-  needs: [{ ...need, name: "Mercado Sol", address: "Rua Augusta, 900", lat: -23.56, lon: -46.65 }],
+  needs: [{ ...need, ...store }],
 };
 const running = {
   id,
@@ -36,12 +47,14 @@ const running = {
   acceptedAt: null,
   acceptance: null,
   routes: [],
+  stores: [],
   unplaced: [],
   alreadyPlanned: 0,
 };
 const done = {
   ...running,
   status: "done",
+  stores: [store],
   routes: [
     {
       promoterId: ana,
@@ -49,10 +62,15 @@ const done = {
       storeIds: [storeId],
       plannedKm: 8.4,
       plannedMin: 65,
+      endsAt: "13:45",
+      before: null,
+      added: [{ storeId, plannedMin: 45, templateIds: [], joins: false }],
       waits: [{ storeId, waitMin: 280, startsAt: "13:00" }],
     },
   ],
-  unplaced: [{ storeId, visits: 1, cause: "shifts_full", reason: "Every day is full." }],
+  unplaced: [
+    { storeId, templateIds: [], visits: 1, cause: "shifts_full", reason: "Every day is full." },
+  ],
 };
 const nothing = { items: [], nextCursor: null };
 
@@ -67,6 +85,7 @@ test("cancelling keeps the choices, and planning again shows workloads and what 
       [discardProposal, () => undefined],
       [createProposal, () => (proposal = done)],
       [listProposals, nothing],
+      [listContracts, nothing],
       [listTemplates, nothing],
     ],
   });
@@ -82,7 +101,10 @@ test("cancelling keeps the choices, and planning again shows workloads and what 
   await screen.findByText("1 visit does not fit");
   expect(server.sentTo(createProposal)[0].body).toEqual({
     ...range,
+    id: expect.any(String),
     balance: false,
+    fill: false,
+    fromContracts: false,
     promoterIds: [ana, bruno],
     needs: [need],
   });
@@ -98,6 +120,7 @@ const openProposal = (proposal) =>
     answers: [
       [getProposal, proposal],
       [getProposalRequest, request],
+      [listTemplates, nothing],
     ],
   });
 
@@ -115,4 +138,29 @@ test("a short wait shows only at its stop", async () => {
   await press(/Ana Souza/);
   await see("Waits 29 min until 09:00");
   expect(screen.queryByText(/long wait/)).toBeNull();
+});
+
+test("what is missing is planned for everyone, and each day shows before and after", async () => {
+  const before = { km: 6, endsAt: "12:10", published: true };
+  const { server } = await renderApp({
+    role: "supervisor",
+    path: `team-planner?contracts=true&from=${range.from}&to=${range.to}&brand=Cola`,
+    answers: [
+      [createProposal, running],
+      [getProposal, { ...done, routes: [{ ...done.routes[0], before }] }],
+      [getProposalRequest, { ...request, fill: true, fromContracts: true, needs: [] }],
+      ...[listProposals, listTemplates, listBrands].map((list) => [list, nothing]),
+    ],
+  });
+  await press("Plan routes");
+  await press(/Ana Souza/);
+  await see(/^1 of these routes is published/, /6.* → 8.4 km · ends 12:10 → 13:45/, "New stop");
+  expect(server.sentTo(createProposal)[0].body).toEqual({
+    ...range,
+    id: expect.any(String),
+    brand: "Cola",
+    fill: true,
+    fromContracts: true,
+    needs: [],
+  });
 });

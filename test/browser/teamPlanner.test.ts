@@ -28,7 +28,7 @@ test("a supervisor has a week planned for the team, accepts it and repeats it", 
   await press("Plan routes");
 
   await expect(page.getByText("2 visits do not fit")).toBeVisible();
-  await expect(page.getByText("closed on every day")).toBeVisible();
+  await expect(page.getByText("closed whenever")).toBeVisible();
   await press(/^Ana/);
   await page.reload();
   await expect(page.getByRole("button", { name: /^Ana/ })).toContainText("1. Mercado");

@@ -7,9 +7,17 @@ import type {
 import type { Generated } from "kysely";
 import type { CompanyRow, Instant, Json } from "./columns";
 
+export type StoredRequest = ProposalBody & { promoterIds: string[] };
+
+interface StoredRoute extends Omit<ProposedRoute, "added"> {
+  /** The stops that the day still had to make. */
+  pendingIds: string[];
+  /** `line` is the contract's id or the store's, and `after` how many of `pendingIds` come first. */
+  added: (ProposedRoute["added"][number] & { line: string; after: number })[];
+}
+
 export interface ProposalResult extends Pick<Proposal, "alreadyPlanned"> {
-  /** Results stored by version 1.0 have no `waits`. */
-  routes: (Omit<ProposedRoute, "waits"> & Partial<ProposedRoute>)[];
+  routes: StoredRoute[];
   unplaced: Omit<Proposal["unplaced"][number], "reason">[];
 }
 
@@ -23,7 +31,7 @@ declare module "." {
       endsOn: string;
       promoterCount: number;
       storeCount: number;
-      request: Json<ProposalBody>;
+      request: Json<StoredRequest>;
       status: Generated<Proposal["status"]>;
       progress: Generated<number>;
       attempts: Generated<number>;

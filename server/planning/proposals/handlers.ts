@@ -9,50 +9,96 @@ import {
   proposalNotReady,
   rangeIsOver,
   tooManyProposals,
+  tooMuchToPlan,
   UNPLACED_REASONS,
+  type ProposalBody,
 } from "@shelftrail/domain/api/proposals";
 import { DAY_MS } from "@shelftrail/domain/rules/dates";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { loadCompany } from "../../accounts/records";
+import type { Tx } from "../../db/transaction";
 import { handle } from "../../http/handler";
+import { createOnce } from "../../http/writes";
 import { enqueue } from "../../jobs/job";
-import { startPlanning } from "../../routes/held";
-import { makeDrafts } from "./accept";
+import { idsOf, startPlanning } from "../../routes/held";
+import { presentAt } from "../placing/present";
+import { loadWorkSetting } from "../placing/calendar";
+import { suggest } from "../placing/suggest";
+import { acceptRoutes } from "./accept";
 import { workOutProposal } from "./job";
-import { describeRequest, HEAD_COLUMNS, missing, selectProposal } from "./records";
-import { settingOf } from "./task";
+import {
+  describeRequest,
+  HEAD_COLUMNS,
+  loadStores,
+  missing,
+  selectProposal,
+  withoutDeletedRoutes,
+} from "./records";
+import { loadWanted } from "./wanted";
 
 const LATEST_LISTED = 3;
 
-const create = handle(createProposal, async ({ tx, actor, body, now }) => {
-  const setting = await settingOf(tx, body);
-  for (const id of body.promoterIds) setting.checkAssignable(id);
-  for (const need of body.needs) setting.checkStop(need);
-  if (body.to < actor.today) throw rangeIsOver();
+const everyPromoter = ({ db }: Tx) =>
+  db
+    .selectFrom("users")
+    .select("id")
+    .where("role", "=", "promoter")
+    .where("status", "<>", "inactive")
+    .orderBy("id")
+    .execute();
 
-  const oldestKept = new Date(now.getTime() - PROPOSAL_LIMITS.keptDays * DAY_MS).toISOString();
-  await tx.db.deleteFrom("proposals").where("createdAt", "<", oldestKept).execute();
+/** Refuses what cannot be planned, and says who and how many stores it is about. */
+async function checkRequest(tx: Tx, body: ProposalBody, today: string) {
+  const promoterIds = body.promoterIds ?? idsOf(await everyPromoter(tx));
+  const setting = await loadWorkSetting(tx, promoterIds, body.needs);
+  for (const id of promoterIds) setting.checkAssignable(id);
+  for (const need of body.needs) setting.checkStop(need);
+  if (body.to < today) throw rangeIsOver();
+
+  const needs = body.fromContracts ? (await loadWanted(tx, body, today)).wanted : body.needs;
+  const storeCount = new Set(needs.map(({ storeId }) => storeId)).size;
+  const { promoters, stores, visits } = PROPOSAL_LIMITS;
+  if (
+    promoterIds.length > promoters ||
+    storeCount > stores ||
+    sumOf(needs, ({ times }) => times) > visits
+  )
+    throw tooMuchToPlan();
+
   const running = await tx.db
     .selectFrom("proposals")
     .select("id")
     .where("status", "=", "running")
     .execute();
   if (running.length >= PROPOSAL_LIMITS.runningInCompany) throw tooManyProposals();
+  return { promoterIds, storeCount };
+}
 
-  const head = await tx.db
-    .insertInto("proposals")
-    .values({
-      createdBy: actor.id,
-      createdAt: now,
-      startsOn: body.from,
-      endsOn: body.to,
-      promoterCount: body.promoterIds.length,
-      storeCount: body.needs.length,
-      request: JSON.stringify(body),
-    })
-    .returning(HEAD_COLUMNS)
-    .executeTakeFirstOrThrow();
-  await enqueue(tx, workOutProposal, [{ companyId: tx.companyId, id: head.id }]);
-  return head;
-});
+const create = handle(createProposal, ({ tx, actor, body: { id: ownId, ...body }, now }) =>
+  createOnce(tx, ownId, {
+    find: (id) => selectProposal(tx, id).select(HEAD_COLUMNS).executeTakeFirst(),
+    async create(id) {
+      const { promoterIds, storeCount } = await checkRequest(tx, body, actor.today);
+      const oldestKept = new Date(now.getTime() - PROPOSAL_LIMITS.keptDays * DAY_MS).toISOString();
+      await tx.db.deleteFrom("proposals").where("createdAt", "<", oldestKept).execute();
+      await enqueue(tx, workOutProposal, [{ companyId: tx.companyId, id }]);
+      return tx.db
+        .insertInto("proposals")
+        .values({
+          id,
+          createdBy: actor.id,
+          createdAt: now,
+          startsOn: body.from,
+          endsOn: body.to,
+          promoterCount: promoterIds.length,
+          storeCount,
+          request: JSON.stringify({ ...body, promoterIds }),
+        })
+        .returning(HEAD_COLUMNS)
+        .executeTakeFirstOrThrow();
+    },
+  }),
+);
 
 const list = handle(listProposals, async ({ tx, actor }) => ({
   items: await tx.db
@@ -66,13 +112,18 @@ const list = handle(listProposals, async ({ tx, actor }) => ({
 }));
 
 const read = handle(getProposal, async ({ tx, params, language }) => {
-  const { result, ...head } = await selectProposal(tx, params.id)
+  const { result, acceptance, ...head } = await selectProposal(tx, params.id)
     .select([...HEAD_COLUMNS, "result", "acceptance"])
     .executeTakeFirstOrThrow(missing);
   const { routes = [], unplaced = [], alreadyPlanned = 0 } = result ?? {};
   return {
     ...head,
-    routes: routes.map((route) => ({ waits: [], ...route })),
+    acceptance: acceptance && (await withoutDeletedRoutes(tx, acceptance)),
+    routes,
+    stores: await loadStores(tx, [
+      ...routes.flatMap(({ storeIds }) => storeIds),
+      ...unplaced.map(({ storeId }) => storeId),
+    ]),
     unplaced: unplaced.map((store) => ({
       ...store,
       reason: UNPLACED_REASONS[store.cause][language],
@@ -88,15 +139,21 @@ const readRequest = handle(getProposalRequest, async ({ tx, params }) => {
   return describeRequest(tx, request);
 });
 
-const accept = handle(acceptProposal, async ({ tx, actor, params, now }) => {
+const accept = handle(acceptProposal, async ({ tx, actor, params, body, now }) => {
   const planning = await startPlanning(tx, actor.today);
   const proposal = await selectProposal(tx, params.id)
     .select(["request", "result", "acceptance"])
     .executeTakeFirstOrThrow(missing);
-  if (proposal.acceptance) return proposal.acceptance;
+  if (proposal.acceptance) return withoutDeletedRoutes(tx, proposal.acceptance);
   if (!proposal.result) throw proposalNotReady();
 
-  const acceptance = await makeDrafts(planning, proposal.request, proposal.result.routes);
+  const present = presentAt((await loadCompany(tx)).timezone, now);
+  const { request, result } = proposal;
+  const acceptance = await acceptRoutes(planning, present, {
+    ...body,
+    request,
+    routes: result.routes,
+  });
   await tx.db
     .updateTable("proposals")
     .set({ acceptedAt: now, acceptance: JSON.stringify(acceptance) })
@@ -113,4 +170,4 @@ const discard = handle(discardProposal, async ({ tx, params }) => {
     .executeTakeFirstOrThrow(missing);
 });
 
-export const proposalHandlers = [create, list, read, readRequest, accept, discard];
+export const proposalHandlers = [create, list, read, readRequest, accept, discard, suggest];

@@ -1,17 +1,16 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Problem } from "@shelftrail/domain/problem";
-import { dayIn } from "@shelftrail/domain/rules/dates";
 import { loadCompany } from "../../accounts/records";
 import type { Tx } from "../../db/transaction";
 import { enqueue, type Job, type JobContext } from "../../jobs/job";
 import { runThread } from "../../jobs/thread";
-import { startPlanning } from "../../routes/held";
 import type { TeamPlan, TeamTask } from "../../solver/team/task";
-import { loadTask, resultOf } from "./task";
+import { presentAt } from "../placing/present";
+import { prepare } from "./prepare";
 
-/** In one process, so that mail and sweeps still find a free worker, and requests a free core. */
-const AT_ONCE = 2;
-const WAIT_FOR_TURN_MS = 1000;
+/** Today is planned from so much later, to leave time for solving and for a look at the result. */
+const LEAD_MIN = 15;
+const RESTART_AFTER_MS = 1000;
 const REPORT_EVERY_MS = 500;
 /** A proposal whose process died this often is not tried again. */
 const MOST_ATTEMPTS = 3;
@@ -21,39 +20,32 @@ interface Payload {
   id: string;
 }
 
-let solving = 0;
-
 export const workOutProposal: Job<Payload> = {
   name: "work_out_proposal",
-  priority: 1,
+  lane: "solving",
   async run(payload, context) {
     const inCompany = (work: (tx: Tx) => Promise<unknown>) =>
       context.database.inCompany(payload.companyId, work);
-    const later = (tx: Tx) =>
-      enqueue(tx, workOutProposal, [payload], { delayMs: WAIT_FOR_TURN_MS });
-    if (solving >= AT_ONCE) return void (await inCompany(later));
-
-    solving++;
     try {
       await solve(payload, context);
     } catch (err) {
       if (context.signal.aborted) {
         await inCompany(async (tx) => {
           await whileRunning(tx, payload.id).set({ attempts: 0 }).execute();
-          await later(tx);
+          await enqueue(tx, workOutProposal, [payload], { delayMs: RESTART_AFTER_MS });
         });
       } else if (err instanceof Problem || err instanceof Unsolvable) {
         context.log.warn({ err }, "A proposal failed");
         await inCompany((tx) => whileRunning(tx, payload.id).set({ status: "failed" }).execute());
       } else throw err;
-    } finally {
-      solving--;
     }
   },
 };
 
 /** Another try would end the same way, unlike one after the database went away. */
 class Unsolvable extends Error {}
+
+const unsolvable = (error: Error) => Promise.reject(new Unsolvable(error.stack));
 
 const whileRunning = (tx: Tx, id: string) =>
   tx.db.updateTable("proposals").where("id", "=", id).where("status", "=", "running");
@@ -68,10 +60,9 @@ async function solve({ companyId, id }: Payload, { database, clock, signal }: Jo
   if (!begun) return;
   if (begun.attempts > MOST_ATTEMPTS) throw new Unsolvable("It was interrupted too often");
 
-  const task = await database.inCompany(companyId, async (tx) => {
-    const today = dayIn((await loadCompany(tx)).timezone, clock.now());
-    return loadTask(await startPlanning(tx, today), begun.request);
-  });
+  const { task, resultOf } = await database.inCompany(companyId, async (tx) =>
+    prepare(tx, presentAt((await loadCompany(tx)).timezone, clock.now(), LEAD_MIN), begun.request),
+  );
   const plan = await planWhileWanted(task, signal, (progress) =>
     database.inCompany(companyId, async (tx) => {
       const { numUpdatedRows } = await whileRunning(tx, id).set({ progress }).executeTakeFirst();
@@ -80,7 +71,7 @@ async function solve({ companyId, id }: Payload, { database, clock, signal }: Jo
   );
   if (!plan) return;
 
-  const result = JSON.stringify(resultOf(begun.request, task, plan));
+  const result = JSON.stringify(await resultOf(plan).catch(unsolvable));
   await database.inCompany(companyId, (tx) =>
     whileRunning(tx, id).set({ status: "done", progress: 1, result }).execute(),
   );
@@ -105,6 +96,6 @@ async function planWhileWanted(
   const planning = runThread<TeamTask, TeamPlan>("solver/planTeam", task, {
     signal: AbortSignal.any([stopping, over.signal]),
     onProgress: (share) => (progress = share),
-  }).catch((error: Error) => Promise.reject(new Unsolvable(error.stack)));
+  }).catch(unsolvable);
   return Promise.race([planning, untilCancelled()]).finally(() => over.abort());
 }

@@ -1,5 +1,5 @@
 import { waitPriceOf } from "@shelftrail/domain/rules/dayCost";
-import { legsOf } from "@shelftrail/domain/rules/legs";
+import { legsAmong } from "@shelftrail/domain/rules/legs";
 import type { DayPlan, DaySchedule } from "@shelftrail/domain/rules/schedule";
 import {
   ANY_TIME,
@@ -9,6 +9,7 @@ import {
   mealOf,
   openingsOf,
   TOO_LATE,
+  unlessOver,
   type Meal,
   type Openings,
 } from "@shelftrail/domain/rules/scheduleWindows";
@@ -51,26 +52,26 @@ export function dayMatrix(day: DayToOrder): DayMatrix {
   const points = [start, ...stops];
   const size = points.length;
   const departure = day.startMin * 60;
-  const legBetween = legsOf(day);
+  const legBetween = legsAmong(day, points);
   // A route ends at its last stop, so the legs back to node 0 stay at nothing.
   const [metres, seconds] = [new Int32Array(size * size), new Int32Array(size * size)];
   for (let from = startsAtFirstStop ? 1 : 0; from < size; from++) {
     for (let to = 1; to < size; to++) {
-      const leg = legBetween(points[from], points[to]);
+      const leg = legBetween(from, to);
       metres[from * size + to] = leg.metres;
       seconds[from * size + to] = leg.seconds;
     }
   }
-  // A store that is closed in every order has no say in the order.
-  const inPlay = (openings: Openings) =>
-    earliestStart(openings, departure) === TOO_LATE ? ANY_TIME : openings;
   return {
     size,
     metres,
     seconds,
     departure,
     visitSeconds: Int32Array.of(0, ...stops.map((stop) => stop.plannedMin * 60)),
-    openings: [ANY_TIME, ...stops.map((stop) => inPlay(openingsOf(stop.windows, stop.plannedMin)))],
+    openings: [
+      ANY_TIME,
+      ...stops.map((stop) => unlessOver(openingsOf(stop.windows, stop.plannedMin), departure)),
+    ],
     meal: mealOf(day),
     waitPrice: waitPriceOf(day),
     // Up to the last second that rounds to that minute.

@@ -1,5 +1,4 @@
 import { sumOf } from "@shelftrail/domain/rules/sum";
-import type { TeamPromoter } from "./task";
 import type { Tour, Worker } from "./tour";
 
 /** How far a promoter's workload, and one of their days, may stray from even at no cost. */
@@ -14,6 +13,8 @@ interface Band {
   most: number;
 }
 
+const ANY_LOAD: Band = { least: 0, most: Infinity };
+
 /**
  * Has every promoter work the same share of their shifts. Only visit time is priced, against a
  * quota that allows for the travel so far. Pricing travel too would reward the idle for detours.
@@ -24,23 +25,22 @@ export class Balance {
 
   constructor(
     private readonly workers: Worker[],
-    private readonly promoters: TeamPromoter[],
     private readonly averageVisit: number,
-  ) {
-    this.setQuotas();
-  }
+  ) {}
 
-  setQuotas(): void {
-    const level = this.evenLevel(this.workers.filter(({ tours }) => tours.length > 0));
+  setQuotas(level = evenLevel(this.workers)): void {
     for (const worker of this.workers) {
-      const share = level * this.capacity(worker);
-      const quota = Math.max(0, share - this.busy(worker) - travelOf(worker));
+      const share = level * capacity(worker);
+      const quota = Math.max(0, share - busy(worker) - travelOf(worker));
       const daily = quota / worker.tours.length;
       this.people[worker.index] = around(
         quota,
         Math.max(PERSON_LEEWAY * share, this.averageVisit / 2),
       );
-      this.days[worker.index] = around(daily, Math.max(DAY_LEEWAY * daily, this.averageVisit));
+      // Whoever has routes to fill is not given more days for the sake of even ones.
+      this.days[worker.index] = worker.tours.some(({ openingCost }) => openingCost > 0)
+        ? ANY_LOAD
+        : around(daily, Math.max(DAY_LEEWAY * daily, this.averageVisit));
     }
   }
 
@@ -52,28 +52,25 @@ export class Balance {
   addedToDay({ worker, visitSeconds }: Tour, seconds: number): number {
     return DAY_WEIGHT * added(this.days[worker.index], visitSeconds, seconds);
   }
-
-  /** The share of their shifts that all would work, but for those whose routes exceed it already. */
-  private evenLevel(workers: Worker[]): number {
-    const work = sumOf(
-      workers,
-      (worker) => this.busy(worker) + worker.visitSeconds + travelOf(worker),
-    );
-    const level = work / sumOf(workers, (worker) => this.capacity(worker));
-    const withRoom = workers.filter((worker) => this.busy(worker) < level * this.capacity(worker));
-    return withRoom.length > 0 && withRoom.length < workers.length
-      ? this.evenLevel(withRoom)
-      : level;
-  }
-
-  private capacity({ index, tours, shiftStart, shiftEnd }: Worker): number {
-    return (shiftEnd - shiftStart) * (tours.length + this.promoters[index].busy.days);
-  }
-
-  private busy({ index }: Worker): number {
-    return this.promoters[index].busy.min * 60;
-  }
 }
+
+/** The share of their shifts that all would work, but for those whose routes exceed it already. */
+export function evenLevel(workers: Worker[]): number {
+  const working = workers.filter(({ tours }) => tours.length > 0);
+  const work = sumOf(working, (worker) => busy(worker) + worker.visitSeconds + travelOf(worker));
+  const level = work / sumOf(working, capacity);
+  const withRoom = working.filter((worker) => settled(worker) < level * capacity(worker));
+  return withRoom.length > 0 && withRoom.length < working.length ? evenLevel(withRoom) : level;
+}
+
+const capacity = ({ tours, promoter }: Worker) =>
+  sumOf(tours, ({ start, shiftEnd }) => shiftEnd - start) + promoter.busy.shiftMin * 60;
+
+const busy = ({ promoter }: Worker) => promoter.busy.min * 60;
+
+/** The seconds of work that the search cannot take from them. */
+const settled = (worker: Worker) =>
+  busy(worker) + 60 * sumOf(worker.tours, ({ terms }) => sumOf(terms.stops, (s) => s.plannedMin));
 
 const travelOf = ({ tours }: Worker) => sumOf(tours, (tour) => tour.travelSeconds);
 

@@ -1,96 +1,138 @@
-import type { SpeedBand } from "@shelftrail/domain/api/speeds";
-import { metresBetween } from "@shelftrail/domain/rules/geo";
-import { travelSeconds } from "@shelftrail/domain/rules/legs";
-import { openingsOf } from "@shelftrail/domain/rules/scheduleWindows";
-import { spreadVisits } from "./spread";
-import type { TeamTask } from "./task";
-import { ANYWHERE, Tour, type Site, type Worker } from "./tour";
+import { waitPriceOf } from "@shelftrail/domain/rules/dayCost";
+import type { Point } from "@shelftrail/domain/rules/geo";
+import { pointKey, type Travel } from "@shelftrail/domain/rules/legs";
+import { unlessOver } from "@shelftrail/domain/rules/scheduleWindows";
+import { ANYWHERE, LegTable, rowsFor } from "./legTable";
+import { assign, FREE_DAY } from "./plan";
+import type { TeamDay, TeamTask } from "./task";
+import { Tour, type Worker } from "./tour";
+import { isPlaced, Visit, type Site, type Stop } from "./visit";
 
-const NEAR_SITES = 64;
-const NEAR_WORKERS = 6;
-const TABLED_METRES = 50_000;
-
-/** The schedule rule's travel times, worked out once for the legs that a search meets. */
-class Pace {
-  private readonly table: Int32Array;
-
-  constructor(private readonly speeds: readonly SpeedBand[]) {
-    this.table = new Int32Array(TABLED_METRES).map((_, metres) => travelSeconds(metres, speeds));
-  }
-
-  seconds(metres: number): number {
-    return metres < TABLED_METRES ? this.table[metres] : travelSeconds(metres, this.speeds);
-  }
+/** Some promoters' plans as plain data. */
+export interface Layout {
+  /** `days` holds the stops of each of the promoter's days. */
+  plans: { promoter: number; minutesLeft: number[]; days: Stop[][] }[];
+  loose: Stop[];
 }
 
 export interface Model {
-  days: number;
+  task: TeamTask;
   workers: Worker[];
-  sites: Site[];
+  /** By store. */
+  sites: Map<number, Site>;
 }
 
-/** A task as the search needs it: empty tours, distances, neighbours and the visits to place. */
-export function modelOf(task: TeamTask): Model {
-  const workers = workersOf(task);
-  const sites = sitesOf(task);
-  const toursByDay = Array.from({ length: task.days }, (_, day) =>
-    workers.flatMap(({ tours }) => tours.filter((tour) => tour.day === day)),
-  );
-  const housed = workers.filter(({ home, tours }) => home !== ANYWHERE && tours.length > 0);
-  for (const site of sites) {
-    site.nearSites = nearest(sites, NEAR_SITES, (other) =>
-      other === site ? 0 : 1 + site.metresTo[other.place],
-    );
-    site.nearWorkers = nearest(housed, NEAR_WORKERS, ({ home }) => site.metresTo[home]);
-    const possibleDays = toursByDay.flatMap((tours, day) =>
-      tours.some((tour) => tour.fits(site, 0)) ? day : [],
-    );
-    spreadVisits(site, task.stores[site.index].times, possibleDays);
-  }
-  return { days: task.days, workers, sites };
-}
+/** The days as they are. */
+export const untouchedLayout = ({ promoters }: TeamTask): Layout => ({
+  plans: promoters.map(({ days, minutesLeft }, promoter) => ({
+    promoter,
+    minutesLeft,
+    days: days.map(({ stops }) => stops.map((stop) => ({ ...stop, units: [], kept: true }))),
+  })),
+  loose: [],
+});
 
-function workersOf({ promoters, stores }: TeamTask): Worker[] {
-  const paces = new Map<readonly SpeedBand[], Pace>();
-  return promoters.map(({ home, startMin, shiftEndMin, speeds, freeDays }, index) => {
-    const pace = paces.get(speeds) ?? new Pace(speeds);
-    paces.set(speeds, pace);
+const hasWork = ({ stops, worked }: TeamDay) => stops.length + worked > 0;
+
+/** A layout as the search needs it, with a site for each of its stores and of `moreStores`. */
+export function modelOf(
+  task: TeamTask,
+  { plans, loose }: Layout,
+  moreStores: number[] = [],
+): Model {
+  const stops = [...loose, ...plans.flatMap(({ days }) => days.flat())];
+  const stores = [...new Set([...moreStores, ...stops.map(({ store }) => store)])];
+  const sites = new Map(stores.map((store, index) => [store, siteOf(task, store, index + 1)]));
+  const points: Point[] = stores.map((store) => task.stores[store]);
+  const origins = new Map<string, number>();
+  for (const { start } of plans.flatMap(({ promoter }) => task.promoters[promoter].days))
+    if (start && !origins.has(pointKey(start))) origins.set(pointKey(start), points.push(start));
+
+  const model: Model = { task, workers: [], sites };
+  const straight = rowsFor(points);
+  const tables = new Map<Travel, LegTable>();
+  const filling = task.promoters.some(({ days }) => days.some(hasWork));
+  for (const plan of plans) {
+    const promoter = task.promoters[plan.promoter];
+    const legs = tables.get(promoter.travel) ?? new LegTable(promoter.travel, points, straight);
+    tables.set(promoter.travel, legs);
     const worker: Worker = {
-      index,
-      home: home ? 1 + stores.length + index : ANYWHERE,
-      shiftStart: startMin * 60,
-      shiftEnd: shiftEndMin * 60,
-      pace,
+      index: plan.promoter,
+      promoter,
+      legs,
+      waitPrice: task.waitPrice ?? waitPriceOf(promoter.travel),
       tours: [],
       visitSeconds: 0,
+      minutesLeft: [...plan.minutesLeft],
     };
-    worker.tours = freeDays.map((day) => new Tour(worker, day));
-    return worker;
-  });
+    // Even workloads are no reason to keep work from someone who has none.
+    const sparesFreeDays = task.balance ? promoter.days.some(hasWork) : filling;
+    worker.tours = promoter.days.map((day, index) => {
+      const tour = new Tour(
+        worker,
+        day,
+        (day.start && origins.get(pointKey(day.start))) ?? ANYWHERE,
+      );
+      if (sparesFreeDays && !hasWork(day)) tour.openingCost = FREE_DAY;
+      tour.follow(plan.days[index].map((stop) => visitOn(tour, addVisit(model, stop))));
+      return tour;
+    });
+    // What is left counts from the days as they were given.
+    worker.minutesLeft = [...plan.minutesLeft];
+    model.workers.push(worker);
+  }
+  for (const stop of loose) addVisit(model, stop);
+  for (const { store, servedOn } of task.needs) {
+    const site = sites.get(store);
+    if (site && servedOn.length > 0) [site.served, site.spokenFor] = [true, !filling];
+  }
+  return model;
 }
 
-function sitesOf({ days, promoters, stores }: TeamTask): Site[] {
-  const places = [null, ...stores, ...promoters.map(({ home }) => home)];
-  return stores.map((store, index) => {
-    const { plannedMin, planned } = store;
-    const week = store.week.map((windows) => openingsOf(windows, plannedMin));
-    return {
-      index,
-      place: 1 + index,
-      metresTo: new Int32Array(places.map((place) => (place ? metresBetween(store, place) : 0))),
-      visitSeconds: plannedMin * 60,
-      openings: Array.from({ length: days }, (_, day) => week[day % 7]),
-      planned,
-      visits: [],
-      spacing: 1,
-      nearSites: [],
-      nearWorkers: [],
-    };
-  });
+const siteOf = (task: TeamTask, store: number, place: number): Site => ({
+  store: task.stores[store],
+  place,
+  visits: [],
+  kept: [],
+  served: false,
+  spokenFor: false,
+  nearSites: [],
+  nearWorkers: [],
+  remoteness: 0,
+});
+
+/** A visit that is no part of the model yet. */
+export function visitFor({ task, sites }: Model, stop: Stop): Visit {
+  const site = sites.get(stop.store);
+  if (!site) throw new Error("A stop's store is not in the model");
+  return new Visit(site, stop, task.days);
 }
 
-function nearest<Item>(items: Item[], count: number, metres: (item: Item) => number): Item[] {
-  // Distance and index in one number, since typed arrays sort far faster than a comparator does.
-  const keys = new Float64Array(items.map((item, index) => metres(item) * items.length + index));
-  return Array.from(keys.sort().subarray(0, count), (key) => items[key % items.length]);
+export function addVisit(model: Model, stop: Stop): Visit {
+  const visit = visitFor(model, stop);
+  (stop.kept ? visit.site.kept : visit.site.visits).push(visit);
+  return visit;
 }
+
+function visitOn(tour: Tour, visit: Visit): Visit {
+  visit.openings[tour.day] = unlessOver(visit.openings[tour.day], tour.start);
+  assign(visit, tour);
+  return visit;
+}
+
+export const movableVisits = ({ sites }: Model) =>
+  [...sites.values()].flatMap(({ visits }) => visits);
+
+export const looseVisits = (model: Model) =>
+  movableVisits(model).filter((visit) => !isPlaced(visit));
+
+export const toursOf = ({ workers }: Model) => workers.flatMap(({ tours }) => tours);
+
+export const layoutOf = (model: Model): Layout => ({
+  plans: model.workers.map(({ index, minutesLeft, tours }) => ({
+    promoter: index,
+    minutesLeft,
+    days: tours.map(({ visits }) => visits.map(({ stop }) => stop)),
+  })),
+  loose: looseVisits(model).map(({ stop }) => stop),
+});

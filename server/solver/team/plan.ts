@@ -1,11 +1,16 @@
 import type { Balance } from "./balance";
 import { measureCrowding } from "./spread";
-import type { Site, Tour, Visit, Worker } from "./tour";
+import type { Tour, Worker } from "./tour";
+import { isPlaced, type Site, type Visit } from "./visit";
 
-// What the search weighs, in metres. Each of these gives way to the ones before it.
+// What the search weighs beside travel and waiting, in metres.
 const UNPLACED_VISIT = 1e8;
 const ANOTHER_PROMOTER = 400_000;
 const CROWDED_DAY = 100_000;
+/** For starting a route, when there are routes that could be filled. */
+export const FREE_DAY = 30_000;
+const NOT_THE_USUAL_PROMOTER = 15_000;
+const DOUBTFUL_DAY = 10_000;
 const UNEVEN_SECOND = 8;
 
 /** Who visits what, as the search changes it. Changes are weighed together, then kept or undone. */
@@ -27,16 +32,17 @@ export class Plan {
     measureCrowding(visit, this.crowding);
   }
 
-  /** What it costs, apart from distance, to give one more of a store's visits to this promoter. */
-  workerCost(site: Site, worker: Worker): number {
-    const uneven = this.balance?.addedToPerson(worker, site.visitSeconds) ?? 0;
-    return UNEVEN_SECOND * uneven + (isNewFace(site, worker) ? ANOTHER_PROMOTER : 0);
+  /** What it costs, apart from travel and waiting, to give a visit to this promoter. */
+  workerCost({ site, seconds }: Visit, worker: Worker): number {
+    const uneven = this.balance?.addedToPerson(worker, seconds) ?? 0;
+    return UNEVEN_SECOND * uneven + newFaceCost(site, worker);
   }
 
   /** And what it costs to make the visit last considered on the day of this tour. */
-  dayCost(site: Site, tour: Tour): number {
-    const uneven = this.balance?.addedToDay(tour, site.visitSeconds) ?? 0;
-    return UNEVEN_SECOND * uneven + CROWDED_DAY * this.crowding[tour.day];
+  dayCost({ seconds }: Visit, tour: Tour): number {
+    const uneven = this.balance?.addedToDay(tour, seconds) ?? 0;
+    const doubt = tour.terms.doubtful ? DOUBTFUL_DAY : 0;
+    return UNEVEN_SECOND * uneven + CROWDED_DAY * this.crowding[tour.day] + doubt;
   }
 
   insert(visit: Visit, tour: Tour, gap: number): void {
@@ -45,22 +51,23 @@ export class Plan {
     this.reroute(tour, tour.visits.toSpliced(gap, 0, visit));
   }
 
-  /** Takes consecutive visits off a tour, and adds them to `loose`. */
+  /** Takes consecutive visits off a tour, but for those that are kept, and adds them to `loose`. */
   remove(tour: Tour, first: number, count: number, loose: Visit[]): void {
-    if (count === 0) return;
+    const before = loose.length;
     for (let at = first; at < first + count; at++) {
       const visit = tour.visits[at];
+      if (visit.kept) continue;
       assign(visit, null);
       this.change -= this.placedCost(visit, tour);
       loose.push(visit);
     }
-    this.reroute(tour, tour.visits.toSpliced(first, count));
+    if (loose.length > before) this.reroute(tour, tour.visits.filter(isPlaced));
   }
 
   /** Keeps the changes if they cost less than `tolerance`, and else undoes them. */
   settle(tolerance: number): void {
     const { touched, held } = this;
-    if (this.change >= tolerance || touched.some(isLate)) {
+    if (this.change >= tolerance || !touched.every(keepsRules)) {
       for (const tour of touched) for (const visit of tour.visits) assign(visit, null);
       for (let i = 0; i < touched.length; i++) {
         for (const visit of held[i]) assign(visit, touched[i]);
@@ -75,30 +82,29 @@ export class Plan {
       this.touched.push(tour);
       this.held.push(tour.visits);
     }
-    this.change -= tour.metres;
+    this.change -= tour.cost;
     tour.follow(visits);
-    this.change += tour.metres;
+    this.change += tour.cost;
   }
 
-  /** A store's first visit counts double: when time is short, none should go without. */
+  /** A store's first visit counts once more: when time is short, none should go without. */
   private placedCost(visit: Visit, tour: Tour): number {
-    const { site } = visit;
-    const first = site.planned.length === 0 && !site.visits.some(isPlaced);
+    const { site, stop } = visit;
+    const first = !site.served && !site.visits.some(isPlaced);
     this.consider(visit);
     return (
-      this.workerCost(site, tour.worker) +
-      this.dayCost(site, tour) -
-      UNPLACED_VISIT * (first ? 2 : 1)
+      this.workerCost(visit, tour.worker) +
+      this.dayCost(visit, tour) -
+      UNPLACED_VISIT * (stop.units.length + Number(first))
     );
   }
 }
 
-const isLate = (tour: Tour) => !tour.onTime;
-export const isPlaced = (visit: Visit) => visit.tour !== null;
+const keepsRules = (tour: Tour) => tour.keepsRules;
 
-function assign(visit: Visit, tour: Tour | null): void {
-  if (visit.tour) addLoad(visit.tour, -visit.site.visitSeconds);
-  if (tour) addLoad(tour, visit.site.visitSeconds);
+export function assign(visit: Visit, tour: Tour | null): void {
+  if (visit.tour) addLoad(visit.tour, -visit.seconds);
+  if (tour) addLoad(tour, visit.seconds);
   visit.tour = tour;
 }
 
@@ -107,13 +113,15 @@ function addLoad(tour: Tour, seconds: number): void {
   tour.worker.visitSeconds += seconds;
 }
 
-/** Whether the store has visits, and none of them by this promoter. */
-function isNewFace({ planned, visits }: Site, worker: Worker): boolean {
-  let visited = planned.length > 0;
-  for (const { promoter } of planned) if (promoter === worker.index) return false;
-  for (const { tour } of visits) {
-    if (tour?.worker === worker) return false;
-    visited ||= tour !== null;
+/** A store is best served by whoever usually goes there, and else by one other person. */
+function newFaceCost({ store: { usual }, spokenFor, visits }: Site, worker: Worker): number {
+  if (usual.length > 0 && usual.includes(worker.index)) return 0;
+  const unusual = usual.length > 0 ? NOT_THE_USUAL_PROMOTER : 0;
+  let anotherGoes = spokenFor;
+  for (let i = 0; i < visits.length; i++) {
+    const other = visits[i].tour?.worker;
+    if (other === worker) return unusual;
+    if (other) anotherGoes ||= usual.length === 0 || !usual.includes(other.index);
   }
-  return visited;
+  return anotherGoes ? unusual + ANOTHER_PROMOTER : unusual;
 }

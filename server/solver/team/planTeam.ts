@@ -1,49 +1,71 @@
-import type { UnplacedCause } from "@shelftrail/domain/api/proposals";
-import { scheduleDay } from "@shelftrail/domain/rules/schedule";
-import { anneal } from "./anneal";
-import { modelOf } from "./model";
-import { isPlaced } from "./plan";
-import type { TeamPlan, TeamStore, TeamTask } from "./task";
-import type { Site, Tour } from "./tour";
+import { anneal, placeTheRest, type Course } from "./anneal";
+import { bundle, joinStops } from "./join";
+import {
+  addVisit,
+  layoutOf,
+  modelOf,
+  toursOf,
+  untouchedLayout,
+  type Layout,
+  type Model,
+} from "./model";
+import { neededStops, stopFor, unplacedBy } from "./needs";
+import { findNeighbours } from "./neighbours";
+import type { Addition, TeamPlan, TeamTask } from "./task";
+import type { Tour } from "./tour";
 
-/** Gives each visit a promoter, a day and a place in that day's order, or says why it has none. */
-export function planTeam(task: TeamTask, onProgress?: (share: number) => void): TeamPlan {
-  const model = modelOf(task);
-  anneal(task, model, onProgress);
-  const tours = model.workers.flatMap((worker) => worker.tours);
-  const workedDays = [...new Set(tours.map(({ day }) => day))];
-  return {
-    routes: tours.filter(({ visits }) => visits.length > 0).map((tour) => checkedRoute(task, tour)),
-    unplaced: model.sites.flatMap((site) => {
-      const store = task.stores[site.index];
-      const visits = store.times - store.planned.length - site.visits.filter(isPlaced).length;
-      return visits > 0
-        ? { store: site.index, visits, cause: causeOf(store, site, workedDays) }
-        : [];
-    }),
-  };
+/** What a stop that several needs share leaves of the longest day, for travel and a break. */
+const SECONDS_SPARED = 90 * 60;
+
+/**
+ * Gives each needed visit a promoter, a day and a place in that day's order, or says why it has
+ * none. It joins a stop that goes to its store anyway, or else goes where it costs least.
+ */
+export function planTeam(task: TeamTask, course: Course = {}): TeamPlan {
+  const model = firstPlan(task);
+  anneal(model, course);
+  return finalPlan(task, layoutOf(model));
 }
 
-/** No route is taken on trust: the schedule rule measures it. */
-function checkedRoute({ promoters, stores }: TeamTask, { worker, day, visits }: Tour) {
-  const promoter = promoters[worker.index];
-  const order = visits.map(({ site }) => site.index);
-  const stops = order.map((index) => ({ ...stores[index], windows: stores[index].week[day % 7] }));
-  const schedule = scheduleDay({ ...promoter, start: promoter.home ?? stops[0], stops });
-  const { km, min, closedStops, pastShiftStops } = schedule;
-  if (closedStops + pastShiftStops > 0) throw new Error("A planned route breaks the schedule rule");
-  const waits = schedule.stops.flatMap(({ waitMin, startsAt }, place) =>
-    waitMin > 0 ? { store: order[place], waitMin, startsAt } : [],
+export const emptyModel = (task: TeamTask) =>
+  modelOf(
+    task,
+    untouchedLayout(task),
+    task.needs.map(({ store }) => store),
   );
-  return { promoter: worker.index, day, stores: order, km, min, waits };
+
+export function firstPlan(task: TeamTask): Model {
+  const model = emptyModel(task);
+  for (const stop of neededStops(model)) addVisit(model, stop);
+  const longestDay = toursOf(model).reduce((most, t) => Math.max(most, t.shiftEnd - t.start), 0);
+  for (const site of model.sites.values()) {
+    joinStops(site);
+    bundle(site, longestDay - SECONDS_SPARED);
+  }
+  findNeighbours(model);
+  placeTheRest(model);
+  return model;
 }
 
-function causeOf({ week, planned }: TeamStore, site: Site, workedDays: number[]): UnplacedCause {
-  if (!site.visits.every(isPlaced)) return "shifts_full";
-  if (workedDays.length === 0) return "nobody_free";
-  if (site.visits.length + planned.length > 0) return "too_few_days";
-  if (workedDays.every((day) => week[day % 7]?.length === 0)) return "closed";
-  return workedDays.every((day) => site.openings[day].length === 0)
-    ? "visit_too_long"
-    : "out_of_reach";
+/** Work that found no room together may find some apart. */
+export function finalPlan(task: TeamTask, { plans, loose }: Layout): TeamPlan {
+  const apart = loose.flatMap(({ units }) => units.map((unit) => stopFor(task, unit)));
+  const stores = task.needs.map(({ store }) => store);
+  const model = modelOf(task, { plans, loose: apart }, stores);
+  model.sites.forEach(joinStops);
+  placeTheRest(model);
+  model.sites.forEach(joinStops);
+
+  const routes = toursOf(model)
+    .map((tour) => ({ promoter: tour.worker.index, day: tour.day, added: additionsTo(tour) }))
+    .filter(({ added }) => added.length > 0);
+  return { routes, unplaced: unplacedBy(model, routes) };
+}
+
+function additionsTo({ visits }: Tour): Addition[] {
+  let own = 0;
+  return visits.flatMap(({ stop }) => {
+    const after = stop.kept ? own++ : own;
+    return stop.units.map(({ need }) => ({ need, after }));
+  });
 }

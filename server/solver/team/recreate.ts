@@ -1,13 +1,14 @@
 import type { Random } from "../random";
+import type { Model } from "./model";
 import type { Plan } from "./plan";
-import { ANYWHERE, NO_GAP, type Site, type Tour, type Visit, type Worker } from "./tour";
+import type { Spot, Worker } from "./tour";
+import type { Visit } from "./visit";
 
 const NEAR_SITES = 20;
 
-const fromHome = ({ site }: Visit) => site.metresTo[site.nearWorkers[0]?.home ?? ANYWHERE];
-const longestFirst = (a: Visit, b: Visit) => b.site.visitSeconds - a.site.visitSeconds;
-const farthestFirst = (a: Visit, b: Visit) => fromHome(b) - fromHome(a);
-const nearestFirst = (a: Visit, b: Visit) => fromHome(a) - fromHome(b);
+const longestFirst = (a: Visit, b: Visit) => b.seconds - a.seconds;
+const farthestFirst = (a: Visit, b: Visit) => b.site.remoteness - a.site.remoteness;
+const nearestFirst = (a: Visit, b: Visit) => a.site.remoteness - b.site.remoteness;
 const TURNS = [
   null,
   null,
@@ -23,17 +24,21 @@ const TURNS = [
 export class Recreate {
   /** The gaps looked at so far: a measure of time spent that is the same on every machine. */
   effort = 0;
-  private readonly best = { tour: null as Tour | null, gap: NO_GAP, cost: Infinity };
+  private readonly best: Spot = { tour: null, gap: 0, cost: Infinity };
+  private readonly workers: Worker[];
+  private readonly workerAt: Map<number, Worker>;
   /** By worker: the last of the `placings` that asked them. */
   private readonly asked: Int32Array;
   private placings = 0;
 
   constructor(
     private readonly plan: Plan,
-    private readonly workers: Worker[],
+    { task, workers }: Model,
     private readonly random: Random,
   ) {
-    this.asked = new Int32Array(workers.length);
+    this.workers = workers;
+    this.workerAt = new Map(workers.map((worker) => [worker.index, worker]));
+    this.asked = new Int32Array(task.promoters.length);
   }
 
   /** Asks only the promoters who work or live near each store. Gives up after too many misses. */
@@ -51,7 +56,8 @@ export class Recreate {
   anywhere(visits: Visit[]): void {
     for (const visit of visits.sort(farthestFirst)) {
       this.askAround(visit, null);
-      if (!this.best.tour) for (const worker of this.workers) this.ask(worker, visit.site, null);
+      if (!this.best.tour || visit.site.nearSites.length === 0)
+        for (const worker of this.workers) this.ask(worker, visit, null);
       this.takeBest(visit);
       this.plan.settle(Infinity);
     }
@@ -63,39 +69,37 @@ export class Recreate {
     this.best.tour = null;
     this.best.cost = Infinity;
     this.plan.consider(visit);
-    for (const { tour } of site.visits) if (tour) this.ask(tour.worker, site, blinks);
-    for (const { promoter } of site.planned)
-      if (promoter >= 0) this.ask(this.workers[promoter], site, blinks);
-    for (const { worker } of this.plan.touched) this.ask(worker, site, blinks);
+    for (const { tour } of site.visits) if (tour) this.ask(tour.worker, visit, blinks);
+    for (const usual of site.store.usual) {
+      const worker = this.workerAt.get(usual);
+      if (worker) this.ask(worker, visit, blinks);
+    }
+    for (const { worker } of this.plan.touched) this.ask(worker, visit, blinks);
     for (let i = 1; i < Math.min(NEAR_SITES, site.nearSites.length); i++) {
       const { visits } = site.nearSites[i];
-      if (visits.length > 0 && visits[0].tour) this.ask(visits[0].tour.worker, site, blinks);
+      if (visits.length > 0 && visits[0].tour) this.ask(visits[0].tour.worker, visit, blinks);
     }
-    for (const worker of site.nearWorkers) this.ask(worker, site, blinks);
+    for (const worker of site.nearWorkers) this.ask(worker, visit, blinks);
     // Someone who lives far from every store needs work too.
-    this.ask(this.random.oneOf(this.workers), site, blinks);
+    this.ask(this.random.oneOf(this.workers), visit, blinks);
   }
 
-  private ask(worker: Worker, site: Site, blinks: Random | null): void {
+  private ask(worker: Worker, visit: Visit, blinks: Random | null): void {
     if (this.asked[worker.index] === this.placings) return;
     this.asked[worker.index] = this.placings;
-    this.searchTours(worker, site, blinks);
+    this.searchTours(worker, visit, blinks);
   }
 
-  private searchTours(worker: Worker, site: Site, blinks: Random | null): void {
+  private searchTours(worker: Worker, visit: Visit, blinks: Random | null): void {
     const { plan, best } = this;
-    const workerCost = plan.workerCost(site, worker);
-    this.effort += worker.tours.length + site.visits.length;
+    const workerCost = plan.workerCost(visit, worker);
+    this.effort += worker.tours.length + visit.site.visits.length;
     for (const tour of worker.tours) {
-      if (tour.room < site.visitSeconds) continue;
-      const cost = workerCost + plan.dayCost(site, tour);
-      if (cost >= best.cost) continue;
+      if (tour.room < visit.seconds) continue;
+      const cost = workerCost + plan.dayCost(visit, tour);
+      if (cost - tour.waitCost >= best.cost) continue;
       this.effort += tour.visits.length + 1;
-      const gap = tour.cheapestGap(site, best.cost - cost, blinks);
-      if (gap === NO_GAP) continue;
-      best.tour = tour;
-      best.gap = gap;
-      best.cost = cost + tour.detour(site, gap);
+      tour.bid(visit, cost, best, blinks);
     }
   }
 

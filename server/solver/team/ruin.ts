@@ -1,6 +1,7 @@
 import type { Random } from "../random";
 import type { Plan } from "./plan";
-import type { Site, Tour, Visit } from "./tour";
+import type { Tour } from "./tour";
+import type { Site, Visit } from "./visit";
 
 const AVERAGE_REMOVED = 8;
 const LONGEST_STRING = 10;
@@ -43,10 +44,8 @@ export class Ruin {
   /** Takes a run of consecutive visits off each of a few tours that pass near the seed. */
   private removeStrings(seed: Visit): void {
     const { random } = this;
-    const longest = Math.min(
-      LONGEST_STRING,
-      Math.max(3, seed.tour?.visits.length ?? LONGEST_STRING),
-    );
+    const movable = seed.tour ? seed.tour.visits.length - seed.tour.terms.stops.length : Infinity;
+    const longest = Math.min(LONGEST_STRING, Math.max(3, movable));
     const wanted = 1 + Math.floor(random.fraction() * ((4 * AVERAGE_REMOVED) / (1 + longest) - 1));
     const cut: Tour[] = [];
     for (const { visits } of seed.site.nearSites) {
@@ -100,9 +99,8 @@ export class Ruin {
   private append(tour: Tour, visits: Visit[]): void {
     for (const visit of visits) {
       this.plan.consider(visit);
-      const end = tour.visits.length;
-      const fits = this.plan.dayCost(visit.site, tour) < Infinity && tour.fits(visit.site, end);
-      if (fits) this.plan.insert(visit, tour, end);
+      const fits = this.plan.dayCost(visit, tour) < Infinity && tour.fitsLast(visit);
+      if (fits) this.plan.insert(visit, tour, tour.visits.length);
       else this.loose.push(visit);
     }
   }

@@ -5,6 +5,8 @@ const request = ({ agency, otherPromoter, store }) => ({
   to: agency.today(),
   promoterIds: [otherPromoter.id],
   balance: true,
+  fill: false,
+  fromContracts: false,
   needs: [{ storeId: store.id, times: 1, plannedMin: 30, templateIds: [] }],
 });
 
@@ -29,4 +31,8 @@ export default {
   "GET /proposals/:id/request": [OUR_OFFICE, onProposal],
   "POST /proposals/:id/accept": [OUR_OFFICE, onProposal],
   "DELETE /proposals/:id": [OUR_OFFICE, onProposal],
+  "POST /placements/suggest": [
+    OUR_OFFICE,
+    async ({ agency, visit }) => ({ body: { date: agency.today(), visitIds: [visit.id] } }),
+  ],
 };
