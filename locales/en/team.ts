@@ -1,6 +1,6 @@
 export default {
   myTeam: "My team",
-  search: "Search by name or e-mail",
+  search: "Search by name, e-mail or phone",
   import: "Import a sheet",
   alone: {
     title: "Build your team",
@@ -84,7 +84,7 @@ export default {
   invite: {
     action: "Invite",
     title: "Invite someone",
-    subtitle: "They get an e-mail with a link to choose a password. It lasts 7 days.",
+    subtitle: "They choose a password through a link. We e-mail it, or you hand it over.",
     send: "Send invitation",
     sent: "Invitation sent",
     waiting: "The invitation has not been accepted yet.",
@@ -112,7 +112,7 @@ export default {
     seen: "Last contact: {{when}}",
     supervisedBy: "Supervisor: {{name}}",
     absence: "Record an absence",
-    erased: "This person deleted their account. Their visits stay on record under this name.",
+    erased: "This account was erased. Their visits stay on record under this name.",
     inactive: "Deactivated: this person cannot sign in, and their badge is revoked.",
   },
   work: {
@@ -166,11 +166,9 @@ export default {
     nobody: "Nobody for now",
     heir_one: "New supervisor for their {{count}} person",
     heir_other: "New supervisor for their {{count, number}} people",
-    successorHint: "Routes that nobody takes go back to draft.",
+    successorHint: "Stops that nobody takes wait to be placed.",
     done: "{{name}} was deactivated",
-    moved: "Stops handed over",
-    unplaced: "Stops without a promoter",
-    unplacedHint: "Plan these again under Routes.",
+    waiting: "Nobody has these stops yet. They wait to be placed.",
   },
   signOut: {
     action: "Sign out everywhere",

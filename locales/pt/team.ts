@@ -2,7 +2,7 @@ import type english from "../en/team";
 
 export default {
   myTeam: "Minha equipe",
-  search: "Buscar por nome ou e-mail",
+  search: "Buscar por nome, e-mail ou telefone",
   import: "Importar planilha",
   alone: {
     title: "Monte a sua equipe",
@@ -86,7 +86,7 @@ export default {
   invite: {
     action: "Convidar",
     title: "Convidar alguém",
-    subtitle: "A pessoa recebe um e-mail com um link para criar a senha. Ele vale por 7 dias.",
+    subtitle: "A pessoa cria a senha por um link, que vai por e-mail ou que você entrega.",
     send: "Enviar convite",
     sent: "Convite enviado",
     waiting: "O convite ainda não foi aceito.",
@@ -115,8 +115,7 @@ export default {
     seen: "Último contato: {{when}}",
     supervisedBy: "Supervisor: {{name}}",
     absence: "Registrar ausência",
-    erased:
-      "Esta pessoa excluiu a própria conta. As visitas dela continuam registradas com este nome.",
+    erased: "Esta conta foi apagada. As visitas continuam registradas com este nome.",
     inactive: "Conta desativada: esta pessoa não pode entrar, e o crachá dela está revogado.",
   },
   work: {
@@ -170,11 +169,9 @@ export default {
     nobody: "Ninguém por enquanto",
     heir_one: "Novo supervisor para {{count}} pessoa",
     heir_other: "Novo supervisor para {{count, number}} pessoas",
-    successorHint: "Roteiros que ninguém assumir voltam a rascunho.",
+    successorHint: "Paradas que ninguém assumir aguardam distribuição.",
     done: "A conta de {{name}} foi desativada",
-    moved: "Paradas repassadas",
-    unplaced: "Paradas sem promotor",
-    unplacedHint: "Planeje-as de novo em Roteiros.",
+    waiting: "Ninguém assumiu estas paradas. Elas aguardam distribuição.",
   },
   signOut: {
     action: "Desconectar aparelhos",

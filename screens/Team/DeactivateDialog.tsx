@@ -1,22 +1,14 @@
 import { deactivateUser } from "@shelftrail/domain/api/membership";
 import type { Member } from "@shelftrail/domain/api/users";
 import { useState } from "react";
-import {
-  AppText,
-  Dialog,
-  errorMessage,
-  Note,
-  ResultDialog,
-  SelectField,
-  toast,
-} from "../../components";
+import { Dialog, errorMessage, Note, SelectField } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
-import { useApiMutation, useFormat, useSession, useTexts } from "../../hooks";
+import { useApiMutation, useSession, useTexts } from "../../hooks";
 import { useOffice } from "../../hooks/useTeam";
+import MovedDialog, { needsAttention } from "../Routes/MovedDialog";
 
 export default function DeactivateDialog({ member, onClose }: { member: Member; onClose(): void }) {
   const t = useTexts("team");
-  const format = useFormat();
   const { id, name, version, teamSize } = member;
   const viewerId = useSession().user.id;
   const heirs = useOffice().filter((other) => other.id !== id && other.status !== "inactive");
@@ -26,38 +18,15 @@ export default function DeactivateDialog({ member, onClose }: { member: Member; 
   );
   const successorId = chosenId ?? (teamSize > 0 ? [...nextInLine, ...heirs].at(0)?.id : undefined);
   const deactivate = useApiMutation(deactivateUser, {
+    success: t("deactivate.done", { name }),
     onSuccess({ handOver }) {
-      if (handOver.moved + handOver.unplaced.length > 0) return;
-      toast.success(t("deactivate.done", { name }));
-      onClose();
+      if (!needsAttention(handOver)) onClose();
     },
   });
 
   if (deactivate.data) {
-    const { moved, unplaced } = deactivate.data.handOver;
-    const days = [...new Set(unplaced.map(({ date }) => date))];
-    const storesOn = (day: string) =>
-      unplaced.flatMap((stop) => (stop.date === day ? stop.storeName : []));
-    const tone = days.length > 0 ? "warning" : undefined;
-    return (
-      <ResultDialog
-        tone={tone}
-        title={t("deactivate.done", { name })}
-        onClose={onClose}
-        totals={[
-          { label: t("deactivate.moved"), value: moved },
-          { label: t("deactivate.unplaced"), value: unplaced.length, tone },
-        ]}
-      >
-        {days.length > 0 && <AppText>{t("deactivate.unplacedHint")}</AppText>}
-        {days.map((day) => (
-          <AppText key={day} variant="small">
-            <AppText variant="small" bold>{`${format.day(day)}: `}</AppText>
-            {storesOn(day).join(", ")}
-          </AppText>
-        ))}
-      </ResultDialog>
-    );
+    const message = successorId ? undefined : t("deactivate.waiting");
+    return <MovedDialog result={deactivate.data.handOver} message={message} onClose={onClose} />;
   }
 
   return (

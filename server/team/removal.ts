@@ -20,7 +20,7 @@ import type { Actor } from "../http/actor";
 import { handle, handleInSteps } from "../http/handler";
 import { checkVersion } from "../http/writes";
 import { discardCompanyMedia } from "../media/cleanup";
-import { dropRoutesOf, handOverRoutes } from "../routes/handOver";
+import { dropRoutesOf, handOverRoutes, hasPlans } from "../routes/handOver";
 import { holdMember, keepAnAdmin } from "./roster";
 import { passOnTeam } from "./supervision";
 
@@ -97,7 +97,9 @@ async function leavePseudonym(tx: Tx, user: UserRow, actor: Actor, now: Date) {
 }
 
 async function erase(tx: Tx, user: UserRow, actor: Actor, now: Date) {
-  if (await reasonToKeep(tx, user, actor.today)) await leavePseudonym(tx, user, actor, now);
+  const isNeeded =
+    (await reasonToKeep(tx, user, actor.today)) ?? (await hasPlans(tx, actor.today, user.id));
+  if (isNeeded) await leavePseudonym(tx, user, actor, now);
   else await removeUser(tx, user, actor);
   await logChange(tx, actor.id, { action: "erased", userId: user.id });
 }

@@ -84,7 +84,7 @@ test("an invitation is spent by its button, once, and not by opening it", async 
 test("a magic link's pasted code signs in, and is the way to a new password", async () => {
   const supervisor = await agency.user("supervisor");
   const page = await site.open({ path: "profile/password" });
-  await field(page, "E-mail").fill(supervisor.email);
+  await field(page, "E-mail or phone").fill(supervisor.email);
   await field(page, "Password").fill("forgotten");
   await button(page, "Sign in").click();
   await expect(page.getByText("Wrong e-mail or password")).toBeVisible();

@@ -47,11 +47,13 @@ test.each([
     },
   ],
   ["magic-sent", { path: "sign-in", act: askForLink, then: [press(/invitation|convite/)] }],
+  ["no-email", { path: "sign-in", act: inTurn(fill("email", "11 98765-4321"), press(/link/)) }],
   ["magic", { path: "magic?code=spent", then: [submit] }],
   [
     "invitation",
     { path: "invite?code=spent", then: [inTurn(fill("password", PASSWORD), savePassword)] },
   ],
+  ["privacy", { act: (page) => page.goto(`${site.server.url}/privacy`) }],
   ["confirm", { path: "confirm?code=spent", then: [press(/^Confirm/)] }],
 ])("%s", (name, options) => photograph(site, name, { states, ...options }));
 
@@ -59,6 +61,11 @@ async function endSession(page, _, user) {
   await site.server.sql("delete from sessions where user_id = $1 and token_hash is not null", [
     user.id,
   ]);
+  await page.reload();
+}
+
+async function removePassword(page, _, user) {
+  await site.server.sql("delete from passwords where user_id = $1", [user.id]);
   await page.reload();
 }
 
@@ -90,6 +97,8 @@ test.each([
     },
   ],
   ["profile-unconfirmed", { path: "profile", user: founder }],
+  ["other-devices", { path: "profile", act: press(/everywhere|Desconectar/) }],
+  ["password-removed", { user: () => agency.user("admin"), act: removePassword }],
   ["session-ended", { path: "more", act: endSession }],
   ["crashed", { path: "more", act: garbleTemplates }],
   ["link-signed-in", { act: (page) => page.goto(site.urlOf("magic?code=abc")) }],
@@ -114,7 +123,7 @@ test("deactivated", async () => {
       return user;
     },
     act: deactivateWithWork,
-    then: [send],
+    then: [send, press(/Delete my|Excluir minha/)],
     states,
   });
 });

@@ -1,12 +1,13 @@
 import { getMyBadge, renewBadge, revokeBadge } from "@shelftrail/domain/api/badges";
 import { updateCompany } from "@shelftrail/domain/api/company";
 import { deactivateUser } from "@shelftrail/domain/api/membership";
+import { updateUser } from "@shelftrail/domain/api/users";
 import { afterAll, test } from "vitest";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
 import { inTurn, photograph, press } from "../support/photograph";
 import { choosePhoto } from "../support/portraits";
-import { escape, fromMenu } from "../support/steps";
+import { escape, fromMenu, openMenu } from "../support/steps";
 
 const site = await startSite();
 afterAll(site.stop);
@@ -34,11 +35,27 @@ const [bruno, camila, davi] = await Promise.all(
   ["Bruno Tavares", "Camila Ferreira", "Davi Rocha"].map((name) => promoter(name)),
 );
 const invited = await agency.user("supervisor", { name: "Elisa Nogueira", status: "pending" });
+const byPhone = await agency.user("promoter", {
+  name: "Jussara Lima",
+  email: "",
+  phone: "(11) 98765-4321",
+  status: "pending",
+});
 for (const [look, user] of [camila, ana, ana].entries()) await choosePhoto(user, look);
 await admin.call(renewBadge, { params: ana.badge, body: { validUntil: "2026-03-28" } });
 await admin.call(revokeBadge, { params: bruno.badge });
 await admin.call(deactivateUser, { params: davi });
-await admin.call(updateCompany, { body: { holidays: ["2026-04-03", "2026-04-21", "2026-05-01"] } });
+await admin.call(updateCompany, {
+  body: {
+    holidays: ["2026-04-03", "2026-04-21", "2026-05-01"],
+    mealBreak: { minutes: 60, from: "11:30", to: "14:30" },
+    weeklyLimitMin: 2640,
+  },
+});
+await admin.call(updateUser, {
+  params: ana,
+  body: { phone: "11 99123-4567", mealBreak: { minutes: 30, from: "12:00", to: "14:00" } },
+});
 
 const [visit] = (await agency.route(camila, { stores: 2 })).visits;
 const phone = phoneOn(server.clock);
@@ -61,7 +78,30 @@ test.each([
   ["member", { path: `team/${ana.id}` }],
   ["member-for-supervisor", { path: `team/${camila.id}`, user: supervisor, ...shown() }],
   ["member-invited", { path: `team/${invited.id}`, ...shown() }],
-  ["member-inactive", { path: `team/${davi.id}`, ...shown() }],
+  [
+    "member-inactive",
+    { path: `team/${davi.id}`, ...shown(undefined, fromMenu(/^(Erase|Apagar)/)) },
+  ],
+  [
+    "access-link",
+    {
+      path: `team/${byPhone.id}`,
+      ...shown(
+        undefined,
+        press(/link/),
+        inTurn(escape, (page) => page.context().setOffline(true), press(/link/)),
+      ),
+    },
+  ],
+  [
+    "sign-out",
+    {
+      path: `team/${camila.id}`,
+      ...shown(openMenu, inTurn(escape, fromMenu(/everywhere|Desconectar/))),
+    },
+  ],
+  ["leaving-supervisor", { path: `team/${supervisor.id}`, ...shown(fromMenu(deactivate)) }],
+  ["change-log", { path: "team/log", emptyUser: newcomer }],
   [
     "member-questions",
     {

@@ -259,6 +259,17 @@ describe("leaving", () => {
     );
   });
 
+  test("a newcomer who deletes their account leaves their stops waiting, and their supervisor is told", async () => {
+    const supervisor = await agency.user("supervisor");
+    await admin.call(updateUser, on(promoter, { supervisorId: supervisor.id }));
+    await agency.route(promoter, { stores: 2, date: TOMORROW });
+    await erase(promoter);
+    const waiting =
+      "select from visits where promoter_id = $1 and status = 'pending' and not cancelled";
+    expect(await server.sql(waiting, [promoter.id])).toHaveLength(2);
+    expect(await mailsTo(server, supervisor)).toHaveLength(1);
+  });
+
   test("the last admin must name another or be alone, and then the workspace goes too", async () => {
     await workAVisit(promoter, [(await choosePhoto(promoter)).id]);
     await expect(erase(admin)).rejects.toThrow("last_admin");
