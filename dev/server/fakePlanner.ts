@@ -17,6 +17,8 @@ export const fakePlanner: RoutePlanner = {
       words?.every((word) => label.toLowerCase().includes(word)),
     );
   },
+  townsIn: async () => [],
+  inhabitedDegrees: async () => [],
   orderStops: nearestFirst,
   orderMany: async (days) => days.map(nearestFirst),
 };
