@@ -1,9 +1,9 @@
-import { deleteRoute, updateRoute } from "@shelftrail/domain/api/routes";
+import { deleteRoute, moveRoute, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import { daysOf } from "@shelftrail/domain/rules/dates";
 import { afterAll, afterEach, test } from "vitest";
 import { expect, PHONE, startSite } from "../support/browser";
 import { mailsTo } from "../support/mail";
-import { planningOffice, stepsNorth, stopsAt } from "../support/planning";
+import { countTaps, planningOffice, stepsNorth, stopsAt } from "../support/planning";
 
 const NAMES = ["Aurora", "Bandeira", "Cristal", "Dourado", "Estrela", "Farol"];
 
@@ -38,15 +38,6 @@ async function expectStops(page, names) {
     return found.filter((name, index) => found.lastIndexOf(name) === index);
   };
   await expect.poll(shown).toEqual(names);
-}
-
-/** Counts every press in the page from now on. */
-async function countTaps(page) {
-  await page.evaluate(() => {
-    globalThis.taps = 0;
-    addEventListener("pointerdown", () => globalThis.taps++, true);
-  });
-  return () => page.evaluate(() => globalThis.taps);
 }
 
 test("Acceptance check 3: Optimizing shortens the route", async () => {
@@ -124,7 +115,7 @@ test("a dragged order survives another supervisor's edit, and even the route's d
   const stops = [...route.visits, ...stopsAt([stores[3]])];
   await agency.admin.call(updateRoute, { params: route, body: { version: 1, stops } });
   await button(page, "Save draft").click();
-  await expect(page.getByText(/They added Dourado/)).toBeVisible();
+  await expect(page.getByText(/Added: Dourado/)).toBeVisible();
   const merged = ["Cristal", "Aurora", "Bandeira", "Dourado"];
   await expectStops(page, merged);
 
@@ -135,6 +126,104 @@ test("a dragged order survives another supervisor's edit, and even the route's d
   await button(page, "Save draft").click();
   await expect(page.getByText("Draft saved")).toBeVisible();
   expect((await routesOf(ana)).map(storesOn)).toEqual([merged]);
+});
+
+test("two supervisors on one route, and a lost reply, lose nothing and double nothing", async () => {
+  const { agency, supervisor, ana, bruno, stores, draft, reread, routesOf } = await office();
+  const page = await site.open({ user: supervisor, path: `routes/plan?promoterId=${ana.id}` });
+  const see = (text) => expect(page.getByText(text).first()).toBeVisible();
+  const saved = () => expect(button(page, "Save draft")).toBeDisabled();
+  const colleague = async (endpoint, change = () => ({})) => {
+    const [now] = await routesOf(ana);
+    await agency.admin.call(endpoint, {
+      params: now,
+      body: { version: now.version, ...change(now) },
+    });
+  };
+  async function setMinutes(name, minutes) {
+    await page.getByRole("button", { name: new RegExp(`\\d\\d:\\d\\d.*${name}`) }).click();
+    await page.getByRole("radio", { name: minutes }).click();
+    await button(page, "Apply").click();
+  }
+
+  // Both plan the same day.
+  await button(page, "Add stores").click();
+  await page.getByRole("checkbox", { name: "Cristal" }).click();
+  await button(page, /^Add 1 store/).click();
+  const route = await draft(ana, stores.slice(0, 2));
+  await button(page, "Save draft").click();
+  await button(page, "Add my stops to it").click();
+  await expectStops(page, ["Aurora", "Bandeira", "Cristal"]);
+
+  // That save arrives, but its reply does not.
+  const loseReply = async (call) => call.fetch().then(() => call.abort());
+  await page.route(site.isApi, (call) =>
+    call.request().method() === "PATCH" ? loseReply(call) : call.fallback(),
+  );
+  await button(page, "Save draft").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await page.unrouteAll({ behavior: "wait" });
+  await button(page, "Save draft").click();
+  await see("Draft saved");
+  expect(await reread(route)).toMatchObject({ version: 2, visits: [{}, {}, {}] });
+
+  // Both change one stop's minutes.
+  await setMinutes("Aurora", "45");
+  await colleague(updateRoute, ({ visits }) => ({
+    stops: visits.with(0, { ...visits[0], plannedMin: 90 }),
+  }));
+  await button(page, "Save draft").click();
+  await expect(page.getByRole("radio", { name: /1 h 30/ })).toBeVisible();
+  await page.getByRole("radio", { name: /45 min/ }).click();
+  await button(page, "Save").click();
+  await expect.poll(async () => (await reread(route)).visits[0].plannedMin).toBe(45);
+  await saved();
+
+  // One reorders while the other publishes.
+  await button(page, "Move up: Cristal").click();
+  await colleague(publishRoute);
+  await button(page, "Save draft").click();
+  await button(page, "Back to draft, in my order").click();
+  await button(page.getByRole("dialog"), "Back to draft").click();
+  await button(page, "Save draft").click();
+  await expect
+    .poll(async () => storesOn(await reread(route)))
+    .toEqual(["Aurora", "Cristal", "Bandeira"]);
+  await saved();
+
+  // One removes a stop while the other merges the route into Bruno's.
+  await button(page, "Remove: Bandeira").click();
+  const { date } = await draft(bruno, [stores[3]]);
+  await colleague(moveRoute, () => ({ promoterId: bruno.id, date }));
+  await button(page, "Save draft").click();
+  await see(/now on the route of Bruno/);
+  await button(page, "Take my changes there").click();
+  await see("Your changes are on this route now");
+  await button(page, "Save draft").click();
+  await expect
+    .poll(async () => storesOn((await routesOf(bruno))[0]).sort())
+    .toEqual(["Aurora", "Cristal", "Dourado"]);
+  expect(await routesOf(ana)).toEqual([]);
+});
+
+test("Optimize and Delete stop at a change that their user has not seen", async () => {
+  const { agency, supervisor, ana, stores, draft, reread } = await office();
+  const route = await draft(ana, stores.slice(0, 3));
+  const page = await site.open({ user: supervisor, path: `routes/plan/${route.id}` });
+  await expectStops(page, storesOn(route));
+  await agency.admin.call(updateRoute, {
+    params: route,
+    body: { version: 1, stops: route.visits.toReversed() },
+  });
+  await button(page, "Optimize").click();
+  await expect(page.getByText(/Its stops were put in another order/)).toBeVisible();
+
+  await agency.admin.call(publishRoute, { params: route });
+  await button(page, "More actions").click();
+  await page.getByRole("menuitem", { name: "Delete route" }).click();
+  await button(page, "Delete").click();
+  await expect(page.getByText(/It was published/)).toBeVisible();
+  expect(storesOn(await reread(route))).toEqual(storesOn(route).reverse());
 });
 
 test("on a phone, what Optimize and Save answer comes into view", async () => {

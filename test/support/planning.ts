@@ -54,3 +54,12 @@ export async function planningOffice(server, storeCount = 4) {
     },
   };
 }
+
+/** Counts every press in the page from now on. */
+export async function countTaps(page) {
+  await page.evaluate(() => {
+    globalThis.taps = 0;
+    addEventListener("pointerdown", () => globalThis.taps++, true);
+  });
+  return () => page.evaluate(() => globalThis.taps);
+}
