@@ -2,12 +2,13 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { defineProblem, problemBody } from "../problem";
 import { explain } from "../validation";
+import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
 import { SHEET_TYPES, type SheetFormat } from "./exports";
 import { byId, id, queryFlag, text } from "./fields";
 import { role } from "./users";
 
-export type ImportKind = "stores" | "team";
+export type ImportKind = keyof typeof IMPORT_FIELDS;
 
 /** A longer sheet is answered with 202, and followed at `/imports/:id`. */
 export const MOST_ROWS_AT_ONCE = 1000;
@@ -24,6 +25,9 @@ export const PLACE_FIELDS = [
   "lon",
   "coordinates",
 ] as const;
+
+/** How a sheet of something else names a store. */
+export const STORE_FIELDS = ["code", "store", "chain", "address", "storeId"] as const;
 
 export const IMPORT_FIELDS = {
   stores: [
@@ -52,6 +56,38 @@ export const IMPORT_FIELDS = {
     "workDays",
     ...PLACE_FIELDS,
   ],
+  schedules: [
+    "promoter",
+    "email",
+    ...STORE_FIELDS,
+    "days",
+    "date",
+    "week",
+    "frequency",
+    "everyWeeks",
+    "order",
+    "minutes",
+    "template",
+    "brand",
+    "startsOn",
+    "endsOn",
+  ],
+  contracts: [
+    ...STORE_FIELDS,
+    "timesAWeek",
+    "timesAFortnight",
+    "timesAMonth",
+    "frequency",
+    "per",
+    "days",
+    "minutes",
+    "price",
+    "template",
+    "brand",
+    "startsOn",
+    "endsOn",
+  ],
+  products: ["name", "ean", "code", "category", "chains", "competitor", "brand"],
 } as const;
 export type ImportField<Kind extends ImportKind = ImportKind> =
   (typeof IMPORT_FIELDS)[Kind][number];
@@ -67,8 +103,14 @@ function parseJson(written: string, context: z.RefinementCtx): unknown {
   }
 }
 
+const sheetOwner = z.object({
+  brandId: id.optional().describe("For contracts and products: the brand whose sheet this is"),
+  templateId: id.optional().describe("For contracts: the template of rows that name none"),
+});
+export type SheetOwner = z.infer<typeof sheetOwner>;
+
 const uploadFields = (kind: ImportKind) =>
-  z.object({
+  sheetOwner.extend({
     mapping: z
       .string()
       .transform(parseJson)
@@ -100,6 +142,8 @@ export const sheetOutline = z.object({
   columns: z.array(z.object({ title: z.string(), samples: z.array(z.string()) })),
   /** For each field that has a column, that column's index. */
   mapping: z.record(z.string(), z.int()),
+  /** The columns whose titles are weekdays, weeks or dates. */
+  dayColumns: z.array(z.int()).optional(),
   rows: z.int(),
 });
 export type SheetOutline = z.infer<typeof sheetOutline>;
@@ -108,6 +152,7 @@ const rowRemark = z.object({ row: z.int(), message: z.string() });
 
 /** From those that most need a look to those that least do. */
 export const NOTE_KINDS = [
+  "plan_kept",
   "far_away",
   "pin_outdated",
   "cut_short",
@@ -156,6 +201,7 @@ export type FieldValue = z.infer<typeof fieldValue>;
 const changedRow = z.object({
   row: z.int(),
   name: z.string(),
+  detail: z.string(),
   changes: z.array(z.object({ field: shownField, from: fieldValue, to: fieldValue })),
 });
 export type ChangedRow = z.infer<typeof changedRow>;
@@ -164,7 +210,7 @@ const previewRow = z.object({
   row: z.int(),
   outcome: z.enum(["created", "updated", "unchanged"]),
   name: z.string(),
-  /** A store's address, or a person's e-mail or phone. */
+  /** A store's address, a person's e-mail or phone, a visit's promoter, or a line's or product's brand. */
   detail: z.string(),
   code: z.string().nullish(),
   chain: z.string().nullish(),
@@ -241,7 +287,37 @@ export const importTeam = defineEndpoint({
   access: "admin",
 });
 
-export const IMPORT_CALLS = { stores: importStores, team: importTeam };
+export const importSchedules = defineEndpoint({
+  ...importCall("schedules"),
+  path: "/schedules/import",
+  summary:
+    "Make repeating days, and drafts of dated rows, from a route sheet; above 1,000 rows, 202 with an id to follow",
+  access: "office",
+});
+
+export const importContracts = defineEndpoint({
+  ...importCall("contracts"),
+  path: "/contracts/import",
+  summary:
+    "Add and change contract lines from a client's sheet; above 1,000 rows, 202 with an id to follow",
+  access: "office",
+});
+
+export const importProducts = defineEndpoint({
+  ...importCall("products"),
+  path: "/products/import",
+  summary:
+    "Add and update products from a CSV or XLSX file; above 1,000 rows, 202 with an id to follow",
+  access: "office",
+});
+
+export const IMPORT_CALLS = {
+  stores: importStores,
+  team: importTeam,
+  schedules: importSchedules,
+  contracts: importContracts,
+  products: importProducts,
+};
 
 export const getImport = defineEndpoint({
   method: "GET",
@@ -252,16 +328,22 @@ export const getImport = defineEndpoint({
   response: importReport,
 });
 
-const storeExport = (format: SheetFormat) =>
-  defineEndpoint({
-    method: "GET",
-    path: `/stores/export.${format}`,
-    summary: "Every store, as a sheet that imports back unchanged",
-    access: "office",
-    download: SHEET_TYPES[format],
-  });
+function exportCalls<const More extends object>(list: string, what: string, more: More) {
+  const call = (format: SheetFormat) =>
+    ({
+      ...more,
+      method: "GET",
+      path: `${list}/export.${format}`,
+      summary: `${what}, as a sheet that imports back unchanged`,
+      access: "office",
+      download: SHEET_TYPES[format],
+    }) as const;
+  return { csv: call("csv"), xlsx: call("xlsx") };
+}
 
-export const exportStores = { csv: storeExport("csv"), xlsx: storeExport("xlsx") };
+export const exportStores = exportCalls("/stores", "Every store", {});
+export const exportSchedules = exportCalls("/schedules", "Every stop of the repeating days", {});
+export const exportProducts = exportCalls("/products", "The products", { query: brandFilter });
 
 export const notASheet = defineProblem("not_a_sheet", 415, {
   en: "This is not a CSV or XLSX file. In your spreadsheet program, save it as one of those, with no password.",
@@ -302,14 +384,31 @@ export const notInSheet = defineProblem("not_in_sheet", 422, ({ name }: { name: 
   pt: `Este arquivo não tem a coluna ou aba "${name}".`,
 }));
 
+export const weekdayTwice = defineProblem("weekday_twice", 422, ({ title }: { title: string }) => ({
+  en: `Two columns are for "${title}". If they are for different weeks, title them as W1 Mon and W2 Mon.`,
+  pt: `Há duas colunas para "${title}". Se forem de semanas diferentes, use títulos como S1 Seg e S2 Seg.`,
+}));
+
 const NEEDED_COLUMNS = {
+  contracts: {
+    en: "Choose the columns with each store's code or name, and its number of visits.",
+    pt: "Escolha as colunas com o código ou nome de cada loja e o número de visitas.",
+  },
+  products: {
+    en: "Choose the column with each product's name.",
+    pt: "Escolha a coluna com o nome de cada produto.",
+  },
+  schedules: {
+    en: "Choose the columns with the promoter, the store's code or name, and the weekday or date.",
+    pt: "Escolha as colunas com o promotor, o código ou nome da loja e o dia da semana ou a data.",
+  },
   stores: {
     en: "Choose the column with each store's name or code, and those with its address, town or coordinates.",
     pt: "Escolha a coluna com o nome ou código de cada loja e as colunas com endereço, cidade ou coordenadas.",
   },
   team: {
-    en: "Choose the columns with each person's name and e-mail.",
-    pt: "Escolha as colunas com o nome e o e-mail de cada pessoa.",
+    en: "Choose the columns with each person's name, and their e-mail or phone.",
+    pt: "Escolha as colunas com o nome e o e-mail ou telefone de cada pessoa.",
   },
 };
 

@@ -1,5 +1,11 @@
 import SheetImportScreen from "../../screens/Imports/SheetImportScreen";
+import type { ScreenName } from "../../types/navigation";
 import type { Area } from "../area";
+
+const PARENTS = new Map<unknown, ScreenName>([
+  ["team", "TeamScreen"],
+  ["schedules", "SchedulesScreen"],
+]);
 
 export const imports: Area = {
   screens: [
@@ -8,7 +14,7 @@ export const imports: Area = {
       component: SheetImportScreen,
       path: "import/:kind",
       access: "office",
-      parent: ({ kind }) => (kind === "team" ? "TeamScreen" : "StoresScreen"),
+      parent: ({ kind }) => PARENTS.get(kind) ?? "StoresScreen",
     },
   ],
 };

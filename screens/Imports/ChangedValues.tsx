@@ -4,13 +4,14 @@ import { useTexts } from "../../hooks";
 import RowRemark from "./RowRemark";
 import { useValueText } from "./useValueText";
 
-export default function ChangedValues({ row, name, changes }: ChangedRow) {
+export default function ChangedValues({ row, name, detail, changes }: ChangedRow) {
   const t = useTexts("imports");
   const textOf = useValueText();
   return (
     <RowRemark row={row}>
       <AppText variant="small" bold>
         {name}
+        {detail ? <AppText variant="small" muted>{` · ${detail}`}</AppText> : null}
       </AppText>
       {changes.map(({ field, from, to }) => (
         <AppText key={field} variant="small" muted selectable>

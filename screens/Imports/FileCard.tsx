@@ -18,8 +18,12 @@ interface Props {
 export default function FileCard({ kind, name, outline, onColumns, onOtherFile }: Props) {
   const t = useTexts("imports");
   const titles = useColumnTitles(outline);
-  const { mapping, rows, sheet, sheets } = outline;
-  const unused = titles.filter((_, index) => !Object.values(mapping).includes(index));
+  const { mapping, rows, sheet, sheets, dayColumns = [] } = outline;
+  const used = [...Object.values(mapping), ...dayColumns];
+  const unused = titles.filter((_, index) => !used.includes(index));
+  const dayTitles = [...new Set([dayColumns[0], ...dayColumns.slice(-1)])].map(
+    (index) => titles[index],
+  );
   const detail =
     t("rows", { count: rows }) +
     (sheets.length > 1 ? ` · ${t("oneSheetOf", { sheet, count: sheets.length })}` : "");
@@ -41,6 +45,9 @@ export default function FileCard({ kind, name, outline, onColumns, onOtherFile }
               />
             );
           })}
+        {dayColumns.length > 0 && (
+          <Pill soft tone="info" label={`${dayTitles.join(" … ")} → ${t("fields.days")}`} />
+        )}
       </Row>
       {unused.length > 0 && (
         <AppText variant="small" muted numberOfLines={2}>

@@ -6,6 +6,8 @@ import { useServices, useTexts } from "../../hooks";
 import RowRemark from "./RowRemark";
 import { useTotals } from "./useTotals";
 
+const LISTS = { stores: "StoresScreen", team: "TeamScreen", schedules: "SchedulesScreen" } as const;
+
 export default function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
   const t = useTexts("imports");
   const navigation = useNavigation();
@@ -13,9 +15,13 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
   const totals = useTotals(kind, report).filter(({ count }) => count > 0);
   const [showingProblems, setShowingProblems] = useState(false);
   const { problems, toConfirm, created, withoutEmail = 0 } = report;
-  useEffect(() => void queries.invalidate(["/stores", "/users"]), [queries]);
+  // One sheet can change stores, plans and coverage at once.
+  useEffect(() => void queries.client.invalidateQueries(), [queries]);
 
-  const openList = () => navigation.navigate(kind === "stores" ? "StoresScreen" : "TeamScreen");
+  function openList() {
+    if (kind === "contracts" || kind === "products") navigation.goBack();
+    else navigation.navigate(LISTS[kind]);
+  }
   function confirmPins() {
     openList();
     navigation.navigate("PinReviewScreen");
@@ -53,6 +59,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
           message={t("result.invited", { count: created - withoutEmail })}
         />
       )}
+      {kind === "schedules" && <Note icon="calendar-sync-outline" message={t("result.drafts")} />}
       {withoutEmail > 0 && (
         <Note
           tone="waiting"

@@ -1,15 +1,17 @@
+import { getBrand } from "@shelftrail/domain/api/brands";
 import {
   columnsMissing,
   sheetOutline,
   type ImportKind,
   type SheetChoices,
+  type SheetOwner,
 } from "@shelftrail/domain/api/imports";
 import { tooLarge } from "@shelftrail/domain/api/problems";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 import { errorMessage, Note, Screen, toast } from "../../components";
-import { useLanguage, useLeaveGuard, useTexts } from "../../hooks";
+import { useApiQuery, useLanguage, useLeaveGuard, useServices, useTexts } from "../../hooks";
 import { useSheetImport } from "../../hooks/useSheetImport";
 import type { LocalFile } from "../../services/api/client";
 import { isRefusal } from "../../services/api/errors";
@@ -17,22 +19,32 @@ import ColumnsDialog from "./ColumnsDialog";
 import FileCard from "./FileCard";
 import ImportProgress from "./ImportProgress";
 import ImportResult from "./ImportResult";
+import PasteCard from "./PasteCard";
 import type { Answers } from "./Questions";
 import SheetReview from "./SheetReview";
 import SheetSource from "./SheetSource";
 
 interface Props {
   kind: ImportKind;
+  owner: SheetOwner;
+  startsWithPaste: boolean;
   /** A long import under way. It lives in the address, so that a reload goes on following it. */
   importId?: string;
   onImportId(importId: string | undefined): void;
 }
 
 /** Choose a file, check a dry run of it, then import it. */
-export default function ImportSteps({ kind, importId, onImportId }: Props) {
+export default function ImportSteps({ kind, owner, startsWithPaste, importId, onImportId }: Props) {
   const t = useTexts("imports");
   const language = useLanguage();
   const [sheet, setSheet] = useState<SheetChoices & { file: LocalFile }>();
+  const { files } = useServices();
+  const brand = useApiQuery(
+    getBrand,
+    { params: { id: owner.brandId ?? "" } },
+    { enabled: Boolean(owner.brandId) },
+  ).data;
+  const [pasted, setPasted] = useState("");
   const [answers, setAnswers] = useState<Answers>({});
   const [choosingColumns, setChoosingColumns] = useState(false);
   const preview = useSheetImport(kind, { dryRun: true });
@@ -46,7 +58,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
   );
   const begun = report
     ? hasEffect || Boolean(isAnswered)
-    : preview.busy || sheet?.mapping !== undefined;
+    : preview.busy || pasted !== "" || sheet?.mapping !== undefined;
   useLeaveGuard(begun && !saving.report && !saving.busy, {
     title: t("leave.title"),
     message: t("leave.message"),
@@ -60,7 +72,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
     setChoosingColumns(false);
     saving.reset();
     onImportId(undefined);
-    preview.start(next);
+    preview.start({ ...next, ...owner });
   }
 
   async function pickFile() {
@@ -77,7 +89,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
     }
   }
 
-  const title = t(`${kind}.title`);
+  const title = [t(`${kind}.title`), brand?.name].filter(Boolean).join(" · ");
   if (preview.busy || saving.busy) {
     return (
       <Screen narrow title={title}>
@@ -98,11 +110,18 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
     const failure = preview.failure ?? saving.failure;
     const retry = sheet &&
       !isRefusal(preview.error) && { label: t("common:retry"), onPress: () => check(sheet) };
+    const checkPasted = pasted.trim() !== "" && {
+      label: t("paste.check"),
+      onPress: () => check({ file: files.fromText(pasted, t("paste.name")) }),
+    };
     return (
-      <Screen narrow title={title} subtitle={t(`${kind}.intro`)}>
+      <Screen narrow title={title} subtitle={t(`${kind}.intro`)} mainAction={checkPasted}>
         {failure ? (
           <Note tone="error" title={sheet?.file.name} message={failure} action={retry} />
         ) : null}
+        {kind === "products" && (
+          <PasteCard text={pasted} onText={setPasted} autoFocus={startsWithPaste} />
+        )}
         <SheetSource kind={kind} onPick={pickFile} />
         {result}
       </Screen>
@@ -122,7 +141,7 @@ export default function ImportSteps({ kind, importId, onImportId }: Props) {
   const apply = {
     label: changes > 0 ? t(`${kind}.apply`, { count: changes }) : t("applyRemovals"),
     icon: "check" as const,
-    onPress: () => saving.start(sheet),
+    onPress: () => saving.start({ ...sheet, ...owner }),
   };
   const recheck = { label: t("questions.apply"), onPress: () => check({ ...sheet, answers }) };
   const nextStep = isAnswered ? recheck : hasEffect && apply;

@@ -8,7 +8,8 @@ import ImportSteps from "./ImportSteps";
 export default function SheetImportScreen({ navigation, route }: ScreenProps<"SheetImportScreen">) {
   const t = useTexts("imports");
   const { user } = useSession();
-  const kind = route.params.kind === "team" ? "team" : "stores";
+  const { importId, brandId, templateId, paste } = route.params;
+  const kind = Object.hasOwn(IMPORT_CALLS, route.params.kind) ? route.params.kind : "stores";
 
   if (!roleAllows(user.role, IMPORT_CALLS[kind].access)) {
     return (
@@ -21,7 +22,9 @@ export default function SheetImportScreen({ navigation, route }: ScreenProps<"Sh
     <ImportSteps
       key={kind}
       kind={kind}
-      importId={route.params.importId}
+      owner={{ brandId, templateId }}
+      startsWithPaste={Boolean(paste)}
+      importId={importId}
       onImportId={(importId) => navigation.setParams({ importId })}
     />
   );

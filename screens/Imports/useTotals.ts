@@ -2,10 +2,10 @@ import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
 import type { Tone } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 
-/** The four counts that add up to a sheet's rows. */
+/** The four counts that add up to a sheet's rows, and then any visits that it takes off. */
 export function useTotals(
   kind: ImportKind,
-  { created, updated, unchanged, problems }: ImportReport,
+  { created, updated, unchanged, problems, removals }: ImportReport,
 ) {
   const t = useTexts("imports");
   const format = useFormat();
@@ -20,5 +20,6 @@ export function useTotals(
     total(t("totals.updated", { count: updated }), updated, "info"),
     total(t("totals.unchanged"), unchanged),
     total(t("totals.leftOut"), problems.length, "error"),
+    ...(removals.length > 0 ? [total(t("totals.removed"), removals.length, "warning")] : []),
   ];
 }

@@ -1,21 +1,12 @@
-import type { SheetFormat } from "@shelftrail/domain/api/exports";
 import { exportStores } from "@shelftrail/domain/api/imports";
 import type { Store } from "@shelftrail/domain/api/stores";
-import type { Language } from "@shelftrail/domain/language";
 import { sql } from "kysely";
-import { handleInSteps, type Transact } from "../http/handler";
-import type { SheetColumn } from "../sheets/layout";
-import { sheetDownload } from "../sheets/send";
+import type { Transact } from "../http/handler";
+import { exportHandlers, type ExportColumn } from "../sheets/export";
 
 const STORES_A_BATCH = 500;
 
-const WORDS = {
-  en: { stores: "Stores", yes: "yes", no: "no" },
-  pt: { stores: "Lojas", yes: "sim", no: "não" },
-};
-
-/** The import knows every one of these titles. */
-const COLUMNS = [
+const COLUMNS: ExportColumn<Store>[] = [
   { field: "code", en: "Code", pt: "Código", width: 12 },
   { field: "name", en: "Name", pt: "Nome", width: 36 },
   { field: "chain", en: "Chain", pt: "Rede", width: 20 },
@@ -29,17 +20,7 @@ const COLUMNS = [
   { field: "entryNotes", en: "Entry notes", pt: "Instruções de entrada", width: 40 },
   { field: "pinConfirmed", en: "Pin confirmed", pt: "Pino confirmado", width: 17 },
   { field: "active", en: "Active", pt: "Ativa", width: 9 },
-] as const;
-
-const columnsIn = (language: Language) =>
-  COLUMNS.map(({ field, width, ...titles }): SheetColumn<Store> => ({
-    title: titles[language],
-    width,
-    value(store) {
-      const value = store[field];
-      return typeof value === "boolean" ? WORDS[language][value ? "yes" : "no"] : value;
-    },
-  }));
+];
 
 async function* storesByName(transact: Transact): AsyncGenerator<Store[]> {
   let after = sql<boolean>`true`;
@@ -61,15 +42,8 @@ async function* storesByName(transact: Transact): AsyncGenerator<Store[]> {
   }
 }
 
-const exportAs = (format: SheetFormat) =>
-  handleInSteps(exportStores[format], async ({ reply, transact, actor, language }) => {
-    const name = WORDS[language].stores;
-    return sheetDownload(reply, `${name.toLowerCase()}-${actor.today}`, format, {
-      name,
-      language,
-      columns: columnsIn(language),
-      batches: storesByName(transact),
-    });
-  });
-
-export const exportHandlers = [exportAs("csv"), exportAs("xlsx")];
+export const storeExports = exportHandlers(exportStores, {
+  name: { en: "Stores", pt: "Lojas" },
+  columns: COLUMNS,
+  batches: async ({ transact }) => storesByName(transact),
+});

@@ -1,7 +1,7 @@
 import { followImport, importJob } from "../sheets/import/longImport";
 import { importHandler } from "../sheets/import/upload";
 import type { Subject } from "../subject";
-import { exportHandlers } from "./export";
+import { storeExports } from "./export";
 import { storeImporter } from "./import/storeImporter";
 import { pinSuggestionHandlers } from "./pinSuggestions";
 import { recordHandlers } from "./records";
@@ -12,7 +12,7 @@ export const stores: Subject = {
     ...searchHandlers,
     ...recordHandlers,
     ...pinSuggestionHandlers,
-    ...exportHandlers,
+    ...storeExports,
     importHandler(storeImporter),
     followImport,
   ],

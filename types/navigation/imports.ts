@@ -1,5 +1,5 @@
-import type { ImportKind } from "@shelftrail/domain/api/imports";
+import type { ImportKind, SheetOwner } from "@shelftrail/domain/api/imports";
 
 export type ImportsParams = {
-  SheetImportScreen: { kind: ImportKind; importId?: string };
+  SheetImportScreen: SheetOwner & { kind: ImportKind; importId?: string; paste?: boolean };
 };

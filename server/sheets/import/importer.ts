@@ -6,11 +6,12 @@ import type {
   ImportReport,
   PreviewRow,
   SheetOutline,
+  SheetOwner,
   ShownField,
 } from "@shelftrail/domain/api/imports";
 import type { Language } from "@shelftrail/domain/language";
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import type { Tx } from "../../db/transaction";
+import { statement, type Tx } from "../../db/transaction";
 import type { Actor } from "../../http/actor";
 import type { Transact } from "../../http/handler";
 import type { Services } from "../../services";
@@ -18,7 +19,7 @@ import type { ReadRow } from "../read/parseSheet";
 import type { RefusedRow, WordedNote } from "../read/sheetRow";
 import type { Questions } from "./questions";
 
-export interface ImportOrder {
+export interface ImportOrder extends SheetOwner {
   actor: Pick<Actor, "id" | "companyId" | "timezone" | "today">;
   language: Language;
   dryRun: boolean;
@@ -66,6 +67,13 @@ export interface Importer<Values> {
   ): Promise<(tx: Tx) => Promise<ImportResult>>;
 }
 
+const lockImports = statement(
+  "select pg_advisory_xact_lock(hashtextextended('import of ' || $1 || current_company(), 0))",
+);
+
+/** Or a file sent twice at once would find none of its rows both times, and add them twice. */
+export const oneImportAtATime = (tx: Tx, kind: ImportKind) => tx.run(lockImports, [kind]);
+
 export const isRefused = (row: object): row is RefusedRow => "problem" in row;
 
 const PREVIEW_ROWS = 100;
@@ -95,8 +103,8 @@ export function reportOf(
       .map(({ problem, ...row }) => ({ ...row, message: problem })),
     notes: stored.flatMap(({ row, notes }) => notes.map((note) => ({ row, ...note }))),
     questions: questions?.list() ?? [],
-    changed: stored.flatMap(({ row, name, changes }) =>
-      changes.length > 0 ? { row, name, changes } : [],
+    changed: stored.flatMap(({ row, name, detail, changes }) =>
+      changes.length > 0 ? { row, name, detail, changes } : [],
     ),
     removals,
     withoutEmail,

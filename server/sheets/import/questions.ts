@@ -79,6 +79,9 @@ export class Questions {
       assumed: assumed !== undefined,
     };
     const why = fix ? { en: `${text.en} ${fix.en}`, pt: `${text.pt} ${fix.pt}` } : text;
-    return { question, refusal: new RowRefusal(why, key) };
+    return {
+      question,
+      refusal: new RowRefusal(why, { question: key, isFinal: question.answer === LEAVE_OUT }),
+    };
   }
 }

@@ -1,12 +1,13 @@
 import { buffer } from "node:stream/consumers";
 import { IMPORT_CALLS, MOST_ROWS_AT_ONCE, sheetTooLarge } from "@shelftrail/domain/api/imports";
 import { fairGate } from "../../fairGate";
-import { handleInSteps } from "../../http/handler";
+import { handleInSteps, type Handler } from "../../http/handler";
 import { readUpload } from "../../http/upload";
 import { runThread } from "../../jobs/thread";
+import type { Subject } from "../../subject";
 import type { ParsedSheet, SheetUpload } from "../read/parseSheet";
 import { prepareImport, reportOf, type Importer } from "./importer";
-import { queueImport } from "./longImport";
+import { importJob, queueImport } from "./longImport";
 
 const READER_HEAP_MB = 320;
 
@@ -32,6 +33,8 @@ export function importHandler<Values>(importer: Importer<Values>) {
       language,
       dryRun: call.query.dryRun,
       answers: fields.answers ?? {},
+      brandId: fields.brandId,
+      templateId: fields.templateId,
     };
     const sheet = await readers.run(companyId, () =>
       parseOnThread(importer.thread, { ...fields, bytes: content, language }),
@@ -50,3 +53,11 @@ export function importHandler<Values>(importer: Importer<Values>) {
     return reportOf(sheet.outline, order.dryRun, await transact(store));
   });
 }
+
+export const importSubject = <Values>(
+  importer: Importer<Values>,
+  exports: Handler[] = [],
+): Subject => ({
+  handlers: [importHandler(importer), ...exports],
+  jobs: [importJob(importer)],
+});

@@ -14,6 +14,10 @@ interface FieldClues {
   fits?: (values: readonly string[], rows: number) => boolean;
   /** Values that fit are enough, under any title. */
   byValues?: boolean;
+  /** Values that are enough in a column with no title. */
+  untitled?: (values: readonly string[]) => boolean;
+  /** Values that rule the column out, whatever its title. */
+  unless?: (values: readonly string[]) => boolean;
 }
 
 export type Clues<Field extends string> = Record<Field, FieldClues>;
@@ -24,11 +28,20 @@ const FILLER_WORDS = /^(d[aeo]s?|del|la|of|the)$/;
 /** Letters and digits alone, so that "Nome da Loja", "NOME_LOJA" and "nomeLoja" are alike. */
 const titleWords = (title: string) =>
   plainText(title.slice(0, 100))
-    .replace(/\(.*?\)/g, "")
+    .replace(/\(.*?\)|\br?\$/g, "")
     .split(/[^a-z\d]+/)
     .filter((word) => word && !FILLER_WORDS.test(word));
 
 export const titleKey = (title: string) => titleWords(title).join("");
+
+/** Each of some words before and after each of the others. */
+export const pairedTitles = (words: string, others: string) =>
+  words
+    .split(",")
+    .flatMap((word) =>
+      others.split(",").flatMap((other) => [`${word} ${other}`, `${other} ${word}`]),
+    )
+    .join();
 
 const keysOfLists = new Map<string, string[]>();
 
@@ -106,8 +119,11 @@ export function mapColumns<Field extends string>(
     const values = table.lines.map(({ cells }) => cells[index]).filter(Boolean);
     return Object.entries<FieldClues>(clues).flatMap(([field, clue]) => {
       const fits = () => values.length > 0 && (clue.fits?.(values, table.lines.length) ?? true);
-      const readings = field in chosen ? [] : [title, bareTitles[index] || []].flat();
-      const rank = Math.min(...readings.map((reading) => rankOf(clue, reading, fits) ?? Infinity));
+      if (field in chosen || clue.unless?.(values)) return [];
+      const ranks = [title, bareTitles[index] || []]
+        .flat()
+        .map((reading) => rankOf(clue, reading, fits) ?? Infinity);
+      const rank = Math.min(...ranks, !title && clue.untitled?.(values) ? 400 : Infinity);
       return rank === Infinity ? [] : { field, index, rank: rank + (values.length > 0 ? 0 : 1000) };
     });
   });

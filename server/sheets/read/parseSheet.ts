@@ -18,12 +18,21 @@ import {
   type WordedNote,
 } from "./sheetRow";
 
+export type RowOf<Kind extends ImportKind> = SheetRow<ImportField<Kind>>;
+type Column = { index: number };
+
 /** What one kind of import reads from a sheet. */
-export interface SheetReader<Kind extends ImportKind, Values> {
+export interface SheetReader<Kind extends ImportKind, Values, More extends Column = never> {
   kind: Kind;
   clues: Clues<ImportField<Kind>>;
-  hasEnough(mapping: Mapping<ImportField<Kind>>): boolean;
-  readRow(row: SheetRow<ImportField<Kind>>): Values;
+  /** A list with no known title is all data, as when it was pasted. */
+  mayLackTitles?: boolean;
+  /** For a layout whose titles are not just one line. */
+  reshape?(table: Table): Table;
+  /** Columns that are no one field's, since their titles are data. */
+  moreColumns?(table: Table): More[];
+  hasEnough(mapping: Mapping<ImportField<Kind>>, more: readonly More[]): boolean;
+  readRow(row: RowOf<Kind>, more: readonly More[]): Values;
 }
 
 export interface SheetUpload extends SheetChoices {
@@ -69,18 +78,33 @@ const tooManyCells = (extra: string) =>
     pt: `Há mais células do que colunas, a partir de ${quote(extra)}. Ponha entre aspas os valores que contêm o separador.`,
   });
 
-export async function parseSheet<Kind extends ImportKind, Values>(
-  { kind, clues, hasEnough, readRow }: SheetReader<Kind, Values>,
+export async function parseSheet<Kind extends ImportKind, Values, More extends Column>(
+  {
+    kind,
+    clues,
+    mayLackTitles,
+    reshape,
+    moreColumns,
+    hasEnough,
+    readRow,
+  }: SheetReader<Kind, Values, More>,
   { bytes, language, ...chosen }: SheetUpload,
 ): Promise<ParsedSheet> {
-  const table = await readTable(
+  const found = await readTable(
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
     titleCounter(clues),
-    chosen.sheet,
+    { sheet: chosen.sheet, mayLackTitles },
   );
+  const table = reshape?.(found) ?? found;
   const mapping = mapColumns(table, clues, chosen.mapping);
-  const outline = outlineOf(table, mapping);
-  if (!hasEnough(mapping)) throw columnsMissing({ ...outline, kind });
+  const more = (moreColumns?.(table) ?? []).filter(
+    ({ index }) => !Object.values(mapping).includes(index),
+  );
+  const outline = {
+    ...outlineOf(table, mapping),
+    dayColumns: moreColumns && more.map(({ index }) => index),
+  };
+  if (!hasEnough(mapping, more)) throw columnsMissing({ ...outline, kind });
 
   const firstSeen = new Map<string, number>();
   const rows = table.lines.map(({ row, cells }) => {
@@ -92,7 +116,7 @@ export async function parseSheet<Kind extends ImportKind, Values>(
       if (extra) throw tooManyCells(extra);
       const reading = new SheetRow(cells, table.titles, mapping);
       return {
-        ...readRow(reading),
+        ...readRow(reading, more),
         row,
         repeats,
         notes: reading.notes.map((note) => inLanguage(note, language)),

@@ -19,16 +19,21 @@ const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "windows-1252"];
 const SEPARATORS = [";", "\t", ",", "|"];
 const SAMPLE_LENGTH = 100_000;
 
+const ONE_COLUMN = "\x1f";
+const MOST_LINES_SPLIT = 0.7;
+
 /** Decimal commas and addresses outnumber the real separators, so it is the titles that decide. */
 const separatorOf = (text: string, countTitles: TitleCounter) =>
-  bestOf(SEPARATORS, (delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
-      delimiter,
-      skipEmptyLines: "greedy",
-    });
+  bestOf([...SEPARATORS, ONE_COLUMN], (delimiter) => {
+    const sample = text.slice(0, SAMPLE_LENGTH).replace(/(?<=\d),(?=\d\d? ?\p{L})/gu, ".");
+    const { data } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: "greedy" });
     const top = data.slice(0, MOST_TOP_LINES).map((cells) => ({ cells }));
+    if (delimiter === ONE_COLUMN)
+      return /[\t;]/.test(sample)
+        ? 0
+        : Math.max(MOST_LINES_SPLIT, titlesAtTop(top.slice(0, 1), countTitles));
     const split = top.filter(({ cells }) => cells.length > 1);
-    return titlesAtTop(split, countTitles) + split.length / (top.length + 1);
+    return titlesAtTop(split, countTitles) + split.length / (top.length + 0.1);
   });
 
 /** Undoes the two ways of keeping a cell as text: `'=1+1` and `="007"`. */
@@ -45,7 +50,8 @@ export function readCsv(bytes: Buffer, countTitles: TitleCounter): Grid {
   const text = iconv
     .decode(bytes, encoding)
     .replace(/\r\n?/g, "\n")
-    .replace(/^sep=.\n/i, "");
+    .replace(/^sep=.\n/i, "")
+    .replace(/^```\w*$/gm, "");
 
   const lines: Line[] = [];
   const budget = new CellBudget();

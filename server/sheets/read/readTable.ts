@@ -48,7 +48,7 @@ function headerOf(lines: readonly Line[], countTitles: TitleCounter): Line | und
 export async function readTable(
   bytes: Buffer,
   countTitles: TitleCounter,
-  sheet?: string,
+  { sheet, mayLackTitles }: { sheet?: string; mayLackTitles?: boolean } = {},
 ): Promise<Table> {
   if (bytes.length === 0) throw fileEmpty();
   const grids = (await readGrids(bytes, countTitles)).filter(({ lines }) => lines.length > 0);
@@ -60,7 +60,8 @@ export async function readTable(
       );
   if (!grid) throw notInSheet({ name: sheet ?? "" });
 
-  const header = headerOf(grid.lines, countTitles);
+  const isBare = mayLackTitles && titlesAtTop(grid.lines, countTitles) === 0;
+  const header = isBare ? undefined : headerOf(grid.lines, countTitles);
   const repeatsHeader = ({ cells }: Line) =>
     header?.cells.every((title, i) => title === (cells[i] ?? ""));
   const lines = withoutTotals(

@@ -6,11 +6,31 @@ import { keysIn, titleKey, type Mapping } from "./columns";
 
 /** Why one row cannot be stored. The rest of its sheet goes on. */
 export class RowRefusal {
+  /** The key of a question whose answer would let it in. */
+  readonly question?: string;
+  /** The row is meant to add nothing, rather than misread. */
+  readonly isFinal?: boolean;
+
   constructor(
     readonly text: Translated,
-    /** The key of a question whose answer would let it in. */
-    readonly question?: string,
-  ) {}
+    { question, isFinal }: Pick<RowRefusal, "question" | "isFinal"> = {},
+  ) {
+    this.question = question;
+    this.isFinal = isFinal;
+  }
+
+  ofRow(row: number, language: Language): RefusedRow {
+    return { row, problem: this.text[language], question: this.question };
+  }
+}
+
+export function attempt<Value>(work: () => Value): { value?: Value; refusal?: RowRefusal } {
+  try {
+    return { value: work() };
+  } catch (error) {
+    if (!(error instanceof RowRefusal)) throw error;
+    return { refusal: error };
+  }
 }
 
 /** What the user should know of a row that is stored. */
@@ -33,12 +53,8 @@ export function unlessRefused<Result>(
   language: Language,
   work: () => Result,
 ): Result | RefusedRow {
-  try {
-    return work();
-  } catch (error) {
-    if (!(error instanceof RowRefusal)) throw error;
-    return { row, problem: error.text[language], question: error.question };
-  }
+  const { value, refusal } = attempt(work);
+  return refusal?.ofRow(row, language) ?? (value as Result);
 }
 
 const LONGEST_QUOTE = 80;
@@ -74,6 +90,14 @@ export class SheetRow<Field extends string> {
     return this.mapping[field] !== undefined;
   }
 
+  title(field: Field): string {
+    return this.titles[this.mapping[field] ?? this.titles.length] ?? "";
+  }
+
+  column(index: number) {
+    return { title: this.titles[index], text: this.cells[index] ?? "" };
+  }
+
   text(field: Field): string {
     return this.cells[this.mapping[field] ?? this.cells.length] ?? "";
   }
@@ -98,8 +122,7 @@ export class SheetRow<Field extends string> {
   }
 
   private refusal(field: Field, fix: Translated) {
-    const cell =
-      `${this.titles[this.mapping[field] ?? -1] ?? ""} ${quote(this.text(field))}`.trim();
+    const cell = `${this.title(field)} ${quote(this.text(field))}`.trim();
     return new RowRefusal({ en: `${cell}: ${fix.en}`, pt: `${cell}: ${fix.pt}` });
   }
 }

@@ -1,6 +1,7 @@
 import type { StoreRecord } from "@shelftrail/domain/api/stores";
 import type { Point } from "@shelftrail/domain/rules/geo";
 import { statement, type Tx } from "../../db/transaction";
+import { oneImportAtATime } from "../../sheets/import/importer";
 
 export type StoreFields = Omit<StoreRecord, "companyId" | "version">;
 export type KnownStore = StoreFields & { sheetPosition: Point | null };
@@ -14,13 +15,8 @@ const ALL_STORES = `
 const readStores = statement<KnownStore>(ALL_STORES);
 const lockStores = statement<KnownStore>(`${ALL_STORES} for no key update`);
 
-/** Or a file sent twice at once would find no stores both times, and add them twice. */
-const oneImportAtATime = statement(
-  "select pg_advisory_xact_lock(hashtextextended('store import ' || current_company(), 0))",
-);
-
 export async function knownStores(tx: Tx, { toChange }: { toChange: boolean }) {
-  if (toChange) await tx.run(oneImportAtATime);
+  if (toChange) await oneImportAtATime(tx, "stores");
   return tx.run(toChange ? lockStores : readStores);
 }
 

@@ -1,20 +1,15 @@
-import { isCutShort } from "../../sheets/read/cells";
-import { mostly, type Clues } from "../../sheets/read/columns";
-import { countsTheRows } from "../../sheets/read/placeColumns";
+import type { STORE_FIELDS } from "@shelftrail/domain/api/imports";
+import { digitsIn, isCutShort } from "../../sheets/read/cells";
+import { mostly, pairedTitles, type Clues } from "../../sheets/read/columns";
+import { countsTheRows, PLACE_CLUES } from "../../sheets/read/placeColumns";
+import type { SheetRow } from "../../sheets/read/sheetRow";
 
-export const STORE_WORDS =
-  "loja, store, tienda, pdv, filial, sucursal, unidade, cliente, shop, outlet";
+const STORE_WORDS = "loja, store, tienda, pdv, filial, sucursal, unidade, cliente, shop, outlet";
 
 /** Titles such as "código da loja" and "store code". */
-export const ofAStore = (words: string) =>
-  words
-    .split(", ")
-    .flatMap((word) =>
-      STORE_WORDS.split(", ").flatMap((store) => [`${word} ${store}`, `${store} ${word}`]),
-    )
-    .join();
+export const ofAStore = (words: string) => pairedTitles(words, STORE_WORDS);
 
-export const looksLikeCode = (value: string) => /^\S*\d\S*$/.test(value.slice(0, 60));
+const looksLikeCode = (value: string) => /^\S*\d\S*$/.test(value.slice(0, 60));
 
 /** The columns that say which store a row is about. */
 export const STORE_CLUES: Clues<"name" | "code" | "chain"> = {
@@ -47,3 +42,31 @@ export const STORE_CLUES: Clues<"name" | "code" | "chain"> = {
     starts: "rede, chain, cadena, bandeira",
   },
 };
+
+/** How a row of a route or contract sheet names its store. */
+export type StoreReference = Record<"name" | "code" | "chain" | "address" | "id", string>;
+type ReferenceField = (typeof STORE_FIELDS)[number];
+
+export const STORE_REFERENCE_CLUES: Clues<ReferenceField> = {
+  store: {
+    titles: `${ofAStore("name, nome, nombre")}, nome fantasia, nombre comercial, fantasia`,
+    maybe: `${STORE_CLUES.name.maybe}, local, name, nome, nombre`,
+    fits: STORE_CLUES.name.fits,
+  },
+  code: {
+    ...STORE_CLUES.code,
+    maybe: `${STORE_WORDS}, cnpj, cuit, código interno`,
+    fits: mostly(looksLikeCode),
+  },
+  chain: { ...STORE_CLUES.chain, maybe: "varejista, grupo" },
+  address: { titles: PLACE_CLUES.address.titles },
+  storeId: { titles: "shelftrail id, id shelftrail" },
+};
+
+export const readStoreReference = (row: SheetRow<ReferenceField>): StoreReference => ({
+  name: row.text("store"),
+  code: digitsIn(row, "code"),
+  chain: row.text("chain"),
+  address: row.text("address"),
+  id: row.text("storeId"),
+});

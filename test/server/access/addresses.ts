@@ -10,6 +10,13 @@ export default {
   "POST /users/import": [ADMIN, sheet("name,email\nAna Lima,ana@agency.test")],
   "GET /stores/export.csv": [OFFICE],
   "GET /stores/export.xlsx": [OFFICE],
+  "POST /schedules/import": [OFFICE, sheet("promoter,store,day\nAna Lima,Mercado Sol,Monday")],
+  "POST /contracts/import": [OFFICE, sheet("store,visits per week\nMercado Sol,2")],
+  "POST /products/import": [OFFICE, sheet("name,ean\nSuco de uva,7891000100103")],
+  "GET /schedules/export.csv": [OFFICE],
+  "GET /schedules/export.xlsx": [OFFICE],
+  "GET /products/export.csv": [OFFICE],
+  "GET /products/export.xlsx": [OFFICE],
   "GET /imports/:id": [
     OUR_OFFICE,
     async ({ agency, server }) => {

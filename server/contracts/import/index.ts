@@ -1,0 +1,4 @@
+import { importSubject } from "../../sheets/import/upload";
+import { contractImporter } from "./contractImporter";
+
+export const contractSheets = importSubject(contractImporter);
