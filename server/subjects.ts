@@ -2,11 +2,14 @@ import { accounts } from "./accounts";
 import { addresses } from "./addresses";
 import { badges } from "./badges";
 import { brands } from "./brands";
+import { contractSheets } from "./contracts/import";
 import { documents } from "./documents";
 import { media } from "./media";
 import { notices } from "./notices";
 import { planning } from "./planning";
+import { routeSheets } from "./planning/import";
 import { products } from "./products";
+import { productSheets } from "./products/import";
 import { reports } from "./reports";
 import { routes } from "./routes";
 import { stores } from "./stores";
@@ -29,6 +32,9 @@ const subjects = [
   visits,
   team,
   planning,
+  routeSheets,
+  contractSheets,
+  productSheets,
   reports,
 ];
 

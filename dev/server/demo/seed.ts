@@ -1,10 +1,6 @@
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
-import {
-  createRoute,
-  listRoutes,
-  optimizeRoute,
-  publishRoute,
-} from "@shelftrail/domain/api/routes";
+import { optimizeRoute } from "@shelftrail/domain/api/optimize";
+import { createRoute, listRoutes, publishRoute } from "@shelftrail/domain/api/routes";
 import { listStores } from "@shelftrail/domain/api/stores";
 import { listTemplates } from "@shelftrail/domain/api/templates";
 import { LIMITS } from "@shelftrail/domain/limits";
