@@ -1,5 +1,5 @@
 import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
-import type { optimizeWeek } from "@shelftrail/domain/api/week";
+import type { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { ResultDialog } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import BeforeAfter from "../Routes/BeforeAfter";
