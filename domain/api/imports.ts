@@ -155,6 +155,7 @@ export const NOTE_KINDS = [
   "plan_kept",
   "far_away",
   "pin_outdated",
+  "failed_formula",
   "cut_short",
   "bad_coordinates",
   "supervisor_unknown",

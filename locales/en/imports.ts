@@ -218,6 +218,7 @@ export default {
     plan_kept: "Visits that stay for now",
     far_away: "Coordinates in doubt",
     pin_outdated: "New address, old pin",
+    failed_formula: "Cells with errors",
     cut_short: "Numbers that were cut short",
     bad_coordinates: "Coordinates not used",
     supervisor_unknown: "Supervisors not found",

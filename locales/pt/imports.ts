@@ -222,6 +222,7 @@ export default {
     plan_kept: "Visitas que ficam por enquanto",
     far_away: "Coordenadas duvidosas",
     pin_outdated: "Endereço novo, pino antigo",
+    failed_formula: "Células com erro",
     cut_short: "Números encurtados",
     bad_coordinates: "Coordenadas não usadas",
     supervisor_unknown: "Supervisores não encontrados",

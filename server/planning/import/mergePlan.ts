@@ -47,6 +47,7 @@ export interface MergeRules {
   spares(stop: StopPlan): boolean;
   /** The sheet only adds, so a stop also keeps the tasks that it has. */
   onlyAdds: boolean;
+  tasksInWords(ids: readonly string[]): string;
   /** The stop that a store's new visit has moved from, whose tasks and minutes it keeps. */
   movedFrom(storeId: string): StopPlan | undefined;
 }
@@ -63,7 +64,10 @@ function stopOf(visits: readonly Visit[], was: StopPlan | undefined, rules: Merg
       plannedMin: minutes ?? DEFAULT_VISIT_MIN,
     }))
     .reduce(joinedWork);
-  const hasTasks = visits.some(({ row }) => row.templateIds);
+  // Templates may share a name, so tasks that read the same stay the same.
+  const hasTasks =
+    visits.some(({ row }) => row.templateIds) &&
+    (!was || rules.tasksInWords(was.templateIds) !== rules.tasksInWords(written.templateIds));
   if (
     was &&
     rules.onlyAdds &&

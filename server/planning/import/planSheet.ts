@@ -153,6 +153,7 @@ export async function planSheet(
       theirs.filter(({ row }) => !leftOut.has(row)),
       {
         onlyAdds,
+        tasksInWords: standing.tasksInWords,
         spares: ({ storeId }) =>
           onlyAdds ||
           unplaced.has(storeId) ||

@@ -11,7 +11,7 @@ export type ProductValues = ProductBody;
 export type ProductRow = ReadRow<ProductValues>;
 
 const PRODUCT_WORDS = "produto, product, producto, item, artículo, artigo, sku";
-const NO_BARCODE = /^(0+|s[ei][mn] (gtin|ean|c[oó]digo))$/i;
+const NO_BARCODE = /^(0+([.,]0)?|s[ei][mn] (gtin|ean|c[oó]digo))$/i;
 const EVERY_CHAIN = /^(all|tod[ao]s)( (chains|as redes|las cadenas))?$/i;
 const NO_NAME = { en: "There is no name.", pt: "Não há nome." };
 
@@ -59,7 +59,8 @@ export const productSheet: SheetReader<"products", ProductValues> = {
       titles: `${pairedTitles("code, código, cod, id", PRODUCT_WORDS)}, code, código, cod, código interno, internal code, ref, referência`,
       maybe: "sku",
       unless: (values) =>
-        holdsBarcodes(values) && mostly((text) => tidyBarcode(text).length > 11)(values),
+        holdsBarcodes(values) &&
+        mostly((text) => isCutShort(text) || tidyBarcode(text).length > 10)(values),
     },
     category: {
       titles:
@@ -80,13 +81,15 @@ export const productSheet: SheetReader<"products", ProductValues> = {
   readRow(row) {
     const name = row.checked("name", shape.name);
     if (!name) throw new RowRefusal(NO_NAME);
-    const ean = row.checked("ean", shape.ean, row.text("ean").replace(NO_BARCODE, ""));
+    const written = tidyBarcode(row.text("ean").replace(NO_BARCODE, ""));
+    const shortCode = /^\d{1,3}$/.test(written) ? written : "";
+    const ean = row.checked("ean", shape.ean, shortCode ? "" : written);
     const chains = row.text("chains");
     const listed = EVERY_CHAIN.test(chains) ? [] : chains.split(/ ?[,;/|] ?/).filter(Boolean);
     return {
       name,
       ean: ean && withZeros(ean),
-      code: row.checked("code", shape.code, digitsIn(row, "code")),
+      code: row.checked("code", shape.code, digitsIn(row, "code") || shortCode),
       category: row.checked("category", shape.category),
       chains: row.checked("chains", shape.chains, chains && listed),
       competitor: row.parsed("competitor", YES_OR_NO),

@@ -6,6 +6,8 @@ import { LIMITS } from "@shelftrail/domain/limits";
 export interface Line {
   row: number;
   cells: string[];
+  /** The columns in which a formula has failed. They count as blank. */
+  failed?: number[];
 }
 
 export interface Grid {
@@ -66,7 +68,12 @@ export function toLine(row: number, written: readonly string[], budget: CellBudg
     .slice(0, MOST_COLUMNS)
     .map((cell) => cell && tidyText(cell).replace(NO_VALUE, ""));
   budget.spendCells(cells.length);
-  return cells.some(Boolean) ? { row, cells } : null;
+  if (!cells.some(Boolean)) return null;
+  const hasFailed = (cell: string, i: number) => !cell && written[i][0] === "#";
+  const failed = cells.some(hasFailed)
+    ? cells.flatMap((cell, i) => (hasFailed(cell, i) ? i : []))
+    : undefined;
+  return { row, cells, failed };
 }
 
 export const titlesAtTop = (lines: readonly Pick<Line, "cells">[], countTitles: TitleCounter) =>

@@ -78,6 +78,13 @@ const tooManyCells = (extra: string) =>
     pt: `Há mais células do que colunas, a partir de ${quote(extra)}. Ponha entre aspas os valores que contêm o separador.`,
   });
 
+const failedFormula = (title: string) =>
+  ({
+    kind: "failed_formula",
+    en: `The cell under ${quote(title)} shows a formula's error, and counts as blank.`,
+    pt: `A célula de ${quote(title)} mostra um erro de fórmula e conta como vazia.`,
+  }) as const;
+
 export async function parseSheet<Kind extends ImportKind, Values, More extends Column>(
   {
     kind,
@@ -106,8 +113,9 @@ export async function parseSheet<Kind extends ImportKind, Values, More extends C
   };
   if (!hasEnough(mapping, more)) throw columnsMissing({ ...outline, kind });
 
+  const used = new Set([...Object.values(mapping), ...more.map(({ index }) => index)]);
   const firstSeen = new Map<string, number>();
-  const rows = table.lines.map(({ row, cells }) => {
+  const rows = table.lines.map(({ row, cells, failed = [] }) => {
     const content = cells.join("\t").trimEnd();
     const repeats = firstSeen.get(content);
     firstSeen.set(content, repeats ?? row);
@@ -115,6 +123,8 @@ export async function parseSheet<Kind extends ImportKind, Values, More extends C
       const extra = cells.slice(table.mostCells).find(Boolean);
       if (extra) throw tooManyCells(extra);
       const reading = new SheetRow(cells, table.titles, mapping);
+      for (const index of failed.filter((each) => used.has(each)))
+        reading.notes.push(failedFormula(table.titles[index]));
       return {
         ...readRow(reading, more),
         row,

@@ -43,7 +43,7 @@ function firstPin(row: StoreRow, located: Located): NotedPin {
   const hit = located.get(row.address);
   if (!hit)
     throw new RowRefusal(
-      row.address ? REMARKS.addressNotFound(row.address) : REMARKS.noPlace(row.name),
+      row.fault ?? (row.address ? REMARKS.addressNotFound(row.address) : REMARKS.noPlace(row.name)),
     );
   const pin = pinAt(hit);
   return { ...pin, note: pin.pinConfirmed ? undefined : NOTES.pinGuessed(hit) };

@@ -77,10 +77,20 @@ export async function storeFinder(all: Stores, questions: Questions) {
       coded.length > 0 ? coded : named,
     );
     const [store] = found;
+    // A client numbers stores its own way, so a code needs a chain or a word of the name to back it.
+    const isBacked = () =>
+      !name ||
+      (chain !== "" && chain === store.chainKey) ||
+      compareNames(name, store.key) === "close" ||
+      name
+        .split(" ")
+        .some((word) => word.length > 2 && `${store.key} ${store.chainKey}`.includes(word));
     const fits =
       found.length === 1 &&
       compareNames(chain, store.chainKey) !== "different" &&
-      (coded.length > 0 ? named.length === 0 || store.key === name : !written.code || !store.code);
+      (coded.length > 0
+        ? store.key === name || (named.length === 0 && isBacked())
+        : !written.code || !store.code);
     return { found, fits };
   }
 

@@ -1,4 +1,5 @@
 import { storeBody, type StoreBody } from "@shelftrail/domain/api/stores";
+import type { Translated } from "@shelftrail/domain/language";
 import { inNotation, usedForPlanning } from "@shelftrail/domain/rules/hours";
 import { digitsIn, wholeNumber, YES_OR_NO } from "../../sheets/read/cells";
 import { mostly } from "../../sheets/read/columns";
@@ -21,6 +22,8 @@ export type StoreValues = Omit<StoreBody, "lat" | "lon"> &
   Place & {
     /** The row has no name: this one is for a new store only. */
     nameMadeUp?: boolean;
+    /** Why its coordinates are not used. */
+    fault?: Translated;
   };
 export type StoreRow = ReadRow<StoreValues>;
 
@@ -97,6 +100,7 @@ export const storeSheet: SheetReader<"stores", StoreValues> = {
       chain,
       address,
       point,
+      fault,
       ...readTown(row),
       hours: hours && inNotation(hours),
       contact: row.checked("contact", shape.contact),
