@@ -18,9 +18,4 @@ export function shownStatusOf(route: { status: RouteStatus; date: string }, toda
   return unfinished && route.date < today ? "ended" : route.status;
 }
 
-/** Null unless the visit was checked out, and when a wrong clock makes it negative. */
-export function minutesInStore({ checkInAt, checkOutAt }: Pick<Visit, "checkInAt" | "checkOutAt">) {
-  if (!checkInAt || !checkOutAt) return null;
-  const ms = Date.parse(checkOutAt) - Date.parse(checkInAt);
-  return ms < 0 ? null : Math.round(ms / 60_000);
-}
+export const minutesInStore = (visit: Pick<Visit, "minutesInStore">) => visit.minutesInStore;

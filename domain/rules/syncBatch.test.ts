@@ -22,6 +22,9 @@ const visitThat = (status, fields = {}) => ({
   status,
   flags: [],
   answers: [],
+  tasks: [],
+  onPlan: true,
+  plannedMin: 30,
   checkInAt: status === "checked_in" ? "2026-03-11T12:00:00.000Z" : null,
   ...fields,
 });
@@ -41,18 +44,18 @@ const change = (type, visit, fields = {}) => ({
 });
 
 function judge(visits, changes, { store = STORE, ledger = [], ...setting } = {}) {
-  const judged = judgeBatch(readBatch(changes), {
-    now: new Date(NOW),
-    sentAt: NOW,
-    timezone: "America/Sao_Paulo",
-    deactivatedAt: null,
-    ledger,
-    visits: visits.map((visit) => ({ visit, store, onPlan: true, editedTemplateIds: [] })),
-    templates: [TEMPLATE],
-    documentIds: [],
-    mediaIds: [],
-    ...setting,
-  });
+  const held = visits.map((visit) => ({ visit, store, editedTemplateIds: [] }));
+  const judged = judgeBatch(
+    readBatch(changes),
+    { ledger, visits: held, templates: [TEMPLATE] },
+    {
+      now: new Date(NOW),
+      sentAt: NOW,
+      timezone: "America/Sao_Paulo",
+      deactivatedAt: null,
+      ...setting,
+    },
+  );
   const outcomes = judged.verdicts.map(({ outcome }) => outcome.code ?? outcome);
   const applied = changes.filter((_, i) => outcomes[i] === "applied");
   return {

@@ -1,4 +1,4 @@
-import { accountInactive, notFound } from "../api/problems";
+import { accountInactive } from "../api/problems";
 import {
   change as changeSchema,
   tooManyChanges,
@@ -7,21 +7,50 @@ import {
   type ChangeResult,
   type VisitChange,
 } from "../api/sync";
+import { OWN_STORE_DAYS } from "../api/today";
 import type { AnsweredVisit } from "../api/visits";
 import type { Language } from "../language";
 import { LIMITS } from "../limits";
 import { defineProblem, Problem } from "../problem";
 import { compiled, invalidInput } from "../validation";
-import { dayIn, MINUTE_MS } from "./dates";
-import { isFinished } from "./routeState";
-import type { TemplateSteps } from "./steps";
-import { applyChange, barsCheckIn, isOpen, withFlags, type WorkSetting } from "./visitWork";
+import { dayIn, daysBetween } from "./dates";
+import { withFlags, type PinnedStore } from "./flags";
+import { dayOfWork, onReceipt, type Receipt } from "./syncReceipt";
+import {
+  checkListed,
+  templatesShown,
+  versionOf,
+  withProductCounts,
+  type CitedProduct,
+  type SteadyList,
+} from "./syncShown";
+import type { TaskTemplate } from "./tasks";
+import {
+  applyChange,
+  barsCheckIn,
+  isOpen,
+  unknownTask,
+  unplannedVisit,
+  type VisitContext,
+} from "./visitWork";
 
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+/** Once an outbox has sent such a change, it has moved on to other visits. */
+export const isLeaving = (type: unknown) =>
+  type === "checkout" || type === "skip" || type === "undo_checkin";
 
 const visitNotYours = defineProblem("visit_not_found", 404, {
   en: "This visit is not on any route of yours.",
   pt: "Esta visita não está em nenhum roteiro seu.",
+});
+
+const unplannedOff = defineProblem("unplanned_off", 403, {
+  en: "Your company does not allow unplanned visits.",
+  pt: "Sua empresa não permite visitas não planejadas.",
+});
+
+const storeNotYours = defineProblem("store_not_yours", 404, {
+  en: `This store has not been on your routes in the last ${OWN_STORE_DAYS} days.`,
+  pt: `Esta loja não esteve nos seus roteiros nos últimos ${OWN_STORE_DAYS} dias.`,
 });
 
 /** One entry of a batch: what was sent, and the change or why it cannot be read. */
@@ -33,33 +62,37 @@ export interface SentChange {
   change: Change | Problem;
 }
 
-/** A visit of this promoter's that was published at some time. */
-interface HeldVisit {
+/** A visit of this promoter's that was published at some time, or that they added. */
+export interface HeldVisit {
   visit: AnsweredVisit;
-  store: WorkSetting["store"];
-  /** False once it was cancelled or its route went back to draft. */
-  onPlan: boolean;
+  store: PinnedStore;
   /** Templates added or removed since publication, which the phone may or may not have shown. */
   editedTemplateIds: readonly string[];
+  steadyLists?: readonly SteadyList[];
+}
+
+/** What decides whether a check-in may add a visit. */
+export interface UnplannedFacts {
+  promoterId: string;
+  allowed: boolean;
+  /** Those of the named stores that were ever on the promoter's routes, with the latest such day. */
+  stores: readonly (PinnedStore & { id: string; lastOnRoute: string })[];
+  /** Those of the named visit ids that are in use. */
+  takenIds: readonly string[];
 }
 
 /** What the server holds when a batch arrives. */
-export interface BatchSetting {
-  now: Date;
-  /** The phone's clock at sending. Only an outbox gives it; a single call does not. */
-  sentAt?: string;
-  timezone: string;
-  deactivatedAt: string | null;
+export interface HeldRecords extends Pick<VisitContext, "photos"> {
   /** Those of the batch's client ids that were applied before. */
   ledger: readonly string[];
   /** The visits that the batch names, and the promoter's open one. */
   visits: readonly HeldVisit[];
-  /** Of those visits' templates: the current versions, and those that changes or answers cite. */
-  templates: readonly TemplateSteps[];
-  /** Those of the named documents that the promoter may have read. */
-  documentIds: readonly string[];
-  /** Those of the cited photos that the promoter has uploaded. */
-  mediaIds: readonly string[];
+  /** Of those visits' templates: the current versions, and those that changes or stored work cite. */
+  templates: readonly TaskTemplate[];
+  /** Those of the cited products that the company has. */
+  products?: readonly CitedProduct[];
+  /** Needed only when a check-in names a store. */
+  unplanned?: UnplannedFacts;
 }
 
 interface Verdict {
@@ -69,7 +102,7 @@ interface Verdict {
 
 export interface JudgedBatch {
   verdicts: Verdict[];
-  /** Every held visit as it now stands. An unchanged one is the same object as before. */
+  /** Every held or added visit as it now stands. An unchanged one is the same object as before. */
   visits: Map<string, AnsweredVisit>;
   reads: ChangeOf<"read">[];
 }
@@ -80,50 +113,75 @@ function textAt(raw: unknown, key: string): string | null {
   return typeof value === "string" ? value : null;
 }
 
+export function readChange(raw: unknown): SentChange {
+  const parsed = compiled(changeSchema).safeParse(raw, { reportInput: true });
+  return {
+    raw,
+    clientId: textAt(raw, "clientId"),
+    visitId: textAt(raw, "visitId")?.toLowerCase() ?? null,
+    change: parsed.success ? parsed.data : invalidInput(parsed.error.issues),
+  };
+}
+
 export function readBatch(changes: readonly unknown[]): SentChange[] {
   if (changes.length > LIMITS.changesPerSync) throw tooManyChanges();
-  const schema = compiled(changeSchema);
-  return changes.map((raw) => {
-    const parsed = schema.safeParse(raw, { reportInput: true });
-    return {
-      raw,
-      clientId: textAt(raw, "clientId"),
-      visitId: textAt(raw, "visitId")?.toLowerCase() ?? null,
-      change: parsed.success ? parsed.data : invalidInput(parsed.error.issues),
-    };
-  });
+  return changes.map(readChange);
 }
 
 const beganAt = ({ checkInAt }: AnsweredVisit) => Date.parse(checkInAt ?? "");
 
+function addedBy(change: VisitChange, records: HeldRecords, receipt: Receipt): HeldVisit {
+  const { unplanned } = records;
+  if (change.type !== "checkin" || !change.storeId || !unplanned) throw visitNotYours();
+  const { visitId: id, storeId } = change;
+  if (unplanned.takenIds.includes(id)) throw visitNotYours();
+  if (!unplanned.allowed) throw unplannedOff();
+
+  const date = dayOfWork(change.at, receipt);
+  const store = unplanned.stores.find((own) => own.id === storeId);
+  if (!store || daysBetween(store.lastOnRoute, date) > OWN_STORE_DAYS) throw storeNotYours();
+  const ids = [...new Set(change.templateIds)];
+  const templates = ids.flatMap((templateId) => versionOf(records.templates, templateId) ?? []);
+  if (templates.length < ids.length) throw unknownTask();
+
+  const visit = unplannedVisit({ id, promoterId: unplanned.promoterId, date, storeId }, templates);
+  return { visit, store, editedTemplateIds: [] };
+}
+
 /** Folds a promoter's changes, in order, over what the server holds. */
-export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting): JudgedBatch {
-  const ledger = new Set(setting.ledger);
-  const held = new Map(setting.visits.map((entry) => [entry.visit.id, entry]));
-  const visits = new Map(setting.visits.map(({ visit }) => [visit.id, visit]));
+export function judgeBatch(
+  batch: readonly SentChange[],
+  records: HeldRecords,
+  receipt: Receipt,
+): JudgedBatch {
+  const { timezone, now, deactivatedAt } = receipt;
+  const ledger = new Set(records.ledger);
+  const held = new Map(records.visits.map((entry) => [entry.visit.id, entry]));
+  const visits = new Map(records.visits.map(({ visit }) => [visit.id, visit]));
   const reads: ChangeOf<"read">[] = [];
-  const lastDay = setting.deactivatedAt && dayIn(setting.timezone, setting.deactivatedAt);
+  const lastDay = deactivatedAt && dayIn(timezone, deactivatedAt);
   const leaveOpen = (visit: AnsweredVisit) => visits.set(visit.id, withFlags(visit, "left_open"));
 
   function work(change: VisitChange) {
-    const entry = held.get(change.visitId);
-    const before = visits.get(change.visitId);
-    if (!entry || !before) throw visitNotYours();
+    const entry = held.get(change.visitId) ?? addedBy(change, records, receipt);
+    const before = visits.get(change.visitId) ?? entry.visit;
     if (lastDay && before.date > lastDay) throw accountInactive();
 
     const open = change.type === "checkin" ? [...visits.values()].find(isOpen) : undefined;
     // The sweep cannot have seen a visit that was left open while the phone was offline.
-    const overnight =
-      open !== undefined && !barsCheckIn(open, before, dayIn(setting.timezone, setting.now));
+    const overnight = open !== undefined && !barsCheckIn(open, before, dayIn(timezone, now));
     const outOfTurn = change.type === "checkin" && change.outOfTurn === true;
-    const after = applyChange(before, change, {
+    const templates = templatesShown(change, before, entry.editedTemplateIds, records.templates);
+    const after = applyChange(before, withProductCounts(change, templates, entry.steadyLists), {
       store: entry.store,
-      templates: templatesShown(change, { ...entry, visit: before }, setting.templates),
-      mediaIds: setting.mediaIds,
+      templates,
+      photos: records.photos,
       anotherOpen: open !== undefined && !overnight && !outOfTurn,
     });
+    if (change.type === "product") checkListed(change, templates, records.products);
     if (after === before) return;
-    const received = onReceipt(after, change, entry.onPlan, setting);
+    const received = onReceipt(after, change, receipt);
+    held.set(after.id, entry);
     visits.set(after.id, received);
     if (open) leaveOpen(overnight || beganAt(open) <= beganAt(received) ? open : received);
   }
@@ -132,9 +190,8 @@ export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting):
     if (change instanceof Problem) return change;
     if (ledger.has(change.clientId)) return "duplicate";
     try {
-      if (change.type !== "read") work(change);
-      else if (setting.documentIds.includes(change.documentId)) reads.push(change);
-      else return notFound();
+      if (change.type === "read") reads.push(change);
+      else work(change);
     } catch (error) {
       if (error instanceof Problem) return error;
       throw error;
@@ -145,8 +202,8 @@ export function judgeBatch(batch: readonly SentChange[], setting: BatchSetting):
 
   const verdicts = batch.map((sent) => {
     const outcome = judge(sent);
-    // An outbox has moved on since its check-out, so a refusal must not block the day's later visits.
-    if (outcome instanceof Problem && setting.sentAt && textAt(sent.raw, "type") === "checkout") {
+    // So that the refusal does not block the day's later visits.
+    if (outcome instanceof Problem && receipt.sentAt && isLeaving(textAt(sent.raw, "type"))) {
       const visit = visits.get(sent.visitId ?? "");
       if (visit && isOpen(visit)) leaveOpen(visit);
     }
@@ -162,60 +219,3 @@ export const resultOf = (
   outcome instanceof Problem
     ? { clientId, status: "refused", error: outcome.toBody(language) }
     : { clientId, status: outcome };
-
-/** The template versions by which a change is judged: those that the phone showed. */
-function templatesShown(
-  change: VisitChange,
-  { visit, editedTemplateIds }: HeldVisit,
-  known: readonly TemplateSteps[],
-): TemplateSteps[] {
-  const everOnStop = known.filter(
-    ({ id }) => visit.templateIds.includes(id) || editedTemplateIds.includes(id),
-  );
-  if (change.type !== "checkout") return everOnStop;
-
-  const shown = change.templateVersions;
-  const counts = (id: string) =>
-    shown && editedTemplateIds.includes(id) ? id in shown : visit.templateIds.includes(id);
-  return [...new Set(everOnStop.map(({ id }) => id))].filter(counts).map((id) => {
-    const versions = everOnStop.filter((template) => template.id === id);
-    const cited =
-      shown?.[id] ?? visit.answers.find((answer) => answer.templateId === id)?.templateVersion;
-    return (
-      versions.find(({ version }) => version === cited) ??
-      versions.reduce((newest, next) => (next.version > newest.version ? next : newest))
-    );
-  });
-}
-
-/** Adds what only the server knows about a change that it has just applied. */
-function onReceipt(
-  visit: AnsweredVisit,
-  change: VisitChange,
-  onPlan: boolean,
-  setting: BatchSetting,
-) {
-  const { now, sentAt, timezone } = setting;
-  const at = Date.parse(change.type === "answer" ? change.answeredAt : change.at);
-  const workDay = dayIn(timezone, at);
-  const clockWrong =
-    (sentAt !== undefined && Math.abs(Date.parse(sentAt) - now.getTime()) > CLOCK_TOLERANCE_MS) ||
-    at - now.getTime() > CLOCK_TOLERANCE_MS ||
-    workDay < visit.date ||
-    (change.type === "checkout" && at < Date.parse(visit.checkInAt ?? change.at));
-
-  let received = visit;
-  if (change.type === "checkin") received = { ...visit, checkInReceivedAt: now.toISOString() };
-  if (isFinished(visit)) {
-    received = { ...visit, endReceivedAt: now.toISOString() };
-    // It was ended on its own day after all; only the news was late.
-    if (workDay <= visit.date) received.flags = visit.flags.filter((flag) => flag !== "left_open");
-  }
-  return withFlags(
-    received,
-    clockWrong && "clock_wrong",
-    visit.date < dayIn(timezone, now) && !received.flags.includes("left_open") && "synced_late",
-    !onPlan && "off_plan",
-    setting.deactivatedAt !== null && "after_deactivation",
-  );
-}

@@ -1,13 +1,36 @@
-import type { Store } from "../api/stores";
-import type { ChangeOf, VisitChange } from "../api/sync";
-import type { Answer, AnsweredVisit, Visit, VisitFlag } from "../api/visits";
 import { mediaUrlOf } from "../api/media";
+import { DEFAULT_VISIT_MIN } from "../api/routes";
+import type { ChangeOf, VisitChange } from "../api/sync";
+import type { Answer, AnsweredVisit, Visit, VisitWork } from "../api/visits";
 import { defineProblem } from "../problem";
-import { metresBetween } from "./geo";
+import {
+  arrivalFlags,
+  departureFlags,
+  isOldPhoto,
+  placeOf,
+  withFlags,
+  type PinnedStore,
+  type Place,
+} from "./flags";
+import { checkObservation, withObservation } from "./observations";
 import { isFinished } from "./routeState";
-import { checkAnswer, isSameStep, missingSteps, type StepRef, type TemplateSteps } from "./steps";
+import { checkAnswer, isSameStep, photosOf, type StepRef } from "./steps";
+import {
+  DONE,
+  endedTasks,
+  hasWork,
+  isComplete,
+  notDoneFor,
+  OPEN_TASK,
+  openSteps,
+  taskOf,
+  tasksWorkedAt,
+  withTask,
+  type TaskTemplate,
+} from "./tasks";
+import { recordedMinutes } from "./visitTime";
 
-const visitFinished = defineProblem("visit_finished", 409, {
+export const visitFinished = defineProblem("visit_finished", 409, {
   en: "This visit is already finished.",
   pt: "Esta visita já foi encerrada.",
 });
@@ -22,6 +45,16 @@ const notCheckedIn = defineProblem("not_checked_in", 409, {
   pt: "Faça o check-in antes do check-out.",
 });
 
+const workBegun = defineProblem("work_begun", 409, {
+  en: "This check-in cannot be undone, because the visit already has answers.",
+  pt: "Não é possível desfazer este check-in, porque a visita já tem respostas.",
+});
+
+export const unknownTask = defineProblem("unknown_task", 422, {
+  en: "This task is not part of the visit.",
+  pt: "Esta tarefa não faz parte da visita.",
+});
+
 export const unknownStep = defineProblem("unknown_step", 422, {
   en: "This step is not part of the visit's tasks.",
   pt: "Esta etapa não faz parte das tarefas da visita.",
@@ -33,14 +66,68 @@ export const stepsMissing = defineProblem<{ missing: StepRef[] }>("steps_missing
 });
 
 /** What a change is judged against, besides its visit. */
-export interface WorkSetting {
-  store: Pick<Store, "lat" | "lon" | "radiusM" | "pinConfirmed">;
+export interface VisitContext {
+  store: PinnedStore;
   /** The visit's templates at the versions that the phone showed. */
-  templates: readonly TemplateSteps[];
-  anotherOpen: boolean;
+  templates: readonly TaskTemplate[];
+  anotherOpen?: boolean;
   /** Those of the cited photos whose bytes the server has. */
-  mediaIds?: readonly string[];
+  photos?: readonly { id: string; takenAt: string | null }[];
 }
+
+export const NOT_ENDED = {
+  checkOutAt: null,
+  leftAt: null,
+  skippedAt: null,
+  skipReason: null,
+  skipNote: null,
+  skipPhotoId: null,
+  endLat: null,
+  endLon: null,
+  endAccuracyM: null,
+  endDistM: null,
+  endReceivedAt: null,
+};
+
+export const NOT_BEGUN: VisitWork = {
+  status: "pending",
+  flags: [],
+  checkInAt: null,
+  checkInLat: null,
+  checkInLon: null,
+  checkInAccuracyM: null,
+  checkInDistM: null,
+  outsideRadius: false,
+  checkInReceivedAt: null,
+  ...NOT_ENDED,
+};
+
+/** A visit that its promoter adds, before its check-in. */
+export const unplannedVisit = (
+  where: Pick<Visit, "id" | "promoterId" | "date" | "storeId">,
+  templates: readonly TaskTemplate[],
+): AnsweredVisit => ({
+  ...where,
+  routeId: null,
+  seq: 0,
+  plannedMin: DEFAULT_VISIT_MIN,
+  plannedArrival: null,
+  templateIds: templates.map(({ id }) => id),
+  note: null,
+  doNext: false,
+  coversFor: null,
+  replacedBy: null,
+  cancelled: false,
+  onPlan: false,
+  ...NOT_BEGUN,
+  minutesInStore: null,
+  correctedMin: null,
+  hiddenPhotoIds: [],
+  decisions: [],
+  revision: 0,
+  tasks: templates.map((template) => taskOf({ tasks: [] }, template)),
+  answers: [],
+});
 
 /** The one visit at which a promoter is. One that was left open no longer counts. */
 export const isOpen = (visit: Pick<Visit, "status" | "flags">) =>
@@ -53,86 +140,95 @@ export const barsCheckIn = (
   today: string,
 ) => isOpen(other) && !(other.date < visit.date && other.date < today);
 
-export function withFlags<V extends Pick<Visit, "flags">>(
-  visit: V,
-  ...raised: (VisitFlag | false)[]
-): V {
-  const added = raised.filter((flag): flag is VisitFlag => flag && !visit.flags.includes(flag));
-  return added.length ? { ...visit, flags: [...visit.flags, ...added] } : visit;
-}
-
 /**
  * How one change moves a visit: the phone's instant view and the server both call this.
- * Returns a new visit, or throws the `Problem` that refuses the change.
+ * Returns a new visit, or the same if nothing changes. Throws the `Problem` that refuses the change.
  */
 export function applyChange(
   visit: AnsweredVisit,
   change: VisitChange,
-  setting: WorkSetting,
+  context: VisitContext,
 ): AnsweredVisit {
   if (isFinished(visit)) throw visitFinished();
   switch (change.type) {
     case "checkin":
-      return checkIn(visit, change, setting);
+      return checkIn(visit, change, context);
+    case "undo_checkin":
+      return undoCheckIn(visit);
     case "answer":
-      return answer(visit, change, setting);
+      return answer(visit, change, context);
+    case "product":
+      return observe(visit, change, context);
+    case "not_done":
+    case "undo_not_done":
+      return decideTask(visit, change, context);
     case "checkout":
-      return checkOut(visit, change, setting);
+      return checkOut(visit, change, context);
     case "skip":
-      return withFlags(
-        { ...visit, status: "skipped" as const, skippedAt: change.at, skipReason: change.reason },
-        "skipped",
-      );
+      return skip(visit, change, context);
   }
 }
 
 function checkIn(
   visit: AnsweredVisit,
   change: ChangeOf<"checkin">,
-  { store, anotherOpen }: WorkSetting,
+  { store, anotherOpen }: VisitContext,
 ) {
   if (visit.status === "checked_in") return visit;
   if (anotherOpen) throw anotherVisitOpen();
 
-  const { lat, lon, accuracyM } = change;
-  const position = typeof lat === "number" && typeof lon === "number" ? { lat, lon } : null;
-  const distance = position && metresBetween(position, store);
-  const outsideRadius = distance !== null && distance > store.radiusM;
-  return withFlags(
+  const place = placeOf(change, store);
+  const tasks =
+    visit.status === "missed"
+      ? visit.tasks.map((task) => (task.outcome === "missed" ? { ...task, ...OPEN_TASK } : task))
+      : visit.tasks;
+  return withFlags<AnsweredVisit>(
     {
       ...visit,
-      status: "checked_in" as const,
+      status: "checked_in",
+      cancelled: visit.cancelled && visit.routeId !== null,
       checkInAt: change.at,
-      checkInLat: position?.lat ?? null,
-      checkInLon: position?.lon ?? null,
-      // iOS reports an unknown accuracy as a negative one.
-      checkInAccuracyM:
-        position && typeof accuracyM === "number" && accuracyM >= 0 ? accuracyM : null,
-      checkInDistM: distance,
-      outsideRadius,
+      checkInLat: place?.lat ?? null,
+      checkInLon: place?.lon ?? null,
+      checkInAccuracyM: place?.accuracyM ?? null,
+      checkInDistM: place?.distM ?? null,
+      outsideRadius: place?.outside ?? false,
+      tasks,
     },
-    !position && "no_position",
-    outsideRadius && (store.pinConfirmed ? "outside_radius" : "pin_unconfirmed"),
+    ...arrivalFlags(place, store),
     change.mocked === true && "mock_location",
+    visit.routeId === null && "unplanned",
   );
+}
+
+/** An unplanned visit has nothing to go back to, so it is called off. */
+function undoCheckIn(visit: AnsweredVisit): AnsweredVisit {
+  if (visit.status !== "checked_in") return visit;
+  if (hasWork(visit)) throw workBegun();
+  const cancelled = visit.cancelled || visit.routeId === null;
+  return { ...visit, ...NOT_BEGUN, cancelled, minutesInStore: null, correctedMin: null };
+}
+
+function stepCited(change: ChangeOf<"answer" | "product">, templates: readonly TaskTemplate[]) {
+  const template = templates.find(
+    ({ id, version }) => id === change.templateId && version === change.templateVersion,
+  );
+  const position = template?.steps.findIndex((step) => step.id === change.stepId) ?? -1;
+  if (!template || position < 0) throw unknownStep();
+  return { template, position, step: template.steps[position] };
 }
 
 function answer(
   visit: AnsweredVisit,
   change: ChangeOf<"answer">,
-  { templates, mediaIds }: WorkSetting,
+  { templates, photos = [] }: VisitContext,
 ) {
   const { clientId, templateId, templateVersion, stepId, answeredAt } = change;
-  const steps =
-    templates.find((t) => t.id === templateId && t.version === templateVersion)?.steps ?? [];
-  const position = steps.findIndex((step) => step.id === stepId);
-  if (position < 0) throw unknownStep();
-
-  const step = steps[position];
+  const { template, step, position } = stepCited(change, templates);
   const value = checkAnswer(step, change.value);
   const earlier = visit.answers.find((held) => isSameStep(held, change));
-  const received = (id: string) =>
-    mediaIds?.includes(id) || earlier?.photoUrls.includes(mediaUrlOf(id));
+  const cited = photosOf({ type: step.type, value });
+  const arrived = photos.filter(({ id }) => cited.includes(id));
   const given: Answer = {
     id: earlier?.id ?? clientId,
     visitId: visit.id,
@@ -143,19 +239,90 @@ function answer(
     type: step.type,
     position,
     value,
-    photoUrls: Array.isArray(value) ? value.filter(received).map(mediaUrlOf) : [],
+    photoUrls: cited
+      .map(mediaUrlOf)
+      .filter(
+        (url) =>
+          earlier?.photoUrls.includes(url) || arrived.some(({ id }) => mediaUrlOf(id) === url),
+      ),
     answeredAt,
     clientId,
   };
   const answers = earlier
     ? visit.answers.map((held) => (held === earlier ? given : held))
     : [...visit.answers, given];
-  return { ...visit, answers };
+  return withFlags(
+    { ...visit, answers, tasks: tasksWorkedAt(visit, template) },
+    arrived.some(({ takenAt }) => isOldPhoto(takenAt, visit)) && "photo_old",
+  );
 }
 
-function checkOut(visit: AnsweredVisit, change: ChangeOf<"checkout">, { templates }: WorkSetting) {
-  if (visit.status !== "checked_in") throw notCheckedIn();
-  const missing = missingSteps(templates, visit.answers);
-  if (missing.length) throw stepsMissing({ missing });
-  return { ...visit, status: "done" as const, checkOutAt: change.at };
+function observe(visit: AnsweredVisit, change: ChangeOf<"product">, { templates }: VisitContext) {
+  const { templateId, stepId, productId } = change;
+  const { template, step } = stepCited(change, templates);
+  const seen = { templateId, stepId, productId, value: checkObservation(step, change.value) };
+  const observations = withObservation(visit.observations, seen);
+  return { ...visit, observations, tasks: tasksWorkedAt(visit, template) };
 }
+
+function decideTask(
+  visit: AnsweredVisit,
+  change: ChangeOf<"not_done" | "undo_not_done">,
+  { templates }: VisitContext,
+) {
+  const template = templates.find(({ id }) => id === change.templateId);
+  if (!template) throw unknownTask();
+  const outcome = change.type === "not_done" ? notDoneFor(change) : OPEN_TASK;
+  return { ...visit, tasks: withTask(visit, { ...taskOf(visit, template), ...outcome }) };
+}
+
+const endedAt = (place: Place | null) => ({
+  endLat: place?.lat ?? null,
+  endLon: place?.lon ?? null,
+  endAccuracyM: place?.accuracyM ?? null,
+  endDistM: place?.distM ?? null,
+});
+
+function checkOut(
+  visit: AnsweredVisit,
+  change: ChangeOf<"checkout">,
+  { store, templates }: VisitContext,
+) {
+  if (visit.status !== "checked_in") throw notCheckedIn();
+  const missing = openSteps(visit, templates, change);
+  if (missing.length) throw stepsMissing({ missing });
+
+  const place = placeOf(change, store);
+  const done: AnsweredVisit = {
+    ...visit,
+    ...endedAt(place),
+    status: "done",
+    checkOutAt: change.at,
+    leftAt: change.leftAt ?? null,
+    tasks: endedTasks(visit, templates, () => DONE),
+  };
+  done.minutesInStore = done.correctedMin ?? recordedMinutes(done);
+  return withFlags(
+    done,
+    ...departureFlags(done, place, store),
+    change.mocked === true && "mock_location",
+  );
+}
+
+const skip = (visit: AnsweredVisit, change: ChangeOf<"skip">, { store, templates }: VisitContext) =>
+  withFlags<AnsweredVisit>(
+    {
+      ...visit,
+      ...endedAt(placeOf(change, store)),
+      status: "skipped",
+      skippedAt: change.at,
+      skipReason: change.reason,
+      skipNote: change.note || null,
+      skipPhotoId: change.photoId ?? null,
+      tasks: endedTasks(visit, templates, (template) =>
+        isComplete(visit, template, change) ? DONE : notDoneFor(change),
+      ),
+    },
+    "skipped",
+    change.mocked === true && "mock_location",
+  );

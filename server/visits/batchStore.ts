@@ -1,22 +1,28 @@
-import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
+import { visitWork, type AnsweredVisit } from "@shelftrail/domain/api/visits";
+import { Problem } from "@shelftrail/domain/problem";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
+import { NOT_BEGUN } from "@shelftrail/domain/rules/visitWork";
 import { idList, statement, type Tx } from "../db/transaction";
 import { recordReads } from "../documents/reads";
+import { enqueue } from "../jobs/job";
+import { withdrawCopies } from "../routes/withdrawCopies";
 import type { Held } from "./batchLoad";
 import { followFlags } from "./exceptions";
+import { storeObservations } from "./observations";
+import { columnOf } from "./visitJson";
+
+const WRITTEN = [...visitWork.keyof().options, "cancelled" as const].map(
+  (field) => [field, columnOf(field)] as const,
+);
+const COLUMNS = [...WRITTEN.map(([, column]) => column), "worked_tasks"].join(", ");
 
 const INSERT_LEDGER = `insert into ledger (user_id, client_id) select $1, unnest(${idList("$2")})`;
 
 const UPDATE_VISITS = `
-  update visits v set (status, flags, check_in_at, check_in_lat, check_in_lon, check_in_accuracy_m,
-    check_in_dist_m, outside_radius, check_out_at, skipped_at, skip_reason, check_in_received_at, end_received_at
-  ) = (
-    select * from jsonb_to_record($4::jsonb -> v.id::text) as worked (status text, flags text[],
-      "checkInAt" timestamptz, "checkInLat" float8, "checkInLon" float8, "checkInAccuracyM" float8,
-      "checkInDistM" int, "outsideRadius" boolean, "checkOutAt" timestamptz, "skippedAt" timestamptz,
-      "skipReason" text, "checkInReceivedAt" timestamptz, "endReceivedAt" timestamptz)
-  ) where v.id = any (${idList("$3")})`;
+  update visits v set (${COLUMNS}) = (
+    select ${COLUMNS} from jsonb_populate_record(null::visits, $4::jsonb -> v.id::text))
+  where v.id = any (${idList("$3")})`;
 
 const UPSERT_ANSWERS = `
   insert into answers (id, visit_id, template_id, template_version, step_id, label, type, position, value,
@@ -33,36 +39,44 @@ const writeWork = statement(
 
 const updateRouteStatus = statement("update routes set status = $2 where id = $1");
 
-const workOf = (visit: AnsweredVisit) => ({
-  status: visit.status,
-  flags: visit.flags,
-  checkInAt: visit.checkInAt,
-  checkInLat: visit.checkInLat,
-  checkInLon: visit.checkInLon,
-  checkInAccuracyM: visit.checkInAccuracyM,
-  checkInDistM: visit.checkInDistM,
-  outsideRadius: visit.outsideRadius,
-  checkOutAt: visit.checkOutAt,
-  skippedAt: visit.skippedAt,
-  skipReason: visit.skipReason,
-  checkInReceivedAt: visit.checkInReceivedAt,
-  endReceivedAt: visit.endReceivedAt,
-});
+// At revision 0, since its work is written next.
+const addUnplanned = statement(`
+  insert into visits (id, promoter_id, date, store_id, seq, planned_min, template_ids, published, revision)
+  select *, true, 0 from json_to_recordset($1) as added (id uuid, "promoterId" uuid, date date,
+    "storeId" uuid, seq int, "plannedMin" int, "templateIds" uuid[])`);
 
-/** Writes what a batch changed, in the commit's round trip. Returns the held visits as they now stand. */
+/** Until a visit is begun the office can give it other tasks, so none are written down. */
+function workedTasksOf({ status, tasks }: AnsweredVisit) {
+  const begun = status !== "pending" && status !== "missed";
+  return begun || tasks.some(({ outcome }) => outcome === "not_done") ? tasks : null;
+}
+
+function rowOf(visit: AnsweredVisit) {
+  const row: Record<string, unknown> = { worked_tasks: workedTasksOf(visit) };
+  for (const [field, column] of WRITTEN) if (visit[field] !== null) row[column] = visit[field];
+  return row;
+}
+
+const NO_WORK = { ...NOT_BEGUN, answers: [] };
+
+/** Writes what a batch changed, in the commit's round trip. Returns the visits as they now stand. */
 export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: JudgedBatch, now: Date) {
-  const standing = new Map<string, AnsweredVisit>(judged.visits);
-  const changed = held.visits.flatMap(({ visit: before }) => {
-    const after = standing.get(before.id) ?? before;
+  const standing = new Map(judged.visits);
+  const changed = [...standing.values()].flatMap((after) => {
+    const before = held.visits.find(({ visit }) => visit.id === after.id)?.visit ?? NO_WORK;
     return after === before ? [] : { before, after };
   });
-  const applied = judged.verdicts
-    .filter(({ outcome }) => outcome === "applied")
-    .map(({ sent }) => sent.clientId);
+  const added = changed.filter(({ before }) => before === NO_WORK).map(({ after }) => after);
+  const applied = judged.verdicts.flatMap(({ sent: { change }, outcome }) =>
+    outcome !== "applied" || change instanceof Problem ? [] : change,
+  );
   const answers = changed.flatMap(({ before, after }) =>
     after.answers.filter((given, i) => given !== before.answers[i]),
   );
-  const worked = Object.fromEntries(changed.map(({ after }) => [after.id, workOf(after)]));
+  const handedOn = changed.flatMap(({ after }) =>
+    after.status === "done" && after.replacedBy ? after.id : [],
+  );
+  const worked = Object.fromEntries(changed.map(({ after }) => [after.id, rowOf(after)]));
   const routes = held.routes.flatMap((route) => {
     const status = publishedStatusOf(route.visits.map((visit) => standing.get(visit.id) ?? visit));
     return status === route.status ? [] : { id: route.id, status };
@@ -70,17 +84,21 @@ export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: Judge
 
   tx.commitWith(
     Promise.all([
+      added.length && tx.run(addUnplanned, [JSON.stringify(added)]),
       applied.length &&
         tx.run(writeWork, [
           promoterId,
-          applied,
+          applied.map(({ clientId }) => clientId),
           Object.keys(worked),
           JSON.stringify(worked),
           JSON.stringify(answers),
         ]),
+      storeObservations(tx, [...standing.values()], applied),
       judged.reads.length && recordReads(tx, promoterId, judged.reads, now),
       ...routes.map(({ id, status }) => tx.run(updateRouteStatus, [id, status])),
       followFlags(tx, changed, now),
+      handedOn.length &&
+        enqueue(tx, withdrawCopies, [{ companyId: tx.companyId, visitIds: handedOn }]),
     ]),
   );
 

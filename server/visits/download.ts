@@ -1,28 +1,37 @@
-import { createReadStream } from "node:fs";
 import { downloadMedia, mediaUrlOf } from "@shelftrail/domain/api/media";
 import { notFound } from "@shelftrail/domain/api/problems";
+import { inScope } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { documentsFor } from "../documents/audience";
 import type { Actor } from "../http/actor";
 import { handleInSteps } from "../http/handler";
-import { findFile } from "../media/files";
+import { openFile } from "../media/files";
 import { readThumbnail } from "../media/thumbnail";
+import { isHintPicture } from "../templates/hints";
+import { isLastVisitPhoto } from "./lastVisits";
 
-/** A promoter sees their own uploads, their documents, and the photos on colleagues' badges. */
-async function mayDownload(tx: Tx, actor: Actor, file: { id: string; uploaderId: string }) {
-  if (actor.role !== "promoter" || file.uploaderId === actor.id) return true;
+/** Their own uploads, their documents, the photos on colleagues' badges, and those that Today shows. */
+async function isForPromoter(tx: Tx, actor: Actor, file: { id: string; uploaderId: string }) {
+  if (file.uploaderId === actor.id) return true;
   const url = mediaUrlOf(file.id);
   const citing = await documentsFor(tx, actor)
     .select("id")
     .where("fileUrl", "=", url)
     .unionAll(tx.db.selectFrom("users").select("id").where("photoUrl", "=", url))
     .execute();
-  return citing.length > 0;
+  return (
+    citing.length > 0 || (await isHintPicture(tx, url)) || isLastVisitPhoto(tx, actor, file.id)
+  );
 }
 
 async function permittedFile(tx: Tx, actor: Actor, id: string) {
   const file = await tx.db.selectFrom("media").selectAll().where("id", "=", id).executeTakeFirst();
-  if (!file || !(await mayDownload(tx, actor, file))) throw notFound();
+  if (!file) throw notFound();
+  const permitted = await inScope(actor, {
+    company: async () => true,
+    own: () => isForPromoter(tx, actor, file),
+  });
+  if (!permitted) throw notFound();
   return file;
 }
 
@@ -45,8 +54,8 @@ export const download = handleInSteps(
     }
 
     if (small) return readThumbnail(services, file);
-    const { path, bytes } = await findFile(services.settings.MEDIA_DIR, file);
+    const { content, bytes } = await openFile(services, file);
     reply.header("content-length", bytes);
-    return createReadStream(path);
+    return content;
   },
 );

@@ -1,10 +1,22 @@
 import type { Subject } from "../subject";
+import { decisionHandlers } from "./decisions";
 import { download } from "./download";
+import { lastSeen } from "./lastSeen";
+import { checkPhotoAge } from "./photoAge";
+import { secondRecordHandlers } from "./secondRecord";
 import { midnightSweep } from "./sweep";
 import { syncHandlers } from "./sync";
-import { today } from "./today";
+import { ownStores, today } from "./today";
 
 export const visits: Subject = {
-  handlers: [today, ...syncHandlers, download],
-  jobs: [midnightSweep],
+  handlers: [
+    today,
+    ownStores,
+    lastSeen,
+    ...syncHandlers,
+    ...decisionHandlers,
+    ...secondRecordHandlers,
+    download,
+  ],
+  jobs: [midnightSweep, checkPhotoAge],
 };

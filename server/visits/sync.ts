@@ -9,26 +9,31 @@ import { handleLoaded, ReadyJson } from "../http/handler";
 import type { Claims } from "../http/tokens";
 import { loadHeld } from "./batchLoad";
 import { storeBatch } from "./batchStore";
-import { noteContact } from "./contact";
-import { followRefusals } from "./exceptions";
+import { noteContact, updateRequest } from "./contact";
+import { followRefusals } from "./refusals";
 
 async function loadBatch(tx: Tx, { sessionId }: Claims, changes: unknown[]) {
   const batch = readBatch(changes);
-  return { batch, held: await loadHeld(tx, sessionId, batch) };
+  return { batch, held: await loadHeld(tx, { sessionId }, batch) };
 }
 
 function takeBatch(
-  { tx, actor, now }: { tx: Tx; actor: Actor; now: Date },
+  call: { tx: Tx; actor: Actor; now: Date },
   { batch, held }: Awaited<ReturnType<typeof loadBatch>>,
   sentAt?: string,
 ) {
+  const { tx, actor, now } = call;
   const { timezone, deactivatedAt } = actor;
-  const judged = judgeBatch(batch, { now, sentAt, timezone, deactivatedAt, ...held });
+  const judged = judgeBatch(batch, held, { now, sentAt, timezone, deactivatedAt });
   const standing = storeBatch(tx, actor.id, held, judged, now);
-  if (sentAt) tx.commitWith(followRefusals(tx, actor, judged, held.refusedBefore, now));
+  if (sentAt)
+    tx.commitWith(followRefusals(call, judged, { refusedBefore: held.refusedBefore, sentAt }));
   tx.commitWith(noteContact(tx, actor, now));
   const named = new Set(batch.map((sent) => sent.visitId ?? ""));
-  return { verdicts: judged.verdicts, visits: [...named].flatMap((id) => standing.get(id) ?? []) };
+  const visits = [...named]
+    .flatMap((id) => standing.get(id) ?? [])
+    .map((visit) => (visit.observations ? { ...visit, observations: undefined } : visit));
+  return { verdicts: judged.verdicts, visits };
 }
 
 const wholeBatch = handleLoaded(
@@ -37,7 +42,8 @@ const wholeBatch = handleLoaded(
   async (call, loaded) => {
     const { verdicts, visits } = takeBatch(call, loaded, call.body.sentAt);
     const results = verdicts.map((verdict) => resultOf(verdict, call.language));
-    return new ReadyJson(JSON.stringify({ results, visits } satisfies ResponseOf<typeof sync>));
+    const reply: ResponseOf<typeof sync> = { results, visits, minAppVersion: updateRequest(call) };
+    return new ReadyJson(JSON.stringify(reply));
   },
 );
 

@@ -1,3 +1,8 @@
+import { answer, visit } from "@shelftrail/domain/api/visits";
+import type { z } from "zod";
+import { OBSERVATIONS } from "./observations";
+import { TASKS_JSON } from "./taskRows";
+
 // SQL that builds API records, so that a hot path needs one query. `v` is a row of visits.
 
 /**
@@ -9,24 +14,35 @@ export const PHOTO_URLS = `case when a.type = 'photo' and jsonb_typeof(a.value) 
     where (select m.uploader_id from media m where m.id = cited) = v.promoter_id
   ) else '{}' end`;
 
+export const columnOf = (field: string) =>
+  field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+
+/** A select list of a record's fields, from the row's columns of the same names. */
+export const fieldsOf = ({ shape }: z.ZodObject, row: string) =>
+  Object.keys(shape)
+    .map((field) => {
+      const column = `${row}.${columnOf(field)}`;
+      return `${field.endsWith("At") ? `iso(${column})` : column} as "${field}"`;
+    })
+    .join(", ");
+
 const ANSWERS = `(
   select coalesce(json_agg(answer), '[]') from (
-    select a.id, a.visit_id as "visitId", a.template_id as "templateId", a.template_version as "templateVersion",
-      a.step_id as "stepId", a.label, a.type, a.position, a.value, ${PHOTO_URLS} as "photoUrls",
-      iso(a.answered_at) as "answeredAt", a.client_id as "clientId"
+    select ${fieldsOf(answer.omit({ photoUrls: true }), "a")}, ${PHOTO_URLS} as "photoUrls"
     from answers a where a.visit_id = v.id
     order by array_position(v.template_ids, a.template_id), a.template_id, a.position
   ) answer)`;
 
-/** An `AnsweredVisit`. */
-export const ANSWERED_VISIT = `(
+const ANSWERED_FIELDS = `${fieldsOf(visit, "v")}, ${TASKS_JSON} as tasks, ${ANSWERS} as answers`;
+
+/** An `AnsweredVisit`, without its observations. */
+export const ANSWERED_VISIT = `(select to_json(visit) from (select ${ANSWERED_FIELDS}) visit)`;
+
+/** The same with them, or with none where `wanted` is false. */
+export const observedVisit = (wanted = "true") => `(
   select to_json(visit) from (
-    select v.id, v.route_id as "routeId", v.promoter_id as "promoterId", v.date, v.store_id as "storeId", v.seq,
-      v.planned_min as "plannedMin", v.planned_arrival as "plannedArrival", v.template_ids as "templateIds",
-      v.status, v.cancelled, v.flags, iso(v.check_in_at) as "checkInAt", v.check_in_lat as "checkInLat",
-      v.check_in_lon as "checkInLon", v.check_in_accuracy_m as "checkInAccuracyM",
-      v.check_in_dist_m as "checkInDistM", v.outside_radius as "outsideRadius",
-      iso(v.check_out_at) as "checkOutAt", iso(v.skipped_at) as "skippedAt", v.skip_reason as "skipReason",
-      iso(v.check_in_received_at) as "checkInReceivedAt", iso(v.end_received_at) as "endReceivedAt",
-      v.revision, ${ANSWERS} as answers
-  ) visit)`;
+    select ${ANSWERED_FIELDS}, case when ${wanted} then ${OBSERVATIONS} else '[]' end as observations) visit)`;
+
+/** Drafts are no history, and a visit that is off the plan is history once it was worked. */
+export const IN_HISTORY = `(v.on_plan or v.published and (
+  v.status in ('checked_in', 'done', 'skipped') or exists (select from answers where visit_id = v.id offset 0)))`;

@@ -1,21 +1,31 @@
+import { sentInstant } from "@shelftrail/domain/api/fields";
+import type { Observation } from "@shelftrail/domain/api/observations";
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
 import type { Language } from "@shelftrail/domain/language";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { Problem } from "@shelftrail/domain/problem";
+import { checkObservation } from "@shelftrail/domain/rules/observations";
 import { readTyped, type StepRef } from "@shelftrail/domain/rules/steps";
 import { unknownStep } from "@shelftrail/domain/rules/visitWork";
 import { v4 as uuid } from "uuid";
 import type { RecordOf } from "./format";
 import type { Journal } from "./journal";
-import type { OutboxPorts } from "./ports";
-import type { Queue } from "./queue";
+import type { OutboxPorts, PhotoFacts, PickedPhoto } from "./ports";
+import type { NewPhoto, Queue } from "./queue";
 import { photoIdsOf, stepOf, valueOf, type StopBasis } from "./stop";
 
 const CAMERA = { id: "open" };
 /** An old browser never says that its file chooser was closed. */
 const PHOTO_PATIENCE_MS = 20_000;
 
-type Picking = () => Promise<{ uri: string }[]>;
+type Picking = () => Promise<PickedPhoto[]>;
+type NamedPhoto = PickedPhoto & { id: string };
+
+/** A time that the server would refuse must not cost the photo. */
+const factsOf = ({ takenAt, source }: PhotoFacts): PhotoFacts => ({
+  takenAt: sentInstant.safeParse(takenAt).data,
+  source,
+});
 
 const placeOf = (stop: StopBasis, { templateId, stepId }: StepRef) => ({
   visitId: stop.held.id,
@@ -28,16 +38,15 @@ const draftIdOf = (stop: StopBasis, step: StepRef) => Object.values(placeOf(stop
 export function createAnswers(journal: Journal, queue: Queue, { files, clock }: OutboxPorts) {
   let receiving: Promise<unknown> = Promise.resolve();
 
-  async function give(stop: StopBasis, step: StepRef, value: AnswerValue, newIds: string[] = []) {
-    const { visit, templates } = queue.current(stop);
-    if (value === valueOf(visit, step)) return;
-    const templateVersion = templates.find(({ id }) => id === step.templateId)?.version;
-    if (templateVersion === undefined) throw unknownStep();
-    const place = placeOf(stop, step);
-    await queue.add(
-      { type: "answer", ...place, templateVersion, value, answeredAt: queue.now() },
-      { stop, photos: newIds.map((id) => ({ id, ...place })) },
-    );
+  function citing(stop: StopBasis, step: StepRef) {
+    const template = queue.current(stop).templates.find(({ id }) => id === step.templateId);
+    if (!template) throw unknownStep();
+    return { ...placeOf(stop, step), templateVersion: template.version, answeredAt: queue.now() };
+  }
+
+  async function give(stop: StopBasis, step: StepRef, value: AnswerValue, photos?: NewPhoto[]) {
+    if (value === valueOf(queue.current(stop).visit, step)) return;
+    await queue.add({ type: "answer", ...citing(stop, step), value }, { stop, photos });
   }
 
   async function commit(stop: StopBasis, draft: RecordOf<"draft">) {
@@ -58,30 +67,55 @@ export function createAnswers(journal: Journal, queue: Queue, { files, clock }: 
     return unfit;
   }
 
-  const noteCamera = (stop: StopBasis, step: StepRef, photoIds: string[]) =>
-    journal.put("camera", [{ ...CAMERA, ...placeOf(stop, step), photoIds }]);
+  const noteCamera = (stop: StopBasis, step: StepRef, photos: NamedPhoto[]) =>
+    journal.put("camera", [
+      {
+        ...CAMERA,
+        ...placeOf(stop, step),
+        photoIds: photos.map(({ id }) => id),
+        facts: photos.map(factsOf),
+      },
+    ]);
+
+  /** Keeps the files of photos, unless `cite` then fails to store the change that names them. */
+  async function withFiles(
+    stop: StopBasis,
+    step: StepRef,
+    named: NamedPhoto[],
+    cite: (photos: NewPhoto[]) => Promise<void>,
+  ) {
+    try {
+      for (const { id, uri } of named) await files.keep(id, uri);
+      await cite(
+        named.map((photo) => ({ id: photo.id, ...placeOf(stop, step), ...factsOf(photo) })),
+      );
+    } catch (error) {
+      for (const { id } of named) await files.remove(id);
+      throw error;
+    }
+  }
+
+  const takenFor = (stop: StopBasis, step: StepRef) => photoIdsOf(queue.current(stop).visit, step);
+
+  const addToAnswer = (stop: StopBasis, step: StepRef, photos: NewPhoto[]) =>
+    give(stop, step, [...takenFor(stop, step), ...photos.map(({ id }) => id)], photos);
 
   /** Cites the photos whose files were kept just before the app was killed. */
   async function finishAttaching(stop: StopBasis, camera: RecordOf<"camera">) {
-    const before = photoIdsOf(queue.current(stop).visit, camera);
-    const ids = [];
-    for (const id of camera.photoIds)
-      if (!before.includes(id) && (await files.uriOf(id))) ids.push(id);
-    if (ids.length > 0) await give(stop, camera, [...before, ...ids], ids);
+    const photos = [];
+    for (const [i, id] of camera.photoIds.entries()) {
+      if (!takenFor(stop, camera).includes(id) && (await files.uriOf(id)))
+        photos.push({ id, ...placeOf(stop, camera), ...camera.facts?.[i] });
+    }
+    if (photos.length > 0) await addToAnswer(stop, camera, photos);
   }
 
-  async function attach(stop: StopBasis, step: StepRef, photos: { uri: string }[]) {
-    const before = photoIdsOf(queue.current(stop).visit, step);
-    const ids = photos.slice(0, LIMITS.photosPerStep - before.length).map(() => uuid());
-    if (ids.length === 0) return;
-    await noteCamera(stop, step, ids);
-    try {
-      for (const [i, id] of ids.entries()) await files.keep(id, photos[i].uri);
-      await give(stop, step, [...before, ...ids], ids);
-    } catch (error) {
-      for (const id of ids) await files.remove(id);
-      throw error;
-    }
+  async function attach(stop: StopBasis, step: StepRef, picked: PickedPhoto[]) {
+    const room = LIMITS.photosPerStep - takenFor(stop, step).length;
+    const named = picked.slice(0, room).map((photo) => ({ ...photo, id: uuid() }));
+    if (named.length === 0) return;
+    await noteCamera(stop, step, named);
+    await withFiles(stop, step, named, (photos) => addToAnswer(stop, step, photos));
   }
 
   async function receive(stop: StopBasis, step: StepRef, picking: Picking) {
@@ -96,6 +130,21 @@ export function createAnswers(journal: Journal, queue: Queue, { files, clock }: 
   const actions = {
     answer: (stop: StopBasis, step: StepRef, value: AnswerValue) =>
       queue.save(() => give(stop, step, value)),
+
+    /** Records what was seen of these products, all of them or none. */
+    observe: (stop: StopBasis, ref: StepRef, seen: Pick<Observation, "productId" | "value">[]) =>
+      queue.save(() => {
+        const step = stepOf(queue.current(stop).templates, ref);
+        if (!step) throw unknownStep();
+        const cited = citing(stop, ref);
+        const changes = seen.map(({ productId, value }) => ({
+          type: "product" as const,
+          ...cited,
+          productId,
+          value: checkObservation(step, value),
+        }));
+        return queue.add(changes, { stop });
+      }),
 
     /** Keeps what is in a field at each keystroke, without making a change of it yet. */
     type: (stop: StopBasis, step: StepRef, text: string, language: Language) =>
@@ -148,7 +197,7 @@ export function createAnswers(journal: Journal, queue: Queue, { files, clock }: 
       }),
   };
 
-  /** Ends a visit once it has all that is under way: a photo being made smaller, and typed text. */
+  /** Runs `end` once a visit has all that is under way: a photo being made smaller, and typed text. */
   async function conclude(stop: StopBasis, end: (unfit: StepRef[]) => Promise<void>) {
     await new Promise<void>((resolve) => {
       const cancel = clock.after(PHOTO_PATIENCE_MS, resolve);
@@ -157,5 +206,7 @@ export function createAnswers(journal: Journal, queue: Queue, { files, clock }: 
     await queue.save(async () => end(await commitAll(stop)));
   }
 
-  return { actions, conclude };
+  return { actions, conclude, give, withFiles };
 }
+
+export type Answers = ReturnType<typeof createAnswers>;

@@ -17,8 +17,15 @@ async function replyTo(request: Promise<unknown>): Promise<Reply> {
 /** Sends as this user and never as another, whoever has signed in since. */
 export const apiTransport = (api: ApiClient, asUser: string): Transport => ({
   sendChanges: (body) => replyTo(api.call(sync, { body, asUser })),
-  sendPhoto(id, uri, onProgress) {
+  sendPhoto({ id, takenAt, source }, uri, onProgress) {
     const file = { uri, name: `${id}.jpg`, mime: "image/jpeg" };
-    return replyTo(api.upload(uploadMedia, file, { id }, { onProgress, asUser }));
+    return replyTo(
+      api.upload(
+        uploadMedia,
+        file,
+        { id, takenAt: takenAt ?? undefined, source },
+        { onProgress, asUser },
+      ),
+    );
   },
 });

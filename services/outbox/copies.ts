@@ -5,7 +5,7 @@ import type { OutboxPorts } from "./ports";
 export async function dropCopies(
   journal: Journal,
   files: OutboxPorts["files"],
-  isSpare: (copy: { visitId: string }) => boolean,
+  isSpare: (copy: { visitId: string }) => boolean = () => true,
 ) {
   const copies = journal.all("copy").filter(isSpare);
   // A kill can leave such a photo's item behind, and it must not outlive its file.

@@ -1,12 +1,12 @@
-import { uploadMedia } from "@shelftrail/domain/api/media";
-import { sync, type ChangeResult } from "@shelftrail/domain/api/sync";
+import type { ChangeResult } from "@shelftrail/domain/api/sync";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { problemBody } from "@shelftrail/domain/problem";
-import { isFinished } from "@shelftrail/domain/rules/routeState";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { dropCopies } from "./copies";
 import {
   FAILURES_BEFORE_FLAG,
   stateOf,
+  visitIdOf,
   type ChangeItem,
   type OutboxItem,
   type PhotoItem,
@@ -14,6 +14,7 @@ import {
 } from "./format";
 import type { Journal } from "./journal";
 import type { OutboxPorts, Reply } from "./ports";
+import { confirmedVisit, photoIdIn, readSyncReply } from "./replies";
 
 /** An expired token, a timeout and a rate limit say nothing about the work: it waits. */
 const TRY_LATER = [401, 408, 429];
@@ -30,8 +31,6 @@ function troubleOf(reply: Reply | null): Trouble {
   const message = reasonIn(reply);
   return { cause: message || reply.status >= 500 ? "server_error" : "foreign_reply", message };
 }
-
-const isSyncReply = (reply: Reply | null) => sync.response.safeParse(reply?.body).success;
 
 const mayBeOvertaken = (item: OutboxItem) =>
   item.kind === "change" && (item.stuck === true || item.trouble?.cause === "blocked");
@@ -72,35 +71,32 @@ export function createCourier(
     return "stuck";
   }
 
-  const isUnderWay = (visitId: string) => {
-    const confirmed = journal.get("confirmed", visitId);
-    return confirmed !== undefined && !isFinished(confirmed.visit);
-  };
-
   /** The visits are stored before their items go, so that a kill in between flips nothing back. */
   async function settle() {
     const at = clock.now().toISOString();
-    const newer = [...standing.values()].filter(
-      ({ id, revision }) => revision > (journal.get("confirmed", id)?.visit.revision ?? 0),
-    );
-    await journal.put(
-      "confirmed",
-      newer.map((visit) => ({ id: visit.id, at, visit })),
-    );
     const judged = journal.all("item").filter(({ id }) => verdicts.has(id));
     const isRefused = ({ id }: OutboxItem) => verdicts.get(id)?.status === "refused";
-    await amend(judged.filter(isRefused), (item) => ({
-      ...item,
-      trouble: { cause: "refused", message: verdicts.get(item.id)?.error?.message },
-    }));
-    await journal.remove(
-      "item",
-      judged.filter((item) => !isRefused(item)),
-    );
+    const stored = judged.filter((item) => !isRefused(item));
+    const storedOf = groupBy(stored, visitIdOf);
+    const confirmed = [...new Set([...standing.keys(), ...storedOf.keys()])].flatMap((id) => {
+      if (id === null) return [];
+      const copies = {
+        started: journal.get("started", id),
+        confirmed: journal.get("confirmed", id)?.visit,
+        replied: standing.get(id),
+      };
+      const visit = confirmedVisit(copies, storedOf.get(id) ?? []);
+      return visit ? { id, at, visit } : [];
+    });
+
+    await journal.put("confirmed", confirmed);
+    await amend(judged.filter(isRefused), (item) => {
+      const { code, message } = verdicts.get(item.id)?.error ?? {};
+      return { ...item, trouble: { cause: "refused", code, message } };
+    });
+    await journal.remove("item", stored);
     verdicts.clear();
     standing.clear();
-
-    await dropCopies(journal, files, ({ visitId }) => !isUnderWay(visitId));
   }
 
   function post(batch: readonly ChangeItem[]) {
@@ -115,9 +111,9 @@ export function createCourier(
   /** Whether it is this change that fails: time after time an empty batch passes and it does not. */
   async function failsAlone(item: ChangeItem, reply: Reply | null) {
     for (let proofs = 0; proofs < PROOFS; proofs++) {
-      if (!isSyncReply(await post([]))) return false;
+      if (!readSyncReply(await post([]))) return false;
       const again = await post([item]);
-      if (again?.status !== reply?.status || isSyncReply(again)) return false;
+      if (again?.status !== reply?.status || readSyncReply(again)) return false;
     }
     return true;
   }
@@ -142,7 +138,7 @@ export function createCourier(
     if (reply?.status === 413 && batch.length > 1)
       return sendChanges(batch.slice(0, Math.ceil(batch.length / 2)));
 
-    const { results = [], visits = [] } = sync.response.safeParse(reply?.body).data ?? {};
+    const { results = [], visits = [] } = readSyncReply(reply) ?? {};
     const named = new Map(results.map((result) => [result.clientId, result]));
     if (!batch.some(({ id }) => named.has(id))) return failBatch(batch, reply);
     for (const { id } of batch) {
@@ -150,7 +146,7 @@ export function createCourier(
       if (verdict) verdicts.set(id, verdict);
     }
     for (const visit of visits) standing.set(visit.id, visit);
-    // The run settles again at its end, when sent photos may have made room, and fails there.
+    // The run settles again at its end, and fails there.
     await journal.inTurn(settle).catch(() => undefined);
     return "through";
   }
@@ -162,15 +158,15 @@ export function createCourier(
       () => false,
     );
     await journal.remove("item", [{ id }]);
-    if (!noted || !isUnderWay(visitId)) await files.remove(id);
+    if (!noted) await files.remove(id);
   }
 
   async function sendPhoto(photo: PhotoItem, onProgress: (fraction: number) => void) {
     const uri = await files.uriOf(photo.id);
     if (!uri) return refuse(photo, { cause: "file_gone" });
 
-    const reply = await transport.sendPhoto(photo.id, uri, onProgress).catch(() => null);
-    if (uploadMedia.response.safeParse(reply?.body).data?.id === photo.id) {
+    const reply = await transport.sendPhoto(photo, uri, onProgress).catch(() => null);
+    if (photoIdIn(reply) === photo.id) {
       await journal.inTurn(() => confirmPhoto(photo));
       return "through";
     }
@@ -183,7 +179,9 @@ export function createCourier(
   return {
     sendChanges,
     sendPhoto,
-    settle: () => journal.inTurn(settle),
+    /** On a full phone, the photos that were just sent make room for it. */
+    settle: () =>
+      journal.inTurn(() => settle().catch(() => dropCopies(journal, files).then(settle))),
     /** The items that the server has yet to judge, in order. */
     unsent: () =>
       journal.all("item").filter((item) => stateOf(item) !== "refused" && !verdicts.has(item.id)),

@@ -1,6 +1,7 @@
 import { store } from "@shelftrail/domain/api/stores";
 import { change } from "@shelftrail/domain/api/sync";
 import { template } from "@shelftrail/domain/api/templates";
+import { tolerant } from "@shelftrail/domain/api/tolerant";
 import { answeredVisit } from "@shelftrail/domain/api/visits";
 import { LANGUAGES } from "@shelftrail/domain/language";
 import { z } from "zod";
@@ -13,9 +14,10 @@ export const FAILURES_BEFORE_FLAG = 5;
 /** Sending again would meet the same, so it is left to the user. */
 const LASTING_CAUSES = ["refused", "file_gone", "blocked"] as const;
 
-/** Why an item is still here. `message` is the server's own reason. */
+/** Why an item is still here. `code` and `message` are the server's own. */
 const trouble = z.object({
   cause: z.enum(["no_reply", "server_error", "foreign_reply", ...LASTING_CAUSES]),
+  code: z.string().optional(),
   message: z.string().optional(),
 });
 export type Trouble = z.infer<typeof trouble>;
@@ -43,7 +45,17 @@ export type ChangeItem = z.infer<typeof changeItem>;
 const stepOfVisit = z.object({ visitId: z.string(), templateId: z.string(), stepId: z.string() });
 export type StepOfVisit = z.infer<typeof stepOfVisit>;
 
-const photoItem = queued.extend({ kind: z.literal("photo"), ...stepOfVisit.shape });
+const photoFacts = z.object({
+  takenAt: z.string().nullish(),
+  source: z.enum(["camera", "gallery"]).optional(),
+});
+
+/** One that backs a reason has an empty `stepId`, and for a skip an empty `templateId` too. */
+const photoItem = queued.extend({
+  kind: z.literal("photo"),
+  ...stepOfVisit.shape,
+  ...photoFacts.shape,
+});
 export type PhotoItem = z.infer<typeof photoItem>;
 
 export type OutboxItem = ChangeItem | PhotoItem;
@@ -58,6 +70,9 @@ const shownStore = store.pick({
   pinConfirmed: true,
   radiusM: true,
   hours: true,
+  contact: true,
+  phone: true,
+  entryNotes: true,
 });
 export type ShownStore = z.infer<typeof shownStore>;
 
@@ -65,6 +80,7 @@ const shownTemplate = template.pick({
   id: true,
   name: true,
   brand: true,
+  brandId: true,
   version: true,
   steps: true,
 });
@@ -77,14 +93,25 @@ export const RECORDS = {
   /** Work that the server has not confirmed. */
   item: z.discriminatedUnion("kind", [changeItem, photoItem]),
   /** A visit as it was shown when work on it began, whatever the office changes later. */
-  started: heldVisit.extend({ store: shownStore, templates: z.array(shownTemplate) }),
+  started: tolerant(
+    heldVisit.extend({
+      store: shownStore,
+      templates: z.array(shownTemplate),
+      /** Its check-in was taken back, so its tasks follow the plan again. */
+      undone: z.boolean().optional(),
+    }),
+  ),
   /** A visit as the last sync reply gave it. */
-  confirmed: heldVisit,
+  confirmed: tolerant(heldVisit),
   /** What is typed in a field that has not been left yet. */
   draft: stepOfVisit.extend({ id: z.string(), text: z.string(), language: z.enum(LANGUAGES) }),
   /** The step for which the camera is open, and then the photos that are being filed under it. */
-  camera: stepOfVisit.extend({ id: z.string(), photoIds: z.array(z.string()) }),
-  /** A photo that the server has. Its file stays, to be shown, until the visit ends. */
+  camera: stepOfVisit.extend({
+    id: z.string(),
+    photoIds: z.array(z.string()),
+    facts: z.array(photoFacts).optional(),
+  }),
+  /** A photo that the server has. Its file stays, to be shown, until the visit is forgotten. */
   copy: z.object({ id: z.string(), visitId: z.string() }),
 };
 export type Kind = keyof typeof RECORDS;

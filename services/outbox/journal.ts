@@ -3,6 +3,8 @@ import type { KeyValueStorage } from "./ports";
 
 type AnyRecord = RecordOf<Kind>;
 
+const UNSENT_KEY = /^shelftrail\.outbox\.[^.]+\.(item|draft)\./;
+
 const isKind = (name: string): name is Kind => Object.keys(RECORDS).includes(name);
 const orderOf = (record: AnyRecord) => ("order" in record ? record.order : 0);
 
@@ -26,6 +28,7 @@ export function createJournal(storage: KeyValueStorage, userId: string, onChange
   const lists = new Map<Kind, AnyRecord[]>();
   const staleKeys = new Set<string>();
   let unreadable = 0;
+  let othersUnsent = 0;
   let loaded = false;
   let turn: Promise<unknown> = Promise.resolve();
 
@@ -51,7 +54,9 @@ export function createJournal(storage: KeyValueStorage, userId: string, onChange
   async function catchUp() {
     const stale = new Set(staleKeys);
     staleKeys.clear();
-    const stored = new Set((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+    const keys = await storage.getAllKeys();
+    const stored = new Set(keys.filter((key) => key.startsWith(prefix)));
+    othersUnsent = keys.filter((key) => !stored.has(key) && UNSENT_KEY.test(key)).length;
     const wanted = [...stored].filter((key) => stale.has(key) || !records.has(key));
     const found = wanted.length > 0 ? await read(wanted) : [];
 
@@ -70,6 +75,7 @@ export function createJournal(storage: KeyValueStorage, userId: string, onChange
   return {
     catchUp,
     unreadable: () => unreadable,
+    othersUnsent: () => othersUnsent,
 
     /** Notes a key that another tab wrote. False when it is not this journal's. */
     markStale: (key: string) => key.startsWith(prefix) && Boolean(staleKeys.add(key)),

@@ -1,21 +1,22 @@
-import type { ChangeOf } from "@shelftrail/domain/api/sync";
-import { isSameStep, missingSteps } from "@shelftrail/domain/rules/steps";
-import { anotherVisitOpen, stepsMissing } from "@shelftrail/domain/rules/visitWork";
+import { isSameStep } from "@shelftrail/domain/rules/steps";
 import type { OwnWork } from "./agenda";
 import { createAnswers } from "./answers";
 import { dropCopies } from "./copies";
-import { stateOf, visitIdOf, type OutboxItem } from "./format";
+import { FAILURES_BEFORE_FLAG, stateOf, visitIdOf, type OutboxItem } from "./format";
 import { createJournal } from "./journal";
 import type { OutboxPorts } from "./ports";
 import { createQueue } from "./queue";
 import { createRunner, IDLE, type Activity } from "./runner";
-import { stepsOf, type StopBasis } from "./stop";
+import { canGiveUp, countUnsent, type Unsent } from "./unsent";
+import { createVisiting } from "./visiting";
 
-export interface OutboxState extends OwnWork, Activity {
+export interface OutboxState extends Required<OwnWork>, Activity {
   /** False until storage has been read. */
   ready: boolean;
-  /** How many stored items this version of the app cannot read. They are kept. */
+  unsent: Unsent;
   unreadable: number;
+  /** How many changes, photos and typed texts other accounts have left on this phone. */
+  othersUnsent: number;
 }
 
 export const NO_OUTBOX: OutboxState = {
@@ -24,10 +25,15 @@ export const NO_OUTBOX: OutboxState = {
   items: [],
   started: [],
   confirmed: [],
+  drafts: [],
+  unsent: countUnsent([]),
   unreadable: 0,
+  othersUnsent: 0,
 };
 
-type Position = Pick<ChangeOf<"checkin">, "lat" | "lon" | "accuracyM" | "mocked">;
+/** The earlier value while the new one says the same, so that a keystroke redraws nothing. */
+const steady = <Value>(earlier: Value, next: Value) =>
+  JSON.stringify(earlier) === JSON.stringify(next) ? earlier : next;
 
 /**
  * One user's outbox. Each action resolves once its work is in storage, and rejects with a
@@ -43,17 +49,24 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
     onChange();
   }
 
-  const journal = createJournal(ports.storage, userId, () =>
+  const journal = createJournal(ports.storage, userId, () => {
+    const items = journal.all("item");
+    const drafts = journal
+      .all("draft")
+      .map(({ visitId, templateId, stepId }) => ({ visitId, templateId, stepId }));
     publish({
       ready: true,
-      items: journal.all("item"),
+      items,
       started: journal.all("started"),
       confirmed: journal.all("confirmed"),
+      drafts: steady(state.drafts, drafts),
+      unsent: steady(state.unsent, countUnsent(items, drafts, journal.unreadable())),
       unreadable: journal.unreadable(),
-    }),
-  );
-  const runner = createRunner(`shelftrail.outbox.${userId}`, journal, ports, publish);
-  const queue = createQueue(journal, ports.clock, runner.nudge);
+      othersUnsent: journal.othersUnsent(),
+    });
+  });
+  const runner = createRunner(`shelftrail.outbox.${userId}`, journal, ports, publish, sendAll);
+  const queue = createQueue(journal, ports, runner.nudge);
   const answers = createAnswers(journal, queue, ports);
 
   /** For upkeep that loses nothing when storage fails, and is done again later. */
@@ -69,15 +82,52 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
     });
   });
 
-  async function sendAnew(isChosen: (item: OutboxItem) => boolean) {
-    await tryInTurn(() => {
-      const chosen = journal.all("item").filter((item) => item.trouble && isChosen(item));
-      return journal.put(
-        "item",
-        chosen.map((item) => ({ ...item, failures: 0, trouble: undefined })),
-      );
-    });
+  function renew(isChosen: (item: OutboxItem) => boolean, failures = 0) {
+    const chosen = journal.all("item").filter((item) => item.trouble && isChosen(item));
+    return journal.put(
+      "item",
+      chosen.map((item) => ({ ...item, failures, trouble: undefined })),
+    );
+  }
+
+  /** Starts a new round for all that failed. What was refused stays as it is. */
+  async function sendAll() {
+    await tryInTurn(() => renew((item) => stateOf(item) !== "refused"));
     await runner.runNow();
+  }
+
+  /** An answer that was set aside, and whose correction the server has since stored. */
+  function wasCorrected(item: OutboxItem) {
+    if (item.kind !== "change" || item.change.type !== "answer") return false;
+    const { change } = item;
+    return (journal.get("confirmed", change.visitId)?.visit.answers ?? []).some(
+      (stored) => isSameStep(stored, change) && stored.answeredAt > change.answeredAt,
+    );
+  }
+
+  /** The network may be another by now. And 1.1.0 took a reply that it could not read for a firewall's. */
+  async function unblock() {
+    const isBlocked = ({ trouble }: OutboxItem) => trouble?.cause === "blocked";
+    await journal.remove("item", journal.all("item").filter(isBlocked).filter(wasCorrected));
+    await renew(isBlocked, FAILURES_BEFORE_FLAG - 1);
+  }
+
+  async function giveUp(ids: readonly string[]) {
+    const given = journal.all("item").filter((item) => ids.includes(item.id) && canGiveUp(item));
+    // The server may never hear that a visit ended, and must not refuse later check-ins for it.
+    if (given.some((item) => item.kind === "change" && item.trouble?.cause !== "refused")) {
+      const checkIns = journal
+        .all("item")
+        .flatMap((item) =>
+          item.kind === "change" && item.change.type === "checkin"
+            ? { ...item, change: { ...item.change, outOfTurn: true } }
+            : [],
+        );
+      await journal.put("item", checkIns);
+    }
+    await journal.remove("item", given);
+    for (const { id, kind } of given) if (kind === "photo") await ports.files.remove(id);
+    runner.nudge();
   }
 
   /** Drops the records of visits, except those that still have unsent work. */
@@ -97,54 +147,27 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
     );
   }
 
-  const about = ({ held }: StopBasis) => ({ visitId: held.id, at: queue.now() });
+  void tryInTurn(unblock);
 
   return {
     ...answers.actions,
+    ...createVisiting(journal, queue, answers),
     state: () => state,
+    sendAll,
 
-    /** `isBarred` is asked at the last moment, since finding a position takes long enough for another check-in. */
-    checkIn: (stop: StopBasis, position: Position | null, isBarred = () => false) =>
-      queue.save(async () => {
-        if (isBarred()) throw anotherVisitOpen();
-        await queue.add({ type: "checkin", ...about(stop), ...position }, { stop });
-      }),
-
-    /** Rejects with `details.missing` while a step is unanswered or its typed text does not fit. */
-    checkOut: (stop: StopBasis) =>
-      answers.conclude(stop, async (unfit) => {
-        const { visit, templates } = queue.current(stop);
-        const blocking = [...unfit, ...missingSteps(templates, visit.answers)];
-        const missing = stepsOf(templates).filter((step) =>
-          blocking.some((each) => isSameStep(each, step)),
-        );
-        if (missing.length > 0) throw stepsMissing({ missing });
-        const templateVersions = Object.fromEntries(
-          templates.map(({ id, version }) => [id, version]),
-        );
-        await queue.add({ type: "checkout", ...about(stop), templateVersions }, { stop });
-      }),
-
-    skip: (stop: StopBasis, reason: string) =>
-      answers.conclude(stop, () => queue.add({ type: "skip", ...about(stop), reason }, { stop })),
-
-    markRead: (documentId: string, title: string) =>
-      queue.save(() => queue.add({ type: "read", documentId, at: queue.now() }, { title })),
-
-    /** Starts a new round for all that failed. What was refused stays as it is. */
-    sendAll: () => sendAnew((item) => stateOf(item) !== "refused"),
+    markRead: (documentId: string, title: string, fileUrl?: string) =>
+      queue.save(() =>
+        queue.add({ type: "read", documentId, fileUrl, at: queue.now() }, { title }),
+      ),
 
     /** Sends these items again, refused or not. */
-    retry: (ids: readonly string[]) => sendAnew(({ id }) => ids.includes(id)),
+    async retry(ids: readonly string[]) {
+      await tryInTurn(() => renew(({ id }) => ids.includes(id)));
+      await runner.runNow();
+    },
 
-    /** Only what was refused can be dismissed. */
-    dismiss: (id: string) =>
-      queue.save(async () => {
-        const item = journal.get("item", id);
-        if (!item || stateOf(item) !== "refused") return;
-        await journal.remove("item", [item]);
-        if (item.kind === "photo") await ports.files.remove(id);
-      }),
+    /** Throws away those of these items that `canGiveUp` allows. */
+    dismiss: (...ids: string[]) => queue.save(() => giveUp(ids)),
 
     forget: (visitIds: readonly string[]) => tryInTurn(() => forget(visitIds)),
 

@@ -1,3 +1,5 @@
+import type { PhotoItem } from "./format";
+
 // What the outbox is handed. Nothing here or behind it needs React or a phone, so Node can run it.
 
 /** The part of AsyncStorage that the outbox uses. */
@@ -17,6 +19,13 @@ export interface PhotoFiles {
   remove(id: string): Promise<void>;
 }
 
+/** When and how a photo was made, as far as that is known. */
+export type PhotoFacts = Pick<PhotoItem, "takenAt" | "source">;
+
+export interface PickedPhoto extends PhotoFacts {
+  uri: string;
+}
+
 /** Whatever answered, which may be a proxy or a Wi-Fi login page. */
 export interface Reply {
   status: number;
@@ -26,7 +35,11 @@ export interface Reply {
 /** Both calls reject when nothing answers. */
 export interface Transport {
   sendChanges(body: { sentAt: string; changes: unknown[] }): Promise<Reply>;
-  sendPhoto(id: string, uri: string, onProgress: (fraction: number) => void): Promise<Reply>;
+  sendPhoto(
+    photo: PhotoFacts & { id: string },
+    uri: string,
+    onProgress: (fraction: number) => void,
+  ): Promise<Reply>;
 }
 
 export interface Clock {

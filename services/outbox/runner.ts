@@ -6,6 +6,7 @@ import type { OutboxPorts } from "./ports";
 
 const FIRST_PAUSE_MS = 2_000;
 const LONGEST_PAUSE_MS = 60_000;
+const BETWEEN_ROUNDS_MS = 240_000;
 const PROGRESS_STEP = 0.05;
 
 export interface Activity {
@@ -15,9 +16,11 @@ export interface Activity {
 
 export const IDLE: Activity = { sending: false, upload: null };
 
-/** Doubles with each setback. Half of it is chance, so that a team's phones do not return as one. */
+/** Half of a wait is chance, so that a team's phones do not return as one. */
+const upTo = (ms: number) => ms * (0.5 + Math.random() / 2);
+
 const pauseAfter = (setbacks: number) =>
-  Math.min(LONGEST_PAUSE_MS, FIRST_PAUSE_MS * 2 ** setbacks) * (0.5 + Math.random() / 2);
+  upTo(Math.min(LONGEST_PAUSE_MS, FIRST_PAUSE_MS * 2 ** setbacks));
 
 /** Whether the first change is not flagged, or the first that no stuck one holds back. */
 function hasTriesLeft(changes: readonly ChangeItem[]) {
@@ -32,10 +35,12 @@ export function createRunner(
   journal: Journal,
   ports: OutboxPorts,
   onActivity: (activity: Activity) => void,
+  startNewRound: () => unknown,
 ) {
   const courier = createCourier(journal, ports);
   let running: Promise<void> | null = null;
   let cancelPause: (() => void) | null = null;
+  let cancelRound: (() => void) | null = null;
   let setbacks = 0;
   let wanted = false;
   let newWork = false;
@@ -98,6 +103,20 @@ export function createRunner(
     if (maySend()) cancelPause = ports.clock.after(pauseAfter(setbacks++), run);
   }
 
+  function endRound() {
+    cancelRound?.();
+    cancelRound = null;
+  }
+
+  /** What is flagged is tried again every few minutes, for as long as the app stays open. */
+  function planRound() {
+    if (stopped || !courier.unsent().some((item) => stateOf(item) === "flagged")) return endRound();
+    cancelRound ??= ports.clock.after(upTo(BETWEEN_ROUNDS_MS), () => {
+      endRound();
+      if (maySend()) startNewRound();
+    });
+  }
+
   async function runWhileWanted() {
     do {
       wanted = false;
@@ -106,6 +125,7 @@ export function createRunner(
       await ports.tabs.alone(name, drain).catch(pause);
     } while (maySend() && (wanted || (newWork && !cancelPause)));
     running = null;
+    planRound();
     onActivity(IDLE);
   }
 
@@ -130,6 +150,7 @@ export function createRunner(
     stop() {
       stopped = true;
       endPause();
+      endRound();
     },
   };
 }

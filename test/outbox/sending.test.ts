@@ -73,11 +73,7 @@ describe("replies", () => {
     await app.outbox.checkIn(day.stop, HERE);
     day.server.switches.loseReplies = true;
     await app.setOnline(true);
-    const pauses = [];
-    while (app.timers.size > 0) {
-      pauses.push([...app.timers][0].ms);
-      await app.fireTimers();
-    }
+    const pauses = await app.endRound();
     expect(day.batchSizes()).toEqual([1, 1, 1, 1, 1, 0]);
     expect(pauses).toEqual(pauses.toSorted((a, b) => a - b));
     expect(pauses.every(Number.isInteger)).toBe(false);
@@ -94,7 +90,7 @@ describe("replies", () => {
     await app.outbox.answer(stop, day.step("price"), 1);
     day.server.switches.failWith = 500;
     await app.setOnline(true);
-    while (app.timers.size > 0) await app.fireTimers();
+    await app.endRound();
 
     day.server.switches.failWith = 0;
     await app.outbox.answer(stop, day.step("price"), 2);
@@ -112,7 +108,7 @@ describe("replies", () => {
     day.network = (request, pass) =>
       request.data.includes("<b>") ? htmlReply(403) : pass(request);
     await app.setOnline(true);
-    while (app.timers.size > 0) await app.fireTimers();
+    await app.endRound();
 
     expect(day.visits.map(day.held)).toMatchObject([{ status: "done" }, { status: "done" }]);
     expect(app.items).toMatchObject([

@@ -21,7 +21,7 @@ const failing =
 
 async function sendUntilQuiet(app) {
   await app.setOnline(true);
-  while (app.timers.size > 0) await app.fireTimers();
+  await app.endRound();
 }
 
 const DONE = { status: "done", flags: [] };

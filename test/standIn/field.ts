@@ -12,6 +12,7 @@ import { checkIn, checkOut, saveAnswer, skipVisit, sync } from "@shelftrail/doma
 import { getToday } from "@shelftrail/domain/api/today";
 import { Problem } from "@shelftrail/domain/problem";
 import { hasExpired } from "@shelftrail/domain/rules/documents";
+import { photosOf } from "@shelftrail/domain/rules/steps";
 import { judgeBatch, readBatch, resultOf } from "@shelftrail/domain/rules/syncBatch";
 import { page } from "./rows";
 
@@ -24,27 +25,23 @@ function withId(list, id) {
 }
 
 export function fieldRoutes(rows, clock) {
-  const isOnPlan = (visit) =>
-    !visit.cancelled && rows.routes.need(visit.routeId).published === true;
-  const photosIn = ({ value }) => (Array.isArray(value) ? value : []);
-
   function detailOf(visit) {
     const store = rows.stores.need(visit.storeId);
     const answers = visit.answers.map((answer) => ({
       ...answer,
-      photoUrls: photosIn(answer)
+      photoUrls: photosOf(answer)
         .filter((id) => rows.media.has(id))
         .map(mediaUrlOf),
     }));
     return {
-      ...visit,
+      ...rows.asItStands(visit),
       answers,
       store,
       storeName: store.name,
       storeChain: store.chain,
       storeAddress: store.address,
       promoterName: rows.users.need(visit.promoterId).name,
-      photosTaken: answers.flatMap(photosIn).length,
+      photosTaken: answers.flatMap(photosOf).length,
       photosReceived: answers.flatMap(({ photoUrls }) => photoUrls).length,
       templates: rows.templates.where(({ id }) => visit.templateIds.includes(id)),
       exceptions: [],
@@ -80,27 +77,38 @@ export function fieldRoutes(rows, clock) {
   }
 
   function takeBatch(user, changes, sentAt) {
-    const held = rows.visits.where(({ promoterId }) => promoterId === user.id);
-    const { verdicts, visits, reads } = judgeBatch(readBatch(changes), {
-      now: clock.now(),
-      sentAt,
-      timezone: rows.company.timezone,
-      deactivatedAt: null,
+    const held = rows.visits.where(({ promoterId }) => promoterId === user.id).map(rows.asItStands);
+    const records = {
       ledger: rows.ledger,
       visits: held.map((visit) => ({
         visit,
         store: rows.stores.need(visit.storeId),
-        onPlan: isOnPlan(visit),
         editedTemplateIds: [],
       })),
       templates: rows.templateVersions,
-      documentIds: documentsFor(user).map(({ id }) => id),
-      mediaIds: [],
-    });
+      unplanned: {
+        promoterId: user.id,
+        allowed: true,
+        stores: held.map(({ storeId, date }) => ({
+          ...rows.stores.need(storeId),
+          lastOnRoute: date,
+        })),
+        takenIds: [...rows.visits.keys()],
+      },
+    };
+    const { timezone } = rows.company;
+    const receipt = { now: clock.now(), sentAt, timezone, deactivatedAt: null };
+    const { verdicts, visits, reads } = judgeBatch(readBatch(changes), records, receipt);
     for (const { sent, outcome } of verdicts)
       if (outcome === "applied") rows.ledger.push(sent.clientId);
-    for (const [id, visit] of visits) if (!held.includes(visit)) rows.editVisit(id, visit);
-    for (const { documentId, at } of reads) markRead(user, documentId, at);
+    for (const [id, visit] of visits) {
+      if (!rows.visits.has(id)) rows.visits.add(visit);
+      if (!held.includes(visit)) rows.editVisit(id, visit);
+    }
+    for (const { documentId, fileUrl, at } of reads) {
+      const read = documentsFor(user).find(({ id }) => id === documentId);
+      if (read && read.fileUrl === (fileUrl ?? read.fileUrl)) markRead(user, documentId, at);
+    }
     const named = verdicts.map(({ sent }) => sent.visitId);
     return { verdicts, visits: visitsFor(user).filter(({ id }) => named.includes(id)) };
   }
@@ -124,7 +132,7 @@ export function fieldRoutes(rows, clock) {
     const isShown = (visit) =>
       visit.date < date
         ? visit.status === "checked_in"
-        : !isOnPlan(visit) && visit.status !== "pending";
+        : !visit.onPlan && visit.status !== "pending";
     return {
       date,
       routes: rows.routes
@@ -135,6 +143,11 @@ export function fieldRoutes(rows, clock) {
       stores: rows.stores.where(),
       templates: rows.templates.where(),
       earlierTemplates: rows.templateVersions.filter((old) => rows.templates.get(old.id) !== old),
+      productLists: [],
+      lastVisits: [],
+      withdrawn: [],
+      colleagues: [],
+      minAppVersion: null,
     };
   }
 

@@ -1,6 +1,7 @@
 import * as documents from "@shelftrail/domain/api/documents";
 import { geocode } from "@shelftrail/domain/api/geocode";
 import { mediaIdOf } from "@shelftrail/domain/api/media";
+import { optimizeRoute } from "@shelftrail/domain/api/optimize";
 import * as routes from "@shelftrail/domain/api/routes";
 import * as stores from "@shelftrail/domain/api/stores";
 import * as templates from "@shelftrail/domain/api/templates";
@@ -65,7 +66,7 @@ export function officeRoutes(rows) {
     [routes.createRoute, ({ body }) => rows.addRoute(body)],
     [routes.updateRoute, ({ params, body }) => editRoute(params.id, body)],
     [routes.deleteRoute, deleteRoute],
-    [routes.optimizeRoute, optimize],
+    [optimizeRoute, optimize],
     [routes.publishRoute, ({ params }) => editRoute(params.id, { published: true })],
     [routes.unpublishRoute, ({ params }) => editRoute(params.id, { published: false })],
     [routes.addStop, ({ body }) => rows.addStop(body)],

@@ -7,6 +7,8 @@ import { member } from "@shelftrail/domain/api/users";
 import { visit } from "@shelftrail/domain/api/visits";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
+import { versionOf } from "@shelftrail/domain/rules/syncShown";
+import { taskOf } from "@shelftrail/domain/rules/tasks";
 import { settleSteps } from "@shelftrail/domain/rules/templateEdits";
 
 /** A record's fields that may be null, all null. */
@@ -27,7 +29,7 @@ function table(defaults = {}) {
     where: (test = () => true) => [...rows.values()].filter(test),
     edit: (id, fields) => Object.assign(need(id), fields),
     add(fields) {
-      const row = { ...defaults, ...fields, id: fields.id ?? randomUUID() };
+      const row = { version: 1, ...defaults, ...fields, id: fields.id ?? randomUUID() };
       rows.set(row.id, row);
       return row;
     },
@@ -46,6 +48,7 @@ export function emptyRows(clock) {
       createdAt,
       speeds: DEFAULT_SPEEDS,
       holidays: [],
+      version: 1,
     },
     users: table({
       ...blanks(member),
@@ -61,6 +64,7 @@ export function emptyRows(clock) {
       ...blanks(store),
       companyId,
       pinConfirmed: true,
+      pinSource: "given",
       radiusM: DEFAULT_RADIUS_M,
       active: true,
     }),
@@ -72,8 +76,12 @@ export function emptyRows(clock) {
       plannedMin: DEFAULT_VISIT_MIN,
       status: "pending",
       cancelled: false,
+      onPlan: false,
       flags: [],
       outsideRadius: false,
+      doNext: false,
+      hiddenPhotoIds: [],
+      decisions: [],
       revision: 1,
       answers: [],
     }),
@@ -96,6 +104,14 @@ export function emptyRows(clock) {
       rows.templateVersions.push(saved);
       return saved;
     },
+
+    asItStands: (stop) => ({
+      tasks: stop.templateIds.map((id) =>
+        taskOf({ tasks: [] }, versionOf(rows.templateVersions, id)),
+      ),
+      ...stop,
+      onPlan: !stop.cancelled && rows.routes.get(stop.routeId)?.published === true,
+    }),
 
     editVisit: (id, fields) =>
       rows.visits.edit(id, { ...fields, revision: rows.visits.need(id).revision + 1 }),
@@ -129,7 +145,7 @@ export function emptyRows(clock) {
         promoterName: promoter.name,
         stores,
         visits: visits.map((each, i) => ({
-          ...each,
+          ...rows.asItStands(each),
           storeName: stores[i].name,
           storeAddress: stores[i].address,
         })),

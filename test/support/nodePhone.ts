@@ -9,6 +9,7 @@ import { buildAgenda } from "../../services/outbox/agenda";
 import { createOutboxService } from "../../services/outbox/outboxService";
 import { createSessionService } from "../../services/session/sessionService";
 
+const LONGEST_PAUSE_MS = 60_000;
 const overHttp = getAdapter("http");
 
 /** What outlives the app: its key-value rows and its files. */
@@ -114,7 +115,7 @@ export function launchApp({
         return pictures.map((bytes) => {
           const uri = randomUUID();
           cameraRoll.set(uri, bytes);
-          return { uri };
+          return { uri, takenAt: server.clock.now().toISOString(), source: "camera" };
         });
       },
 
@@ -133,6 +134,17 @@ export function launchApp({
     async fireTimers() {
       for (const timer of [...timers]) if (timers.delete(timer)) timer.work();
       await app.rest();
+    },
+    /** Ends pause after pause, until all is sent or waits for the next round. Returns their lengths. */
+    async endRound() {
+      const pauses = [];
+      for (let pause; (pause = [...timers].find(({ ms }) => ms <= LONGEST_PAUSE_MS));) {
+        pauses.push(pause.ms);
+        timers.delete(pause);
+        pause.work();
+        await app.rest();
+      }
+      return pauses;
     },
   };
   return app;

@@ -1,43 +1,40 @@
 import type { StepType } from "@shelftrail/domain/api/templates";
-import type {
-  AnswerValue,
-  ExceptionKind,
-  VisitFlag,
-  VisitStatus,
-} from "@shelftrail/domain/api/visits";
+import type { AnswerValue, ExceptionKind, Visit } from "@shelftrail/domain/api/visits";
 import type { Translated } from "@shelftrail/domain/language";
 import type { Generated, GeneratedAlways } from "kysely";
-import type { CompanyRow, Instant, Json } from "./columns";
+import type { CompanyRow, DefaultJson, Instant, Json } from "./columns";
+
+type Given = "routeId" | "promoterId" | "date" | "storeId" | "seq" | "plannedMin";
+type Computed = "onPlan" | "minutesInStore" | "revision";
+
+type VisitColumn<Field extends keyof Visit> = Field extends Given
+  ? Visit[Field]
+  : Field extends Computed
+    ? GeneratedAlways<Visit[Field]>
+    : Field extends `${string}At`
+      ? Instant | null
+      : Field extends "decisions"
+        ? DefaultJson<Visit[Field]>
+        : Generated<Visit[Field]>;
 
 declare module "." {
   interface Tables {
     visits: CompanyRow & {
-      id: Generated<string>;
-      routeId: string;
-      promoterId: string;
-      date: string;
-      storeId: string;
-      seq: number;
-      plannedMin: number;
-      plannedArrival: string | null;
-      templateIds: Generated<string[]>;
+      [Field in keyof Visit]: VisitColumn<Field>;
+    } & {
       editedTemplateIds: GeneratedAlways<string[]>;
-      status: Generated<VisitStatus>;
       published: Generated<boolean>;
-      cancelled: Generated<boolean>;
-      flags: Generated<VisitFlag[]>;
-      checkInAt: Instant | null;
-      checkInLat: number | null;
-      checkInLon: number | null;
-      checkInAccuracyM: number | null;
-      checkInDistM: number | null;
-      outsideRadius: Generated<boolean>;
-      checkOutAt: Instant | null;
-      skippedAt: Instant | null;
-      skipReason: string | null;
-      checkInReceivedAt: Instant | null;
-      endReceivedAt: Instant | null;
-      revision: GeneratedAlways<number>;
+      waiting: Generated<boolean>;
+      generated: Generated<boolean>;
+      withdrawnFor: string | null;
+    };
+    keptChanges: CompanyRow & {
+      visitId: string;
+      clientId: string;
+      turn: GeneratedAlways<number>;
+      body: string;
+      sentAt: Instant;
+      receivedAt: Instant;
     };
     answers: CompanyRow & {
       id: string;
