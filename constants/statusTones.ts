@@ -1,6 +1,6 @@
 import type { RouteStatus } from "@shelftrail/domain/api/routes";
 import type { UserStatus } from "@shelftrail/domain/api/users";
-import type { VisitStatus } from "@shelftrail/domain/api/visits";
+import type { ExceptionKind, TaskOutcome, VisitStatus } from "@shelftrail/domain/api/visits";
 import type { Tone } from "./theme";
 
 export const VISIT_TONES: Record<VisitStatus, Tone> = {
@@ -9,6 +9,14 @@ export const VISIT_TONES: Record<VisitStatus, Tone> = {
   done: "success",
   skipped: "warning",
   missed: "error",
+};
+
+export const OUTCOME_TONES: Record<TaskOutcome, Tone> = {
+  pending: "neutral",
+  done: "success",
+  not_done: "warning",
+  missed: "error",
+  voided: "error",
 };
 
 export const ROUTE_TONES: Record<RouteStatus | "ended", Tone> = {
@@ -25,7 +33,7 @@ export const USER_TONES: Record<UserStatus, Tone> = {
   inactive: "neutral",
 };
 
-export const EXCEPTION_TONES = {
+export const EXCEPTION_TONES: Record<ExceptionKind, Tone> = {
   outside_radius: "warning",
   pin_unconfirmed: "waiting",
   skipped: "warning",
@@ -44,4 +52,4 @@ export const EXCEPTION_TONES = {
   photo_reused: "warning",
   unplanned: "info",
   pin_moved: "info",
-} satisfies Record<string, Tone>;
+};

@@ -2,7 +2,7 @@ import { getToday, type Today } from "@shelftrail/domain/api/today";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
-import { buildAgenda, companyDay } from "../services/outbox/agenda";
+import { buildAgenda, companyDay, readPlan } from "../services/outbox/agenda";
 import { queryKeyOf } from "../services/queryService";
 import type { StoreState } from "../store";
 import { useApiQuery } from "./useApiQuery";
@@ -14,11 +14,12 @@ import { useAppSelector } from "./useStore";
 const SPARING = { staleTime: 5 * MINUTE_MS };
 const WATCHFUL = { refetchInterval: 5 * MINUTE_MS };
 
-const ownWork = ({ outbox: { ready, items, started, confirmed } }: StoreState) => ({
+const ownWork = ({ outbox: { ready, items, started, confirmed, drafts } }: StoreState) => ({
   ready,
   items,
   started,
   confirmed,
+  drafts,
 });
 const neverChanged = () => true;
 
@@ -34,7 +35,7 @@ export function useAgenda({ watch = false } = {}) {
   });
   const work = useAppSelector(ownWork, useIsShown() ? shallowEqual : neverChanged);
   // Until the outbox is read, the plan alone would show finished work as still to do.
-  const plan = work.ready ? query.data : undefined;
+  const plan = work.ready ? readPlan(query.data) : undefined;
   const { error, fetchStatus, refetch, dataUpdatedAt: fetchedAt } = query;
   return {
     query: { data: plan, error, fetchStatus, refetch },

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { skipToken, useQueries, useQuery } from "@tanstack/react-query";
-import { KEPT_NOW, pictureToKeep, type FileToKeep } from "../services/keptFiles";
+import { KEPT_NOW, pictureToKeep } from "../services/keptFiles";
 import { useServices } from "./useServices";
 
 const FIRST_PAUSE_MS = 2_000;
@@ -15,20 +15,25 @@ export function useKeptFile(url: string | null | undefined) {
   });
 }
 
-/** Fetches files one by one for when there is no signal, and goes back for any that did not come. */
-export function useKeptAhead(files: readonly FileToKeep[]) {
-  const { keptFiles } = useServices();
+/** Fetches things one by one for when there is no signal, and goes back for any that did not come. */
+export function useKeptAhead<Wanted>(
+  wanted: readonly Wanted[],
+  keep: (one: Wanted) => Promise<unknown>,
+) {
   useQuery({
-    queryKey: ["kept ahead", files],
+    queryKey: ["kept ahead", wanted],
     async queryFn({ client, signal }) {
       const failures: unknown[] = [];
-      for (const file of files)
-        if (!signal.aborted) await keptFiles.keep(file).catch((error) => failures.push(error));
+      for (const one of wanted)
+        if (!signal.aborted) await keep(one).catch((error) => failures.push(error));
       void client.invalidateQueries({ queryKey: KEPT_NOW });
       if (failures.length > 0) throw failures[0];
-      return files.length;
+      return wanted.length;
     },
+    enabled: wanted.length > 0,
     networkMode: "online",
+    staleTime: LONGEST_PAUSE_MS,
+    gcTime: 0,
     retry: false,
     refetchInterval: ({ state }) =>
       state.status === "error" &&

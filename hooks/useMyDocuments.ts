@@ -12,14 +12,14 @@ export type MyDocument = ReturnType<typeof useMyDocuments>["documents"][number];
 export function useMyDocuments() {
   const services = useServices();
   const today = useToday();
-  const { unsentReads } = useDocumentReads();
+  const { hasUnsentRead } = useDocumentReads();
   const query = useQuery({ ...myDocumentsQuery(services), subscribed: useIsShown() });
   const keptNames = new Set(useQuery(keptNamesQuery(services)).data);
   const documents = (query.data ?? [])
     .filter((document) => !hasExpired(document, today))
     .map((document) => ({
       ...document,
-      unread: !document.readAt && !unsentReads.has(document.id),
+      unread: !document.readAt && !hasUnsentRead(document),
       kept: keptNames.has(keptNameOf(document)),
     }));
   return { query, documents };

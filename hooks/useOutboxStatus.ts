@@ -1,8 +1,8 @@
 import { useServices } from "./useServices";
-import { useAppSelector } from "./useStore";
+import { useUnsent } from "./useUnsent";
 
-/** What the app's frame needs of the outbox: the offline strip, the sync button and sign-out. */
-export function useOutboxStatus() {
-  const waiting = useAppSelector((state) => state.outbox.items.length);
-  return { waiting, sendNow: useServices().outbox.sendAll };
-}
+/** What the app's frame needs of the outbox: the offline strip, the sync button and leaving. */
+export const useOutboxStatus = () => ({
+  waiting: useUnsent().total,
+  sendNow: useServices().outbox.sendAll,
+});

@@ -1,7 +1,7 @@
 import { useConfirm } from "./useConfirm";
-import { useOutboxStatus } from "./useOutboxStatus";
 import { useServices } from "./useServices";
 import { useTexts } from "./useTexts";
+import { useUnsent } from "./useUnsent";
 
 /**
  * Signs out, after a warning if there is unsent work, which stays on the device, or no connection
@@ -11,18 +11,21 @@ export function useSignOut(asking?: { title: string; message: string }) {
   const t = useTexts("common");
   const confirm = useConfirm();
   const { session, online } = useServices();
-  const { waiting } = useOutboxStatus();
+  const words = useTexts("field");
+  const { waiting, flagged, total } = useUnsent();
+  const sendable = waiting + flagged;
 
   return async () => {
     const warnings = [
       asking?.message,
-      waiting > 0 && t("signOut.message", { count: waiting }),
+      sendable > 0 && t("signOut.message", { count: sendable }),
+      total > sendable && words("unsent.staysAtSignOut", { count: total - sendable }),
       !online.isOnline() && t("signOut.offline"),
     ].filter(Boolean);
     const agreed =
       warnings.length === 0 ||
       (await confirm({
-        title: asking?.title ?? t(waiting > 0 ? "signOut.title" : "signOut.offlineTitle"),
+        title: asking?.title ?? t(total > 0 ? "signOut.title" : "signOut.offlineTitle"),
         message: warnings.join("\n\n"),
         confirmLabel: t("signOut.action"),
         danger: true,

@@ -16,6 +16,8 @@ import Zoomable, { MOST_ZOOM } from "./Zoomable";
 
 export interface ViewedPhoto {
   url: string;
+  /** A small copy on the device, for its tile and for when the picture itself cannot be had. */
+  thumbUrl?: string;
   caption?: string;
   detail?: string;
   /** Such as "Open the visit". The viewer closes first. */
@@ -59,8 +61,9 @@ export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached
   }, []);
 
   if (index < 0) return null;
-  const { url, caption, detail, action } = photos[index];
+  const { url, thumbUrl, caption, detail, action } = photos[index];
   const label = t("media.photo", { number: index + 1 });
+  const picture = { label: caption ?? label, whole: true, style: StyleSheet.absoluteFill };
 
   return (
     <Overlay label={label} onClose={onClose} ground={colors.viewer}>
@@ -87,7 +90,11 @@ export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached
           <IconButton onFill icon="close" label={t("close")} onPress={onClose} />
         </Row>
         <Zoomable key={url} zoom={zoom} onSwipe={step}>
-          <MediaImage url={url} label={caption ?? label} whole style={sharedStyles.fill} />
+          <MediaImage
+            {...picture}
+            url={url}
+            fallback={thumbUrl && <MediaImage {...picture} url={thumbUrl} />}
+          />
         </Zoomable>
         <Row style={styles.bottom}>
           <IconButton

@@ -38,13 +38,13 @@ export default function ThumbnailGrid({ photos, onRemove, tileWidth = 130 }: Pro
         setColumns(Math.max(2, Math.floor(nativeEvent.layout.width / tileWidth)))
       }
     >
-      {photos.map(({ url, progress, status }, index) => {
+      {photos.map(({ url, thumbUrl, progress, status }, index) => {
         const label = t("media.photo", { number: index + 1 });
         const foot = progress === undefined ? status : format.percent(progress);
         return (
           <View key={`${index} ${url}`} style={[styles.cell, { width: `${100 / columns}%` }]}>
             <Touchable label={label} onPress={() => setOpened(index)} style={styles.tile}>
-              <MediaImage url={url} label="" thumb style={StyleSheet.absoluteFill} />
+              <MediaImage url={thumbUrl ?? url} label="" thumb style={StyleSheet.absoluteFill} />
               {foot ? (
                 <AppText variant="caption" bold centred onFill style={styles.foot}>
                   {foot}

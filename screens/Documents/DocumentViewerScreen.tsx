@@ -15,16 +15,18 @@ function PromoterViewer({ id }: { id: string }) {
   const document = documents.find((each) => each.id === id);
 
   async function recordRead() {
-    if (!document?.unread) return;
-    await markRead(id, document.title);
+    if (!document?.unread || !(await markRead(document))) return;
     const readAt = new Date().toISOString();
     services.queries.client.setQueryData(myDocumentsQuery(services).queryKey, (list) =>
-      list?.map((each) => (each.id === id ? { ...each, readAt } : each)),
+      list?.map((each) =>
+        each.id === id && each.fileUrl === document.fileUrl ? { ...each, readAt } : each,
+      ),
     );
   }
 
   function content() {
-    if (document) return <DocumentContent key={id} document={document} onShown={recordRead} />;
+    if (document)
+      return <DocumentContent key={document.fileUrl} document={document} onShown={recordRead} />;
     if (!query.data || query.isFetching) return <Awaited query={query} />;
     return (
       <EmptyState

@@ -10,14 +10,15 @@ import { fetchPdfScriptsAhead } from "./pdf/scripts";
 export default function DocumentsAhead() {
   const services = useServices();
   const { data, dataUpdatedAt } = useQuery(myDocumentsQuery(services));
-  useKeptAhead(data?.filter(({ neededAtDoor }) => neededAtDoor).map(fileOf) ?? []);
+  const forTheDoor = data?.filter(({ neededAtDoor }) => neededAtDoor) ?? [];
+  useKeptAhead(forTheDoor.map(fileOf), (file) => services.keptFiles.keep(file));
   useEffect(() => {
     if (data) void Promise.allSettled([discardOtherDocuments(services, data)]);
     if (data?.some(({ mime }) => mime === "application/pdf")) fetchPdfScriptsAhead();
   }, [services, data, dataUpdatedAt]);
 
   // A list that was fetched while a read was on its way does not have that read yet.
-  const sending = useDocumentReads().unsentReads.size > 0;
+  const { sending } = useDocumentReads();
   useEffect(() => {
     if (sending)
       return () => void services.queries.client.invalidateQueries(myDocumentsQuery(services));

@@ -10,9 +10,11 @@ interface Props {
   /** Those that are there are joined on one line. */
   parts: (string | false | null)[];
   tone?: Tone;
+  /** Cuts a long text short. */
+  lines?: number;
 }
 
-export default function Fact({ icon, parts, tone }: Props) {
+export default function Fact({ icon, parts, tone, lines }: Props) {
   const text = parts.filter(Boolean).join(" · ");
   if (!text) return null;
   return (
@@ -20,7 +22,7 @@ export default function Fact({ icon, parts, tone }: Props) {
       <View style={styles.icon}>
         <Icon name={icon} size={16} tone={tone ?? "neutral"} />
       </View>
-      <AppText variant="small" tone={tone} style={sharedStyles.fill}>
+      <AppText variant="small" tone={tone} numberOfLines={lines} style={sharedStyles.fill}>
         {text}
       </AppText>
     </Row>

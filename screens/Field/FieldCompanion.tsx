@@ -8,7 +8,9 @@ import { useServices } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useOnForeground } from "../../hooks/useOnForeground";
 import { useOutbox } from "../../hooks/useOutbox";
+import { useKeepForOffline } from "./useKeepForOffline";
 import { useKeepMyVisits } from "./useMyVisits";
+import { useWorkableFrom } from "./useWorkableFrom";
 
 /** Long enough for the plan that made a record needless to reach storage first. */
 const FORGET_AFTER_MS = 10_000;
@@ -19,14 +21,16 @@ export default function FieldCompanion() {
   const navigation = use(NavigationContainerRefContext);
   const outbox = useOutbox();
   const { query, plan, agenda, today, work } = useAgenda({ watch: true });
+  const workableFrom = useWorkableFrom(today);
 
   useOnForeground(outbox.sendAll);
   useKeepMyVisits(plan?.date);
+  useKeepForOffline(plan, agenda);
 
   const resume = useEffectEvent(() => {
     outbox.recoverPhotos(photos.recover).catch((error) => toast.error(errorMessage(error)));
     const open = [...agenda.stops.values()].find(
-      ({ visit }) => isOpen(visit) && visit.date >= today,
+      ({ visit }) => isOpen(visit) && visit.date >= workableFrom,
     );
     const shown = navigation?.getCurrentRoute();
     // A browser keeps its own place, and a link or a notice decides where it leads.
@@ -48,6 +52,11 @@ export default function FieldCompanion() {
   useEffect(() => {
     if (planIsOld) void refetch({ cancelRefetch: false });
   }, [planIsOld, refetch]);
+
+  useEffect(() => {
+    if (agenda.acceptedIds.length > 0)
+      void Promise.allSettled([outbox.dismiss(...agenda.acceptedIds)]);
+  }, [agenda, outbox]);
 
   const allSent = work.items.length === 0;
   useEffect(() => {

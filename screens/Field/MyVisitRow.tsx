@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { minutesInStore } from "@shelftrail/domain/rules/routeState";
 import { ListRow, VisitPill } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
 import { ReceiptFact } from "./Fact";
 import FlagPills from "./FlagPills";
+import RulingFacts from "./RulingFacts";
 import type { MyVisit } from "./useMyVisits";
 
 export default function MyVisitRow({ held }: { held: MyVisit }) {
@@ -12,10 +12,14 @@ export default function MyVisitRow({ held }: { held: MyVisit }) {
   const format = useFormat();
   const navigation = useNavigation();
   const visit = held.unsent?.visit ?? held;
-  const minutes = minutesInStore(visit);
+  const minutes = visit.minutesInStore;
+  const stay =
+    minutes === null
+      ? visit.status === "done" && t("history.timeUnknown")
+      : format.duration(minutes);
   const { photosTaken: taken, photosReceived: received } = held;
   const lines = [
-    [timesOf(visit, format), minutes !== null && format.duration(minutes), visit.skipReason],
+    [timesOf(visit, format), stay, visit.skipReason],
     [received < taken && t("history.photosPartly", { received, taken })],
   ].map((parts) => parts.filter(Boolean).join(" · "));
 
@@ -28,6 +32,7 @@ export default function MyVisitRow({ held }: { held: MyVisit }) {
       onPress={() => navigation.navigate("VisitScreen", { visitId: visit.id })}
     >
       {held.unsent && <ReceiptFact stop={held.unsent} />}
+      <RulingFacts rulings={held.rulings} />
       <FlagPills flags={visit.flags} />
     </ListRow>
   );

@@ -1,10 +1,11 @@
-import { minutesInStore } from "@shelftrail/domain/rules/routeState";
-import { DataList, ListGroup, Note, Row, Screen, StatTile } from "../../components";
+import { useState } from "react";
+import { DataList, ListGroup, Note, Row, Screen, SegmentedField, StatTile } from "../../components";
 import { useFormat, useIsOnline, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
+import { useUnsent } from "../../hooks/useUnsent";
 import type { ScreenProps } from "../../types/navigation";
 import MyVisitRow from "./MyVisitRow";
-import { DAYS_LISTED, useMyVisits, type MyVisit } from "./useMyVisits";
+import { monthsListed, useMyVisits, type MyVisit } from "./useMyVisits";
 import { useWhen } from "./useWhen";
 
 const isDone = ({ status }: MyVisit) => status === "done";
@@ -17,15 +18,20 @@ const hoursOf = (minutes: number) =>
 export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScreen">) {
   const t = useTexts("field");
   const format = useFormat();
-  const { today, agenda, work } = useAgenda();
-  const query = useMyVisits(today, agenda);
+  const { today, agenda } = useAgenda();
+  const unsent = useUnsent().total;
+  const months = monthsListed(today);
+  const [monthsBack, setMonthsBack] = useState(0);
+  const query = useMyVisits(months[monthsBack], today, agenda);
   const when = useWhen();
   const isOld = !useIsOnline() && query.data !== undefined;
 
   const visits = query.data ?? [];
   const days = [...new Set(visits.map(({ date }) => date))];
-  const minutes = visits.reduce((sum, visit) => sum + (minutesInStore(visit) ?? 0), 0);
+  const minutes = visits.reduce((sum, visit) => sum + (visit.minutesInStore ?? 0), 0);
   const notDone = visits.filter(({ status }) => status === "skipped" || status === "missed").length;
+  const untimed = visits.filter((visit) => isDone(visit) && visit.minutesInStore === null).length;
+  const voided = visits.flatMap(({ rulings }) => rulings).filter(({ kind }) => kind === "voided");
 
   function renderDay(date: string) {
     const ofDay = visits.filter((visit) => visit.date === date);
@@ -45,12 +51,20 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
       scroll={false}
       title={t("common:sections.myVisits")}
       subtitle={
-        isOld
-          ? t("today.synced", { when: when(query.dataUpdatedAt) })
-          : t("history.subtitle", { count: DAYS_LISTED })
+        isOld ? t("today.synced", { when: when(query.dataUpdatedAt) }) : t("history.subtitle")
       }
     >
+      <SegmentedField
+        hideLabel
+        label={t("history.month")}
+        options={months
+          .map((month, value) => ({ value, label: format.day(month, "month") }))
+          .reverse()}
+        value={monthsBack}
+        onChange={setMonthsBack}
+      />
       <DataList
+        key={monthsBack}
         query={query}
         items={days}
         keyOf={(date) => date}
@@ -83,10 +97,14 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
                 />
               </Row>
             )}
-            {work.items.length > 0 && (
+            {untimed > 0 && <Note message={t("history.untimed", { count: untimed })} />}
+            {voided.length > 0 && (
+              <Note tone="warning" message={t("history.voided", { count: voided.length })} />
+            )}
+            {unsent > 0 && (
               <Note
                 tone="waiting"
-                message={t("history.unsent", { count: work.items.length })}
+                message={t("history.unsent", { count: unsent })}
                 action={{
                   label: t("unsent.review"),
                   onPress: () => navigation.navigate("UnsentWorkScreen"),

@@ -1,30 +1,24 @@
 import { day } from "@shelftrail/domain/api/fields";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
-import {
-  AppText,
-  Awaited,
-  Column,
-  Note,
-  Screen,
-  SectionTitle,
-  SkeletonBlock,
-  SplitView,
-} from "../../components";
-import { spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { WORKABLE_UNTIL } from "@shelftrail/domain/rules/visitTime";
+import { AppText, Awaited, Button, Note, Screen, SkeletonBlock, SplitView } from "../../components";
+import { useFormat, useSession, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useOutbox } from "../../hooks/useOutbox";
-import { stopsOn } from "../../services/outbox/agenda";
-import { stateOf } from "../../services/outbox/format";
+import { stopInTheWay, stopsOn } from "../../services/outbox/agenda";
 import type { ScreenProps } from "../../types/navigation";
 import ComingDays from "./today/ComingDays";
 import DayProgress from "./today/DayProgress";
+import JustEnded from "./today/JustEnded";
 import NextStopCard from "./today/NextStopCard";
 import NoRoute from "./today/NoRoute";
+import Notices from "./today/Notices";
 import OpenVisitCard from "./today/OpenVisitCard";
+import { isToDo, lastEndedOf, nextStopOf } from "./today/order";
 import RouteMap from "./today/RouteMap";
-import StopCard from "./today/StopCard";
+import StopList from "./today/StopList";
 import { useWhen } from "./useWhen";
+import { useWorkableFrom } from "./useWorkableFrom";
 
 const SKELETON = [34, 210, 200, 100].map((height) => (
   <SkeletonBlock key={height} height={height} />
@@ -35,7 +29,9 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
   const format = useFormat();
   const when = useWhen();
   const outbox = useOutbox();
-  const { query, plan, fetchedAt, agenda, today, work } = useAgenda({ watch: true });
+  const { company } = useSession();
+  const { query, plan, fetchedAt, agenda, today } = useAgenda({ watch: true });
+  const workableFrom = useWorkableFrom(today);
 
   const asked = day.safeParse(params?.date).data ?? today;
   const date = asked > today ? asked : today;
@@ -44,42 +40,54 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
   const refresh = () => Promise.all([outbox.sendAll(), query.refetch()]);
 
   const { route, onRoute, offRoute } = stopsOn(date, plan, agenda);
-  const open = [...agenda.stops.values()].filter(
-    ({ visit }) => isToday && visit.status === "checked_in",
-  );
-  const next = isToday && open.length === 0 && onRoute.find(({ visit }) => !isFinished(visit));
-  const troubled = work.items.filter((item) => stateOf(item) !== "waiting").length;
+  const atHand = isToday ? [...agenda.stops.values()] : [];
+  const lastNight =
+    isToday && workableFrom < today ? stopsOn(workableFrom, plan, agenda).onRoute : [];
+  const next = isToday && nextStopOf(onRoute, lastNight);
+  const ended = lastEndedOf(atHand);
   const notSynced =
     plan && plan.date < today
       ? t("today.notSynced", { when: format.dateTime(fetchedAt) })
       : undefined;
 
-  const urgent = (
+  const now = (
     <>
-      {troubled > 0 && (
-        <Note
-          tone="error"
-          message={t("unsent.attention", { count: troubled })}
-          action={{
-            label: t("unsent.review"),
-            onPress: () => navigation.navigate("UnsentWorkScreen"),
-          }}
-        />
+      {ended && <JustEnded stop={ended} />}
+      <Notices plan={plan} date={date} />
+      {atHand
+        .filter(({ visit }) => visit.status === "checked_in")
+        .map((stop) => (
+          <OpenVisitCard key={stop.visit.id} stop={stop} workableFrom={workableFrom} />
+        ))}
+      {next && !stopInTheWay(next.stop, agenda, today) && (
+        <NextStopCard key={next.stop.visit.id} {...next} today={today} />
       )}
-      {open.map((stop) => (
-        <OpenVisitCard key={stop.visit.id} stop={stop} today={today} />
-      ))}
+      <StopList
+        title={t("today.lastNight")}
+        hint={t("today.lastNightHint", { time: WORKABLE_UNTIL })}
+        stops={lastNight.filter(isToDo)}
+        route={lastNight}
+      />
     </>
   );
   const rest = plan && (
     <>
-      {offRoute.length > 0 && (
-        <Column gap={spacing.sm}>
-          <SectionTitle title={t("today.offRoute")} hint={t("today.offRouteHint")} />
-          {offRoute.map((stop) => (
-            <StopCard key={stop.visit.id} stop={stop} />
-          ))}
-        </Column>
+      <StopList
+        title={t("today.offRoute")}
+        hint={t("today.offRouteHint")}
+        stops={offRoute.filter(({ visit }) => visit.routeId !== null)}
+      />
+      <StopList
+        title={t("add.added")}
+        stops={offRoute.filter((stop) => stop.visit.routeId === null && !isToDo(stop))}
+      />
+      {isToday && company.unplannedVisits && (
+        <Button
+          variant="outlined"
+          icon="plus"
+          label={t("add.action")}
+          onPress={() => navigation.navigate("AddVisitScreen")}
+        />
       )}
       <ComingDays routes={plan.routes.filter((each) => each.date > date)} onPick={showDay} />
       <AppText variant="caption" muted centred>
@@ -91,7 +99,8 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
   return (
     <Screen
       // Another day starts at the top, and so does the way to the next stop.
-      key={`${date} ${onRoute.filter(({ visit }) => isFinished(visit)).length}`}
+      key={`${date} ${atHand.filter(({ visit }) => isFinished(visit)).length}`}
+      narrow={!route}
       title={format.nearDay(date, "long")}
       subtitle={format.nearDay(date) === format.day(date) ? undefined : format.day(date, "long")}
       mainAction={
@@ -112,32 +121,19 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
           lead={
             <>
               <DayProgress route={route} stops={onRoute} isToday={isToday} />
-              {urgent}
-              {next && (
-                <NextStopCard
-                  key={next.visit.id}
-                  stop={next}
-                  number={onRoute.indexOf(next) + 1}
-                  today={today}
-                />
-              )}
+              {now}
               {notSynced && (
                 <Note tone="waiting" title={notSynced} message={t("today.notSyncedRouteHint")} />
               )}
             </>
           }
         >
-          <Column gap={spacing.sm}>
-            <SectionTitle title={t("today.stops")} />
-            {onRoute.map((stop, index) => (
-              <StopCard key={stop.visit.id} stop={stop} number={index + 1} />
-            ))}
-          </Column>
+          <StopList title={t("today.stops")} stops={onRoute} route={onRoute} />
           {rest}
         </SplitView>
       ) : (
         <>
-          {urgent}
+          {now}
           {plan ? (
             <NoRoute date={date} today={today} notSynced={notSynced} query={query} />
           ) : (

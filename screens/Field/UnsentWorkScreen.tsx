@@ -3,8 +3,10 @@ import { DataList, Meter, Note, ResultDialog, Screen, toast } from "../../compon
 import { useAppSelector, useIsOnline, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useOutbox } from "../../hooks/useOutbox";
+import { useUnsent } from "../../hooks/useUnsent";
 import { itemsByVisit } from "../../services/outbox/agenda";
 import { stateOf } from "../../services/outbox/format";
+import OthersNote from "./unsent/OthersNote";
 import UnsentGroup from "./unsent/UnsentGroup";
 
 function UploadMeter({ photosLeft }: { photosLeft: number }) {
@@ -22,17 +24,20 @@ export default function UnsentWorkScreen() {
   const online = useIsOnline();
   const outbox = useOutbox();
   const { agenda, work } = useAgenda();
-  const { items } = work;
+  const { items, drafts } = work;
+  const { waiting, flagged, unreadable, total } = useUnsent();
+  const sendable = waiting + flagged;
   const sending = useAppSelector((state) => state.outbox.sending);
-  const unreadable = useAppSelector((state) => state.outbox.unreadable);
-  const groups = useMemo(() => [...itemsByVisit(items)], [items]);
+  const isShared = useAppSelector((state) => state.outbox.othersUnsent > 0);
+  const groups = useMemo(() => itemsByVisit(items), [items]);
+  const visitIds = [...new Set([...groups.keys(), ...drafts.map(({ visitId }) => visitId)])];
   const [result, setResult] = useState<{ sent: number; left: number }>();
 
   async function sendAll() {
     if (!online) return toast.error(t("common:failure.network"));
     await outbox.sendAll();
-    const left = outbox.state().items.length;
-    if (left > 0) setResult({ sent: Math.max(0, items.length - left), left });
+    const left = outbox.state().unsent.total;
+    if (left > 0) setResult({ sent: Math.max(0, total - left), left });
   }
 
   return (
@@ -40,9 +45,9 @@ export default function UnsentWorkScreen() {
       narrow
       scroll={false}
       title={t("common:frame.unsentWork")}
-      subtitle={items.length > 0 ? t("unsent.count", { count: items.length }) : undefined}
+      subtitle={total > 0 ? t("unsent.count", { count: total }) : undefined}
       mainAction={
-        items.some((item) => stateOf(item) !== "refused") && {
+        sendable > 0 && {
           label: t("unsent.sendAll"),
           icon: "cloud-upload-outline",
           busy: sending,
@@ -51,11 +56,11 @@ export default function UnsentWorkScreen() {
       }
     >
       <DataList
-        items={groups}
-        keyOf={([visitId]) => visitId ?? "documents"}
-        renderCard={([visitId, group]) => (
+        items={visitIds.map((visitId) => ({ visitId }))}
+        keyOf={({ visitId }) => visitId ?? "documents"}
+        renderCard={({ visitId }) => (
           <UnsentGroup
-            items={group}
+            items={groups.get(visitId) ?? []}
             stop={agenda.stops.get(visitId ?? "")}
             fallbackTitle={t(visitId ? "visit.title" : "common:sections.documents")}
           />
@@ -63,7 +68,10 @@ export default function UnsentWorkScreen() {
         onRefresh={outbox.sendAll}
         header={
           <>
-            {!online && items.length > 0 && <Note message={t("unsent.offlineHint")} />}
+            <OthersNote />
+            {!online && sendable > 0 && (
+              <Note message={t(sendable < total ? "unsent.offlineSome" : "unsent.offlineHint")} />
+            )}
             {unreadable > 0 && (
               <Note tone="warning" message={t("unsent.unreadable", { count: unreadable })} />
             )}
@@ -75,12 +83,12 @@ export default function UnsentWorkScreen() {
           </>
         }
         empty={
-          work.ready && unreadable === 0
+          work.ready && total === 0
             ? {
                 icon: "cloud-check-outline",
                 tone: "success",
-                title: t("unsent.empty"),
-                message: t("unsent.emptyHint"),
+                title: t(isShared ? "unsent.ownSent" : "unsent.empty"),
+                message: isShared ? undefined : t("unsent.emptyHint"),
               }
             : undefined
         }

@@ -1,6 +1,9 @@
 import { listVisits, type ListedVisit } from "@shelftrail/domain/api/history";
+import { tolerant } from "@shelftrail/domain/api/tolerant";
+import type { TaskedVisit } from "@shelftrail/domain/api/visits";
 import { LIMITS } from "@shelftrail/domain/limits";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { addDays, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { photosOf } from "@shelftrail/domain/rules/steps";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useIsShown, useServices } from "../../hooks";
@@ -8,11 +11,28 @@ import type { ApiClient } from "../../services/api/client";
 import { allItems } from "../../services/api/pages";
 import type { Agenda } from "../../services/outbox/agenda";
 import type { Stop } from "../../services/outbox/stop";
+import { rulingsOf } from "./rulings";
 
-export const DAYS_LISTED = 30;
+const KEY = [listVisits.path, "mine"];
+/** A month is hundreds of visits, on prepaid data. The day's own work comes with the plan. */
+const FRESH_MS = 5 * MINUTE_MS;
+
+const anyPage = tolerant(listVisits.response);
+
+/** A month goes by its first day. */
+const monthOf = (day: string) => `${day.slice(0, 8)}01`;
+const lastDayOf = (month: string) => addDays(monthOf(addDays(month, 31)), -1);
+
+/** This month and last. */
+export const monthsListed = (today: string) => [
+  monthOf(today),
+  monthOf(addDays(monthOf(today), -1)),
+];
+
+type Listing = Pick<ListedVisit, "storeName" | "storeAddress" | "photosTaken" | "photosReceived">;
 
 /** Only what a row shows, since it shares the device's cache with the plan. */
-const rowOf = (visit: Omit<ListedVisit, "promoterName" | "storeChain">) => ({
+const rowOf = (visit: TaskedVisit & Listing) => ({
   id: visit.id,
   revision: visit.revision,
   date: visit.date,
@@ -23,10 +43,13 @@ const rowOf = (visit: Omit<ListedVisit, "promoterName" | "storeChain">) => ({
   storeAddress: visit.storeAddress,
   checkInAt: visit.checkInAt,
   checkOutAt: visit.checkOutAt,
+  leftAt: visit.leftAt,
+  minutesInStore: visit.minutesInStore,
   skippedAt: visit.skippedAt,
   skipReason: visit.skipReason,
   photosTaken: visit.photosTaken,
   photosReceived: visit.photosReceived,
+  rulings: rulingsOf(visit),
 });
 
 /** A visit as the office has it. `unsent` is its stop, while the phone holds more of it. */
@@ -38,54 +61,74 @@ function rowOfStop(stop: Stop): MyVisit {
     ...held,
     storeName: store.name,
     storeAddress: store.address,
-    photosTaken: held.answers.flatMap(({ value }) => (Array.isArray(value) ? value : [])).length,
+    photosTaken: held.answers.flatMap(photosOf).length,
     photosReceived: held.answers.flatMap(({ photoUrls }) => photoUrls).length,
   });
   return unsent.length > 0 ? { ...row, unsent: stop } : row;
 }
 
-/** Adds the work done since the list was loaded. */
-function withOwnWork(listed: readonly MyVisit[], { stops }: Agenda) {
+/** A visit that the promoter added has no place on the route, and follows it. */
+const placeOf = ({ seq }: MyVisit) => seq || LIMITS.stopsPerRoute + 1;
+
+/** Adds the month's work since its list was loaded. */
+function withOwnWork(listed: readonly MyVisit[], month: string, { stops }: Agenda) {
   const rows = new Map(listed.map((row) => [row.id, row]));
   for (const [id, stop] of stops) {
     const isNews = stop.unsent.length > 0 || stop.held.revision > (rows.get(id)?.revision ?? -1);
-    if (isNews && stop.visit.status !== "pending") rows.set(id, rowOfStop(stop));
+    if (!isNews || monthOf(stop.visit.date) !== month) continue;
+    if (stop.visit.status === "pending") rows.delete(id);
+    else rows.set(id, rowOfStop(stop));
   }
-  return [...rows.values()].sort((a, b) => b.date.localeCompare(a.date) || a.seq - b.seq);
+  return [...rows.values()].sort((a, b) => b.date.localeCompare(a.date) || placeOf(a) - placeOf(b));
 }
 
-const myVisitsQuery = (api: ApiClient, today: string) =>
+const monthQuery = (api: ApiClient, month: string, today: string) =>
   queryOptions({
     // With no day in it, so that yesterday's list still shows when there is no signal today.
-    queryKey: [listVisits.path, "mine"],
+    queryKey: [...KEY, month],
     async queryFn({ signal }) {
-      const period = { from: addDays(today, 1 - DAYS_LISTED), to: today, limit: LIMITS.pageSize };
-      const visits = await allItems<ListedVisit>((cursor) =>
-        api.call(listVisits, { query: { ...period, cursor }, signal }),
-      );
-      return { upTo: today, rows: visits.filter(({ status }) => status !== "pending").map(rowOf) };
+      const [to] = [lastDayOf(month), today].sort();
+      const visits = await allItems<ListedVisit>(async (cursor) => {
+        const query = { from: month, to, limit: LIMITS.pageSize, cursor };
+        return anyPage.parse(await api.call(listVisits, { query, signal }));
+      });
+      return {
+        upTo: today,
+        rows: visits
+          .filter(({ status }) => status !== "pending")
+          .map((visit) => rowOf({ ...{ tasks: [] }, ...visit })),
+      };
     },
     meta: { persist: true },
+    staleTime: FRESH_MS,
     gcTime: Infinity,
   });
 
-/** The promoter's past visits, kept on the device. */
-export function useMyVisits(today: string, agenda: Agenda) {
+/** The promoter's visits in a calendar month, kept on the device. */
+export function useMyVisits(month: string, today: string, agenda: Agenda) {
   const { api } = useServices();
   return useQuery({
-    ...myVisitsQuery(api, today),
-    select: ({ rows }) => withOwnWork(rows, agenda),
+    ...monthQuery(api, month, today),
+    select: ({ rows }) => withOwnWork(rows, month, agenda),
     subscribed: useIsShown(),
   });
 }
 
-/** Loads the list once with each day's plan, which no longer holds the day before. */
+/** Each day's plan no longer holds the day before, so a month is loaded daily until it is over. */
 export function useKeepMyVisits(planDate: string | undefined) {
   const { api, queries } = useServices();
   useEffect(() => {
     if (!planDate) return;
-    const query = myVisitsQuery(api, planDate);
-    if (queries.client.getQueryData(query.queryKey)?.upTo !== planDate)
-      void queries.client.prefetchQuery(query);
+    const months = monthsListed(planDate);
+    queries.client.removeQueries({
+      queryKey: KEY,
+      predicate: ({ queryKey }) => !months.includes(String(queryKey.at(-1))),
+    });
+    for (const month of months) {
+      const query = monthQuery(api, month, planDate);
+      const upTo = queries.client.getQueryData(query.queryKey)?.upTo ?? "";
+      if (upTo !== planDate && upTo <= addDays(lastDayOf(month), 1))
+        void queries.client.prefetchQuery({ ...query, staleTime: 0 });
+    }
   }, [api, queries, planDate]);
 }

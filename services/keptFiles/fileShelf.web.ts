@@ -21,6 +21,10 @@ export const fileShelf = {
     await set([userId, name], new Blob([bytes], { type: mime }), files);
   },
 
+  write: (userId: string, name: string, text: string) => set([userId, name], text, files),
+
+  read: async (userId: string, name: string) => (await get<string>([userId, name], files)) ?? "",
+
   async remove(userId: string, name: string) {
     URL.revokeObjectURL(objectUrls.get(userId + name) ?? "");
     objectUrls.delete(userId + name);

@@ -5,6 +5,7 @@ import type { ApiClient, Download } from "../api/client";
 import { NoAnswer, Refusal } from "../api/errors";
 import type { SessionService } from "../session/sessionService";
 import type { FileShelf } from "./fileShelf";
+import { createKeptReplies } from "./replies";
 
 const noRoom = defineProblem("no_room_for_file", 507, {
   en: "This file could not be saved on the device. Free some space and try again.",
@@ -92,6 +93,7 @@ export function createKeptFiles({ api, session, shelf }: Dependencies) {
       arriving.set(key, uri);
       return uri;
     },
+    replies: createKeptReplies(shelf, owner, discard),
     names: async () => shelf.names(owner()),
     /** Null unless it is kept already. */
     uriOf: async (name: string) =>

@@ -1,8 +1,14 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { listDocuments } from "@shelftrail/domain/api/documents";
+import { listVisits } from "@shelftrail/domain/api/history";
+import { downloadMedia } from "@shelftrail/domain/api/media";
+import { getShelfList } from "@shelftrail/domain/api/products";
+import { sync } from "@shelftrail/domain/api/sync";
 import { getToday } from "@shelftrail/domain/api/today";
 import { addDays, DAY_MS, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
+import { queryKeyOf } from "../../services/queryService";
 import { startStandIn } from "../standIn";
 import { camera } from "./fieldCamera";
 import { fakeDevice } from "./support/fakeDevice";
@@ -45,7 +51,8 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-const open = (path = "") => renderApp({ session: server.sessionOf(user), device, path });
+const open = (path = "", answers = []) =>
+  renderApp({ session: server.sessionOf(user), device, path, answers });
 /** Waits until the control is enabled, which "Check out" is not at first. */
 const press = async (name, role = "button") => {
   const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
@@ -158,7 +165,7 @@ describe("a visit", () => {
 
     await press("Skip stop");
     await press("Skip stop");
-    await screen.findByText("Fill this in.");
+    await screen.findByText("Choose a reason.");
     await press("Store closed", "checkbox");
     await press("Skip stop");
     await expectHeld({ status: "skipped", skipReason: "Store closed" });
@@ -214,7 +221,7 @@ describe("Today", () => {
 
     await press("Back to today");
     await screen.findByText(/^You checked in yesterday at 16:40 and didn't check out/);
-    expect(screen.queryByText("Check in")).toBeNull();
+    expect(screen.getByText("Next stop · 1")).toBeVisible();
   });
 
   test("draws from the cache without waiting for a slow server", async () => {
@@ -282,7 +289,7 @@ test("Try again also asks for the screen's other failed data", async () => {
   await waitFor(() => expect(services.queries.client.isFetching()).toBe(0));
   server.switches.failWith = 0;
   await press("Try again");
-  await screen.findByText("No visits yet");
+  await screen.findByText("No visits in this month");
   await waitFor(() => expect([...device.storage.values.values()].join()).toContain("Padaria Lua"));
 });
 
@@ -302,6 +309,122 @@ test("a link to a visit that is gone leads back, with nothing to retry", async (
   expect(screen.queryByText("Try again")).toBeNull();
   await press("Back");
   expect(await screen.findByText("Next stop · 1")).toBeVisible();
+});
+
+describe("receipts", () => {
+  test("another account's work, and typed text, each keep the app from saying that all is sent", async () => {
+    const { services, setOnline } = await open();
+    await press("Check in");
+    await screen.findByText("Received by the office");
+    await type("Shelf price", "1,2,3");
+    await press("Menu");
+    await press("Unsent work", "menuitem");
+    await screen.findByText("Unfinished");
+    expect(screen.queryByText("Everything is sent")).toBeNull();
+
+    await setOnline(false);
+    await act(() => services.session.signOut());
+    await setOnline(true);
+    const other = server.rows.users.add({ name: "Bia", email: "b@agency.test", role: "promoter" });
+    await act(() => services.session.begin(server.sessionOf(other)));
+    await screen.findByText("Another account's work is still on this phone");
+    await press("Menu");
+    await press("Unsent work", "menuitem");
+    await screen.findByText("All of your own work is sent");
+    expect(screen.queryByText(/^The office has all/)).toBeNull();
+  });
+
+  test("a finished route does not promise to send what was refused", async () => {
+    const error = { code: "not_yours", message: "This visit is not yours." };
+    const refuse = ({ clientId }) => ({ clientId, status: "refused", error });
+    server.rows.editVisit(visits[1].id, { status: "done" });
+    const { services } = await open("", [
+      [sync, ({ body }) => ({ results: body.changes.map(refuse), visits: [] })],
+    ]);
+    await press("Check in");
+    await screen.findByText("Not sent: needs you");
+    server.rows.editVisit(visits[0].id, { status: "done" });
+    await press("Back");
+    await act(() => services.queries.invalidate());
+    await screen.findByText(/^Some of your work was not accepted/);
+
+    await press("Review");
+    await press("Dismiss");
+    await screen.findByText("Dismiss “Check-in”?");
+    await press("Dismiss");
+    expect(await screen.findByText("Everything is sent")).toBeVisible();
+  });
+
+  test("a door document that a short drop cut off is fetched again", async () => {
+    const id = "00000000-0000-4000-8000-0000000000d1";
+    const letter = { id, title: "Entry letter", fileUrl: `/media/${id}`, mime: "image/png" };
+    const page = { items: [{ ...letter, neededAtDoor: true, expiresAt: null }], nextCursor: null };
+    const download = jest
+      .fn(async () => new ArrayBuffer(8))
+      .mockRejectedValueOnce(new Error("Cut"));
+    await open("", [
+      [listDocuments, page],
+      [downloadMedia, download],
+    ]);
+    await waitFor(async () => expect(await device.fileShelf.names(user.id)).toHaveLength(1));
+    expect(download).toHaveBeenCalledTimes(2);
+  });
+});
+
+/** Opens the app, and then has the server give a plan with these steps and `more`. */
+async function openWithSteps(steps, more, answers = []) {
+  const { services, server: front } = await open("", answers);
+  await screen.findByText("Next stop · 1");
+  const plan = services.queries.client.getQueryData(queryKeyOf(getToday));
+  front.answer(getToday, { ...plan, templates: [{ ...plan.templates[0], steps }], ...more });
+  await act(() => services.queries.invalidate());
+}
+
+test("a newer server's step and its request for an update are told, and stop no check-out", async () => {
+  const video = { id: "film", label: "Film the aisle", type: "video", required: true };
+  await openWithSteps([video], { minAppVersion: "99.0.0" });
+  await screen.findByText(/^The office asks for a newer Shelftrail/);
+  await act(async () => device.online.set(false));
+  await press("Check in");
+  await screen.findByText(/^This step needs a newer Shelftrail/);
+  await press("Check out");
+  expect(await screen.findByText("Checked out of Mercado Sol")).toBeVisible();
+});
+
+test("a scanned barcode finds its product, whatever its leading zeros", async () => {
+  const items = ["7891000100103", "012345678905"].map((ean, i) => ({
+    id: `00000000-0000-4000-8000-00000000000${i}`,
+    name: `Coffee ${i}`,
+    ean,
+    chains: [],
+  }));
+  await openWithSteps(
+    [{ id: "shelf", label: "Shelf", type: "products", required: true, fields: ["present"] }],
+    { productLists: [{ brandId: null, stamp: "1" }] },
+    [[getShelfList, { items }]],
+  );
+  await waitFor(async () => expect(await device.fileShelf.names(user.id)).not.toEqual([]));
+  await press("Check in");
+  await press("Check the products");
+  await press("Scan a barcode");
+  await act(async () => camera.props.onBarcodeScanned({ data: "96385074" }));
+  await screen.findByText("That barcode is not on this list.");
+  await act(async () => camera.props.onBarcodeScanned({ data: "0012345678905" }));
+  expect(screen.getByText("Coffee 1")).toBeVisible();
+  expect(screen.queryByText("Coffee 0")).toBeNull();
+});
+
+test("My visits asks for calendar months, and counts today's work in this one alone", async () => {
+  server.rows.editVisit(visits[0].id, { status: "done" });
+  const app = await open("my-visits", [[listVisits, { items: [], nextCursor: null }]]);
+  await screen.findByText("Today · 1 done");
+  await fire(screen.getAllByRole("radio")[0], "press");
+  await screen.findByText("No visits in this month");
+
+  const firstOf = (day) => `${day.slice(0, 8)}01`;
+  const ranges = app.server.sentTo(listVisits).map(({ query }) => `${query.from} ${query.to}`);
+  const ends = [visits[0].date, addDays(firstOf(visits[0].date), -1)];
+  expect(new Set(ranges)).toEqual(new Set(ends.map((end) => `${firstOf(end)} ${end}`)));
 });
 
 describe("leaving", () => {

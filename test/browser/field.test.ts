@@ -4,15 +4,13 @@ import { afterAll, afterEach, beforeAll, test } from "vitest";
 import { midnightSweep } from "../../server/visits/sweep";
 import { AVENIDA_PAULISTA, EVERY_STEP_TYPE } from "../support/agency";
 import { DESK, expect, PHONE, startSite } from "../support/browser";
+import { button, text } from "../support/fieldPage";
 import { jpeg } from "../support/pictures";
 
 let site;
 beforeAll(async () => void (site = await startSite()));
 afterEach(() => site.closePages());
 afterAll(() => site.stop());
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 
 async function openDay({ steps = EVERY_STEP_TYPE, ...browserOptions } = {}) {
   const agency = await site.server.agency();
@@ -81,6 +79,7 @@ test("Acceptance check 5: Check-in outside the radius is flagged", async () => {
   expect((await held()).status).toBe("pending");
   await phone.context().grantPermissions(["geolocation"]);
   await button(phone, "Try again").click();
+  await button(phone, "Check in anyway").click();
 
   await expect(text(phone, "400 m from the store")).toBeVisible();
   await expect.poll(held).toMatchObject({ status: "checked_in", outsideRadius: true });

@@ -6,6 +6,8 @@ import { shelfPhoto } from "../../dev/server/demo/artwork";
 import { midnightSweep } from "../../server/visits/sweep";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
+import { scribble } from "../support/fieldPage";
+import { repeatAudit, shelfAudit } from "../support/fieldShelf";
 import { inTurn, photograph, press } from "../support/photograph";
 
 const STORES = [
@@ -33,21 +35,60 @@ const STEPS = [
   },
   { id: "notes", label: "Observações", type: "text", required: false },
 ];
+const AT_THE_DOOR = {
+  contact: "Dona Cida, gerente",
+  phone: "(11) 3251-0400",
+  entryNotes: "Entrada de promotores pela doca 2. Levar RG e a carta de apresentação.",
+};
+const SURVEY = [
+  {
+    id: "faults",
+    label: "Problemas no ponto extra",
+    type: "choices",
+    options: ["Sem cartaz", "Avariado"],
+  },
+  {
+    id: "count",
+    label: "Quantas unidades avariadas?",
+    type: "number",
+    required: true,
+    min: 1,
+    max: 50,
+    showIf: { stepId: "faults", when: "anyOf", options: ["Avariado"] },
+  },
+  {
+    id: "display",
+    label: "Foto do ponto extra",
+    type: "photo",
+    cameraOnly: true,
+    hint: "De frente, com o cartaz inteiro.",
+  },
+  { id: "delivery", label: "Próxima entrega", type: "date" },
+  { id: "manager", label: "Assinatura do gerente", type: "signature" },
+];
 const ONLY_FULL = ["full"];
 
 let site, agency, stores, templates, phone;
 
 beforeAll(async () => {
-  site = await startSite();
+  site = await startSite({ chromiumArgs: ["--use-fake-device-for-media-stream"] });
   agency = await site.server.agency();
   phone = phoneOn(site.server.clock);
   const hours = "Mo-Sa 08:00-12:00,13:00-21:00";
   stores = await Promise.all(
-    STORES.map(([name, address, lat, lon]) => agency.store({ name, address, lat, lon, hours })),
+    STORES.map(([name, address, lat, lon]) =>
+      agency.store({ name, address, lat, lon, hours, ...AT_THE_DOOR }),
+    ),
   );
+  const hintUrl = (await agency.admin.upload(uploadMedia, await shelfPhoto("example"))).url;
+  const survey = SURVEY.map((step) => ({
+    required: false,
+    ...step,
+    ...(step.hint && { hintUrl }),
+  }));
   templates = [
-    await agency.template({ name: "Auditoria de gôndola", steps: STEPS }),
-    await agency.template({ name: "Pesquisa de concorrentes", steps: STEPS.slice(4) }),
+    await agency.template({ name: "Auditoria de gôndola", brand: "Serra Alta", steps: STEPS }),
+    await agency.template({ name: "Ponto extra", brand: "Brisa", steps: survey }),
   ];
 });
 afterAll(() => site.stop());
@@ -93,7 +134,9 @@ async function midMorning() {
   return { ...user, visits };
 }
 
-const checkIn = press(/^(Fazer )?check.in$/i);
+const tryCheckIn = press(/^(Fazer )?check.in$/i);
+const anyway = press(/anyway|assim mesmo/);
+const checkIn = inTurn(tryCheckIn, anyway);
 const checkOut = press(/check.out$/i);
 const back = press(/^(Back|Voltar)$/);
 const escape = (page) => page.keyboard.press("Escape");
@@ -102,7 +145,9 @@ const openStop = (index) => (page) => page.getByText(STORES[index][0]).last().cl
 const fromMenu = (name) =>
   inTurn(press("Menu"), (page) => page.getByRole("menuitem", { name }).click());
 const tick = (page) => page.getByRole("checkbox").click();
-const workOffline = inTurn(openStop(2), offline(true), checkIn, tick);
+const tickInTask = inTurn(press(/^Auditoria/), tick, back);
+const workOffline = inTurn(openStop(2), offline(true), checkIn, tickInTask);
+const tickFirst = (page) => page.getByRole("dialog").getByRole("checkbox").first().click();
 
 async function addPhotos(page) {
   const choosing = page.waitForEvent("filechooser");
@@ -158,35 +203,92 @@ test("today", async () => {
 test("today-left-open", async () => {
   const user = await midMorning();
   const [yesterdays] = await plan(user, addDays(agency.today(), -1));
-  await phone.send(user, arrive(yesterdays, "16:40"));
-  await photograph(site, "today-left-open", { user, states: ONLY_FULL });
+  await phone.send(user, arrive(yesterdays, "16:40"), {
+    ...phone.skip(yesterdays, "Sem estoque"),
+    type: "not_done",
+    templateId: templates[0].id,
+  });
+  await site.server.sql("update visits set do_next = true, note = $2 where id = $1", [
+    user.visits[3].id,
+    "O gerente ligou: gôndola vazia desde ontem.",
+  ]);
+  const leftAt = (page) => page.getByRole("textbox").fill("1725");
+  const then = [inTurn(press(/Finish or|Concluir ou/), checkOut, leftAt)];
+  await photograph(site, "today-left-open", { user, then, states: ONLY_FULL });
+});
+
+test("products", async () => {
+  const fields = ["present", "price", "expiry", "facings"];
+  const audit = await shelfAudit(agency, { fields });
+  const last = { present: true, priceCents: 1890, expiresOn: "2026-09-30", facings: 4 };
+  const mark = (index) => (page) => page.getByRole("checkbox").nth(index).click();
+  await photograph(site, "shelf", {
+    user: () => repeatAudit(site.server, agency, audit, last),
+    act: tryCheckIn,
+    then: [
+      inTurn(press(/products|produtos/), mark(1), mark(4)),
+      inTurn(press(/^Café 102/), (page) =>
+        page.getByRole("dialog").getByRole("textbox").first().fill("18900"),
+      ),
+      press(/^(Next|Próximo)$/),
+    ],
+    states: ONLY_FULL,
+  });
 });
 
 test.each([
   ["today-coming", press(/Tomorrow|Amanhã/), openStop(0)],
   ["today-finished", skipTheRest, cancelWorkedStop],
   ["today-not-synced", wakeOfflineNextDay, wakeOfflineNextDay],
-  [
-    "visit-planned",
-    openStop(2),
-    inTurn(press(/^(Skip|Pular)/), (page) => page.getByRole("checkbox").first().click()),
-  ],
+  ["visit-planned", openStop(2), inTurn(press(/^(Skip|Pular)/), tickFirst)],
   ["visit-open", workOffline, checkOut, addPhotos, press(/^Remove/)],
+  [
+    "visit-task",
+    inTurn(checkIn, press(/^Ponto extra/), (page) => page.getByText("Avariado").click()),
+    inTurn(
+      (page) => page.context().grantPermissions(["camera"]),
+      press(/^C.mera$/),
+      press(/Take photo|Tirar foto/),
+    ),
+    inTurn(escape, press(/signature|assinatura/), scribble),
+    press(/^(Save|Salvar)$/),
+    inTurn(press(/Can't do|Não consigo/), tickFirst),
+    press(/^(Mark|Marcar)/),
+    press(/^Ponto extra/),
+  ],
+  [
+    "add-visit",
+    press(/Add a visit|Adicionar visita/),
+    openStop(0),
+    inTurn((page) => page.getByRole("dialog").getByRole("button").last().click(), anyway),
+    press(/^(Undo|Desfazer)/),
+  ],
   ["visit-elsewhere", inTurn(workOffline, back), openStop(3), fromMenu(/Sign out|Sair/)],
   [
     "visit-no-position",
-    inTurn((page) => page.context().setGeolocation(null), checkIn),
-    inTurn(escape, (page) => page.context().clearPermissions(), checkIn),
+    inTurn((page) => page.context().setGeolocation(null), tryCheckIn),
+    inTurn(escape, (page) => page.context().clearPermissions(), tryCheckIn),
   ],
   [
     "unsent",
-    inTurn(workOffline, addPhotos, fromMenu(/Unsent|Envios/)),
+    inTurn(
+      workOffline,
+      checkOut,
+      addPhotos,
+      (page) => page.getByLabel(STEPS[1].label).fill("1,2,3"),
+      fromMenu(/Unsent|Envios/),
+    ),
     inTurn(refuseCheckIn, offline(false)),
     press(/Send all|Enviar tudo/),
     inTurn(escape, press(/Dismiss|Descartar/)),
     inTurn(escape, fromMenu(/Profile|Perfil/), press(/Delete my|Excluir minha/)),
   ],
-  ["unsent-stuck", inTurn(failCheckIn, checkIn, tick, back, review), press(/^(Review|Ver)$/)],
+  [
+    "unsent-stuck",
+    inTurn(failCheckIn, checkIn, tickInTask, back, review),
+    press(/^(Review|Ver)$/),
+    press(/Give up|Desistir/),
+  ],
   ["unsent-empty", fromMenu(/Unsent|Envios/)],
 ])("%s", (name, act, ...then) =>
   photograph(site, name, { user: midMorning, act, then, states: ONLY_FULL }),
@@ -197,6 +299,11 @@ test("my-visits", async () => {
   const past = await plan(user, addDays(agency.today(), -1));
   await workMorning(user, past);
   await site.server.runJob(midnightSweep);
+  await agency.admin.send("POST", `/visits/${past[0].id}/tasks/${templates[1].id}/void`, {
+    note: "Nenhuma foto do ponto extra.",
+  });
+  const tomorrow = inTurn(press(/Tomorrow|Amanhã/), openStop(0));
+  await photograph(site, "visit-briefing", { user, act: tomorrow, states: ONLY_FULL });
   const emptyUser = await agency.user("promoter", { name: "Bruno Tavares" });
   await photograph(site, "my-visits", { user, emptyUser, path: "my-visits" });
   await photograph(site, "visit-done", { user, emptyUser, path: `visit/${past[0].id}` });

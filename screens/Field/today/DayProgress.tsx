@@ -2,6 +2,7 @@ import type { Route } from "@shelftrail/domain/api/routes";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
 import { AppText, Column, Meter, Note, Row } from "../../../components";
 import { useFormat, useTexts } from "../../../hooks";
+import { standingOf, useUnsent } from "../../../hooks/useUnsent";
 import type { Stop } from "../../../services/outbox/stop";
 
 interface Props {
@@ -18,7 +19,7 @@ export default function DayProgress({ route, stops, isToday }: Props) {
   const total = stops.length;
   const finished = count("done") + count("skipped");
   const progress = t("today.progress", { finished, total });
-  const received = stops.every(({ unsent }) => unsent.length === 0);
+  const standing = standingOf(useUnsent());
 
   return (
     <>
@@ -46,10 +47,10 @@ export default function DayProgress({ route, stops, isToday }: Props) {
       </Column>
       {total > 0 && finished === total && (
         <Note
-          tone={received ? "success" : "waiting"}
+          tone={standing === "sent" ? "success" : "waiting"}
           icon="flag-checkered"
           title={t("today.finished")}
-          message={t(received ? "today.finishedReceived" : "today.finishedWaiting")}
+          message={t(`today.standing.${standing}`)}
         />
       )}
     </>

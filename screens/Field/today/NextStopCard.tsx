@@ -3,6 +3,8 @@ import { StyleSheet } from "react-native";
 import { Button, Row } from "../../../components";
 import { useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
+import Fact from "../Fact";
+import OfficeNote from "../OfficeNote";
 import PlanFacts from "../PlanFacts";
 import { useCheckIn } from "../useCheckIn";
 import { useDirections } from "../useDirections";
@@ -25,11 +27,17 @@ export default function NextStopCard({ stop, number, today }: Props) {
 
   return (
     <LeadCard
-      label={t("today.nextStop", { number })}
-      tone="info"
+      label={t(stop.visit.doNext ? "today.doNextStop" : "today.nextStop", { number })}
+      tone={stop.visit.doNext ? "warning" : "info"}
       store={stop.store}
-      facts={<PlanFacts stop={stop} />}
+      facts={
+        <>
+          <PlanFacts stop={stop} />
+          <Fact icon="information-outline" lines={3} parts={[stop.store.entryNotes]} />
+        </>
+      }
     >
+      <OfficeNote visit={stop.visit} />
       <Row wrap>
         <Button {...directions} variant="outlined" compact style={styles.navigate} />
         <Button {...checkIn.action} compact style={styles.checkIn} />

@@ -4,16 +4,22 @@ import { AppText, Button } from "../../../components";
 import { useTexts } from "../../../hooks";
 import { progressOf, type Stop } from "../../../services/outbox/stop";
 import Fact, { ReceiptFact } from "../Fact";
+import { useProductCounts } from "../products/kept";
 import { useWhen } from "../useWhen";
 import LeadCard from "./LeadCard";
 
-export default function OpenVisitCard({ stop, today }: { stop: Stop; today: string }) {
+interface Props {
+  stop: Stop;
+  workableFrom: string;
+}
+
+export default function OpenVisitCard({ stop, workableFrom }: Props) {
   const t = useTexts("field");
   const navigation = useNavigation();
   const { visit } = stop;
   const when = useWhen()(visit.checkInAt ?? visit.date);
-  const left = !isOpen(visit) || visit.date < today;
-  const { answered, total } = progressOf(stop);
+  const left = !isOpen(visit) || visit.date < workableFrom;
+  const { answered, total } = progressOf(stop, useProductCounts(stop));
 
   return (
     <LeadCard

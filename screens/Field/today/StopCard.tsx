@@ -2,15 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
 import { memo } from "react";
 import { AppText, TwoColumnCard, VisitPill } from "../../../components";
-import { useFormat } from "../../../hooks";
+import { useFormat, useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
-import { ReceiptFact } from "../Fact";
+import Fact, { ReceiptFact } from "../Fact";
 import { timesOf } from "../../../utils/visitTimes";
+import { isToDo } from "./order";
 
 const TASKS_NAMED = 3;
 
-/** `number` is absent for a visit that has left the route. */
+/** `number` is absent for a visit that is on no route. */
 function StopCard({ stop, number }: { stop: Stop; number?: number }) {
+  const t = useTexts("field");
   const format = useFormat();
   const navigation = useNavigation();
   const { visit, store, templates } = stop;
@@ -49,6 +51,14 @@ function StopCard({ stop, number }: { stop: Stop; number?: number }) {
           • {name}
         </AppText>
       ))}
+      {isToDo(stop) && (
+        <Fact
+          icon={visit.doNext ? "alert-decagram-outline" : "message-text-outline"}
+          tone={visit.doNext ? "warning" : "info"}
+          lines={2}
+          parts={[visit.doNext && t("today.doNext"), visit.note]}
+        />
+      )}
       <ReceiptFact stop={stop} />
     </TwoColumnCard>
   );

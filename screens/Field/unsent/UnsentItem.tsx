@@ -1,108 +1,84 @@
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Button,
-  Column,
-  errorMessage,
-  IconDisc,
-  MediaImage,
-  Pill,
-  Row,
-  toast,
-} from "../../../components";
-import { radii, spacing } from "../../../constants/theme";
+import { Button, errorMessage, IconDisc, MediaImage, toast } from "../../../components";
+import { radii } from "../../../constants/theme";
 import { useConfirm, useFormat, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
 import { usePhotoUrls } from "../../../hooks/usePhotoUrls";
 import { stateOf, type OutboxItem, type ShownTemplate } from "../../../services/outbox/format";
-import { stepOf } from "../../../services/outbox/stop";
-import { useAnswerText } from "../../../hooks/useAnswerText";
-
-const ICONS = {
-  checkin: "login",
-  answer: "clipboard-edit-outline",
-  checkout: "logout",
-  skip: "debug-step-over",
-  read: "file-eye-outline",
-  photo: "camera-outline",
-} as const;
-
-const TONES = { waiting: "waiting", flagged: "warning", refused: "error" } as const;
+import { canGiveUp, isSecondRecord } from "../../../services/outbox/unsent";
+import UnsentLine from "./UnsentLine";
+import { useItemWords } from "./useItemWords";
 
 interface Props {
-  item: OutboxItem;
+  /** One item, or several that share their fate. */
+  items: OutboxItem[];
   templates: ShownTemplate[];
   /** Whether to say why it is still here. */
   explained: boolean;
 }
 
-export default function UnsentItem({ item, templates, explained }: Props) {
+export default function UnsentItem({ items, templates, explained }: Props) {
   const t = useTexts("field");
   const format = useFormat();
-  const answerText = useAnswerText();
   const confirm = useConfirm();
   const outbox = useOutbox();
+  const [item] = items;
+  const { icon, title, detail } = useItemWords(items, templates);
   const [photoUrl] = usePhotoUrls(item.kind === "photo" ? [item.id] : []);
   const state = stateOf(item);
+  const officeHasIt = item.kind === "change" && item.trouble?.cause === "refused";
+  const way = officeHasIt ? "dismiss" : "giveUp";
 
-  const what =
-    item.kind === "photo" ? { ...item, type: item.kind } : { ...item.change, title: item.title };
-  const title =
-    ("stepId" in what && stepOf(templates, what)?.label) || t(`unsent.kind.${what.type}`);
-  const detail =
-    (what.type === "answer" && (answerText(what.value) || t("visit.notAnswered"))) ||
-    (what.type === "skip" && what.reason) ||
-    (what.type === "photo" ? t("unsent.kind.photo") : what.title);
-
-  async function dismiss() {
+  async function throwAway() {
     const agreed = await confirm({
-      title: t("unsent.dismissTitle"),
-      message: t(
-        item.kind === "change" && item.trouble?.cause === "refused"
-          ? "unsent.dismissKept"
-          : "unsent.dismissLost",
-      ),
-      confirmLabel: t("unsent.dismiss"),
+      title: t(`unsent.${way}.title`, { title }),
+      message: [t(`unsent.${way}.message`), state !== "refused" && t("unsent.giveUp.stillTried")]
+        .filter(Boolean)
+        .join("\n\n"),
+      confirmLabel: t(`unsent.${way}.action`),
       danger: true,
     });
-    if (agreed) await outbox.dismiss(item.id).catch((error) => toast.error(errorMessage(error)));
+    if (!agreed) return;
+    await outbox
+      .dismiss(...items.map(({ id }) => id))
+      .catch((error) => toast.error(errorMessage(error)));
+  }
+
+  function cause() {
+    if (!explained || !item.trouble) return undefined;
+    if (isSecondRecord(item)) return t("unsent.secondRecordCause");
+    const said = item.trouble.message ?? t(`unsent.cause.${item.trouble.cause}`);
+    const isStuck = item.kind === "change" && item.stuck && state === "flagged";
+    return isStuck ? `${said} ${t("unsent.stuck")}` : said;
   }
 
   return (
-    <Column gap={spacing.xs} style={styles.item}>
-      <Row>
-        {photoUrl ? (
+    <UnsentLine
+      leading={
+        photoUrl ? (
           <MediaImage url={photoUrl} label="" thumb style={styles.preview} />
         ) : (
-          <IconDisc name={ICONS[what.type]} />
-        )}
-        <Column fill gap={0}>
-          <AppText variant="small" bold numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="small" muted numberOfLines={2}>
-            {[format.time(item.at), detail].filter(Boolean).join(" · ")}
-          </AppText>
-        </Column>
-        <Pill label={t(`unsent.state.${state}`)} tone={TONES[state]} soft={state === "waiting"} />
-      </Row>
-      {explained && item.trouble && (
-        <Row>
-          <AppText variant="small" tone={TONES[state]} style={styles.reason}>
-            {item.trouble.message ?? t(`unsent.cause.${item.trouble.cause}`)}
-            {item.kind === "change" && item.stuck && state === "flagged" && ` ${t("unsent.stuck")}`}
-          </AppText>
-          {state === "refused" && (
-            <Button compact danger variant="text" label={t("unsent.dismiss")} onPress={dismiss} />
-          )}
-        </Row>
+          <IconDisc name={icon} />
+        )
+      }
+      title={title}
+      detail={[format.time(item.at), detail].filter(Boolean).join(" · ")}
+      state={state}
+      cause={cause()}
+    >
+      {canGiveUp(item) && (
+        <Button
+          compact
+          danger
+          variant="text"
+          label={t(`unsent.${way}.action`)}
+          onPress={throwAway}
+        />
       )}
-    </Column>
+    </UnsentLine>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   preview: { borderRadius: radii.thumbnail, height: 40, width: 40 },
-  reason: { flex: 1 },
 });

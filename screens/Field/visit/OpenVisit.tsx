@@ -1,94 +1,72 @@
 import { useNavigation } from "@react-navigation/native";
-import { Problem } from "@shelftrail/domain/problem";
-import type { StepRef } from "@shelftrail/domain/rules/steps";
-import { useEffect, useMemo, useRef, useState } from "react";
-import { Keyboard, StyleSheet, View, type ScrollView } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   Button,
   Card,
   Column,
   errorMessage,
   Note,
+  Row,
   Screen,
   SectionTitle,
   toast,
+  type Action,
 } from "../../../components";
 import { spacing } from "../../../constants/theme";
-import { useTexts } from "../../../hooks";
+import { useConfirm, useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
-import { valueOf, type Stop } from "../../../services/outbox/stop";
+import { canUndoCheckIn, type Stop } from "../../../services/outbox/stop";
+import OfficeNote from "../OfficeNote";
+import { useProductCounts } from "../products/kept";
 import StepProgress from "./StepProgress";
+import TaskList from "./TaskList";
+import TaskSteps from "./TaskSteps";
+import { useCheckOut } from "./useCheckOut";
 import { useSkip } from "./useSkip";
-import VisitStep from "./VisitStep";
+import { useStepScroll } from "./useStepScroll";
 import WorkFacts from "./WorkFacts";
 
-const DOUBLE_TAP_MS = 600;
-
-const keyOf = ({ templateId, stepId }: StepRef) => `${templateId} ${stepId}`;
-const missingIn = (error: unknown) =>
-  (error instanceof Problem && (error.details?.missing as StepRef[])) || [];
-
-/** A visit between its check-in and its check-out. */
-export default function OpenVisit({ stop }: { stop: Stop }) {
+/** A visit between its check-in and its check-out. A single task's steps are right here. */
+export default function OpenVisit({ stop, briefing }: { stop: Stop; briefing: ReactNode }) {
   const t = useTexts("field");
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const outbox = useOutbox();
+  const { visit, store, templates } = stop;
+  const only = templates.length === 1 ? templates[0] : undefined;
+  const counts = useProductCounts(stop);
+  const { scroller, content, stepViews, scrollTo } = useStepScroll();
   const skip = useSkip(stop);
-  const { visit, held, store, templates } = stop;
-  // The same from one answer to the next, so that only the answered step is drawn again.
-  const basis = useMemo(() => ({ held, store, templates }), [held, store, templates]);
+  const { blocking, ...checkOut } = useCheckOut(stop, ({ templateId, stepId }) =>
+    only
+      ? scrollTo(stepId)
+      : navigation.navigate("TaskScreen", { visitId: visit.id, templateId, missing: stepId }),
+  );
 
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const stepViews = useRef(new Map<string, View | null>());
-  const [leaving, setLeaving] = useState(false);
-  const [refusal, setRefusal] = useState<unknown>();
-  // Open steps say so themselves: a pinned note would take the room in which to answer them.
-  const blocking = missingIn(refusal).length > 0;
-
-  // "Check out" appears where "Check in" was, and a second tap on that must not end the visit.
-  const [justOpened, setJustOpened] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  function scrollTo(step: StepRef | undefined) {
-    if (!step || !content.current) return;
-    stepViews.current
-      .get(keyOf(step))
-      ?.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
+  async function undoCheckIn() {
+    const message = t(visit.routeId ? "undo.message" : "undo.unplanned");
+    if (await confirm({ title: t("undo.title"), message, confirmLabel: t("undo.action") }))
+      await outbox
+        .undoCheckIn(stop)
+        .then(navigation.goBack, (error) => toast.error(errorMessage(error)));
   }
-
-  async function checkOut() {
-    Keyboard.dismiss();
-    setLeaving(true);
-    try {
-      await outbox.checkOut(stop);
-      toast.success(t("visit.checkedOutOf", { store: store.name }));
-      navigation.goBack();
-    } catch (error) {
-      setRefusal(error);
-      setLeaving(false);
-      scrollTo(missingIn(error)[0]);
-    }
-  }
+  const undo: Action | false = canUndoCheckIn(stop) && {
+    label: t("undo.action"),
+    icon: "undo",
+    onPress: undoCheckIn,
+  };
 
   return (
     <Screen
       narrow
       title={store.name}
       subtitle={store.address}
+      menu={[undo, skip.action]}
       scrollRef={scroller}
-      failure={refusal && !blocking ? errorMessage(refusal) : undefined}
+      failure={checkOut.failure}
       footer={templates.length > 0 && <StepProgress stop={stop} blocking={blocking} />}
-      mainAction={{
-        label: t("visit.checkOut"),
-        icon: "logout",
-        busy: leaving,
-        disabled: justOpened,
-        onPress: checkOut,
-      }}
+      mainAction={checkOut.action}
     >
       <View ref={content} collapsable={false} style={styles.content}>
         <Card gap={3} style={styles.facts}>
@@ -97,33 +75,23 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
         {visit.flags.includes("outside_radius") && (
           <Note tone="warning" message={t("visit.outsideRadius")} />
         )}
+        <OfficeNote visit={visit} />
         {templates.length === 0 && <Note message={t("visit.noTasks")} />}
-        {templates.map(({ id: templateId, name, brand, steps }) => (
-          <Column key={templateId} gap={spacing.sm}>
-            <SectionTitle title={name} hint={brand ?? undefined} />
-            {steps.map((step) => {
-              const at = { templateId, stepId: step.id };
-              return (
-                <View
-                  key={step.id}
-                  collapsable={false}
-                  ref={(view) => void stepViews.current.set(keyOf(at), view)}
-                >
-                  <VisitStep
-                    stop={basis}
-                    templateId={templateId}
-                    step={step}
-                    value={valueOf(visit, at)}
-                    blocking={blocking}
-                  />
-                </View>
-              );
-            })}
+        {templates.length > 1 && <TaskList stop={stop} counts={counts} />}
+        {only && (
+          <Column gap={spacing.sm}>
+            <SectionTitle title={only.name} hint={only.brand ?? undefined} />
+            <TaskSteps template={only} {...{ stop, blocking, stepViews }} />
           </Column>
-        ))}
-        <Button {...skip.action} variant="text" tone="warning" />
+        )}
+        {briefing}
+        <Row wrap gap={0} style={styles.ways}>
+          {undo && <Button {...undo} variant="text" />}
+          <Button {...skip.action} variant="text" tone="warning" />
+        </Row>
       </View>
       {skip.dialog}
+      {checkOut.dialog}
     </Screen>
   );
 }
@@ -131,4 +99,5 @@ export default function OpenVisit({ stop }: { stop: Stop }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   facts: { paddingVertical: spacing.sm },
+  ways: { justifyContent: "space-evenly" },
 });

@@ -1,4 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { WORKABLE_UNTIL } from "@shelftrail/domain/rules/visitTime";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import {
   Button,
@@ -16,6 +18,7 @@ import { useFormat, useIsWide, useTexts } from "../../../hooks";
 import { stopInTheWay, type Agenda } from "../../../services/outbox/agenda";
 import type { Stop } from "../../../services/outbox/stop";
 import Fact, { ReceiptFact } from "../Fact";
+import OfficeNote from "../OfficeNote";
 import PlanFacts from "../PlanFacts";
 import { useCheckIn } from "../useCheckIn";
 import { useDirections } from "../useDirections";
@@ -25,10 +28,13 @@ interface Props {
   stop: Stop;
   agenda: Agenda;
   today: string;
+  briefing: ReactNode;
+  /** The name of the colleague whose stop it usually is. */
+  covered?: string;
 }
 
 /** A stop before its check-in. */
-export default function PlannedVisit({ stop, agenda, today }: Props) {
+export default function PlannedVisit({ stop, agenda, today, briefing, covered }: Props) {
   const t = useTexts("field");
   const format = useFormat();
   const wide = useIsWide();
@@ -60,19 +66,31 @@ export default function PlannedVisit({ stop, agenda, today }: Props) {
       mainAction={isDue && (goThere || checkIn.action)}
     >
       {!isDue && <Note message={t("visit.comingDay")} />}
+      {visit.date < today && <Note message={t("visit.stillWorkable", { time: WORKABLE_UNTIL })} />}
       {inTheWay && (
         <Note tone="warning" message={t("visit.anotherOpen", { store: inTheWay.store.name })} />
       )}
+      <OfficeNote visit={visit} />
       <Card
         gap={6}
         title={format.nearDay(visit.date, "long")}
         trailing={<VisitPill status={visit.date < today ? "missed" : visit.status} />}
       >
+        <Fact
+          icon="alert-decagram-outline"
+          tone="warning"
+          parts={[visit.doNext && t("today.doNext")]}
+        />
         <PlanFacts stop={stop} />
         <Fact icon="store-outline" parts={[store.chain]} />
+        <Fact
+          icon="account-switch-outline"
+          parts={[covered !== undefined && t("store.covering", { name: covered })]}
+        />
         <ReceiptFact stop={stop} />
       </Card>
       {wide && choices}
+      {briefing}
       {templates.length > 0 && (
         <ListGroup title={t("visit.tasks")}>
           {templates.map(({ id, name, brand, steps }) => (

@@ -9,11 +9,13 @@ const TILE_WIDTH = 95;
 interface Props {
   ids: string[];
   caption: string;
+  /** Those that the office has hidden from clients. */
+  hiddenIds?: string[];
   onRemove?(id: string): unknown;
 }
 
 /** A step's photos, each marked until the server has it. */
-export default function StepPhotos({ ids, caption, onRemove }: Props) {
+export default function StepPhotos({ ids, caption, hiddenIds, onRemove }: Props) {
   const t = useTexts("field");
   const urls = usePhotoUrls(ids);
   const unsent = useAppSelector(
@@ -27,8 +29,9 @@ export default function StepPhotos({ ids, caption, onRemove }: Props) {
   const photos = ids.flatMap((id, index) => {
     const url = urls[index];
     const item = unsent.find((each) => each.id === id);
-    const status =
-      item && t(stateOf(item) === "waiting" ? "step.photoWaiting" : "step.photoFailed");
+    const status = hiddenIds?.includes(id)
+      ? t("step.photoHidden")
+      : item && t(stateOf(item) === "waiting" ? "step.photoWaiting" : "step.photoFailed");
     return url
       ? { id, url, caption, status, progress: upload?.id === id ? upload.fraction : undefined }
       : [];

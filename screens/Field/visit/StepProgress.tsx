@@ -1,11 +1,12 @@
 import { AppText, Column, Meter, Row } from "../../../components";
 import { useTexts } from "../../../hooks";
 import { progressOf, type Stop } from "../../../services/outbox/stop";
+import { useProductCounts } from "../products/kept";
 
 /** `blocking` once open steps have stopped a check-out. */
 export default function StepProgress({ stop, blocking }: { stop: Stop; blocking: boolean }) {
   const t = useTexts("field");
-  const { answered, total, missing } = progressOf(stop);
+  const { answered, total, missing } = progressOf(stop, useProductCounts(stop));
   const label = t("visit.answered", { answered, total });
   const urgency = blocking ? "error" : "waiting";
   return (

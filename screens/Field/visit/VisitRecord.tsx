@@ -1,65 +1,43 @@
-import type { Answer } from "@shelftrail/domain/api/visits";
-import { StyleSheet } from "react-native";
-import { AppText, Card, Column, ListGroup, Screen, VisitPill } from "../../../components";
-import { spacing } from "../../../constants/theme";
-import { useFormat, useTexts } from "../../../hooks";
-import type { Stop } from "../../../services/outbox/stop";
-import { useAnswerText } from "../../../hooks/useAnswerText";
+import { isFinished } from "@shelftrail/domain/rules/routeState";
+import { AppText, Card, Screen, VisitPill } from "../../../components";
+import { useFormat, useTexts, useToday } from "../../../hooks";
+import { tasksOf, type Stop } from "../../../services/outbox/stop";
 import FlagPills from "../FlagPills";
-import StepPhotos from "./StepPhotos";
+import RulingFacts from "../RulingFacts";
+import { rulingsOf } from "../rulings";
+import ExcuseFacts from "./ExcuseFacts";
+import TaskRecord from "./TaskRecord";
 import WorkFacts from "./WorkFacts";
 
-function GivenAnswer({ answer: { label, value } }: { answer: Answer }) {
-  const answerText = useAnswerText();
-  return (
-    <Column gap={Array.isArray(value) ? 8 : 0} style={styles.answer}>
-      <AppText variant="small" muted>
-        {label}
-      </AppText>
-      {Array.isArray(value) ? (
-        <StepPhotos ids={value} caption={label} />
-      ) : (
-        <AppText>{answerText(value)}</AppText>
-      )}
-    </Column>
-  );
-}
-
-/** A visit that is over, to read and not to change. */
+/** A visit that is over, or whose day is, to read and not to change. */
 export default function VisitRecord({ stop }: { stop: Stop }) {
   const t = useTexts("field");
   const format = useFormat();
-  const { visit, store, templates } = stop;
-  const given = visit.answers.filter(({ value }) => value !== null);
+  const today = useToday();
+  const { visit, store } = stop;
+  const isMissed =
+    visit.status === "missed" || (visit.status === "pending" && visit.onPlan && visit.date < today);
+  const rulings = rulingsOf(visit);
 
   return (
     <Screen narrow title={store.name} subtitle={store.address}>
       <Card
         gap={6}
         title={format.nearDay(visit.date, "long")}
-        trailing={<VisitPill status={visit.status} />}
+        trailing={<VisitPill status={isMissed ? "missed" : visit.status} />}
       >
         <WorkFacts stop={stop} />
-        {visit.status === "missed" && <AppText variant="small">{t("visit.missed")}</AppText>}
+        <ExcuseFacts reason={null} note={visit.skipNote} photoId={visit.skipPhotoId} />
+        {isMissed && <AppText variant="small">{t("visit.missed")}</AppText>}
         <FlagPills flags={visit.flags} />
       </Card>
-      {[...new Set(given.map(({ templateId }) => templateId))].map((id) => (
-        <ListGroup
-          key={id}
-          title={templates.find((each) => each.id === id)?.name ?? t("visit.tasks")}
-        >
-          {given
-            .filter(({ templateId }) => templateId === id)
-            .sort((a, b) => a.position - b.position)
-            .map((answer) => (
-              <GivenAnswer key={answer.stepId} answer={answer} />
-            ))}
-        </ListGroup>
-      ))}
+      {rulings.length > 0 && (
+        <Card gap={6} title={t("ruling.title")}>
+          <RulingFacts rulings={rulings} />
+        </Card>
+      )}
+      {isFinished(visit) &&
+        tasksOf(stop).map((task) => <TaskRecord key={task.templateId} task={task} visit={visit} />)}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  answer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});

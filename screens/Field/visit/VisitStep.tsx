@@ -1,7 +1,7 @@
 import type { Step } from "@shelftrail/domain/api/templates";
 import type { AnswerValue } from "@shelftrail/domain/api/visits";
 import { photosOf } from "@shelftrail/domain/rules/steps";
-import { memo, useState } from "react";
+import { memo, useEffect, useEffectEvent, useState } from "react";
 import { errorMessage } from "../../../components";
 import StepCard from "../../../components/StepCard";
 import { useLanguage } from "../../../hooks";
@@ -31,6 +31,13 @@ function VisitStep({ stop, templateId, step, value, blocking }: Props) {
   }
   const type = (text: string) => outbox.type(stop, at, text, language);
 
+  // A page that closes with the cursor in a field never says that the field was left.
+  const leave = useEffectEvent(() => {
+    if (outbox.typedIn(stop, at) !== undefined)
+      void Promise.allSettled([outbox.finishTyping(stop, at)]);
+  });
+  useEffect(() => () => leave(), []);
+
   return (
     <StepCard
       step={step}
@@ -50,6 +57,7 @@ function VisitStep({ stop, templateId, step, value, blocking }: Props) {
             stop={stop}
             step={at}
             label={step.label}
+            cameraOnly={step.cameraOnly}
             ids={photosOf({ type: step.type, value })}
             failure={failure}
             report={report}

@@ -1,6 +1,8 @@
-import { isFinished, minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { isFinished } from "@shelftrail/domain/rules/routeState";
+import { asksWhenLeft } from "@shelftrail/domain/rules/visitTime";
 import { isOpen } from "@shelftrail/domain/rules/visitWork";
-import { useFormat, useMinutesSince, useTexts, useToday } from "../../../hooks";
+import { useFormat, useMinutesSince, useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
 import Fact, { ReceiptFact } from "../Fact";
 import { useWhen } from "../useWhen";
@@ -12,9 +14,10 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
   const when = useWhen(isFinished(stop.visit) ? stop.visit.date : undefined);
   const { checkInAt, checkInDistM, checkInAccuracyM, checkOutAt, skippedAt, skipReason } =
     stop.visit;
-  const minutes = minutesInStore(stop.visit);
-  const isHere = stop.visit.date === useToday() && isOpen(stop.visit);
-  const soFar = useMinutesSince(isHere ? checkInAt : null);
+  const { leftAt, minutesInStore: minutes } = stop.visit;
+  const soFar = useMinutesSince(isOpen(stop.visit) ? checkInAt : null);
+  const isHere =
+    soFar > 0 && !asksWhenLeft(stop.visit, Date.parse(checkInAt ?? "") + soFar * MINUTE_MS);
   const inStore = (spent: number) => t("visit.inStore", { time: format.duration(spent) });
   const place =
     checkInDistM === null
@@ -27,7 +30,7 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
         icon="login"
         parts={[
           checkInAt && t("visit.checkedIn", { when: when(checkInAt) }),
-          soFar > 0 && inStore(soFar),
+          isHere && inStore(soFar),
         ]}
       />
       <Fact
@@ -41,8 +44,10 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
       <Fact
         icon="logout"
         parts={[
-          checkOutAt && t("visit.checkedOut", { when: when(checkOutAt) }),
-          minutes !== null && inStore(minutes),
+          leftAt
+            ? t("visit.left", { when: when(leftAt) })
+            : checkOutAt && t("visit.checkedOut", { when: when(checkOutAt) }),
+          minutes === null ? checkOutAt && t("history.timeUnknown") : inStore(minutes),
         ]}
       />
       <Fact

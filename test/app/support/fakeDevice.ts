@@ -16,11 +16,13 @@ function memoryStore(values = new Map()) {
   };
 }
 
-function memoryShelf(paths = new Set()) {
+function memoryShelf(paths = new Map()) {
   return {
-    names: async (userId) => [...paths].flatMap((path) => path.split(`${userId}/`).slice(1)),
+    names: async (userId) => [...paths.keys()].flatMap((path) => path.split(`${userId}/`).slice(1)),
     uriOf: async (userId, name) => `file:///kept/${userId}/${name}`,
-    save: (userId, name, download) => download().then(() => paths.add(`${userId}/${name}`)),
+    save: (userId, name, download) => download().then(() => paths.set(`${userId}/${name}`, "")),
+    write: async (userId, name, text) => void paths.set(`${userId}/${name}`, text),
+    read: async (userId, name) => paths.get(`${userId}/${name}`),
     remove: async (userId, name) => void paths.delete(`${userId}/${name}`),
   };
 }

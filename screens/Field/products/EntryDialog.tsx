@@ -1,0 +1,120 @@
+import type { LastSeen, ObservedValue } from "@shelftrail/domain/api/observations";
+import type { ListedProduct } from "@shelftrail/domain/api/products";
+import { isPriceJump } from "@shelftrail/domain/rules/products";
+import { createRef, useEffect, useState } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+import { Button, Dialog, errorMessage, Row, TextField } from "../../../components";
+import { useConfirm, useFormat, useTexts } from "../../../hooks";
+import { hasDetails, masked, offerOf, readTexts, textsOf, type Detail, type Entry } from "./entry";
+import type { Audit } from "./ProductRow";
+import { useNotation } from "./useNotation";
+
+interface Props {
+  product: ListedProduct;
+  value: ObservedValue | undefined;
+  last: LastSeen | undefined;
+  audit: Audit;
+  /** What has been typed for this product and is not saved yet. */
+  typed: Entry["texts"] | undefined;
+  isLast: boolean;
+  onType(texts: Entry["texts"]): Promise<void>;
+  /** Saves `seen`, if there is any, and goes on to the next product or else closes. */
+  onLeave(seen: ObservedValue | undefined, goOn: boolean): Promise<void>;
+}
+
+/** Takes the details of one product after another. Its fields stay, and so does the keypad. */
+export default function EntryDialog(props: Props) {
+  const { product, value, last, audit, typed, isLast, onType, onLeave } = props;
+  const { details, asksPresence, today } = audit;
+  const t = useTexts("field");
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notation = useNotation();
+  const [inputs] = useState(() => details.map(() => createRef<TextInput>()));
+  const [failure, setFailure] = useState<string>();
+  const [wrongDay, setWrongDay] = useState<string>();
+  const [asked, setAsked] = useState(0);
+
+  const texts = { ...textsOf(value, notation), ...typed };
+  const given = readTexts(texts, notation);
+  const offer = offerOf(last, details, today);
+
+  useEffect(() => inputs[0].current?.focus(), [inputs, product.id, asked]);
+
+  const report = async (saving: Promise<void>) =>
+    setFailure(await saving.then(() => undefined, errorMessage));
+
+  async function isPriceMeant() {
+    const [before, now] = [last?.lastPriceCents, given.priceCents];
+    if (!before || !now || now === value?.priceCents || !isPriceJump(before, now)) return true;
+    const meant = await confirm({
+      title: t("products.jump.title", { price: notation.money.format(now) }),
+      message: t("products.jump.message", { price: notation.money.format(before) }),
+      confirmLabel: t("products.jump.keep"),
+      cancelLabel: t("products.jump.correct"),
+    });
+    setAsked(asked + 1);
+    return meant;
+  }
+
+  async function finish(goOn: boolean) {
+    if (!typed || (!value && !hasDetails(given))) return report(onLeave(undefined, goOn));
+    if (texts.expiry && !given.expiresOn) return setWrongDay(texts.expiry);
+    // Stock in the back does not put a missing product on the shelf.
+    const present = value?.present !== false || hasDetails({ ...given, stock: null });
+    if (await isPriceMeant()) await report(onLeave({ ...given, present }, goOn));
+  }
+
+  function renderField(which: Detail, index: number) {
+    const isDay = which === "expiry";
+    const following = inputs.at(index + 1);
+    return (
+      <TextField
+        key={which}
+        inputRef={inputs[index]}
+        autoFocus={index === 0}
+        label={t(`products.detail.${which}`)}
+        placeholder={isDay ? t("products.dayOrder") : undefined}
+        hint={isDay && given.expiresOn ? format.day(given.expiresOn, "dated") : undefined}
+        error={isDay && texts.expiry === wrongDay ? t("products.noSuchDay") : undefined}
+        inputMode="numeric"
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        selectTextOnFocus
+        value={texts[which]}
+        onChange={(text) => report(onType({ ...typed, [which]: masked(which, text, notation) }))}
+        onSubmitEditing={() => (following ? following.current?.focus() : finish(true))}
+        style={styles.field}
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      title={product.name}
+      failure={failure}
+      onClose={() => finish(false)}
+      action={{ label: t(isLast ? "common:save" : "common:next"), onPress: () => finish(true) }}
+      secondAction={{
+        label: t(asksPresence ? "products.missing" : "products.notFound"),
+        danger: true,
+        onPress: () => report(onLeave({ present: false, stock: given.stock }, true)),
+      }}
+    >
+      <Row wrap top>
+        {details.map(renderField)}
+      </Row>
+      {offer && (
+        <Button
+          compact
+          variant="outlined"
+          icon="history"
+          label={t("products.same", { values: notation.spell(offer) })}
+          onPress={() => report(onLeave({ ...offer, present: true }, true))}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexBasis: "40%", flexGrow: 1 } });
