@@ -3,6 +3,7 @@ import { roleAllows } from "@shelftrail/domain/rules/access";
 import type { ScreenEntry } from "./area";
 import { account } from "./areas/account";
 import { badge } from "./areas/badge";
+import { brands } from "./areas/brands";
 import { documents } from "./areas/documents";
 import { field } from "./areas/field";
 import { imports } from "./areas/imports";
@@ -17,6 +18,7 @@ import { week } from "./areas/week";
 const AREAS = [
   account,
   badge,
+  brands,
   documents,
   field,
   imports,

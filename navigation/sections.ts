@@ -29,6 +29,8 @@ const SECTIONS = [
   section("SchedulesScreen", "schedules", "calendar-sync-outline", "plan"),
   section("VisitHistoryScreen", "visits", "history", "report"),
   section("PhotoGalleryScreen", "photos", "image-multiple-outline", "report"),
+  section("FindingsScreen", "findings", "barcode-scan", "report"),
+  section("BrandsScreen", "brands", "tag-outline", "manage"),
   section("StoresScreen", "stores", "storefront-outline", "manage"),
   section("TeamScreen", "team", "account-group-outline", "manage"),
   section("TemplatesScreen", "templates", "clipboard-check-outline", "manage"),

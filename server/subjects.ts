@@ -2,8 +2,10 @@ import { accounts } from "./accounts";
 import { addresses } from "./addresses";
 import { badges } from "./badges";
 import { brands } from "./brands";
+import { contracts } from "./contracts";
 import { contractSheets } from "./contracts/import";
 import { documents } from "./documents";
+import { findings } from "./findings";
 import { media } from "./media";
 import { notices } from "./notices";
 import { planning } from "./planning";
@@ -35,6 +37,8 @@ const subjects = [
   routeSheets,
   contractSheets,
   productSheets,
+  contracts,
+  findings,
   reports,
 ];
 

@@ -6,9 +6,7 @@ import { dueBy, overlapOf, periodsTouching, type DayRange } from "@shelftrail/do
 import { sql } from "kysely";
 import { ofBrand } from "../brands/names";
 import type { Tx } from "../db/transaction";
-import { countedTasks, type CountedTask } from "./countedTasks";
-
-const LONGEST_PERIOD_DAYS = 31;
+import { countedTasks, LONGEST_PERIOD_DAYS, type CountedTask } from "./countedTasks";
 
 /** Visits that one period of one line still needs, to be made from `from` through `to`. */
 export interface Lack
@@ -46,7 +44,7 @@ export async function lackingIn(
   const [lines, tasks] = await Promise.all([
     running.selectAll("c").orderBy("c.storeId").orderBy("c.id").execute(),
     running
-      .innerJoin(countedTasks(around), (join) =>
+      .innerJoin(countedTasks(around, today), (join) =>
         join.onRef("task.storeId", "=", "c.storeId").onRef("task.templateId", "=", "c.templateId"),
       )
       .select(["c.id", "task.date", "task.promoterId"])

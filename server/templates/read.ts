@@ -6,7 +6,7 @@ import { cursorText, readCursor, toPage } from "../db/paging";
 import { handle } from "../http/handler";
 import { currentTemplates, findTemplate } from "./records";
 
-const NAME = sql`t.name collate "und-x-icu"`;
+const NAME = sql`tv.name collate "und-x-icu"`;
 
 export const list = handle(listTemplates, async ({ tx, query }) => {
   const after = readCursor(query, z.tuple([cursorText, id]));

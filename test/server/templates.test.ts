@@ -1,4 +1,5 @@
 import { getVisit } from "@shelftrail/domain/api/history";
+import { uploadMedia } from "@shelftrail/domain/api/media";
 import {
   createTemplate,
   deleteTemplate,
@@ -9,6 +10,7 @@ import { getToday } from "@shelftrail/domain/api/today";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { afterAll, expect, test } from "vitest";
 import { phoneOn } from "../support/changes";
+import { jpeg } from "../support/pictures";
 import { startTestServer } from "../support/testServer";
 
 const server = await startTestServer();
@@ -32,6 +34,7 @@ test("only a change makes a new version, and steps keep their ids", async () => 
     ...first,
     name: "Gôndola",
     brand: "Aurora",
+    brandId: expect.any(String),
     version: 2,
   });
   expect((await update(first, { name: "Gôndola", brand: "AURORA" })).version).toBe(2);
@@ -50,6 +53,22 @@ test.each([
   ["a blank label", [{ ...price, label: " " }]],
   ["a choice without options", [{ ...price, type: "choice" }]],
   ["a repeated option", [{ ...price, type: "choice", options: ["Low", "Low "] }]],
+  ["crossed bounds", [{ ...price, min: 5, max: 4 }]],
+  ["a products step that asks nothing", [{ ...price, type: "products", fields: [] }]],
+  [
+    "a condition on a later step",
+    [
+      { ...price, showIf: { stepId: "a", when: "answered" } },
+      { ...tidy, id: "a" },
+    ],
+  ],
+  [
+    "a condition that no answer can meet",
+    [
+      { ...tidy, id: "a" },
+      { ...price, showIf: { stepId: "a", when: "below", value: 3 } },
+    ],
+  ],
   ["a repeated id", Array(2).fill({ ...price, id: "a" })],
 ])("a template with %s is refused", async (_, steps) => {
   await expect(create(steps)).rejects.toThrow(/400.*steps/);
@@ -85,7 +104,7 @@ test("a template that was edited and deleted leaves the plan, and still takes of
   expect(await admin.call(getVisit, { params: visit })).toMatchObject({
     status: "done",
     answers: [{ label: "Price", value: 12.9 }],
-    templates: [shown],
+    templates: [{ version: 1, steps: shown.steps }],
   });
 });
 
@@ -107,4 +126,21 @@ test("a template on more stops than one request clears leaves the soonest at onc
     server.sql("select distinct date from visits where $1 = any (template_ids)", [template.id]);
   expect(await daysWith(retired)).toEqual([{ date: addDays(agency.today(), -1) }]);
   expect(await daysWith(kept)).toHaveLength(41);
+});
+
+test("an example picture is shown to promoters, so it cannot be someone else's file", async () => {
+  const promoter = await agency.user("promoter");
+  const [own, theirs] = await Promise.all(
+    [admin, await agency.user("promoter")].map(async (user) =>
+      user.upload(uploadMedia, await jpeg()),
+    ),
+  );
+  await expect(create([{ ...tidy, hintUrl: theirs.url }])).rejects.toThrow("not_found");
+  expect((await promoter.send("GET", own.url)).status).toBe(404);
+  const { steps } = await create([{ ...tidy, hintUrl: own.url }]);
+  expect((await promoter.send("GET", own.url)).status).toBe(200);
+
+  const colleague = await agency.user("supervisor");
+  const copy = await colleague.call(createTemplate, { body: { name: "Copy", steps } });
+  expect(copy.steps).toEqual(steps);
 });

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { AccountParams } from "./account";
 import type { BadgeParams } from "./badge";
+import type { BrandsParams } from "./brands";
 import type { DocumentsParams } from "./documents";
 import type { FieldParams } from "./field";
 import type { ImportsParams } from "./imports";
@@ -15,6 +16,7 @@ import type { WeekParams } from "./week";
 /** Every screen's parameters. They are part of its address, so each one is text. */
 type ScreenParams = AccountParams &
   BadgeParams &
+  BrandsParams &
   DocumentsParams &
   FieldParams &
   ImportsParams &

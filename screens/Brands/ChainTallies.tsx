@@ -1,0 +1,43 @@
+import type { Tally } from "@shelftrail/domain/api/coverage";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, Column, Row } from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { useIsWide, useTexts } from "../../hooks";
+import GapPills from "./GapPills";
+import TallyBar from "./TallyBar";
+
+export default function ChainTallies({ chains }: { chains: (Tally & { chain: string | null })[] }) {
+  const t = useTexts("brands");
+  const wide = useIsWide();
+  const [all, setAll] = useState(false);
+  const shown = all ? chains : chains.slice(0, wide ? 6 : 3);
+  if (chains.length < 2) return null;
+
+  return (
+    <Card title={t("coverage.byChain")}>
+      <Row wrap top gap={spacing.lg} lineGap={spacing.md}>
+        {shown.map(({ chain, ...tally }) => (
+          <Column key={chain} gap={spacing.xs} style={wide ? styles.third : styles.whole}>
+            <Row>
+              <AppText variant="small" bold numberOfLines={1} style={sharedStyles.fill}>
+                {chain ?? t("noChain")}
+              </AppText>
+              <GapPills tally={tally} />
+            </Row>
+            <TallyBar tally={tally} />
+          </Column>
+        ))}
+      </Row>
+      {shown.length < chains.length && (
+        <Button compact variant="text" label={t("common:list.more")} onPress={() => setAll(true)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  third: { minWidth: 270, width: "31.5%" },
+  whole: { width: "100%" },
+});

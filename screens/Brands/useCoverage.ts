@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { getCoverageTotals } from "@shelftrail/domain/api/coverage";
+import { day } from "@shelftrail/domain/api/fields";
+import { addDays } from "@shelftrail/domain/rules/dates";
+import { monthOf, weekOf, type DayRange } from "@shelftrail/domain/rules/periods";
+import { holdsDay, laterOf } from "@shelftrail/domain/rules/repeating";
+import type { Action } from "../../components";
+import { useApiQuery, useTexts, useToday } from "../../hooks";
+import { filterOf, type TabProps } from "./page";
+
+/** The week or month in view, its totals, and the ways into the team planner. */
+export function useCoverage({ brand, params }: TabProps) {
+  const t = useTexts("brands");
+  const navigation = useNavigation();
+  const today = useToday();
+  const date = day.safeParse(params.date).data ?? today;
+  const by = params.by === "month" ? "month" : "week";
+  const range = { week: weekOf, month: monthOf }[by](date);
+  const nextWeek = weekOf(addDays(today, 7));
+  const looksAhead = by === "week" && holdsDay(range, today);
+  const totals = useApiQuery(getCoverageTotals, { query: { ...range, ...filterOf(brand) } });
+  const ahead = useApiQuery(
+    getCoverageTotals,
+    { query: { ...nextWeek, ...filterOf(brand) } },
+    { enabled: looksAhead },
+  );
+
+  const planning = (label: string, { from, to }: DayRange): Action => ({
+    label,
+    icon: "auto-fix",
+    onPress: () =>
+      navigation.navigate("TeamPlannerScreen", {
+        contracts: true,
+        from: laterOf(from, today),
+        to,
+        ...filterOf(brand),
+      }),
+  });
+  const plannable = range.to >= today && Boolean(totals.data?.lines);
+
+  return {
+    by,
+    range,
+    totals,
+    plan: plannable && planning(t("coverage.plan"), range),
+    missingNextWeek: looksAhead ? (ahead.data?.missing ?? 0) : 0,
+    planNextWeek: planning(t("coverage.planNext"), nextWeek),
+  };
+}
+
+export type Coverage = ReturnType<typeof useCoverage>;

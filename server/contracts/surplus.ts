@@ -1,0 +1,115 @@
+import { LINES_AT_ONCE, listSurplus, removeSurplus } from "@shelftrail/domain/api/contracts";
+import { DAYS_GENERATED_AHEAD } from "@shelftrail/domain/api/schedules";
+import { surplusRepeats, surplusTasks } from "@shelftrail/domain/rules/contractSurplus";
+import { addDays } from "@shelftrail/domain/rules/dates";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { nextOccurrence } from "@shelftrail/domain/rules/repeating";
+import { sql, type Expression } from "kysely";
+import type { Tx } from "../db/transaction";
+import { handle } from "../http/handler";
+import { startPlanning, type Planning } from "../routes/held";
+import { takeOffRepeating, takeTasksOff } from "../routes/takeOff";
+import { countedTasks, LONGEST_PERIOD_DAYS } from "./countedTasks";
+import { namedLines, passing, type Line } from "./lines";
+
+const pairOf = ({ storeId, templateId }: Pick<Line, "storeId" | "templateId">) =>
+  storeId + templateId;
+
+const among = (ids: string[]) => sql<boolean>`c.id = any (${ids}::uuid[])`;
+
+/** Each task of the repeating days that run through the four weeks from `from`. */
+async function repeatingTasks({ db }: Tx, from: string) {
+  const days = await db.selectFrom("schedules").selectAll().orderBy("id").execute();
+  const runsThrough = (day: (typeof days)[number]) =>
+    day.startsOn < addDays(from, 7 * day.everyWeeks) && nextOccurrence(day, from) !== null;
+  return days
+    .filter(runsThrough)
+    .flatMap(({ id: scheduleId, weekday, everyWeeks, stops }) =>
+      stops.flatMap(({ storeId, templateIds }) =>
+        templateIds.map((templateId) => ({ scheduleId, weekday, everyWeeks, storeId, templateId })),
+      ),
+    );
+}
+
+/** What the matching lines `c` do not ask for, on routes and on repeating days. `withdrawn` ones ask for nothing. */
+async function findSurplus(
+  tx: Tx,
+  matching: Expression<boolean>,
+  today: string,
+  withdrawn = false,
+) {
+  // Days that are not drafts yet are judged by the contract as it stands when they begin.
+  const firstUndrafted = addDays(today, DAYS_GENERATED_AHEAD + 1);
+  const concerned = sql<boolean>`(store_id, template_id) in (
+    select store_id, template_id from contracts c where ${matching})`;
+  const [lines, tasks, repeating] = await Promise.all([
+    tx.db
+      .selectFrom("contracts as c")
+      .selectAll()
+      .select(sql<boolean>`${matching}`.as("matches"))
+      .where(concerned)
+      .orderBy("startsOn")
+      .execute(),
+    tx.db
+      .selectFrom(
+        countedTasks({ from: addDays(today, -LONGEST_PERIOD_DAYS), to: "infinity" }, today),
+      )
+      .select(["visitId", "storeId", "templateId", "date", "waiting"])
+      .where(concerned)
+      .execute(),
+    repeatingTasks(tx, firstUndrafted),
+  ]);
+
+  const judged = lines.map((line) => (withdrawn && line.matches ? { ...line, times: 0 } : line));
+  const pairs = [...groupBy(judged, pairOf)];
+  const [tasksOf, repeatingOf] = [groupBy(tasks, pairOf), groupBy(repeating, pairOf)];
+  const ofMatching = <Found extends { line: (typeof lines)[number] }>(found: Found[]) =>
+    found.flatMap((each) => (each.line.matches ? { ...each, minutes: each.line.plannedMin } : []));
+  return {
+    tasks: pairs.flatMap(([pair, own]) => ofMatching(surplusTasks(own, tasksOf.get(pair) ?? []))),
+    repeats: pairs.flatMap(([pair, own]) =>
+      ofMatching(surplusRepeats(own, repeatingOf.get(pair) ?? [], firstUndrafted)),
+    ),
+  };
+}
+
+export async function takeSurplusOff(
+  planning: Planning,
+  lineIds: string[],
+  { withdrawn = false } = {},
+) {
+  const { tasks, repeats } = await findSurplus(
+    planning.tx,
+    among(lineIds),
+    planning.today,
+    withdrawn,
+  );
+  await takeTasksOff(planning, tasks);
+  await takeOffRepeating(planning, repeats);
+  return { tasks: tasks.length, repeatingDays: new Set(repeats.map((r) => r.scheduleId)).size };
+}
+
+const list = handle(listSurplus, async ({ tx, actor, query }) => {
+  const { tasks, repeats } = await findSurplus(tx, passing(query), actor.today);
+  const tasksOf = groupBy(tasks, ({ line }) => line.id);
+  const repeatsOf = groupBy(repeats, ({ line }) => line.id);
+  const lines = await namedLines(tx)
+    .where(among([...tasksOf.keys(), ...repeatsOf.keys()]))
+    .orderBy("s.sortName")
+    .limit(LINES_AT_ONCE)
+    .execute();
+  return {
+    items: lines.map((line) => ({
+      ...line,
+      contractId: line.id,
+      dates: (tasksOf.get(line.id) ?? []).map(({ date }) => date).sort(),
+      repeatingDays: repeatsOf.get(line.id)?.length ?? 0,
+    })),
+  };
+});
+
+const remove = handle(removeSurplus, async ({ tx, actor, body }) =>
+  takeSurplusOff(await startPlanning(tx, actor.today), body.contractIds),
+);
+
+export const surplusHandlers = [list, remove];
