@@ -1,9 +1,10 @@
+import { importSchedules, importStores } from "@shelftrail/domain/api/imports";
 import { afterAll, test } from "vitest";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
 import { reportOf } from "../../server/sheets/import/importer";
 import { startSite } from "../support/browser";
 import { inTurn, photograph } from "../support/photograph";
-import { chooseSheet, storeSheetText } from "../support/sheets";
+import { chooseSheet, importSheet, storeSheetText } from "../support/sheets";
 
 const site = await startSite();
 afterAll(site.stop);
@@ -23,7 +24,7 @@ Loja Perdida;;;;;`;
 const TEAM = `Nome;E-mail;Cargo;Supervisor;Celular
 Maria Aparecida dos Santos Albuquerque;maria.aparecida.albuquerque@agency.test;Promotora;Rui Tavares;
 Rui Tavares;rui@agency.test;Supervisor;;
-Caio Nunes;caio@agency.test;Promotor;Rui Tavares;`;
+Caio Nunes;;Promotor;Rui Tavares;(11) 98888-7777`;
 
 const press = (page, name) => page.getByRole("button", { name }).click();
 const IMPORT = /^Import(ar)? \d/;
@@ -35,7 +36,7 @@ const afterChoosing = (name, text, then, path = "import/stores") =>
       path,
       states: ["full"],
       async act(page) {
-        await site.server.sql("delete from stores");
+        await site.server.sql("delete from stores where company_id = $1", [agency.id]);
         await chooseSheet(page, /^(File|Arquivo)$/, "Base de março (revisada).csv", text);
         await then(page);
       },
@@ -43,6 +44,9 @@ const afterChoosing = (name, text, then, path = "import/stores") =>
   );
 
 const ready = (page) => page.getByRole("button", { name: IMPORT }).waitFor();
+
+const scrolledTo = (name) => (page) =>
+  page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
 
 test("import-source", () =>
   photograph(site, "import-source", { user, path: "import/stores", states: ["full", "offline"] }));
@@ -53,9 +57,7 @@ afterChoosing("import-unknown", "Wer;Wo\nKiosk am Eck;Santos\n", (page) =>
 );
 afterChoosing("import-preview", STORES, ready);
 afterChoosing("import-problems", FAULTY, ready);
-afterChoosing("import-notes", WITH_NOTES, (page) =>
-  page.getByRole("radio", { name: /Notes|Avisos/ }).click(),
-);
+afterChoosing("import-notes", WITH_NOTES, scrolledTo(/Rows left out|Linhas que ficam/));
 afterChoosing(
   "import-leaving",
   STORES,
@@ -75,7 +77,7 @@ afterChoosing("import-left-out", FAULTY, async (page) => {
 
 test("import-progress", async () => {
   const outline = { sheets: [], columns: [], mapping: {}, rows: 2500 };
-  const report = JSON.stringify({ ...reportOf(outline, false, []), status: "running" });
+  const report = JSON.stringify({ ...reportOf(outline, false, { rows: [] }), status: "running" });
   const { id } = await agency.insert("imports", {
     kind: "stores",
     progress: 0.42,
@@ -88,3 +90,48 @@ test("import-progress", async () => {
     states: ["loading", "failing", "full", "offline"],
   });
 });
+
+const working = await site.server.agency();
+const { brandId } = await working.template({ name: "Auditoria de gôndola", brand: "Vale Verde" });
+for (const name of ["Ana Lima", "Maria Aparecida dos Santos", "Tiago Nunes"])
+  await working.user("promoter", { name });
+await importSheet(working.admin, importStores, storeSheetText(12));
+const ROUTES = `Promotor;Cód. PDV;Marca;SEG;TER;QUA;QUI;SEX;Tempo;Frequência
+Ana Lima;SP-1000;Vale Verde;X;;X;;X;45;Semanal
+Ana Lima;SP-1001;Vale Verde;;X;;;;1h;Semanal
+Maria Aparecida dos Santos;SP-1002;;;;;X;;30;Semanal`;
+await importSheet(working.admin, importSchedules, ROUTES);
+
+const SHEETS = {
+  "stores?": `Código;Nome;Endereço;Horário
+SP-1000;Bom Preço Paulista;Avenida Paulista, 301, São Paulo, SP;seg a sáb 8h às 22h
+SP-1001;Atacadão do Norte;Rua da Mooca, 900, São Paulo;
+SP-1002;Quitanda da Praça;Avenida Paulista, 80, São Paulo;`,
+  "schedules?": `${ROUTES.replace("X;;X;;X;45", "X;;;X;;60")}
+Tiago;SP-1004;;X;;;;;30;Semanal\nTiago;SP-1005;;;X;;;;30;Semanal\nAna Lima;SP-7777;;X;;;;;30;Semanal
+Maria Aparecida dos Santos;SP-1006;;;;X;;;30;Quinzenal`.replace(/.*SP-1002.*\n/, ""),
+  [`contracts?brandId=${brandId}`]: `Cód. loja;Visitas por semana;Valor por visita;Dias
+SP-1000;3;R$ 35,00;seg/qua/sex\nSP-1001;1;R$ 42,50;`,
+  [`products?brandId=${brandId}`]: `Descrição;EAN;Categoria;Concorrente
+Suco de laranja integral 1 L;7891000100103;Sucos;\nNéctar de uva 200 ml;4006381333931;Sucos;sim\nChá mate;7,89E+12;Chás;`,
+};
+
+for (const [path, text] of Object.entries(SHEETS)) {
+  const name = `import-of-${path.split("?")[0]}`;
+  test(name, () =>
+    photograph(site, name, {
+      user: working.admin,
+      path: `import/${path}`,
+      states: ["full"],
+      act: inTurn((page) => chooseSheet(page, /^(File|Arquivo)$/, "Março.xlsx", text), ready),
+    }),
+  );
+}
+
+test("import-of-a-paste", () =>
+  photograph(site, "import-of-a-paste", {
+    user: working.admin,
+    path: `import/products?brandId=${brandId}`,
+    states: ["full", "offline"],
+    act: (page) => page.getByRole("textbox").fill("Suco de laranja 1 L\nSuco de uva 1 L"),
+  }));
