@@ -1,11 +1,16 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
-import { exception } from "./exceptions";
+import { branch, exception } from "./exceptions";
 import { computedDay, day, id, instant } from "./fields";
 import { routeStatus } from "./routes";
 import { visitStatus } from "./visits";
 
-export const DASHBOARD_LIMITS = { checkIns: 500, exceptions: 100, exceptionsCounted: 1000 };
+export const DASHBOARD_LIMITS = {
+  checkIns: 500,
+  exceptions: 100,
+  exceptionsCounted: 1000,
+  skippedStops: 500,
+};
 export const TREND_DAYS = 28;
 
 const dayAndTeam = z.object({
@@ -15,28 +20,55 @@ const dayAndTeam = z.object({
   supervisorId: id.optional(),
 });
 
-const routeProgress = z.object({
-  routeId: id,
-  status: routeStatus,
+const promoterDay = z.object({
   promoterId: id,
   promoterName: z.string(),
   promoterPhotoUrl: z.string().nullable(),
+  promoterPhone: z.string().nullable(),
   /** When the promoter's phone last reached the server. */
   lastContactAt: instant.nullable(),
+  routeId: id.nullable(),
+  status: routeStatus.nullable(),
   /** Where the promoter is checked in. */
   atStoreName: z.string().nullable(),
+  atStoreBranch: branch,
+  /** The stops of the plan. */
   done: z.int(),
   inProgress: z.int(),
   missed: z.int(),
   skipped: z.int(),
   pending: z.int(),
+  /** Unplanned visits, and stops that were worked although they had left the plan. */
+  offPlanDone: z.int(),
+  offPlanInProgress: z.int(),
+  /** When, as `HH:MM`, and where today's plan expects the next check-in. */
+  dueAt: z.string().nullable(),
+  dueStoreName: z.string().nullable(),
+  dueStoreBranch: branch,
+  /** Minutes since `dueAt`, below zero before it. */
+  overdueMin: z.int().nullable(),
+  /** No check-in yet, 15 minutes after the first was expected. */
+  late: z.boolean(),
 });
+export type PromoterDay = z.infer<typeof promoterDay>;
+
+const routeProgress = promoterDay.extend({ routeId: id, status: routeStatus });
 export type RouteProgress = z.infer<typeof routeProgress>;
+
+const skippedStop = z.object({
+  visitId: id,
+  promoterId: id,
+  storeName: z.string(),
+  storeBranch: branch,
+  reason: z.string(),
+});
+export type SkippedStop = z.infer<typeof skippedStop>;
 
 const checkInPoint = z.object({
   visitId: id,
   promoterId: id,
   storeName: z.string(),
+  storeBranch: branch,
   status: visitStatus,
   at: instant,
   lat: z.number(),
@@ -51,7 +83,13 @@ const dashboard = z.object({
   now: instant,
   /** The day's published routes, by promoter name. */
   routes: z.array(routeProgress),
+  /** Those who worked that day although they have no published route. */
+  withoutRoute: z.array(promoterDay),
   draftRoutes: z.int(),
+  /** The day's skipped stops that nobody has rescheduled or closed. */
+  skippedStops: z.array(skippedStop),
+  /** Stops of any day whose promoter is away or has left. */
+  waitingStops: z.int(),
   /** The day's latest check-ins that have a position. */
   checkIns: z.array(checkInPoint),
   /** The newest open exceptions, whatever their date. `GET /exceptions` has the rest. */

@@ -3,13 +3,29 @@ import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, instant, pageOf, pageQuery, queryFlag, sentInstant, text } from "./fields";
-import { answerValue, exceptionKind } from "./visits";
+import { stepType } from "./steps";
+import { answerValue, exceptionKind, visit } from "./visits";
+
+/** What tells a store from its chain's others: its address, or else its code. */
+export const branch = z.string().nullable();
+
+export const refusedType = z.enum([
+  "checkin",
+  "undo_checkin",
+  "answer",
+  "product",
+  "not_done",
+  "checkout",
+  "skip",
+  "read",
+]);
 
 /** What a promoter had entered in a change that the server refused, as far as it can be read. */
 const refusedChange = z.object({
-  type: z.enum(["checkin", "answer", "checkout", "skip", "read"]).nullable(),
+  type: refusedType.nullable(),
   at: instant.nullable(),
   stepLabel: z.string().nullable(),
+  stepType: stepType.nullable(),
   /** An answer, or the reason for a skip. */
   value: answerValue,
   /** Far past any limit, and so not read. */
@@ -18,6 +34,16 @@ const refusedChange = z.object({
   refusal: z.string(),
 });
 export type RefusedChange = z.infer<typeof refusedChange>;
+
+/** What of its visit's record an exception rests on. */
+export const evidence = visit.pick({
+  plannedMin: true,
+  checkInAt: true,
+  checkInAccuracyM: true,
+  checkOutAt: true,
+  leftAt: true,
+  endDistM: true,
+});
 
 export const exception = z.object({
   id,
@@ -32,7 +58,10 @@ export const exception = z.object({
   raisedAt: instant,
   checkInDistM: z.int().nullable(),
   skipReason: z.string().nullable(),
+  evidence: evidence.nullable(),
   refused: refusedChange.nullable(),
+  /** The refused work of a second phone, which `GET /visits/:id/second-record` shows. */
+  secondRecord: z.boolean(),
   closedAt: instant.nullable(),
   /** Null on a closed exception when later work from the phone settled it. */
   closedBy: id.nullable(),
@@ -68,6 +97,7 @@ export const closeException = defineEndpoint({
   path: "/exceptions/:id/close",
   summary: "Close an exception, with a note",
   access: "office",
+  write: "repeatable",
   params: byId,
   body: z.object({ note: text(1000).optional() }),
   response: exception,
@@ -78,6 +108,7 @@ export const closeExceptions = defineEndpoint({
   path: "/exceptions/close",
   summary: "Close many exceptions with one note: those listed, or all that match a filter",
   access: "office",
+  write: "repeatable",
   body: closeException.body.extend({
     exceptions: z.union([
       z.array(id).min(1).max(LIMITS.pageSize),

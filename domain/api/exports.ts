@@ -24,7 +24,9 @@ const sheetReport = (name: string, summary: string) => ({
 });
 
 export const exportVisits = sheetReport("visits", "One row a visit: planned against done");
+export const exportTasks = sheetReport("tasks", "One row a task, with its outcome");
 export const exportAnswers = sheetReport("answers", "One row an answer");
+export const exportObservations = sheetReport("products", "One row a product that was looked at");
 export const exportPhotoBook = report("photos.pdf", "application/pdf", "A photo book for a client");
 
 export const PHOTOS_PER_BOOK = 10_000;

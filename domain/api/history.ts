@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
-import { exception } from "./exceptions";
+import { branch, exception } from "./exceptions";
 import { byId, day, filledText, id, instant, pageOf, pageQuery } from "./fields";
+import { photoSource } from "./media";
 import { store } from "./stores";
 import { template } from "./templates";
-import { answer, visit, visitStatus } from "./visits";
+import { answeredVisit, taskedVisit, visitStatus } from "./visits";
 
 /** What narrows the history, the gallery and every export alike. */
 export const visitFilter = z.object({
@@ -14,15 +15,22 @@ export const visitFilter = z.object({
   storeId: id.optional(),
   chain: filledText(200).optional(),
   brand: filledText(100).optional(),
-  status: visitStatus.optional(),
+  status: visitStatus
+    .optional()
+    .describe(
+      "With a brand, an ended visit is `done` if a task of that brand was, or else `skipped`",
+    ),
 });
 export type VisitFilter = z.output<typeof visitFilter>;
 
-const listedVisit = visit.extend({
+export const listedVisit = taskedVisit.extend({
   promoterName: z.string(),
   storeName: z.string(),
   storeChain: z.string().nullable(),
   storeAddress: z.string(),
+  storeBranch: branch,
+  /** Its status as the filter means it, which differs only for a brand. */
+  shownStatus: visitStatus,
   /** How many photos its answers cite, and how many of those have arrived. */
   photosTaken: z.int(),
   photosReceived: z.int(),
@@ -38,11 +46,67 @@ export const listVisits = defineEndpoint({
   response: pageOf(listedVisit),
 });
 
+const visitTotals = z.object({
+  visits: z.int(),
+  done: z.int(),
+  skipped: z.int(),
+  missed: z.int(),
+  /** Of those done. */
+  offPlan: z.int(),
+  /** The sum of those that are known. */
+  minutesInStore: z.int(),
+  /** How many visits' minutes are unknown, and so in no sum, and how many a promoter stated. */
+  unknownTimes: z.int(),
+  statedTimes: z.int(),
+});
+export type VisitTotals = z.infer<typeof visitTotals>;
+
+export const getVisitTotals = defineEndpoint({
+  method: "GET",
+  path: "/visits/totals",
+  summary: "The totals of the visits that a filter lists; a promoter gets their own",
+  access: "member",
+  query: visitFilter,
+  response: visitTotals,
+});
+
+/** A photo whose bytes have arrived. */
+export const stepPhoto = z.object({
+  id,
+  url: z.string(),
+  templateId: id,
+  stepId: z.string(),
+  label: z.string(),
+  /** Null, like the source, when the phone did not say. */
+  takenAt: instant.nullable(),
+  source: photoSource.nullable(),
+  /** From clients. */
+  hidden: z.boolean(),
+});
+export type StepPhoto = z.infer<typeof stepPhoto>;
+
+const observedProduct = z.object({
+  templateId: id,
+  templateVersion: z.int(),
+  stepId: z.string(),
+  productId: id,
+  name: z.string(),
+  competitor: z.boolean(),
+  present: z.boolean().nullable(),
+  priceCents: z.int().nullable(),
+  expiresOn: day.nullable(),
+  facings: z.int().nullable(),
+  stock: z.int().nullable(),
+});
+export type ObservedProduct = z.infer<typeof observedProduct>;
+
 const visitDetail = listedVisit.extend({
-  answers: z.array(answer),
+  ...answeredVisit.shape,
   store,
-  /** Its templates, each at the version that was answered. */
+  /** The versions of its tasks. */
   templates: z.array(template),
+  photos: z.array(stepPhoto),
+  products: z.array(observedProduct),
   /** Empty for a promoter. */
   exceptions: z.array(exception),
 });
@@ -57,16 +121,16 @@ export const getVisit = defineEndpoint({
   response: visitDetail,
 });
 
-const visitPhoto = z.object({
-  url: z.string(),
+const visitPhoto = stepPhoto.extend({
   visitId: id,
   date: day,
-  takenAt: instant,
   storeName: z.string(),
   storeAddress: z.string(),
+  storeBranch: branch,
   promoterName: z.string(),
-  label: z.string(),
   brand: z.string().nullable(),
+  /** Its task was voided. */
+  voided: z.boolean(),
   afterDeactivation: z.boolean(),
 });
 export type VisitPhoto = z.infer<typeof visitPhoto>;

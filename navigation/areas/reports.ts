@@ -1,8 +1,10 @@
 import DashboardScreen from "../../screens/Dashboard/DashboardScreen";
 import ExceptionsScreen from "../../screens/Exceptions/ExceptionsScreen";
+import AnswerSummaryScreen from "../../screens/Reports/AnswerSummaryScreen";
 import PhotoGalleryScreen from "../../screens/Reports/PhotoGalleryScreen";
 import VisitDetailScreen from "../../screens/Reports/VisitDetailScreen";
 import VisitHistoryScreen from "../../screens/Reports/VisitHistoryScreen";
+import ReviewScreen from "../../screens/Review/ReviewScreen";
 import type { Area } from "../area";
 
 export const reports: Area = {
@@ -23,6 +25,14 @@ export const reports: Area = {
       access: "office",
       parent: "VisitHistoryScreen",
     },
+    {
+      name: "AnswerSummaryScreen",
+      component: AnswerSummaryScreen,
+      path: "answers",
+      access: "office",
+      parent: "VisitHistoryScreen",
+    },
+    { name: "ReviewScreen", component: ReviewScreen, path: "review", access: "office" },
     { name: "PhotoGalleryScreen", component: PhotoGalleryScreen, path: "photos", access: "office" },
   ],
 };

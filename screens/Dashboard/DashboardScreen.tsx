@@ -6,6 +6,7 @@ import TeamScopeSwitch from "../../components/TeamScopeSwitch";
 import { useApiQuery, useFormat, useIsWide, useServices, useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
+import { usePlaceDialog } from "../Reports/usePlaceDialog";
 import DayBoard from "./DayBoard";
 import GettingStarted from "./GettingStarted";
 import { KEPT_CURRENT } from "./refresh";
@@ -16,6 +17,7 @@ const SKELETON = [120, 78, 78, 78].map((height, index) => (
 
 export default function DashboardScreen({ navigation, route }: ScreenProps<"DashboardScreen">) {
   const t = useTexts("reports");
+  const routeText = useTexts("routes");
   const format = useFormat();
   const wide = useIsWide();
   const today = useToday();
@@ -29,6 +31,7 @@ export default function DashboardScreen({ navigation, route }: ScreenProps<"Dash
     { query: { date, supervisorId } },
     { ...KEPT_CURRENT, enabled: scope.ready },
   );
+  const placing = usePlaceDialog();
   const isNew = query.data?.setup.routes === false && query.data.openExceptions === 0;
 
   const updated = !isNew && query.dataUpdatedAt > 0 && (
@@ -60,6 +63,13 @@ export default function DashboardScreen({ navigation, route }: ScreenProps<"Dash
           {wide && controls}
         </>
       }
+      actions={[
+        query.data?.setup.routes && {
+          label: routeText("urgent.action"),
+          icon: "lightning-bolt-outline",
+          onPress: () => placing.ask({ kind: "urgent" }),
+        },
+      ]}
       onRefresh={() => queries.invalidate()}
     >
       {!wide && controls}
@@ -68,10 +78,11 @@ export default function DashboardScreen({ navigation, route }: ScreenProps<"Dash
           isNew ? (
             <GettingStarted setup={data.setup} />
           ) : (
-            <DayBoard day={data} team={team} supervisorId={supervisorId} />
+            <DayBoard day={data} team={team} supervisorId={supervisorId} onPlace={placing.ask} />
           )
         }
       </QueryView>
+      {placing.dialog}
     </Screen>
   );
 }

@@ -2,24 +2,30 @@ import { useNavigation } from "@react-navigation/native";
 import type { Dashboard } from "@shelftrail/domain/api/dashboard";
 import { Card, Column, EmptyState, Note, Row } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useIsWide, useTexts, useToday } from "../../hooks";
+import { useIsWide, useSession, useTexts, useToday } from "../../hooks";
 import DaySummary from "./DaySummary";
 import ExceptionPanel from "./ExceptionPanel";
 import MapPanel from "./MapPanel";
+import { needsOf } from "./needs";
+import NeedsPanel from "./NeedsPanel";
 import PromoterPanel from "./PromoterPanel";
+import type { Watching } from "./Remedies";
 import TrendPanel from "./TrendPanel";
 
-interface Props {
+interface Props extends Pick<Watching, "onPlace"> {
   day: Dashboard;
   team: string | undefined;
   supervisorId: string | undefined;
 }
 
-export default function DayBoard({ day, team, supervisorId }: Props) {
+export default function DayBoard({ day, team, supervisorId, onPlace }: Props) {
   const t = useTexts("reports");
   const navigation = useNavigation();
   const wide = useIsWide();
-  const { date, routes, checkIns, draftRoutes } = day;
+  const { date, now, checkIns, draftRoutes, waitingStops } = day;
+  const moment = { date, now, timezone: useSession().company.timezone };
+  const days = [...day.withoutRoute, ...day.routes];
+  const needs = needsOf(days, day.skippedStops, moment);
   const canPlan = date >= useToday();
   const plan = {
     label: t("start.routes.action"),
@@ -29,11 +35,15 @@ export default function DayBoard({ day, team, supervisorId }: Props) {
     label: t("day.review"),
     onPress: () => navigation.navigate("RoutesScreen", { date }),
   };
+  const place = {
+    label: t("attention.place"),
+    onPress: () => onPlace({ kind: "waiting", supervisorId }),
+  };
   const seeExceptions = () => navigation.navigate("ExceptionsScreen", team ? { team } : undefined);
 
   const promoters =
-    routes.length > 0 ? (
-      <PromoterPanel {...day} />
+    days.length > 0 ? (
+      <PromoterPanel days={days} moment={moment} onPlace={onPlace} />
     ) : (
       <Card>
         <EmptyState
@@ -44,7 +54,7 @@ export default function DayBoard({ day, team, supervisorId }: Props) {
         />
       </Card>
     );
-  const map = routes.length + checkIns.length > 0 && <MapPanel checkIns={checkIns} />;
+  const map = days.length + checkIns.length > 0 && <MapPanel checkIns={checkIns} />;
   const exceptions = <ExceptionPanel {...day} onSeeAll={seeExceptions} />;
   const trend = <TrendPanel date={date} supervisorId={supervisorId} />;
 
@@ -53,7 +63,15 @@ export default function DayBoard({ day, team, supervisorId }: Props) {
       {draftRoutes > 0 && canPlan && (
         <Note tone="waiting" message={t("day.drafts", { count: draftRoutes })} action={review} />
       )}
-      {routes.length > 0 && <DaySummary {...day} onSeeExceptions={seeExceptions} />}
+      {waitingStops > 0 && canPlan && (
+        <Note
+          tone="warning"
+          message={t("attention.waiting", { count: waitingStops })}
+          action={place}
+        />
+      )}
+      {needs.length > 0 && <NeedsPanel needs={needs} moment={moment} onPlace={onPlace} />}
+      {days.length > 0 && <DaySummary days={days} />}
       {wide ? (
         <Row top gap={spacing.md}>
           <Column fill>

@@ -1,23 +1,25 @@
-import type { Dashboard } from "@shelftrail/domain/api/dashboard";
-import { StyleSheet, View } from "react-native";
-import { AppText, Card, Column, Icon, Row, Touchable } from "../../components";
-import { VISIT_TONES } from "../../constants/statusTones";
+import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
+import { hasStarted } from "@shelftrail/domain/rules/attention";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { StyleSheet } from "react-native";
+import { AppText, Card, Column, Row, Touchable } from "../../components";
 import { colors, radii, spacing, tones } from "../../constants/theme";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
 import ProgressRing from "./ProgressRing";
-import { countedAs, hasStarted, tallyOf } from "./tally";
+import { tallyOf } from "./tally";
+import { TOTALS, usePromoterView } from "./usePromoterView";
 
-const STATUSES = ["done", "checked_in", "pending", "skipped", "missed"] as const;
+const ONLY_IF_ANY = ["off_plan", "not_started"];
 
-interface Props extends Pick<Dashboard, "routes" | "openExceptions"> {
-  onSeeExceptions(): void;
-}
-
-export default function DaySummary({ routes, openExceptions, onSeeExceptions }: Props) {
+/** The day's totals. Each narrows the list of promoters to those who add to it. */
+export default function DaySummary({ days }: { days: PromoterDay[] }) {
   const t = useTexts("reports");
   const format = useFormat();
   const wide = useIsWide();
-  const tally = tallyOf(routes);
+  const { only, toggleOnly } = usePromoterView(days);
+  const tally = tallyOf(days);
+  const routes = days.filter(({ routeId }) => routeId);
+  const offPlan = sumOf(days, (day) => day.offPlanDone);
 
   return (
     <Card>
@@ -28,6 +30,11 @@ export default function DaySummary({ routes, openExceptions, onSeeExceptions }: 
             <AppText variant="heading">
               {t("day.done", { done: tally.done, count: tally.planned })}
             </AppText>
+            {offPlan > 0 && (
+              <AppText variant="small" bold tone="waiting">
+                {t("day.moreOffPlan", { count: offPlan })}
+              </AppText>
+            )}
             <AppText variant="small" muted>
               {t("day.started", {
                 started: routes.filter(hasStarted).length,
@@ -36,37 +43,31 @@ export default function DaySummary({ routes, openExceptions, onSeeExceptions }: 
             </AppText>
           </Column>
         </Row>
-        <Row wrap gap={8} style={styles.counts}>
-          {STATUSES.map((status) => {
-            const tone = tally[status] > 0 ? VISIT_TONES[status] : "neutral";
+        <Row wrap role="group" aria-label={t("day.totals")} gap={8} style={styles.counts}>
+          {TOTALS.map(({ key, tone, of }) => {
+            const count = sumOf(days, of);
+            const chosen = only?.key === key;
+            if (count === 0 && !chosen && ONLY_IF_ANY.includes(key)) return null;
             return (
-              <View
-                key={status}
-                accessible
+              <Touchable
+                key={key}
+                role="checkbox"
+                aria-checked={chosen}
+                onPress={() => toggleOnly(key)}
                 style={[
                   styles.count,
                   wide && styles.roomy,
-                  { backgroundColor: tally[status] > 0 ? tones[tone].tint : colors.screen },
+                  chosen && styles.chosen,
+                  count > 0 && { backgroundColor: tones[tone].tint },
                 ]}
               >
-                <AppText variant={wide ? "count" : "heading"} tone={tone}>
-                  {format.number(tally[status])}
+                <AppText variant={wide ? "count" : "heading"} tone={count > 0 ? tone : "neutral"}>
+                  {format.number(count)}
                 </AppText>
-                <AppText variant={wide ? "small" : "caption"}>{t(`count.${status}`)}</AppText>
-              </View>
+                <AppText variant="caption">{t(`count.${key}`)}</AppText>
+              </Touchable>
             );
           })}
-          {!wide && (
-            <Touchable onPress={onSeeExceptions} style={[styles.count, styles.link]}>
-              <Row spread gap={0}>
-                <AppText variant="heading" tone={openExceptions > 0 ? "warning" : "neutral"}>
-                  {countedAs(openExceptions)}
-                </AppText>
-                <Icon name="chevron-right" size={18} tone="neutral" />
-              </Row>
-              <AppText variant="caption">{t("exceptions.title")}</AppText>
-            </Touchable>
-          )}
         </Row>
       </Row>
     </Card>
@@ -74,15 +75,19 @@ export default function DaySummary({ routes, openExceptions, onSeeExceptions }: 
 }
 
 const styles = StyleSheet.create({
-  headline: { flexBasis: 340, flexGrow: 1, flexShrink: 1 },
-  counts: { alignItems: "stretch", flexBasis: 540, flexGrow: 1, flexShrink: 1 },
+  headline: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  counts: { alignItems: "stretch", flexBasis: 620, flexGrow: 1, flexShrink: 1 },
+  // As wide as its words, so that large text wraps the row and not a word.
   count: {
+    backgroundColor: colors.screen,
+    borderColor: "transparent",
     borderRadius: radii.card,
-    flexBasis: 84,
+    borderWidth: 2,
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 6,
+    minWidth: 76,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
   },
-  link: { borderColor: colors.line, borderWidth: 1, paddingRight: 2, paddingVertical: 5 },
-  roomy: { paddingHorizontal: 12, paddingVertical: 14 },
+  chosen: { borderColor: colors.action },
+  roomy: { paddingVertical: 12 },
 });

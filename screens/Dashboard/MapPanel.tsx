@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { AppText, IconDisc, ListRow, Pill } from "../../components";
 import { TrailMap } from "../../components/map";
 import { useTexts } from "../../hooks";
+import { storeLabel } from "../Reports/storeLabel";
 import Panel from "./Panel";
 
 export default function MapPanel({ checkIns }: Pick<Dashboard, "checkIns">) {
@@ -12,12 +13,12 @@ export default function MapPanel({ checkIns }: Pick<Dashboard, "checkIns">) {
   const navigation = useNavigation();
   const points = useMemo(
     () =>
-      checkIns.map(({ visitId, lat, lon, outsideRadius, storeName }) => ({
+      checkIns.map(({ visitId, lat, lon, outsideRadius, storeName, storeBranch }) => ({
         id: visitId,
         lat,
         lon,
         outside: outsideRadius,
-        label: storeName,
+        label: storeLabel(storeName, storeBranch),
       })),
     [checkIns],
   );

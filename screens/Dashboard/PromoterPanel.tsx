@@ -1,58 +1,46 @@
-import type { Dashboard, RouteProgress } from "@shelftrail/domain/api/dashboard";
-import { isOutOfTouch } from "@shelftrail/domain/rules/completion";
+import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { StyleSheet } from "react-native";
-import { Button, Chip, NoMatches, Row, SearchBox } from "../../components";
+import { Button, Chip, NoMatches, SearchBox } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useSession, useTexts } from "../../hooks";
+import { useTexts } from "../../hooks";
 import Panel from "./Panel";
 import PromoterRow from "./PromoterRow";
+import type { Watching } from "./Remedies";
 import { SHOWN_AT_ONCE, usePromoterView } from "./usePromoterView";
 
-export default function PromoterPanel({
-  routes,
-  date,
-  now,
-}: Pick<Dashboard, "routes" | "date" | "now">) {
+export default function PromoterPanel({ days, ...watching }: Watching & { days: PromoterDay[] }) {
   const t = useTexts("reports");
-  const { timezone } = useSession().company;
-  const { search, onlySilent, shown, ...view } = usePromoterView(routes);
-
-  const isSilent = (route: RouteProgress) => isOutOfTouch(route, { date, timezone, now });
-  const silent = routes.filter(isSilent);
-  const many = routes.length > SHOWN_AT_ONCE;
-  const found = many
-    ? (onlySilent ? silent : routes).filter(({ promoterName }) =>
-        folded(promoterName).includes(folded(search)),
-      )
-    : routes;
+  const { search, only, shown, ...view } = usePromoterView(days);
+  const found = days.filter(
+    (day) => only?.of(day) !== 0 && (!search || folded(day.promoterName).includes(folded(search))),
+  );
 
   return (
-    <Panel title={t("promoters.title")}>
-      {many && (
-        <Row wrap style={styles.tools}>
-          <SearchBox
-            label={t("promoters.search")}
-            value={search}
-            onChange={view.setSearch}
-            style={styles.search}
-          />
-          <Chip
-            label={t("promoters.silentCount", { count: silent.length })}
-            selected={onlySilent}
-            onPress={view.toggleSilent}
-          />
-        </Row>
+    <Panel
+      title={t("promoters.title")}
+      trailing={
+        only && (
+          <Chip selected label={t(`count.${only.key}`)} onPress={() => view.toggleOnly(only.key)} />
+        )
+      }
+    >
+      {(days.length > SHOWN_AT_ONCE || search !== "") && (
+        <SearchBox
+          label={t("promoters.search")}
+          value={search}
+          onChange={view.setSearch}
+          style={styles.search}
+        />
       )}
       {found.length === 0 && <NoMatches />}
-      {found.slice(0, shown).map((route) => (
+      {found.slice(0, shown).map((day) => (
         <PromoterRow
-          key={route.routeId}
-          route={route}
-          date={date}
-          silent={isSilent(route)}
-          open={view.isOpen(route.routeId)}
-          onToggle={() => view.toggleOpen(route.routeId)}
+          key={day.promoterId}
+          {...watching}
+          day={day}
+          open={view.isOpen(day.promoterId)}
+          onToggle={() => view.toggleOpen(day.promoterId)}
         />
       ))}
       {found.length > shown && (
@@ -63,6 +51,5 @@ export default function PromoterPanel({
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  search: { flexBasis: 200, flexGrow: 1 },
+  search: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });

@@ -1,66 +1,50 @@
+import { hasStarted, isOutOfTouch } from "@shelftrail/domain/rules/attention";
 import { StyleSheet } from "react-native";
 import { AppText, Avatar, Column, Icon, Meter, Row, Touchable } from "../../components";
 import { VISIT_TONES } from "../../constants/statusTones";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useFormat, useTexts, useToday } from "../../hooks";
-import RouteStops, { type RouteDay } from "./RouteStops";
-import { hasStarted, tallyOf, WORKED_STATUSES } from "./tally";
+import { useTexts, useToday } from "../../hooks";
+import { storeLabel } from "../Reports/storeLabel";
+import LastContact from "./LastContact";
+import RouteStops, { type WatchedDay } from "./RouteStops";
+import { tallyOf, WORKED_STATUSES } from "./tally";
 
-function LastContact({ at, silent }: { at: string | null; silent: boolean }) {
-  const t = useTexts("reports");
-  const format = useFormat();
-  const today = useToday();
-
-  function words() {
-    if (!at) return t("promoters.never");
-    if (!silent) return t("promoters.contact", { when: format.ago(at) });
-    return t("promoters.silent", {
-      when: format.dayOf(at) === today ? format.time(at) : format.dateTime(at),
-    });
-  }
-
-  return (
-    <Row gap={4} style={sharedStyles.shrink}>
-      {silent && <Icon name="cloud-off-outline" size={14} tone="waiting" />}
-      <AppText
-        variant="caption"
-        bold={silent}
-        tone={silent ? "waiting" : "neutral"}
-        style={sharedStyles.shrink}
-      >
-        {words()}
-      </AppText>
-    </Row>
-  );
-}
-
-interface Props extends RouteDay {
+interface Props extends WatchedDay {
   open: boolean;
   onToggle(): void;
 }
 
 /** One promoter's day. It opens to show the stops. */
-export default function PromoterRow({ route, date, silent, open, onToggle }: Props) {
+export default function PromoterRow({ open, onToggle, ...watched }: Props) {
   const t = useTexts("reports");
   const today = useToday();
-  const tally = tallyOf([route]);
+  const { day, moment } = watched;
+  const tally = tallyOf([day]);
+  const offPlan = day.offPlanDone + day.offPlanInProgress;
   const [first, ...more] = WORKED_STATUSES.map((status) => ({
     value: tally[status] / tally.planned,
     tone: VISIT_TONES[status],
   }));
 
   function whereabouts() {
-    if (route.atStoreName) return t("promoters.at", { store: route.atStoreName });
-    if (route.status === "done") return t("promoters.finished");
-    if (!hasStarted(route)) return t("promoters.notStarted");
-    return t(date < today ? "promoters.ended" : "promoters.between");
+    if (day.atStoreName)
+      return t("promoters.at", { store: storeLabel(day.atStoreName, day.atStoreBranch) });
+    if (!day.routeId) return t("promoters.noRoute");
+    if (day.status === "done") return t("promoters.finished");
+    if (!hasStarted(day)) return t("promoters.notStarted");
+    return t(moment.date < today ? "promoters.ended" : "promoters.between");
   }
-  const counts = (["checked_in", "skipped", "missed"] as const).flatMap((status) =>
-    tally[status] > (status === "checked_in" && route.atStoreName ? 1 : 0)
-      ? t(`promoters.${status}`, { count: tally[status] })
-      : [],
+  const counts = (["checked_in", "skipped", "missed"] as const).map(
+    (status) =>
+      tally[status] > (status === "checked_in" && day.atStoreName ? 1 : 0) &&
+      t(`promoters.${status}`, { count: tally[status] }),
   );
+  const facts = [
+    whereabouts(),
+    ...counts,
+    offPlan > 0 && t("promoters.offPlan", { count: offPlan }),
+  ];
 
   return (
     <>
@@ -70,36 +54,45 @@ export default function PromoterRow({ route, date, silent, open, onToggle }: Pro
         hoverColor={colors.hover}
         style={styles.row}
       >
-        <Avatar name={route.promoterName} url={route.promoterPhotoUrl} />
+        <Avatar name={day.promoterName} url={day.promoterPhotoUrl} />
         <Column fill gap={spacing.xs}>
           <Row>
             <AppText bold numberOfLines={2} style={sharedStyles.fill}>
-              {route.promoterName}
+              {day.promoterName}
             </AppText>
-            <AppText variant="small" bold>
-              {tally.done}/{tally.planned}
-            </AppText>
+            {day.routeId && (
+              <AppText variant="small" bold>
+                {tally.done}/{tally.planned}
+              </AppText>
+            )}
+            {day.offPlanDone > 0 && (
+              <AppText variant="small" bold tone="waiting">
+                +{day.offPlanDone}
+              </AppText>
+            )}
           </Row>
-          <Meter
-            thin
-            label={t("day.done", { done: tally.done, count: tally.planned })}
-            {...first}
-            more={more}
-          />
+          {day.routeId && (
+            <Meter
+              thin
+              label={t("day.done", { done: tally.done, count: tally.planned })}
+              {...first}
+              more={more}
+            />
+          )}
           <Row wrap spread lineGap={2}>
             <AppText
               variant="caption"
-              tone={route.atStoreName ? "info" : undefined}
+              tone={day.atStoreName ? "info" : undefined}
               style={sharedStyles.shrink}
             >
-              {[whereabouts(), ...counts].join(" · ")}
+              {facts.filter(Boolean).join(" · ")}
             </AppText>
-            <LastContact at={route.lastContactAt} silent={silent} />
+            <LastContact at={day.lastContactAt} silent={isOutOfTouch(day, moment)} />
           </Row>
         </Column>
         <Icon name={open ? "chevron-up" : "chevron-down"} tone="neutral" />
       </Touchable>
-      {open && <RouteStops route={route} date={date} silent={silent} />}
+      {open && <RouteStops {...watched} />}
     </>
   );
 }

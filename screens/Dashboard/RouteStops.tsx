@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { RouteProgress } from "@shelftrail/domain/api/dashboard";
+import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
 import { listVisits } from "@shelftrail/domain/api/history";
+import { isOutOfTouch } from "@shelftrail/domain/rules/attention";
 import { StyleSheet } from "react-native";
 import {
   Button,
@@ -8,7 +9,9 @@ import {
   ListGroup,
   ListRow,
   Note,
+  Pill,
   QueryView,
+  Row,
   SkeletonBlock,
   VisitPill,
 } from "../../components";
@@ -16,26 +19,27 @@ import { colors, spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
 import { KEPT_CURRENT } from "./refresh";
+import { CallButton, CoverButton, type Watching } from "./Remedies";
 
-export interface RouteDay {
-  route: RouteProgress;
-  date: string;
-  silent: boolean;
+export interface WatchedDay extends Watching {
+  day: PromoterDay;
 }
 
-export default function RouteStops({ route: { routeId, promoterId }, date, silent }: RouteDay) {
+export default function RouteStops(watched: WatchedDay) {
+  const { day, moment } = watched;
+  const { routeId, promoterId } = day;
   const t = useTexts("reports");
   const format = useFormat();
   const navigation = useNavigation();
   const query = useApiQuery(
     listVisits,
-    { query: { promoterId, from: date, to: date } },
+    { query: { promoterId, from: moment.date, to: moment.date } },
     KEPT_CURRENT,
   );
 
   return (
-    <Column gap={spacing.xs} style={styles.well}>
-      {silent && (
+    <Column gap={spacing.sm} style={styles.well}>
+      {isOutOfTouch(day, moment) && (
         <Note tone="waiting" icon="cloud-off-outline" message={t("promoters.silentHint")} />
       )}
       <QueryView query={query} skeleton={<SkeletonBlock height={112} />}>
@@ -52,22 +56,30 @@ export default function RouteStops({ route: { routeId, promoterId }, date, silen
                 }
                 trailing={<VisitPill status={visit.status} />}
                 onPress={() => navigation.navigate("VisitDetailScreen", { visitId: visit.id })}
-              />
+              >
+                {!visit.onPlan && <Pill soft tone="waiting" label={t("count.off_plan")} />}
+              </ListRow>
             ))}
           </ListGroup>
         )}
       </QueryView>
-      <Button
-        variant="text"
-        compact
-        icon="map-marker-path"
-        label={t("promoters.openRoute")}
-        onPress={() => navigation.navigate("RoutePlannerScreen", { routeId })}
-      />
+      <Row wrap>
+        <CallButton day={day} />
+        <CoverButton {...watched} />
+        {routeId && (
+          <Button
+            variant="text"
+            compact
+            icon="map-marker-path"
+            label={t("promoters.openRoute")}
+            onPress={() => navigation.navigate("RoutePlannerScreen", { routeId })}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  well: { backgroundColor: colors.screen, padding: spacing.sm, paddingBottom: spacing.xs },
+  well: { backgroundColor: colors.screen, padding: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { DASHBOARD_LIMITS, type RouteProgress } from "@shelftrail/domain/api/dashboard";
+import { DASHBOARD_LIMITS, type PromoterDay } from "@shelftrail/domain/api/dashboard";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
 
 /** In the order in which they fill a bar or the ring. */
@@ -6,7 +6,7 @@ export const WORKED_STATUSES = ["done", "checked_in", "skipped", "missed"] as co
 
 export type Tally = Record<VisitStatus | "planned", number>;
 
-export function tallyOf(routes: readonly RouteProgress[]): Tally {
+export function tallyOf(routes: readonly PromoterDay[]): Tally {
   const tally = { planned: 0, done: 0, checked_in: 0, skipped: 0, missed: 0, pending: 0 };
   for (const route of routes) {
     for (const status of [...WORKED_STATUSES, "pending"] as const) {
@@ -17,9 +17,6 @@ export function tallyOf(routes: readonly RouteProgress[]): Tally {
   }
   return tally;
 }
-
-export const hasStarted = ({ done, inProgress, skipped }: RouteProgress) =>
-  done + inProgress + skipped > 0;
 
 /** The server stops counting open exceptions at its limit. */
 export const countedAs = (open: number) =>

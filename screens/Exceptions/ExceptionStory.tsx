@@ -5,7 +5,7 @@ import { useFormat, useTexts } from "../../hooks";
 import { useAnswerText } from "../../hooks/useAnswerText";
 import { useExceptionWords } from "./useExceptionWords";
 
-function Entered({ type, at, stepLabel, value, tooLarge }: RefusedChange) {
+function Entered({ type, at, stepLabel, stepType, value, tooLarge }: RefusedChange) {
   const t = useTexts("reports");
   const format = useFormat();
   const answerText = useAnswerText();
@@ -14,7 +14,7 @@ function Entered({ type, at, stepLabel, value, tooLarge }: RefusedChange) {
       tone="neutral"
       icon="cellphone-text"
       title={t(`refused.${tooLarge ? "tooLarge" : (type ?? "unknown")}`)}
-      message={[stepLabel, answerText(value)].filter(Boolean).join(": ")}
+      message={[stepLabel, answerText(value, stepType ?? undefined)].filter(Boolean).join(": ")}
     >
       {at && (
         <AppText variant="caption" muted>
@@ -40,7 +40,7 @@ export default function ExceptionStory({ exception }: { exception: Exception }) 
         <ExceptionPill kind={exception.kind} />
       </Row>
       <AppText variant="small">{what}</AppText>
-      {exception.refused && <Entered {...exception.refused} />}
+      {exception.refused && !exception.secondRecord && <Entered {...exception.refused} />}
       <Closing exception={exception} />
     </Column>
   );

@@ -19,7 +19,7 @@ export default function ExceptionsScreen({ navigation, route }: ScreenProps<"Exc
   const query = usePagedQuery(
     listExceptions,
     { query: { closed, ...filter } },
-    { enabled: scope.ready, keepPrevious: false },
+    { enabled: scope.ready },
   );
   const ticks = useTicks(query.items.map(({ id }) => id));
   const closing = useCloseDialog();

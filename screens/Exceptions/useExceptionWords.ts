@@ -1,16 +1,20 @@
 import type { Exception } from "@shelftrail/domain/api/exceptions";
+import { recordedMinutes } from "@shelftrail/domain/rules/visitTime";
 import { useFormat, useTexts } from "../../hooks";
 
 export function useExceptionWords(exception: Exception) {
   const t = useTexts("reports");
   const format = useFormat();
-  const { kind, closedAt, closedByName: name, refused } = exception;
+  const { kind, closedAt, closedByName: name, refused, evidence } = exception;
   return {
     whose: `${format.nearDay(exception.date)} · ${exception.promoterName}`,
-    what: t(`why.${kind}`, {
-      defaultValue: t(`common:exceptionKind.${kind}`),
+    what: t(`why.${exception.secondRecord ? "second_record" : kind}`, {
       distance: format.metres(exception.checkInDistM ?? 0),
-      reason: refused?.refusal ?? exception.skipReason,
+      accuracy: format.metres(evidence?.checkInAccuracyM ?? 0),
+      endDistance: format.metres(evidence?.endDistM ?? 0),
+      stayed: format.duration((evidence && recordedMinutes(evidence)) ?? 0),
+      planned: format.duration(evidence?.plannedMin ?? 0),
+      reason: refused?.refusal ?? exception.skipReason ?? "–",
     }),
     closing:
       closedAt &&

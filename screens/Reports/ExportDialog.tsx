@@ -1,5 +1,11 @@
-import { exportAnswers, exportPhotoBook, exportVisits } from "@shelftrail/domain/api/exports";
-import { Button, Column, Dialog, Row, SectionTitle } from "../../components";
+import {
+  exportAnswers,
+  exportObservations,
+  exportPhotoBook,
+  exportTasks,
+  exportVisits,
+} from "@shelftrail/domain/api/exports";
+import { Button, Column, Dialog, Note, Row, SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
@@ -15,7 +21,9 @@ const sheets = ({ xlsx, csv }: typeof exportVisits) =>
 
 const REPORTS = [
   { key: "visits", files: sheets(exportVisits) },
+  { key: "tasks", files: sheets(exportTasks) },
   { key: "answers", files: sheets(exportAnswers) },
+  { key: "products", files: sheets(exportObservations) },
   {
     key: "book",
     files: [{ label: "PDF", icon: "book-open-page-variant-outline", report: exportPhotoBook }],
@@ -41,6 +49,7 @@ export default function ExportDialog({ filter, onPick, onClose }: Props) {
 
   return (
     <Dialog title={t("export.title")} message={about.join(" · ")} onClose={onClose}>
+      {filter.brand && <Note tone="info" message={t("export.forBrand")} />}
       {REPORTS.map(({ key, files }) => (
         <Column key={key} gap={spacing.sm}>
           <SectionTitle title={t(`export.${key}`)} hint={t(`export.${key}Hint`)} />

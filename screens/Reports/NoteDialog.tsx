@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import type { z } from "zod";
 import { Dialog, TextField } from "../../components";
-import { useApiForm, useTexts } from "../../hooks";
+import { useApiForm, useIsWide, useTexts } from "../../hooks";
 
 interface Props extends PropsWithChildren {
   /** Also the words of its button. */
@@ -11,12 +11,21 @@ interface Props extends PropsWithChildren {
   hint: string;
   rules: z.ZodType<{ note?: string }, { note?: string }>;
   danger?: boolean;
+  disabled?: boolean;
   onSave(note: string): Promise<unknown>;
   onClose(): void;
 }
 
 /** Asks for the note that goes with a decision of the office. */
-export default function NoteDialog({ hint, rules, danger, onSave, children, ...dialog }: Props) {
+export default function NoteDialog({
+  hint,
+  rules,
+  danger,
+  disabled,
+  onSave,
+  children,
+  ...dialog
+}: Props) {
   const t = useTexts("reports");
   const form = useApiForm(rules, {
     defaultValues: { note: "" },
@@ -27,13 +36,14 @@ export default function NoteDialog({ hint, rules, danger, onSave, children, ...d
       {...dialog}
       edited={form.formState.isDirty}
       failure={form.failure}
-      action={{ label: dialog.title, onPress: form.submit, busy: form.saving, danger }}
+      action={{ label: dialog.title, onPress: form.submit, busy: form.saving, danger, disabled }}
     >
       {children}
       <TextField
         control={form.control}
         name="note"
-        multiline
+        autoFocus={useIsWide()}
+        onSubmitEditing={disabled ? undefined : form.submit}
         optional={rules.safeParse({}).success}
         label={t("exceptions.note")}
         hint={hint}

@@ -4,11 +4,12 @@ import { useEffect, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { PagedList, PhotoViewer, Screen } from "../../components";
 import { sizes } from "../../constants/theme";
-import { useFormat, useIsWide, usePagedQuery, useTexts } from "../../hooks";
+import { useIsWide, usePagedQuery, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import FilterBar from "./FilterBar";
 import GalleryRow, { rowsOf } from "./GalleryRow";
 import { useExport } from "./useExport";
+import { usePhotoWords } from "./usePhotoWords";
 import { useVisitFilter } from "./useVisitFilter";
 
 const TILE_WIDTH = 170;
@@ -18,7 +19,7 @@ export default function PhotoGalleryScreen({
   route,
 }: ScreenProps<"PhotoGalleryScreen">) {
   const t = useTexts("reports");
-  const format = useFormat();
+  const words = usePhotoWords();
   const room = useWindowDimensions().width - (useIsWide() ? sizes.rail : 0);
   const columns = Math.max(2, Math.floor(room / TILE_WIDTH));
   const { filter, narrowedBy } = useVisitFilter(route.params);
@@ -34,10 +35,10 @@ export default function PhotoGalleryScreen({
     if (searching && !isFetching && !isError) void fetchNextPage();
   }, [searching, isFetching, isError, fetchNextPage, data]);
 
-  const viewed = ({ url, storeName, storeAddress, visitId, ...photo }: VisitPhoto) => ({
+  const viewed = ({ url, storeName, storeBranch, visitId, ...photo }: VisitPhoto) => ({
     url,
-    caption: `${storeName}\n${storeAddress}`.trim(),
-    detail: [photo.brand, photo.label, format.dateTime(photo.takenAt), photo.promoterName]
+    caption: `${storeName}\n${storeBranch ?? ""}`.trim(),
+    detail: [photo.brand, photo.label, words.inFull(photo), photo.promoterName]
       .filter(Boolean)
       .join(" · "),
     action: {

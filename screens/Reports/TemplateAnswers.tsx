@@ -1,87 +1,38 @@
 import type { VisitDetail } from "@shelftrail/domain/api/history";
 import type { Template } from "@shelftrail/domain/api/templates";
-import type { Answer } from "@shelftrail/domain/api/visits";
-import { isAnswered } from "@shelftrail/domain/rules/steps";
-import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Card,
-  Column,
-  Icon,
-  Note,
-  Row,
-  SectionTitle,
-  ThumbnailGrid,
-} from "../../components";
-import { sharedStyles } from "../../constants/styles";
-import { colors, spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
-import { useAnswerText } from "../../hooks/useAnswerText";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { isAnswered, shownSteps } from "@shelftrail/domain/rules/steps";
+import { Button, Card, Row, SectionTitle } from "../../components";
+import { spacing } from "../../constants/theme";
+import { useTexts } from "../../hooks";
+import AnswerLine from "./AnswerLine";
+import type { Deciding } from "./DecisionDialog";
+import ObservedProducts from "./ObservedProducts";
+import OutcomePill from "./OutcomePill";
+import ReasonNote from "./ReasonNote";
+import { useViewedPhotos } from "./useViewedPhotos";
 
-function AnswerLine({
-  label,
-  answer,
-  visit,
-}: {
-  label: string;
-  answer?: Answer;
-  visit: VisitDetail;
-}) {
-  const t = useTexts("reports");
-  const format = useFormat();
-  const value = answer?.value ?? null;
-  const text = useAnswerText()(value);
-  const photos = (answer?.photoUrls ?? []).map((url) => ({
-    url,
-    caption: label,
-    detail: answer && `${visit.storeName} · ${format.dateTime(answer.answeredAt)}`,
-  }));
-  const taken = Array.isArray(value) ? value.length : 0;
-
-  return (
-    <Column gap={spacing.sm} style={styles.line}>
-      <Row wrap spread lineGap={2}>
-        <AppText variant="small" muted style={sharedStyles.shrink}>
-          {label}
-        </AppText>
-        <Row gap={spacing.xs} style={sharedStyles.shrink}>
-          {value === true && <Icon name="check-circle" size={18} tone="success" />}
-          <AppText
-            selectable
-            variant="small"
-            muted={!text}
-            bold={text !== "" && answer?.type !== "text"}
-            style={sharedStyles.shrink}
-          >
-            {text || t("visit.notAnswered")}
-          </AppText>
-        </Row>
-      </Row>
-      <ThumbnailGrid photos={photos} />
-      {photos.length < taken && (
-        <Note
-          tone="waiting"
-          title={t("visit.photosReceived", { received: photos.length, count: taken })}
-          message={t("visit.photosFollow")}
-        />
-      )}
-    </Column>
-  );
-}
-
-/** A template's steps with their answers, then any answers to steps that this version no longer has. */
-export default function TemplateAnswers({
-  template,
-  visit,
-}: {
+interface Props {
   template: Template;
   visit: VisitDetail;
-}) {
+  onDecide(deciding: Deciding): void;
+}
+
+/** A task's outcome and its steps with their answers, then any answers to steps that this version no longer has. */
+export default function TemplateAnswers({ template, visit, onDecide }: Props) {
   const t = useTexts("reports");
-  const answers = visit.answers.filter(({ templateId }) => templateId === template.id);
-  const labels = new Map(template.steps.map(({ id, label }) => [id, label]));
-  for (const { stepId, label } of answers) labels.set(stepId, label);
-  const count = answers.filter(({ value }) => isAnswered(value)).length;
+  const isOwn = ({ templateId }: { templateId: string }) => templateId === template.id;
+  const task = visit.tasks.find(isOwn);
+  const answers = visit.answers.filter(isOwn);
+  const photos = useViewedPhotos(visit, onDecide).filter(isOwn);
+  const answerTo = (id: string) => answers.find(({ stepId }) => stepId === id);
+  const steps = shownSteps(template.steps, (id) => answerTo(id)?.value);
+  const labels = new Map(steps.map(({ id, label }) => [id, label]));
+  for (const { stepId, label, value } of answers) if (value !== null) labels.set(stepId, label);
+  const products = groupBy(visit.products.filter(isOwn), ({ stepId }) => stepId);
+  for (const id of products.keys()) labels.set(id, labels.get(id) ?? t("export.products"));
+  const count = answers.filter(({ value }) => isAnswered(value)).length + products.size;
+  const kind = task?.outcome === "voided" ? "restore" : task?.outcome === "done" && "void";
 
   return (
     <Card gap={spacing.sm}>
@@ -90,19 +41,33 @@ export default function TemplateAnswers({
         hint={[template.brand, t("visit.answered", { count, total: labels.size })]
           .filter(Boolean)
           .join(" · ")}
+        trailing={task && <OutcomePill soft outcome={task.outcome} />}
       />
-      {[...labels].map(([id, label]) => (
-        <AnswerLine
-          key={id}
-          label={label}
-          answer={answers.find(({ stepId }) => stepId === id)}
-          visit={visit}
-        />
-      ))}
+      {task && <ReasonNote {...task} />}
+      {[...labels].map(([id, label]) =>
+        products.has(id) ? (
+          <ObservedProducts key={id} label={label} products={products.get(id) ?? []} />
+        ) : (
+          <AnswerLine
+            key={id}
+            label={label}
+            answer={answerTo(id)}
+            photos={photos.filter(({ stepId }) => stepId === id)}
+          />
+        ),
+      )}
+      {kind && (
+        <Row>
+          <Button
+            compact
+            variant="text"
+            icon={kind === "void" ? "cancel" : "restore"}
+            label={t(`decide.${kind}`)}
+            spokenLabel={`${t(`decide.${kind}`)}: ${template.name}`}
+            onPress={() => onDecide({ kind, templateId: template.id })}
+          />
+        </Row>
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { borderColor: colors.faintLine, borderTopWidth: 1, paddingTop: spacing.sm },
-});

@@ -1,12 +1,26 @@
 import { getVisit, type VisitDetail } from "@shelftrail/domain/api/history";
-import { useMemo } from "react";
-import { Awaited, ContextCard, Note, Screen, SplitView, VisitPill } from "../../components";
-import { StaleNote } from "../../components/feedback/QueryView";
+import { useMemo, useState } from "react";
+import {
+  Awaited,
+  ContextCard,
+  Note,
+  PhotoViewer,
+  Screen,
+  SplitView,
+  VisitPill,
+} from "../../components";
+import { StaleNote, type QueryState } from "../../components/feedback/QueryView";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { useApiQuery, useFormat, useIsWide, useTexts, useToday } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
+import DecisionDialog, { type Deciding } from "./DecisionDialog";
+import MinutesDialog from "./MinutesDialog";
+import ReasonNote from "./ReasonNote";
 import TemplateAnswers from "./TemplateAnswers";
+import { usePlaceDialog } from "./usePlaceDialog";
+import { useViewedPhotos } from "./useViewedPhotos";
+import VisitDecisions from "./VisitDecisions";
 import VisitExceptions from "./VisitExceptions";
 import VisitFacts from "./VisitFacts";
 
@@ -31,33 +45,49 @@ function VisitMap({ visit }: { visit: VisitDetail }) {
   );
 }
 
-export default function VisitDetailScreen({ navigation, route }: ScreenProps<"VisitDetailScreen">) {
+type Props = ScreenProps<"VisitDetailScreen">;
+
+function LoadedVisit({
+  visit,
+  query,
+  navigation,
+  route,
+}: Props & { visit: VisitDetail; query: QueryState<unknown> }) {
   const t = useTexts("reports");
   const format = useFormat();
   const thisYear = useToday().slice(0, 4);
-  const query = useApiQuery(
-    getVisit,
-    { params: { id: route.params.visitId } },
-    { refetchInterval: 15_000, staleTime: 0 },
-  );
-  const visit = query.data;
-  if (!visit) {
-    return (
-      <Screen title={t("visit.title")}>
-        <Awaited query={query} />
-      </Screen>
-    );
-  }
+  const placing = usePlaceDialog();
+  const [deciding, setDeciding] = useState<Deciding>();
+  const [correcting, setCorrecting] = useState(false);
+  const photos = useViewedPhotos(visit, setDeciding);
+  const linkedPhoto = photos.findIndex(({ id }) => id === route.params.photo);
 
-  const { store, storeId, promoterId, date } = visit;
+  const { store, storeId, promoterId, date, status } = visit;
   const day = format.day(date, date.startsWith(thisYear) ? "medium" : "dated");
+  const hasStay =
+    visit.checkInAt !== null && (status !== "checked_in" || visit.flags.includes("left_open"));
   return (
     <Screen
       title={t("visit.title")}
-      badge={<VisitPill status={visit.status} />}
-      subtitle={[visit.promoterName, day, t("visit.stop", { number: visit.seq })].join(" · ")}
+      badge={<VisitPill status={status} />}
+      subtitle={[visit.promoterName, day, visit.routeId && t("visit.stop", { number: visit.seq })]
+        .filter(Boolean)
+        .join(" · ")}
+      actions={[
+        (status === "skipped" || status === "missed") &&
+          !visit.replacedBy && {
+            label: t("visit.reschedule"),
+            icon: "calendar-refresh-outline",
+            onPress: () => placing.ask({ kind: "visits", visitIds: [visit.id] }),
+          },
+      ]}
       scroll={false}
       menu={[
+        hasStay && {
+          label: t("decide.minutes"),
+          icon: "clock-edit-outline",
+          onPress: () => setCorrecting(true),
+        },
         {
           label: t("visit.storeHistory"),
           icon: "history",
@@ -87,17 +117,59 @@ export default function VisitDetailScreen({ navigation, route }: ScreenProps<"Vi
               detail={store.address}
               note={[store.chain, store.code].filter(Boolean).join(" · ")}
             />
-            {visit.cancelled && <Note tone="neutral" message={t("visit.cancelled")} />}
+            {(visit.cancelled || visit.replacedBy) && (
+              <Note
+                tone="neutral"
+                message={t(visit.replacedBy ? "visit.replaced" : "visit.cancelled")}
+              />
+            )}
+            {visit.note && <Note tone="info" title={t("visit.officeNote")} message={visit.note} />}
             <VisitFacts visit={visit} />
           </>
         }
       >
         <VisitExceptions visit={visit} checkIn={positionOf(visit)} />
+        {(visit.skipNote || visit.skipPhotoId) && (
+          <ReasonNote reason={visit.skipReason} note={visit.skipNote} photoId={visit.skipPhotoId} />
+        )}
         {visit.templates.map((template) => (
-          <TemplateAnswers key={template.id} template={template} visit={visit} />
+          <TemplateAnswers
+            key={template.id}
+            template={template}
+            visit={visit}
+            onDecide={setDeciding}
+          />
         ))}
         {visit.templates.length === 0 && <Note tone="neutral" message={t("visit.noTasks")} />}
+        <VisitDecisions visit={visit} />
       </SplitView>
+      {placing.dialog}
+      {deciding && (
+        <DecisionDialog {...deciding} visit={visit} onClose={() => setDeciding(undefined)} />
+      )}
+      {correcting && <MinutesDialog visit={visit} onClose={() => setCorrecting(false)} />}
+      {linkedPhoto >= 0 && (
+        <PhotoViewer
+          photos={photos}
+          startAt={linkedPhoto}
+          onClose={() => navigation.setParams({ photo: undefined })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function VisitDetailScreen(props: Props) {
+  const t = useTexts("reports");
+  const query = useApiQuery(
+    getVisit,
+    { params: { id: props.route.params.visitId } },
+    { refetchInterval: 15_000, staleTime: 0 },
+  );
+  if (query.data) return <LoadedVisit {...props} visit={query.data} query={query} />;
+  return (
+    <Screen title={t("visit.title")}>
+      <Awaited query={query} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { EXCEPTION_TONES } from "../../constants/statusTones";
 import { useApiMutation, useConfirm, useFormat, useTexts } from "../../hooks";
 import { useCloseDialog } from "../Exceptions/CloseDialog";
 import ExceptionStory from "../Exceptions/ExceptionStory";
+import SecondRecord from "./SecondRecord";
 
 const isAboutPin = ({ kind }: Exception) => kind === "outside_radius" || kind === "pin_unconfirmed";
 
@@ -25,7 +26,9 @@ export default function VisitExceptions({
   const move = useApiMutation(updateStore, { success: t("exceptions.pinMoved") });
   const close = useApiMutation(closeException);
   const { store } = visit;
-  const trusted = !visit.flags.includes("mock_location") && checkIn;
+  const trusted =
+    !visit.flags.some((flag) => flag === "mock_location" || flag === "weak_position") && checkIn;
+  const accepted = visit.decisions.some(({ kind }) => kind === "accept_work");
 
   async function movePin({ id }: Exception, to: Point) {
     const distance = format.metres(metresBetween(store, to));
@@ -51,10 +54,14 @@ export default function VisitExceptions({
           tone={exception.closedAt ? undefined : EXCEPTION_TONES[exception.kind]}
         >
           <ExceptionStory exception={exception} />
+          {exception.secondRecord && !(accepted && exception.closedAt) && (
+            <SecondRecord visit={visit} />
+          )}
           {!exception.closedAt && (
             <Row wrap>
               <Button
                 compact
+                variant={exception.secondRecord ? "outlined" : "filled"}
                 icon="check-circle-outline"
                 label={t("exceptions.close")}
                 onPress={() => closing.ask(exception)}

@@ -1,9 +1,10 @@
 import type { Visit } from "@shelftrail/domain/api/visits";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
-import { minutesInStore } from "@shelftrail/domain/rules/routeState";
+import { recordedMinutes } from "@shelftrail/domain/rules/visitTime";
 import { Column, Row, StatTile } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
+import { useMinutesWords } from "./useMinutesWords";
 
 const NOTHING = "–";
 const WORTH_TELLING_MS = 5 * MINUTE_MS;
@@ -12,7 +13,16 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
   const t = useTexts("reports");
   const format = useFormat();
   const { checkInDistM: distance, checkInAccuracyM: accuracy, plannedArrival, skippedAt } = visit;
-  const minutes = minutesInStore(visit);
+  const minutes = useMinutesWords()(visit);
+  const recorded = recordedMinutes(visit);
+  const aboutMinutes = [
+    minutes && visit.minutesInStore === null && t("minutes.inNoTotal"),
+    visit.leftAt && t("minutes.leftAt", { time: format.time(visit.leftAt) }),
+    visit.correctedMin !== null &&
+      recorded !== null &&
+      t("minutes.byPhone", { time: format.duration(recorded) }),
+    visit.routeId && t("visit.planned", { value: format.duration(visit.plannedMin) }),
+  ];
 
   const receipt = (at: string) =>
     format.dayOf(at) === visit.date
@@ -49,8 +59,8 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
         <StatTile
           compact
           label={t("visit.inStore")}
-          value={minutes === null ? NOTHING : format.duration(minutes)}
-          hint={t("visit.planned", { value: format.duration(visit.plannedMin) })}
+          value={minutes ?? NOTHING}
+          hint={aboutMinutes.filter(Boolean).join("\n")}
         />
         <StatTile
           compact

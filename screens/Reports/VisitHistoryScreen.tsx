@@ -1,10 +1,11 @@
 import { listVisits, type ListedVisit } from "@shelftrail/domain/api/history";
 import { useState } from "react";
 import { PagedList, Screen } from "../../components";
-import { usePagedQuery, useTexts } from "../../hooks";
+import { usePagedQuery, useServices, useTexts } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import ExportDialog from "./ExportDialog";
 import FilterBar from "./FilterBar";
+import HistoryTotals from "./HistoryTotals";
 import { useExport } from "./useExport";
 import { useVisitFilter } from "./useVisitFilter";
 import { useVisitColumns, VisitCard } from "./visitRows";
@@ -14,9 +15,11 @@ export default function VisitHistoryScreen({
   route,
 }: ScreenProps<"VisitHistoryScreen">) {
   const t = useTexts("reports");
+  const { queries } = useServices();
   const { filter, narrowedBy } = useVisitFilter(route.params);
   const query = usePagedQuery(listVisits, { query: filter });
-  const columns = useVisitColumns();
+  const ofBrand = filter.brand !== undefined;
+  const columns = useVisitColumns(ofBrand);
   const { start, busy } = useExport(filter);
   const [choosing, setChoosing] = useState(false);
   const open = ({ id }: ListedVisit) => navigation.navigate("VisitDetailScreen", { visitId: id });
@@ -39,13 +42,22 @@ export default function VisitHistoryScreen({
           icon: "image-multiple-outline",
           onPress: () => navigation.navigate("PhotoGalleryScreen", { ...route.params }),
         },
+        {
+          label: t("summary.title"),
+          icon: "chart-bar",
+          onPress: () => navigation.navigate("AnswerSummaryScreen", { ...route.params }),
+        },
       ]}
     >
       <PagedList
         query={query}
+        onRefresh={() => queries.invalidate([listVisits.path])}
         keyOf={({ id }) => id}
         header={
-          <FilterBar filter={filter} narrowedBy={narrowedBy} onChange={navigation.setParams} />
+          <>
+            <FilterBar filter={filter} narrowedBy={narrowedBy} onChange={navigation.setParams} />
+            <HistoryTotals filter={filter} />
+          </>
         }
         filtered={narrowedBy > 0}
         empty={{
@@ -59,7 +71,9 @@ export default function VisitHistoryScreen({
         }}
         columns={columns}
         onPressItem={open}
-        renderCard={(visit) => <VisitCard visit={visit} onPress={() => open(visit)} />}
+        renderCard={(visit) => (
+          <VisitCard visit={visit} ofBrand={ofBrand} onPress={() => open(visit)} />
+        )}
       />
       {choosing && (
         <ExportDialog filter={filter} onPick={start} onClose={() => setChoosing(false)} />

@@ -1,59 +1,105 @@
 import type { Answer } from "@shelftrail/domain/api/visits";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { photosOf } from "@shelftrail/domain/rules/steps";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
-import { termOfVersion } from "./brands";
-import { amongVisitColumns, type Edition } from "./columns";
-import { answerShown, type Selection } from "./matching";
-import { namedVisits, RECEIVED_PHOTOS } from "./visitRows";
+import type { SheetColumn } from "../sheets/layout";
+import { amongVisitColumns, momentColumn, type Edition } from "./columns";
+import { asList } from "./fragments";
+import { answerShown, VOIDED, type Selection } from "./matching";
+import { photosOfAnswer, type ReceivedPhoto } from "./photoSql";
+import { namedVisits } from "./visitRows";
 
-const shownAnswers = (selection: Selection) => sql<
-  Omit<Answer, "id" | "visitId" | "clientId" | "type">[]
->`(
-  select coalesce(json_agg(shown), '[]') from (
+type ShownAnswer = Omit<Answer, "id" | "visitId" | "clientId" | "photoUrls"> & {
+  photos: ReceivedPhoto[] | null;
+};
+
+const shownAnswers = (selection: Selection) =>
+  asList(sql<ShownAnswer>`
     select a.template_id as "templateId", a.template_version as "templateVersion", a.step_id as "stepId",
-      a.label, a.position, a.value, ${RECEIVED_PHOTOS} as "photoUrls", a.answered_at as "answeredAt"
+      a.label, a.type, a.position, a.value, a.answered_at as "answeredAt",
+      case when a.type = 'photo' then ${asList(photosOfAnswer(selection))} end as photos
     from answers a where a.visit_id = v.id and a.value <> 'null' and ${answerShown(selection)}
-    order by array_position(v.template_ids, a.template_id), a.template_id, a.position) shown)`;
+    order by array_position(v.template_ids, a.template_id), a.template_id, a.position`);
 
 export async function answerRows(tx: Tx, selection: Selection, visitIds: readonly string[]) {
-  const visits = await namedVisits(tx, visitIds)
-    .select(["v.id", "v.date", "v.status", "v.flags", shownAnswers(selection).as("answers")])
+  const visits = await namedVisits(tx, selection, visitIds)
+    .select(["v.id", "v.date", "v.flags", "v.hiddenPhotoIds", VOIDED.as("voided")])
+    .select(shownAnswers(selection).as("answers"))
     .execute();
-  return visits.flatMap(({ answers, ...visit }) =>
-    answers.map((answer) => ({
-      answer,
-      term: termOfVersion(selection.terms, answer.templateId, answer.templateVersion),
-      ...visit,
-    })),
-  );
+  return visits.flatMap(({ answers, ...visit }) => answers.map((answer) => ({ answer, ...visit })));
 }
 
 type AnswerRow = Awaited<ReturnType<typeof answerRows>>[number];
 
+interface OfTask {
+  answer: Pick<Answer, "templateId" | "templateVersion">;
+  voided: string[];
+}
+
+/** The brand and name that an answer's template had in the version that was answered. */
+export const versionColumns = ({ words, versionOf, selection }: Edition) => [
+  {
+    title: words.brand,
+    width: 18,
+    value: ({ answer }: OfTask) => versionOf(answer)?.brand ?? null,
+  },
+  {
+    title: words.template,
+    width: 26,
+    value: ({ answer }: OfTask) => versionOf(answer)?.name ?? null,
+  },
+  !selection.forClient && {
+    title: words.voided,
+    value: ({ answer, voided }: OfTask) => (voided.includes(answer.templateId) ? words.yes : null),
+  },
+];
+
+/** A cell holds one hyperlink, so each photo has columns of its own. The link opens it on its visit's page. */
+function photoColumns(edition: Edition, index: number): SheetColumn<AnswerRow>[] {
+  const { words, publicUrl } = edition;
+  const title = `${words.photo} ${index + 1}`;
+  const photoOf = ({ answer }: AnswerRow) => answer.photos?.at(index);
+  function link(row: AnswerRow) {
+    const photo = photoOf(row);
+    return photo ? `${publicUrl}/app/visits/${row.id}?photo=${photo.id}` : null;
+  }
+  return [
+    { title, value: link, link },
+    momentColumn(edition, `${title}: ${words.takenAt}`, (row) => photoOf(row)?.takenAt ?? null),
+  ];
+}
+
 export function answerColumns(edition: Edition) {
-  const { words, localTime, publicUrl } = edition;
-  const cellOf = ({ answer: { value } }: AnswerRow) => {
+  const { words, publicUrl, selection } = edition;
+  function cellOf({ answer, hiddenPhotoIds }: AnswerRow) {
+    const { type, value } = answer;
+    if (type === "signature") return words.signed;
+    if (type === "photo")
+      return photosOf(answer).filter((id) => !(selection.forClient && hiddenPhotoIds.includes(id)))
+        .length;
     if (typeof value === "boolean") return value ? words.yes : words.no;
-    return Array.isArray(value) ? value.length : value;
-  };
-  return amongVisitColumns<AnswerRow>(edition, [
-    { title: words.brand, width: 18, value: ({ term }) => term?.brand ?? null },
-    { title: words.template, width: 26, value: ({ term }) => term?.templateName ?? null },
-    { title: words.stepNumber, width: 8, value: ({ answer }) => answer.position + 1 },
-    { title: words.step, width: 34, value: ({ answer }) => answer.label },
-    { title: words.answer, width: 40, value: cellOf },
+    return Array.isArray(value) ? value.join("; ") : value;
+  }
+  const eachPhoto =
+    (spell: (photo: ReceivedPhoto) => string, between: string) => (row: AnswerRow) =>
+      row.answer.photos?.map(spell).join(between) ?? null;
+
+  return [
+    ...amongVisitColumns<AnswerRow>(edition, [
+      ...versionColumns(edition),
+      { title: words.stepNumber, width: 8, value: ({ answer }) => answer.position + 1 },
+      { title: words.step, width: 34, value: ({ answer }) => answer.label },
+      { title: words.answer, width: 40, value: cellOf },
+      momentColumn(edition, words.answeredAt, ({ answer }) => answer.answeredAt),
+      { title: words.photoLinks, width: 30, value: eachPhoto(({ url }) => publicUrl + url, " ") },
+      { title: words.version, width: 8, value: ({ answer }) => answer.templateVersion },
+      { title: words.stepId, value: ({ answer }) => answer.stepId },
+    ]),
     {
-      title: words.answeredAt,
-      kind: "moment",
-      width: 18,
-      value: ({ answer }) => localTime(answer.answeredAt),
+      title: words.photoSources,
+      value: eachPhoto(({ source }) => words[source ?? "unknown"], ", "),
     },
-    {
-      title: words.photoLinks,
-      width: 30,
-      value: ({ answer }) => answer.photoUrls.map((url) => publicUrl + url).join(" "),
-    },
-    { title: words.version, width: 8, value: ({ answer }) => answer.templateVersion },
-    { title: words.stepId, value: ({ answer }) => answer.stepId },
-  ]);
+    ...Array.from({ length: LIMITS.photosPerStep }, (_, i) => photoColumns(edition, i)).flat(),
+  ];
 }

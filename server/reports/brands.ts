@@ -1,61 +1,55 @@
-import { isSameBrand } from "@shelftrail/domain/rules/templateEdits";
-import { sql, type RawBuilder } from "kysely";
+import { folded } from "@shelftrail/domain/rules/folded";
+import { sql } from "kysely";
+import { findBrandNamed } from "../brands/names";
 import { statement, type Tx } from "../db/transaction";
+import { NAMED_TASKS, TASK_ROWS } from "../visits/taskRows";
 
-/** The versions and days in which a template served one brand. Most templates have a single term. */
-export interface BrandTerm {
-  templateId: string;
-  /** In a term that has ended, the brand's: the template's own may by now name its next client. */
-  templateName: string;
-  brand: string | null;
-  firstVersion: number;
-  lastVersion: number;
-  from: string;
-  to: string;
-}
+const selectTemplates = statement<{ id: string; versions: number[]; shared: boolean }>(`
+  select template_id as id, array_agg(version) filter (where brand_id = $1) as versions,
+    bool_or(brand_id is distinct from $1) as shared
+  from template_versions group by template_id having bool_or(brand_id = $1)`);
 
-const selectTerms = statement<BrandTerm>(`
-  select t.id as "templateId", coalesce(former_brand, t.name) as "templateName",
-    coalesce(former_brand, t.brand) as brand,
-    min(tv.version) as "firstVersion", max(tv.version) as "lastVersion",
-    lag(former_until, 1, '1900-01-01') over (partition by t.id order by min(tv.version)) as "from",
-    coalesce(former_until, '3000-01-01') as "to"
-  from templates t join (
-    select template_id, version, former_brand, former_until,
-      version - rank() over (partition by template_id, former_brand order by version) as run
-    from template_versions) tv on tv.template_id = t.id
-  group by t.id, t.name, t.brand, former_brand, former_until, run
-  order by t.name, "firstVersion"`);
+const wordsOf = (text: string) =>
+  ` ${folded(text)
+    .replace(/[^\p{L}\p{N}]+/gu, " ")
+    .trim()} `;
 
-/** The terms of one brand, or all of them. */
-export async function loadTerms(tx: Tx, brand?: string) {
-  const terms = await tx.run(selectTerms);
-  return brand ? terms.filter((term) => isSameBrand(term.brand ?? "", brand)) : terms;
-}
-
-export const termOfVersion = (terms: readonly BrandTerm[], templateId: string, version: number) =>
-  terms.findLast((term) => term.templateId === templateId && term.firstVersion <= version);
-
-const anyOf = (conditions: RawBuilder<unknown>[]) =>
-  sql<boolean>`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
-
-/** Whether answer `a` was given in one of these terms. */
-export const answerIn = (terms: readonly BrandTerm[]) =>
-  anyOf(
-    terms.map(
-      ({ templateId, firstVersion, lastVersion }) =>
-        sql`a.template_id = ${templateId} and a.template_version between ${firstVersion} and ${lastVersion}`,
-    ),
+/** The brand that a report is about. One that the company does not have has no work. */
+export async function chosenBrand(tx: Tx, name: string) {
+  const found = await findBrandNamed(tx, name);
+  const id = found?.id ?? null;
+  const [templates, brands] = await Promise.all([
+    tx.run(selectTemplates, [id]),
+    tx.db.selectFrom("brands").select(["id", "name"]).execute(),
+  ]);
+  const others = brands.flatMap((brand) => (brand.id === id ? [] : wordsOf(brand.name)));
+  const ids = templates.map((template) => template.id);
+  // Only a template that has served another brand too needs each task's version looked up.
+  const shared = templates.some((template) => template.shared);
+  const tasks = shared
+    ? sql`${sql.raw(NAMED_TASKS)} task where task.brand_id = ${id}`
+    : sql`${sql.raw(TASK_ROWS)} task where task.template_id = any (${ids}::uuid[])`;
+  const answered = templates.map(
+    (own) => sql`a.template_id = ${own.id} and a.template_version = any (${own.versions}::int[])`,
   );
+  const ownsAnswer = sql<boolean>`(${sql.join([sql`false`, ...answered], sql` or `)})`;
+  const orAnswers = shared
+    ? sql`or exists (select from answers a where visit_id = v.id and ${ownsAnswer} offset 0)`
+    : sql``;
 
-/** Whether visit `v` was planned or answered in one of these terms. */
-export function visitIn(terms: readonly BrandTerm[]) {
-  const ids = terms.map(({ templateId }) => templateId);
-  const planned = terms.map(
-    ({ templateId, from, to }) =>
-      sql`${templateId} = any (v.template_ids) and v.date between ${from} and ${to}`,
-  );
-  const answered = sql`exists (select from answers a where a.visit_id = v.id and ${answerIn(terms)} offset 0)`;
-  return sql<boolean>`(v.template_ids && ${ids} or v.edited_template_ids && ${ids})
-    and ${anyOf([...planned, answered])}`;
+  return {
+    name: found?.name ?? name,
+    /** Whether visit `v` has a task or an answer of this brand's, and whether such a task was done. */
+    hasTask: sql<boolean>`(v.template_ids && ${ids}::uuid[] or v.edited_template_ids && ${ids}::uuid[])
+      and (exists (select from ${tasks} offset 0) ${orAnswers})`,
+    hasDoneTask: sql<boolean>`exists (select from ${tasks} and task.outcome = 'done')`,
+    /** Whether answer `a` was given for this brand. */
+    ownsAnswer,
+    namesAnother(text: string) {
+      const words = wordsOf(text);
+      return others.some((other) => words.includes(other));
+    },
+  };
 }
+
+export type ChosenBrand = Awaited<ReturnType<typeof chosenBrand>>;

@@ -1,5 +1,6 @@
+import type { Task, VisitStatus } from "@shelftrail/domain/api/visits";
 import type { Language } from "@shelftrail/domain/language";
-import { EXCEPTION_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
+import { EXCEPTION_NAMES, OUTCOME_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
 import type { SheetColumn } from "../sheets/layout";
 import type { Selection } from "./matching";
 import type { VisitRow } from "./visitRows";
@@ -10,31 +11,65 @@ export interface Edition {
   selection: Selection;
   language: Language;
   words: Words;
+  today: string;
+  versionOf(
+    cited: Pick<Task, "templateId" | "templateVersion">,
+  ): Pick<Task, "name" | "brand"> | undefined;
   localTime(instant: string): string;
   publicUrl: string;
 }
 
 type AnyRow = Pick<
   VisitRow,
-  "id" | "date" | "promoterName" | "storeCode" | "storeName" | "storeChain" | "status" | "flags"
+  | "id"
+  | "date"
+  | "promoterName"
+  | "storeCode"
+  | "storeName"
+  | "storeChain"
+  | "flags"
+  | "shownStatus"
 >;
 
+/** A brand is told whether its own work was done, and not how the stop as a whole ended. */
+export const statusName = ({ selection, language }: Edition, status: VisitStatus) =>
+  selection.brand && status === "skipped"
+    ? OUTCOME_NAMES[language].not_done
+    : STATUS_NAMES[language][status];
+
 /** A sheet's own columns, between those that say which visit a row belongs to. */
-export const amongVisitColumns = <Row extends AnyRow>(
-  { words, language }: Edition,
-  own: SheetColumn<Row>[],
-): SheetColumn<Row>[] => [
-  { title: words.date, kind: "day", width: 12, value: (row) => row.date },
-  { title: words.promoter, width: 26, value: (row) => row.promoterName },
-  { title: words.storeCode, value: (row) => row.storeCode },
-  { title: words.store, width: 34, value: (row) => row.storeName },
-  { title: words.chain, width: 20, value: (row) => row.storeChain },
-  { title: words.status, value: (row) => STATUS_NAMES[language][row.status] },
-  ...own,
-  {
-    title: words.flags,
-    width: 34,
-    value: (row) => row.flags.map((flag) => EXCEPTION_NAMES[language][flag]).join(", "),
+export function amongVisitColumns<Row extends AnyRow>(
+  edition: Edition,
+  own: (SheetColumn<Row> | false)[],
+): SheetColumn<Row>[] {
+  const { words, language, selection } = edition;
+  const flagsOf = ({ flags }: Row) =>
+    flags.flatMap((flag) =>
+      selection.brand && flag === "skipped" ? [] : EXCEPTION_NAMES[language][flag],
+    );
+  return [
+    { title: words.date, kind: "day", width: 12, value: (row) => row.date },
+    { title: words.promoter, width: 26, value: (row) => row.promoterName },
+    { title: words.storeCode, value: (row) => row.storeCode },
+    { title: words.store, width: 34, value: (row) => row.storeName },
+    { title: words.chain, width: 20, value: (row) => row.storeChain },
+    { title: words.status, value: (row) => statusName(edition, row.shownStatus) },
+    ...own.filter((column) => column !== false),
+    { title: words.flags, width: 34, value: (row) => flagsOf(row).join(", ") },
+    { title: words.visitId, width: 38, value: (row) => row.id },
+  ];
+}
+
+export const momentColumn = <Row>(
+  { localTime }: Edition,
+  title: string,
+  instantOf: (row: Row) => string | null,
+): SheetColumn<Row> => ({
+  title,
+  kind: "moment",
+  width: 18,
+  value(row) {
+    const instant = instantOf(row);
+    return instant && localTime(instant);
   },
-  { title: words.visitId, width: 38, value: (row) => row.id },
-];
+});

@@ -3,48 +3,40 @@ import {
   getDashboard,
   type CheckInPoint,
   type Dashboard,
-  type RouteProgress,
+  type SkippedStop,
 } from "@shelftrail/domain/api/dashboard";
 import type { Language } from "@shelftrail/domain/language";
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { handleInSteps, ReadyJson } from "../http/handler";
+import { waitingVisitIds } from "../routes/waiting";
 import { describeExceptions, exceptionRows } from "./exceptionRows";
+import { asList, BRANCH } from "./fragments";
+import { promoterDays } from "./promoterDays";
 import { ofTeam, teamOf, type Team } from "./team";
 
-const asList = <Row>(rows: RawBuilder<Row>) =>
-  sql<Row[]>`(select coalesce(json_agg(listed), '[]') from (${rows}) listed)`;
-
-// Statistics know nothing of today's rows, so the joins are spelled out: a union, and one look-up a row.
-const progress = (date: string, team: Team) => sql<RouteProgress>`
-  select route_id as "routeId", route_status as status, u.id as "promoterId", u.name as "promoterName",
-    u.photo_url as "promoterPhotoUrl", iso(u.last_contact_at) as "lastContactAt",
-    case when at_store is not null then (select name from stores where id = at_store) end as "atStoreName",
-    done, "inProgress", missed, skipped, pending
-  from (
-    select route_id, promoter_id, min(route_status) as route_status,
-      count(*) filter (where status = 'done') as done,
-      count(*) filter (where status = 'checked_in') as "inProgress",
-      count(*) filter (where status = 'missed') as missed,
-      count(*) filter (where status = 'skipped') as skipped,
-      count(*) filter (where status = 'pending') as pending,
-      (min(store_id::text) filter (where status = 'checked_in' and not 'left_open' = any (flags)))::uuid as at_store
-    from (
-      select route_id, promoter_id, null as route_status, status, store_id, flags from visits v
-      where date = ${date} and not cancelled and ${ofTeam("v", team)}
-      union all
-      select id, promoter_id, status, null, null, null from routes r
-      where date = ${date} and not deleted and ${ofTeam("r", team)}) parts
-    group by route_id, promoter_id having min(route_status) <> 'draft' and count(status) > 0) counts,
-    lateral (select * from users where id = promoter_id limit 1) u
-  order by u.name_key, u.id`;
+const ITS_STORE = sql`lateral (select name, address, code from stores where id = store_id limit 1) s`;
 
 const checkIns = (date: string, team: Team) => sql<CheckInPoint>`
-  select id as "visitId", promoter_id as "promoterId", (select name from stores where id = store_id) as "storeName",
+  select id as "visitId", promoter_id as "promoterId", s.name as "storeName", ${BRANCH} as "storeBranch",
     status, iso(check_in_at) as at, check_in_lat as lat, check_in_lon as lon, outside_radius as "outsideRadius"
   from (
     select * from visits v where date = ${date} and check_in_lat is not null and ${ofTeam("v", team)}
-    order by check_in_at desc limit ${DASHBOARD_LIMITS.checkIns}) latest`;
+    order by check_in_at desc limit ${DASHBOARD_LIMITS.checkIns}) latest, ${ITS_STORE}`;
+
+const skippedStops = (date: string, team: Team) => sql<SkippedStop>`
+  select id as "visitId", promoter_id as "promoterId", s.name as "storeName", ${BRANCH} as "storeBranch",
+    skip_reason as reason
+  from (
+    select * from visits v
+    where date = ${date} and on_plan and status = 'skipped' and replaced_by is null and ${ofTeam("v", team)}
+      and exists (select from exceptions where visit_id = v.id and kind = 'skipped' and closed_at is null offset 0)
+    order by skipped_at desc limit ${DASHBOARD_LIMITS.skippedStops}) latest, ${ITS_STORE}`;
+
+const waitingStops = (today: string, team: Team) => sql<number>`(
+  with given as (select ${today}::date as today)
+  select count(*) from visits v
+  where id = any (${sql.raw(waitingVisitIds("(select today from given)"))}) and ${ofTeam("v", team)})`;
 
 const draftRoutes = (date: string, team: Team) => sql<number>`(
   select count(*) from routes r where date = ${date} and status = 'draft' and not deleted and ${ofTeam("r", team)})`;
@@ -60,11 +52,13 @@ const SETUP = sql<Dashboard["setup"]>`json_build_object(
   'promoters', exists (select from users where role = 'promoter'),
   'routes', (select min(date) from routes where status <> 'draft') is not null)`;
 
-async function besideProgress(tx: Tx, date: string, team: Team, language: Language) {
+async function besideProgress(tx: Tx, date: string, today: string, team: Team, language: Language) {
   const [day, open] = await Promise.all([
     tx.db
       .selectNoFrom([
         asList(checkIns(date, team)).as("checkIns"),
+        asList(skippedStops(date, team)).as("skippedStops"),
+        waitingStops(today, team).as("waitingStops"),
         draftRoutes(date, team).as("draftRoutes"),
         openExceptions(tx.companyId, team).as("openExceptions"),
         SETUP.as("setup"),
@@ -79,21 +73,22 @@ async function besideProgress(tx: Tx, date: string, team: Team, language: Langua
   return { ...day, exceptions: await describeExceptions(tx, open, language) };
 }
 
-const withoutRoutes = getDashboard.response.omit({ routes: true });
+const besideDays = getDashboard.response.omit({ routes: true, withoutRoute: true });
 
 export const dashboard = handleInSteps(getDashboard, async (call) => {
   const { transact, actor, query, language, now } = call;
   const date = query.date ?? actor.today;
   const team = await transact((tx) => teamOf(tx, query.supervisorId));
   // Two halves of about the same cost, on two connections at once.
-  const [{ routes }, rest] = await Promise.all([
-    transact(({ db }) =>
-      db
-        .selectNoFrom(sql<string>`${asList(progress(date, team))}::text`.as("routes"))
-        .executeTakeFirstOrThrow(),
-    ),
-    transact((tx) => besideProgress(tx, date, team, language)),
+  const [days, rest] = await Promise.all([
+    transact((tx) => promoterDays(tx, date, team, { timezone: actor.timezone, now })),
+    transact((tx) => besideProgress(tx, date, actor.today, team, language)),
   ]);
-  const fields = JSON.stringify(withoutRoutes.parse({ date, now: now.toISOString(), ...rest }));
-  return new ReadyJson(`{"routes":${routes},${fields.slice(1)}`);
+  return new ReadyJson(
+    JSON.stringify({
+      routes: days.filter(({ routeId }) => routeId),
+      withoutRoute: days.filter(({ routeId }) => !routeId),
+      ...besideDays.parse({ date, now: now.toISOString(), ...rest }),
+    }),
+  );
 });

@@ -1,16 +1,22 @@
-import type { Exception } from "@shelftrail/domain/api/exceptions";
+import { evidence, type Exception } from "@shelftrail/domain/api/exceptions";
 import type { Language } from "@shelftrail/domain/language";
 import { sql, type InferResult } from "kysely";
 import type { Tx } from "../db/transaction";
+import { SECOND_RECORD } from "../visits/refusals";
+import { fieldsOf } from "../visits/visitJson";
 import { readRefusedChange, SHOWN_BODY } from "./refusedChange";
 
-type AboutVisit = Pick<Exception, "storeName" | "storeAddress" | "checkInDistM" | "skipReason">;
+type AboutVisit = Pick<
+  Exception,
+  "storeName" | "storeAddress" | "checkInDistM" | "skipReason" | "evidence"
+>;
 
 const NO_VISIT: AboutVisit = {
   storeName: null,
   storeAddress: null,
   checkInDistM: null,
   skipReason: null,
+  evidence: null,
 };
 
 /** Exceptions as `e`, newest first. Subqueries, unlike joins, run only for the rows of a page. */
@@ -21,11 +27,15 @@ export const exceptionRows = ({ db, companyId }: Tx) =>
     .select(["e.closedAt", "e.closedBy", "e.note"])
     .select([
       SHOWN_BODY.as("changeBody"),
+      sql<boolean>`(e.change_key = ${SECOND_RECORD}::text || e.visit_id) is true`.as(
+        "secondRecord",
+      ),
       sql<string>`(select name from users where id = e.promoter_id)`.as("promoterName"),
       sql<string | null>`(select name from users where id = e.closed_by)`.as("closedByName"),
       sql<AboutVisit | null>`(
         select json_build_object('storeName', s.name, 'storeAddress', s.address,
-          'checkInDistM', check_in_dist_m, 'skipReason', skip_reason)
+          'checkInDistM', check_in_dist_m, 'skipReason', skip_reason,
+          'evidence', (select to_json(facts) from (select ${sql.raw(fieldsOf(evidence, "v"))}) facts))
         from visits v, lateral (select name, address from stores where id = v.store_id limit 1) s
         where v.id = e.visit_id)`.as("visit"),
     ])

@@ -1,77 +1,93 @@
-import { getVisit, listVisits } from "@shelftrail/domain/api/history";
+import {
+  getVisit,
+  getVisitTotals,
+  listVisits,
+  type VisitFilter,
+} from "@shelftrail/domain/api/history";
 import { notFound } from "@shelftrail/domain/api/problems";
 import type { AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { sql } from "kysely";
 import { toPage } from "../db/paging";
 import { inScope } from "../db/scope";
 import type { Tx } from "../db/transaction";
+import type { Actor } from "../http/actor";
 import { handle } from "../http/handler";
-import { ANSWERED_VISIT } from "../visits/visitJson";
+import { templateVersions } from "../templates/records";
+import { IN_HISTORY, observedVisit } from "../visits/visitJson";
 import { describeExceptions, exceptionRows } from "./exceptionRows";
-import { IN_HISTORY, selectionOf, visitsAfter } from "./matching";
+import { selectionOf, visitsAfter, type Selection } from "./matching";
+import { photosOfVisit } from "./photoSql";
+import { productsOfVisit } from "./productSheet";
+import { totalsOf } from "./totals";
 import { visitRows } from "./visitRows";
 
-export const history = handle(listVisits, async ({ tx, actor, query }) => {
-  const promoterId = inScope(actor, { company: () => query.promoterId, own: (userId) => userId });
-  if (promoterId !== (query.promoterId ?? promoterId)) return { items: [], nextCursor: null };
+const EXCEPTIONS_OF_VISIT = 100;
 
-  const selection = await selectionOf(tx, { ...query, promoterId });
-  const page = toPage(
-    await visitsAfter(tx, selection, query, query.limit + 1),
-    query,
-    (key) => key,
-  );
-  return {
-    ...page,
-    items: await visitRows(
-      tx,
-      selection,
-      page.items.map(({ id }) => id),
-    ),
-  };
-});
-
-/** Each at the newest version that was answered, or else as it is now. */
-async function templatesOf({ db }: Tx, { templateIds, answers }: AnsweredVisit) {
-  const ids = [...new Set([...templateIds, ...answers.map((answer) => answer.templateId)])];
-  const answered = ids.map((id) =>
-    Math.max(0, ...answers.filter((a) => a.templateId === id).map((a) => a.templateVersion)),
-  );
-  const place = sql`array_position(${ids}::uuid[], t.id)`;
-  return db
-    .selectFrom("templates as t")
-    .innerJoin("templateVersions as tv", "tv.templateId", "t.id")
-    .select(["t.id", "t.companyId", "t.name", "tv.version", "tv.steps"])
-    .select(({ fn }) => fn.coalesce("tv.formerBrand", "t.brand").as("brand"))
-    .where(
-      "tv.version",
-      "=",
-      sql<number>`coalesce(nullif((${answered}::int[])[${place}], 0), t.version)`,
-    )
-    .where(sql<boolean>`t.id = any (${ids}::uuid[])`)
-    .orderBy(place)
-    .execute();
+async function selectionSeenBy(tx: Tx, actor: Actor, filter: VisitFilter) {
+  const selection = await selectionOf(tx, filter);
+  const nothing = { ...selection, storeIds: [] };
+  return inScope<Selection>(actor, {
+    company: () => selection,
+    own: (promoterId) =>
+      (filter.promoterId ?? promoterId) === promoterId ? { ...selection, promoterId } : nothing,
+  });
 }
 
-export const detail = handle(getVisit, async ({ tx, actor, params, language }) => {
-  const isPromoter = inScope(actor, { company: () => false, own: () => true });
-  const { visit } = await tx.db
-    .selectFrom("visits as v")
-    .select(sql.raw<AnsweredVisit>(ANSWERED_VISIT).as("visit"))
-    .where("v.id", "=", params.id)
-    .$if(isPromoter, (own) => own.where("v.promoterId", "=", actor.id).where(IN_HISTORY))
-    .executeTakeFirstOrThrow(() => notFound());
+const list = handle(listVisits, async ({ tx, actor, query }) => {
+  const selection = await selectionSeenBy(tx, actor, query);
+  const keys = await visitsAfter(tx, selection, query, query.limit + 1);
+  const page = toPage(keys, query, (key) => key);
+  const ids = page.items.map(({ id }) => id);
+  return { ...page, items: await visitRows(tx, selection, ids) };
+});
 
-  const [[named], store, templates, raised] = await Promise.all([
-    visitRows(tx, { terms: [] }, [visit.id]),
+const totals = handle(getVisitTotals, async ({ tx, actor, query }) =>
+  totalsOf(tx, await selectionSeenBy(tx, actor, query)).executeTakeFirstOrThrow(),
+);
+
+/** Each at the version of its task, or else of its answers. */
+async function templatesOf(tx: Tx, { tasks, answers }: AnsweredVisit) {
+  const versions = new Map<string, number>();
+  for (const { templateId, templateVersion } of [...tasks, ...answers])
+    if (!versions.has(templateId)) versions.set(templateId, templateVersion);
+  const found = await Promise.all(
+    [...versions].map(([id, version]) =>
+      templateVersions(tx)
+        .where("tv.templateId", "=", id)
+        .where("tv.version", "=", version)
+        .execute(),
+    ),
+  );
+  return found.flat();
+}
+
+const detail = handle(getVisit, async ({ tx, actor, params, language }) => {
+  const found = tx.db
+    .selectFrom("visits as v")
+    .select([sql.raw<AnsweredVisit>(observedVisit()).as("visit"), photosOfVisit({}).as("photos")])
+    .select(productsOfVisit({}).as("products"))
+    .where("v.id", "=", params.id);
+  const raised = exceptionRows(tx).where("e.visitId", "=", params.id);
+  const seen = inScope(actor, {
+    company: () => ({ found, raised: raised.limit(EXCEPTIONS_OF_VISIT) }),
+    own: (userId) => ({
+      found: found.where("v.promoterId", "=", userId).where(sql.raw<boolean>(IN_HISTORY)),
+      raised: raised.limit(0),
+    }),
+  });
+  const { visit, ...seenThere } = await seen.found.executeTakeFirstOrThrow(() => notFound());
+
+  const [[named], store, templates, exceptions] = await Promise.all([
+    visitRows(tx, {}, [visit.id]),
     tx.db
       .selectFrom("stores")
       .selectAll()
       .where("id", "=", visit.storeId)
       .executeTakeFirstOrThrow(),
     templatesOf(tx, visit),
-    isPromoter ? [] : exceptionRows(tx).where("e.visitId", "=", visit.id).execute(),
+    seen.raised.execute().then((rows) => describeExceptions(tx, rows, language)),
   ]);
-  const exceptions = await describeExceptions(tx, raised, language);
-  return { ...named, ...visit, store, templates, exceptions };
+  return { ...named, ...visit, store, templates, exceptions, ...seenThere };
 });
+
+export const historyHandlers = [list, totals, detail];

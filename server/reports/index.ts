@@ -1,11 +1,22 @@
 import type { Subject } from "../subject";
+import { answerSummary } from "./answerSummary";
 import { dashboard } from "./dashboard";
 import { exceptionHandlers } from "./exceptions";
 import { exportHandlers } from "./exports";
-import { detail, history } from "./history";
+import { historyHandlers } from "./history";
+import { lateNoticeJobs } from "./lateNotices";
 import { gallery } from "./photos";
 import { trend } from "./trend";
 
 export const reports: Subject = {
-  handlers: [history, detail, dashboard, trend, gallery, ...exceptionHandlers, ...exportHandlers],
+  handlers: [
+    ...historyHandlers,
+    dashboard,
+    trend,
+    gallery,
+    answerSummary,
+    ...exceptionHandlers,
+    ...exportHandlers,
+  ],
+  jobs: lateNoticeJobs,
 };

@@ -1,66 +1,87 @@
 import { day, id, type PageQuery } from "@shelftrail/domain/api/fields";
 import type { VisitFilter } from "@shelftrail/domain/api/history";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import type { VisitStatus } from "@shelftrail/domain/api/visits";
+import { sql, type Selectable } from "kysely";
 import { z } from "zod";
 import { cursorText, readCursor } from "../db/paging";
+import type { Tables } from "../db/tables";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
 import { inBatches } from "../jobs/batches";
 import { workAhead } from "../jobs/workAhead";
-import { answerIn, loadTerms, visitIn, type BrandTerm } from "./brands";
+import { TASK_ROWS } from "../visits/taskRows";
+import { IN_HISTORY } from "../visits/visitJson";
+import { chosenBrand, type ChosenBrand } from "./brands";
 
-/** A filter with the terms of its brand, or of every brand when it names none. */
-export interface Selection extends VisitFilter {
-  terms: BrandTerm[];
+/** A filter, with what its names stand for. */
+export interface Selection extends Omit<VisitFilter, "brand"> {
+  brand?: ChosenBrand;
+  /** Leaves out voided tasks' work and hidden photos. */
+  forClient?: boolean;
   /** All of a small chain's. */
   storeIds?: string[];
-  condition?: RawBuilder<boolean>;
+  withPhotos?: boolean;
 }
 
-/**
- * The ids that a query finds, unless they are many. The visits of a few are looked up, while those
- * of many are met sooner by reading day after day.
- */
-export async function idsIfFew<Tables, Name extends keyof Tables>(
-  query: SelectQueryBuilder<Tables, Name, { id: string }>,
-  most: number,
-) {
-  const rows = await query.limit(most + 1).execute();
-  return rows.length > most ? undefined : rows.map(({ id }) => id);
-}
-
+/** The visits of so few stores are looked up. Those of more are met sooner by reading day after day. */
 const STORES_OF_SMALL_CHAIN = 200;
 
 const ofChain = (chain: string) => sql<boolean>`chain_key = (select chain_key(${chain}))`;
 
-export async function selectionOf(tx: Tx, filter: VisitFilter): Promise<Selection> {
-  const { brand, chain } = filter;
-  const stores = tx.db.selectFrom("stores").select("id");
-  const [terms, storeIds] = await Promise.all([
-    loadTerms(tx, brand),
-    chain ? idsIfFew(stores.where(ofChain(chain)), STORES_OF_SMALL_CHAIN) : undefined,
-  ]);
-  return { ...filter, terms, storeIds };
+async function storesIfFew({ db }: Tx, chain: string) {
+  const stores = await db
+    .selectFrom("stores")
+    .select("id")
+    .where(ofChain(chain))
+    .limit(STORES_OF_SMALL_CHAIN + 1)
+    .execute();
+  return stores.length > STORES_OF_SMALL_CHAIN ? undefined : stores.map((store) => store.id);
 }
 
-/** Drafts are no history, and a visit that left the plan is history once it was worked. */
-export const IN_HISTORY = sql<boolean>`v.published and (
-  v.status in ('checked_in', 'done', 'skipped')
-  or not v.cancelled and (select status <> 'draft' from routes where id = v.route_id)
-  or exists (select from answers where visit_id = v.id offset 0))`;
+export async function selectionOf(tx: Tx, filter: VisitFilter): Promise<Selection> {
+  const [brand, storeIds] = await Promise.all([
+    filter.brand ? chosenBrand(tx, filter.brand) : undefined,
+    filter.chain ? storesIfFew(tx, filter.chain) : undefined,
+  ]);
+  return { ...filter, brand, storeIds };
+}
+
+/** Unless a promoter or a store narrows them first, visits with photos are read from their own list. */
+const startsAtPhotos = ({ withPhotos, promoterId, storeId, storeIds }: Selection) =>
+  withPhotos && !promoterId && !storeId && !storeIds;
+
+const dateOf = (selection: Selection) =>
+  sql.ref<string>(startsAtPhotos(selection) ? "listed.date" : "v.date");
+
+/** The status of visit `v`. To a brand, a visit that has ended is done only if a task of its own is. */
+export const statusIn = ({ brand }: Selection) =>
+  brand
+    ? sql<VisitStatus>`case when v.status not in ('done', 'skipped') then v.status
+        when ${brand.hasDoneTask} then 'done' else 'skipped' end`
+    : sql<VisitStatus>`v.status`;
 
 export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
-  const { from, to, promoterId, storeId, chain, brand, status, terms, storeIds, condition } =
-    selection;
+  const { from, to, promoterId, storeId, chain, brand, status, storeIds } = selection;
+  const source = startsAtPhotos(selection)
+    ? "photo_visits listed cross join lateral (select * from visits where id = listed.visit_id limit 1)"
+    : "visits";
+  let visits = db
+    .selectFrom(sql.raw<Selectable<Tables["visits"]>>(source).as("v"))
+    .where(sql.raw<boolean>(IN_HISTORY));
   // Naming the company lets the planner see its real size, and so read by date instead of sorting.
-  let visits = db.selectFrom("visits as v").where("v.companyId", "=", companyId).where(IN_HISTORY);
-  if (from) visits = visits.where("v.date", ">=", from);
-  if (to) visits = visits.where("v.date", "<=", to);
+  if (startsAtPhotos(selection))
+    visits = visits.where(sql<boolean>`listed.company_id = ${companyId}`);
+  else visits = visits.where("v.companyId", "=", companyId);
+  if (selection.withPhotos && !startsAtPhotos(selection))
+    visits = visits.where(
+      sql<boolean>`exists (select from photo_visits where visit_id = v.id offset 0)`,
+    );
+  if (from) visits = visits.where(dateOf(selection), ">=", from);
+  if (to) visits = visits.where(dateOf(selection), "<=", to);
   if (promoterId) visits = visits.where("v.promoterId", "=", promoterId);
   if (storeId) visits = visits.where("v.storeId", "=", storeId);
-  if (status) visits = visits.where("v.status", "=", status);
-  if (brand) visits = visits.where(visitIn(terms));
-  if (condition) visits = visits.where(condition);
+  if (brand) visits = visits.where(brand.hasTask);
+  if (status) visits = visits.where(statusIn(selection), "=", status);
   if (storeIds) visits = visits.where(sql<boolean>`v.store_id = any (${storeIds}::uuid[])`);
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
   else if (chain)
@@ -70,9 +91,13 @@ export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   return visits;
 }
 
-/** Whether a selection shows answer `a`. */
-export const answerShown = ({ brand, terms }: Selection) =>
-  brand ? answerIn(terms) : sql<boolean>`true`;
+/** The templates of the tasks of visit `v` that the office voided. */
+export const VOIDED = sql<string[]>`case when v.decisions = '[]' then '{}'
+  else array(select template_id from ${sql.raw(TASK_ROWS)} task where outcome = 'voided') end`;
+
+/** Whether a selection shows answer or observation `a` of visit `v`. */
+export const answerShown = ({ brand, forClient }: Selection) =>
+  sql<boolean>`${brand?.ownsAnswer ?? sql`true`} and ${forClient ? sql`a.template_id <> all (${VOIDED})` : sql`true`}`;
 
 /** To join to visit `v`. Unlike a subquery, a join looks each promoter up once for all of their visits. */
 export const PROMOTER = sql<{ promoterName: string }>`(
@@ -96,12 +121,12 @@ export function visitsAfter(tx: Tx, selection: Selection, page: PageQuery, count
   if (last) {
     const key = sql.join([last.promoterName, last.promoterId, last.seq, last.id]);
     visits = visits
-      .where("v.date", "<=", last.date)
+      .where(dateOf(selection), "<=", last.date)
       .where(sql<boolean>`(v.date < ${last.date} or (${WITHIN_DAY}) > (${key}))`);
   }
   return visits
     .select(["v.date", "promoterName", "v.promoterId", "v.seq", "v.id"])
-    .orderBy("v.date", "desc")
+    .orderBy(dateOf(selection), "desc")
     .orderBy(WITHIN_DAY)
     .limit(count)
     .execute();

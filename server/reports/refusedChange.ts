@@ -1,5 +1,6 @@
-import type { RefusedChange } from "@shelftrail/domain/api/exceptions";
+import { refusedType, type RefusedChange } from "@shelftrail/domain/api/exceptions";
 import { id, sentInstant, storableText } from "@shelftrail/domain/api/fields";
+import type { Step } from "@shelftrail/domain/api/steps";
 import { answerValue } from "@shelftrail/domain/api/visits";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { sql } from "kysely";
@@ -10,7 +11,7 @@ const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().c
 
 /** A refused body may be anything, so each field is read by itself. */
 const readable = z.object({
-  type: orNull(z.enum(["checkin", "answer", "checkout", "skip", "read"])),
+  type: orNull(refusedType),
   at: orNull(sentInstant),
   answeredAt: orNull(sentInstant),
   templateId: orNull(id),
@@ -28,18 +29,18 @@ const SHOWN_LENGTH = 2 * LIMITS.textAnswerLength;
 export const SHOWN_BODY = sql<string | null>`
   case when octet_length(e.change_body) <= ${sql.lit(3 * SHOWN_LENGTH)} then e.change_body end`;
 
-async function labelOf({ db }: Tx, { templateId, templateVersion, stepId }: Sent) {
+async function stepOf({ db }: Tx, { templateId, templateVersion, stepId }: Sent) {
   if (!templateId || templateVersion === null || !stepId) return null;
   const version = await db
     .selectFrom("templateVersions")
     .select(
-      sql<string | null>`(select step ->> 'label' from jsonb_array_elements(steps) step
-        where step ->> 'id' = ${storableText(stepId)} limit 1)`.as("label"),
+      sql<Step | null>`(select step from jsonb_array_elements(steps) step
+        where step ->> 'id' = ${storableText(stepId)} limit 1)`.as("step"),
     )
     .where("templateId", "=", templateId)
     .where("version", "=", templateVersion)
     .executeTakeFirst();
-  return version?.label ?? null;
+  return version?.step;
 }
 
 export async function readRefusedChange(
@@ -48,11 +49,13 @@ export async function readRefusedChange(
   refusal: string,
 ): Promise<RefusedChange> {
   const sent = readable.safeParse(JSON.parse(body ?? "null")).data ?? readable.parse({});
+  const step = await stepOf(tx, sent);
   const value = sent.reason ?? sent.value;
   return {
     type: sent.type,
     at: sent.at ?? sent.answeredAt,
-    stepLabel: await labelOf(tx, sent),
+    stepLabel: step?.label ?? null,
+    stepType: step?.type ?? null,
     value: typeof value === "string" ? value.slice(0, SHOWN_LENGTH) : value,
     tooLarge: body === null,
     refusal,

@@ -10,9 +10,7 @@ const countDays = (days: readonly string[], team?: Team) => sql<DayTally>`
     select count(*) as planned, count(*) filter (where status = 'done') as done,
       count(*) filter (where status = 'skipped') as skipped
     from visits v
-    where date = wanted and published and not cancelled and ${ofTeam("v", team)}
-      and route_id <> all (array(
-        select id from routes r where date = wanted and status = 'draft' and ${ofTeam("r", team)}))) counts`;
+    where date = wanted and on_plan and ${ofTeam("v", team)}) counts`;
 
 const lockTallies = statement(
   "select pg_advisory_xact_lock(hashtextextended('tallies' || $1::text, 0))",

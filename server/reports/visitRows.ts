@@ -1,12 +1,14 @@
+import type { Task, TaskedVisit } from "@shelftrail/domain/api/visits";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
-import { PHOTO_URLS } from "../visits/visitJson";
-import { answerShown, PROMOTER, type Selection } from "./matching";
-
-export const RECEIVED_PHOTOS = sql.raw<string[]>(PHOTO_URLS);
+import { TASKS_JSON } from "../visits/taskRows";
+import type { ChosenBrand } from "./brands";
+import { BRANCH } from "./fragments";
+import { PROMOTER, statusIn, type Selection } from "./matching";
+import { photoCounts } from "./photoSql";
 
 /** The visits with these ids as `v`, in the order given. */
-const visitsInOrder = ({ db }: Tx, ids: readonly string[]) =>
+export const visitsInOrder = ({ db }: Tx, ids: readonly string[]) =>
   db
     .selectFrom(
       sql<{ id: string; place: number }>`unnest(${ids}::uuid[]) with ordinality`.as<"wanted">(
@@ -19,14 +21,8 @@ const visitsInOrder = ({ db }: Tx, ids: readonly string[]) =>
     )
     .orderBy("wanted.place");
 
-const photoCounts = (selection: Selection) => sql<{ photosTaken: number; photosReceived: number }>`(
-  select coalesce(sum(jsonb_array_length(a.value)), 0) as photos_taken,
-    coalesce(sum(cardinality(${RECEIVED_PHOTOS})), 0) as photos_received
-  from answers a where a.visit_id = v.id and a.type = 'photo' and jsonb_typeof(a.value) = 'array'
-    and ${answerShown(selection)})`;
-
 /** Those visits with the names of their stores and promoters. */
-export const namedVisits = (tx: Tx, ids: readonly string[]) =>
+export const namedVisits = (tx: Tx, selection: Selection, ids: readonly string[]) =>
   visitsInOrder(tx, ids)
     .crossJoinLateral((eb) =>
       eb.selectFrom("stores").selectAll().whereRef("stores.id", "=", "v.storeId").limit(1).as("s"),
@@ -38,12 +34,42 @@ export const namedVisits = (tx: Tx, ids: readonly string[]) =>
       "s.code as storeCode",
       "s.chain as storeChain",
       "s.address as storeAddress",
+      BRANCH.as("storeBranch"),
+      statusIn(selection).as("shownStatus"),
     ]);
 
-export const visitRows = (tx: Tx, selection: Selection, ids: readonly string[]) =>
-  namedVisits(tx, ids)
+/** What of a visit is one brand's: its own tasks, no internal note, and no reason that names another. */
+function partOf(brand: ChosenBrand, visit: TaskedVisit) {
+  const tasks = visit.tasks
+    .filter((task) => task.brand === brand.name)
+    .map(({ reason, ...task }) => ({
+      ...task,
+      reason: reason && !brand.namesAnother(reason) ? reason : null,
+      note: null,
+      photoId: null,
+    }));
+  const skipped = tasks.find(({ outcome }) => outcome === "not_done");
+  return {
+    tasks,
+    templateIds: tasks.map(({ templateId }) => templateId),
+    skipReason: (visit.skipReason && skipped?.reason) ?? null,
+    skipNote: null,
+    skipPhotoId: null,
+    note: null,
+    decisions: [],
+    hiddenPhotoIds: [],
+  } satisfies Partial<TaskedVisit>;
+}
+
+export async function visitRows(tx: Tx, selection: Selection, ids: readonly string[]) {
+  const { brand } = selection;
+  const rows = await namedVisits(tx, selection, ids)
     .crossJoinLateral(photoCounts(selection).as("photos"))
     .selectAll(["v", "photos"])
+    .select(sql.raw<Task[]>(TASKS_JSON).as("tasks"))
     .execute();
+  if (brand) for (const row of rows) Object.assign(row, partOf(brand, row));
+  return rows;
+}
 
 export type VisitRow = Awaited<ReturnType<typeof visitRows>>[number];

@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import { listBrands } from "@shelftrail/domain/api/brands";
 import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
-import { getVisit, listPhotos, listVisits } from "@shelftrail/domain/api/history";
+import { getVisit, getVisitTotals, listPhotos, listVisits } from "@shelftrail/domain/api/history";
 import { getStore, listChains } from "@shelftrail/domain/api/stores";
 import {
   getTemplate,
@@ -25,6 +25,7 @@ const names = {
   promoterName: "Camila Duarte",
   storeName: "Mercado Sol",
   storeAddress: "Rua Augusta, 900",
+  storeBranch: "Rua Augusta, 900",
   visitId: id(2),
   date,
 };
@@ -51,11 +52,30 @@ const answer = (step, value, photoUrls = []) => ({
   photoUrls,
   answeredAt: at,
 });
+const photo = {
+  id: id(6),
+  url: `/media/${id(6)}`,
+  templateId: template.id,
+  stepId: "shelf",
+  label: "Shelf photo",
+  takenAt: null,
+  source: null,
+};
 const visit = {
   ...names,
   id: names.visitId,
   seq: 1,
   status: "done",
+  shownStatus: "done",
+  routeId: id(8),
+  onPlan: true,
+  minutesInStore: 42,
+  correctedMin: null,
+  leftAt: null,
+  decisions: [],
+  tasks: [{ templateId: template.id, name: template.name, outcome: "done" }],
+  photos: [photo],
+  products: [],
   flags: ["after_deactivation"],
   plannedMin: 30,
   checkInAt: at,
@@ -91,8 +111,13 @@ const dashboard = {
       missed: 2,
       skipped: 0,
       pending: 0,
+      offPlanDone: 2,
+      offPlanInProgress: 0,
     },
   ],
+  withoutRoute: [],
+  skippedStops: [],
+  waitingStops: 0,
   draftRoutes: 0,
   checkIns: [{ ...names, ...place, at, outsideRadius: true }],
   exceptions: [exception],
@@ -125,9 +150,19 @@ const open = (path, ...more) =>
         [listVisits, pageOf(visit)],
         [getVisit, visit],
         [
-          listPhotos,
-          pageOf({ ...names, url: `/media/${id(6)}`, takenAt: at, label: "Shelf photo" }),
+          getVisitTotals,
+          {
+            visits: 3,
+            done: 3,
+            skipped: 0,
+            missed: 0,
+            offPlan: 0,
+            minutesInStore: 90,
+            unknownTimes: 1,
+            statedTimes: 0,
+          },
         ],
+        [listPhotos, pageOf({ ...names, ...photo, brand: "Aurora" })],
         [listTemplates, pageOf(template)],
         [getTemplate, template],
         ...more,
@@ -138,8 +173,18 @@ const open = (path, ...more) =>
 test("the Dashboard tells a silent phone apart, and an exception opens its visit", async () => {
   await open("dashboard");
   await see("1 of 3 visits done", "No contact since Mar 11, 09:05", "75% done");
+  await see("and 2 more off the plan");
   await press(/400 m from the store's pin/);
   await see("42 min", "0", "Not answered", "1 of 2 photos received", "Shelf price: 19.50");
+});
+
+test.each([
+  [{ minutesInStore: null }, "Length unknown"],
+  [{ minutesInStore: 25, leftAt: "2026-03-11T12:30:00.000Z" }, "25 min, stated"],
+  [{ minutesInStore: 10, correctedMin: 10 }, /By the phone: 42 min/],
+])("a visit with %o says how its minutes are known", async (fields, words) => {
+  await open(`visits/${visit.id}`, [getVisit, { ...visit, ...fields }]);
+  await see(words);
 });
 
 test("a new workspace gets a list of first steps", async () => {
@@ -170,8 +215,12 @@ test.each(["dashboard", "exceptions", "visits", "photos"])(
 );
 
 test("history ignores a filter that cannot be read", async () => {
-  await open("visits?to=soon&status=lost&promoterId=7");
-  await see("09:05 – 09:47", "After deactivation");
+  const { server } = await open(`visits?from=${date}&to=soon&status=lost&promoterId=7`);
+  await see("09:05 – 09:47 · 42 min", "1 h 30 min", "Without 1 visit of unknown length");
+  expect(server.sentTo(listVisits).at(-1).query).toEqual({
+    from: date,
+    to: expect.stringMatching(/^\d{4}-/),
+  });
 });
 
 test("an export names every filter that narrows it, and one button clears them", async () => {
@@ -188,7 +237,8 @@ test("an export names every filter that narrows it, and one button clears them",
 
 test("a photo of the gallery leads to its visit", async () => {
   await open("photos");
-  await press(/Mercado Sol/);
+  await see("Aurora · Shelf photo", "Time unknown");
+  await press(/Shelf photo/);
   await press("Open the visit");
   await see("42 min");
 });

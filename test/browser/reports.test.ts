@@ -74,7 +74,11 @@ test("the Dashboard shows new exceptions by itself, and they close with a note o
   const panel = page.getByRole("region", { name: "Exceptions" });
   await expect(panel).toContainText("No open exceptions");
 
-  await phone.send(promoter, phone.checkIn(visits[0], { lat: -23.565 }), phone.checkOut(visits[0]));
+  await phone.send(
+    promoter,
+    phone.checkIn(visits[0], { lat: -23.565, at: "2026-03-11T12:30:00Z" }),
+    phone.checkOut(visits[0]),
+  );
   await phone.send(promoter, phone.skip(visits[1]));
   await expect(panel).toContainText("2 open");
   await button(panel, "Close exception").first().click();
@@ -114,7 +118,7 @@ test("a reload and Back keep the Dashboard's longer list, search, filter and ope
 
   await panel.getByRole("textbox").fill("ana 2");
   await expect(rows).toHaveCount(7);
-  await panel.getByRole("checkbox").click();
+  await page.getByRole("checkbox", { name: /Routes not started/ }).click();
   for (const name of [/Ana 21/, /Ana 23/, /Ana 21/, /Ana 26/]) await button(panel, name).click();
   async function expectSamePlace() {
     await expect(stops).toHaveText([/Aurora 23/, /Aurora 26/]);

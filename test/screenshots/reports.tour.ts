@@ -101,8 +101,34 @@ await user.call(closeException, { params: exceptions.at(-2), body: {} });
 
 const large = await server.agency();
 for (let i = 0; i < 18; i++) {
-  const promoter = await large.user("promoter", { name: `${NAMES[i % 4]} ${i + 1}` });
-  await large.route(promoter, { status: i < 16 ? "published" : "draft" });
+  const fields = { name: `${NAMES[i % 4]} ${i + 1}`, phone: `(11) 98888-00${10 + i}` };
+  const promoter = await large.user("promoter", fields);
+  const { id, visits } = await large.route(promoter, {
+    stores: 3,
+    status: i < 16 ? "published" : "draft",
+  });
+  await server.sql("update visits set planned_arrival = ($2 + seq) || ':15' where route_id = $1", [
+    id,
+    i < 4 ? 9 : 13,
+  ]);
+  if (i === 1) await promoter.send("GET", "/today");
+  if (i === 2 || i === 3) await phone.send(promoter, phone.checkIn(visits[0]));
+  if (i === 3)
+    await server.sql("update users set last_contact_at = '2026-03-11T13:20Z' where id = $1", [
+      promoter.id,
+    ]);
+  if (i === 4) await phone.send(promoter, phone.skip(visits[0], "Entry refused"));
+  if (i === 5)
+    await large.insert("absences", { promoterId: promoter.id, startsOn: today, endsOn: today });
+  if (i === 6) {
+    await large.admin.send("DELETE", `/routes/${id}`);
+    await phone.send(
+      promoter,
+      phone.checkIn(visits[0]),
+      phone.checkOut(visits[0]),
+      phone.checkIn(visits[1]),
+    );
+  }
 }
 
 const shown = (act, ...then) => ({ act, then, states: ["full"] });
@@ -112,12 +138,9 @@ const narrowed = `status=done&from=2026-03-02&storeId=${stores[0].id}`;
 
 test.each([
   ["dashboard", "dashboard", { emptyUser, act: press(/^Wesley|WT/) }],
-  [
-    "dashboard-large",
-    "dashboard",
-    { user: large.admin, ...shown(undefined, press(/^(Next|Próximo)/)) },
-  ],
+  ["dashboard-large", "dashboard", { user: large.admin, ...shown() }],
   ["exceptions", "exceptions", { emptyUser }],
+  ["exceptions-many", "exceptions", shown(press(/^(Close all|Encerrar todas)/))],
   ["exceptions-closed", "exceptions?state=closed", shown()],
   ["visit-detail", visit, {}],
   [
@@ -134,6 +157,7 @@ test.each([
   ["history-promoters", `visits?promoterId=${promoters[1].id}`, shown(press(/^Promot[eo]r:/))],
   ["history-stale", "visits", shown(goStale("/visits"))],
   ["dashboard-stale", "dashboard", shown(goStale("/dashboard"))],
+  ["answer-summary", "answers", { emptyUser }],
   ["gallery", "photos", { emptyUser }],
   ["gallery-photo", "photos", shown(press(/Camila/))],
   ["templates", "templates", { emptyUser }],

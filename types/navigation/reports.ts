@@ -21,16 +21,19 @@ type DashboardParams = {
   date?: string;
   team?: string;
   q?: string;
-  silent?: string;
+  /** The total by which the promoters are narrowed. */
+  only?: string;
   shown?: string;
-  /** The ids of the routes whose stops are shown, joined by commas. */
+  /** The ids of the promoters whose stops are shown, joined by commas. */
   open?: string;
 };
 
 export type ReportsParams = {
   DashboardScreen: DashboardParams | undefined;
   ExceptionsScreen: ExceptionParams | undefined;
-  VisitDetailScreen: { visitId: string };
+  VisitDetailScreen: { visitId: string; photo?: string };
   VisitHistoryScreen: VisitFilterParams | undefined;
+  AnswerSummaryScreen: VisitFilterParams | undefined;
+  ReviewScreen: { team?: string; from?: string; to?: string } | undefined;
   PhotoGalleryScreen: VisitFilterParams | undefined;
 };

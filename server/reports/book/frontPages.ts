@@ -1,20 +1,22 @@
 import { LOCALE_TAGS } from "@shelftrail/domain/language";
 import { percentDone } from "@shelftrail/domain/rules/completion";
-import { STATUS_NAMES } from "@shelftrail/domain/visitWords";
-import sharp from "sharp";
+import { statusName } from "../columns";
 import type { Book } from "./contents";
 import { dayFormat, INK, PAGE, rule, TEXT_WIDTH, write, type Paper } from "./paper";
+import { pictureOf } from "./picture";
 
 const { margin } = PAGE;
 const COVER_PICTURE_HEIGHT = 430;
 const COVER_BAND_BOTTOM = 660;
+const TRIED_FOR_COVER = 5;
+const TABLE = { top: 296, row: 26 };
 
 export const periodOf = ({ language, summary }: Book) =>
   dayFormat(language, "long").formatRange(new Date(summary.from), new Date(summary.to));
 
 /** What the book is about: its brand, or else its store or chain, or else the company's work. */
 export const subjectOf = ({ selection, summary, company }: Book) =>
-  (selection.brand && (selection.terms.at(0)?.brand ?? selection.brand)) ??
+  selection.brand?.name ??
   (selection.storeId && summary.table.at(0)?.name) ??
   selection.chain ??
   company.name;
@@ -22,13 +24,13 @@ export const subjectOf = ({ selection, summary, company }: Book) =>
 export async function drawCover(paper: Paper, book: Book) {
   const { words, language, selection, photos } = book;
   paper.rect(0, 0, PAGE.width, COVER_BAND_BOTTOM).fill(INK.heading);
-  if (photos.length > 0) {
-    const picture = await sharp(photos[0].path, { autoOrient: true, failOn: "none" })
-      .resize(Math.round(2 * PAGE.width), 2 * COVER_PICTURE_HEIGHT)
-      .flatten({ background: INK.white })
-      .jpeg()
-      .toBuffer();
-    paper.image(picture, 0, 0, { width: PAGE.width, height: COVER_PICTURE_HEIGHT });
+  for (const photo of photos.slice(0, TRIED_FOR_COVER)) {
+    const picture = await pictureOf(book, photo, (whole) =>
+      whole.resize(Math.round(2 * PAGE.width), 2 * COVER_PICTURE_HEIGHT),
+    );
+    if (!picture) continue;
+    paper.image(picture.data, 0, 0, { width: PAGE.width, height: COVER_PICTURE_HEIGHT });
+    break;
   }
   paper.rect(0, COVER_BAND_BOTTOM, PAGE.width, 6).fill(INK.accent);
   write(paper, words.photoBook, margin, COVER_PICTURE_HEIGHT + 48, { size: 16, color: INK.pale });
@@ -36,14 +38,15 @@ export async function drawCover(paper: Paper, book: Book) {
   const below = write(paper, subjectOf(book), margin, COVER_PICTURE_HEIGHT + 74, title);
   write(paper, periodOf(book), margin, below + 8, { size: 16, color: INK.white });
 
+  const store = selection.storeId && book.summary.table.at(0);
   const facts = [
     [words.preparedBy, book.company.name],
     [words.issued, dayFormat(language, "long").format(new Date(book.today))],
     [words.timesIn, book.company.timezone.replaceAll("_", " ")],
-    [words.store, selection.storeId && photos.at(0)?.storeName],
+    [words.store, store && [store.name, store.branch].filter(Boolean).join(", ")],
     [words.chain, selection.chain],
     [words.promoter, selection.promoterId && photos.at(0)?.promoterName],
-    [words.status, selection.status && STATUS_NAMES[language][selection.status]],
+    [words.status, selection.status && statusName(book, selection.status)],
   ].filter((fact): fact is string[] => Boolean(fact[1]));
   facts.forEach(([label, value], i) => {
     const x = margin + ((i % 3) * TEXT_WIDTH) / 3;
@@ -74,20 +77,33 @@ export function drawSummary(paper: Paper, { words, language, summary, photos }: 
     write(paper, label, x + 14, y + 48, { color: INK.muted });
   });
 
-  const line = (y: number, [name, ...figures]: string[], color?: string) => {
-    write(paper, name, margin, y, { width: 215, color });
+  const remarks = [
+    summary.offPlan > 0 && `${words.offPlanVisits}: ${count(summary.offPlan)}.`,
+    summary.unknownTimes > 0 && `${words.unknownTimes}: ${count(summary.unknownTimes)}.`,
+    summary.statedTimes > 0 && `${words.statedTimes}: ${count(summary.statedTimes)}.`,
+    photos.length === 0 && words.noPhotos,
+  ];
+  write(paper, remarks.filter(Boolean).join(" "), margin, 258, {
+    size: 8.5,
+    color: INK.muted,
+    lines: 3,
+  });
+
+  const line = (y: number, figures: string[], color?: string) => {
     [250, 320, 485].forEach((x, i) =>
       write(paper, figures[i], x, y, { width: 70, align: "right", color }),
     );
-    rule(paper, y + 18);
+    rule(paper, y + 19);
   };
-  line(284, [words[summary.tableBy], words.planned, words.done, words.completion], INK.muted);
+  write(paper, words[summary.tableBy], margin, TABLE.top, { color: INK.muted });
+  line(TABLE.top, [words.planned, words.done, words.completion], INK.muted);
   summary.table.forEach((row, i) => {
-    const y = 309 + i * 25;
-    line(y, [row.name ?? words.others, count(row.planned), count(row.done), share(row)]);
+    const y = TABLE.top + (i + 1) * TABLE.row;
+    write(paper, row.name ?? words.others, margin, row.branch ? y - 4.5 : y, { width: 235 });
+    if (row.branch)
+      write(paper, row.branch, margin, y + 7.5, { width: 235, size: 7.5, color: INK.muted });
+    line(y, [count(row.planned), count(row.done), share(row)]);
     paper.rect(415, y + 3, 100, 6).fill(INK.line);
     if (row.done > 0) paper.rect(415, y + 3, percentDone(row), 6).fill(INK.done);
   });
-  if (photos.length === 0)
-    write(paper, words.noPhotos, margin, 324 + summary.table.length * 25, { color: INK.muted });
 }

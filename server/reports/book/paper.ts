@@ -41,7 +41,7 @@ interface Lettering {
   bold?: boolean;
   width?: number;
   lines?: number;
-  align?: "left" | "right";
+  align?: "left" | "center" | "right";
 }
 
 /** Writes text that is cut with an ellipsis after its lines, and returns where it ends. */

@@ -1,12 +1,15 @@
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
 import type { Tx } from "../../db/transaction";
-import { visitsMatching, type Selection } from "../matching";
+import { BRANCH } from "../fragments";
+import type { Selection } from "../matching";
+import { totalsOf } from "../totals";
 
 const TABLE_ROWS = 18;
 
 interface Tally {
   name: string | null;
+  branch?: string | null;
   planned: number;
   done: number;
 }
@@ -32,22 +35,15 @@ function byChain(stores: readonly (Tally & { chain: string | null })[]) {
 
 /** A selection's figures. Days still to come are left out, since they would count as not done. */
 export async function summarise(tx: Tx, selection: Selection, today: string) {
-  const perStore = visitsMatching(tx, selection)
-    .where((eb) => eb("v.date", "<=", today).or("v.status", "<>", "pending"))
-    .select([
-      "v.storeId",
-      sql<number>`count(*)`.as("planned"),
-      sql<number>`count(*) filter (where v.status = 'done')`.as("done"),
-      sql<number>`sum(greatest(0, date_part('epoch', v.check_out_at - v.check_in_at))) / 3600`.as(
-        "hours",
-      ),
-      sql<string>`min(v.date)`.as("from"),
-    ])
-    .groupBy("v.storeId");
+  const perStore = totalsOf(tx, selection)
+    .where((eb) => eb("date", "<=", today).or("status", "<>", "pending"))
+    .select(["storeId", sql<string>`min(date)`.as("from")])
+    .groupBy("storeId");
   const stores = await tx.db
-    .selectFrom(perStore.as("counted"))
-    .innerJoin("stores as s", "s.id", "counted.storeId")
-    .select(["s.name", "s.chain", "planned", "done", "counted.hours", "from"])
+    .selectFrom(perStore.as("totals"))
+    .innerJoin("stores as s", "s.id", "totals.storeId")
+    .selectAll("totals")
+    .select(["s.name", "s.chain", BRANCH.as("branch"), "totals.visits as planned"])
     .orderBy(sql`s.sort_name`)
     .execute();
 
@@ -59,7 +55,10 @@ export async function summarise(tx: Tx, selection: Selection, today: string) {
       stores.reduce((first, { from }) => (from < first ? from : first), selection.to ?? today),
     to: selection.to ?? today,
     storesVisited: stores.filter(({ done }) => done > 0).length,
-    hours: sumOf(stores, (store) => store.hours),
+    hours: sumOf(stores, (store) => store.minutesInStore) / 60,
+    offPlan: sumOf(stores, (store) => store.offPlan),
+    unknownTimes: sumOf(stores, (store) => store.unknownTimes),
+    statedTimes: sumOf(stores, (store) => store.statedTimes),
     tableBy: fewStores ? ("store" as const) : ("chain" as const),
     table: fewStores ? stores.toSorted(mostPlanned) : byChain(stores),
   };

@@ -12,6 +12,7 @@ async function skippedStop({ server, agency, admin, store }) {
 
 export default {
   "GET /visits": [MEMBER],
+  "GET /visits/totals": [MEMBER],
   "GET /visits/:id": [OWNER_OR_OFFICE, ({ visit }) => ({ params: visit })],
   "GET /dashboard": [OFFICE, skippedStop],
   "GET /dashboard/trend": [OFFICE],
@@ -24,6 +25,16 @@ export default {
   "GET /photos": [OFFICE],
   "GET /reports/visits.csv": [OFFICE],
   "GET /reports/visits.xlsx": [OFFICE],
+  "GET /reports/summary": [OFFICE],
+  "GET /reports/tasks.csv": [OFFICE],
+  "GET /reports/tasks.xlsx": [OFFICE],
+  "GET /review": [OFFICE],
+  "POST /review": [
+    OUR_OFFICE,
+    ({ visit }) => ({ body: { verdicts: [{ visitId: visit.id, exceptionIds: [] }] } }),
+  ],
+  "GET /reports/products.csv": [OFFICE],
+  "GET /reports/products.xlsx": [OFFICE],
   "GET /reports/answers.csv": [OFFICE],
   "GET /reports/answers.xlsx": [OFFICE],
   "GET /reports/photos.pdf": [OFFICE],

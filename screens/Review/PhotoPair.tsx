@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PhotoMatch } from "@shelftrail/domain/api/review";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { AppText, MediaImage, PhotoViewer, Row, Touchable } from "../../components";
+import { sharedStyles } from "../../constants/styles";
+import { colors, radii, spacing } from "../../constants/theme";
+import { useFormat, useTexts } from "../../hooks";
+import { storeLabel } from "../Reports/storeLabel";
+import { usePhotoWords } from "../Reports/usePhotoWords";
+
+type Use = PhotoMatch["original"];
+
+/** A photo beside the earlier one that it matches, each with where and when it was sent. */
+export default function PhotoPair({ here, original }: { here: Use; original: Use }) {
+  const t = useTexts("reports");
+  const format = useFormat();
+  const words = usePhotoWords();
+  const navigation = useNavigation();
+  const [opened, setOpened] = useState<number>();
+  const uses = [here, original].map((use) => ({
+    url: use.url,
+    heading: t(
+      use === here
+        ? "review.thisVisit"
+        : use.visitId === here.visitId
+          ? "review.otherStep"
+          : "review.original",
+    ),
+    caption: storeLabel(use.storeName, use.storeBranch),
+    detail: [
+      `${use.checkInAt ? format.dateTime(use.checkInAt) : format.day(use.date, "short")} · ${use.promoterName}`,
+      t("review.photoTaken", { when: words.inFull(use) }),
+    ].join("\n"),
+    action: {
+      label: t("visit.open"),
+      onPress: () => navigation.navigate("VisitDetailScreen", { visitId: use.visitId }),
+    },
+  }));
+
+  return (
+    <Row top style={styles.pair}>
+      {uses.map(({ url, heading, caption, detail }, index) => (
+        <Touchable key={index} onPress={() => setOpened(index)} style={sharedStyles.fill}>
+          <AppText variant="caption" bold numberOfLines={1}>
+            {heading}
+          </AppText>
+          <MediaImage thumb whole url={url} label="" style={styles.picture} />
+          <AppText variant="caption">{caption}</AppText>
+          <AppText variant="caption" muted>
+            {detail}
+          </AppText>
+        </Touchable>
+      ))}
+      {opened !== undefined && (
+        <PhotoViewer photos={uses} startAt={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { maxWidth: 560 },
+  picture: {
+    aspectRatio: 4 / 3,
+    backgroundColor: colors.screen,
+    borderRadius: radii.thumbnail,
+    marginVertical: spacing.xs,
+    width: "100%",
+  },
+});

@@ -1,0 +1,74 @@
+import { getAnswerSummary, summedType } from "@shelftrail/domain/api/summaries";
+import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { sql } from "kysely";
+import type { Tx } from "../db/transaction";
+import { handle } from "../http/handler";
+import { templateVersions } from "../templates/records";
+import { NAMED_TASKS, TASK_ROWS } from "../visits/taskRows";
+import { answerShown, selectionOf, visitsMatching, type Selection } from "./matching";
+import { summariseSteps, type ValueCount } from "./stepTallies";
+
+interface OfVersion {
+  templateId: string;
+  version: number;
+}
+
+const keyOf = ({ templateId, version }: OfVersion) => `${templateId} ${version}`;
+
+const doneTasks = (tx: Tx, selection: Selection) =>
+  visitsMatching(tx, selection)
+    .crossJoinLateral(sql.raw<OfVersion & { outcome: string }>(NAMED_TASKS).as("named"))
+    .select(["templateId", "named.version", sql<number>`count(*)`.as("tasks")])
+    .where("outcome", "=", "done")
+    .groupBy(["templateId", "named.version"])
+    .execute();
+
+/** Of other types only whether they were answered counts, as a box may be shown by that. */
+const givenValues = (tx: Tx, selection: Selection) =>
+  visitsMatching(tx, selection)
+    .crossJoinLateral(
+      sql<OfVersion & Pick<ValueCount, "value"> & { stepId: string }>`(
+        select template_id, template_version as version, step_id,
+          case when type = any (${summedType.options}) then value::text
+            else (value not in ('null', '[]', '""'))::text end collate "C" as value
+        from answers a where visit_id = v.id and ${answerShown(selection)} and template_id = any (array(
+          select template_id from ${sql.raw(TASK_ROWS)} task where outcome = 'done')) offset 0)`.as(
+        "given",
+      ),
+    )
+    .select(["templateId", "given.version", "stepId", sql<number>`count(*)`.as("count")])
+    .select(sql<ValueCount["value"]>`value::json`.as("value"))
+    .groupBy(["templateId", "given.version", "stepId", "given.value"])
+    .execute();
+
+export const answerSummary = handle(getAnswerSummary, async ({ tx, query, language }) => {
+  const selection = await selectionOf(tx, query);
+  const [done, given] = await Promise.all([doneTasks(tx, selection), givenValues(tx, selection)]);
+  const tasksOf = new Map(done.map((counted) => [keyOf(counted), counted.tasks]));
+  const givenIn = groupBy(given, keyOf);
+  const used = await templateVersions(tx)
+    .where(sql<boolean>`tv.template_id || ' ' || tv.version = any (${[...tasksOf.keys()]})`)
+    .orderBy("tv.version", "desc")
+    .execute();
+
+  const versions = used
+    .filter(({ brand }) => !selection.brand || brand === selection.brand.name)
+    .map(({ id: templateId, ...version }) => {
+      const key = keyOf({ templateId, ...version });
+      const byStep = groupBy(givenIn.get(key) ?? [], ({ stepId }) => stepId);
+      return { ...version, templateId, tasks: tasksOf.get(key) ?? 0, given: byStep };
+    });
+  const templates = groupBy(versions, ({ templateId, brandId }) => `${templateId} ${brandId}`);
+  const { compare } = new Intl.Collator(language);
+  const items = [...templates.values()].map((same) => ({
+    ...same[0],
+    tasksDone: sumOf(same, ({ tasks }) => tasks),
+    steps: summariseSteps(same),
+  }));
+  return {
+    items: items
+      .filter(({ steps }) => steps.length > 0)
+      .sort((a, b) => compare(a.brand ?? "", b.brand ?? "") || compare(a.name, b.name)),
+  };
+});
