@@ -17,7 +17,10 @@ const UNCITED = sql<boolean>`
     select from users where id = uploader_id and '/media/' || media.id in (photo_url, pending_photo_url))
   and not exists (
     select from visits v, lateral (select value from answers where visit_id = v.id offset 0) a
-    where v.promoter_id = uploader_id and a.value ? media.id::text offset 0)`;
+    where v.promoter_id = uploader_id and a.value ? media.id::text offset 0)
+  and not exists (
+    select from visits v where v.promoter_id = uploader_id and (
+      skip_photo_id = media.id or media.id in (select "photoId" from unnest(worked_tasks))) offset 0)`;
 
 async function discardAmong(tx: Tx, candidates: Expression<boolean>) {
   const files = await tx.db
