@@ -143,11 +143,3 @@ export const listPhotos = defineEndpoint({
   query: listVisits.query,
   response: pageOf(visitPhoto),
 });
-
-export const listBrands = defineEndpoint({
-  method: "GET",
-  path: "/brands",
-  summary: "Every brand that a template carries or has carried",
-  access: "office",
-  response: z.object({ items: z.array(z.string()) }),
-});

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
 import type { SheetLayout } from "../sheets/layout";
-import type { Edition } from "./columns";
+import type { Edition } from "./edition";
 import type { Selection } from "./matching";
 import type { VisitRow } from "./visitRows";
 

@@ -43,6 +43,7 @@ export async function chosenBrand(tx: Tx, name: string) {
     hasTask: sql<boolean>`(v.template_ids && ${ids}::uuid[] or v.edited_template_ids && ${ids}::uuid[])
       and (exists (select from ${tasks} offset 0) ${orAnswers})`,
     hasDoneTask: sql<boolean>`exists (select from ${tasks} and task.outcome = 'done')`,
+    hasUnvoidedTask: sql<boolean>`exists (select from ${tasks} and task.outcome <> 'voided' offset 0)`,
     /** Whether answer `a` was given for this brand. */
     ownsAnswer,
     namesAnother(text: string) {

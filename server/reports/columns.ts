@@ -1,23 +1,8 @@
-import type { Task, VisitStatus } from "@shelftrail/domain/api/visits";
-import type { Language } from "@shelftrail/domain/language";
+import type { VisitStatus } from "@shelftrail/domain/api/visits";
 import { EXCEPTION_NAMES, OUTCOME_NAMES, STATUS_NAMES } from "@shelftrail/domain/visitWords";
 import type { SheetColumn } from "../sheets/layout";
-import type { Selection } from "./matching";
+import type { Edition } from "./edition";
 import type { VisitRow } from "./visitRows";
-import type { Words } from "./words";
-
-/** What one export shows, and for whom. */
-export interface Edition {
-  selection: Selection;
-  language: Language;
-  words: Words;
-  today: string;
-  versionOf(
-    cited: Pick<Task, "templateId" | "templateVersion">,
-  ): Pick<Task, "name" | "brand"> | undefined;
-  localTime(instant: string): string;
-  publicUrl: string;
-}
 
 type AnyRow = Pick<
   VisitRow,

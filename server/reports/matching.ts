@@ -18,6 +18,8 @@ export interface Selection extends Omit<VisitFilter, "brand"> {
   brand?: ChosenBrand;
   /** Leaves out voided tasks' work and hidden photos. */
   forClient?: boolean;
+  /** With that, for a client's own link: no voided task shows at all, and promoters go by their first names. */
+  forLink?: boolean;
   /** All of a small chain's. */
   storeIds?: string[];
   withPhotos?: boolean;
@@ -81,6 +83,7 @@ export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   if (promoterId) visits = visits.where("v.promoterId", "=", promoterId);
   if (storeId) visits = visits.where("v.storeId", "=", storeId);
   if (brand) visits = visits.where(brand.hasTask);
+  if (brand && selection.forLink) visits = visits.where(brand.hasUnvoidedTask);
   if (status) visits = visits.where(statusIn(selection), "=", status);
   if (storeIds) visits = visits.where(sql<boolean>`v.store_id = any (${storeIds}::uuid[])`);
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
@@ -100,10 +103,10 @@ export const answerShown = ({ brand, forClient }: Selection) =>
   sql<boolean>`${brand?.ownsAnswer ?? sql`true`} and ${forClient ? sql`a.template_id <> all (${VOIDED})` : sql`true`}`;
 
 /** To join to visit `v`. Unlike a subquery, a join looks each promoter up once for all of their visits. */
-export const PROMOTER = sql<{ promoterName: string }>`(
-  select name collate "und-x-icu" as promoter_name from users where id = v.promoter_id limit 1)`.as(
-  "promoter",
-);
+export const promoterIn = ({ forLink }: Selection) =>
+  sql<{ promoterName: string }>`(
+    select ${sql.raw(forLink ? "substring(name from '[^[:space:]\u00a0]+')" : "name")} collate "und-x-icu" as promoter_name
+    from users where id = v.promoter_id limit 1)`.as("promoter");
 const WITHIN_DAY = sql`promoter_name, v.promoter_id, v.seq, v.id`;
 
 const placeInHistory = z.object({
@@ -117,7 +120,7 @@ const placeInHistory = z.object({
 /** The sort keys of the next `count` visits: newest day first, then by promoter and stop. */
 export function visitsAfter(tx: Tx, selection: Selection, page: PageQuery, count: number) {
   const last = readCursor(page, placeInHistory);
-  let visits = visitsMatching(tx, selection).crossJoinLateral(PROMOTER);
+  let visits = visitsMatching(tx, selection).crossJoinLateral(promoterIn(selection));
   if (last) {
     const key = sql.join([last.promoterName, last.promoterId, last.seq, last.id]);
     visits = visits
@@ -139,7 +142,7 @@ async function* idsInBatches(transact: Transact, selection: Selection, size: num
   for (const { date } of days) {
     const visits = await transact((tx) =>
       visitsMatching(tx, { ...selection, from: date, to: date })
-        .crossJoinLateral(PROMOTER)
+        .crossJoinLateral(promoterIn(selection))
         .select("v.id")
         .orderBy(WITHIN_DAY)
         .execute(),

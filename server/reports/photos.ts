@@ -18,7 +18,7 @@ export async function photoRows(tx: Tx, selection: Selection, visitIds: readonly
       ...visit,
       ...photo,
       voided: voided.includes(photo.templateId),
-      afterDeactivation: flags.includes("after_deactivation"),
+      afterDeactivation: !selection.forLink && flags.includes("after_deactivation"),
     })),
   );
 }

@@ -1,6 +1,7 @@
 import { OUTCOME_NAMES } from "@shelftrail/domain/visitWords";
 import type { Tx } from "../db/transaction";
-import { amongVisitColumns, momentColumn, type Edition } from "./columns";
+import { amongVisitColumns, momentColumn } from "./columns";
+import type { Edition } from "./edition";
 import type { Selection } from "./matching";
 import { visitRows } from "./visitRows";
 

@@ -4,7 +4,7 @@ import type { Tx } from "../db/transaction";
 import { TASKS_JSON } from "../visits/taskRows";
 import type { ChosenBrand } from "./brands";
 import { BRANCH } from "./fragments";
-import { PROMOTER, statusIn, type Selection } from "./matching";
+import { promoterIn, statusIn, type Selection } from "./matching";
 import { photoCounts } from "./photoSql";
 
 /** The visits with these ids as `v`, in the order given. */
@@ -27,7 +27,7 @@ export const namedVisits = (tx: Tx, selection: Selection, ids: readonly string[]
     .crossJoinLateral((eb) =>
       eb.selectFrom("stores").selectAll().whereRef("stores.id", "=", "v.storeId").limit(1).as("s"),
     )
-    .crossJoinLateral(PROMOTER)
+    .crossJoinLateral(promoterIn(selection))
     .select([
       "promoterName",
       "s.name as storeName",
@@ -39,9 +39,9 @@ export const namedVisits = (tx: Tx, selection: Selection, ids: readonly string[]
     ]);
 
 /** What of a visit is one brand's: its own tasks, no internal note, and no reason that names another. */
-function partOf(brand: ChosenBrand, visit: TaskedVisit) {
+function partOf(brand: ChosenBrand, visit: TaskedVisit, forLink = false) {
   const tasks = visit.tasks
-    .filter((task) => task.brand === brand.name)
+    .filter((task) => task.brand === brand.name && !(forLink && task.outcome === "voided"))
     .map(({ reason, ...task }) => ({
       ...task,
       reason: reason && !brand.namesAnother(reason) ? reason : null,
@@ -68,7 +68,7 @@ export async function visitRows(tx: Tx, selection: Selection, ids: readonly stri
     .selectAll(["v", "photos"])
     .select(sql.raw<Task[]>(TASKS_JSON).as("tasks"))
     .execute();
-  if (brand) for (const row of rows) Object.assign(row, partOf(brand, row));
+  if (brand) for (const row of rows) Object.assign(row, partOf(brand, row, selection.forLink));
   return rows;
 }
 

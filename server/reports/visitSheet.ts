@@ -1,5 +1,6 @@
 import { OUTCOME_NAMES } from "@shelftrail/domain/visitWords";
-import { amongVisitColumns, momentColumn, type Edition } from "./columns";
+import { amongVisitColumns, momentColumn } from "./columns";
+import type { Edition } from "./edition";
 import type { VisitRow } from "./visitRows";
 import type { Words } from "./words";
 

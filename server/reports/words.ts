@@ -87,6 +87,16 @@ const en = {
   expiry: "Nearest expiry",
   facings: "Facings",
   stock: "Stock",
+  findings: "Findings",
+  out_of_stock: "Out of stock",
+  near_expiry: "Near expiry",
+  price_jump: "Price jumps",
+  stores: "Stores",
+  times: "Times",
+  latest: "Latest",
+  expires: "expires",
+  wasPriced: "was",
+  moreProducts: "Products not listed here",
 };
 
 export type Words = typeof en;
@@ -180,5 +190,15 @@ export const WORDS: Translated<Words> = {
     expiry: "Validade mais próxima",
     facings: "Frentes",
     stock: "Estoque",
+    findings: "Achados",
+    out_of_stock: "Rupturas",
+    near_expiry: "Perto do vencimento",
+    price_jump: "Saltos de preço",
+    stores: "Lojas",
+    times: "Vezes",
+    latest: "Mais recente",
+    expires: "vence em",
+    wasPriced: "era",
+    moreProducts: "Produtos não listados aqui",
   },
 };

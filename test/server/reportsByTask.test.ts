@@ -307,6 +307,13 @@ describe("every kind of step", async () => {
     expect((await admin.call(getAnswerSummary, { query: { brand: "Lua" } })).items).toEqual([]);
   });
 
+  test("gives the book a findings page, if products were looked at in its visits", async () => {
+    expect((await bookPages(admin, { brand: "Sol" }))[2]).toMatch(
+      /Findings Out of stock: 1 .* Tea 1 1 Mercado \d+, Avenida Paulista.*Near expiry: 0/,
+    );
+    expect(await bookPages(admin, { storeId: visits[1].storeId })).toHaveLength(2);
+  });
+
   test("is exported in words, and each product in a row", async () => {
     const query = { storeId: visits[0].storeId };
     const answers = await csvRows(admin, "answers", query);

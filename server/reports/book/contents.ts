@@ -1,15 +1,15 @@
 import { PHOTOS_PER_BOOK, tooManyPhotos } from "@shelftrail/domain/api/exports";
 import type { Transact } from "../../http/handler";
-import type { Services } from "../../services";
-import type { Edition } from "../columns";
+import type { Edition } from "../edition";
 import { readInBatches } from "../matching";
 import { photoRows, type PhotoRow } from "../photos";
+import { gatherFindings } from "./findings";
 import { summarise } from "./summary";
 
 const VISITS_PER_BATCH = 500;
 
 /** All that a book shows but the pictures' bytes, so that a refusal comes before the first page. */
-export async function gatherBook(transact: Transact, edition: Edition, services: Services) {
+export async function gatherBook(edition: Edition, transact: Transact) {
   const photos: PhotoRow[] = [];
   const withPhotos = { ...edition.selection, withPhotos: true };
   for await (const batch of readInBatches(transact, withPhotos, VISITS_PER_BATCH, photoRows)) {
@@ -18,13 +18,9 @@ export async function gatherBook(transact: Transact, edition: Edition, services:
   }
   return transact(async (tx) => ({
     ...edition,
-    services,
     photos,
     summary: await summarise(tx, edition.selection, edition.today),
-    company: await tx.db
-      .selectFrom("companies")
-      .select(["id", "name", "timezone"])
-      .executeTakeFirstOrThrow(),
+    findings: await gatherFindings(tx, edition.selection),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import type { Book } from "./contents";
+import { drawFindings } from "./findingsPage";
 import { drawCover, drawSummary, periodOf, subjectOf } from "./frontPages";
 import { INK, newPaper, PAGE, rule, TEXT_WIDTH, write } from "./paper";
 import { drawPhotos } from "./photoPages";
@@ -19,6 +20,10 @@ async function* bookBytes(book: Book) {
   await drawCover(paper, book);
   turnPage();
   drawSummary(paper, book);
+  if (book.findings) {
+    turnPage();
+    drawFindings(paper, book, book.findings);
+  }
   // The document never waits for its reader, so the next row is drawn only once this one is taken.
   const rows = drawPhotos(paper, book, turnPage);
   while (!(await rows.next()).done) yield paper.read();
