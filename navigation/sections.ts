@@ -29,6 +29,7 @@ const SECTIONS = [
   section("SchedulesScreen", "schedules", "calendar-sync-outline", "plan"),
   section("VisitHistoryScreen", "visits", "history", "report"),
   section("PhotoGalleryScreen", "photos", "image-multiple-outline", "report"),
+  section("ReviewScreen", "review", "eye-check-outline", "report"),
   section("FindingsScreen", "findings", "barcode-scan", "report"),
   section("BrandsScreen", "brands", "tag-outline", "manage"),
   section("StoresScreen", "stores", "storefront-outline", "manage"),

@@ -13,6 +13,7 @@ import { routeSheets } from "./planning/import";
 import { products } from "./products";
 import { productSheets } from "./products/import";
 import { reports } from "./reports";
+import { review } from "./review";
 import { routes } from "./routes";
 import { stores } from "./stores";
 import { team } from "./team";
@@ -40,6 +41,7 @@ const subjects = [
   contracts,
   findings,
   reports,
+  review,
 ];
 
 export const handlers = subjects

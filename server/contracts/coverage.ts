@@ -5,7 +5,7 @@ import {
   type CoverageTotal,
   type Tally,
 } from "@shelftrail/domain/api/coverage";
-import { id } from "@shelftrail/domain/api/fields";
+import { id, type PageQuery } from "@shelftrail/domain/api/fields";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { periodsTouching, type DayRange, type Rhythm } from "@shelftrail/domain/rules/periods";
 import { sumOf } from "@shelftrail/domain/rules/sum";
@@ -79,11 +79,15 @@ async function talliedLines(tx: Tx, filter: DayRange & ContractFilter, today: st
     from lines left join counted using (n))`.as("line");
 }
 
-const list = handle(listCoverage, async ({ tx, actor, query }) => {
+export async function pageOfCoverage(
+  tx: Tx,
+  query: DayRange & ContractFilter & PageQuery,
+  today: string,
+) {
   const after = readCursor(query, z.tuple([z.int32(), cursorText, id]));
   const order = sql`-(line.missing + line.short), s.sort_name, line.id`;
   let found = tx.db
-    .selectFrom(await talliedLines(tx, query, actor.today))
+    .selectFrom(await talliedLines(tx, query, today))
     .innerJoin("stores as s", "s.id", "line.storeId")
     .selectAll("line")
     .select("s.sortName");
@@ -102,7 +106,7 @@ const list = handle(listCoverage, async ({ tx, actor, query }) => {
     (row) => byId.get(row.id)?.map((line) => ({ ...line, ...row, contractId: row.id })) ?? [],
   );
   return { ...page, items };
-});
+}
 
 const COUNTS = ["due", "planned", "delivered", "missing", "short"] as const;
 
@@ -138,6 +142,8 @@ export async function coverageTotals(tx: Tx, filter: DayRange & ContractFilter, 
       .sort(gapsFirst),
   };
 }
+
+const list = handle(listCoverage, ({ tx, actor, query }) => pageOfCoverage(tx, query, actor.today));
 
 const totals = handle(getCoverageTotals, ({ tx, actor, query }) =>
   coverageTotals(tx, query, actor.today),

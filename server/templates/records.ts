@@ -39,7 +39,7 @@ type NewTemplate = Pick<Template, "name" | "steps"> & Partial<Pick<Template, "id
 export async function addTemplate(tx: Tx, { id, name, brand, steps }: NewTemplate) {
   const added = await tx.db
     .insertInto("templates")
-    .values({ id, version: 1, name, brand })
+    .values({ id, version: 1 })
     .returning("id")
     .executeTakeFirstOrThrow();
   const brandId = (await brandNamed(tx, brand))?.id;

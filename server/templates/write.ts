@@ -53,7 +53,7 @@ export const update = handle(updateTemplate, async ({ tx, actor, params: { id },
     .insertInto("templateVersions")
     .values({ templateId: id, version, name, brandId, steps: JSON.stringify(steps), since: now })
     .execute();
-  await tx.db.updateTable("templates").set({ version, name, brand }).where("id", "=", id).execute();
+  await tx.db.updateTable("templates").set({ version }).where("id", "=", id).execute();
   if (brandId !== before.brandId) {
     if (body.rebrandPastWork ?? before.brandId === null)
       await tx.run(movePastWork, [id, before.brandId, brandId]);

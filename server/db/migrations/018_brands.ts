@@ -47,19 +47,11 @@ where (t.company_id, t.id) = (tv.company_id, tv.template_id);
 
 alter table template_versions
   alter column name set not null,
+  drop column former_brand,
+  drop column former_until,
   add constraint template_versions_brand foreign key (company_id, brand_id) references brands deferrable;
 
-create function name_version() returns trigger language plpgsql as $$
-begin
-  insert into brands (company_id, name) select company_id, brand from templates
-    where company_id = new.company_id and id = new.template_id and brand is not null on conflict do nothing;
-  select t.name, b.id into new.name, new.brand_id from templates t
-    left join brands b on b.company_id = t.company_id and b.key = brand_key(t.brand)
-    where t.company_id = new.company_id and t.id = new.template_id;
-  return new;
-end $$;
-create trigger name_version before insert on template_versions
-  for each row when (new.name is null) execute function name_version();
+alter table templates drop column name, drop column brand;
 
 create table contracts (
   company_id uuid not null default current_company(),

@@ -6,8 +6,6 @@ declare module "." {
   interface Tables {
     templates: CompanyRow & {
       id: Generated<string>;
-      name: string;
-      brand: string | null;
       version: Generated<number>;
       deleted: Generated<boolean>;
     };
@@ -18,8 +16,6 @@ declare module "." {
       brandId: string | null;
       steps: Json<Step[]>;
       since: DefaultInstant;
-      formerBrand: string | null;
-      formerUntil: string | null;
     };
   }
 }
