@@ -39,8 +39,6 @@ export async function invitationRoom({ db }: Tx) {
     : { left: limit - today, refusal: tooManyInvitationsToday({ limit }) };
 }
 
-export const invitationsLeft = async (tx: Tx) => (await invitationRoom(tx)).left;
-
 /** Each mail counts against the day's allowance, also one that is sent again. */
 export async function queueInvitations(tx: Tx, inviterId: string, userIds: readonly string[]) {
   const { invitationsThatDay, dailyInvitations: limit } = await tx.db

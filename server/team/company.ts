@@ -2,7 +2,7 @@ import type { FieldChanges } from "@shelftrail/domain/api/audit";
 import { updateCompany, type Company } from "@shelftrail/domain/api/company";
 import { travelMode } from "@shelftrail/domain/api/users";
 import { dayIn } from "@shelftrail/domain/rules/dates";
-import { sql } from "kysely";
+import { sql, type NotNull } from "kysely";
 import { loadCompany } from "../accounts/records";
 import { differences, logEdit } from "../audit/log";
 import type { Tx } from "../db/transaction";
@@ -15,7 +15,13 @@ import { holdCompany } from "./roster";
 async function reopenDays(tx: Tx, today: string) {
   const planning = await startPlanning(tx, today);
   const missedEarly = sql<boolean>`status = 'missed' and date >= ${today}`;
-  const routes = tx.db.selectFrom("visits").select("routeId as id").distinct().where(missedEarly);
+  const routes = tx.db
+    .selectFrom("visits")
+    .select("routeId as id")
+    .distinct()
+    .where(missedEarly)
+    .where("routeId", "is not", null)
+    .$narrowType<{ id: NotNull }>();
   await lockRoutes(planning, idsOf(await routes.execute()));
   await tx.db.updateTable("visits").set({ status: "pending" }).where(missedEarly).execute();
 }

@@ -21,6 +21,7 @@ import { handle, handleInSteps } from "../http/handler";
 import { checkVersion } from "../http/writes";
 import { discardCompanyMedia } from "../media/cleanup";
 import { dropRoutesOf, handOverRoutes, hasPlans } from "../routes/handOver";
+import { forgetImports } from "../sheets/import/longImport";
 import { holdMember, keepAnAdmin } from "./roster";
 import { passOnTeam } from "./supervision";
 
@@ -43,17 +44,11 @@ async function reasonToKeep(tx: Tx, user: UserRow, today: string) {
   return closed ? userClosedExceptions() : undefined;
 }
 
-// A report quotes its sheet, where a name may be spelled in any way.
-const forgetImports = statement(`
-  delete from imports i where kind in ('team', 'schedules') and (progress = 1 or exists (
-    select from import_batches, unnest($1::text[]) trace
-    where import_id = i.id and strpos(lower(rows), lower(trace)) > 0))`);
-
 /** What goes with a person, whether or not their row stays. */
 async function letGo(tx: Tx, user: UserRow, actor: Actor) {
   if (user.role !== "promoter") await passOnTeam(tx, user.id, { actorId: actor.id });
   await changePhotos(tx, user, NO_PHOTOS);
-  await tx.run(forgetImports, [[user.name, user.email, user.phone].filter(Boolean)]);
+  await forgetImports(tx);
 }
 
 async function removeUser(tx: Tx, user: UserRow, actor: Actor) {

@@ -1,5 +1,6 @@
 import type { Session } from "@shelftrail/domain/api/accounts";
 import { company } from "@shelftrail/domain/api/company";
+import { tolerant } from "@shelftrail/domain/api/tolerant";
 import { user } from "@shelftrail/domain/api/users";
 
 export interface KeyValueStore {
@@ -13,8 +14,8 @@ export type Identity = Pick<Session, "user" | "company" | "signedOut">;
 /** Gives an identity that an older version stored the fields that it lacks. */
 export const completed = (stored: Identity): Identity => ({
   ...stored,
-  user: user.safeParse(stored.user).data ?? stored.user,
-  company: company.safeParse(stored.company).data ?? stored.company,
+  user: tolerant(user).safeParse(stored.user).data ?? stored.user,
+  company: tolerant(company).safeParse(stored.company).data ?? stored.company,
 });
 
 export interface Tokens extends Pick<Session, "accessToken" | "refreshToken"> {
