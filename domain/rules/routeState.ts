@@ -17,5 +17,3 @@ export function shownStatusOf(route: { status: RouteStatus; date: string }, toda
   const unfinished = route.status === "published" || route.status === "in_progress";
   return unfinished && route.date < today ? "ended" : route.status;
 }
-
-export const minutesInStore = (visit: Pick<Visit, "minutesInStore">) => visit.minutesInStore;

@@ -2,6 +2,7 @@ import { visitWork, type AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { Problem } from "@shelftrail/domain/problem";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
+import { hasWork } from "@shelftrail/domain/rules/tasks";
 import { NOT_BEGUN } from "@shelftrail/domain/rules/visitWork";
 import { idList, statement, type Tx } from "../db/transaction";
 import { recordReads } from "../documents/reads";
@@ -46,9 +47,9 @@ const addUnplanned = statement(`
     "storeId" uuid, seq int, "plannedMin" int, "templateIds" uuid[])`);
 
 /** Until a visit is begun the office can give it other tasks, so none are written down. */
-function workedTasksOf({ status, tasks }: AnsweredVisit) {
-  const begun = status !== "pending" && status !== "missed";
-  return begun || tasks.some(({ outcome }) => outcome === "not_done") ? tasks : null;
+function workedTasksOf(visit: AnsweredVisit) {
+  const unvisited = visit.status === "pending" || visit.status === "missed";
+  return unvisited && !hasWork(visit) ? null : visit.tasks;
 }
 
 function rowOf(visit: AnsweredVisit) {

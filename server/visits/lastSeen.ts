@@ -6,7 +6,8 @@ import { handle, ReadyJson } from "../http/handler";
 import { OBSERVED_VALUE } from "./observations";
 
 // Of product `p` at store $2, before the company's date, $3.
-const EARLIER = "observations where store_id = $2 and product_id = p.id and date < $3::date";
+const EARLIER =
+  "observations where store_id = $2 and product_id = p.id and date < $3::date and not voided";
 
 const selectLastSeen = statement<{ json: string }>(`
   with own as (

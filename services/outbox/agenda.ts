@@ -16,7 +16,7 @@ export interface OwnWork {
   started: RecordOf<"started">[];
   confirmed: RecordOf<"confirmed">[];
   /** The steps whose typed text is not an answer yet. */
-  drafts?: StepOfVisit[];
+  drafts: StepOfVisit[];
 }
 
 export interface Agenda {
@@ -102,7 +102,7 @@ export function buildAgenda(reply: Today | undefined, work: OwnWork, zone: strin
   const bases = plannedStops(plan);
   const unsentOf = itemsByVisit(work.items);
   const confirmed = new Map(work.confirmed.map((record) => [record.id, record]));
-  const draftsOf = groupBy(work.drafts ?? [], ({ visitId }) => visitId);
+  const draftsOf = groupBy(work.drafts, ({ visitId }) => visitId);
   const spentIds = [];
 
   for (const { id, at, visit, store, undone, ...shown } of work.started) {

@@ -10,11 +10,10 @@ import { createRunner, IDLE, type Activity } from "./runner";
 import { canGiveUp, countUnsent, type Unsent } from "./unsent";
 import { createVisiting } from "./visiting";
 
-export interface OutboxState extends Required<OwnWork>, Activity {
+export interface OutboxState extends OwnWork, Activity {
   /** False until storage has been read. */
   ready: boolean;
   unsent: Unsent;
-  unreadable: number;
   /** How many changes, photos and typed texts other accounts have left on this phone. */
   othersUnsent: number;
 }
@@ -27,7 +26,6 @@ export const NO_OUTBOX: OutboxState = {
   confirmed: [],
   drafts: [],
   unsent: countUnsent([]),
-  unreadable: 0,
   othersUnsent: 0,
 };
 
@@ -61,7 +59,6 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
       confirmed: journal.all("confirmed"),
       drafts: steady(state.drafts, drafts),
       unsent: steady(state.unsent, countUnsent(items, drafts, journal.unreadable())),
-      unreadable: journal.unreadable(),
       othersUnsent: journal.othersUnsent(),
     });
   });

@@ -104,7 +104,7 @@ describe.each([
     const proof = await office(`GET /visits/${first.id}`);
     expect(proof).toMatchObject({
       status: "done",
-      flags: ["outside_radius"],
+      flags: ["outside_radius", "short_visit"],
       checkInDistM: 111,
       answers: [{ value: true }, { value: 12.9 }, { label: "Shelf photo" }],
     });

@@ -24,7 +24,11 @@ test("what format 1 stored still opens", async () => {
 
   expect(Object.keys(RECORDS).flatMap(journal.all)).toHaveLength(Object.keys(stored).length);
   expect(items.map(stateOf).filter((state) => state === "refused")).toHaveLength(1);
-  const [stop] = buildAgenda(undefined, { items, started, confirmed }, "UTC").stops.values();
+  const [stop] = buildAgenda(
+    undefined,
+    { items, started, confirmed, drafts: [] },
+    "UTC",
+  ).stops.values();
   expect(stop).toMatchObject({
     store: { name: "Mercado Sol" },
     visit: {

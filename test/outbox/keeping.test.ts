@@ -26,6 +26,7 @@ describe("a kill", () => {
     const app = await day.restart();
     await app.outbox.skip(app.stop(day.visits[0]), "Closing time");
     await app.setOnline(true);
+    await app.outbox.forget([day.visits[0].id]);
     expect([app.items, app.disk.files.size]).toEqual([[], 0]);
   });
 
@@ -132,7 +133,7 @@ describe("storage", () => {
     const app = await day.restart();
     await app.setOnline(true);
     expect(day.held(day.visits[0]).status).toBe("done");
-    expect(app.outbox.state().unreadable).toBe(2);
+    expect(app.outbox.state().unsent.unreadable).toBe(2);
     await app.session.signOut();
     expect([...app.disk.rows]).toEqual(expect.arrayContaining(strangers));
   });

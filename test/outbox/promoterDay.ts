@@ -1,4 +1,5 @@
 import { sync } from "@shelftrail/domain/api/sync";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { onTestFinished } from "vitest";
 import { startStandIn } from "../standIn";
 import { AVENIDA_PAULISTA, EVERY_STEP_TYPE } from "../support/agency";
@@ -62,6 +63,7 @@ export async function promoterDay({ stops = 2, steps = EVERY_STEP_TYPE } = {}) {
       await outbox.checkIn(stop, HERE);
       await outbox.answer(stop, day.step("tidy"), true);
       await outbox.answer(stop, day.step("price"), 12.9);
+      server.clock.advance(10 * MINUTE_MS);
       await outbox.checkOut(stop);
     },
   };

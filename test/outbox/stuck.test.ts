@@ -103,8 +103,10 @@ test("the real server shows the office a stuck check-out as left open, until it 
   const app = launchApp({ server, network: (request, pass) => network(request, pass) });
   await app.signIn(promoter, PASSWORD);
   app.plan = await app.fetchPlan();
+  await app.setOnline(false);
   for (const visit of visits) {
     await app.outbox.checkIn(app.stop(visit), HERE);
+    server.clock.advance(10 * 60_000);
     await app.outbox.checkOut(app.stop(visit));
   }
   await sendUntilQuiet(app);

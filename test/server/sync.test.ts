@@ -29,8 +29,9 @@ beforeEach(async () => {
 
 const send = (...changes) => phone.send(promoter, ...changes);
 const answer = (visit, stepId, value) => phone.answer(visit, template, stepId, value);
+const aWhileAgo = () => ({ at: new Date(server.clock.now() - 10 * MINUTE_MS).toISOString() });
 const wholeVisit = (visit) => [
-  checkIn(visit),
+  checkIn(visit, aWhileAgo()),
   answer(visit, "tidy", true),
   answer(visit, "price", 0),
   checkOut(visit),
@@ -106,7 +107,7 @@ describe("refusals", () => {
   });
 
   test("a refused check-out leaves the visit open, lets the day go on, and can be retried", async () => {
-    const [arrival, early] = [checkIn(first), checkOut(first)];
+    const [arrival, early] = [checkIn(first, aWhileAgo()), checkOut(first)];
     const reply = await send(arrival, early, ...wholeVisit(second));
     expect(reply.results[1].error.details.missing.map((step) => step.stepId)).toEqual([
       "tidy",
@@ -349,7 +350,7 @@ test("Today holds a week of published routes, agrees with the sync reply, and no
   expect(sync.response.parse(reply)).toEqual(reply);
   const today = await promoter.call(getToday);
   expect(today.routes.map(({ date }) => date)).toEqual(["2026-03-11", "2026-03-18"]);
-  expect(today.routes[0].visits[0]).toEqual(visits[0]);
+  expect(today.routes[0].visits[0]).toEqual({ ...visits[0], observations: [] });
   expect(today.stores).toHaveLength(3);
   expect(getToday.response.parse(today)).toEqual(today);
   expect((await stored("users", promoter)).last_contact_at).toContain("2026-03-11T13:0");

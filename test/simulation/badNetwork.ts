@@ -1,4 +1,5 @@
 import { htmlReply } from "../support/nodePhone";
+import { asFromNewerServer } from "./newerServer";
 
 const FAULT_RATE = 0.25;
 
@@ -13,6 +14,7 @@ export function badNetwork(chance, tally, isCalm) {
     "5xx after storing": (request, pass) => pass(request).then(() => htmlReply(504)),
     "HTML replies": () => htmlReply(200),
     "proxy refusals": () => htmlReply(chance.pick([403, 408, 413, 429])),
+    "replies with unknown values": (request, pass) => pass(request).then(asFromNewerServer),
     "requests sent twice at once": async (request, pass) =>
       (await Promise.all([pass(request), pass(request)]))[0],
     "requests replayed later"(request, pass) {

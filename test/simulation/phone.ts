@@ -1,3 +1,4 @@
+import { getShelfList } from "@shelftrail/domain/api/products";
 import { PASSWORD } from "../support/agency";
 import { emptyDisk, launchApp } from "../support/nodePhone";
 import { badNetwork } from "./badNetwork";
@@ -34,6 +35,9 @@ export async function unluckyPhone(server, user, chance, tally) {
 
   const phone = {
     app: await launch(),
+    now: () => server.clock.now().toISOString(),
+    /** The product list as it was last downloaded. */
+    shelf: { stamp: undefined, items: [] },
 
     async reopenIfKilled() {
       while (!phone.app.isAlive()) {
@@ -55,6 +59,11 @@ export async function unluckyPhone(server, user, chance, tally) {
         slowPlan = plan;
       } else if (plan) app.plan = plan;
       savedPlan ??= app.plan;
+      const { stamp = phone.shelf.stamp } = app.plan.productLists[0] ?? {};
+      if (online && stamp !== phone.shelf.stamp) {
+        const list = await app.api.call(getShelfList).catch(() => null);
+        if (list) phone.shelf = { ...list, stamp };
+      }
       await phone.reopenIfKilled();
     },
 

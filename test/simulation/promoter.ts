@@ -1,8 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
+import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { observationKey } from "@shelftrail/domain/rules/observations";
 import { stopsOn } from "../../services/outbox/agenda";
-import { photoIdsOf } from "../../services/outbox/stop";
-import { factsOf } from "./audit";
+import { photoIdsOf, unplannedStop } from "../../services/outbox/stop";
+import { factsOf, NO_STOCK } from "./audit";
+
+const STATED_MIN = 25;
 
 /**
  * Works routes through the outbox, and writes in a diary each thing that the app said was saved.
@@ -44,13 +48,15 @@ export function promoterWith(phone, picture, chance, tally) {
 
   async function photograph(visit, ref, before = []) {
     const bytes = Buffer.concat([picture, Buffer.from(randomUUID())]);
+    const takenAt = phone.now();
+    const snap = async () => [{ ...(await phone.app.snap(bytes)())[0], takenAt }];
     const after = await act(
       visit,
-      (outbox, stop) => outbox.addPhotos(stop, ref, phone.app.snap(bytes)),
+      (outbox, stop) => outbox.addPhotos(stop, ref, snap),
       (shown) => photoIdsOf(shown, ref).length > before.length,
     );
     const id = photoIdsOf(after, ref).at(-1);
-    photos.set(id, bytes);
+    photos.set(id, { bytes, at: takenAt });
     return [...before, id];
   }
 
@@ -65,8 +71,23 @@ export function promoterWith(phone, picture, chance, tally) {
     return value;
   }
 
+  async function observe(visit, ref) {
+    const seen = phone.shelf.items.map(({ id: productId }) => ({
+      productId,
+      value: chance.happens(0.2)
+        ? { present: false }
+        : { present: true, priceCents: chance.below(5000) },
+    }));
+    for (const some of [seen.slice(0, 1), seen.slice(1)]) {
+      await act(visit, (outbox, stop) => outbox.observe(stop, ref, some));
+      for (const { productId, value } of some)
+        diary.get(visit.id).answers[observationKey({ ...ref, productId })] = value;
+    }
+  }
+
   async function answer(visit, template, step) {
     const ref = { templateId: template.id, stepId: step.id };
+    if (step.type === "products") return observe(visit, ref);
     const { answers } = diary.get(visit.id);
     const key = `${template.id} ${template.version} ${step.id} ${step.label}`;
     const amount = chance.below(100_000) / 100;
@@ -79,17 +100,51 @@ export function promoterWith(phone, picture, chance, tally) {
     }[step.type]();
   }
 
-  async function checkIn({ visit, store }) {
+  /** False if it came to nothing, or was undone. */
+  async function checkIn(chosen) {
+    const { visit, store } = chosen;
     const position = { lat: store.lat + chance.below(300) / 1e5, lon: store.lon };
-    const after = await act(visit, (outbox, stop) => outbox.checkIn(stop, position));
-    if (after)
-      diary.set(visit.id, { ...factsOf(after), status: "checked_in", checkInLat: position.lat });
-    return after !== null;
+    const after = await act(visit, (outbox, stop = chosen) => outbox.checkIn(stop, position));
+    if (!after) return false;
+    diary.set(visit.id, { ...factsOf(after), status: "checked_in", checkInLat: position.lat });
+    if (!chance.happens(0.12)) return true;
+
+    tally("check-ins undone");
+    await act(visit, (outbox, stop) => outbox.undoCheckIn(stop));
+    diary.delete(visit.id);
+    return chance.happens(0.7) && checkIn(chosen);
   }
 
-  async function finish(visit, status, skipReason, action) {
-    const { checkOutAt } = await act(visit, action, (shown) => shown.status === status);
-    Object.assign(diary.get(visit.id), { status, skipReason, checkOutAt });
+  function nextStop(today, agenda) {
+    const { onRoute } = stopsOn(today, phone.app.plan, agenda);
+    const planned = chance.pick(onRoute.filter(({ visit }) => !diary.has(visit.id)));
+    if (!planned || !chance.happens(0.1)) return planned;
+    tally("unplanned visits");
+    return unplannedStop(planned.store, planned.templates, planned.visit);
+  }
+
+  async function giveUpTask(visit, { id }) {
+    tally("tasks not done");
+    await act(visit, (outbox, stop) => outbox.notDone(stop, id, { reason: NO_STOCK }));
+    diary.get(visit.id).notDone = [id];
+  }
+
+  async function finish(visit, facts, action) {
+    const { checkOutAt } = await act(visit, action, (shown) => shown.status === facts.status);
+    Object.assign(diary.get(visit.id), facts, { checkOutAt });
+  }
+
+  async function checkOut(visit, overnight, productCounts) {
+    const came = Date.parse(visit.checkInAt);
+    const stated = overnight && chance.happens(0.7);
+    if (stated) tally("stated times");
+    const leftAt = stated ? new Date(came + STATED_MIN * MINUTE_MS).toISOString() : null;
+    await finish(visit, { status: "done", leftAt }, (outbox, stop) =>
+      outbox.checkOut(stop, { leftAt, productCounts }),
+    );
+    const facts = diary.get(visit.id);
+    const left = overnight ? leftAt : facts.checkOutAt;
+    facts.minutesInStore = left && Math.round((Date.parse(left) - came) / MINUTE_MS);
   }
 
   return {
@@ -105,13 +160,18 @@ export function promoterWith(phone, picture, chance, tally) {
 
       const agenda = phone.app.agenda();
       const open = [...agenda.stops.values()].find(({ visit }) => visit.status === "checked_in");
-      const { onRoute } = stopsOn(today, phone.app.plan, agenda);
-      const stop = open ?? chance.pick(onRoute.filter(({ visit }) => !diary.has(visit.id)));
+      const stop = open ?? nextStop(today, agenda);
       if (!stop || !(open || (await checkIn(stop)))) return;
 
       const { visit, templates } = phone.app.stop(stop.visit);
       const givesUp = chance.happens(0.1);
+      const productCounts = {};
       for (const template of templates) {
+        if (chance.happens(0.08)) {
+          await giveUpTask(visit, template);
+          continue;
+        }
+        productCounts[template.id] = phone.shelf.items.length;
         for (const step of template.steps.slice(0, givesUp ? 2 : undefined)) {
           if (step.required || chance.happens(0.8)) await answer(visit, template, step);
           if (chance.happens(0.25)) await answer(visit, template, step);
@@ -119,10 +179,12 @@ export function promoterWith(phone, picture, chance, tally) {
         if (chance.happens(0.2)) await phone.refreshPlan();
       }
 
-      if (isLast && !open && chance.happens(0.2)) tally("visits left overnight");
+      if (isLast && !open && chance.happens(0.3)) tally("visits left overnight");
       else if (givesUp)
-        await finish(visit, "skipped", "Inventário", (outbox, at) => outbox.skip(at, "Inventário"));
-      else await finish(visit, "done", null, (outbox, at) => outbox.checkOut(at));
+        await finish(visit, { status: "skipped", skipReason: "Inventário" }, (outbox, at) =>
+          outbox.skip(at, "Inventário"),
+        );
+      else await checkOut(visit, open !== undefined, productCounts);
       await phone.wait();
     },
   };

@@ -3,7 +3,7 @@ import { midnightSweep } from "../../server/visits/sweep";
 import { jpeg } from "../support/pictures";
 import { audit, logAnswerWrites } from "./audit";
 import { chanceOf } from "./chance";
-import { meddlingOffice } from "./office";
+import { meddlingOffice, STEPS } from "./office";
 import { unluckyPhone } from "./phone";
 import { promoterWith } from "./promoter";
 
@@ -22,10 +22,13 @@ export async function simulate(server, { seed, promoters: count, days }) {
   const agency = await server.agency();
   const dates = await times(days, (i) => addDays(agency.today(), i + 1));
   const stores = await times(HOURS.length * 3, () => agency.store());
-  const templates = await times(2, (i) => agency.template({ name: `Audit ${i + 1}` }));
+  const templates = await times(2, (i) =>
+    agency.template({ name: `Audit ${i + 1}`, steps: STEPS }),
+  );
   const picture = await jpeg({ width: 48, height: 36 });
   const luck = chanceOf(seed, "office");
   const office = meddlingOffice(agency, stores, templates, luck, tally);
+  await times(3, office.editProducts);
   await logAnswerWrites(server);
 
   const team = await times(count, async (i) => {
@@ -50,6 +53,7 @@ export async function simulate(server, { seed, promoters: count, days }) {
         ...team.map((promoter) => promoter.workOneStop(date, hour === HOURS.at(-1))),
         ...team.map(({ routes }) => luck.happens(0.25) && office.editRoute(routes[day])),
         luck.happens(0.4) && office.editTemplate(),
+        luck.happens(0.6) && office.editProducts(),
       ]);
     }
   }

@@ -7,7 +7,7 @@ beforeEach(async () => void (server = await startTestServer()));
 afterEach(() => server.stop());
 
 test("through every fault, the server ends up with exactly what the phones did", async () => {
-  const { events, visits, photos, ...faults } = await simulate(server, {
+  const { events, visits, photos, observations, ...faults } = await simulate(server, {
     seed: 1,
     promoters: 6,
     days: 3,
@@ -23,6 +23,7 @@ test("through every fault, the server ends up with exactly what the phones did",
   });
   expect(visits).toBeGreaterThan(50);
   expect(photos).toBeGreaterThan(40);
+  expect(observations).toBeGreaterThan(100);
   expect(Object.keys(events)).toEqual(
     expect.arrayContaining([
       "dropped requests",
@@ -37,6 +38,12 @@ test("through every fault, the server ends up with exactly what the phones did",
       "stops removed",
       "templates edited",
       "visits left overnight",
+      "stated times",
+      "check-ins undone",
+      "unplanned visits",
+      "tasks not done",
+      "product lists changed",
+      "replies with unknown values",
     ]),
   );
   const kinds = await server.sql("select distinct kind from exceptions");

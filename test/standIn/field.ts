@@ -86,6 +86,7 @@ export function fieldRoutes(rows, clock) {
         editedTemplateIds: [],
       })),
       templates: rows.templateVersions,
+      products: rows.products.where(),
       unplanned: {
         promoterId: user.id,
         allowed: true,
@@ -110,7 +111,8 @@ export function fieldRoutes(rows, clock) {
       if (read && read.fileUrl === (fileUrl ?? read.fileUrl)) markRead(user, documentId, at);
     }
     const named = verdicts.map(({ sent }) => sent.visitId);
-    return { verdicts, visits: visitsFor(user).filter(({ id }) => named.includes(id)) };
+    const replied = visitsFor(user).filter(({ id }) => named.includes(id));
+    return { verdicts, visits: replied.map((visit) => ({ ...visit, observations: undefined })) };
   }
 
   function wholeBatch({ user, body, language }) {

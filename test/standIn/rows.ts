@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { notFound } from "@shelftrail/domain/api/problems";
-import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
+import { DEFAULT_VISIT_MIN, route as routeRecord } from "@shelftrail/domain/api/routes";
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
 import { DEFAULT_RADIUS_M, store } from "@shelftrail/domain/api/stores";
 import { member } from "@shelftrail/domain/api/users";
@@ -70,6 +70,7 @@ export function emptyRows(clock) {
     }),
     templates: table({ companyId, brand: null }),
     templateVersions: [],
+    products: table({ brandId: null }),
     routes: table({ companyId, startTime: "08:00", plannedKm: 0, plannedMin: 0, version: 1 }),
     visits: table({
       ...blanks(visit),
@@ -106,10 +107,13 @@ export function emptyRows(clock) {
     },
 
     asItStands: (stop) => ({
-      tasks: stop.templateIds.map((id) =>
-        taskOf({ tasks: [] }, versionOf(rows.templateVersions, id)),
-      ),
       ...stop,
+      tasks:
+        stop.tasks && stop.status !== "pending"
+          ? stop.tasks
+          : stop.templateIds.map((id) =>
+              taskOf({ tasks: [] }, versionOf(rows.templateVersions, id)),
+            ),
       onPlan: !stop.cancelled && rows.routes.get(stop.routeId)?.published === true,
     }),
 
@@ -136,15 +140,18 @@ export function emptyRows(clock) {
       const stores = visits.map(({ storeId }) => rows.stores.need(storeId));
       const promoter = rows.users.need(route.promoterId);
       return {
+        ...blanks(routeRecord),
         ...route,
         status: route.published ? publishedStatusOf(visits) : "draft",
         customStart: true,
+        distanceBasis: "straight",
         closedStops: 0,
         pastShiftStops: 0,
         promoter,
         promoterName: promoter.name,
         stores,
         visits: visits.map((each, i) => ({
+          ...blanks(routeRecord.shape.visits.element),
           ...rows.asItStands(each),
           storeName: stores[i].name,
           storeAddress: stores[i].address,

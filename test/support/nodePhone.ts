@@ -91,6 +91,7 @@ export function launchApp({
 
   const app = {
     disk,
+    api,
     session,
     timers,
     plan: undefined,
