@@ -5,6 +5,8 @@ import type { Area } from "../area";
 const PARENTS = new Map<unknown, ScreenName>([
   ["team", "TeamScreen"],
   ["schedules", "SchedulesScreen"],
+  ["contracts", "BrandsScreen"],
+  ["products", "BrandsScreen"],
 ]);
 
 export const imports: Area = {

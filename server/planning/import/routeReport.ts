@@ -89,7 +89,7 @@ export async function routeReport(plan: SheetPlan, language: Language): Promise<
         name: store.name,
         detail: promoter.name,
         code: store.code,
-        values: { ...after, order: undefined },
+        values: { days: after.days, ...workOf(places.map(({ stop }) => stop)) },
         notes:
           i === 0 && spared > 0
             ? [...notes, inLanguage(sparedNote(promoter.name, spared), language)]
