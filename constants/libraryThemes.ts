@@ -1,10 +1,18 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
 import { MD3LightTheme, type MD3Theme } from "react-native-paper";
-import { colors, tones } from "./theme";
+import { colors, fontSizes, tones } from "./theme";
+
+const SYSTEM = { fontFamily: "System", letterSpacing: 0 };
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
   roundness: 1,
+  fonts: {
+    ...MD3LightTheme.fonts,
+    // A dialog's title, and a menu's entries.
+    headlineSmall: { ...SYSTEM, fontSize: fontSizes.heading, fontWeight: "600", lineHeight: 26 },
+    bodyLarge: { ...SYSTEM, fontSize: fontSizes.small, fontWeight: "400", lineHeight: 20 },
+  },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.actionText,

@@ -15,6 +15,7 @@ export const colors = {
   faintLine: "#e6e6e6",
   outline: "#858585",
   hover: "#f3f7fb",
+  pressedFill: "rgba(0, 0, 0, 0.24)",
   scrim: "rgba(0, 0, 0, 0.7)",
   viewer: "#111111",
 } as const;

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { Card as PaperCard } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing, tones, type Tone } from "../../constants/theme";
 import Touchable from "../basics/Touchable";
@@ -14,8 +15,16 @@ export interface CardProps extends PropsWithChildren {
   /** A coloured border that draws the eye. */
   tone?: Tone;
   gap?: number;
+  /** Give a `width` and no `flexBasis`, which Paper would take for a height on iOS. */
   style?: StyleProp<ViewStyle>;
 }
+
+const Content = ({ title, trailing, children }: CardProps) => (
+  <>
+    {title !== undefined && <SectionTitle title={title} trailing={trailing} />}
+    {children}
+  </>
+);
 
 export default function Card({
   title,
@@ -34,12 +43,18 @@ export default function Card({
     style,
   ];
   const content = (
-    <>
-      {title !== undefined && <SectionTitle title={title} trailing={trailing} />}
+    <Content title={title} trailing={trailing}>
       {children}
-    </>
+    </Content>
   );
-  if (!onPress) return <View style={look}>{content}</View>;
+  if (!onPress) {
+    return (
+      <PaperCard mode="contained" style={look} contentStyle={styles.content}>
+        {content}
+      </PaperCard>
+    );
+  }
+  // Paper's card cannot tell a screen reader that it is a button.
   return (
     <Touchable onPress={onPress} hoverColor={colors.hover} style={look}>
       {content}
@@ -47,4 +62,7 @@ export default function Card({
   );
 }
 
-const styles = StyleSheet.create({ padded: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  padded: { padding: spacing.md },
+  content: { display: "contents" },
+});

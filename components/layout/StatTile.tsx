@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Tone } from "../../constants/theme";
 import AppText from "../basics/AppText";
 import Card from "./Card";
@@ -15,8 +15,9 @@ interface Props {
 
 /** Put several in a `<Row wrap>`: they share its width. */
 export default function StatTile({ label, value, hint, tone, compact, onPress }: Props) {
+  const width = (compact ? 84 : 130) * useWindowDimensions().fontScale;
   return (
-    <Card onPress={onPress} gap={0} style={[styles.tile, compact && styles.compact]}>
+    <Card onPress={onPress} gap={0} style={[styles.tile, { width }, compact && styles.compact]}>
       <AppText variant={compact ? "heading" : "count"} tone={tone}>
         {value}
       </AppText>
@@ -33,6 +34,6 @@ export default function StatTile({ label, value, hint, tone, compact, onPress }:
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: "stretch", flexBasis: 130, flexGrow: 1, paddingVertical: 12 },
-  compact: { flexBasis: 84, paddingHorizontal: 10, paddingVertical: 8 },
+  tile: { alignSelf: "stretch", flexGrow: 1, paddingVertical: 12 },
+  compact: { paddingHorizontal: 10, paddingVertical: 8 },
 });

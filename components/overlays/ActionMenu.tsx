@@ -1,16 +1,13 @@
 import { useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { Menu } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, shadows, sizes, spacing } from "../../constants/theme";
 import type { Actions, IconName } from "../../types/ui";
 import { offered } from "../../utils/actions";
-import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import IconButton from "../basics/IconButton";
-import Touchable from "../basics/Touchable";
 import Overlay from "./Overlay";
-
-const WIDTH = 260;
 
 interface Props {
   label: string;
@@ -24,51 +21,55 @@ export default function ActionMenu({ label, actions, icon = "dots-vertical", bus
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
   const [at, setAt] = useState<LayoutRectangle>();
+  const [width, setWidth] = useState(0);
   const entries = offered(actions);
   if (entries.length === 0) return null;
 
   function show() {
     setAt(undefined);
-    anchor.current?.measure((_x, _y, width, height, x, y) => setAt({ x, y, width, height }));
+    setWidth(0);
+    anchor.current?.measure((_x, _y, across, height, x, y) =>
+      setAt({ x, y, width: across, height }),
+    );
     setOpen(true);
   }
 
   const tall = entries.length * sizes.control + 2 * (spacing.xs + sharedStyles.card.borderWidth);
   const lowest = window.height - tall - 2 * spacing.lg;
-  const place = at && {
-    left: Math.max(spacing.sm, at.x + at.width - WIDTH),
-    top: Math.max(spacing.sm, at.y + at.height > lowest ? at.y - tall : at.y + at.height),
-  };
+  const place = at &&
+    width > 0 && {
+      left: Math.max(spacing.sm, at.x + at.width - width),
+      maxWidth: window.width - 2 * spacing.sm,
+      top: Math.max(spacing.sm, at.y + at.height > lowest ? at.y - tall : at.y + at.height),
+    };
 
   return (
     <View ref={anchor} collapsable={false}>
       <IconButton label={label} icon={icon} busy={busy} onPress={show} />
       {open && (
         <Overlay label={label} onClose={() => setOpen(false)}>
-          <View role="menu" style={[sharedStyles.card, styles.menu, place ?? styles.unplaced]}>
-            {entries.map((action) => (
-              <Touchable
-                key={action.label}
-                role="menuitem"
+          <View
+            role="menu"
+            style={[sharedStyles.card, styles.menu, place || styles.unplaced]}
+            onLayout={({ nativeEvent }) => width || setWidth(nativeEvent.layout.width)}
+          >
+            {entries.map(({ label: title, icon: mark, danger, ...action }) => (
+              <Menu.Item
+                key={title}
+                title={title}
+                leadingIcon={
+                  mark && (() => <Icon name={mark} size={20} tone={danger ? "error" : "neutral"} />)
+                }
                 disabled={action.disabled || action.busy}
-                hoverColor={colors.hover}
-                style={[sharedStyles.row, styles.entry, action.disabled && styles.disabled]}
+                style={[styles.entry, styles.anyWidth]}
+                containerStyle={sharedStyles.centred}
+                contentStyle={[styles.title, styles.anyWidth]}
+                titleStyle={danger && styles.danger}
                 onPress={() => {
                   setOpen(false);
                   action.onPress();
                 }}
-              >
-                {action.icon && (
-                  <Icon name={action.icon} size={20} tone={action.danger ? "error" : "neutral"} />
-                )}
-                <AppText
-                  variant="small"
-                  tone={action.danger ? "error" : undefined}
-                  style={sharedStyles.fill}
-                >
-                  {action.label}
-                </AppText>
-              </Touchable>
+              />
             ))}
           </View>
         </Overlay>
@@ -82,9 +83,12 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
     paddingVertical: spacing.xs,
     position: "absolute",
-    width: WIDTH,
+    minWidth: 240,
   },
   unplaced: { opacity: 0 },
   entry: { outlineOffset: -2, paddingHorizontal: spacing.md },
-  disabled: { opacity: 0.45 },
+  // Paper cuts a title off at one line, so the menu is as wide as its longest.
+  anyWidth: { maxWidth: "100%" },
+  title: { flexGrow: 1, flexShrink: 1 },
+  danger: { color: colors.error },
 });

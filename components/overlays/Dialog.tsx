@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { Dialog as PaperDialog } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
@@ -34,6 +35,7 @@ export interface DialogProps extends PropsWithChildren {
   tall?: boolean;
 }
 
+/** Paper's parts on our own overlay: its modal holds no focus, and names its backdrop in English. */
 export default function Dialog({
   visible = true,
   onClose,
@@ -85,15 +87,17 @@ export default function Dialog({
         >
           <Row gap={12} style={styles.head}>
             {leading}
-            <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+            <PaperDialog.Title aria-level={2} style={styles.title}>
               {title}
-            </AppText>
+            </PaperDialog.Title>
             <View style={styles.close}>
               <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
             </View>
           </Row>
           {tall ? (
-            <View style={[styles.body, sharedStyles.fill]}>{body}</View>
+            <PaperDialog.Content style={[styles.body, sharedStyles.fill]}>
+              {body}
+            </PaperDialog.Content>
           ) : (
             <ScrollArea
               contentContainerStyle={styles.body}
@@ -140,7 +144,13 @@ const styles = StyleSheet.create({
   tall: { flexBasis: 0, flexGrow: 1, maxHeight: 860 },
   large: { maxWidth: 1100 },
   head: { padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: {
+    color: colors.heading,
+    flex: 1,
+    marginBottom: spacing.sm,
+    marginHorizontal: 0,
+    marginTop: spacing.sm,
+  },
   close: { alignSelf: "flex-start" },
   body: {
     gap: spacing.md,
