@@ -1,5 +1,4 @@
 import { spawn } from "node:child_process";
-import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -8,9 +7,10 @@ import { test } from "vitest";
 import { dropDatabase } from "../../dev/server/databases";
 import { expect, PHONE } from "../support/browser";
 import { launchChromium } from "../support/chromium";
+import { newDatabaseName } from "../support/testServer";
 
 test("npm run dev leads a promoter to Today with one tap", async ({ onTestFinished }) => {
-  const DEV_DATABASE = `shelftrail_test_${randomBytes(6).toString("hex")}`;
+  const DEV_DATABASE = newDatabaseName();
   const DEV_MEDIA_DIR = await mkdtemp(join(tmpdir(), DEV_DATABASE));
   const dev = spawn("npm", ["run", "dev"], {
     env: { ...process.env, NODE_ENV: undefined, DEV_DATABASE, DEV_MEDIA_DIR },

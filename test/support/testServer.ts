@@ -18,6 +18,8 @@ import { createAgency } from "./agency";
 /** A Wednesday, 10:00 in São Paulo. */
 export const TEST_NOW = "2026-03-11T13:00:00.000Z";
 
+export const newDatabaseName = () => `shelftrail_test_${randomBytes(6).toString("hex")}`;
+
 /**
  * The real server on a database of its own and a free port, with an inbox, a push receiver and
  * a clock that the test moves.
@@ -27,7 +29,7 @@ export async function startTestServer({
   planner = {},
   environment = {},
   towns = fewTowns,
-  database: name = `shelftrail_test_${randomBytes(6).toString("hex")}`,
+  database: name = newDatabaseName(),
   ...appOptions
 } = {}) {
   const [inbox, receiver, mediaDir, databaseUrl] = await Promise.all([
