@@ -11,7 +11,7 @@ const BASELINE = { x1: 30, x2: width - 30, y1: height - 50, y2: height - 50 };
 export default function Signature({ path, label }: { path: string; label: string }) {
   return (
     <View accessible role="img" aria-label={label} style={[sharedStyles.card, styles.paper]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+      <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <Line {...BASELINE} stroke={colors.line} strokeWidth={2} />
         <Path
           d={path}

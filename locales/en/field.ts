@@ -69,6 +69,7 @@ export default {
     accepted: "Work from a second phone was accepted",
   },
   receipt: {
+    typed: "Saved, typing not finished",
     received: "Received by the office",
     waiting: "Saved, waiting to send",
     attention: "Not sent: needs you",

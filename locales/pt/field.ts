@@ -73,6 +73,7 @@ export default {
     accepted: "O trabalho de um segundo celular foi aceito",
   },
   receipt: {
+    typed: "Salva, falta terminar de digitar",
     received: "Recebida no escritório",
     waiting: "Salva, aguardando envio",
     attention: "Não enviada: verifique",

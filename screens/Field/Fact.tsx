@@ -29,16 +29,18 @@ export default function Fact({ icon, parts, tone, lines }: Props) {
   );
 }
 
-const RECEIPT_LOOKS: Record<Receipt, Pick<Props, "icon" | "tone">> = {
+const RECEIPT_LOOKS: Record<Receipt | "typed", Pick<Props, "icon" | "tone">> = {
   received: { icon: "check-all", tone: "success" },
   waiting: { icon: "cloud-clock-outline", tone: "waiting" },
+  typed: { icon: "pencil-outline", tone: "waiting" },
   attention: { icon: "alert-circle-outline", tone: "error" },
 };
 
 /** Whether the office has the work done at a stop. */
 export function ReceiptFact({ stop }: { stop: Stop }) {
   const t = useTexts("field");
-  const receipt = receiptOf(stop);
+  const sending = receiptOf(stop);
+  const receipt = sending === "waiting" && stop.drafts.length > 0 ? "typed" : sending;
   return receipt && <Fact {...RECEIPT_LOOKS[receipt]} parts={[t(`receipt.${receipt}`)]} />;
 }
 

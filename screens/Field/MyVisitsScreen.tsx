@@ -18,7 +18,7 @@ const hoursOf = (minutes: number) =>
 export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScreen">) {
   const t = useTexts("field");
   const format = useFormat();
-  const { today, agenda } = useAgenda();
+  const { today, agenda } = useAgenda({ watch: true });
   const unsent = useUnsent().total;
   const months = monthsListed(today);
   const [monthsBack, setMonthsBack] = useState(0);

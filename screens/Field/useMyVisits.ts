@@ -37,6 +37,7 @@ const rowOf = (visit: TaskedVisit & Listing) => ({
   revision: visit.revision,
   date: visit.date,
   seq: visit.seq,
+  plannedMin: visit.plannedMin,
   status: visit.status,
   flags: visit.flags,
   storeName: visit.storeName,
@@ -94,9 +95,7 @@ const monthQuery = (api: ApiClient, month: string, today: string) =>
       });
       return {
         upTo: today,
-        rows: visits
-          .filter(({ status }) => status !== "pending")
-          .map((visit) => rowOf({ ...{ tasks: [] }, ...visit })),
+        rows: visits.filter(({ status }) => status !== "pending").map(rowOf),
       };
     },
     meta: { persist: true },

@@ -17,7 +17,7 @@ async function arrive(fields, lastValue) {
   const downloads = [];
   const prepare = (page) =>
     page.on("requestfinished", (asked) =>
-      downloads.push(...(/\/shelf[-\w]*/.exec(asked.url()) ?? [])),
+      downloads.push(...(/(?<!\/app\/.*)\/shelf(-list)?/.exec(asked.url()) ?? [])),
     );
   const phone = await site.open({ user, viewport: PHONE, prepare });
   await expect.poll(() => downloads.toSorted()).toEqual(["/shelf", "/shelf-list"]);
@@ -87,7 +87,8 @@ test("a wild price and a false date are stopped, typing outlasts a kill, and old
   await button(phone, "Next").click();
   await expect(text(phone, "Is it really $499.00?")).toBeVisible();
   await button(phone, "Correct it").click();
-  await price.fill("509");
+  await expect(price).toBeFocused();
+  await phone.keyboard.type("509");
   await button(phone, "Next").click();
   await expect(phone.getByRole("heading", { name: names[1] })).toBeVisible();
   await expect(price).toBeFocused();

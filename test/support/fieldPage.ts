@@ -3,7 +3,11 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 
 /** Draws a wave across the signature box of the open dialog. */
 export async function scribble(page) {
-  const { x, y, width, height } = await page.getByRole("dialog").getByRole("img").boundingBox();
+  const { x, y, width, height } = await page
+    .getByRole("dialog")
+    .getByRole("img")
+    .first()
+    .boundingBox();
   const along = (i) => [x + width * (0.1 + i / 25), y + height * (0.45 + Math.sin(i * 1.3) / 4)];
   await page.mouse.move(...along(0));
   await page.mouse.down();

@@ -37,15 +37,16 @@ export default function EntryDialog(props: Props) {
 
   const texts = { ...textsOf(value, notation), ...typed };
   const given = readTexts(texts, notation);
-  const offer = offerOf(last, details, today);
+  const blanks = details.filter((which) => !texts[which]);
+  const offer = offerOf(last, blanks, today) ?? offerOf(last, details, today);
 
   useEffect(() => inputs[0].current?.focus(), [inputs, product.id, asked]);
 
   const report = async (saving: Promise<void>) =>
     setFailure(await saving.then(() => undefined, errorMessage));
 
-  async function isPriceMeant() {
-    const [before, now] = [last?.lastPriceCents, given.priceCents];
+  async function isPriceMeant(now: ObservedValue["priceCents"]) {
+    const before = last?.lastPriceCents;
     if (!before || !now || now === value?.priceCents || !isPriceJump(before, now)) return true;
     const meant = await confirm({
       title: t("products.jump.title", { price: notation.money.format(now) }),
@@ -57,12 +58,15 @@ export default function EntryDialog(props: Props) {
     return meant;
   }
 
-  async function finish(goOn: boolean) {
-    if (!typed || (!value && !hasDetails(given))) return report(onLeave(undefined, goOn));
-    if (texts.expiry && !given.expiresOn) return setWrongDay(texts.expiry);
+  async function finish(goOn: boolean, confirmed?: ObservedValue) {
+    const seen = { ...given, ...confirmed };
+    const isUntouched = !(typed || confirmed) || (!value && !hasDetails(seen) && !texts.expiry);
+    if (isUntouched) return report(onLeave(undefined, goOn));
+    if (texts.expiry && !seen.expiresOn) return setWrongDay(texts.expiry);
+    if (!(await isPriceMeant(seen.priceCents))) return report(onType({ ...typed, price: "" }));
     // Stock in the back does not put a missing product on the shelf.
-    const present = value?.present !== false || hasDetails({ ...given, stock: null });
-    if (await isPriceMeant()) await report(onLeave({ ...given, present }, goOn));
+    const present = value?.present !== false || hasDetails({ ...seen, stock: null });
+    return report(onLeave({ ...seen, present }, goOn));
   }
 
   function renderField(which: Detail, index: number) {
@@ -80,7 +84,7 @@ export default function EntryDialog(props: Props) {
         inputMode="numeric"
         enterKeyHint="next"
         blurOnSubmit={false}
-        selectTextOnFocus
+        selectTextOnFocus={hasDetails(value)}
         value={texts[which]}
         onChange={(text) => report(onType({ ...typed, [which]: masked(which, text, notation) }))}
         onSubmitEditing={() => (following ? following.current?.focus() : finish(true))}
@@ -110,7 +114,7 @@ export default function EntryDialog(props: Props) {
           variant="outlined"
           icon="history"
           label={t("products.same", { values: notation.spell(offer) })}
-          onPress={() => report(onLeave({ ...offer, present: true }, true))}
+          onPress={() => finish(true, offer)}
         />
       )}
     </Dialog>

@@ -100,7 +100,9 @@ export function offerOf(last: LastSeen | undefined, details: Detail[], today: st
     expiresOn: (seen.expiresOn ?? "") >= today ? seen.expiresOn : null,
   };
   const offer: ObservedValue = Object.fromEntries(
-    details.map((each) => [KEYS[each], known[KEYS[each]]]),
+    details
+      .map((each) => [KEYS[each], known[KEYS[each]] ?? null])
+      .filter(([, had]) => had !== null),
   );
   return hasDetails(offer) ? offer : undefined;
 }

@@ -3,6 +3,8 @@ import { useMemo } from "react";
 import { useFormat, useLanguage, useTexts } from "../../../hooks";
 import { useMoney } from "../../../hooks/useMoney";
 
+const NO_BREAK = "\u00a0";
+
 /** How this user types and reads what is seen of a product. */
 export function useNotation() {
   const t = useTexts("field");
@@ -18,7 +20,7 @@ export function useNotation() {
         typeof facings === "number" && t("products.facingsCount", { count: facings }),
         typeof stock === "number" && t("products.stockCount", { count: stock }),
       ]
-        .filter(Boolean)
+        .flatMap((part) => (part ? part.replaceAll(" ", NO_BREAK) : []))
         .join(" · ");
     return { money, language, spell };
   }, [t, format, language, money]);

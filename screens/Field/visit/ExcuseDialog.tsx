@@ -33,7 +33,7 @@ interface Props {
 }
 
 /** Asks why work is not done. Clients may see the reason, so free text goes in the note. */
-export default function ExcuseDialog({ confirmLabel, onSubmit, ...dialog }: Props) {
+export default function ExcuseDialog({ confirmLabel, onSubmit, onClose, ...dialog }: Props) {
   const t = useTexts("field");
   const offered = reasonsToOffer(useSession().company.notDoneReasons, useLanguage());
   const other = t("excuse.other");
@@ -61,6 +61,7 @@ export default function ExcuseDialog({ confirmLabel, onSubmit, ...dialog }: Prop
   return (
     <Dialog
       {...dialog}
+      onClose={() => form.saving || onClose()}
       failure={form.refusal}
       action={{ label: confirmLabel, danger: true, busy: form.saving, onPress: submit }}
     >

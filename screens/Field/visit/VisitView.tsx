@@ -1,6 +1,5 @@
 import { getVisit } from "@shelftrail/domain/api/history";
 import { tolerant } from "@shelftrail/domain/api/tolerant";
-import { taskedVisit } from "@shelftrail/domain/api/visits";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
 import { useMemo, type ReactNode } from "react";
 import { Awaited, Screen } from "../../../components";
@@ -13,7 +12,7 @@ import PlannedVisit from "./PlannedVisit";
 import StoreBriefing from "./StoreBriefing";
 import VisitRecord from "./VisitRecord";
 
-const anyVisit = tolerant(getVisit.response.extend(taskedVisit.shape));
+const anyVisit = tolerant(getVisit.response);
 
 interface Props {
   visitId: string;
@@ -27,16 +26,14 @@ export default function VisitView({ visitId, page }: Props) {
   const { query, plan, agenda, today } = useAgenda();
   const workableFrom = useWorkableFrom(today);
   const stop = agenda.stops.get(visitId);
-  // A visit of an earlier day is no longer on the phone.
-  const asked = useApiQuery(
-    getVisit,
-    { params: { id: visitId } },
-    { enabled: !stop && plan !== undefined },
-  );
+  // A visit of an earlier day is no longer on the phone, and the office may have ruled on a sent one.
+  const isWithOffice = stop ? isFinished(stop.held) && stop.unsent.length === 0 : Boolean(plan);
+  const asked = useApiQuery(getVisit, { params: { id: visitId } }, { enabled: isWithOffice });
   const past = useMemo(() => anyVisit.safeParse(asked.data).data, [asked.data]);
 
+  if (past && isWithOffice && past.revision >= (stop?.held.revision ?? 0))
+    return <VisitRecord stop={layOver({ ...past, held: past }, [])} />;
   if (!stop) {
-    if (past) return <VisitRecord stop={layOver({ ...past, held: past }, [])} />;
     return (
       <Screen narrow title={t("visit.title")}>
         <Awaited query={plan ? asked : query} />
