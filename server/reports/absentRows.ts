@@ -8,12 +8,13 @@ import type { VisitRow } from "./visitRows";
 
 interface AbsentDay {
   date: string;
+  promoterId: string;
   promoterName: string;
   coveredBy: string[];
 }
 
 /** The days so far on which someone was absent from work or from a route, oldest first. */
-async function absentDays({ db }: Tx, { from, to, promoterId }: Selection, today: string) {
+export async function absentDays({ db }: Tx, { from, to, promoterId }: Selection, today: string) {
   const { rows } = await sql<AbsentDay>`
     with away as (
       select distinct promoter_id, first + n as date from absences,
@@ -27,7 +28,7 @@ async function absentDays({ db }: Tx, { from, to, promoterId }: Selection, today
       where parts is not null and covers_for is not null and not cancelled
         and date = any (array(select distinct date from away))
       group by covers_for, date)
-    select date, u.name as promoter_name, coalesce(names, '{}') as covered_by
+    select date, promoter_id, u.name as promoter_name, coalesce(names, '{}') as covered_by
     from away left join covers using (promoter_id, date) join users u on u.id = promoter_id
     where names is not null
       or extract(isodow from date) = any (u.work_days) and date <> all ((select holidays from companies)::date[])
