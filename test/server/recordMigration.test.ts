@@ -2,8 +2,10 @@ import { randomBytes } from "node:crypto";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
 import { createDatabase, dropDatabase } from "../../dev/server/databases";
-import { MIGRATIONS } from "../../server/db/migrations";
+import { migrate } from "../../server/db/migrate";
+import { createLog } from "../../server/realServices";
 import { TASKS_JSON } from "../../server/visits/taskRows";
+import { createReleasedTables } from "../support/recordReleased";
 
 const STEPS = JSON.stringify([
   { id: "tidy", label: "Tidy", type: "checkbox", required: true },
@@ -36,15 +38,13 @@ const STORED = `
 
 test("the visits that 1.1.0 stored get their tasks, their minutes and their place on the plan", async () => {
   const name = `shelftrail_test_${randomBytes(6).toString("hex")}`;
-  const client = new pg.Client(await createDatabase(name));
+  const url = await createDatabase(name);
+  const client = new pg.Client(url);
   onTestFinished(() => client.end().then(() => dropDatabase(name)));
   await client.connect();
-  // There is no job queue here for a function to refer to.
-  await client.query("set check_function_bodies = off");
-  for (const [migration, text] of Object.entries(MIGRATIONS)) {
-    if (migration.startsWith("014")) await client.query(STORED);
-    await client.query(text);
-  }
+  await createReleasedTables(client);
+  await client.query(STORED);
+  await migrate(url, createLog("error"));
 
   const { rows } = await client.query(
     `select on_plan, minutes_in_store, ${TASKS_JSON} as tasks from visits v order by seq`,
