@@ -13,6 +13,7 @@ import { routeSheets } from "./planning/import";
 import { products } from "./products";
 import { productSheets } from "./products/import";
 import { reports } from "./reports";
+import { reuse } from "./reuse";
 import { review } from "./review";
 import { routes } from "./routes";
 import { stores } from "./stores";
@@ -41,6 +42,7 @@ const subjects = [
   contracts,
   findings,
   reports,
+  reuse,
   review,
 ];
 
