@@ -43,9 +43,7 @@ export const route = routeHead.extend({
     visit.extend({
       storeName: z.string(),
       storeAddress: z.string(),
-      note: z.string().nullable(),
-      doNext: z.boolean(),
-      coversFor: id.nullable(),
+
       coversForName: z.string().nullable(),
     }),
   ),
@@ -180,27 +178,6 @@ export const deleteRoute = defineDelete({
   summary: "Delete a route on which no work was done",
   access: "office",
   params: byId,
-});
-
-/** `min` is travel and visits. Waiting for stores to open comes on top. */
-export const routeLength = z.object({ km: z.number(), min: z.int(), waitMin: z.int() });
-export type RouteLength = z.infer<typeof routeLength>;
-
-export const optimizeRoute = defineEndpoint({
-  method: "POST",
-  path: "/routes/:id/optimize",
-  summary: "Put a draft's stops in the shortest order",
-  access: "office",
-  params: byId,
-  body: z.object({ keepHours: z.boolean().optional() }),
-  response: z.object({
-    route: routeDetail,
-    before: routeLength,
-    after: routeLength,
-    approximate: z.boolean(),
-    /** A longer order that meets fewer closed stores, which `keepHours` would apply. */
-    alternative: routeLength.extend({ extraKm: z.number(), closedStops: z.int() }).nullable(),
-  }),
 });
 
 export const publishRoute = defineChange({

@@ -2,8 +2,8 @@ import { z } from "zod";
 import { defineProblem } from "../problem";
 import { absence } from "./absences";
 import { defineEndpoint } from "./endpoint";
-import { day, id, pageOf, pageQuery, text, timeOfDay } from "./fields";
-import { route, routeLength } from "./routes";
+import { day, id, pageOf, pageQuery, text } from "./fields";
+import { route } from "./routes";
 import { everyWeeks, repeated } from "./schedules";
 import { store } from "./stores";
 import { user } from "./users";
@@ -113,33 +113,6 @@ export const copyLastWeek = defineEndpoint({
   write: "repeatable",
   body: week,
   response: z.object({ created: z.int(), skipped: z.int() }),
-});
-
-export const optimizeWeek = defineEndpoint({
-  method: "POST",
-  path: "/week/optimize",
-  slow: true,
-  summary: "Optimize a week's drafts, keeping opening hours",
-  access: "office",
-  body: week,
-  response: z.object({
-    routes: z.int(),
-    reordered: z.int(),
-    before: routeLength,
-    after: routeLength,
-    approximate: z.boolean(),
-    /** The days that now end later than they did, by `laterMin`. */
-    endLater: z.array(
-      z.object({
-        routeId: id,
-        date: day,
-        promoterName: z.string(),
-        endsAt: timeOfDay,
-        laterMin: z.int(),
-        pastShift: z.boolean(),
-      }),
-    ),
-  }),
 });
 
 export const publishWeek = defineChange({

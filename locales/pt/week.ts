@@ -98,8 +98,7 @@ export default {
     noEnd: "Sem fim",
     none: "Nenhum roteiro fixo ainda",
     noneHint:
-      "Escolha “Repetir este dia” em qualquer roteiro, ou “Repetir esta semana” no quadro da semana.",
-    openBoard: "Abrir o quadro da semana",
+      "Importe sua planilha de roteiros como ela está, ou escolha “Repetir este dia” em qualquer roteiro.",
     edit: "Roteiro fixo",
     add: "Adicionar roteiro fixo",
     new: "Novo roteiro fixo",

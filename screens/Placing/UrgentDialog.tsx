@@ -3,7 +3,15 @@ import { listStores, type Store } from "@shelftrail/domain/api/stores";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { v4 as uuid } from "uuid";
-import { ContextCard, DateField, Dialog, ListRow, PagedList, SearchBox } from "../../components";
+import {
+  ContextCard,
+  DateField,
+  Dialog,
+  ListRow,
+  Note,
+  PagedList,
+  SearchBox,
+} from "../../components";
 import { useApiForm, usePagedQuery, useTexts, useToday } from "../../hooks";
 import { useTemplates } from "../../hooks/useTemplates";
 import { RemarkFields, TaskFields, taskFields } from "../Routes/TaskFields";
@@ -22,7 +30,7 @@ function UrgentVisit({ store, templateIds, onClose }: VisitProps) {
   const t = useTexts("routes");
   const today = useToday();
   const [id] = useState(() => uuid());
-  const { control, submit, formState } = useApiForm(taskFields, {
+  const { control, submit, setValue, formState } = useApiForm(taskFields, {
     defaultValues: { templateIds, plannedMin: DEFAULT_VISIT_MIN, note: "", doNext: true },
     guard: false,
     onSubmit: (values): void =>
@@ -54,6 +62,12 @@ function UrgentVisit({ store, templateIds, onClose }: VisitProps) {
     >
       <ContextCard title={store.name} detail={store.address} />
       <TakerField placing={placing} visitId={id} store={store.name} />
+      {work?.doNext && placing.outcomeOf(id).reason !== undefined && (
+        <Note
+          message={t("urgent.notNow")}
+          action={{ label: t("urgent.later"), onPress: () => setValue("doNext", false) }}
+        />
+      )}
       <TaskFields control={control} />
       <RemarkFields control={control} />
       <DateField

@@ -17,5 +17,5 @@ export default function ButtonRow({ actions, inPairs }: { actions: Actions; inPa
 
 const styles = StyleSheet.create({
   button: { alignSelf: "stretch", flexGrow: 1 },
-  half: { flexBasis: "45%" },
+  half: { width: "45%" },
 });

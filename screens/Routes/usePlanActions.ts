@@ -40,14 +40,13 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
     const unsure = lastWentUnanswered.current;
     lastWentUnanswered.current = false;
     try {
-      await work();
+      await work().finally(() => setBusy(undefined));
     } catch (error) {
       lastWentUnanswered.current = !isRefusal(error);
       if (!(await editor.reconcile(error, { unsure }).catch(() => false)))
         setFailure(errorMessage(error));
       if (isRefusal(error)) void queries.invalidate();
     }
-    setBusy(undefined);
   }
 
   async function send(endpoint: typeof publishRoute | typeof unpublishRoute) {

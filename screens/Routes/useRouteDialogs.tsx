@@ -45,7 +45,12 @@ export function useRouteDialogs(
     route !== undefined && shownStatusOf(route, today) !== "ended" && !route.visits.every(isWorked);
 
   const placing = (label: string, ids: string[]) =>
-    ({ label, icon: "account-switch-outline", disabled, onPress: () => setVisitIds(ids) }) as const;
+    ({
+      label,
+      icon: ids.length > 1 ? "call-split" : "account-arrow-right-outline",
+      disabled,
+      onPress: () => setVisitIds(ids),
+    }) as const;
   const undone =
     route?.visits.flatMap(({ id, status }) =>
       status === "pending" || status === "missed" ? id : [],

@@ -188,5 +188,5 @@ export default function AbsenceScreen(props: Props) {
 
 const styles = StyleSheet.create({
   field: { flexBasis: 150, flexGrow: 1 },
-  half: { flexBasis: 300, flexGrow: 1 },
+  half: { width: 300, flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { id } from "@shelftrail/domain/api/fields";
+import { exportSchedules } from "@shelftrail/domain/api/imports";
 import { listSchedules, type Schedule } from "@shelftrail/domain/api/schedules";
 import { nextDates } from "@shelftrail/domain/rules/repeating";
 import { StyleSheet } from "react-native";
@@ -14,10 +15,19 @@ import {
 } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import TeamScopeSwitch from "../../components/TeamScopeSwitch";
-import { useFormat, useIsWide, usePagedQuery, useSession, useTexts, useToday } from "../../hooks";
+import {
+  useDownload,
+  useFormat,
+  useIsWide,
+  usePagedQuery,
+  useSession,
+  useTexts,
+  useToday,
+} from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import { storeTally } from "../Routes/storeNames";
+import { useRouteSheetImport } from "./useRouteSheetImport";
 import { useStopRepeating } from "./useStopRepeating";
 
 const PAGE_SIZE = 50;
@@ -45,6 +55,9 @@ export default function SchedulesScreen({
     { query: { ...filter, limit: PAGE_SIZE } },
     { enabled: scope.ready },
   );
+  const sheets = useTexts("stores");
+  const { download } = useDownload();
+  const importSheet = useRouteSheetImport();
   const stopRepeating = useStopRepeating();
   const open = (schedule?: Schedule) =>
     navigation.navigate("ScheduleEditorScreen", { scheduleId: schedule?.id });
@@ -101,6 +114,20 @@ export default function SchedulesScreen({
       title={t("common:sections.schedules")}
       subtitle={t("schedules.subtitle")}
       mainAction={{ label: t("schedules.add"), icon: "plus", onPress: () => open() }}
+      actions={[wide && importSheet]}
+      menu={[
+        !wide && importSheet,
+        {
+          label: sheets("exportXlsx"),
+          icon: "file-excel-outline",
+          onPress: () => download(exportSchedules.xlsx),
+        },
+        {
+          label: sheets("exportCsv"),
+          icon: "file-delimited-outline",
+          onPress: () => download(exportSchedules.csv),
+        },
+      ]}
     >
       <Row wrap>
         <TeamScopeSwitch
@@ -130,11 +157,7 @@ export default function SchedulesScreen({
           icon: "repeat",
           title: t("schedules.none"),
           message: t("schedules.noneHint"),
-          action: {
-            label: t("schedules.openBoard"),
-            icon: "calendar-week",
-            onPress: () => navigation.navigate("WeekBoardScreen"),
-          },
+          action: importSheet,
         }}
         renderCard={(schedule) => (
           <TwoColumnCard

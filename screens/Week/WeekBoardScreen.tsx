@@ -14,6 +14,7 @@ import Board from "./Board";
 import DayDialog from "./DayDialog";
 import { ABSENT_ICON, absenceOn, routeOn, type BoardCell } from "./dayMarks";
 import UnvisitedDialog from "./UnvisitedDialog";
+import { useRouteSheetImport } from "./useRouteSheetImport";
 import { useWeekActions } from "./useWeekActions";
 import WeekNeeds from "./WeekNeeds";
 import WeekTotals from "./WeekTotals";
@@ -42,6 +43,7 @@ export default function WeekBoardScreen({
   );
   const summary = useApiQuery(getWeekSummary, { query: week }, options).data;
   const actions = useWeekActions(week, summary);
+  const importSheet = useRouteSheetImport();
   const nobody = board.data !== undefined && board.items.length === 0 && !params?.q;
 
   function openDay(row: BoardRow, date: string) {
@@ -88,7 +90,9 @@ export default function WeekBoardScreen({
       mainAction={!nobody && (running ?? actions.publish)}
       actions={wide && !nobody ? [absence, actions.optimize] : []}
       menu={
-        nobody ? [] : [!wide && actions.optimize, actions.copy, actions.repeat, !wide && absence]
+        nobody
+          ? []
+          : [!wide && actions.optimize, actions.copy, actions.repeat, !wide && absence, importSheet]
       }
     >
       <Row wrap>

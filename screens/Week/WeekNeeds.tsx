@@ -29,7 +29,6 @@ export default function WeekNeeds({ from, waiting, onPlace }: Props) {
     .slice(0, BRANDS_NAMED)
     .map((one) => `${one.brand} ${format.number(one.missing)}`);
   const which = [...named, ...(lacking.length > BRANDS_NAMED ? ["…"] : [])].join(", ");
-  const fromContracts = { proposalId: undefined, contracts: true, ...days };
   return (
     <Row wrap top>
       {waiting > 0 && (
@@ -50,7 +49,7 @@ export default function WeekNeeds({ from, waiting, onPlace }: Props) {
             message={t("needs.uncovered", { count: missing }) + (which && ` (${which})`)}
             action={{
               label: t("needs.plan"),
-              onPress: () => navigation.navigate("TeamPlannerScreen", fromContracts),
+              onPress: () => navigation.navigate("TeamPlannerScreen", { contracts: true, ...days }),
             }}
           />
         </View>

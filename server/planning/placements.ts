@@ -11,6 +11,7 @@ import { mapParts } from "../routes/parts";
 import { applyPlacements, PLACEABLE } from "../routes/place";
 import type { Slot } from "../routes/plan";
 import { isWaiting } from "../routes/waiting";
+import { TASK_ROWS } from "../visits/taskRows";
 import { recordAbsence } from "./absences";
 
 const list = handle(listVisitsToPlace, async ({ tx, actor, query }) => {
@@ -42,6 +43,10 @@ const selectPlacedAlready = statement<{ id: string }>(`
   union select wanted from visits, unnest($1::uuid[]) wanted
     where parts is not null and date >= $2 and parts @> jsonb_build_array(jsonb_build_object('copyOf', array[wanted]))`);
 
+const selectFinishedTasks = statement<{ id: string; finished: string[] }>(`
+  select id, array(select template_id from ${TASK_ROWS} task where outcome = 'done') as finished
+  from visits v where id = any ($1::uuid[]) and status = 'skipped'`);
+
 async function withNoShow(planning: Planning, { promoterId, date }: Slot): Promise<Planning> {
   if (date < planning.today) throw pastDay();
   if ((await loadAbsences(planning))({ promoterId, date })) return planning;
@@ -70,7 +75,12 @@ const place = handle(placeVisits, async ({ tx, actor, body }) => {
         copyOf: [id],
       })),
     }));
-  return applyPlacements(planning, [...visits, ...added], { vacated: absent, publishDrafts });
+  const skipped = await tx.run(selectFinishedTasks, [visits.map(({ visitId }) => visitId)]);
+  const given = visits.map((visit) => ({
+    ...visit,
+    finished: skipped.find(({ id }) => id === visit.visitId)?.finished,
+  }));
+  return applyPlacements(planning, [...given, ...added], { vacated: absent, publishDrafts });
 });
 
 export const placementHandlers = [list, place];

@@ -89,9 +89,30 @@ const returnToEarlierPromoter = statement(`
 
 const deleteRoutes = statement("delete from routes where promoter_id = $1");
 
+const selectCovered = statement<Slot>(`
+  select distinct covers_for as "promoterId", date from visits
+  where promoter_id = $1 and date >= $2 and (not cancelled or waiting)
+    and covers_for in (select id from users where role = 'promoter' and status <> 'inactive')`);
+
+async function returnCoveredStops(planning: Planning, coverId: string) {
+  const [cover, covered] = await Promise.all([
+    loadCover(planning),
+    planning.tx.run(selectCovered, [coverId, planning.today]),
+  ]);
+  const holderOf = ({ date }: Slot) => ({ promoterId: coverId, date });
+  const plans = await rearrange(planning, cover, [...covered, ...covered.map(holderOf)], coverId);
+  for (const day of covered)
+    plans.move(holderOf(day), [day], {
+      only: ({ trail }) => trail.at(0)?.promoterId === day.promoterId,
+    });
+  await plans.save({ automatic: true });
+}
+
 /** Clears the way for deleting a user who has no past visits, and leaves everyone else's alone. */
 export async function dropRoutesOf(tx: Tx, today: string, userId: string) {
-  await startPlanning(tx, today);
-  const steps = [lockOwn, endCovering, deleteVisits, returnToEarlierPromoter, deleteRoutes];
+  const planning = await startPlanning(tx, today);
+  await tx.run(endCovering, [userId]);
+  await returnCoveredStops(planning, userId);
+  const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes];
   await Promise.all(steps.map((step) => tx.run(step, [userId])));
 }

@@ -46,8 +46,7 @@ const selectRoutes = statement<HeldRoute>(`
     from (
       select id, seq, store_id as "storeId", template_ids as "templateIds", planned_min as "plannedMin",
         planned_arrival as "plannedArrival", status, iso(check_in_at) as "checkInAt", published, cancelled,
-        note, do_next as "doNext", generated,
-        case when 'unplanned' = any (flags) then '[{"trail": [], "once": true}]' else parts end as parts
+        note, do_next as "doNext", generated, parts
       from visits where route_id = r.id and (not cancelled or waiting and status = 'pending')) stop) held
   where not r.deleted order by r.date, r.id`);
 

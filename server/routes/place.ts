@@ -22,10 +22,16 @@ export type Placement = Slot & {
   position?: number;
   /** When the day starts, if it has no route yet and cannot start with the shift. */
   startTime?: string | null;
-} & ({ visitId: string } | { stop: PlannedStop });
+} & (
+    | {
+        visitId: string;
+        /** Tasks that a skipped visit did finish, which its second try leaves out. */ finished?: string[];
+      }
+    | { stop: PlannedStop }
+  );
 
 /** Over `visits`. A second try that was taken off the plan again leaves its visit free for another. */
-export const PLACEABLE = `(not visits.cancelled or visits.waiting) and not exists (
+export const PLACEABLE = `visits.route_id is not null and (not visits.cancelled or visits.waiting) and not exists (
   select from visits copy where copy.id = visits.replaced_by
     and (not copy.cancelled or copy.waiting or copy.replaced_by is not null))`;
 
@@ -34,11 +40,12 @@ const selectPlaceable = statement<Slot & { id: string }>(
 );
 
 /** The record stays as it is, so a visit that failed, or whose day is over, is placed as a copy. */
-function secondTry(stop: HeldStop, route: HeldRoute): PlannedStop {
+function secondTry(stop: HeldStop, route: HeldRoute, finished: string[] = []): PlannedStop {
+  const templateIds = stop.templateIds.filter((id) => !finished.includes(id));
   const onRecord = route.stops.includes(stop);
   const step = stepFrom(route, everyStop(route).indexOf(stop), false);
   return mapParts(
-    { ...asNewStop(stop), note: stop.note, parts: stop.parts, moved: true },
+    { ...asNewStop(stop), templateIds, note: stop.note, parts: stop.parts, moved: true },
     (part) => ({
       ...part,
       trail: [...part.trail, step],
@@ -111,7 +118,7 @@ export async function applyPlacements(
     if (!route || !stop || (isWorked(stop) && stop.status !== "skipped")) throw stopGone();
     routeOf.delete(visitId);
     if (stop.status !== "pending" || route.date < planning.today)
-      add(placement, secondTry(stop, route));
+      add(placement, secondTry(stop, route, placement.finished));
     else
       plans.move(route, [placement], {
         ...whereIn(placement),

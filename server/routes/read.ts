@@ -30,11 +30,6 @@ const visitsOn = (tx: Tx, routeIds: string[]) =>
     .selectAll("visits")
     .select(["stores.name as storeName", "stores.address as storeAddress"])
     .select(sql<string | null>`(select name from users where id = covers_for)`.as("coversForName"))
-    .select([
-      sql<string | null>`note`.as("note"),
-      sql<boolean>`do_next`.as("doNext"),
-      sql<string | null>`covers_for`.as("coversFor"),
-    ])
     .where((eb) => eb("routeId", "=", eb.fn.any(eb.val(routeIds))))
     .where("cancelled", "=", false)
     .orderBy("seq")

@@ -1,5 +1,5 @@
 import { deleteTemplate } from "@shelftrail/domain/api/templates";
-import { sql } from "kysely";
+import { sql, type NotNull } from "kysely";
 import { handle } from "../http/handler";
 import { enqueue, type Job } from "../jobs/job";
 import { markDeleted } from "../templates/write";
@@ -20,6 +20,8 @@ const stopsUsing = ({ tx, today }: Planning, templateId: string) =>
     .where("companyId", "=", tx.companyId)
     .where("date", ">=", today)
     .where(stillToDo(templateId))
+    .where("routeId", "is not", null)
+    .$narrowType<{ id: NotNull }>()
     .orderBy("date");
 
 /**

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { routeChanged } from "@shelftrail/domain/api/routeProblems";
 import { addStop, removeStop, updateStop } from "@shelftrail/domain/api/routes";
-import { sql } from "kysely";
+import { sql, type NotNull } from "kysely";
 import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { checkVersion, createOnce } from "../http/writes";
@@ -12,7 +12,13 @@ import { onceIfUrgent } from "./parts";
 import type { HeldRoute, PlannedStop } from "./plan";
 import { saveRoutes } from "./save";
 
-const visits = (tx: Tx) => tx.db.selectFrom("visits").selectAll();
+/** A visit that a promoter added is on no route, and so is no stop. */
+const visits = (tx: Tx) =>
+  tx.db
+    .selectFrom("visits")
+    .selectAll()
+    .where("routeId", "is not", null)
+    .$narrowType<{ routeId: NotNull }>();
 
 const findStop = (tx: Tx, id: string) =>
   visits(tx)

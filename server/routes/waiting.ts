@@ -15,7 +15,7 @@ export const waitingVisitIds = (today: string) => `array(
         from absences where ends_on >= ${today}::date
     ) away (id, first, last), lateral (
       select id from visits where promoter_id = away.id and date between away.first and away.last
-        and status = 'pending' and not cancelled offset 0) theirs)`;
+        and status = 'pending' and not cancelled and route_id is not null offset 0) theirs)`;
 
 /** The same as a condition on the visit id in `column`. */
 export const isWaiting = (column: string, today: string) =>

@@ -1,3 +1,4 @@
+import { listSchedules } from "@shelftrail/domain/api/schedules";
 import { afterAll, afterEach, test } from "vitest";
 import { expect, expectReloadToAsk, startSite } from "../support/browser";
 import { planningOffice, stepsNorth } from "../support/planning";
@@ -116,5 +117,7 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
   await page.goBack();
   await press("Keep editing", "Save");
   await see("Saved");
-  await expect(page.getByRole("button", { name: /^Bruno.*3 stops/ })).toBeVisible();
+  expect((await supervisor.call(listSchedules)).items).toMatchObject([
+    { promoterId: bruno.id, stops: [{}, {}, {}] },
+  ]);
 });

@@ -1,5 +1,6 @@
 import { createAbsence } from "@shelftrail/domain/api/absences";
-import { deleteRoute, updateRoute } from "@shelftrail/domain/api/routes";
+import { deleteRoute, moveRoute, updateRoute } from "@shelftrail/domain/api/routes";
+import { listSchedules } from "@shelftrail/domain/api/schedules";
 import { afterAll, test } from "vitest";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
@@ -13,6 +14,13 @@ afterAll(site.stop);
 const user = await plannedWeek(site.server);
 const emptyUser = (await site.server.agency()).admin;
 const { routes, team, toOptimize } = user;
+
+const nobodyCovers = (week) =>
+  week.call(createAbsence, {
+    body: { promoterId: week.team[1].id, coverId: null, from: "2026-03-13", to: "2026-03-13" },
+  });
+await nobodyCovers(user);
+const [repeating] = (await user.call(listSchedules)).items;
 
 const planner = ({ id }) => `routes/plan/${id}`;
 const absence = (week) => `absence?promoterId=${week.team[0].id}&from=2026-03-12`;
@@ -40,10 +48,16 @@ const colleagueDeletes = (_page, _language, week) =>
 const phone = phoneOn(site.server.clock);
 const promoterBegins = (_page, _language, { routes: { 7: route } }) =>
   phone.send(route.owner, phone.checkIn(route.visits[0]));
-const nobodyCovers = (_page, _language, week) =>
-  week.call(createAbsence, {
-    body: { promoterId: week.team[1].id, coverId: null, from: "2026-03-13", to: "2026-03-13" },
+const colleagueLengthens = (_page, _language, { agency, routes: { 4: route } }) =>
+  agency.admin.call(updateRoute, {
+    params: route,
+    body: {
+      version: route.version,
+      stops: route.visits.map((stop) => ({ ...stop, plannedMin: 20 })),
+    },
   });
+const colleagueMerges = (_page, _language, { agency, team: { 2: taker }, routes: { 4: route } }) =>
+  agency.admin.call(moveRoute, { params: route, body: { promoterId: taker.id, date: route.date } });
 
 test.each(
   Object.entries({
@@ -102,6 +116,18 @@ test.each(
       inTurn(colleagueDeletes, saveDraft),
       inTurn((page) => page.context().setOffline(true), saveDraft),
     ),
+    "planner-dispute": changes(
+      "routes",
+      inTurn(
+        go((week) => planner(week.routes[4])),
+        press(/^08:/),
+        (page) => page.getByRole("radio", { name: "90" }).click(),
+        inDialog(/^Ap/),
+        colleagueLengthens,
+        saveDraft,
+      ),
+      inTurn(escape, colleagueMerges, saveDraft),
+    ),
     "planner-begun": changes(
       "routes",
       inTurn(
@@ -123,22 +149,38 @@ test.each(
     ),
     "week-results": changes(
       "week",
-      inTurn(nobodyCovers, press(/^(Optimize all|Otimizar todos)/)),
+      inTurn(
+        (_page, _language, week) => nobodyCovers(week),
+        press(/^(Optimize all|Otimizar todos)/),
+      ),
       inTurn(escape, press(/^(Publish all|Publicar todos)/)),
       inDialog(/^Publi/),
     ),
     schedules: { path: "schedules", emptyUser },
-    "schedules-edit": steps(
-      `schedules?promoterId=${team[0].id}`,
-      press(/^Ana/),
-      inDialog(/^(Stop|Parar)/),
+    "schedule-editor": { path: `schedules/edit/${repeating.id}` },
+    "schedule-dialogs": steps(
+      `schedules/edit/${repeating.id}`,
+      fromMenu(/^(Stop|Parar)/),
+      inTurn(
+        escape,
+        go(() => "schedules/edit"),
+        press(/^(Save|Salvar)$/),
+      ),
     ),
+    place: { path: "week?place=waiting", emptyUser },
+    "place-choices": steps(
+      "week?place=waiting",
+      inDialog(/^(Who goes|Quem vai).*[^…]$/),
+      inDialog(/^(Leave for|Deixar)/),
+    ),
+    "place-urgent": steps("routes", press(/^(Urgent|Visita urgente)/), inDialog(/^Adega/)),
     absence: { path: absence(user) },
     "absence-none": { ...steps("absence"), user: emptyUser },
     "absence-dialogs": changes(
       "routes",
       inTurn(go(absence), press(/: Camila/), choose(/^(Call off|Desmarcar)/)),
-      inTurn(escape, press(/^(Save absence|Salvar ausência)/)),
+      inTurn(escape, press(/^(Who covers|Quem cobre)/), inDialog(/Maria/)),
+      press(/^(Save absence|Salvar ausência)/),
     ),
   }),
 )("%s", (name, view) => photograph(site, name, { user, ...view }));

@@ -3,7 +3,6 @@ import { deleteAbsence, listAbsences } from "@shelftrail/domain/api/absences";
 import { listVisitsToPlace, placeVisits } from "@shelftrail/domain/api/placements";
 import { copyLastWeek } from "@shelftrail/domain/api/week";
 import { afterAll, beforeEach, expect, test } from "vitest";
-import { withdrawCopies } from "../../server/routes/withdrawCopies";
 import { midnightSweep } from "../../server/visits/sweep";
 import { phoneOn } from "../support/changes";
 import { mailsTo } from "../support/mail";
@@ -126,6 +125,24 @@ test("a skipped or missed visit stays on record, and is tried again once", async
   expect(await nextWeekOf(ana)).toEqual([idsOf(stores.slice(0, 2))]);
 });
 
+test("a second try leaves out the task that was finished before the skip", async () => {
+  const steps = [{ id: "tidy", label: "Tidy", type: "checkbox", required: true }];
+  const [finished, left] = [
+    await agency.template({ steps }),
+    await agency.template({ name: "Prices" }),
+  ];
+  const stops = stopsAt([stores[0]], { templateIds: idsOf([finished, left]) });
+  const [visit] = (await published(ana, [], { stops })).visits;
+  await phone.send(
+    ana,
+    phone.checkIn(visit),
+    phone.answer(visit, finished, finished.steps[0].id, true),
+    phone.skip(visit),
+  );
+  await place({ visits: [giving(visit, bruno)] });
+  expect(await routesOf(bruno)).toMatchObject([{ visits: [{ templateIds: [left.id] }] }]);
+});
+
 test("the rest of a leaver's started route waits instead of being missed, and their supervisor is told", async () => {
   const route = await published(ana, stores.slice(0, 3));
   await work(ana, route.visits[0]);
@@ -147,6 +164,18 @@ test("the rest of a leaver's started route waits instead of being missed, and th
   ]);
 });
 
+test("deleting a cover leaves the stops that they held waiting", async () => {
+  await published(ana, stores, { date: TOMORROW });
+  await supervisor.send("POST", "/absences", {
+    promoterId: ana.id,
+    coverId: bruno.id,
+    from: TOMORROW,
+    to: TOMORROW,
+  });
+  expect((await agency.admin.send("DELETE", `/users/${bruno.id}`)).status).toBe(204);
+  expect(await waiting()).toMatchObject(Array(4).fill({ promoterId: ana.id }));
+});
+
 test("work that turns out to be done already is taken from whoever has it now, and only that", async () => {
   const [hers, his] = [
     await agency.template({ steps: [] }),
@@ -163,9 +192,10 @@ test("work that turns out to be done already is taken from whoever has it now, a
   await server.jobsDone();
 
   for (const visit of route.visits) await work(ana, visit);
-  await server.runJob(withdrawCopies, { companyId: agency.id, visitIds: idsOf(route.visits) });
+  await server.jobsDone();
   expect(await routesOf(bruno)).toMatchObject([{ visits: own }]);
   expect((await mailsTo(server, bruno)).at(-1).text).toContain("Ana has already been there");
+  expect(JSON.stringify((await bruno.send("GET", "/today")).body)).toContain('"doneBy":"Ana"');
 });
 
 test("nothing is placed with someone absent, on a past day, or once it is worked", async () => {
