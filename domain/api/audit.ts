@@ -4,10 +4,19 @@ import { id, instant, pageOf, pageQuery } from "./fields";
 
 export const LOGGED_ACTIONS = {
   people: ["invited", "person_changed", "team_imported", "deleted", "erased"],
-  access: ["deactivated", "reactivated", "signed_out", "access_link_made"],
+  access: [
+    "deactivated",
+    "reactivated",
+    "signed_out",
+    "access_link_made",
+    "client_link_made",
+    "client_link_revoked",
+  ],
   badges: ["badge_revoked", "badge_renewed", "badge_reissued", "photo_approved"],
   settings: ["settings_changed"],
   pay: [
+    "rates_changed",
+    "month_closed",
     "work_accepted",
     "task_voided",
     "task_restored",

@@ -15,3 +15,10 @@ export const reasonsToOffer = (own: readonly string[], language: Language) =>
 
 /** The reasons which say that a promoter was turned away at the door. */
 export const REFUSED_ENTRY_REASONS = LANGUAGES.map((language) => ENTRY_REFUSED[language]);
+
+/** In every language. These and the company's own are the only reasons that a client is shown. */
+export const LISTED_REASONS = USUAL_REASONS.flatMap((reason) => Object.values(reason));
+
+/** A usual reason in the reader's language, whichever it was picked in. */
+export const reasonIn = (language: Language, picked: string) =>
+  USUAL_REASONS.find((usual) => Object.values(usual).includes(picked))?.[language] ?? picked;

@@ -1,51 +1,30 @@
 import { makeAccessLink } from "@shelftrail/domain/api/membership";
 import type { Member } from "@shelftrail/domain/api/users";
-import { setStringAsync } from "expo-clipboard";
-import { useEffect, useEffectEvent, useState } from "react";
-import { Platform, Share, View } from "react-native";
+import { useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { AppText, Button, Dialog, errorMessage, Row, Spinner } from "../../components";
+import { AppText, Dialog, errorMessage, Spinner } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { useApiMutation, useFormat, useSession, useTexts } from "../../hooks";
+import LinkToPassOn from "./LinkToPassOn";
 
 const QR_PX = 180;
-
-const canShare = () => Platform.OS !== "web" || "share" in navigator;
 
 function Ways({ member, url, expiresAt }: { member: Member; url: string; expiresAt: string }) {
   const t = useTexts("team");
   const format = useFormat();
   const { company } = useSession();
-  const [copied, setCopied] = useState(false);
   const { phone, language } = member;
-  const message = `${t("link.shared", { company: company.name, phone, lng: language })}\n${url}`;
-  const look = { variant: "outlined", compact: true, style: sharedStyles.fill } as const;
 
   return (
     <>
       <View role="img" aria-label={t("link.qr")} style={sharedStyles.centred}>
         <QRCode value={url} size={QR_PX} />
       </View>
-      <AppText variant="caption" selectable centred>
-        {url}
-      </AppText>
-      <Row>
-        {canShare() && (
-          <Button
-            {...look}
-            icon="share-variant-outline"
-            label={t("link.share")}
-            // A browser rejects when its share sheet is dismissed.
-            onPress={() => Share.share({ message }).catch(() => {})}
-          />
-        )}
-        <Button
-          {...look}
-          icon={copied ? "check" : "content-copy"}
-          label={t(copied ? "link.copied" : "link.copy")}
-          onPress={async () => setCopied(await setStringAsync(url))}
-        />
-      </Row>
+      <LinkToPassOn
+        url={url}
+        message={t("link.shared", { company: company.name, phone, lng: language })}
+      />
       <AppText variant="small" muted>
         {t("link.terms", { until: format.dateTime(expiresAt) })}
       </AppText>

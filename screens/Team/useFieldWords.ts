@@ -3,6 +3,7 @@ import { role, travelMode } from "@shelftrail/domain/api/users";
 import { mealBreak } from "@shelftrail/domain/api/workingTime";
 import { z } from "zod";
 import { useFormat, useTexts } from "../../hooks";
+import { useMoney } from "../../hooks/useMoney";
 import team from "../../locales/en/team";
 
 export type FieldName = keyof typeof team.labels;
@@ -21,6 +22,7 @@ export function useFieldWords() {
   const format = useFormat();
   const dated = (day: string) => format.day(day, "dated");
   const duration = reading(z.number(), format.duration);
+  const money = reading(z.number(), useMoney().format);
   const speeds = reading(speedBands, (bands) =>
     bands
       .map(({ kmh, upToKm }) =>
@@ -49,6 +51,9 @@ export function useFieldWords() {
     ),
     weeklyLimitMin: duration,
     minutes: duration,
+    visitCents: money,
+    kmCents: money,
+    month: reading(z.string(), (month) => format.day(`${month}-01`, "month")),
     holidays: reading(z.array(z.string()), (days) => days.map(dated).join("; ")),
     validUntil: reading(z.string(), dated),
     notDoneReasons: reading(z.array(z.string()), (own) => own.join("; ") || t("values.usual")),

@@ -1,12 +1,12 @@
 import { openPrivacyPage } from "@shelftrail/domain/api/privacy";
-import { LOCALE_TAGS, type Language } from "@shelftrail/domain/language";
+import type { Language } from "@shelftrail/domain/language";
 import { handlePublic } from "../http/handler";
 import { html } from "../notices/html";
 import { LOOK } from "../notices/look";
-import { pageStyle } from "../notices/pageStyle";
+import { styledPage } from "../notices/styledPage";
 import { PRIVACY_WORDS } from "./privacyWords";
 
-const STYLE = pageStyle(`
+const send = styledPage(`
 body { margin: 0; padding: 16px; background: ${LOOK.ground}; color: ${LOOK.text}; font: 16px/1.5 ${LOOK.font} }
 main { max-width: 640px; margin: 2vh auto; padding: 20px; background: ${LOOK.card};
   border: 1px solid ${LOOK.line}; border-top: 5px solid ${LOOK.action}; border-radius: 8px }
@@ -26,23 +26,12 @@ function privacyPage(language: Language) {
           ${points.map((point) => html`<li>${point}</li>`)}
         </ul>`,
   );
-  return html`<!doctype html>
-    <html lang="${LOCALE_TAGS[language]}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Shelftrail</title>
-        <link rel="icon" href="data:," />
-        ${STYLE.element}
-      </head>
-      <body>
-        <main>
-          <h1>${title}</h1>
-          <p>${lead}</p>
-          ${parts}
-        </main>
-      </body>
-    </html>`.source;
+  const body = html`<main>
+    <h1>${title}</h1>
+    <p>${lead}</p>
+    ${parts}
+  </main>`;
+  return { language, title, body };
 }
 
 export const servePrivacyPage = handlePublic(openPrivacyPage, async (call) => {
@@ -51,6 +40,5 @@ export const servePrivacyPage = handlePublic(openPrivacyPage, async (call) => {
     call.reply.status(302).header("location", new URL(PRIVACY_URL).href);
     return "";
   }
-  call.reply.header("content-security-policy", STYLE.contentPolicy);
-  return privacyPage(call.query.language ?? call.language);
+  return send(call.reply, privacyPage(call.query.language ?? call.language));
 });

@@ -1,9 +1,8 @@
-import { createHmac } from "node:crypto";
 import { id } from "@shelftrail/domain/api/fields";
 import { z } from "zod";
 import type { Claims } from "../http/tokens";
 import type { Settings } from "../settings";
-import { digestOf } from "./secrets";
+import { digestOf, signed } from "./secrets";
 
 // A refresh token is a company, a session, a secret and a seal, joined by dots. The secret changes
 // at each refresh. The seal never does, so it shows that an old token once was this session's.
@@ -12,10 +11,8 @@ export interface RefreshToken extends Claims {
   secret: string;
 }
 
-const signed = ({ APP_SECRET }: Settings, text: string) =>
-  createHmac("sha256", APP_SECRET).update(text).digest("base64url");
-
-const sealOf = (settings: Settings, sessionId: string) => signed(settings, `session ${sessionId}`);
+const sealOf = (settings: Settings, sessionId: string) =>
+  signed(settings, `session ${sessionId}`).toString("base64url");
 
 export const writeToken = (settings: Settings, { companyId, sessionId, secret }: RefreshToken) =>
   [companyId, sessionId, secret, sealOf(settings, sessionId)].join(".");
@@ -34,4 +31,4 @@ export type HeldToken = NonNullable<ReturnType<typeof readToken>>;
 
 /** It follows from the one held, so asking again after a lost reply gives the same. */
 export const secretAfter = (settings: Settings, secret: string) =>
-  signed(settings, `refresh ${secret}`);
+  signed(settings, `refresh ${secret}`).toString("base64url");

@@ -5,7 +5,7 @@ import { readThumbnail } from "../media/thumbnail";
 import type { Services } from "../services";
 import { findCard, type Card } from "./card";
 import { doorPage } from "./doorPage";
-import { DOOR_STYLE } from "./doorStyle";
+import { inDoorStyle } from "./doorStyle";
 import { tokenFits } from "./token";
 
 /** The photo travels inside the page, so that no address gives it out by itself. */
@@ -29,9 +29,8 @@ export const serveDoorPage = handlePublic(openDoorPage, async (call) => {
     : undefined;
   const photo = card?.status === "valid" ? await inlinePhoto(services, card) : undefined;
   reply.status(card ? 200 : 404).headers({
-    "content-security-policy": DOOR_STYLE.contentPolicy,
     "referrer-policy": "no-referrer",
     "x-robots-tag": "noindex, nofollow, noarchive",
   });
-  return doorPage(language, card, photo);
+  return inDoorStyle(reply, doorPage(language, card, photo));
 });

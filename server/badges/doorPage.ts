@@ -2,8 +2,8 @@ import type { BadgeStatus } from "@shelftrail/domain/api/badgeSummary";
 import { LOCALE_TAGS, type Language, type Translated } from "@shelftrail/domain/language";
 import { DateTime } from "luxon";
 import { html } from "../notices/html";
+import type { Page } from "../notices/styledPage";
 import type { Card } from "./card";
-import { DOOR_STYLE } from "./doorStyle";
 
 type Verdict = BadgeStatus | "unknown";
 
@@ -45,7 +45,7 @@ const SIGNS: Record<Verdict, { tone: string; mark: string }> = {
 };
 
 /** Only a valid badge shows its holder, and an unknown one shows nothing at all. */
-export function doorPage(language: Language, card?: Card, photo?: string): string {
+export function doorPage(language: Language, card?: Card, photo?: string): Page {
   const words = WORDS[language];
   const verdict: Verdict = card?.status ?? "unknown";
   const { title, advice } = words[verdict];
@@ -71,29 +71,17 @@ export function doorPage(language: Language, card?: Card, photo?: string): strin
       </dl>`;
   const checked = card && `${words.checked} ${spell(card.checkedAt, `${words.dayFormat}, t`)}`;
 
-  return html`<!doctype html>
-    <html lang="${LOCALE_TAGS[language]}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex, nofollow" />
-        <title>${title} · Shelftrail</title>
-        <link rel="icon" href="data:," />
-        ${DOOR_STYLE.element}
-      </head>
-      <body>
-        <main>
-          <header class="${SIGNS[verdict].tone}">
-            <svg viewBox="0 0 24 24" aria-hidden="true">
-              <circle cx="12" cy="12" r="10" />
-              <path d="${SIGNS[verdict].mark}" />
-            </svg>
-            <h1>${title}</h1>
-            <p>${holder && !photo ? words.noPhoto : advice}</p>
-          </header>
-          ${holder}
-        </main>
-        <footer>${checked}<strong>Shelftrail</strong></footer>
-      </body>
-    </html>`.source;
+  const body = html`<main>
+      <header class="${SIGNS[verdict].tone}">
+        <svg viewBox="0 0 24 24" aria-hidden="true">
+          <circle cx="12" cy="12" r="10" />
+          <path d="${SIGNS[verdict].mark}" />
+        </svg>
+        <h1>${title}</h1>
+        <p>${holder && !photo ? words.noPhoto : advice}</p>
+      </header>
+      ${holder}
+    </main>
+    <footer>${checked}<strong>Shelftrail</strong></footer>`;
+  return { language, title, body };
 }

@@ -1,7 +1,7 @@
 import { LOOK } from "../notices/look";
-import { pageStyle } from "../notices/pageStyle";
+import { styledPage } from "../notices/styledPage";
 
-export const DOOR_STYLE = pageStyle(`
+export const inDoorStyle = styledPage(`
 body { margin: 0; padding: 16px; background: ${LOOK.ground}; color: ${LOOK.text};
   font: 16px/1.4 ${LOOK.font}; text-align: center; overflow-wrap: anywhere }
 main { max-width: 420px; margin: 2vh auto 0; overflow: hidden; background: ${LOOK.card};

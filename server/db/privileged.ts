@@ -43,6 +43,16 @@ export const privilegedLookups = (db: Db) => ({
       .where("codeHash", "=", codeHash)
       .executeTakeFirst(),
 
+  brandOfLink: (tokenHash: string) =>
+    db
+      .selectFrom("clientLinks as link")
+      .innerJoin("brands", (join) =>
+        join.onRef("brands.companyId", "=", "link.companyId").onRef("brands.id", "=", "brandId"),
+      )
+      .select(["link.companyId", "brandId", "name as brand"])
+      .where("tokenHash", "=", tokenHash)
+      .executeTakeFirst(),
+
   companyOfBadge: (badgeId: string) =>
     db.selectFrom("badges").select("companyId").where("id", "=", badgeId).executeTakeFirst(),
 

@@ -3,7 +3,7 @@ export class Markup {
   constructor(readonly source: string) {}
 }
 
-type Piece = Markup | string | false | null | undefined | Piece[];
+export type Piece = Markup | string | false | null | undefined | Piece[];
 
 function render(piece: Piece): string {
   if (piece instanceof Markup) return piece.source;

@@ -1,6 +1,8 @@
-/** The app's look, for what the server draws by itself: mail and the door page. */
+/** The app's look, for what the server draws by itself: mail, and the pages that need no account. */
 export const LOOK = {
   action: "#347ab8",
+  link: "#2f6fa8",
+  outline: "#858585",
   heading: "#1f3759",
   text: "#333333",
   muted: "#666666",

@@ -1,0 +1,28 @@
+import type { EntryKind, PromoterTotal } from "../api/statements";
+import type { Translated } from "../language";
+
+// What screens, sheets and the PDF all call these.
+
+export const ENTRY_NAMES: Translated<Record<EntryKind, string>> = {
+  en: {
+    billed: "Billed",
+    extra: "Extra",
+    short: "Short",
+    notDone: "Not done",
+    missed: "Missed",
+    voided: "Voided",
+  },
+  pt: {
+    billed: "Faturado",
+    extra: "Extra",
+    short: "Faltou",
+    notDone: "Não feito",
+    missed: "Perdido",
+    voided: "Anulado",
+  },
+};
+
+export const BASIS_NAMES: Translated<Record<PromoterTotal["distanceBasis"], string>> = {
+  en: { straight: "Straight lines", mixed: "Partly straight lines", roads: "By road" },
+  pt: { straight: "Em linha reta", mixed: "Em parte em linha reta", roads: "Pelas ruas" },
+};

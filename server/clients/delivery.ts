@@ -1,0 +1,142 @@
+import type { Tally } from "@shelftrail/domain/api/coverage";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { OUTCOME_NAMES } from "@shelftrail/domain/visitWords";
+import { coverageTotals, pageOfCoverage } from "../contracts/coverage";
+import type { Tx } from "../db/transaction";
+import { shelfShares } from "../findings/figures";
+import { html, type Piece } from "../notices/html";
+import { visitsMatching } from "../reports/matching";
+import { taskRows } from "../reports/taskSheet";
+import { totalsOf } from "../reports/totals";
+import type { ClientStore } from "./filters";
+import { joined, nextPage, notice, table, type View } from "./view";
+
+const LINES_A_PAGE = 100;
+
+const storeLink = ({ linkTo }: View, storeId: string, name: string, below: string | null) =>
+  html`<a href="${linkTo({ storeId })}">${name}<small>${below}</small></a>`;
+
+function tallies({ words, count }: View, title: string, rows: [Piece, Tally][]) {
+  return table(
+    [title, words.delivered, words.short],
+    rows.map(([name, { due, delivered, short }]) => {
+      const met = String(Math.min(delivered, due - short));
+      return [
+        [
+          name,
+          due > 0 &&
+            html`<progress aria-hidden="true" max="${String(due)}" value="${met}"></progress>`,
+        ],
+        `${count(delivered)}\u00a0/\u00a0${count(due)}`,
+        short > 0 ? html`<span class="amiss">${count(short)}</span>` : "–",
+      ];
+    }),
+  );
+}
+
+async function contractLines(tx: Tx, view: View) {
+  const { filter, asked, today, words } = view;
+  const page = await pageOfCoverage(
+    tx,
+    { ...filter, cursor: asked.cursor, limit: LINES_A_PAGE },
+    today,
+  );
+  // A template's present name may be that of its next client.
+  const versions = await tx.db
+    .selectFrom("templateVersions")
+    .select(["templateId", "name"])
+    .where("brandId", "=", view.brandId)
+    .orderBy("version")
+    .execute();
+  const names = new Map(versions.map(({ templateId, name }) => [templateId, name]));
+  const rows = page.items.map((line): [Piece, Tally] => {
+    const below = joined(
+      line.storeAddress || line.storeCode,
+      names.size > 1 && names.get(line.templateId),
+    );
+    return [storeLink(view, line.storeId, line.storeName, below), line];
+  });
+  return [tallies(view, words.store, rows), nextPage(view, page.nextCursor)];
+}
+
+async function storeVisits(
+  tx: Tx,
+  { edition: { selection }, words, language, day, shownReason }: View,
+) {
+  const visits = await visitsMatching(tx, selection)
+    .select("v.id")
+    .orderBy("v.date", "desc")
+    .execute();
+  const tasks = await taskRows(
+    tx,
+    selection,
+    visits.map(({ id }) => id),
+  );
+  const rows = tasks
+    .filter(({ task }) => task.outcome !== "pending")
+    .map(({ date, promoterName, task }) => [
+      html`<b>${day(date)}</b><small>${joined(task.name, promoterName)}</small>`,
+      html`<span class="${task.outcome !== "done" && "amiss"}"
+          >${OUTCOME_NAMES[language][task.outcome]}</span
+        >
+        <small>${shownReason(task.reason, language)}</small>`,
+    ]);
+  return (
+    rows.length > 0 && [html`<h2>${words.visits}</h2>`, table([words.date, words.result], rows)]
+  );
+}
+
+/** Against the contract, or for a brand that has none, as visits done. */
+export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promise<Piece> {
+  const { filter, words, count, edition } = view;
+  const [coverage, shares, visits] = await Promise.all([
+    coverageTotals(tx, filter, view.today),
+    shelfShares(tx, filter),
+    totalsOf(tx, edition.selection).select("storeId").groupBy("storeId").execute(),
+  ]);
+  const doneAt = new Map(
+    visits.flatMap(({ storeId, done }) => (done > 0 ? [[storeId, done]] : [])),
+  );
+  const contracted = coverage.lines > 0;
+  if (!contracted && visits.length === 0) return notice(words.nothingDelivered);
+
+  const looked = sumOf(shares, (share) => share.looked);
+  const tiles = contracted
+    ? (["due", "delivered", "short"] as const).map((name) => [count(coverage[name]), words[name]])
+    : [
+        [count(sumOf(visits, ({ done }) => done)), words.visitsDone],
+        [count(doneAt.size), words.storesVisited],
+      ];
+  if (looked > 0)
+    tiles.push([
+      `${Math.floor((100 * sumOf(shares, (share) => share.present)) / looked)}%`,
+      words.onShelf,
+    ]);
+
+  const visited = () =>
+    table(
+      [words.store, words.visitsDone],
+      stores
+        .filter(({ id }) => doneAt.has(id))
+        .map(({ id, name, branch }) => [
+          storeLink(view, id, name, branch),
+          count(doneAt.get(id) ?? 0),
+        ]),
+    );
+  const chains = coverage.chains.map(({ chain, ...tally }): [Piece, Tally] => [
+    chain ? html`<a href="${view.linkTo({ chain })}">${chain}</a>` : words.noChain,
+    tally,
+  ]);
+
+  return [
+    html`<ul class="tiles">
+      ${tiles.map(([figure, label]) => html`<li><b>${figure}</b><small>${label}</small></li>`)}
+    </ul>`,
+    contracted && html`<small>${words.periodsNote}</small>`,
+    chains.length > 1 &&
+      !view.asked.cursor && [html`<h2>${words.byChain}</h2>`, tallies(view, words.chain, chains)],
+    !filter.storeId && html`<h2>${words.byStore}</h2>`,
+    contracted ? await contractLines(tx, view) : visited(),
+    filter.storeId && (await storeVisits(tx, view)),
+  ];
+}
