@@ -27,6 +27,8 @@ const promoterDay = z.object({
   promoterPhone: z.string().nullable(),
   /** When the promoter's phone last reached the server. */
   lastContactAt: instant.nullable(),
+  /** An absence is on record for the day, so no check-in is due. */
+  absent: z.boolean(),
   routeId: id.nullable(),
   status: routeStatus.nullable(),
   /** Where the promoter is checked in. */

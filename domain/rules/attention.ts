@@ -46,6 +46,7 @@ export function isOutOfTouch(day: PromoterDay, { date, timezone, now }: Moment) 
 
 /** Why a promoter needs their supervisor now. Of a silent phone nobody knows whether it is behind. */
 export function concernOf(day: PromoterDay, moment: Moment) {
+  if (day.absent) return null;
   if (day.late) return "late";
   if (!hasStarted(day) || moment.date !== dayIn(moment.timezone, moment.now)) return null;
   if (isOutOfTouch(day, moment)) return "silent";

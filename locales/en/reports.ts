@@ -32,7 +32,7 @@ export default {
     skipped: "Skipped",
     missed: "Missed",
     off_plan: "Off plan",
-    not_started: "Routes not started",
+    not_started: "Not started",
   },
   promoters: {
     title: "Promoters",
@@ -54,6 +54,8 @@ export default {
     openRoute: "Open the route",
     noRoute: "No published route",
     offPlan: "{{count}} off plan",
+    nothingReceived: "No check-in received",
+    absent: "Absent",
   },
   trend: {
     title: "Last 4 weeks",
@@ -150,8 +152,7 @@ export default {
     photo_old: "A photo's own time is over an hour before the check-in.",
     photo_reused: "A photo matches one that was sent for another visit or step.",
     unplanned: "The promoter added this visit.",
-    second_record:
-      "Work arrived after the visit had ended, as it can from a second phone. It was kept.",
+    second_record: "Work arrived after the visit had ended, and was kept.",
   },
   refused: {
     checkin: "The promoter sent a check-in",
@@ -250,9 +251,8 @@ export default {
     behind: "Running behind",
     silent: "No signal",
     skipped: "Stop skipped",
-    lateInTouch: "In touch, and not checked in. Expected at {{time}}: {{store}}",
-    lateSilent:
-      "No signal, so a check-in may be waiting on the phone. Expected at {{time}}: {{store}}",
+    lateInTouch: "In touch, not started. Due at {{time}}: {{store}}",
+    lateSilent: "No signal, and no check-in received. Due at {{time}}: {{store}}",
     behindBy: "{{time}} behind the plan",
     left_one: "{{count}} stop to go",
     left_other: "{{count}} stops to go",

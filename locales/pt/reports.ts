@@ -34,7 +34,7 @@ export default {
     skipped: "Puladas",
     missed: "Perdidas",
     off_plan: "Fora do roteiro",
-    not_started: "Roteiros por iniciar",
+    not_started: "Por iniciar",
   },
   promoters: {
     title: "Promotores",
@@ -56,6 +56,8 @@ export default {
     openRoute: "Abrir o roteiro",
     noRoute: "Sem roteiro publicado",
     offPlan: "{{count}} fora do roteiro",
+    nothingReceived: "Nenhum check-in recebido",
+    absent: "Ausente",
   },
   trend: {
     title: "Últimas 4 semanas",
@@ -153,8 +155,7 @@ export default {
     photo_old: "O horário de uma foto é mais de uma hora anterior ao check-in.",
     photo_reused: "Uma foto coincide com outra enviada em outra visita ou etapa.",
     unplanned: "O promotor adicionou esta visita.",
-    second_record:
-      "Chegou trabalho depois de a visita terminar, como acontece com um segundo celular. Ele foi guardado.",
+    second_record: "Chegou trabalho depois do fim da visita, e ele foi guardado.",
   },
   refused: {
     checkin: "O promotor enviou um check-in",
@@ -253,9 +254,8 @@ export default {
     behind: "Atrás do horário",
     silent: "Sem sinal",
     skipped: "Parada pulada",
-    lateInTouch: "Em contato, e sem check-in. Chegada prevista às {{time}}: {{store}}",
-    lateSilent:
-      "Sem sinal: pode haver um check-in aguardando no celular. Chegada prevista às {{time}}: {{store}}",
+    lateInTouch: "Em contato, não começou. Previsto às {{time}}: {{store}}",
+    lateSilent: "Sem sinal, e nenhum check-in recebido. Previsto às {{time}}: {{store}}",
     behindBy: "{{time}} atrás do previsto",
     left_one: "Falta {{count}} parada",
     left_other: "Faltam {{count}} paradas",

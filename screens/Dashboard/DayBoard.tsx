@@ -60,9 +60,6 @@ export default function DayBoard({ day, team, supervisorId, onPlace }: Props) {
 
   return (
     <>
-      {draftRoutes > 0 && canPlan && (
-        <Note tone="waiting" message={t("day.drafts", { count: draftRoutes })} action={review} />
-      )}
       {waitingStops > 0 && canPlan && (
         <Note
           tone="warning"
@@ -71,6 +68,9 @@ export default function DayBoard({ day, team, supervisorId, onPlace }: Props) {
         />
       )}
       {needs.length > 0 && <NeedsPanel needs={needs} moment={moment} onPlace={onPlace} />}
+      {draftRoutes > 0 && canPlan && (
+        <Note tone="waiting" message={t("day.drafts", { count: draftRoutes })} action={review} />
+      )}
       {days.length > 0 && <DaySummary days={days} />}
       {wide ? (
         <Row top gap={spacing.md}>

@@ -21,6 +21,7 @@ export default function PromoterRow({ open, onToggle, ...watched }: Props) {
   const today = useToday();
   const { day, moment } = watched;
   const tally = tallyOf([day]);
+  const silent = isOutOfTouch(day, moment);
   const offPlan = day.offPlanDone + day.offPlanInProgress;
   const [first, ...more] = WORKED_STATUSES.map((status) => ({
     value: tally[status] / tally.planned,
@@ -29,11 +30,15 @@ export default function PromoterRow({ open, onToggle, ...watched }: Props) {
 
   function whereabouts() {
     if (day.atStoreName)
-      return t("promoters.at", { store: storeLabel(day.atStoreName, day.atStoreBranch) });
+      return t(silent ? "attention.lastAt" : "promoters.at", {
+        store: storeLabel(day.atStoreName, day.atStoreBranch),
+      });
     if (!day.routeId) return t("promoters.noRoute");
     if (day.status === "done") return t("promoters.finished");
-    if (!hasStarted(day)) return t("promoters.notStarted");
-    return t(moment.date < today ? "promoters.ended" : "promoters.between");
+    if (day.absent) return t("promoters.absent");
+    if (!hasStarted(day)) return t(silent ? "promoters.nothingReceived" : "promoters.notStarted");
+    if (moment.date < today) return t("promoters.ended");
+    return silent ? t("attention.left", { count: day.pending }) : t("promoters.between");
   }
   const counts = (["checked_in", "skipped", "missed"] as const).map(
     (status) =>
@@ -87,7 +92,7 @@ export default function PromoterRow({ open, onToggle, ...watched }: Props) {
             >
               {facts.filter(Boolean).join(" · ")}
             </AppText>
-            <LastContact at={day.lastContactAt} silent={isOutOfTouch(day, moment)} />
+            <LastContact at={day.lastContactAt} silent={silent} />
           </Row>
         </Column>
         <Icon name={open ? "chevron-up" : "chevron-down"} tone="neutral" />

@@ -34,6 +34,7 @@ interface Counted extends Omit<PromoterDay, keyof Pace> {
 const counted = (date: string, team: Team) => sql<Counted>`
   select u.id as "promoterId", u.name as "promoterName", u.photo_url as "promoterPhotoUrl",
     u.phone as "promoterPhone", iso(u.last_contact_at) as "lastContactAt",
+    u.id in (select promoter_id from absences where ends_on >= ${date} and starts_on <= ${date}) as absent,
     case when stops is not null then route_id end as "routeId",
     case when stops is not null then route_status end as status,
     s.name as "atStoreName", ${BRANCH} as "atStoreBranch",
@@ -80,7 +81,7 @@ export async function promoterDays(
     .selectNoFrom(asList(counted(date, team)).as("days"))
     .executeTakeFirstOrThrow();
   return days.map(({ due, hasCheckedIn, ...day }) => {
-    if (!due || date !== today) return Object.assign(day, NOTHING_DUE);
+    if (!due || day.absent || date !== today) return Object.assign(day, NOTHING_DUE);
     const minute = expectedMinute(due, { date, startTime: due.startTime });
     const overdueMin = minutesOf(time) - minute;
     return Object.assign(day, {

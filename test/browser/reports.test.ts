@@ -118,7 +118,7 @@ test("a reload and Back keep the Dashboard's longer list, search, filter and ope
 
   await panel.getByRole("textbox").fill("ana 2");
   await expect(rows).toHaveCount(7);
-  await page.getByRole("checkbox", { name: /Routes not started/ }).click();
+  await page.getByRole("checkbox", { name: /Not started/ }).click();
   for (const name of [/Ana 21/, /Ana 23/, /Ana 21/, /Ana 26/]) await button(panel, name).click();
   async function expectSamePlace() {
     await expect(stops).toHaveText([/Aurora 23/, /Aurora 26/]);

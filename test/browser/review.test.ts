@@ -69,7 +69,7 @@ test("the work of a second phone is one exception, from which it is seen and acc
   await work(visits[0]);
 
   const page = await site.open({ user: admin, path: "exceptions?kind=refused_change" });
-  await button(page, /as it can from a second phone/).click();
+  await button(page, /after the visit had ended/).click();
   await expect(button(page, "Photo 1")).toBeVisible();
   await button(page, "Accept this work").click();
   await button(page.getByRole("dialog"), "Accept this work").click();

@@ -1,3 +1,4 @@
+import { mkdir, writeFile } from "node:fs/promises";
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { correctMinutes, hidePhoto } from "@shelftrail/domain/api/visitsReview";
 import { addDays, instantIn } from "@shelftrail/domain/rules/dates";
@@ -8,6 +9,7 @@ import { raiseFlag } from "../../server/visits/exceptions";
 import { startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
 import { inTurn, photograph, press } from "../support/photograph";
+import { reportFile } from "../support/reports";
 import { escape, fromMenu } from "../support/steps";
 
 const site = await startSite();
@@ -123,3 +125,12 @@ test.each([
   ["visit-tasks", `visits/${reusing.id}`, shown(undefined, fromMenu(/minutes|minutos/))],
   ["visit-second-phone", `visits/${twice.id}`, shown()],
 ])("%s", (name, path, options) => photograph(site, name, { user, path, ...options }));
+
+test("book-findings", async () => {
+  await mkdir("test-results/exports", { recursive: true });
+  await server.loseFile(photos[0]);
+  await writeFile(
+    "test-results/exports/findings.pdf",
+    await reportFile(user, "photos.pdf", {}, "pt"),
+  );
+});

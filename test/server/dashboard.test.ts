@@ -75,6 +75,7 @@ test("a skipped stop asks for attention until it is closed, and an absent promot
   expect(board).toMatchObject({
     skippedStops: [{ visitId: ana.visits[0].id, reason: "Entry refused" }],
     waitingStops: 2,
+    routes: [{ absent: true, late: false }],
   });
   await admin.send("POST", `/exceptions/${board.exceptions[0].id}/close`, {});
   expect((await admin.call(getDashboard)).skippedStops).toEqual([]);
