@@ -54,17 +54,21 @@ export default function PreviewRows({ kind, rows, total }: Props) {
   );
   const columns: TableColumn<PreviewRow>[] = [
     { title: t("row"), width: 48, render: ({ row }) => row },
-    { title: t("fields.name"), flex: 2, render: ({ name }) => name },
-    { title: t("fields.code"), render: ({ code }) => code },
-    { title: t("fields.chain"), render: ({ chain }) => chain },
-    { title: t(`${kind}.detail`), flex: 3, render: detailOf },
+    { title: t("fields.name"), flex: 3, render: ({ name }) => name },
+    { title: t("fields.code"), width: 84, render: ({ code }) => code },
+    { title: t("fields.chain"), flex: 2, render: ({ chain }) => chain },
+    {
+      title: t(`${kind}.detail`),
+      flex: kind === "stores" || kind === "team" ? 4 : 2,
+      render: detailOf,
+    },
     { title: t("fields.role"), render: roleOf },
     ...fields.map((field) => ({
       title: t(`fields.${field}`),
-      flex: rows.some(({ values }) => typeof values?.[field] === "string") ? 2 : 1,
+      flex: rows.some(({ values }) => textOf(field, values?.[field]).length > 6) ? 2 : 1.3,
       render: ({ values }: PreviewRow) => textOf(field, values?.[field]),
     })),
-    { title: t("outcome.title"), width: kind === "stores" ? 220 : 120, render: pillsOf },
+    { title: t("outcome.title"), width: kind === "stores" ? 200 : 110, render: pillsOf },
   ];
 
   return (

@@ -74,7 +74,17 @@ export default function QuestionField({ question, answer, onAnswer }: Props) {
           {t("questions.rows", { count: rows, row: firstRow })}
         </AppText>
       )}
-      <RadioField label={message} options={options} value={answer} onChange={onAnswer} />
+      {assumed && options.length > 2 ? (
+        <SelectField
+          label={message}
+          options={options}
+          value={answer}
+          onChange={onAnswer}
+          style={styles.other}
+        />
+      ) : (
+        <RadioField label={message} options={options} value={answer} onChange={onAnswer} />
+      )}
       {Other && (
         <Other
           label={t(`questions.other.${other}`)}
@@ -86,4 +96,4 @@ export default function QuestionField({ question, answer, onAnswer }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ other: { maxWidth: 420 } });
+const styles = StyleSheet.create({ other: { maxWidth: 480 } });

@@ -104,6 +104,19 @@ async function weakenSignal(page) {
 test("stores", () => photograph(site, "stores", { ...office, path: "stores" }));
 test("store editor", () =>
   photograph(site, "store-editor", { user: office.user, path: `stores/edit/${busyStore.id}` }));
+test("store with a new address and typed hours", () =>
+  photograph(site, "store-readdressed", {
+    ...office,
+    path: `stores/edit/${busyStore.id}`,
+    states: ["full"],
+    async act(page) {
+      await page.getByRole("textbox", { name: /^(Address|Endereço)/ }).fill("Rua Augusta, 900");
+      await press(/^(Hide suggestions|Ocultar)/)(page);
+      await press(/^(Clear the hours|Limpar o horário)/)(page);
+      const hours = page.getByRole("textbox", { name: /^(Hours|Horário)/ });
+      await hours.fill("seg a sáb 7h às 21h30, dom 8h às 13h");
+    },
+  }));
 test("stores on the map, none found, and inactive ones", () =>
   photograph(site, "stores-views", {
     ...office,

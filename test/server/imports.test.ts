@@ -1,3 +1,4 @@
+import { request } from "node:http";
 import { getImport, importStores, importTeam } from "@shelftrail/domain/api/imports";
 import { listStores, updateStore } from "@shelftrail/domain/api/stores";
 import { listUsers } from "@shelftrail/domain/api/users";
@@ -7,15 +8,20 @@ import { formWithFile } from "../../dev/server/apiClient";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
 import { forgetImports } from "../../server/sheets/import/longImport";
 import { knownStores } from "../../server/stores/import/knownStores";
+import { storeImporter } from "../../server/stores/import/storeImporter";
+import { storeSheet } from "../../server/stores/import/storeSheet";
+import { teamImporter } from "../../server/team/import/teamImporter";
+import { teamSheet } from "../../server/team/import/teamSheet";
 import { mailsTo } from "../support/mail";
-import { importSheet } from "../support/sheets";
+import { directImport, importSheet } from "../support/sheets";
 import { startTestServer } from "../support/testServer";
 
 const server = await startTestServer();
 afterAll(server.stop);
 await loadDemoStreets(server.services.database);
 
-const send = ({ admin }, content) => admin.upload(importStores, Buffer.from(content));
+const send = directImport(server, storeSheet, storeImporter);
+const sendPeople = directImport(server, teamSheet, teamImporter);
 const storesOf = async ({ admin }, query = {}) => (await admin.call(listStores, { query })).items;
 const problem = (row, words) =>
   expect.objectContaining({ row, message: expect.stringContaining(words) });
@@ -92,7 +98,7 @@ test("swapped coordinates are named, and give no confirmed pin or home", async (
   expect(await pins()).toEqual([-23.56, -8.05, 2.82, 41.14].map((lat) => [lat, true]));
 
   const team = Buffer.from("name,email,lat,lon\nAna,ana@swapped.test,-46.65,-23.56");
-  expect(await agency.admin.upload(importTeam, team)).toMatchObject({
+  expect(await sendPeople(agency, team)).toMatchObject({
     notes: [problem(2, "seem to be swapped")],
     preview: [{ name: "Ana", lat: null }],
   });
@@ -254,7 +260,7 @@ Chefe;${agency.admin.email};Promotor;;;;;`);
     ],
     notes: [problem(3, '"Ninguém"')],
   });
-  expect(await agency.admin.upload(importTeam, sheet)).toMatchObject({
+  expect(await sendPeople(agency, sheet)).toMatchObject({
     created: 0,
     updated: 0,
     unchanged: 3,
@@ -283,8 +289,8 @@ test("until its address is proven, a workspace's import invites only as many as 
   const agency = await server.agency();
   await server.sql("update users set email_proven = false where id = $1", [agency.admin.id]);
   await server.sql("update companies set invitations_sent = 199 where id = $1", [agency.id]);
-  const report = await agency.admin.upload(
-    importTeam,
+  const report = await sendPeople(
+    agency,
     Buffer.from("name,email\nA,a@limit.test\nB,b@limit.test"),
   );
   expect(report).toMatchObject({ created: 1, problems: [problem(3, "200")] });
@@ -293,7 +299,7 @@ test("until its address is proven, a workspace's import invites only as many as 
 test("people come by phone alone, and a pending person's corrected e-mail makes no second", async () => {
   const agency = await server.agency();
   const sendTeam = (rows, fields) =>
-    importSheet(agency.admin, importTeam, `nome;e-mail;celular\n${rows.join("\n")}`, fields);
+    sendPeople(agency, `nome;e-mail;celular\n${rows.join("\n")}`, fields);
   const first = ["Ana Lima;ana@gmial.test;", "Bia Reis;;(11) 98888-7777", "Caio Luz;c1@x.test;"];
   expect(await sendTeam([...first, "Outro;;11988887777", "Davi;;1,19888E+10"])).toMatchObject({
     created: 3,
@@ -337,4 +343,25 @@ test("once imports are forgotten, none holds a cell, and one under way stores no
     [agency.id],
   );
   expect(JSON.stringify(kept)).not.toMatch(/Loja|Segredo/);
+});
+
+test("uploads that are abandoned, also while they wait their turn, hold up no later one", async () => {
+  const agency = await server.agency();
+  const requests = Array.from({ length: 8 }, () => {
+    const headers = {
+      authorization: `Bearer ${agency.admin.token()}`,
+      "content-type": "multipart/form-data; boundary=b",
+    };
+    const begun = request(`${server.url}/stores/import`, { method: "POST", headers }).on(
+      "error",
+      () => {},
+    );
+    begun.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nname');
+    return begun;
+  });
+  for (let i = 0; i < 5; i++) await storesOf(agency);
+  for (const begun of requests) begun.destroy();
+  expect(await importSheet(agency.admin, importStores, "", { mapping: "{" })).toHaveProperty(
+    "code",
+  );
 });

@@ -1,3 +1,4 @@
+import { getImport } from "@shelftrail/domain/api/imports";
 import { formWithFile } from "../../dev/server/apiClient";
 import { DEMO_STREETS, demoDoor } from "../../dev/server/demoStreets";
 import { prepareImport, reportOf } from "../../server/sheets/import/importer";
@@ -60,5 +61,5 @@ export const directImport =
       transact,
       onProgress() {},
     });
-    return reportOf(outline, dryRun, await transact(store));
+    return getImport.response.parse(reportOf(outline, dryRun, await transact(store)));
   };

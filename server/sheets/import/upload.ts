@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
 import { IMPORT_CALLS, MOST_ROWS_AT_ONCE, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { unreadableRequest } from "@shelftrail/domain/api/problems";
 import { fairGate } from "../../fairGate";
 import { handleInSteps, type Handler } from "../../http/handler";
 import { readUpload } from "../../http/upload";
@@ -11,6 +12,8 @@ import { importJob, queueImport } from "./longImport";
 
 const READER_HEAP_MB = 320;
 
+/** A file is held whole until it is parsed, so the others wait unread. */
+const uploads = fairGate({ total: 12, each: 3 });
 /** A thread costs tens of megabytes, however small its file. */
 const readers = fairGate({ total: 2, each: 1 });
 
@@ -27,7 +30,12 @@ export function importHandler<Values>(importer: Importer<Values>) {
   return handleInSteps(endpoint, async (call) => {
     const { request, reply, services, transact, language, now } = call;
     const { id, companyId, timezone, today } = call.actor;
-    const { content, fields } = await readUpload(request, endpoint, buffer);
+    const { sheet, fields } = await uploads.run(companyId, async () => {
+      if (request.raw.destroyed) throw unreadableRequest();
+      const { content: bytes, fields } = await readUpload(request, endpoint, buffer);
+      const parse = () => parseOnThread(importer.thread, { ...fields, bytes, language });
+      return { fields, sheet: await readers.run(companyId, parse) };
+    });
     const order = {
       actor: { id, companyId, timezone, today },
       language,
@@ -36,9 +44,6 @@ export function importHandler<Values>(importer: Importer<Values>) {
       brandId: fields.brandId,
       templateId: fields.templateId,
     };
-    const sheet = await readers.run(companyId, () =>
-      parseOnThread(importer.thread, { ...fields, bytes: content, language }),
-    );
 
     if (sheet.outline.rows > MOST_ROWS_AT_ONCE) {
       reply.status(202);

@@ -114,6 +114,7 @@ async function planRows(
         detail: store.address,
         code: store.code,
         chain: store.chain,
+        values: { hours: store.hours },
         lat: store.lat,
         lon: store.lon,
         pinConfirmed: store.pinConfirmed,
