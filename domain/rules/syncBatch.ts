@@ -7,7 +7,7 @@ import {
   type ChangeResult,
   type VisitChange,
 } from "../api/sync";
-import { OWN_STORE_DAYS } from "../api/today";
+import { DAYS_CACHED_AHEAD, OWN_STORE_DAYS } from "../api/today";
 import type { AnsweredVisit } from "../api/visits";
 import type { Language } from "../language";
 import { LIMITS } from "../limits";
@@ -15,7 +15,7 @@ import { defineProblem, Problem } from "../problem";
 import { compiled, invalidInput } from "../validation";
 import { dayIn, daysBetween } from "./dates";
 import { withFlags, type PinnedStore } from "./flags";
-import { dayOfWork, onReceipt, type Receipt } from "./syncReceipt";
+import { byServerClock, onReceipt, type Receipt } from "./syncReceipt";
 import {
   checkListed,
   templatesShown,
@@ -74,7 +74,8 @@ export interface HeldVisit {
 /** What decides whether a check-in may add a visit. */
 export interface UnplannedFacts {
   promoterId: string;
-  allowed: boolean;
+  /** How long ago the company turned unplanned visits off. One begun before that still counts. */
+  forbiddenForMs: number | null;
   /** Those of the named stores that were ever on the promoter's routes, with the latest such day. */
   stores: readonly (PinnedStore & { id: string; lastOnRoute: string })[];
   /** Those of the named visit ids that are in use. */
@@ -135,11 +136,15 @@ function addedBy(change: VisitChange, records: HeldRecords, receipt: Receipt): H
   if (change.type !== "checkin" || !change.storeId || !unplanned) throw visitNotYours();
   const { visitId: id, storeId } = change;
   if (unplanned.takenIds.includes(id)) throw visitNotYours();
-  if (!unplanned.allowed) throw unplannedOff();
+  const began = byServerClock(change.at, receipt);
+  const { forbiddenForMs } = unplanned;
+  if (forbiddenForMs !== null && +receipt.now - began <= forbiddenForMs) throw unplannedOff();
 
-  const date = dayOfWork(change.at, receipt);
+  const date = dayIn(receipt.timezone, began);
   const store = unplanned.stores.find((own) => own.id === storeId);
-  if (!store || daysBetween(store.lastOnRoute, date) > OWN_STORE_DAYS) throw storeNotYours();
+  // The phone's list of stores may be as old as its plan.
+  if (!store || daysBetween(store.lastOnRoute, date) > OWN_STORE_DAYS + DAYS_CACHED_AHEAD)
+    throw storeNotYours();
   const ids = [...new Set(change.templateIds)];
   const templates = ids.flatMap((templateId) => versionOf(records.templates, templateId) ?? []);
   if (templates.length < ids.length) throw unknownTask();

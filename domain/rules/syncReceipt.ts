@@ -22,9 +22,9 @@ function clockError({ now, sentAt }: Receipt) {
   return Math.abs(ahead) > CLOCK_TOLERANCE_MS ? ahead : 0;
 }
 
-/** The company's day on which something happened at `at` by the phone's clock. */
-export const dayOfWork = (at: string, receipt: Receipt) =>
-  dayIn(receipt.timezone, Math.min(Date.parse(at) - clockError(receipt), receipt.now.getTime()));
+/** A time that the phone gave, set right for its clock. */
+export const byServerClock = (at: string, receipt: Receipt) =>
+  Math.min(Date.parse(at) - clockError(receipt), receipt.now.getTime());
 
 /** Adds what only the server knows about a change that it has just applied. */
 export function onReceipt(visit: AnsweredVisit, change: VisitChange, receipt: Receipt) {

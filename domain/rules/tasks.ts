@@ -62,10 +62,15 @@ export interface Shown {
   unknownStepTypes?: readonly string[];
 }
 
+/** Every app that can name unknown kinds of step knows these. Later kinds do not belong here. */
+const FIRST_KINDS = "checkbox number text photo choice choices date signature products".split(" ");
+
 const excusing = (template: TaskTemplate, types: readonly string[]) => ({
   ...template,
   steps: template.steps.map((step) =>
-    types.includes(step.type) ? { ...step, required: false } : step,
+    types.includes(step.type) && !FIRST_KINDS.includes(step.type)
+      ? { ...step, required: false }
+      : step,
   ),
 });
 

@@ -78,7 +78,8 @@ function statementsFor(promoter: string) {
       select id, taken_at as "takenAt" from media where id = any (${idList("$2")}) and uploader_id = ${promoter}`),
 
     unplanned: statement<UnplannedFacts>(`
-      select ${promoter} as "promoterId", (select unplanned_visits from companies) as allowed,
+      select ${promoter} as "promoterId",
+        (select extract(epoch from now() - unplanned_off_at) * 1000 from companies) as "forbiddenForMs",
         array(select id from visits where id = any (${idList("$2")})) as "takenIds",
         to_json(array(
           select json_build_object('id', id, ${PIN}, 'lastOnRoute', last.date)

@@ -1,4 +1,4 @@
-import { visitWork, type AnsweredVisit } from "@shelftrail/domain/api/visits";
+import { visitWork, type Answer, type AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { Problem } from "@shelftrail/domain/problem";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
@@ -11,6 +11,7 @@ import { withdrawCopies } from "../routes/withdrawCopies";
 import type { Held } from "./batchLoad";
 import { followFlags } from "./exceptions";
 import { storeObservations } from "./observations";
+import { recheckPhotoAge } from "./photoAge";
 import { columnOf } from "./visitJson";
 
 const WRITTEN = [...visitWork.keyof().options, "cancelled" as const].map(
@@ -58,6 +59,18 @@ function rowOf(visit: AnsweredVisit) {
   return row;
 }
 
+function queueFollowUps(tx: Tx, visit: AnsweredVisit, newAnswers: readonly Answer[]) {
+  const { companyId } = tx;
+  const handedOn = visit.status === "done" && visit.replacedBy !== null;
+  const mayHaveLostOldPhoto =
+    visit.flags.includes("photo_old") &&
+    newAnswers.some(({ visitId, type }) => visitId === visit.id && type === "photo");
+  return Promise.all([
+    handedOn && enqueue(tx, withdrawCopies, [{ companyId, visitIds: [visit.id] }]),
+    mayHaveLostOldPhoto && enqueue(tx, recheckPhotoAge, [{ companyId, visitId: visit.id }]),
+  ]);
+}
+
 const NO_WORK = { ...NOT_BEGUN, answers: [] };
 
 /** Writes what a batch changed, in the commit's round trip. Returns the visits as they now stand. */
@@ -73,9 +86,6 @@ export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: Judge
   );
   const answers = changed.flatMap(({ before, after }) =>
     after.answers.filter((given, i) => given !== before.answers[i]),
-  );
-  const handedOn = changed.flatMap(({ after }) =>
-    after.status === "done" && after.replacedBy ? after.id : [],
   );
   const worked = Object.fromEntries(changed.map(({ after }) => [after.id, rowOf(after)]));
   const routes = held.routes.flatMap((route) => {
@@ -98,8 +108,7 @@ export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: Judge
       judged.reads.length && recordReads(tx, promoterId, judged.reads, now),
       ...routes.map(({ id, status }) => tx.run(updateRouteStatus, [id, status])),
       followFlags(tx, changed, now),
-      handedOn.length &&
-        enqueue(tx, withdrawCopies, [{ companyId: tx.companyId, visitIds: handedOn }]),
+      ...changed.map(({ after }) => queueFollowUps(tx, after, answers)),
     ]),
   );
 

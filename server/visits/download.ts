@@ -11,7 +11,12 @@ import { isHintPicture } from "../templates/hints";
 import { isLastVisitPhoto } from "./lastVisits";
 
 /** Their own uploads, their documents, the photos on colleagues' badges, and those that Today shows. */
-async function isForPromoter(tx: Tx, actor: Actor, file: { id: string; uploaderId: string }) {
+async function isForPromoter(
+  tx: Tx,
+  actor: Actor,
+  file: { id: string; uploaderId: string },
+  now: Date,
+) {
   if (file.uploaderId === actor.id) return true;
   const url = mediaUrlOf(file.id);
   const citing = await documentsFor(tx, actor)
@@ -20,16 +25,16 @@ async function isForPromoter(tx: Tx, actor: Actor, file: { id: string; uploaderI
     .unionAll(tx.db.selectFrom("users").select("id").where("photoUrl", "=", url))
     .execute();
   return (
-    citing.length > 0 || (await isHintPicture(tx, url)) || isLastVisitPhoto(tx, actor, file.id)
+    citing.length > 0 || (await isHintPicture(tx, url)) || isLastVisitPhoto(tx, actor, file.id, now)
   );
 }
 
-async function permittedFile(tx: Tx, actor: Actor, id: string) {
+async function permittedFile(tx: Tx, actor: Actor, id: string, now: Date) {
   const file = await tx.db.selectFrom("media").selectAll().where("id", "=", id).executeTakeFirst();
   if (!file) throw notFound();
   const permitted = await inScope(actor, {
     company: async () => true,
-    own: () => isForPromoter(tx, actor, file),
+    own: () => isForPromoter(tx, actor, file, now),
   });
   if (!permitted) throw notFound();
   return file;
@@ -37,8 +42,8 @@ async function permittedFile(tx: Tx, actor: Actor, id: string) {
 
 export const download = handleInSteps(
   downloadMedia,
-  async ({ transact, actor, params, query, request, reply, services }) => {
-    const file = await transact((tx) => permittedFile(tx, actor, params.id));
+  async ({ transact, actor, params, query, request, reply, services, now }) => {
+    const file = await transact((tx) => permittedFile(tx, actor, params.id, now));
     const small = query.size === "thumb" && file.mime !== "application/pdf";
     const etag = `"${file.sha256}${small ? "-thumb" : ""}"`;
     // A browser may keep the bytes, but asks each time whether it may still show them.

@@ -1,5 +1,4 @@
 import type { Visit, VisitFlag } from "@shelftrail/domain/api/visits";
-import { withFlags } from "@shelftrail/domain/rules/flags";
 import { statement, type Tx } from "../db/transaction";
 import { lockVisit } from "./locks";
 
@@ -40,11 +39,23 @@ export function followFlags(tx: Tx, changed: readonly Flagging[], now: Date) {
   return Promise.all(writes);
 }
 
-/** For what is found outside a sync, such as a photo that was used before. One visit a transaction. */
-export async function raiseFlag(tx: Tx, visitId: string, flag: VisitFlag, now: Date) {
+async function reflag(
+  tx: Tx,
+  visitId: string,
+  now: Date,
+  edit: (flags: VisitFlag[]) => VisitFlag[],
+) {
   const before = await lockVisit(tx, visitId);
-  const after = withFlags(before, flag);
-  if (after === before) return;
-  await tx.db.updateTable("visits").set({ flags: after.flags }).where("id", "=", visitId).execute();
-  await followFlags(tx, [{ before, after }], now);
+  const flags = [...new Set(edit(before.flags))];
+  if (flags.length === before.flags.length) return;
+  await tx.db.updateTable("visits").set({ flags }).where("id", "=", visitId).execute();
+  await followFlags(tx, [{ before, after: { ...before, flags } }], now);
 }
+
+/** For what is found outside a sync, such as a photo that was used before. One visit a transaction. */
+export const raiseFlag = (tx: Tx, visitId: string, flag: VisitFlag, now: Date) =>
+  reflag(tx, visitId, now, (flags) => [...flags, flag]);
+
+/** For when its evidence is gone, such as a photo that the promoter removed. */
+export const lowerFlag = (tx: Tx, visitId: string, flag: VisitFlag, now: Date) =>
+  reflag(tx, visitId, now, (flags) => flags.filter((each) => each !== flag));

@@ -2,7 +2,7 @@ import type { Subject } from "../subject";
 import { decisionHandlers } from "./decisions";
 import { download } from "./download";
 import { lastSeen } from "./lastSeen";
-import { checkPhotoAge } from "./photoAge";
+import { checkPhotoAge, recheckPhotoAge } from "./photoAge";
 import { secondRecordHandlers } from "./secondRecord";
 import { midnightSweep } from "./sweep";
 import { syncHandlers } from "./sync";
@@ -18,5 +18,5 @@ export const visits: Subject = {
     ...secondRecordHandlers,
     download,
   ],
-  jobs: [midnightSweep, checkPhotoAge],
+  jobs: [midnightSweep, checkPhotoAge, recheckPhotoAge],
 };

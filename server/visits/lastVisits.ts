@@ -1,4 +1,5 @@
 import { LAST_VISIT_PHOTOS, type LastVisit } from "@shelftrail/domain/api/today";
+import { workableFrom } from "@shelftrail/domain/rules/visitTime";
 import { statement, type Tx } from "../db/transaction";
 import type { Actor } from "../http/actor";
 import { PHOTO_URLS } from "./visitJson";
@@ -24,10 +25,11 @@ export const lastVisitsFor = (stops: string) => `(
     order by date desc, check_in_at desc limit 1) v)`;
 
 const selectLastVisits = statement<{ lastVisits: LastVisit[] }>(`
-  with soon as (select * from visits where promoter_id = $1 and date between $2::date - 1 and $2::date + 1)
+  with soon as (select * from visits where promoter_id = $1 and date between $3::date and $2::date + 1)
   select ${lastVisitsFor("soon")} as "lastVisits"`);
 
-export async function isLastVisitPhoto(tx: Tx, actor: Actor, mediaId: string) {
-  const [{ lastVisits }] = await tx.run(selectLastVisits, [actor.id, actor.today]);
+export async function isLastVisitPhoto(tx: Tx, actor: Actor, mediaId: string, now: Date) {
+  const from = workableFrom(actor.timezone, now);
+  const [{ lastVisits }] = await tx.run(selectLastVisits, [actor.id, actor.today, from]);
   return lastVisits.some(({ photoIds }) => photoIds.includes(mediaId));
 }

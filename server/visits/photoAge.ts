@@ -1,8 +1,8 @@
 import { OLD_PHOTO_MIN } from "@shelftrail/domain/rules/flags";
 import { statement } from "../db/transaction";
 import type { Job } from "../jobs/job";
-import { raiseFlag } from "./exceptions";
-import { promoterKey } from "./locks";
+import { lowerFlag, raiseFlag } from "./exceptions";
+import { lockVisit, promoterKey } from "./locks";
 import { PHOTO_URLS } from "./visitJson";
 
 const PREDATES_VISIT = `m.taken_at < v.check_in_at - interval '${OLD_PHOTO_MIN} minutes'`;
@@ -43,4 +43,19 @@ export const checkPhotoAge: Job<{ companyId: string; mediaId: string }> = {
     for (const { id } of visits)
       await database.inCompany(companyId, (tx) => raiseFlag(tx, id, "photo_old", clock.now()));
   },
+};
+
+const selectOldPhotos = statement<{ photos: unknown[] }>(
+  `select ${OLD_PHOTOS} as photos from visits v where id = $1`,
+);
+
+/** For a flagged visit whose photos have changed. */
+export const recheckPhotoAge: Job<{ companyId: string; visitId: string }> = {
+  name: "recheck_photo_age",
+  run: ({ companyId, visitId }, { database, clock }) =>
+    database.inCompany(companyId, async (tx) => {
+      await lockVisit(tx, visitId);
+      const [{ photos }] = await tx.run(selectOldPhotos, [visitId]);
+      if (photos.length === 0) await lowerFlag(tx, visitId, "photo_old", clock.now());
+    }),
 };

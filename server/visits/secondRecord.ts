@@ -58,7 +58,9 @@ const accept = handle(acceptSecondRecord, async (call) => {
   if (clientIds.length === 0) return first;
   if (!record.acceptable) throw nothingToAccept();
 
-  const verdicts = record.batch.map((sent) => ({ sent, outcome: "applied" as const }));
+  const verdicts = record.batch
+    .filter((_, i) => !record.held.ledger.includes(clientIds[i]))
+    .map((sent) => ({ sent, outcome: "applied" as const }));
   const visits = new Map([[visit.id, visit]]);
   storeBatch(tx, visit.promoterId, record.held, { verdicts, visits, reads: [] }, now);
   await tx.db

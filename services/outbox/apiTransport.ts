@@ -9,7 +9,8 @@ async function replyTo(request: Promise<unknown>): Promise<Reply> {
     return { status: 200, body: await request };
   } catch (error) {
     if (error instanceof Refusal) return { status: error.status, body: error.problem };
-    if (error instanceof NoAnswer && error.status) return { status: error.status, body: null };
+    if (error instanceof NoAnswer && error.status)
+      return { status: error.status, body: { code: error.reason, message: error.explanation } };
     throw error;
   }
 }

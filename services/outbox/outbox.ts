@@ -62,7 +62,7 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
       othersUnsent: journal.othersUnsent(),
     });
   });
-  const runner = createRunner(`shelftrail.outbox.${userId}`, journal, ports, publish, sendAll);
+  const runner = createRunner(`shelftrail.outbox.${userId}`, journal, ports, publish, tryAgain);
   const queue = createQueue(journal, ports, runner.nudge);
   const answers = createAnswers(journal, queue, ports);
 
@@ -91,6 +91,19 @@ export function openOutbox(userId: string, ports: OutboxPorts, onChange: () => v
   async function sendAll() {
     await tryInTurn(() => renew((item) => stateOf(item) !== "refused"));
     await runner.runNow();
+  }
+
+  /** A round that nobody asked for. One photo tries the way for the rest, since data is paid for. */
+  async function tryAgain() {
+    const flagged = journal.all("item").filter((item) => stateOf(item) === "flagged");
+    const photos = flagged.filter(({ kind }) => kind === "photo");
+    const scout = photos.at(Math.random() * photos.length);
+    await tryInTurn(async () => {
+      await renew((item) => item.kind === "change" && stateOf(item) !== "refused");
+      await renew(({ id }) => id === scout?.id, FAILURES_BEFORE_FLAG - 1);
+    });
+    await runner.runNow();
+    if (scout && !journal.get("item", scout.id)) await sendAll();
   }
 
   /** An answer that was set aside, and whose correction the server has since stored. */

@@ -51,18 +51,17 @@ export function createQueue(journal: Journal, { clock, files }: OutboxPorts, onI
     if (started) await journal.put("started", [{ ...started, undone: true }]);
   }
 
-  /** Those of the changes that move the visit. Throws if one of them is refused. */
+  /** Those of the changes that move the visit, each judged by itself. Throws if one is refused. */
   function judged(stop: StopBasis, changes: Change[]) {
     const context = current(stop);
-    let { visit } = context;
+    const unobserved = { ...context.visit, observations: [] };
     return changes.filter((change) => {
-      const before = visit;
-      if (change.type !== "read") visit = applyChange(visit, change, context);
-      return visit !== before;
+      const visit = change.type === "product" ? unobserved : context.visit;
+      return change.type === "read" || applyChange(visit, change, context) !== visit;
     });
   }
 
-  /** Stores one change, or several in one write. */
+  /** Stores one change, or several observations in one write. */
   async function add(
     unnamed: NewChange | NewChange[],
     about: { stop?: StopBasis; photos?: NewPhoto[]; title?: string },

@@ -5,7 +5,7 @@ import { mergeObservations } from "@shelftrail/domain/rules/observations";
 import { z } from "zod";
 import type { OutboxItem, RecordOf } from "./format";
 import type { Reply } from "./ports";
-import { layOver, newestOf } from "./stop";
+import { layOver, newestOf, observationIn } from "./stop";
 
 const acknowledgement = changeResult.extend({ error: tolerant(changeResult.shape.error) });
 const syncReply = z.object({
@@ -21,12 +21,6 @@ export function readSyncReply(reply: Reply | null) {
 
 const storedPhoto = z.object({ id: z.string() });
 export const photoIdIn = (reply: Reply | null) => storedPhoto.safeParse(reply?.body).data?.id;
-
-const observationIn = (item: OutboxItem) => {
-  if (item.kind !== "change" || item.change.type !== "product") return [];
-  const { templateId, stepId, productId, value } = item.change;
-  return { templateId, stepId, productId, value };
-};
 
 interface Copies {
   started?: RecordOf<"started">;

@@ -1,3 +1,4 @@
+import type { Observation } from "@shelftrail/domain/api/observations";
 import { stepType } from "@shelftrail/domain/api/steps";
 import { isKnown } from "@shelftrail/domain/api/tolerant";
 import type { AnsweredVisit, Task } from "@shelftrail/domain/api/visits";
@@ -60,36 +61,40 @@ export function newestOf(first: AnsweredVisit, other?: AnsweredVisit) {
   return merge.merged;
 }
 
-function afterItem(visit: AnsweredVisit, item: OutboxItem, basis: StopBasis) {
-  if (item.kind !== "change" || item.change.type === "read" || stateOf(item) === "refused")
-    return visit;
-  try {
-    return applyChange(visit, item.change, basis);
-  } catch (error) {
-    // It no longer fits, as after a refused check-in. The server will say so in its turn.
-    if (error instanceof Problem) return visit;
-    throw error;
-  }
+export function observationIn(item: OutboxItem): Observation[] {
+  if (item.kind !== "change" || item.change.type !== "product") return [];
+  const { templateId, stepId, productId, value } = item.change;
+  return [{ templateId, stepId, productId, value }];
 }
 
-/** So that a tap costs one change, however many wait before it. */
-const lastEffect = new WeakMap<OutboxItem, { on: AnsweredVisit; gave: AnsweredVisit }>();
+const withSeen = (visit: AnsweredVisit, seen: Observation[]) =>
+  seen.length > 0 ? { ...visit, observations: mergeObservations(visit.observations, seen) } : visit;
 
 export function layOver(
-  basis: StopBasis,
+  { held, store, templates }: StopBasis,
   unsent: readonly OutboxItem[],
   drafts: readonly StepOfVisit[] = [],
 ): Stop {
-  const { held, store, templates } = basis;
   let visit = held;
+  // Thousands of observations may wait, so they are laid over together.
+  const seen: Observation[] = [];
   for (const item of unsent) {
     if (isFinished(visit)) break;
-    let effect = lastEffect.get(item);
-    if (effect?.on !== visit) effect = { on: visit, gave: afterItem(visit, item, basis) };
-    lastEffect.set(item, effect);
-    visit = effect.gave;
+    if (item.kind !== "change" || item.change.type === "read" || stateOf(item) === "refused")
+      continue;
+    if (item.change.type === "product") {
+      seen.push(...observationIn(item));
+      continue;
+    }
+    visit = withSeen(visit, seen.splice(0));
+    try {
+      visit = applyChange(visit, item.change, { store, templates });
+    } catch (error) {
+      // It no longer fits, as after a refused check-in. The server will say so in its turn.
+      if (!(error instanceof Problem)) throw error;
+    }
   }
-  return { held, store, templates, visit, unsent, drafts };
+  return { held, store, templates, visit: withSeen(visit, seen), unsent, drafts };
 }
 
 /** A stop of the promoter's own making. It exists once they check in at it. */

@@ -76,6 +76,25 @@ test("what an outage flagged is sent within minutes, with nobody's help", async 
   expect([app.items, app.timers.size]).toEqual([[], 0]);
 });
 
+test("while photos keep failing, a round spends one upload", async () => {
+  const day = await promoterDay();
+  const { app } = day;
+  let [uploads, status] = [0, 507];
+  day.network = (request, pass) =>
+    request.url === "/media" && ++uploads && status ? htmlReply(status) : pass(request);
+  await app.outbox.addPhotos(day.stop, day.step("shelf"), app.snap("a", "b", "c"));
+  const round = () => app.fireTimers().then(app.rest).then(app.endRound);
+  await app.setOnline(true);
+  await app.endRound();
+  uploads = 0;
+  await round();
+  expect([uploads, app.outbox.state().unsent.flagged]).toEqual([1, 3]);
+
+  status = 0;
+  await round();
+  await expect.poll(() => app.items).toEqual([]);
+});
+
 test("a check-out that always fails can be given up, and what only waits cannot", async () => {
   const day = await promoterDay();
   const { app, visits } = day;

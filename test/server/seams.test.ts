@@ -83,7 +83,7 @@ test("on the days that a successor is absent, routes go to their cover or wait a
   expect((await ok(admin, "GET /routes")).items).toMatchObject([
     { promoterId: bruno.id, status: "published" },
     { promoterId: carla.id, status: "published" },
-    { promoterId: ana.id, status: "draft" },
+    { promoterId: bruno.id, status: "draft" },
   ]);
 });
 
@@ -166,7 +166,7 @@ test("what cites a deleted promoter, store and template goes on working", async 
 test("a busy workspace leaves no row behind", async () => {
   const template = await agency.template();
   const [visit] = (await agency.route(ana, { templates: [template] })).visits;
-  await phone.send(ana, phone.answer(visit, template, "tidy", true), phone.skip(visit));
+  await phone.send(ana, phone.answer(visit, template, "shelf", [visit.id]), phone.skip(visit));
   await ok(admin, `POST /exceptions/${(await ok(admin, "GET /exceptions")).items[0].id}/close`);
   await ok(admin, "GET /dashboard/trend");
   await ok(ana, "GET /me/badge");

@@ -40,6 +40,8 @@ export function fieldRoutes(rows, clock) {
       storeName: store.name,
       storeChain: store.chain,
       storeAddress: store.address,
+      storeBranch: store.address,
+      shownStatus: visit.status,
       promoterName: rows.users.need(visit.promoterId).name,
       photosTaken: answers.flatMap(photosOf).length,
       photosReceived: answers.flatMap(({ photoUrls }) => photoUrls).length,
@@ -89,7 +91,7 @@ export function fieldRoutes(rows, clock) {
       products: rows.products.where(),
       unplanned: {
         promoterId: user.id,
-        allowed: true,
+        forbiddenForMs: null,
         stores: held.map(({ storeId, date }) => ({
           ...rows.stores.need(storeId),
           lastOnRoute: date,
@@ -145,11 +147,6 @@ export function fieldRoutes(rows, clock) {
       stores: rows.stores.where(),
       templates: rows.templates.where(),
       earlierTemplates: rows.templateVersions.filter((old) => rows.templates.get(old.id) !== old),
-      productLists: [],
-      lastVisits: [],
-      withdrawn: [],
-      colleagues: [],
-      minAppVersion: null,
     };
   }
 

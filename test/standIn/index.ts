@@ -2,6 +2,7 @@ import { createServer } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
 import { successStatus } from "@shelftrail/domain/api/endpoint";
 import { notFound, tooLarge } from "@shelftrail/domain/api/problems";
+import { tolerant } from "@shelftrail/domain/api/tolerant";
 import { pickLanguage } from "@shelftrail/domain/language";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import { Problem } from "@shelftrail/domain/problem";
@@ -32,6 +33,8 @@ export async function startStandIn({ clock = movableClock() } = {}) {
   app.get("/health", (_request, response) => response.sendStatus(204));
 
   function mount([endpoint, respond]) {
+    // It fills in the lists and nullable fields of what the stand-in does not keep.
+    const withBlanks = endpoint.response && tolerant(endpoint.response);
     async function serve(request, response) {
       requests.push({ endpoint, body: request.body });
       if (switches.failWith) return response.sendStatus(switches.failWith);
@@ -48,7 +51,7 @@ export async function startStandIn({ clock = movableClock() } = {}) {
         body: read(endpoint.body ?? endpoint.upload, request.body),
         file: request.file,
       });
-      const reply = endpoint.download ? result : endpoint.response?.parse(result);
+      const reply = endpoint.download ? result : endpoint.response?.parse(withBlanks.parse(result));
 
       if (switches.slowMs) await sleep(switches.slowMs);
       if (switches.loseReplies) return request.socket.destroy();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { notFound } from "@shelftrail/domain/api/problems";
-import { DEFAULT_VISIT_MIN, route as routeRecord } from "@shelftrail/domain/api/routes";
+import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
 import { DEFAULT_RADIUS_M, store } from "@shelftrail/domain/api/stores";
 import { member } from "@shelftrail/domain/api/users";
@@ -48,6 +48,11 @@ export function emptyRows(clock) {
       createdAt,
       speeds: DEFAULT_SPEEDS,
       holidays: [],
+      currency: "BRL",
+      notDoneReasons: [],
+      mealBreak: null,
+      weeklyLimitMin: null,
+      unplannedVisits: false,
       version: 1,
     },
     users: table({
@@ -140,7 +145,6 @@ export function emptyRows(clock) {
       const stores = visits.map(({ storeId }) => rows.stores.need(storeId));
       const promoter = rows.users.need(route.promoterId);
       return {
-        ...blanks(routeRecord),
         ...route,
         status: route.published ? publishedStatusOf(visits) : "draft",
         customStart: true,
@@ -151,7 +155,6 @@ export function emptyRows(clock) {
         promoterName: promoter.name,
         stores,
         visits: visits.map((each, i) => ({
-          ...blanks(routeRecord.shape.visits.element),
           ...rows.asItStands(each),
           storeName: stores[i].name,
           storeAddress: stores[i].address,

@@ -82,6 +82,15 @@ update visits v set worked_tasks = array(
 where status in ('done', 'skipped')
   and (edited_template_ids <> '{}' or exists (select from answers where visit_id = v.id));
 
+alter table companies add unplanned_off_at timestamptz;
+create function note_unplanned_off() returns trigger language plpgsql as $$
+begin
+  new.unplanned_off_at := case when not new.unplanned_visits then now() end;
+  return new;
+end $$;
+create trigger note_unplanned_off before update of unplanned_visits on companies for each row
+  when (old.unplanned_visits <> new.unplanned_visits) execute function note_unplanned_off();
+
 alter table exceptions drop constraint exceptions_kind_check;
 
 -- Changes that arrived after another phone had ended their visit.
