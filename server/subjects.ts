@@ -2,6 +2,7 @@ import { accounts } from "./accounts";
 import { addresses } from "./addresses";
 import { badges } from "./badges";
 import { brands } from "./brands";
+import { clients } from "./clients";
 import { contracts } from "./contracts";
 import { contractSheets } from "./contracts/import";
 import { documents } from "./documents";
@@ -16,6 +17,7 @@ import { reports } from "./reports";
 import { reuse } from "./reuse";
 import { review } from "./review";
 import { routes } from "./routes";
+import { statements } from "./statements";
 import { stores } from "./stores";
 import { team } from "./team";
 import { templates } from "./templates";
@@ -44,6 +46,8 @@ const subjects = [
   reports,
   reuse,
   review,
+  statements,
+  clients,
 ];
 
 export const handlers = subjects

@@ -6,6 +6,7 @@ import type { Product } from "@shelftrail/domain/api/products";
 import { useState, type ReactElement } from "react";
 import type { Action, IconName } from "../../components";
 import { useApiMutation, useConfirm, useDownload, useTexts } from "../../hooks";
+import ClientLinkDialog from "../Clients/ClientLinkDialog";
 import AddLinesDialog from "./AddLinesDialog";
 import BrandDialog from "./BrandDialog";
 import EndLinesDialog from "./EndLinesDialog";
@@ -22,6 +23,7 @@ const action = (label: string, icon: IconName, onPress: Action["onPress"]): Acti
 /** What can be done from a brand's page, and the dialog that one of those things has opened. */
 export function useBrandActions({ brand, params }: TabProps) {
   const t = useTexts("brands");
+  const linkLabel = useTexts("statements")("link.action");
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { download } = useDownload();
@@ -62,6 +64,9 @@ export function useBrandActions({ brand, params }: TabProps) {
     ),
     ofBrand: brand
       ? [
+          action(linkLabel, "link-variant", () =>
+            open(<ClientLinkDialog brand={brand} onClose={onClose} />),
+          ),
           action(t("edit"), "pencil-outline", () =>
             open(<BrandDialog brand={brand} onClose={onClose} onSaved={onClose} />),
           ),

@@ -6,7 +6,7 @@ import { dueBy, overlapOf, periodsTouching, type DayRange } from "@shelftrail/do
 import { sql } from "kysely";
 import { ofBrand } from "../brands/names";
 import type { Tx } from "../db/transaction";
-import { countedTasks, LONGEST_PERIOD_DAYS, type CountedTask } from "./countedTasks";
+import { pairOf, tasksFrom, type CountedTask } from "./countedTasks";
 
 /** Visits that one period of one line still needs, to be made from `from` through `to`. */
 export interface Lack
@@ -30,34 +30,25 @@ export async function lackingIn(
 ): Promise<Lack[]> {
   const range = overlapOf({ from, to }, { from: today, to });
   if (range.from > range.to) return [];
-  const around = {
-    from: addDays(range.from, -LONGEST_PERIOD_DAYS),
-    to: addDays(range.to, LONGEST_PERIOD_DAYS),
-  };
-  const running = tx.db
+  const lines = await tx.db
     .selectFrom("contracts as c")
     .innerJoin("stores as s", "s.id", "c.storeId")
     .where("s.active", "=", true)
     .where("c.startsOn", "<=", range.to)
     .where(sql<boolean>`(c.ends_on is null or c.ends_on >= ${range.from})`)
-    .where(ofBrand("c.brandId", filter));
-  const [lines, tasks] = await Promise.all([
-    running.selectAll("c").orderBy("c.storeId").orderBy("c.id").execute(),
-    running
-      .innerJoin(countedTasks(around, today), (join) =>
-        join.onRef("task.storeId", "=", "c.storeId").onRef("task.templateId", "=", "c.templateId"),
-      )
-      .select(["c.id", "task.date", "task.promoterId"])
-      .execute(),
-  ]);
-  const tasksOf = groupBy(tasks, (task) => task.id);
+    .where(ofBrand("c.brandId", filter))
+    .selectAll("c")
+    .orderBy("c.storeId")
+    .orderBy("c.id")
+    .execute();
+  const tasksOf = await tasksFrom(tx, lines, range.from, today);
   const stores = [...groupBy(lines, (line) => line.storeId).values()];
 
   return stores.flatMap((ofStore, turn) =>
     ofStore.flatMap((line) =>
       periodsTouching(line, range).flatMap((period) => {
         const { id: contractId, templateId, storeId, plannedMin, weekdays, per, endsOn } = line;
-        const planned = (tasksOf.get(contractId) ?? [])
+        const planned = (tasksOf.get(pairOf(line)) ?? [])
           .filter(({ date }) => date >= period.from && date <= period.to)
           .map(({ date, promoterId }) => ({ date, promoterId }));
         const missing = dueBy(period, range.to, turn / stores.length) - planned.length;

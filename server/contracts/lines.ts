@@ -32,7 +32,7 @@ export const lockLine = ({ db }: Tx, id: string) =>
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound());
 
-export type Line = Awaited<ReturnType<typeof lockLine>>;
+export const among = (ids: string[]) => sql<boolean>`c.id = any (${ids}::uuid[])`;
 
 /** Whether line `c` passes the filter. */
 export function passing({ templateId, storeId, chain, q, ...brand }: ContractFilter) {

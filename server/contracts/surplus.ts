@@ -9,13 +9,8 @@ import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { startPlanning, type Planning } from "../routes/held";
 import { takeOffRepeating, takeTasksOff } from "../routes/takeOff";
-import { countedTasks, LONGEST_PERIOD_DAYS } from "./countedTasks";
-import { namedLines, passing, type Line } from "./lines";
-
-const pairOf = ({ storeId, templateId }: Pick<Line, "storeId" | "templateId">) =>
-  storeId + templateId;
-
-const among = (ids: string[]) => sql<boolean>`c.id = any (${ids}::uuid[])`;
+import { pairOf, tasksFrom } from "./countedTasks";
+import { among, namedLines, passing } from "./lines";
 
 /** Each task of the repeating days that run through the four weeks from `from`. */
 async function repeatingTasks({ db }: Tx, from: string) {
@@ -40,29 +35,21 @@ async function findSurplus(
 ) {
   // Days that are not drafts yet are judged by the contract as it stands when they begin.
   const firstUndrafted = addDays(today, DAYS_GENERATED_AHEAD + 1);
-  const concerned = sql<boolean>`(store_id, template_id) in (
-    select store_id, template_id from contracts c where ${matching})`;
-  const [lines, tasks, repeating] = await Promise.all([
-    tx.db
-      .selectFrom("contracts as c")
-      .selectAll()
-      .select(sql<boolean>`${matching}`.as("matches"))
-      .where(concerned)
-      .orderBy("startsOn")
-      .execute(),
-    tx.db
-      .selectFrom(
-        countedTasks({ from: addDays(today, -LONGEST_PERIOD_DAYS), to: "infinity" }, today),
-      )
-      .select(["visitId", "storeId", "templateId", "date", "waiting"])
-      .where(concerned)
-      .execute(),
-    repeatingTasks(tx, firstUndrafted),
-  ]);
+  const lines = await tx.db
+    .selectFrom("contracts as c")
+    .selectAll()
+    .select(sql<boolean>`${matching}`.as("matches"))
+    .where(
+      sql<boolean>`template_id = any (array(select distinct template_id from contracts c where ${matching}))`,
+    )
+    .orderBy("startsOn")
+    .execute();
+  const concerned = lines.filter(({ matches }) => matches);
+  const tasksOf = await tasksFrom(tx, concerned, today, today);
+  const repeatingOf = groupBy(await repeatingTasks(tx, firstUndrafted), pairOf);
 
   const judged = lines.map((line) => (withdrawn && line.matches ? { ...line, times: 0 } : line));
   const pairs = [...groupBy(judged, pairOf)];
-  const [tasksOf, repeatingOf] = [groupBy(tasks, pairOf), groupBy(repeating, pairOf)];
   const ofMatching = <Found extends { line: (typeof lines)[number] }>(found: Found[]) =>
     found.flatMap((each) => (each.line.matches ? { ...each, minutes: each.line.plannedMin } : []));
   return {

@@ -8,6 +8,7 @@ import type { ImportsParams } from "./imports";
 import type { ProposalsParams } from "./proposals";
 import type { ReportsParams } from "./reports";
 import type { RoutesParams } from "./routes";
+import type { StatementsParams } from "./statements";
 import type { StoresParams } from "./stores";
 import type { TeamParams } from "./team";
 import type { TemplatesParams } from "./templates";
@@ -23,6 +24,7 @@ type ScreenParams = AccountParams &
   ProposalsParams &
   ReportsParams &
   RoutesParams &
+  StatementsParams &
   StoresParams &
   TeamParams &
   TemplatesParams &

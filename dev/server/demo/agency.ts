@@ -1,14 +1,18 @@
 import { confirmEmail, createWorkspace, setPassword } from "@shelftrail/domain/api/accounts";
+import { updateCompany } from "@shelftrail/domain/api/company";
 import { createDocument, markDocumentRead } from "@shelftrail/domain/api/documents";
 import { uploadMedia } from "@shelftrail/domain/api/media";
+import { createProduct } from "@shelftrail/domain/api/products";
 import { updateProfile } from "@shelftrail/domain/api/profile";
+import { updateRates } from "@shelftrail/domain/api/statements";
 import { createStore } from "@shelftrail/domain/api/stores";
-import { createTemplate } from "@shelftrail/domain/api/templates";
+import { createTemplate, type StepInput } from "@shelftrail/domain/api/templates";
 import { inviteUser } from "@shelftrail/domain/api/users";
 import { DEMO_PASSWORD, DEMO_TEAM } from "../../logins";
 import { letter, portrait, shelfPhoto } from "./artwork";
-import { DEMO_STORES, DEMO_TEMPLATES } from "./catalogue";
+import { COFFEE, DEMO_STORES, DEMO_TEMPLATES, NEW_CLIENTS_TEMPLATE } from "./catalogue";
 import { pick } from "./chance";
+import { DEMO_PRODUCTS } from "./products";
 import type { Player, Stage } from "./stage";
 import { territoryOf } from "./territory";
 
@@ -74,6 +78,26 @@ async function shareDocuments(admin: Player, promoters: Player[]) {
   await share("Entry letter", letter("Entry letter", entry), true);
 }
 
+async function describeWork(admin: Player) {
+  for (const body of DEMO_PRODUCTS) await admin.call(createProduct, { body });
+  for (const { steps, ...template } of DEMO_TEMPLATES) {
+    const audit: StepInput = {
+      label: "Check each product",
+      type: "products",
+      required: true,
+      fields: template.brand === COFFEE ? ["present", "price"] : ["present", "price", "expiry"],
+    };
+    // Drawing a photo for every past visit would take minutes.
+    const asked = steps.map((step) =>
+      step.type === "photo" ? { ...step, required: false } : step,
+    );
+    await admin.call(createTemplate, {
+      body: { ...template, steps: template.brand ? asked.toSpliced(2, 0, audit) : asked },
+    });
+  }
+  await admin.call(createTemplate, { body: NEW_CLIENTS_TEMPLATE });
+}
+
 export async function foundAgency(stage: Stage): Promise<void> {
   const { name, email } = DEMO_TEAM[0];
   await stage.anyone.call(createWorkspace, {
@@ -81,7 +105,18 @@ export async function foundAgency(stage: Stage): Promise<void> {
   });
   await stage.anyone.call(confirmEmail, { body: { code: await stage.codeMailedTo(email) } });
   const admin = await stage.enter(email);
+  await admin.call(updateCompany, {
+    body: {
+      currency: "BRL",
+      mealBreak: { minutes: 60, from: "11:00", to: "14:30" },
+      weeklyLimitMin: 44 * 60,
+    },
+  });
+  await admin.call(updateRates, {
+    params: { id: admin.companyId },
+    body: { visitCents: 1800, kmCents: 90 },
+  });
   for (const body of DEMO_STORES) await admin.call(createStore, { body });
-  for (const body of DEMO_TEMPLATES) await admin.call(createTemplate, { body });
+  await describeWork(admin);
   await shareDocuments(admin, await hireTeam(stage, admin));
 }

@@ -25,29 +25,47 @@ const toJpeg = (width: number, height: number, shapes: string) =>
     .jpeg()
     .toBuffer();
 
-function productRun(x: number, floor: number, seed: string) {
-  const [colour, height] = [pick(PACKS, seed), 105 + chance(seed, "height") * 60];
-  const packs = [0, 1, 2]
-    .filter((i) => chance(seed, i) > 0.08)
-    .map(
-      (i) => `
-    <g transform="translate(${x + i * 78} ${floor - height})">
-      <rect width="72" height="${height}" rx="6" fill="${colour}"/><rect x="58" width="14" height="${height}" opacity=".15"/>
-      <ellipse cx="34" cy="${height * 0.42}" rx="24" ry="19" fill="#fff" opacity=".85"/>
-      <rect x="12" y="${height * 0.72}" width="44" height="7" fill="#fff" opacity=".6"/>
-    </g>`,
-    );
-  return `${packs.join("")}<rect x="${x + 80}" y="${floor + 4}" width="70" height="22" fill="#ffe14d"/>`;
+/** A pack with a print of its own, so that no two photos share their details. */
+function pack(width: number, height: number, seed: string) {
+  const point = (...key: number[]) =>
+    `${Math.round(6 + chance(seed, "x", ...key) * (width - 12))},${Math.round(height * (0.2 + chance(seed, "y", ...key) * 0.55))}`;
+  const print = [0, 1, 2].map(
+    (shape) =>
+      `<polygon points="${[0, 1, 2, 3].map((corner) => point(shape, corner)).join(" ")}" fill="${pick(PACKS, seed, shape)}"/>`,
+  );
+  return `<rect width="${width}" height="${height}" rx="${chance(seed, "round") * 14}" fill="${pick(PACKS, seed)}"/>
+    <rect x="4" y="${height * 0.18}" width="${width - 8}" height="${height * 0.6}" rx="10" fill="#fff" opacity="${0.3 + chance(seed, "label") * 0.6}"/>
+    ${print.join("")}<rect x="${width * 0.82}" width="${width * 0.18}" height="${height}" opacity=".15"/>`;
+}
+
+function stockedShelf(floor: number, seed: string) {
+  let shapes = `<rect x="-100" y="${floor}" width="1400" height="28" fill="#e8e8e8"/>
+    <rect x="-100" y="${floor + 28}" width="1400" height="36" opacity=".18"/>`;
+  for (let x = -60; x < 1260; x += 8) {
+    const product = `${seed} ${x}`;
+    const width = Math.round(54 + chance(product, "width") * 56);
+    const height = Math.round(95 + chance(product, "height") * 70);
+    const drawn = pack(width, height, product);
+    shapes += `<rect x="${x + 10}" y="${floor + 4}" width="${width * 0.7}" height="20" fill="#ffe14d"/>`;
+    for (let left = pick([1, 2, 2, 3], product); left > 0; left--, x += width + 4)
+      shapes += `<g transform="translate(${x} ${floor - height})">${drawn}</g>`;
+  }
+  return shapes;
 }
 
 export function shelfPhoto(seed: string) {
-  const shelves = [200, 420, 640, 860].map(
-    (floor) => `
-    <rect y="${floor - 190}" width="1200" height="40" opacity=".18"/><rect y="${floor}" width="1200" height="30" fill="#e8e8e8"/>
-    ${[0, 1, 2, 3, 4].map((run) => productRun(6 + run * 240, floor, `${seed} ${floor} ${run}`)).join("")}`,
+  const [top, gap] = [120 + chance(seed, "top") * 90, 205 + chance(seed, "gap") * 40];
+  const shelves = [0, 1, 2, 3, 4].map((row) => stockedShelf(top + row * gap, `${seed} ${row}`));
+  const tilt = chance(seed, "tilt") * 6 - 3;
+  return toJpeg(
+    960,
+    720,
+    `<rect width="960" height="720" fill="#a9a7a2"/><g transform="scale(0.8) rotate(${tilt} 600 450)">${shelves.join("")}</g>`,
   );
-  return toJpeg(1200, 900, `<rect width="1200" height="900" fill="#a9a7a2"/>${shelves.join("")}`);
 }
+
+export const cropped = (shelf: Buffer) =>
+  sharp(shelf).extract({ left: 110, top: 70, width: 760, height: 570 }).jpeg().toBuffer();
 
 export function portrait(name: string) {
   const [skin, hair] = [pick(SKINS, name), pick(HAIR, name, "hair")];

@@ -6,8 +6,12 @@ import { pick } from "./chance";
 
 // Every chain and brand here is invented.
 
+export const COFFEE = "Café Serra Alta";
+export const JUICE = "Sucos Pomar Vivo";
+export const BISCUITS = "Biscoitos Dona Lia";
+
 const STORE_COUNT = 64;
-const CHAINS = [
+export const CHAINS = [
   "Mercado Bom Cesto",
   "Super Jacarandá",
   "Empório da Garoa",
@@ -48,10 +52,10 @@ export const DEMO_STORES = Array.from(
 export const DEMO_TEMPLATES: z.input<typeof templateInput>[] = [
   {
     name: "Shelf audit",
-    brand: "Café Serra Alta",
+    brand: COFFEE,
     steps: [
       { label: "Shelf restocked and faced up", type: "checkbox", required: true },
-      { label: "Price of the 500 g pack (R$)", type: "number", required: true },
+      { label: "Packs put on the shelf", type: "number", required: true, max: 500 },
       {
         label: "Stock in the back room",
         type: "choice",
@@ -64,7 +68,7 @@ export const DEMO_TEMPLATES: z.input<typeof templateInput>[] = [
   },
   {
     name: "Promotion display",
-    brand: "Sucos Pomar Vivo",
+    brand: JUICE,
     steps: [
       {
         label: "Where the display stands",
@@ -84,6 +88,23 @@ export const DEMO_TEMPLATES: z.input<typeof templateInput>[] = [
     ],
   },
 ];
+
+export const NEW_CLIENTS_TEMPLATE: z.input<typeof templateInput> = {
+  name: "Restock",
+  brand: BISCUITS,
+  steps: [
+    { id: "delivered", label: "This week's order has arrived", type: "checkbox" },
+    {
+      label: "Date promised for it",
+      type: "date",
+      hint: "Ask at the receiving dock.",
+      showIf: { stepId: "delivered", when: "empty" },
+    },
+    { label: "Materials in place", type: "choices", options: ["Shelf strip", "Wobbler", "Poster"] },
+    { label: "Photo of the shelf", type: "photo", required: true },
+    { label: "Store manager's signature", type: "signature" },
+  ],
+};
 
 export const NOTES = [
   "The manager offered a second facing.",

@@ -1,50 +1,39 @@
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
 import { optimizeRoute } from "@shelftrail/domain/api/optimize";
 import { createRoute, listRoutes, publishRoute } from "@shelftrail/domain/api/routes";
-import { listStores } from "@shelftrail/domain/api/stores";
-import { listTemplates } from "@shelftrail/domain/api/templates";
-import { LIMITS } from "@shelftrail/domain/limits";
-import { addDays, dayIn, daysOf, instantIn, weekdayOf } from "@shelftrail/domain/rules/dates";
+import { DAYS_GENERATED_AHEAD } from "@shelftrail/domain/api/schedules";
+import {
+  addDays,
+  dayIn,
+  daysOf,
+  instantIn,
+  mondayOf,
+  weekdayOf,
+} from "@shelftrail/domain/rules/dates";
+import { monthOf } from "@shelftrail/domain/rules/periods";
 import { DEMO_TEAM } from "../../logins";
 import { loadDemoStreets } from "../demoStreets";
 import { DEMO_ZONE, foundAgency } from "./agency";
-import { DEMO_STORES } from "./catalogue";
-import { chance } from "./chance";
 import { openStage, type Player, type Stage } from "./stage";
-import { DEMO_PROMOTERS, territoryOf } from "./territory";
-import { workDay } from "./workday";
+import { DEMO_PROMOTERS } from "./territory";
+import { loadWeek } from "./week";
+import { DOUBTS, workDay } from "./workday";
 
 const DAYS_OF_HISTORY = 14;
 const DAYS_AHEAD = 2;
-const STOPS_A_DAY = 6;
 
-async function planDay(admin: Player, promoters: Player[], date: string) {
-  const { items: stores } = await admin.call(listStores, { query: { limit: LIMITS.pageSize } });
-  const { items: templates } = await admin.call(listTemplates);
-  const demoStores = stores.filter(
-    (store) => store.active && DEMO_STORES.some(({ code }) => code === store.code),
-  );
+async function publish(admin: Player, params: { id: string }) {
+  await admin.call(optimizeRoute, { params, body: { keepHours: true } });
+  await admin.call(publishRoute, { params });
+}
 
+/** So that there is something to see on any day, a Sunday is worked like a Saturday. */
+async function planDay({ admin, promoters, week }: Crew, date: string) {
   for (const promoter of promoters) {
-    const stops = territoryOf(promoter.email, demoStores)
-      .sort((a, b) => chance(a.id, weekdayOf(date)) - chance(b.id, weekdayOf(date)))
-      .slice(0, STOPS_A_DAY)
-      .map((store) => {
-        const tasks = templates
-          .toReversed()
-          .filter((template, index) => index === 0 || chance(store.id, template.id) < 0.3);
-        return {
-          storeId: store.id,
-          templateIds: tasks.map(({ id }) => id),
-          plannedMin: 25 + tasks.length * 10,
-        };
-      });
+    const stops = week.stopsOf(promoter, Math.min(weekdayOf(date), 6));
     if (stops.length === 0) continue;
-    const { id } = await admin.call(createRoute, {
-      body: { promoterId: promoter.id, date, stops },
-    });
-    await admin.call(optimizeRoute, { params: { id }, body: { keepHours: true } });
-    await admin.call(publishRoute, { params: { id } });
+    const body = { promoterId: promoter.id, date, stops };
+    await publish(admin, await admin.call(createRoute, { body }));
   }
 }
 
@@ -57,30 +46,59 @@ async function closeExceptions(admin: Player) {
   }
 }
 
-/** Plans the days that have no route and works those on which nobody has, so it changes nothing of yours. */
-async function topUp(stage: Stage, today: string) {
+async function gather(stage: Stage) {
   // Whoever was deactivated, or given another password, sits out.
   const enter = (email: string) => stage.enter(email).catch(() => null);
   const admin = await enter(DEMO_TEAM[0].email);
-  if (!admin) return;
-  const promoters = (await Promise.all(DEMO_PROMOTERS.map(({ email }) => enter(email)))).filter(
-    (player) => player !== null,
-  );
+  const entered = await Promise.all(DEMO_PROMOTERS.map(({ email }) => enter(email)));
+  const promoters = entered.filter((player) => player !== null);
+  return admin && { stage, admin, promoters, week: await loadWeek(admin) };
+}
 
-  for (const date of daysOf(addDays(today, -DAYS_OF_HISTORY), addDays(today, DAYS_AHEAD))) {
-    if (weekdayOf(date) === 7 && date !== today) continue;
-    stage.clock.set(date < today ? instantIn(DEMO_ZONE, date, "15:00") : Date.now());
-    const { items: routes } = await admin.call(listRoutes, { query: { date } });
-    if (routes.length === 0) await planDay(admin, promoters, date);
-    if (date > today || routes.some(({ status }) => status === "in_progress" || status === "done"))
-      continue;
-    await Promise.all(
-      promoters.map((promoter) =>
-        workDay(promoter, stage.clock.now(), date < today ? "whole" : "half"),
-      ),
-    );
-    if (date < addDays(today, -1)) await closeExceptions(admin);
-  }
+type Crew = NonNullable<Awaited<ReturnType<typeof gather>>>;
+
+/**
+ * Publishes a day that has no route, or only untouched drafts for the whole team, and works it if
+ * nobody has, so it changes nothing of yours.
+ */
+async function liveDay(crew: Crew, date: string, today: string) {
+  const { stage, admin, promoters } = crew;
+  if (weekdayOf(date) === 7 && date !== today) return;
+  stage.clock.set(date < today ? instantIn(DEMO_ZONE, date, "15:00") : Date.now());
+  const { items: routes } = await admin.call(listRoutes, { query: { date } });
+  if (routes.length === 0) await planDay(crew, date);
+  const untouched = routes.filter(({ status, version }) => status === "draft" && version === 1);
+  if (untouched.length === DEMO_PROMOTERS.length)
+    for (const draft of untouched) await publish(admin, draft);
+  if (date > today || routes.some(({ status }) => status === "in_progress" || status === "done"))
+    return;
+
+  const lastWorkDay = addDays(today, weekdayOf(today) === 1 ? -2 : -1);
+  await Promise.all(
+    promoters.map((promoter, index) =>
+      workDay(promoter, stage.clock.now(), {
+        extent: date < today ? "whole" : "half",
+        photoShare: date < lastWorkDay ? 0.06 : 1,
+        doubt: date === lastWorkDay ? DOUBTS[index - 2] : undefined,
+      }),
+    ),
+  );
+  if (date < lastWorkDay) await closeExceptions(admin);
+}
+
+/** Founds the agency in time for two promoters to give last month a week of work. */
+async function begin(stage: Stage, allFrom: string, today: string) {
+  const [founded] = [allFrom, mondayOf(addDays(monthOf(today).from, -7))].sort();
+  stage.clock.set(instantIn(DEMO_ZONE, founded, "07:00"));
+  await foundAgency(stage);
+  const crew = (await gather(stage))!;
+  const pioneers = crew.promoters.slice(0, 2);
+  await crew.week.sign(pioneers, founded);
+  await crew.week.sign(crew.promoters.slice(2), allFrom);
+  await crew.week.signNewClient(mondayOf(addDays(today, DAYS_AHEAD)));
+  for (const date of daysOf(founded, addDays(allFrom, -1)))
+    await liveDay({ ...crew, promoters: pioneers }, date, today);
+  return crew;
 }
 
 export async function seedDemo(environment: Record<string, string>) {
@@ -88,11 +106,17 @@ export async function seedDemo(environment: Record<string, string>) {
   try {
     const today = dayIn(DEMO_ZONE, Date.now());
     await loadDemoStreets(stage.database);
-    if ((await stage.database.privileged.companies()).length === 0) {
-      stage.clock.set(instantIn(DEMO_ZONE, addDays(today, -DAYS_OF_HISTORY), "07:00"));
-      await foundAgency(stage);
-    }
-    await topUp(stage, today);
+    const founding = (await stage.database.privileged.companies()).length === 0;
+    const first = addDays(today, -DAYS_OF_HISTORY);
+    const crew = await (founding ? begin(stage, first, today) : gather(stage));
+    if (!crew) return;
+    for (const date of daysOf(first, addDays(today, DAYS_AHEAD))) await liveDay(crew, date, today);
+    if (founding)
+      await crew.week.repeat(
+        crew.promoters,
+        addDays(today, DAYS_AHEAD + 1),
+        addDays(today, DAYS_GENERATED_AHEAD),
+      );
   } finally {
     await stage.close();
   }

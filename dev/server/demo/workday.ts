@@ -1,87 +1,86 @@
 import { randomUUID } from "node:crypto";
 import { uploadMedia } from "@shelftrail/domain/api/media";
-import { sync, type Change } from "@shelftrail/domain/api/sync";
-import type { Step } from "@shelftrail/domain/api/templates";
+import { sync } from "@shelftrail/domain/api/sync";
 import { getToday, type Today } from "@shelftrail/domain/api/today";
-import type { AnswerValue, Visit } from "@shelftrail/domain/api/visits";
-import { instantIn, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { LIMITS } from "@shelftrail/domain/limits";
+import { DAY_MS, instantIn, MINUTE_MS } from "@shelftrail/domain/rules/dates";
+import { inBatches } from "../../../server/jobs/batches";
 import { DEMO_ZONE } from "./agency";
-import { shelfPhoto } from "./artwork";
-import { NOTES, SKIP_REASONS } from "./catalogue";
+import { fillIn } from "./answers";
+import { cropped, shelfPhoto } from "./artwork";
+import { SKIP_REASONS } from "./catalogue";
 import { chance, pick } from "./chance";
 import type { Player } from "./stage";
 
 const STOP_EVERY_MS = 62 * MINUTE_MS;
-const PHOTOS_EACH = [0, 1, 2, 3, 4, 5];
-const uploaded = new Map<string, string>();
 
-async function valueFor(step: Step, promoter: Player, seed: string): Promise<AnswerValue> {
-  if (step.type === "checkbox") return true;
-  if (step.type === "number") return pick([18.9, 19.49, 19.9, 21.5, 22.9], seed);
-  if (step.type !== "photo") return pick(step.options ?? NOTES, seed);
+export const DOUBTS = ["photo_reused", "photo_old", "short_visit", "left_far"] as const;
 
-  const key = `${promoter.id} ${pick(PHOTOS_EACH, seed)}`;
-  const id = uploaded.get(key) ?? (await promoter.upload(uploadMedia, await shelfPhoto(key))).id;
-  uploaded.set(key, id);
-  return [id];
+interface Manner {
+  extent: "whole" | "half";
+  photoShare: number;
+  /** What the day's last visit gives the office to look into. */
+  doubt?: (typeof DOUBTS)[number];
+}
+
+interface Day {
+  promoter: Player;
+  held: Today;
+  /** The photos taken so far. */
+  gallery: Buffer[];
 }
 
 async function changesOf(
-  visit: Visit,
-  held: Today,
-  promoter: Player,
+  visit: Today["otherVisits"][number],
+  { promoter, held, gallery }: Day,
   timeAt: (share: number) => string,
-  stayIn: boolean,
+  { extent, photoShare, doubt }: Manner,
 ) {
-  const about = () => ({ clientId: randomUUID(), visitId: visit.id });
-  const luck = chance(visit.id);
+  const luck = doubt ? 0.5 : chance(visit.id);
   const store = held.stores.find(({ id }) => id === visit.storeId);
   if (!store || luck < 0.03)
-    return [{ ...about(), type: "skip", at: timeAt(0), reason: pick(SKIP_REASONS, visit.id) }];
+    return [{ type: "skip", at: timeAt(0), reason: pick(SKIP_REASONS, visit.id) }];
 
-  const astray = luck > 0.95 ? 0.0035 : (luck - 0.5) * 0.001;
-  const changes: Change[] = [
-    {
-      ...about(),
-      type: "checkin",
-      at: timeAt(luck * 0.15),
-      lat: store.lat + astray,
-      lon: store.lon,
-      accuracyM: Math.round(6 + luck * 20),
-    },
+  const fix = (astray: number) => ({
+    lat: store.lat + astray,
+    lon: store.lon,
+    accuracyM: Math.round(6 + luck * 20),
+  });
+  const arrival = luck * 0.15;
+  const stay = doubt === "short_visit" ? 0.05 : 0.45 + chance(visit.id, "stay") * 0.3;
+  const changes: object[] = [
+    { type: "checkin", at: timeAt(arrival), ...fix(luck > 0.95 ? 0.0035 : (luck - 0.5) * 0.001) },
   ];
-  if (stayIn) return changes;
+  if (extent === "half") return changes;
 
-  for (const { id: templateId, version: templateVersion, steps } of held.templates) {
-    for (const step of visit.templateIds.includes(templateId) ? steps : []) {
-      const seed = visit.id + step.id;
-      if (!step.required && chance(seed, "answered") < 0.5) continue;
-      const value = await valueFor(step, promoter, seed);
-      changes.push({
-        ...about(),
-        type: "answer",
-        answeredAt: timeAt(0.4),
-        templateId,
-        templateVersion,
-        stepId: step.id,
-        value,
-      });
-    }
+  const answeredAt = timeAt(arrival + stay * 0.7);
+  async function takePhoto(seed: string) {
+    const earlier = doubt === "photo_reused" && gallery.splice(0).at(0);
+    const photo = await (earlier ? cropped(earlier) : shelfPhoto(seed));
+    const age = doubt === "photo_old" ? 6 * DAY_MS : 0;
+    if (!doubt) gallery.push(photo);
+    const { id } = await promoter.upload(uploadMedia, photo, {
+      takenAt: new Date(Date.parse(answeredAt) - age).toISOString(),
+      source: earlier || age ? "gallery" : "camera",
+    });
+    return id;
   }
-  return [
-    ...changes,
-    { ...about(), type: "checkout", at: timeAt(0.55 + chance(visit.id, "stay") * 0.3) },
-  ];
+  for (const template of held.templates.filter(({ id }) => visit.templateIds.includes(id))) {
+    const given = await fillIn(template, { promoter, visit, store, photoShare, takePhoto });
+    changes.push(...given.map((answer) => ({ ...answer, answeredAt })));
+  }
+  const leaving = fix(doubt === "left_far" ? 0.03 : 0.0002);
+  return [...changes, { type: "checkout", at: timeAt(arrival + stay), ...leaving }];
 }
 
 /** Works the route of the day that `now` is in, as a phone would: all of it, or about half. */
-export async function workDay(promoter: Player, now: Date, extent: "whole" | "half") {
+export async function workDay(promoter: Player, now: Date, { extent, photoShare, doubt }: Manner) {
   const held = await promoter.call(getToday);
   const visits = held.routes.find(({ date }) => date === held.date)?.visits ?? [];
   const seed = promoter.email + held.date;
   const worked = visits.slice(
     0,
-    extent === "half" ? pick([2, 3, 4], seed) : chance(seed) < 0.25 ? -1 : undefined,
+    extent === "half" ? pick([2, 3, 4], seed) : chance(seed) < 0.12 ? -1 : undefined,
   );
 
   // From eight o'clock, or squeezed into what there has been of the day.
@@ -92,11 +91,19 @@ export async function workDay(promoter: Player, now: Date, extent: "whole" | "ha
     now.getTime() - stopMs * worked.length,
   );
 
+  const day: Day = { promoter, held, gallery: [] };
   const changes = [];
   for (const [index, visit] of worked.entries()) {
     const timeAt = (share: number) => new Date(start + (index + share) * stopMs).toISOString();
-    const stayIn = extent === "half" && index === 3;
-    changes.push(...(await changesOf(visit, held, promoter, timeAt, stayIn)));
+    const made = await changesOf(visit, day, timeAt, {
+      extent: index === 3 ? extent : "whole",
+      photoShare,
+      doubt: visit === worked.at(-1) ? doubt : undefined,
+    });
+    changes.push(
+      ...made.map((change) => ({ ...change, clientId: randomUUID(), visitId: visit.id })),
+    );
   }
-  await promoter.call(sync, { body: { sentAt: now.toISOString(), changes } });
+  for (const batch of inBatches(changes, LIMITS.changesPerSync))
+    await promoter.call(sync, { body: { sentAt: now.toISOString(), changes: batch } });
 }
