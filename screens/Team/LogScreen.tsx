@@ -1,10 +1,20 @@
-import { listLog, logTopic, type LogEntry } from "@shelftrail/domain/api/audit";
+import { listLog, logTopic, type LogEntry, type LoggedAction } from "@shelftrail/domain/api/audit";
 import { StyleSheet } from "react-native";
 import { Chip, PagedList, Row, Screen, SelectField } from "../../components";
 import { usePagedQuery, useTexts } from "../../hooks";
 import { useMember } from "../../hooks/useTeam";
 import type { ScreenProps } from "../../types/navigation";
 import { LogCard, useLogColumns } from "./LogEntries";
+
+const PLACES: Partial<
+  Record<LoggedAction, "CompanySettingsScreen" | "MonthScreen" | "BrandsScreen">
+> = {
+  settings_changed: "CompanySettingsScreen",
+  rates_changed: "MonthScreen",
+  month_closed: "MonthScreen",
+  client_link_made: "BrandsScreen",
+  client_link_revoked: "BrandsScreen",
+};
 
 export default function LogScreen({ navigation, route: { params } }: ScreenProps<"LogScreen">) {
   const t = useTexts("team");
@@ -16,8 +26,7 @@ export default function LogScreen({ navigation, route: { params } }: ScreenProps
   function open({ action, visitId, userId }: LogEntry) {
     if (visitId) navigation.navigate("VisitDetailScreen", { visitId });
     else if (userId) navigation.navigate("MemberScreen", { userId });
-    else
-      navigation.navigate(action === "settings_changed" ? "CompanySettingsScreen" : "TeamScreen");
+    else navigation.navigate(PLACES[action] ?? "TeamScreen");
   }
 
   return (
