@@ -41,7 +41,7 @@ const list = handle(listVisitsToPlace, async ({ tx, actor, query }) => {
 const selectPlacedAlready = statement<{ id: string }>(`
   select id from visits where id = any ($1::uuid[])
   union select wanted from visits, unnest($1::uuid[]) wanted
-    where parts is not null and date >= $2 and parts @> jsonb_build_array(jsonb_build_object('copyOf', array[wanted]))`);
+    where parts is not null and date >= $2 and parts @> jsonb_build_array(jsonb_build_object('placedAs', wanted))`);
 
 const selectFinishedTasks = statement<{ id: string; finished: string[] }>(`
   select id, array(select template_id from ${TASK_ROWS} task where outcome = 'done') as finished
@@ -72,7 +72,7 @@ const place = handle(placeVisits, async ({ tx, actor, body }) => {
         ...part,
         once: true,
         sent: true,
-        copyOf: [id],
+        placedAs: id,
       })),
     }));
   const skipped = await tx.run(selectFinishedTasks, [visits.map(({ visitId }) => visitId)]);

@@ -1,5 +1,5 @@
 import { isWorked } from "@shelftrail/domain/rules/routePlan";
-import { mapParts } from "./parts";
+import { leavingVisit } from "./parts";
 import {
   newPlan,
   sameSlot,
@@ -17,13 +17,8 @@ export const startFor = (route: RoutePlan, { promoterId }: Slot) =>
     : { start: null, startTime: null };
 
 /** A stop as another route takes it over. */
-export const asCopy = ({ id, ...stop }: PlannedStop): PlannedStop =>
-  id
-    ? mapParts({ ...stop, moved: true }, (part) => ({
-        ...part,
-        copyOf: [...(part.copyOf ?? []), id],
-      }))
-    : stop;
+export const asCopy = (stop: PlannedStop): PlannedStop =>
+  stop.id ? { ...leavingVisit(stop), id: undefined, moved: true } : stop;
 
 /** The edits that give a route another promoter or day. Its worked stops stay behind. */
 export function relocation(

@@ -30,6 +30,12 @@ export const mapParts = <Stop extends PlannedStop>(stop: Stop, change: (part: Pa
   parts: partsOf(stop).map(change),
 });
 
+/** A stop that becomes another visit. If a phone has had it, its work remembers that. */
+export const leavingVisit = ({ published, ...stop }: PlannedStop): PlannedStop =>
+  published
+    ? mapParts(stop, (part) => ({ ...part, copyOf: [part.copyOf ?? [], stop.id ?? []].flat() }))
+    : stop;
+
 /** Keeps a stop out of the usual plan. */
 export const justOnce = (stop: PlannedStop) => mapParts(stop, (part) => ({ ...part, once: true }));
 
@@ -65,7 +71,7 @@ export function partsToStore(stop: PlannedStop, route: RoutePlan): Part[] | null
     return sent && !route.published ? { ...rest, sent } : rest;
   });
   const remarkable = ({ trail, once, sent, copyOf }: Part) =>
-    trail.length > 0 || once || sent || (copyOf && parts.length > 1);
+    trail.length > 0 || once || sent || copyOf;
   return parts.some(remarkable) ? parts : null;
 }
 

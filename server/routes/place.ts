@@ -33,7 +33,7 @@ export type Placement = Slot & {
 /** Over `visits`. A second try that was taken off the plan again leaves its visit free for another. */
 export const PLACEABLE = `visits.route_id is not null and (not visits.cancelled or visits.waiting) and not exists (
   select from visits copy where copy.id = visits.replaced_by
-    and (not copy.cancelled or copy.waiting or copy.replaced_by is not null))`;
+    and (not copy.cancelled or copy.waiting))`;
 
 const selectPlaceable = statement<Slot & { id: string }>(
   `select id, promoter_id as "promoterId", date from visits where id = any ($1::uuid[]) and ${PLACEABLE}`,

@@ -27,6 +27,8 @@ export interface Part extends Work {
   sent?: boolean;
   /** The visits on phones whose work this is. */
   copyOf?: string[];
+  /** The id that its caller gave it, by which a repeat of the call is known. */
+  placedAs?: string;
 }
 
 export interface PlannedStop extends StopPlan, StopRemarks {
@@ -35,6 +37,7 @@ export interface PlannedStop extends StopPlan, StopRemarks {
   /** For a new visit, when its caller has chosen one. */
   newId?: string;
   status?: Visit["status"];
+  published?: boolean;
   /** Read it with `partsOf`. */
   parts?: Part[] | null;
   /** Its repeating day made it, and nobody has touched its route since. */

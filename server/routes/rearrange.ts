@@ -6,7 +6,7 @@ import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import type { Cover } from "./cover";
 import { Day, type Arrival } from "./day";
 import { lockRoutes, routeIdsIn, type Planning } from "./held";
-import { arrivedOn, mapParts, partsOf, withParts } from "./parts";
+import { arrivedOn, leavingVisit, mapParts, partsOf, withParts } from "./parts";
 import {
   everyStop,
   sameSlot,
@@ -98,12 +98,8 @@ export async function rearrange(
       const sides = groupBy(partsOf(stop), (part) => only(part, stop));
       const [leaving, staying] = [sides.get(true), sides.get(false)];
       if (!leaving) continue;
-      const whole = staying ? [] : [stop.id ?? []].flat();
-      const parts = leaving.map((part) => ({
-        ...part,
-        copyOf: [...(part.copyOf ?? []), ...whole],
-      }));
-      if (taken(withParts(stop, parts))) day.replace(stop, staying && withParts(stop, staying));
+      const piece = staying ? withParts(stop, leaving) : leavingVisit(stop);
+      if (taken(piece)) day.replace(stop, staying && withParts(stop, staying));
     }
   }
 

@@ -5,7 +5,7 @@ import { scheduleDay, type DayPlan } from "@shelftrail/domain/rules/schedule";
 import { dequal } from "dequal";
 import { statement, type Tx } from "../db/transaction";
 import { withRoads } from "../roads/tables";
-import { coveredPromoter, partsToStore } from "./parts";
+import { coveredPromoter, leavingVisit, partsToStore } from "./parts";
 import {
   everyStop,
   sameRemarks,
@@ -77,7 +77,7 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, s
     // Once published, a visit keeps its promoter, day and store.
     const sameStore = former?.storeId === stop.storeId;
     const was = former?.published && !(inPlace && sameStore) ? undefined : former;
-    const parts = partsToStore(stop, after);
+    const parts = partsToStore(sameStore && !was ? leavingVisit(stop) : stop, after);
     const row = {
       id: was?.id ?? stop.newId ?? randomUUID(),
       routeId,
@@ -96,9 +96,7 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, s
       generated: stop.generated ?? false,
       waiting: index >= after.stops.length,
     };
-    const originals = stop.parts?.flatMap(({ copyOf = [] }) => copyOf) ?? [];
-    if (former && sameStore) originals.push(former.id);
-    for (const id of originals) if (id !== row.id) copies.push([id, row.id]);
+    for (const id of parts?.flatMap(({ copyOf = [] }) => copyOf) ?? []) copies.push([id, row.id]);
 
     const unchanged =
       was &&

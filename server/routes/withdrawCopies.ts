@@ -6,19 +6,16 @@ import { whilePlanning } from "./inBatches";
 import type { Slot } from "./plan";
 import { rearrange } from "./rearrange";
 
-/** The pending visit that now holds each original's work, and the `line` of visits that led to it. */
+/** The pending visit that now holds each original's work. */
 const selectCopies = statement<
-  Slot & { id: string; line: string[]; doneById: string; doneBy: string }
+  Slot & { id: string; originalId: string; doneById: string; doneBy: string }
 >(`
-  with recursive copies as (
-    select replaced_by as id, array[id] as line, promoter_id as done_by
-    from visits where id = any ($1::uuid[]) and status = 'done'
-    union all
-    select v.replaced_by, line || v.id, done_by from copies join visits v using (id) where v.id <> all (line))
-  select id, line, promoter_id as "promoterId", date, done_by as "doneById",
-    (select name from users where id = done_by) as "doneBy"
-  from copies join visits using (id)
-  where status = 'pending' and (not cancelled or waiting) and date >= $2`);
+  select copy.*, done.id as "originalId", done.promoter_id as "doneById",
+    (select name from users where id = done.promoter_id) as "doneBy"
+  from visits done, lateral (
+    select id, promoter_id as "promoterId", date from visits
+    where id = done.replaced_by and status = 'pending' and (not cancelled or waiting) and date >= $2 offset 0) copy
+  where done.id = any ($1::uuid[]) and done.status = 'done'`);
 
 const markWithdrawn = statement(`
   update visits set withdrawn_for = ($2::uuid[])[array_position($1, id)] where id = any ($1::uuid[]) and cancelled`);
@@ -36,14 +33,8 @@ export const withdrawCopies: Job<{ companyId: string; visitIds: string[] }> = {
       if (copies.length === 0) return;
       const doneBy = [...new Set(copies.map((copy) => copy.doneBy))].join(", ");
       const plans = await rearrange({ ...planning, doneBy }, cover, copies);
-      for (const copy of copies) {
-        plans.take(
-          copy,
-          ({ copyOf = [] }, { id, parts }) =>
-            id === copy.id &&
-            (!parts?.at(1) || copyOf.some((original) => copy.line.includes(original))),
-        );
-      }
+      for (const copy of copies)
+        plans.take(copy, ({ copyOf = [] }) => copyOf.includes(copy.originalId));
       await plans.save({ automatic: true });
       await planning.tx.run(markWithdrawn, [idsOf(copies), copies.map(({ doneById }) => doneById)]);
     });

@@ -159,6 +159,9 @@ test(
             ),
           );
           expect(sentToTheAbsent).toEqual([]);
+          expect(
+            routes.flatMap(({ visits }) => visits).filter(({ replacedBy }) => replacedBy),
+          ).toEqual([]);
         }
 
         for (const { id } of await list(listAbsences)) await send("DELETE", `/absences/${id}`);

@@ -3,6 +3,7 @@ import { deleteAbsence, listAbsences } from "@shelftrail/domain/api/absences";
 import { listVisitsToPlace, placeVisits } from "@shelftrail/domain/api/placements";
 import { copyLastWeek } from "@shelftrail/domain/api/week";
 import { afterAll, beforeEach, expect, test } from "vitest";
+import { withdrawCopies } from "../../server/routes/withdrawCopies";
 import { midnightSweep } from "../../server/visits/sweep";
 import { phoneOn } from "../support/changes";
 import { mailsTo } from "../support/mail";
@@ -176,7 +177,7 @@ test("deleting a cover leaves the stops that they held waiting", async () => {
   expect(await waiting()).toMatchObject(Array(4).fill({ promoterId: ana.id }));
 });
 
-test("work that turns out to be done already is taken from whoever has it now, and only that", async () => {
+test("work that turns out to be done already is taken from whoever has it now, and only that, however often it is asked", async () => {
   const [hers, his] = [
     await agency.template({ steps: [] }),
     await agency.template({ name: "Prices" }),
@@ -187,12 +188,13 @@ test("work that turns out to be done already is taken from whoever has it now, a
   });
   const own = stopsAt([stores[0]], { templateIds: [his.id] });
   await published(bruno, [], { stops: own });
-  await supervisor.send("POST", `/routes/${route.id}/move`, { promoterId: carla.id, date: TODAY });
+  await supervisor.send("PATCH", `/routes/${route.id}`, { promoterId: carla.id, version: 2 });
   await place({ visits: (await routesOf(carla))[0].visits.map((visit) => giving(visit, bruno)) });
   await server.jobsDone();
 
   for (const visit of route.visits) await work(ana, visit);
   await server.jobsDone();
+  await server.runJob(withdrawCopies, { companyId: agency.id, visitIds: idsOf(route.visits) });
   expect(await routesOf(bruno)).toMatchObject([{ visits: own }]);
   expect((await mailsTo(server, bruno)).at(-1).text).toContain("Ana has already been there");
   expect(JSON.stringify((await bruno.send("GET", "/today")).body)).toContain('"doneBy":"Ana"');
