@@ -19,7 +19,10 @@ const onVisit = (makeBody) => async (world) => ({
 /** A visit done with a photo, unless `before` had ended it. */
 const onWorkedVisit =
   (body, before = () => []) =>
-  async ({ server, promoter, visit, template }) => {
+  async ({ server, agency, store, template }) => {
+    const promoter = await agency.user("promoter");
+    const [visit] = (await agency.route(promoter, { stores: [store], templates: [template] }))
+      .visits;
     const phone = phoneOn(server.clock);
     const photo = await promoter.upload(uploadMedia, await jpeg());
     await phone.send(
