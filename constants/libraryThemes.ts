@@ -1,10 +1,11 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+// By its other name, or with a type beside it, this import would bring in all of Paper.
+import { DefaultTheme as MD3LightTheme } from "react-native-paper";
 import { colors, fontSizes, tones } from "./theme";
 
 const SYSTEM = { fontFamily: "System", letterSpacing: 0 };
 
-export const paperTheme: MD3Theme = {
+export const paperTheme: typeof MD3LightTheme = {
   ...MD3LightTheme,
   roundness: 1,
   fonts: {

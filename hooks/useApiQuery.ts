@@ -16,8 +16,6 @@ interface CommonOptions {
   staleTime?: number;
   /** Keeps the answer on the device, for use offline and after a restart. */
   persist?: boolean;
-  /** @deprecated */
-  keepPrevious?: boolean;
 }
 
 type Options<Data> = CommonOptions & Pick<UseQueryOptions<Data>, "refetchInterval">;

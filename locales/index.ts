@@ -1,5 +1,5 @@
 import "intl-pluralrules";
-import { pickLanguage, type Translated } from "@shelftrail/domain/language";
+import { pickLanguage, type Language, type Translated } from "@shelftrail/domain/language";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -23,7 +23,7 @@ export const LANGUAGE_NAMES: Translated = { en: "English", pt: "Português" };
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: english, pt: withEverydayPlurals(portuguese) },
+  resources: {},
   lng: pickLanguage(String(getLocales().map((locale) => locale.languageTag))),
   fallbackLng: "en",
   defaultNS: "common",
@@ -31,5 +31,13 @@ void i18n.use(initReactI18next).init({
   // React never reads text as markup.
   interpolation: { escapeValue: false },
 });
+
+/** The office's texts come with its screens. */
+export function addTexts({ en, pt }: Record<Language, object>) {
+  for (const [language, texts] of Object.entries({ en, pt: withEverydayPlurals(pt) }))
+    for (const [area, words] of Object.entries(texts))
+      i18n.addResourceBundle(language, area, words);
+}
+addTexts({ en: english, pt: portuguese });
 
 export const currentLanguage = () => pickLanguage(i18n.language);

@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../constants/styles";
 import { useIdentity, useIsWide } from "../hooks";
 import { navigationRef, openPlace } from "./navigationRef";
-import { parentOf, screenNamed } from "./registry";
-import { homeOf, tabsFor } from "./sections";
+import { parentOf, screenNamed } from "./addresses";
+import { holds, homeOf, tabsFor } from "./sections";
+import PageTabs from "./PageTabs";
 import SideRail from "./SideRail";
 import TopBar from "./TopBar";
 
@@ -24,14 +25,15 @@ export default function AppFrame({
 
   const sections = state.routes.findLast(({ name }) => name === "Sections");
   const section = (sections && getFocusedRouteNameFromRoute(sections)) ?? homeOf(role ?? null);
-  const underMore = framed && !wide && !tabsFor(role).some(({ name }) => name === section);
+  const underMore = framed && !wide && !tabsFor(role).some((tab) => holds(tab, section));
 
   return (
     <View style={styles.frame}>
-      {framed && wide && <SideRail role={role} shown={[parentOf(top) ?? top.name, section]} />}
+      {framed && wide && <SideRail shown={[parentOf(top) ?? top.name, section]} />}
       <View style={styles.page}>
         {framed && <TopBar onBack={state.index > 0 || underMore ? goBack : undefined} />}
         <View role="main" style={sharedStyles.fill}>
+          {framed && top.name === "Sections" && <PageTabs shown={section} />}
           {children}
         </View>
       </View>

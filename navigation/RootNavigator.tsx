@@ -8,16 +8,27 @@ import { useAppSelector, useIdentity, useServices, useSession } from "../hooks";
 import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
 import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
+import Companions from "./Companions";
+import * as fieldScreens from "./fieldScreens";
 import { keepTrail, linkingFor, pathOfState, stateOf } from "./links";
-import MoreScreen from "./MoreScreen";
 import { navigationRef, redirectToSection } from "./navigationRef";
-import { companionsFor, screenNamed, screensFor, type Viewer } from "./registry";
+import { ADDRESSES, screenNamed, screensFor, type Viewer } from "./addresses";
+import { officeScreen } from "./officeScreen";
 import ScreenBoundary from "./ScreenBoundary";
 import { homeOf, isKeptSection } from "./sections";
 import TabBar from "./TabBar";
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+const FIELD: Record<string, unknown> = fieldScreens;
+const isForField = (name: string): name is keyof typeof fieldScreens => name in FIELD;
+const SCREENS = Object.fromEntries(
+  ADDRESSES.map(({ name }) => [
+    name,
+    isForField(name) ? (FIELD[name] as ComponentType) : officeScreen(name),
+  ]),
+);
 
 const NO_HEADER = { headerShown: false };
 const withBoundary = ({ children }: { children: ReactNode }) => (
@@ -36,10 +47,9 @@ function Sections() {
     >
       {screensFor(role)
         .filter(({ name }) => isKeptSection(name))
-        .map(({ name, component }) => (
-          <Tabs.Screen key={name} name={name} component={component as ComponentType} />
+        .map(({ name }) => (
+          <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
         ))}
-      <Tabs.Screen name="MoreScreen" component={MoreScreen} />
     </Tabs.Navigator>
   );
 }
@@ -84,12 +94,11 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
         {viewer && <Stack.Screen name="Sections" component={Sections} />}
         {screensFor(viewer)
           .filter(({ name }) => !isKeptSection(name))
-          .map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          .map(({ name }) => (
+            <Stack.Screen key={name} name={name} component={SCREENS[name]} />
           ))}
       </Stack.Navigator>
-      {ready &&
-        companionsFor(viewer).map(({ component: Companion }, index) => <Companion key={index} />)}
+      {ready && viewer && <Companions inField={viewer === "promoter"} />}
     </NavigationContainer>
   );
 }

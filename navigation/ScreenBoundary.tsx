@@ -1,7 +1,8 @@
-import { Component, type PropsWithChildren } from "react";
+import { Component, Suspense, type PropsWithChildren } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { EmptyState } from "../components";
+import { EmptyState, Skeleton } from "../components";
 import { sharedStyles } from "../constants/styles";
+import { spacing } from "../constants/theme";
 import { useIsShown } from "../hooks";
 import { i18n } from "../locales";
 
@@ -29,9 +30,19 @@ export default function ScreenBoundary({ children }: PropsWithChildren) {
   const covered = !useIsShown() && Platform.OS === "web";
   return (
     <View style={[sharedStyles.fill, covered && styles.hidden]}>
-      <CrashNet>{children}</CrashNet>
+      <CrashNet>
+        <Suspense
+          fallback={
+            <View style={styles.waiting}>
+              <Skeleton />
+            </View>
+          }
+        >
+          {children}
+        </Suspense>
+      </CrashNet>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: "none" } });
+const styles = StyleSheet.create({ waiting: { padding: spacing.lg }, hidden: { display: "none" } });

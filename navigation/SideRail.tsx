@@ -1,4 +1,3 @@
-import type { Role } from "@shelftrail/domain/api/users";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText, Icon, Logo, Touchable } from "../components";
 import { APP_NAME } from "../constants/env";
@@ -6,19 +5,14 @@ import { sharedStyles } from "../constants/styles";
 import { colors, radii, sizes, spacing, tones } from "../constants/theme";
 import { useTexts } from "../hooks";
 import { openPlace } from "./navigationRef";
-import { sectionGroupsFor } from "./sections";
+import { holds } from "./sections";
+import { useSections } from "./useSections";
 
-interface Props {
-  role: Role;
-  /** The open screens, topmost first. The first that the rail lists is marked. */
-  shown: string[];
-}
-
-export default function SideRail({ role, shown }: Props) {
+/** `shown` are the open screens, topmost first. The first that the rail holds is marked. */
+export default function SideRail({ shown }: { shown: string[] }) {
   const t = useTexts("common");
-  const groups = sectionGroupsFor(role);
-  const listed: string[] = groups.flatMap(({ sections }) => sections.map(({ name }) => name));
-  const current = shown.find((name) => listed.includes(name));
+  const { sections } = useSections();
+  const [current] = shown.flatMap((name) => sections.filter((each) => holds(each, name)));
 
   return (
     <View role="navigation" aria-label={t("frame.sections")} style={styles.rail}>
@@ -27,34 +21,30 @@ export default function SideRail({ role, shown }: Props) {
         <AppText variant="heading">{APP_NAME}</AppText>
       </View>
       <ScrollView>
-        <View role="tablist">
-          {groups.map(({ group, sections }) => (
-            <View key={group} style={styles.group}>
-              {sections.map(({ name, label, icon }) => {
-                const selected = name === current;
-                return (
-                  <Touchable
-                    key={name}
-                    role="tab"
-                    aria-selected={selected}
-                    onPress={() => openPlace({ name })}
-                    style={[sharedStyles.row, styles.entry, selected && styles.selected]}
-                    hoverColor={selected ? undefined : colors.hover}
-                  >
-                    <Icon name={icon} tone={selected ? "info" : "neutral"} />
-                    <AppText
-                      variant="small"
-                      bold={selected}
-                      tone={selected ? "info" : undefined}
-                      style={sharedStyles.fill}
-                    >
-                      {t(`sections.${label}`)}
-                    </AppText>
-                  </Touchable>
-                );
-              })}
-            </View>
-          ))}
+        <View role="tablist" style={styles.entries}>
+          {sections.map(({ name, label, icon }) => {
+            const selected = name === current?.name;
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => openPlace({ name })}
+                style={[sharedStyles.row, styles.entry, selected && styles.selected]}
+                hoverColor={selected ? undefined : colors.hover}
+              >
+                <Icon name={icon} tone={selected ? "info" : "neutral"} />
+                <AppText
+                  variant="small"
+                  bold={selected}
+                  tone={selected ? "info" : undefined}
+                  style={sharedStyles.fill}
+                >
+                  {t(`sections.${label}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
         </View>
       </ScrollView>
     </View>
@@ -69,11 +59,11 @@ const styles = StyleSheet.create({
     width: sizes.rail,
   },
   brand: { height: sizes.control + 4, paddingHorizontal: spacing.lg },
-  group: {
+  entries: {
     borderColor: colors.faintLine,
     borderTopWidth: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    gap: 2,
+    padding: spacing.sm,
   },
   entry: { borderRadius: radii.control, gap: 14, paddingHorizontal: 14 },
   selected: { backgroundColor: tones.info.tint },

@@ -6,7 +6,7 @@ import { sharedStyles } from "../constants/styles";
 import { colors, radii, sizes, tones } from "../constants/theme";
 import { useIsWide, useSession, useTexts } from "../hooks";
 import { useMyDocuments } from "../hooks/useMyDocuments";
-import { tabsFor } from "./sections";
+import { holds, tabsFor } from "./sections";
 
 function watchKeyboard(onChange: () => void) {
   const watches = [
@@ -27,7 +27,7 @@ export default function TabBar({ state, navigation }: BottomTabBarProps) {
   const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   if (useIsWide() || typing) return null;
 
-  const current = tabs.find(({ name }) => name === state.routes[state.index].name) ?? tabs.at(-1);
+  const current = tabs.find((tab) => holds(tab, state.routes[state.index].name)) ?? tabs.at(-1);
   return (
     <View role="tablist" aria-label={t("frame.sections")} style={styles.bar}>
       {tabs.map((tab) => {

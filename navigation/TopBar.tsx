@@ -8,6 +8,7 @@ import { useIsOnline, useIsWide, useServices, useSession, useSignOut, useTexts }
 import { useOutboxStatus } from "../hooks/useOutboxStatus";
 import { openPlace } from "./navigationRef";
 import { homeOf } from "./sections";
+import { useSections } from "./useSections";
 
 export default function TopBar({ onBack }: { onBack?: () => void }) {
   const t = useTexts("common");
@@ -17,6 +18,7 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
   const { user, company } = useSession();
   const { queries, online } = useServices();
   const { waiting, sendNow } = useOutboxStatus();
+  const { account } = useSections();
   const connected = useIsOnline();
   const inField = user.role === "promoter";
 
@@ -74,16 +76,11 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
               icon: "cloud-upload-outline",
               onPress: () => navigation.navigate("UnsentWorkScreen"),
             },
-            {
-              label: t("sections.badgeCheck"),
-              icon: "qrcode-scan",
-              onPress: () => navigation.navigate("BadgeCheckScreen"),
-            },
-            {
-              label: t("sections.profile"),
-              icon: "account-circle-outline",
-              onPress: () => openPlace({ name: "ProfileScreen" }),
-            },
+            ...account.map(({ name, label, icon }) => ({
+              label: t(`sections.${label}`),
+              icon,
+              onPress: () => openPlace({ name }),
+            })),
             { label: t("signOut.action"), icon: "logout", onPress: signOut },
           ]}
         />

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { APP_SCHEME, WEB_BASE_PATH } from "../constants/env";
 import type { StackParams } from "../types/navigation";
 import { actionFor, type Place } from "./navigationRef";
-import { ADDRESSES, mayOpen, parentOf, screenNamed, type Viewer } from "./registry";
+import { ADDRESSES, mayOpen, parentOf, screenNamed, type Viewer } from "./addresses";
 import { homeOf, isKeptSection } from "./sections";
 import { trail } from "./trail";
 

@@ -1,86 +1,120 @@
 import type english from "../locales/en/common";
 import type { ScreenName } from "../types/navigation";
 import type { IconName } from "../types/ui";
-import { screensFor, type Viewer } from "./registry";
+import type { Viewer } from "./addresses";
 
+type Label = keyof typeof english.sections;
+
+export interface Page {
+  name: ScreenName;
+  label: keyof typeof english.pages;
+}
+
+/** An entry of the rail or the tab bar. Its pages, if it has several, show as tabs inside it. */
 export interface Section {
   name: ScreenName;
-  label: keyof typeof english.sections;
+  label: Label;
   icon: IconName;
-  group: keyof typeof english.sectionGroups;
+  pages: Page[];
 }
 
-const section = (
-  name: ScreenName,
-  label: Section["label"],
-  icon: IconName,
-  group: Section["group"],
-): Section => ({ name, label, icon, group });
-
-/** In the order of the side rail, which follows a working day. A role sees those whose screens it may open. */
-const SECTIONS = [
-  section("TodayScreen", "today", "map-marker-path", "day"),
-  section("MyVisitsScreen", "myVisits", "history", "day"),
-  section("MyDocumentsScreen", "documents", "file-document-outline", "day"),
-  section("DashboardScreen", "dashboard", "view-dashboard-outline", "day"),
-  section("RoutesScreen", "routes", "map-marker-path", "day"),
-  section("WeekBoardScreen", "week", "calendar-week", "plan"),
-  section("TeamPlannerScreen", "teamPlanner", "auto-fix", "plan"),
-  section("SchedulesScreen", "schedules", "calendar-sync-outline", "plan"),
-  section("VisitHistoryScreen", "visits", "history", "report"),
-  section("PhotoGalleryScreen", "photos", "image-multiple-outline", "report"),
-  section("ReviewScreen", "review", "eye-check-outline", "report"),
-  section("FindingsScreen", "findings", "barcode-scan", "report"),
-  section("BrandsScreen", "brands", "tag-outline", "manage"),
-  section("StoresScreen", "stores", "storefront-outline", "manage"),
-  section("TeamScreen", "team", "account-group-outline", "manage"),
-  section("TemplatesScreen", "templates", "clipboard-check-outline", "manage"),
-  section("DocumentsScreen", "documents", "file-document-outline", "manage"),
-  section("CompanySettingsScreen", "company", "cog-outline", "manage"),
-  section("BadgeScreen", "badge", "badge-account-outline", "account"),
-  section("BadgeCheckScreen", "badgeCheck", "qrcode-scan", "account"),
-  section("ProfileScreen", "profile", "account-circle-outline", "account"),
-];
-
-const MORE = section("MoreScreen", "more", "dots-horizontal", "account");
-
-const PROMOTER_TABS: ScreenName[] = [
-  "TodayScreen",
-  "MyVisitsScreen",
-  "MyDocumentsScreen",
-  "BadgeScreen",
-  "ProfileScreen",
-];
-const OFFICE_TABS: ScreenName[] = [
-  "DashboardScreen",
-  "RoutesScreen",
-  "StoresScreen",
-  "DocumentsScreen",
-];
-
-/** These open on top like a detail, so that their form or camera closes when they are left. */
-const STACKED: ScreenName[] = ["CompanySettingsScreen", "BadgeCheckScreen"];
-
-/** Whether a screen lives in the tab navigator, where it keeps its state while another is shown. */
-export const isKeptSection = (name: string) =>
-  [...SECTIONS, MORE].some((each) => each.name === name && !STACKED.includes(each.name));
-
-function sectionsFor(viewer: Viewer) {
-  const screens = screensFor(viewer);
-  return SECTIONS.filter(({ name }) => screens.some((screen) => screen.name === name));
+/** What a company has set up. A page with nothing to show for it stays out of its way. */
+export interface InUse {
+  brands?: boolean;
+  products?: boolean;
 }
 
-export function sectionGroupsFor(viewer: Viewer, leftOut: Section[] = []) {
-  const listed = sectionsFor(viewer).filter((each) => !leftOut.includes(each));
-  return (["day", "plan", "report", "manage", "account"] as const)
-    .map((group) => ({ group, sections: listed.filter((each) => each.group === group) }))
-    .filter(({ sections }) => sections.length > 0);
+const page = (name: ScreenName, label: Page["label"]): Page => ({ name, label });
+
+function grouping(label: Label, icon: IconName, ...offered: (Page | false | undefined)[]): Section {
+  const pages = offered.filter((each) => typeof each === "object");
+  return { name: pages[0].name, label, icon, pages };
 }
+
+const section = (name: ScreenName, label: Label, icon: IconName): Section => ({
+  name,
+  label,
+  icon,
+  pages: [],
+});
+
+const BADGE = section("BadgeScreen", "badge", "badge-account-outline");
+const BADGE_CHECK = section("BadgeCheckScreen", "badgeCheck", "qrcode-scan");
+const PROFILE = section("ProfileScreen", "profile", "account-circle-outline");
+const COMPANY = section("CompanySettingsScreen", "company", "cog-outline");
+const MONTH = page("MonthScreen", "month");
+const BRANDS = grouping("brands", "tag-outline", page("BrandsScreen", "contracts"), MONTH);
+const MORE = section("MoreScreen", "more", "dots-horizontal");
+
+/** In the order of the side rail, which follows a working day. */
+export function sectionsFor(viewer: Viewer, { brands, products }: InUse = {}): Section[] {
+  if (viewer === "promoter") {
+    return [
+      section("TodayScreen", "today", "map-marker-path"),
+      section("MyVisitsScreen", "myVisits", "history"),
+      section("MyDocumentsScreen", "documents", "file-document-outline"),
+      BADGE,
+      PROFILE,
+    ];
+  }
+  return [
+    section("DashboardScreen", "dashboard", "view-dashboard-outline"),
+    grouping(
+      "routes",
+      "map-marker-path",
+      page("RoutesScreen", "day"),
+      page("WeekBoardScreen", "week"),
+      page("SchedulesScreen", "schedules"),
+      page("TeamPlannerScreen", "teamPlanner"),
+    ),
+    grouping(
+      "work",
+      "history",
+      page("VisitHistoryScreen", "history"),
+      page("PhotoGalleryScreen", "photos"),
+      page("ReviewScreen", "review"),
+      products && page("FindingsScreen", "findings"),
+      !brands && MONTH,
+    ),
+    ...(brands ? [BRANDS] : []),
+    section("StoresScreen", "stores", "storefront-outline"),
+    section("TeamScreen", "team", "account-group-outline"),
+    section("TemplatesScreen", "templates", "clipboard-check-outline"),
+    section("DocumentsScreen", "documents", "file-document-outline"),
+  ];
+}
+
+/** The account menu. A company finds Brands there until it has its first. */
+export function accountSectionsFor(viewer: Viewer, { brands }: InUse) {
+  if (viewer === "promoter") return [BADGE_CHECK, PROFILE];
+  return [
+    BADGE,
+    BADGE_CHECK,
+    PROFILE,
+    ...(brands ? [] : [BRANDS]),
+    ...(viewer === "admin" ? [COMPANY] : []),
+  ];
+}
+
+const OFFICE_TABS: Label[] = ["dashboard", "routes", "stores", "documents"];
 
 export function tabsFor(viewer: Viewer) {
-  const among = (names: ScreenName[]) =>
-    sectionsFor(viewer).filter(({ name }) => names.includes(name));
-  return viewer === "promoter" ? among(PROMOTER_TABS) : [...among(OFFICE_TABS), MORE];
+  const sections = sectionsFor(viewer);
+  if (viewer === "promoter") return sections;
+  return [...sections.filter(({ label }) => OFFICE_TABS.includes(label)), MORE];
 }
 
-export const homeOf = (viewer: Viewer) => (viewer ? tabsFor(viewer)[0].name : "SignInScreen");
+export const holds = (entry: Section, name?: string) =>
+  [entry, ...entry.pages].some((each) => each.name === name);
+
+// Company settings and Badge check open on top like a detail, so that their form or camera closes.
+const KEPT = [
+  ...sectionsFor("promoter"),
+  ...sectionsFor("admin", { brands: true, products: true }),
+  MORE,
+];
+
+/** Whether a screen lives in the tab navigator, where it keeps its state while another is shown. */
+export const isKeptSection = (name: string) => KEPT.some((each) => holds(each, name));
+
+export const homeOf = (viewer: Viewer) => (viewer ? sectionsFor(viewer)[0].name : "SignInScreen");

@@ -34,12 +34,3 @@ export async function removeFile(storage: Storage, name: StoredName) {
   await storage.remove(fileKey(name));
   await storage.remove(thumbnailKey(name));
 }
-
-// For the callers that have yet to move.
-export const filePath = (mediaDir: string, name: StoredName) => `${mediaDir}/${fileKey(name)}`;
-export async function findFile(mediaDir: string, name: StoredName) {
-  const path = filePath(mediaDir, name);
-  const stats = await (await import("node:fs/promises")).stat(path).catch(() => null);
-  if (!stats) throw fileLost();
-  return { path, bytes: stats.size };
-}

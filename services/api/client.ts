@@ -48,11 +48,8 @@ interface Dependencies {
   formPart(file: LocalFile): Promise<Blob>;
 }
 
-function fileNameIn(disposition: string) {
-  const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
-  if (encoded) return decodeURIComponent(encoded);
-  return /filename="?([^";]+)/i.exec(disposition)?.[1] ?? "shelftrail";
-}
+const fileNameIn = (disposition: string) =>
+  /filename="?([^";]+)/i.exec(disposition)?.[1] ?? "shelftrail";
 
 export function createApiClient({ transport, session, formPart }: Dependencies) {
   function send(

@@ -1,0 +1,38 @@
+// What a promoter never opens. A browser fetches these only when it first shows one.
+import "../locales/office";
+
+export { default as CreateWorkspaceScreen } from "../screens/Account/CreateWorkspaceScreen";
+export { default as BrandScreen } from "../screens/Brands/BrandScreen";
+export { default as BrandsScreen } from "../screens/Brands/BrandsScreen";
+export { default as DashboardScreen } from "../screens/Dashboard/DashboardScreen";
+export { default as DocumentDetailScreen } from "../screens/Documents/DocumentDetailScreen";
+export { default as DocumentEditorScreen } from "../screens/Documents/DocumentEditorScreen";
+export { default as DocumentsScreen } from "../screens/Documents/DocumentsScreen";
+export { default as ExceptionsScreen } from "../screens/Exceptions/ExceptionsScreen";
+export { default as FindingsScreen } from "../screens/Findings/FindingsScreen";
+export { default as SheetImportScreen } from "../screens/Imports/SheetImportScreen";
+export { default as TeamPlannerScreen } from "../screens/Proposals/TeamPlannerScreen";
+export { default as AnswerSummaryScreen } from "../screens/Reports/AnswerSummaryScreen";
+export { default as PhotoGalleryScreen } from "../screens/Reports/PhotoGalleryScreen";
+export { default as VisitDetailScreen } from "../screens/Reports/VisitDetailScreen";
+export { default as VisitHistoryScreen } from "../screens/Reports/VisitHistoryScreen";
+export { default as ReviewScreen } from "../screens/Review/ReviewScreen";
+export { default as RoutePlannerScreen } from "../screens/Routes/RoutePlannerScreen";
+export { default as RoutesScreen } from "../screens/Routes/RoutesScreen";
+export { default as BrandMonthScreen } from "../screens/Statements/BrandMonthScreen";
+export { default as MonthScreen } from "../screens/Statements/MonthScreen";
+export { default as PinReviewScreen } from "../screens/Stores/PinReviewScreen";
+export { default as StoreEditorScreen } from "../screens/Stores/StoreEditorScreen";
+export { default as StoresScreen } from "../screens/Stores/StoresScreen";
+export { default as CompanySettingsScreen } from "../screens/Team/CompanySettingsScreen";
+export { default as InviteScreen } from "../screens/Team/InviteScreen";
+export { default as LogScreen } from "../screens/Team/LogScreen";
+export { default as MemberScreen } from "../screens/Team/MemberScreen";
+export { default as TeamScreen } from "../screens/Team/TeamScreen";
+export { default as TemplateEditorScreen } from "../screens/Templates/TemplateEditorScreen";
+export { default as TemplatesScreen } from "../screens/Templates/TemplatesScreen";
+export { default as AbsenceScreen } from "../screens/Week/AbsenceScreen";
+export { default as ScheduleEditorScreen } from "../screens/Week/ScheduleEditorScreen";
+export { default as SchedulesScreen } from "../screens/Week/SchedulesScreen";
+export { default as WeekBoardScreen } from "../screens/Week/WeekBoardScreen";
+export { default as MoreScreen } from "./MoreScreen";
