@@ -1,4 +1,5 @@
 import type { Endpoint, RequestOf, ResponseOf } from "@shelftrail/domain/api/endpoint";
+import { pathsChangedBy } from "@shelftrail/domain/api/subjects";
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { v4 as uuid } from "uuid";
@@ -9,7 +10,7 @@ import { toast } from "../utils/toast";
 import { useServices } from "./useServices";
 
 interface Options<E> {
-  /** Starts of the paths whose queries it makes stale. By default all are. */
+  /** Starts of the paths whose queries it makes stale. By default, what its subject changes. */
   invalidates?: readonly string[];
   /** A toast to show when it worked. */
   success?: string;
@@ -22,14 +23,15 @@ const showFailure = (error: unknown) => toast.error(errorMessage(error));
 export function useWrite(invalidates?: readonly string[]) {
   const { api, queries } = useServices();
   return async (endpoint: Endpoint, request: RequestParts): Promise<unknown> => {
+    const refetch = () => void queries.invalidate(invalidates ?? pathsChangedBy(endpoint));
     try {
       const reply = await api.call(endpoint, request);
       // After the caller has used the reply, so that a screen which it closes asks for nothing more.
-      setTimeout(() => void queries.invalidate(invalidates));
+      setTimeout(refetch);
       return reply;
     } catch (error) {
       // What the user was looking at is out of date.
-      if (isRefusal(error) && error.status === 409) void queries.invalidate(invalidates);
+      if (isRefusal(error) && error.status === 409) refetch();
       throw error;
     }
   };

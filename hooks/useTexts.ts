@@ -1,9 +1,9 @@
 import { pickLanguage } from "@shelftrail/domain/language";
+import type { FlatNamespace } from "i18next";
 import { useTranslation } from "react-i18next";
-import type english from "../locales/en";
 
 /** An area's texts. The shared words are there too, as `t("common:save")`. */
-export function useTexts<Area extends keyof typeof english>(area: Area) {
+export function useTexts<Area extends FlatNamespace>(area: Area) {
   return useTranslation<[Area, "common"]>([area, "common"]).t;
 }
 

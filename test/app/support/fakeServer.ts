@@ -1,8 +1,18 @@
 import { request as httpRequest } from "node:http";
+import { afterEach, expect } from "@jest/globals";
 import { Problem } from "@shelftrail/domain/problem";
 import axios, { AxiosError } from "axios";
 
 const JSON_TYPE = { "content-type": "application/json" };
+
+/** Canned replies that the real server could not give. The app would swallow an error thrown for one. */
+const misfits = [];
+afterEach(() => expect([...new Set(misfits.splice(0))]).toEqual([]));
+
+function checkReply({ method, path, response }, data) {
+  for (const issue of response?.safeParse(data).error?.issues ?? [])
+    misfits.push(`${method} ${path}: ${issue.path.join(".")}: ${issue.message}`);
+}
 
 function paramsIn(endpoint, path) {
   const match = new RegExp(`^${endpoint.path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`).exec(path);
@@ -46,6 +56,7 @@ async function encoded({ data, headers }) {
 /**
  * Answers the app's requests. An answer is `[endpoint, reply]`, where the reply may be a function
  * of `{ params, query, body }` that can throw a `Problem`, or any other error for a lost connection.
+ * A reply must fit the endpoint's `response`; for a newer server's, give an endpoint without one.
  * What has no answer goes to the app's `apiUrl` if it has one, and else gets a bare 404.
  */
 export function fakeServer(answers, isOnline) {
@@ -79,6 +90,7 @@ export function fakeServer(answers, isOnline) {
           : reply;
       if (endpoint.download)
         return { status: 200, headers: { "content-type": endpoint.download }, data, config };
+      checkReply(endpoint, data);
       return { status: 200, headers: JSON_TYPE, data: JSON.stringify(data), config };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
