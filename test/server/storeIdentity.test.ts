@@ -89,6 +89,12 @@ const IPE = "Ipê;1;Ipê Paulista;;-23.5614;-46.6559";
 
 test.each([
   ["a fixed house number", "same", ";;Aurora;Av. Paulista, 100;;", ";;Aurora;Av. Paulista, 1000;;"],
+  [
+    "a branch's fixed latitude",
+    "same",
+    "Dia;;Dia;Rua A;-23.16;-46.63",
+    "Dia;;Dia;Rua A;-23.61;-46.63",
+  ],
   ["a code that is added", "same", AURORA, "Sol;9;MERCADO AURORA;;-23.5614;-46.6559"],
   ["a chain that is added", "same", ";1;Ipê Paulista;;-23.5614;-46.6559", IPE],
   ["a code with no chain", "same", IPE, ";01;Ipê Avenida;;-23.5614;-46.6559"],

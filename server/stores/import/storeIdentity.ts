@@ -95,6 +95,7 @@ function judgeByLooks(row: Traits, store: Traits, nameIsTelling: boolean): Verdi
     if (nameIsTelling)
       return place === "same" || (place === "close" && !placeIsDisputed) ? "same" : "unclear";
     if (place === "same") return placeIsDisputed ? "unclear" : "same";
+    if (place === "close" && row.address !== "" && row.address === store.address) return "same";
     return placeIsDisputed ? "new" : "unclear";
   }
   if (placeIsDisputed && place !== "same") return "new";
