@@ -4,6 +4,7 @@ import { useFormat, useIsOnline, useTexts } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useUnsent } from "../../hooks/useUnsent";
 import type { ScreenProps } from "../../types/navigation";
+import MyMonthRow from "../Statements/MyMonthRow";
 import MyVisitRow from "./MyVisitRow";
 import { monthsListed, useMyVisits, type MyVisit } from "./useMyVisits";
 import { useWhen } from "./useWhen";
@@ -97,6 +98,7 @@ export default function MyVisitsScreen({ navigation }: ScreenProps<"MyVisitsScre
                 />
               </Row>
             )}
+            <MyMonthRow month={months[monthsBack].slice(0, 7)} />
             {untimed > 0 && <Note message={t("history.untimed", { count: untimed })} />}
             {voided.length > 0 && (
               <Note tone="warning" message={t("history.voided", { count: voided.length })} />

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { LastSeen, ObservedValue } from "@shelftrail/domain/api/observations";
 import type { ListedProduct } from "@shelftrail/domain/api/products";
 import type { Step } from "@shelftrail/domain/api/steps";
@@ -6,29 +5,19 @@ import { barcodeKey } from "@shelftrail/domain/rules/barcodes";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Button,
-  Chip,
-  Column,
-  EmptyState,
-  errorMessage,
-  NoMatches,
-  Row,
-  Screen,
-} from "../../../components";
+import { AppText, Chip, Column, errorMessage, Row, Screen } from "../../../components";
 import { sharedStyles } from "../../../constants/styles";
 import { spacing } from "../../../constants/theme";
 import { useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
 import { observedAt, type Stop } from "../../../services/outbox/stop";
-import { useJustShown } from "../doubleTap";
 import { hasWords } from "../hasWords";
 import { detailsOf } from "./entry";
 import EntryDialog from "./EntryDialog";
 import ProductFinder from "./ProductFinder";
-import ProductList from "./ProductList";
+import ProductList, { ObservedContext } from "./ProductList";
 import ProductRow, { type Audit } from "./ProductRow";
+import ShelfActions from "./ShelfActions";
 import { useEntry } from "./useEntry";
 import { useNotation } from "./useNotation";
 
@@ -50,12 +39,10 @@ interface Props {
 /** The list of a products step, one row a product. */
 export default function Shelf({ stop, templateId, step, products, lastSeen }: Props) {
   const t = useTexts("field");
-  const navigation = useNavigation();
   const outbox = useOutbox();
-  const justShown = useJustShown();
   const { spell } = useNotation();
   const at = useMemo(() => ({ templateId, stepId: step.id }), [templateId, step.id]);
-  const { entry, setEntry, type, dropDraft } = useEntry(stop, at);
+  const { edited, typed, setEntry, type, dropDraft } = useEntry(stop, at, products);
   const [search, setSearch] = useState("");
   const [onlyLeft, setOnlyLeft] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -64,7 +51,6 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
   const isLeft = ({ id }: ListedProduct) => !observed.has(id);
   const left = products.filter(isLeft);
   const found = useMemo(() => matching(products, search), [products, search]);
-  const edited = products.find(({ id }) => id === entry?.productId);
   const following =
     edited && found.slice(found.indexOf(edited) + 1).find((each) => !onlyLeft || isLeft(each));
 
@@ -105,13 +91,11 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
     await dropDraft();
   }
 
-  const markTheRest = () =>
-    report(
-      see(
-        left.map(({ id }) => id),
-        { present: audit.asksPresence },
-      ),
-    );
+  const markTheRest = useCallback(() => {
+    const seen = observedAt(latest.current.visit, at);
+    const ids = products.map(({ id }) => id).filter((id) => !seen.has(id));
+    return report(see(ids, { present: audit.asksPresence }));
+  }, [products, at, see, audit]);
 
   return (
     <Screen
@@ -120,21 +104,11 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
       title={step.label}
       failure={failure}
       footer={
-        <Row>
-          <Button
-            compact
-            variant="outlined"
-            label={t(audit.asksPresence ? "products.restThere" : "products.restNotFound")}
-            disabled={justShown || left.length === 0 || search !== ""}
-            onPress={markTheRest}
-            style={sharedStyles.fill}
-          />
-          <Button
-            label={t("common:done")}
-            disabled={justShown}
-            onPress={() => report(dropDraft().then(navigation.goBack))}
-          />
-        </Row>
+        <ShelfActions
+          asksPresence={audit.asksPresence}
+          offersTheRest={left.length > 0 && search === ""}
+          onTheRest={markTheRest}
+        />
       }
     >
       <Column fill gap={spacing.xs} style={styles.content}>
@@ -157,25 +131,14 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
             })}
           </AppText>
         </Row>
-        <ProductList
-          key={search}
-          products={onlyLeft ? found.filter(isLeft) : found}
-          renderProduct={(product) => (
-            <ProductRow
-              product={product}
-              value={observed.get(product.id)}
-              last={lastSeen?.get(product.id)}
-              audit={audit}
-            />
-          )}
-          empty={
-            search ? (
-              <NoMatches />
-            ) : (
-              <EmptyState icon="check-all" tone="success" title={t("products.noneLeft")} />
-            )
-          }
-        />
+        <ObservedContext value={observed}>
+          <ProductList
+            key={search}
+            products={onlyLeft ? found.filter(isLeft) : found}
+            searched={search !== ""}
+            {...{ lastSeen, audit }}
+          />
+        </ObservedContext>
       </Column>
       {edited && (
         <EntryDialog
@@ -183,7 +146,7 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
           value={observed.get(edited.id)}
           last={lastSeen?.get(edited.id)}
           audit={audit}
-          typed={entry?.texts}
+          typed={typed}
           isLast={!following}
           onType={type}
           onLeave={leaveEntry}
