@@ -7,7 +7,7 @@ import {
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { monthBefore, monthOn } from "@shelftrail/domain/rules/months";
 import { useState } from "react";
-import { Linking, Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Row, Screen, SegmentedField, SelectField, type Action } from "../../components";
 import {
   useDownload,
@@ -36,6 +36,9 @@ function monthsUpTo(last: string) {
   return months;
 }
 
+const followLink = (href: string) =>
+  Object.assign(document.createElement("a"), { href, download: "" }).click();
+
 export default function MonthScreen({ navigation, route: { params } }: ScreenProps<"MonthScreen">) {
   const t = useTexts("statements");
   const today = useToday();
@@ -60,7 +63,7 @@ export default function MonthScreen({ navigation, route: { params } }: ScreenPro
     onPress() {
       const request = { params: { month }, query: { language } };
       // It can be gigabytes, which a browser takes straight to disk only when it follows a link.
-      if (Platform.OS === "web") void Linking.openURL(api.urlOf(exportMonth, request));
+      if (Platform.OS === "web") followLink(api.urlOf(exportMonth, request));
       else download(exportMonth, request);
     },
   };

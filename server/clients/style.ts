@@ -25,6 +25,7 @@ summary { display: flex; gap: 12px; align-items: center; justify-content: space-
 summary > b { color: ${LOOK.link} }
 form, .presets { display: flex; flex-wrap: wrap; gap: 10px; align-items: end; padding: 0 16px 14px }
 label { flex: 1 1 130px; min-width: 0; font-size: 14px; font-weight: 600 }
+label:has(select) { flex-basis: 240px }
 input, select, .button { min-height: 48px; padding: 0 10px; border-radius: 5px; font: 16px ${LOOK.font} }
 input, select { width: 100%; margin-top: 4px; border: 1px solid ${LOOK.outline}; background: ${LOOK.card}; color: inherit }
 .button { display: flex; align-items: center; justify-content: center; padding: 0 16px; border: 1px solid ${LOOK.action};

@@ -10,7 +10,7 @@ export default {
   // The file is the supervisor's, and nobody else can cite it.
   "POST /documents": [
     { ...OUR_OFFICE, admin: 404 },
-    async (world) => ({ body: await share(world) }),
+    async (world) => ({ body: { ...(await share(world)), id: undefined } }),
   ],
   "GET /documents/:id": [OWNER_OR_OFFICE, ourDocument],
   "PATCH /documents/:id": [
