@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays, daysOf, weekdayOf } from "./dates";
-import { everCoincide, occurrences } from "./repeating";
+import { nextDates, everCoincide, occurrences } from "./repeating";
 
 const YEAR = { from: "2026-01-01", to: "2026-12-31" };
 const aDay = fc.nat(120).map((count) => addDays(YEAR.from, count));
@@ -34,4 +34,14 @@ test("two coincide exactly when they share a date", () => {
       expect(everCoincide(a, b)).toBe(counted(a).some((day) => days.includes(day)));
     }),
   );
+});
+
+test("the next dates pass over holidays, and stop at the end", () => {
+  const mondays = {
+    weekday: 1,
+    everyWeeks: 1,
+    startsOn: "2026-05-01",
+    endsOn: "2026-05-18",
+  } as const;
+  expect(nextDates(mondays, "2026-05-01", ["2026-05-04"], 3)).toEqual(["2026-05-11", "2026-05-18"]);
 });

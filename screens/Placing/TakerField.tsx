@@ -1,4 +1,5 @@
 import type { Taker } from "@shelftrail/domain/api/suggestions";
+import { useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Avatar, Dialog, Icon, ListGroup, ListRow, PickerField } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
@@ -30,8 +31,7 @@ export default function TakerField({
 }: Props) {
   const t = useTexts("routes");
   const format = useFormat();
-  const open = placing.choosingFor === visitId;
-  const setOpen = (opened: boolean) => placing.setChoosingFor(opened ? visitId : undefined);
+  const [open, setOpen] = useState(false);
   const { heldBack, place, reason } = placing.outcomeOf(visitId);
   const extraOf = ({ extraKm }: Taker) => `+${format.km(Math.max(0, extraKm))}`;
 

@@ -16,7 +16,7 @@ import {
   ScrollArea,
 } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useApiQuery, useIsWide, useTexts, useToday } from "../../hooks";
+import { useApiQuery, useTexts, useToday } from "../../hooks";
 import { useSlot } from "../Routes/useSlot";
 import ChangedDays from "./ChangedDays";
 import { useAcceptance } from "./useAcceptance";
@@ -38,7 +38,7 @@ export default function VisitsDialog({ query, noShow, onClose }: Props) {
   const today = useToday();
   const list = useApiQuery(listVisitsToPlace, { query }, { staleTime: 0 });
   const { items: visits = [], total = 0 } = list.data ?? {};
-  const large = useIsWide() && visits.length >= SIDE_BY_SIDE_FROM;
+  const large = visits.length >= SIDE_BY_SIDE_FROM;
   const placing = usePlacing({ visitIds: visits.map(({ id }) => id) });
   const acceptance = useAcceptance(
     placing,

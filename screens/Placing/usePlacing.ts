@@ -12,7 +12,6 @@ export function usePlacing(
 ) {
   const [date, setDate] = useState(firstDate);
   const [choices, setChoices] = useState<Choices>({});
-  const [choosingFor, setChoosingFor] = useState<string>();
   const wanted = visitIds.filter((id) => choices[id] !== null);
   const ids = [...wanted, ...stops.map(({ id }) => id)];
   const chosen = ids.flatMap((visitId) => {
@@ -33,9 +32,6 @@ export function usePlacing(
     /** Undefined leaves each visit on its own day. */
     date,
     setDate,
-    /** The visit whose choices are open. */
-    choosingFor,
-    setChoosingFor,
     edited: Object.keys(choices).length > 0,
     choose: (visitId: string, choice: Choices[string]) =>
       setChoices({ ...choices, [visitId]: choice }),

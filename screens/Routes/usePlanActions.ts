@@ -22,7 +22,7 @@ export type Optimized = ResponseOf<typeof optimizeRoute>;
 /** What can be done with the route in the planner. Each step first saves what was typed. */
 export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
   const t = useTexts("routes");
-  const { api, queries } = useServices();
+  const { api } = useServices();
   const confirm = useConfirm();
   const [busy, setBusy] = useState<Step>();
   const [failure, setFailure] = useState<string>();
@@ -45,7 +45,7 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
       lastWentUnanswered.current = !isRefusal(error);
       if (!(await editor.reconcile(error, { unsure }).catch(() => false)))
         setFailure(errorMessage(error));
-      if (isRefusal(error)) void queries.invalidate();
+      if (isRefusal(error)) editor.refresh();
     }
   }
 
@@ -125,7 +125,7 @@ export function usePlanActions(editor: PlanEditor, onDeleted: () => void) {
         await api.call(deleteRoute, { params: { id }, query: { version } });
         toast.success(t("delete.done"));
         onDeleted();
-        void queries.invalidate();
+        editor.refresh();
       });
     },
   };

@@ -6,6 +6,7 @@ import {
   updateRoute,
   type RouteDetail,
 } from "@shelftrail/domain/api/routes";
+import { pathsChangedBy } from "@shelftrail/domain/api/subjects";
 import { editsBetween } from "@shelftrail/domain/rules/edits";
 import { useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
@@ -60,6 +61,7 @@ export function usePlanForm(
   const inWords = useDisputeWords(
     form.promoterId === base?.promoterId ? undefined : form.promoterId,
   );
+  const refresh = () => void queries.invalidate(pathsChangedBy(updateRoute));
   const read = (id: string) => api.call(getRoute, { params: { id } });
 
   /** Takes a route that the server has just returned as the one to edit, with whatever is still `unsaved`. */
@@ -67,7 +69,7 @@ export function usePlanForm(
     const queryKey = queryKeyOf(getRoute, { params: { id: route.id } });
     await queries.client.cancelQueries({ queryKey });
     queries.client.setQueryData(queryKey, route);
-    void queries.invalidate();
+    refresh();
     onSaved(route);
     newId.current = undefined;
     unanswered.current = [];
@@ -197,6 +199,8 @@ export function usePlanForm(
         { ...form, stops: base ? untouched.stops : [] },
         { kind: "carried" },
       ),
+    /** Has everything that shows routes fetched again. */
+    refresh,
     adopt,
     save,
     reconcile,

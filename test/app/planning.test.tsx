@@ -5,6 +5,7 @@ import {
   listAbsences,
   updateAbsence,
 } from "@shelftrail/domain/api/absences";
+import { getCoverageTotals } from "@shelftrail/domain/api/coverage";
 import { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { listVisitsToPlace, placeVisits } from "@shelftrail/domain/api/placements";
 import { stopWorked } from "@shelftrail/domain/api/routeProblems";
@@ -20,39 +21,39 @@ import { listStores } from "@shelftrail/domain/api/stores";
 import { suggestPlacements } from "@shelftrail/domain/api/suggestions";
 import { listTemplates } from "@shelftrail/domain/api/templates";
 import { getUser, listUsers } from "@shelftrail/domain/api/users";
+import { visit as visitSchema } from "@shelftrail/domain/api/visits";
 import { getBoard, getWeekSummary } from "@shelftrail/domain/api/week";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { mergePlans } from "../../screens/Routes/mergePlans";
 import { formOf } from "../../screens/Routes/planForm";
 import { listInWords, storeTally } from "../../screens/Routes/storeNames";
+import { aStore, pageOf } from "./support/places";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
 import { fire, press as pressControl, see, type } from "./support/user";
 
 const MONDAY = "2099-01-05";
 const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
-const pageOf = (...items) => ({ items, nextCursor: null });
 const nulls = (names) => Object.fromEntries(names.split(" ").map((name) => [name, null]));
 
-const ana = aUser("promoter", { id: idOf(1), name: "Ana Teixeira" });
+const aPromoter = (fields) => aUser("promoter", { ...nulls("supervisorName badge"), ...fields });
+
+const ana = aPromoter({ id: idOf(1), name: "Ana Teixeira" });
 const own = { companyId: COMPANY.id, promoterId: ana.id, promoterName: ana.name };
 const stores = [
   { name: "Aurora", hours: "Mo-Fr 09:00-18:00" },
   { name: "Bandeira", hours: "Sa 08:00-12:00" },
   { name: "Cristal", pinConfirmed: false },
   { name: "Dourado" },
-].map((fields, index) => ({
-  ...nulls("code chain hours contact phone entryNotes"),
-  version: 1,
-  id: idOf(10 + index),
-  companyId: COMPANY.id,
-  address: "Rua Augusta, 100",
-  lat: -23.56 + index / 100,
-  lon: -46.65,
-  pinConfirmed: true,
-  radiusM: 150,
-  active: true,
-  ...fields,
-}));
+].map((fields, index) =>
+  aStore({
+    ...nulls("code chain"),
+    id: idOf(10 + index),
+    address: "Rua Augusta, 100",
+    lat: -23.56 + index / 100,
+    lon: -46.65,
+    ...fields,
+  }),
+);
 
 /** A route through the stores with these initials; `changes` are by initial. */
 const routeThrough = (initials, changes = {}) => ({
@@ -75,12 +76,11 @@ const routeThrough = (initials, changes = {}) => ({
   visits: [...initials].map((initial, index) => {
     const store = stores.find(({ name }) => name[0] === initial);
     return {
-      ...nulls(
-        "checkInAt checkInLat checkInLon checkInAccuracyM checkInDistM checkOutAt skippedAt",
-      ),
-      ...nulls("skipReason checkInReceivedAt endReceivedAt plannedArrival"),
-      ...nulls("note coversFor coversForName replacedBy"),
+      ...nulls([...Object.keys(visitSchema.shape), "coversForName"].join(" ")),
       doNext: false,
+      onPlan: false,
+      hiddenPhotoIds: [],
+      decisions: [],
       id: idOf(initial.charCodeAt(0)),
       routeId: idOf(2),
       promoterId: ana.id,
@@ -245,6 +245,47 @@ test("optimizing a week names the days that now end later, and opens them", asyn
   await see("Route planner");
 });
 
+test("the week board shows work that nobody has, and a week over its limit", async () => {
+  const counts = {
+    routes: 1,
+    km: 2,
+    min: 99,
+    drafts: 1,
+    overloaded: 0,
+    onHolidays: 0,
+    unvisitedStores: 0,
+  };
+  const tally = { lines: 2, due: 5, planned: 2, delivered: 0, missing: 3, short: 0 };
+  await open(
+    `week?from=${MONDAY}`,
+    [
+      getBoard,
+      pageOf({
+        ...ana,
+        weeklyLimitMin: 60,
+        days: [{ ...route, stops: 3, covering: 0 }],
+        absences: [],
+      }),
+    ],
+    [getWeekSummary, { ...counts, waiting: 2, version: 1, lastWeekPlanned: false }],
+    [
+      getCoverageTotals,
+      { ...tally, brands: [{ ...tally, brandId: idOf(8), brand: "Café Serra" }], chains: [] },
+    ],
+  );
+  await see(
+    "2 visits are waiting for a promoter",
+    "3 contracted tasks due this week are not planned (Café Serra 3)",
+    "Over the limit of 1 h",
+  );
+});
+
+test("the planner shows the meal break, and times the stops after it", async () => {
+  const promoter = { ...ana, mealBreak: { minutes: 60, from: "09:30", to: "10:30" } };
+  await open(`routes/plan/${route.id}`, [getRoute, { ...routeThrough("AC"), promoter }]);
+  await see("After the break, 09:30 – 10:30", /^10:3\d – 11:0\d/);
+});
+
 test("a day's stores of one name are counted", () => {
   const stops = ["Sol", "Vita", "Sol"].map((storeName) => ({ storeName }));
   expect(storeTally(stops)).toBe("Sol ×2, Vita");
@@ -338,7 +379,7 @@ describe("an absence", () => {
     to: "2099-01-07",
     ...nulls("coverId coverName"),
   };
-  const bruno = aUser("promoter", { id: idOf(6), name: "Bruno Lima", workDays: [2, 3] });
+  const bruno = aPromoter({ id: idOf(6), name: "Bruno Lima", workDays: [2, 3] });
 
   test("without one cover leads on to placing its stops", async () => {
     const visits = route.visits

@@ -46,7 +46,7 @@ test("from the Dashboard, a no-show is covered in at most 5 clicks and an urgent
   expect((await mailsTo(server, bruno)).at(-1).text).toContain("Added: Aurora");
 
   await button(page, "Urgent visit").click();
-  await page.getByRole("dialog").getByRole("searchbox").fill("Estr");
+  await page.getByLabel("Find the store", { exact: true }).fill("Estr");
   await button(page, /^Estrela/).click();
   await page.getByRole("dialog").getByText("Price check").click();
   await page.getByLabel(/^Note for the promoter/).click();

@@ -261,7 +261,7 @@ test("an unchanged week for 15 promoters takes at most 10 taps, and an absence a
 
   const page = await site.open({ user: supervisor });
   const taps = await countTaps(page);
-  await page.getByRole("tab", { name: "Week board" }).click();
+  for (const name of ["Routes", "Week"]) await page.getByRole("tab", { name, exact: true }).click();
   await button(page, "Next week").click();
   await button(page, "Copy last week").click();
   await expect(button(page, /^Ana, Mon, Mar 16: 3 stops.*Draft/)).toBeVisible();

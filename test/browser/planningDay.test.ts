@@ -55,7 +55,7 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
     );
 
   // One route: plan, optimize, publish.
-  await goTo("Week board");
+  await goTo("Routes", "Week");
   await press("Next week", /^Ana, Mon.*Plan a route/, "Add stores");
   await tick(/Augusta, 300/, /Augusta, 100/, /Augusta, 200/);
   await expectReloadToAsk(page);
@@ -101,7 +101,7 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
   await press(/^Promoters:/);
   await tick(/Ana/);
   await press("Done");
-  await goTo("Routes");
+  await goTo("Stores");
   await page.goBack();
   await press("Plan routes", "Change choices");
   await see("1 store · 1 visit");
@@ -112,7 +112,7 @@ test("a supervisor plans next week by keyboard, and loses neither their place no
 
   // A repeating day is edited in place, and asks before it is left.
   await press("Done");
-  await goTo("Repeating days");
+  await goTo("Repeating");
   await press(/^Ana/, /^Promoter:/, /Bruno/, "Remove: Mercado Sol");
   await page.goBack();
   await press("Keep editing", "Save");
