@@ -106,7 +106,8 @@ export const closeException = defineEndpoint({
 export const closeExceptions = defineEndpoint({
   method: "POST",
   path: "/exceptions/close",
-  summary: "Close many exceptions with one note: those listed, or all that match a filter",
+  summary:
+    "Close many exceptions with one note: those listed, or all that match a filter but for second records",
   access: "office",
   write: "repeatable",
   body: closeException.body.extend({

@@ -85,6 +85,22 @@ export const stepPhoto = z.object({
 });
 export type StepPhoto = z.infer<typeof stepPhoto>;
 
+/** A photo, and the earlier one that shows the same picture. */
+export const photoMatch = z.object({
+  photoId: id,
+  original: z.object({
+    url: z.string(),
+    ...stepPhoto.pick({ takenAt: true, source: true }).shape,
+    visitId: id,
+    date: day,
+    checkInAt: instant.nullable(),
+    storeName: z.string(),
+    storeBranch: branch,
+    promoterName: z.string(),
+  }),
+});
+export type PhotoMatch = z.infer<typeof photoMatch>;
+
 const observedProduct = z.object({
   templateId: id,
   templateVersion: z.int(),
@@ -107,8 +123,9 @@ const visitDetail = listedVisit.extend({
   templates: z.array(template),
   photos: z.array(stepPhoto),
   products: z.array(observedProduct),
-  /** Empty for a promoter. */
+  /** Empty for a promoter, like the matches. */
   exceptions: z.array(exception),
+  matches: z.array(photoMatch),
 });
 export type VisitDetail = z.infer<typeof visitDetail>;
 

@@ -2,9 +2,9 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
-import { branch, closeException, exception } from "./exceptions";
-import { day, id, instant, pageOf, pageQuery } from "./fields";
-import { listedVisit, stepPhoto } from "./history";
+import { closeException, exception } from "./exceptions";
+import { day, id, pageOf, pageQuery } from "./fields";
+import { listedVisit, photoMatch, stepPhoto } from "./history";
 import type { ExceptionKind } from "./visits";
 
 /** The flags that bear on whether a visit's work can be believed and billed. */
@@ -23,21 +23,6 @@ export const REVIEWED_KINDS: ExceptionKind[] = [
   "off_plan",
   "after_deactivation",
 ];
-
-const photoMatch = z.object({
-  photoId: id,
-  original: z.object({
-    url: z.string(),
-    ...stepPhoto.pick({ takenAt: true, source: true }).shape,
-    visitId: id,
-    date: day,
-    checkInAt: instant.nullable(),
-    storeName: z.string(),
-    storeBranch: branch,
-    promoterName: z.string(),
-  }),
-});
-export type PhotoMatch = z.infer<typeof photoMatch>;
 
 const visitToReview = listedVisit.extend({
   /** Its open flags. None means that it is in the sample. */

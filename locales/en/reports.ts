@@ -129,6 +129,8 @@ export default {
     closeManyMessage: "The visits keep their flags, in history and in exports.",
     wereClosed_one: "{{count}} exception closed",
     wereClosed_other: "{{count, number}} exceptions closed",
+    closeAllMessage:
+      "The visits keep their flags, in history and in exports. Work that arrived after its visit had ended stays open, for you to look at.",
   },
   why: {
     outside_radius: "Checked in {{distance}} from the store's pin.",

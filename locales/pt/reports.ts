@@ -132,6 +132,8 @@ export default {
     closeManyMessage: "As visitas continuam marcadas no histórico e nas exportações.",
     wereClosed_one: "{{count}} ocorrência encerrada",
     wereClosed_other: "{{count, number}} ocorrências encerradas",
+    closeAllMessage:
+      "As visitas continuam marcadas no histórico e nas exportações. O trabalho que chegou depois do fim da visita continua aberto, para você ver.",
   },
   why: {
     outside_radius: "Check-in feito a {{distance}} do pino da loja.",

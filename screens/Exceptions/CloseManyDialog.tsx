@@ -21,7 +21,9 @@ export default function CloseManyDialog({
   return (
     <NoteDialog
       title={t("exceptions.closeMany", { count })}
-      message={t("exceptions.closeManyMessage")}
+      message={t(
+        Array.isArray(exceptions) ? "exceptions.closeManyMessage" : "exceptions.closeAllMessage",
+      )}
       hint={t("exceptions.noteHint")}
       rules={closeException.body}
       onSave={(note) => close.mutateAsync({ body: { exceptions, note } })}

@@ -1,6 +1,5 @@
 import type { Exception, RefusedChange } from "@shelftrail/domain/api/exceptions";
 import { AppText, Column, ExceptionPill, Note, Row } from "../../components";
-import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { useAnswerText } from "../../hooks/useAnswerText";
 import { useExceptionWords } from "./useExceptionWords";
@@ -35,7 +34,7 @@ export function Closing({ exception }: { exception: Exception }) {
 export default function ExceptionStory({ exception }: { exception: Exception }) {
   const { what } = useExceptionWords(exception);
   return (
-    <Column gap={spacing.sm}>
+    <Column gap={6}>
       <Row>
         <ExceptionPill kind={exception.kind} />
       </Row>

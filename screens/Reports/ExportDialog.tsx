@@ -5,10 +5,12 @@ import {
   exportTasks,
   exportVisits,
 } from "@shelftrail/domain/api/exports";
+import { listProducts } from "@shelftrail/domain/api/products";
 import { Button, Column, Dialog, Note, Row, SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useApiQuery, useFormat, useTexts } from "../../hooks";
+import { useBrands } from "../../hooks/useBrands";
 import { useStore } from "../../hooks/useStores";
 import { useMember } from "../../hooks/useTeam";
 import type { Filtering } from "./useVisitFilter";
@@ -38,9 +40,11 @@ interface Props extends Pick<Filtering, "filter"> {
 export default function ExportDialog({ filter, onPick, onClose }: Props) {
   const t = useTexts("reports");
   const period = useFormat().dayRange(filter.from, filter.to);
+  const hasBrands = useBrands().data?.length !== 0;
+  const hasProducts = useApiQuery(listProducts, { query: { limit: 1 } }).data?.items.length !== 0;
   const about = [
     period,
-    filter.brand ?? t("filter.allBrands"),
+    filter.brand ?? (hasBrands && t("filter.allBrands")),
     filter.chain,
     useStore(filter.storeId).data?.name,
     useMember(filter.promoterId).data?.name,
@@ -50,7 +54,7 @@ export default function ExportDialog({ filter, onPick, onClose }: Props) {
   return (
     <Dialog title={t("export.title")} message={about.join(" · ")} onClose={onClose}>
       {filter.brand && <Note tone="info" message={t("export.forBrand")} />}
-      {REPORTS.map(({ key, files }) => (
+      {REPORTS.filter(({ key }) => hasProducts || key !== "products").map(({ key, files }) => (
         <Column key={key} gap={spacing.sm}>
           <SectionTitle title={t(`export.${key}`)} hint={t(`export.${key}Hint`)} />
           <Row>

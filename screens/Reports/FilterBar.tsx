@@ -1,11 +1,11 @@
-import { listBrands } from "@shelftrail/domain/api/brands";
 import { visitStatus } from "@shelftrail/domain/api/visits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Row, SelectField } from "../../components";
 import ChainSelect from "../../components/ChainSelect";
 import { spacing } from "../../constants/theme";
-import { useIsWide, useTexts, useWholeList } from "../../hooks";
+import { useIsWide, useTexts } from "../../hooks";
+import { useBrands } from "../../hooks/useBrands";
 import type { VisitFilterParams } from "../../types/navigation/reports";
 import PeriodFilter from "./PeriodFilter";
 import PromoterFilter from "./PromoterFilter";
@@ -29,7 +29,7 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
   const t = useTexts("reports");
   const wide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
-  const named = useWholeList(listBrands).data?.map(({ name }) => name) ?? [];
+  const named = useBrands().data?.map(({ name }) => name) ?? [];
   const brands = new Set([undefined, ...named, filter.brand]);
   const showAll = wide || unfolded;
   const clear = narrowedBy > 0 && (

@@ -26,6 +26,8 @@ export default function SecondRecord({ visit: { id } }: { visit: VisitDetail }) 
             hint={[
               timesOf(visit, format),
               minutesOf(visit),
+              visit.observations?.length &&
+                t("products.lookedAt", { count: visit.observations.length }),
               visit.checkInDistM !== null &&
                 t("why.outside_radius", { distance: format.metres(visit.checkInDistM) }),
             ]

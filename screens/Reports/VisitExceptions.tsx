@@ -8,6 +8,7 @@ import { EXCEPTION_TONES } from "../../constants/statusTones";
 import { useApiMutation, useConfirm, useFormat, useTexts } from "../../hooks";
 import { useCloseDialog } from "../Exceptions/CloseDialog";
 import ExceptionStory from "../Exceptions/ExceptionStory";
+import PhotoMatches from "./PhotoMatches";
 import SecondRecord from "./SecondRecord";
 
 const isAboutPin = ({ kind }: Exception) => kind === "outside_radius" || kind === "pin_unconfirmed";
@@ -54,6 +55,7 @@ export default function VisitExceptions({
           tone={exception.closedAt ? undefined : EXCEPTION_TONES[exception.kind]}
         >
           <ExceptionStory exception={exception} />
+          {exception.kind === "photo_reused" && <PhotoMatches visit={visit} />}
           {exception.secondRecord && !(accepted && exception.closedAt) && (
             <SecondRecord visit={visit} />
           )}

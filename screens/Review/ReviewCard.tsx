@@ -17,10 +17,10 @@ import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { timesOf } from "../../utils/visitTimes";
 import ExceptionStory from "../Exceptions/ExceptionStory";
+import PhotoMatches from "../Reports/PhotoMatches";
 import { storeLabel } from "../Reports/storeLabel";
 import { useMinutesWords } from "../Reports/useMinutesWords";
 import { useViewedPhotos } from "../Reports/useViewedPhotos";
-import PhotoPair from "./PhotoPair";
 import { REMEDIES, remediesFor, type Remedy } from "./verdicts";
 
 export interface Deciding {
@@ -94,7 +94,7 @@ export default function ReviewCard({ visit, current, ticked, onTick, ...deciding
         <CheckboxField hideLabel label={store} value={ticked} onChange={onTick} />
       </Row>
       <Row top wrap gap={spacing.lg} lineGap={spacing.sm}>
-        <Column gap={spacing.sm} style={styles.words}>
+        <Column style={styles.words}>
           {visit.exceptions.map((exception) => (
             <ExceptionStory key={exception.id} exception={exception} />
           ))}
@@ -107,18 +107,7 @@ export default function ReviewCard({ visit, current, ticked, onTick, ...deciding
         </Column>
         {photos.length > 0 && (
           <Column gap={spacing.sm} style={styles.pictures}>
-            {visit.matches.map(({ photoId, original }) => {
-              const photo = photos.find(({ id }) => id === photoId);
-              return (
-                photo && (
-                  <PhotoPair
-                    key={photoId}
-                    here={{ ...visit, ...photo, visitId: visit.id }}
-                    original={original}
-                  />
-                )
-              );
-            })}
+            <PhotoMatches visit={visit} />
             <ThumbnailGrid photos={photos.filter(({ id }) => !matchOf(id))} />
           </Column>
         )}

@@ -56,23 +56,17 @@ export const versionColumns = ({ words, versionOf, selection }: Edition) => [
   },
 ];
 
-/** A cell holds one hyperlink, so each photo has columns of its own. The link opens it on its visit's page. */
-function photoColumns(edition: Edition, index: number): SheetColumn<AnswerRow>[] {
-  const { words, publicUrl } = edition;
-  const title = `${words.photo} ${index + 1}`;
-  const photoOf = ({ answer }: AnswerRow) => answer.photos?.at(index);
-  function link(row: AnswerRow) {
-    const photo = photoOf(row);
-    return photo ? `${publicUrl}/app/visits/${row.id}?photo=${photo.id}` : null;
+/** A cell holds one hyperlink, so each photo has a column. The link opens it on its visit's page. */
+function photoColumn({ words, publicUrl }: Edition, index: number): SheetColumn<AnswerRow> {
+  function link({ id, answer }: AnswerRow) {
+    const photo = answer.photos?.at(index);
+    return photo ? `${publicUrl}/app/visits/${id}?photo=${photo.id}` : null;
   }
-  return [
-    { title, value: link, link },
-    momentColumn(edition, `${title}: ${words.takenAt}`, (row) => photoOf(row)?.takenAt ?? null),
-  ];
+  return { title: `${words.photo} ${index + 1}`, value: (row) => link(row) && words.open, link };
 }
 
 export function answerColumns(edition: Edition) {
-  const { words, publicUrl, selection } = edition;
+  const { words, publicUrl, selection, localTime } = edition;
   function cellOf({ answer, hiddenPhotoIds }: AnswerRow) {
     const { type, value } = answer;
     if (type === "signature") return words.signed;
@@ -98,9 +92,14 @@ export function answerColumns(edition: Edition) {
       { title: words.stepId, value: ({ answer }) => answer.stepId },
     ]),
     {
+      title: words.photoTimes,
+      width: 34,
+      value: eachPhoto(({ takenAt }) => (takenAt ? localTime(takenAt) : words.unknown), ", "),
+    },
+    {
       title: words.photoSources,
       value: eachPhoto(({ source }) => words[source ?? "unknown"], ", "),
     },
-    ...Array.from({ length: LIMITS.photosPerStep }, (_, i) => photoColumns(edition, i)).flat(),
+    ...Array.from({ length: LIMITS.photosPerStep }, (_, i) => photoColumn(edition, i)),
   ];
 }

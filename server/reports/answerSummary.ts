@@ -25,7 +25,7 @@ const doneTasks = (tx: Tx, selection: Selection) =>
     .execute();
 
 /** Of other types only whether they were answered counts, as a box may be shown by that. */
-const givenValues = (tx: Tx, selection: Selection) =>
+const valueCounts = (tx: Tx, selection: Selection) =>
   visitsMatching(tx, selection)
     .crossJoinLateral(
       sql<OfVersion & Pick<ValueCount, "value"> & { stepId: string }>`(
@@ -38,8 +38,19 @@ const givenValues = (tx: Tx, selection: Selection) =>
       ),
     )
     .select(["templateId", "given.version", "stepId", sql<number>`count(*)`.as("count")])
-    .select(sql<ValueCount["value"]>`value::json`.as("value"))
-    .groupBy(["templateId", "given.version", "stepId", "given.value"])
+    .select("given.value")
+    .groupBy(["templateId", "given.version", "stepId", "given.value"]);
+
+const givenValues = (tx: Tx, selection: Selection) =>
+  tx.db
+    .selectFrom(valueCounts(tx, selection).as("counted"))
+    .select(["templateId", "version", "stepId"])
+    .select(
+      sql<ValueCount[]>`json_agg(json_build_object('value', value::json, 'count', count))`.as(
+        "values",
+      ),
+    )
+    .groupBy(["templateId", "version", "stepId"])
     .execute();
 
 export const answerSummary = handle(getAnswerSummary, async ({ tx, query, language }) => {
@@ -56,7 +67,7 @@ export const answerSummary = handle(getAnswerSummary, async ({ tx, query, langua
     .filter(({ brand }) => !selection.brand || brand === selection.brand.name)
     .map(({ id: templateId, ...version }) => {
       const key = keyOf({ templateId, ...version });
-      const byStep = groupBy(givenIn.get(key) ?? [], ({ stepId }) => stepId);
+      const byStep = new Map(givenIn.get(key)?.map(({ stepId, values }) => [stepId, values]));
       return { ...version, templateId, tasks: tasksOf.get(key) ?? 0, given: byStep };
     });
   const templates = groupBy(versions, ({ templateId, brandId }) => `${templateId} ${brandId}`);

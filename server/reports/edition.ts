@@ -14,9 +14,10 @@ async function versionFinder({ db }: Tx) {
     .leftJoin("brands as b", "b.id", "tv.brandId")
     .select(["tv.templateId", "tv.version", "tv.name", "b.name as brand"])
     .execute();
-  const byKey = new Map(versions.map((found) => [found.templateId + found.version, found]));
+  const ofTemplate: Partial<Record<string, typeof versions>> = {};
+  for (const found of versions) (ofTemplate[found.templateId] ??= [])[found.version] = found;
   return ({ templateId, templateVersion }: Pick<Task, "templateId" | "templateVersion">) =>
-    byKey.get(templateId + templateVersion);
+    ofTemplate[templateId]?.at(templateVersion);
 }
 
 /** What one export shows, and for whom. */

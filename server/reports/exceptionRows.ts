@@ -19,6 +19,8 @@ const NO_VISIT: AboutVisit = {
   evidence: null,
 };
 
+export const IS_SECOND_RECORD = sql<boolean>`((e.change_key = ${SECOND_RECORD}::text || e.visit_id) is true)`;
+
 /** Exceptions as `e`, newest first. Subqueries, unlike joins, run only for the rows of a page. */
 export const exceptionRows = ({ db, companyId }: Tx) =>
   db
@@ -27,9 +29,7 @@ export const exceptionRows = ({ db, companyId }: Tx) =>
     .select(["e.closedAt", "e.closedBy", "e.note"])
     .select([
       SHOWN_BODY.as("changeBody"),
-      sql<boolean>`(e.change_key = ${SECOND_RECORD}::text || e.visit_id) is true`.as(
-        "secondRecord",
-      ),
+      IS_SECOND_RECORD.as("secondRecord"),
       sql<string>`(select name from users where id = e.promoter_id)`.as("promoterName"),
       sql<string | null>`(select name from users where id = e.closed_by)`.as("closedByName"),
       sql<AboutVisit | null>`(

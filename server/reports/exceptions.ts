@@ -12,7 +12,7 @@ import { readCursor, toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import type { Actor } from "../http/actor";
 import { handle } from "../http/handler";
-import { describeExceptions, exceptionRows } from "./exceptionRows";
+import { describeExceptions, exceptionRows, IS_SECOND_RECORD } from "./exceptionRows";
 import { ofTeam, teamOf } from "./team";
 
 /** Whether exception `e` passes a filter. */
@@ -80,7 +80,8 @@ const closeMany = handle(closeExceptions, async (call) => {
   const { exceptions, note } = call.body;
   const chosen = Array.isArray(exceptions)
     ? sql<boolean>`e.id = any (${exceptions}::uuid[])`
-    : sql<boolean>`${await matching(call.tx, exceptions)} and e.raised_at <= ${exceptions.raisedUntil}`;
+    : sql<boolean>`${await matching(call.tx, exceptions)} and e.raised_at <= ${exceptions.raisedUntil}
+        and not ${IS_SECOND_RECORD}`;
   return { closed: await closeWhere(call, chosen, note) };
 });
 

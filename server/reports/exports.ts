@@ -30,7 +30,11 @@ const inBothFormats = (
   (["csv", "xlsx"] as const).map((format) =>
     handleInSteps(endpoints[format], async (call) => {
       const sheet = sheetOf(await editionFor(call, Boolean(call.query.brand)), call.transact);
-      return sheetDownload(call.reply, baseName(sheet.name, call.query), format, sheet);
+      const columns = sheet.columns.filter(({ link }) => format === "xlsx" || !link);
+      return sheetDownload(call.reply, baseName(sheet.name, call.query), format, {
+        ...sheet,
+        columns,
+      });
     }),
   );
 

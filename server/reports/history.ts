@@ -2,6 +2,7 @@ import {
   getVisit,
   getVisitTotals,
   listVisits,
+  type PhotoMatch,
   type VisitFilter,
 } from "@shelftrail/domain/api/history";
 import { notFound } from "@shelftrail/domain/api/problems";
@@ -16,7 +17,7 @@ import { templateVersions } from "../templates/records";
 import { IN_HISTORY, observedVisit } from "../visits/visitJson";
 import { describeExceptions, exceptionRows } from "./exceptionRows";
 import { selectionOf, visitsAfter, type Selection } from "./matching";
-import { photosOfVisit } from "./photoSql";
+import { MATCHES, photosOfVisit } from "./photoSql";
 import { productsOfVisit } from "./productSheet";
 import { totalsOf } from "./totals";
 import { visitRows } from "./visitRows";
@@ -69,9 +70,15 @@ const detail = handle(getVisit, async ({ tx, actor, params, language }) => {
     .where("v.id", "=", params.id);
   const raised = exceptionRows(tx).where("e.visitId", "=", params.id);
   const seen = inScope(actor, {
-    company: () => ({ found, raised: raised.limit(EXCEPTIONS_OF_VISIT) }),
+    company: () => ({
+      found: found.select(MATCHES.as("matches")),
+      raised: raised.limit(EXCEPTIONS_OF_VISIT),
+    }),
     own: (userId) => ({
-      found: found.where("v.promoterId", "=", userId).where(sql.raw<boolean>(IN_HISTORY)),
+      found: found
+        .where("v.promoterId", "=", userId)
+        .where(sql.raw<boolean>(IN_HISTORY))
+        .select(sql<PhotoMatch[]>`'[]'::json`.as("matches")),
       raised: raised.limit(0),
     }),
   });

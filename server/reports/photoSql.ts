@@ -1,7 +1,7 @@
-import type { StepPhoto } from "@shelftrail/domain/api/history";
+import type { PhotoMatch, StepPhoto } from "@shelftrail/domain/api/history";
 import { sql } from "kysely";
 import { PHOTO_URLS } from "../visits/visitJson";
-import { asList } from "./fragments";
+import { asList, BRANCH } from "./fragments";
 import { answerShown, type Selection } from "./matching";
 
 export type ReceivedPhoto = Pick<StepPhoto, "id" | "url" | "takenAt" | "source" | "hidden"> & {
@@ -29,6 +29,17 @@ export const photosOfVisit = (selection: Selection) =>
       lateral (${photosOfAnswer(selection)}) photo
     where ${answerShown(selection)}
     order by array_position(v.template_ids, a.template_id), a.template_id, a.position, photo.place`);
+
+/** The photos of visit `v` that were used before. */
+export const MATCHES = asList(sql<PhotoMatch>`
+  select media_id as "photoId", to_json(original) as original
+  from (select * from photo_matches where visit_id = v.id offset 0) matched, lateral (
+    select '/media/' || m.id as url, iso(m.taken_at) as "takenAt", m.source, first.id as "visitId", first.date,
+      iso(first.check_in_at) as "checkInAt", s.name as "storeName", ${BRANCH} as "storeBranch",
+      (select name from users where id = first.promoter_id) as "promoterName"
+    from (select * from visits where id = original_visit_id limit 1) first,
+      (select * from media where id = original_media_id limit 1) m,
+      lateral (select * from stores where id = first.store_id limit 1) s) original`);
 
 /** How many photos the answers of visit `v` cite, and how many of those have arrived. */
 export function photoCounts(selection: Selection) {

@@ -1,7 +1,8 @@
-import type { Task, TaskedVisit } from "@shelftrail/domain/api/visits";
+import { visit as visitFields, type TaskedVisit } from "@shelftrail/domain/api/visits";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { TASKS_JSON } from "../visits/taskRows";
+import { fieldsOf } from "../visits/visitJson";
 import type { ChosenBrand } from "./brands";
 import { BRANCH } from "./fragments";
 import { promoterIn, statusIn, type Selection } from "./matching";
@@ -61,15 +62,21 @@ function partOf(brand: ChosenBrand, visit: TaskedVisit, forLink = false) {
   } satisfies Partial<TaskedVisit>;
 }
 
+const TASKED_VISIT = sql.raw<TaskedVisit>(
+  `(select to_json(visit) from (select ${fieldsOf(visitFields, "v")}, ${TASKS_JSON} as tasks) visit)`,
+);
+
 export async function visitRows(tx: Tx, selection: Selection, ids: readonly string[]) {
-  const { brand } = selection;
+  const { brand, forLink } = selection;
   const rows = await namedVisits(tx, selection, ids)
     .crossJoinLateral(photoCounts(selection).as("photos"))
-    .selectAll(["v", "photos"])
-    .select(sql.raw<Task[]>(TASKS_JSON).as("tasks"))
+    .selectAll("photos")
+    .select(TASKED_VISIT.as("visit"))
     .execute();
-  if (brand) for (const row of rows) Object.assign(row, partOf(brand, row, selection.forLink));
-  return rows;
+  return rows.map(({ visit, ...named }) => {
+    if (brand) Object.assign(visit, partOf(brand, visit, forLink));
+    return Object.assign(visit, named);
+  });
 }
 
 export type VisitRow = Awaited<ReturnType<typeof visitRows>>[number];

@@ -1,26 +1,16 @@
 import { day, id } from "@shelftrail/domain/api/fields";
-import { listReview, REVIEWED_KINDS, type PhotoMatch } from "@shelftrail/domain/api/review";
+import { listReview, REVIEWED_KINDS } from "@shelftrail/domain/api/review";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { sql } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "../db/paging";
 import { handle } from "../http/handler";
 import { describeExceptions, exceptionRows } from "../reports/exceptionRows";
-import { asList, BRANCH } from "../reports/fragments";
-import { photosOfVisit } from "../reports/photoSql";
+import { asList } from "../reports/fragments";
+import { MATCHES, photosOfVisit } from "../reports/photoSql";
 import { teamOf } from "../reports/team";
 import { visitRows, visitsInOrder } from "../reports/visitRows";
 import { flaggedVisits, sampledVisits, type Queued } from "./queue";
-
-const MATCHES = asList(sql<PhotoMatch>`
-  select media_id as "photoId", to_json(original) as original
-  from (select * from photo_matches where visit_id = v.id offset 0) matched, lateral (
-    select '/media/' || m.id as url, iso(m.taken_at) as "takenAt", m.source, first.id as "visitId", first.date,
-      iso(first.check_in_at) as "checkInAt", s.name as "storeName", ${BRANCH} as "storeBranch",
-      (select name from users where id = first.promoter_id) as "promoterName"
-    from (select * from visits where id = original_visit_id limit 1) first,
-      (select * from media where id = original_media_id limit 1) m,
-      lateral (select * from stores where id = first.store_id limit 1) s) original`);
 
 export const list = handle(listReview, async ({ tx, actor, query, language }) => {
   const last = readCursor(query, z.tuple([z.boolean(), day, id]));

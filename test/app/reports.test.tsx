@@ -3,6 +3,7 @@ import { listBrands } from "@shelftrail/domain/api/brands";
 import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
 import { closeException, listExceptions } from "@shelftrail/domain/api/exceptions";
 import { getVisit, getVisitTotals, listPhotos, listVisits } from "@shelftrail/domain/api/history";
+import { listProducts } from "@shelftrail/domain/api/products";
 import { getStore, listChains } from "@shelftrail/domain/api/stores";
 import {
   getTemplate,
@@ -76,6 +77,7 @@ const visit = {
   tasks: [{ templateId: template.id, name: template.name, outcome: "done" }],
   photos: [photo],
   products: [],
+  matches: [],
   flags: ["after_deactivation"],
   plannedMin: 30,
   checkInAt: at,
@@ -132,6 +134,7 @@ const open = (path, ...more) =>
     answers: [
       ...new Map([
         [listUsers, pageOf()],
+        [listProducts, pageOf()],
         [listChains, pageOf()],
         [listBrands, pageOf({ name: "Aurora" })],
         [getDashboard, dashboard],

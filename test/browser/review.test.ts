@@ -5,7 +5,7 @@ import { afterAll, afterEach, test } from "vitest";
 import { expect, startSite } from "../support/browser";
 import { phoneOn } from "../support/changes";
 import { jpeg } from "../support/pictures";
-import { csvRows } from "../support/reports";
+import { hyperlinksIn, reportFile } from "../support/reports";
 
 const site = await startSite();
 afterEach(site.closePages);
@@ -76,9 +76,9 @@ test("the work of a second phone is one exception, from which it is seen and acc
   await expect(page.getByText("Decided by the office")).toBeVisible();
   expect((await admin.call(getVisit, { params: visits[0] })).status).toBe("done");
 
-  const [answer] = await csvRows(admin, "answers");
+  const [link] = hyperlinksIn(await reportFile(admin, "answers.xlsx"));
   await page.goto("about:blank");
-  await page.setContent(`<a href="${answer["Photo 1"]}">From a sheet</a>`);
+  await page.setContent(`<a href="${link}">From a sheet</a>`);
   await page.getByRole("link").click();
   await expect(page.getByRole("dialog", { name: "Photo 1" })).toContainText("Time unknown");
 });

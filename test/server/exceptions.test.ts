@@ -59,3 +59,14 @@ test("exceptions are filtered, and closed many at once, but for one that nobody 
   expect(closed).toMatchObject(Array(2).fill({ note: "Seen", closedBy: admin.id }));
   expect(await close([newest.id, closed[0].id])).toEqual({ closed: 1 });
 });
+
+test("closing them all leaves open the work that waits to be accepted", async () => {
+  const { admin, ...agency } = await server.agency();
+  const ana = await agency.user("promoter");
+  const [visit] = (await agency.route(ana)).visits;
+  await phone.send(ana, phone.skip(visit));
+  await phone.send(ana, phone.checkIn(visit), phone.checkOut(visit));
+  const exceptions = { raisedUntil: server.clock.now().toISOString() };
+  expect(await admin.call(closeExceptions, { body: { exceptions } })).toEqual({ closed: 1 });
+  expect((await admin.call(listExceptions)).items).toMatchObject([{ secondRecord: true }]);
+});

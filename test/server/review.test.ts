@@ -53,6 +53,8 @@ const decide = (verdicts, note = undefined) =>
 test("Review holds the flagged visits that have ended, and a match stands beside its original", async () => {
   expect(await admin.call(listReview)).toMatchObject({ flagged: 2, sampled: 0 });
   expect(await queued(short)).toMatchObject({ exceptions: [{ kind: "short_visit" }], matches: [] });
+  expect((await admin.call(getVisit, { params: reusing })).matches).toHaveLength(1);
+  expect((await ana.call(getVisit, { params: reusing })).matches).toEqual([]);
   expect(await queued(reusing)).toMatchObject({
     photos: [{ id: photos[1].id }],
     matches: [

@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 import { getDocument } from "pdfjs-dist/legacy/build/pdf.mjs";
 
@@ -22,6 +23,11 @@ export const csvRows = async (user, name, ...more) =>
     header: true,
     skipEmptyLines: true,
   }).data;
+
+export function hyperlinksIn(workbook) {
+  const sheet = strFromU8(unzipSync(workbook)["xl/worksheets/sheet1.xml"]);
+  return [...sheet.matchAll(/HYPERLINK\(&quot;(.*?)&quot;/g)].map(([, link]) => link);
+}
 
 /** The text of each page of a photo book. */
 export async function bookPages(user, query = {}) {

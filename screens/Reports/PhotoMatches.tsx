@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import type { PhotoMatch } from "@shelftrail/domain/api/review";
+import type { ListedVisit, PhotoMatch, VisitDetail } from "@shelftrail/domain/api/history";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, MediaImage, PhotoViewer, Row, Touchable } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
-import { storeLabel } from "../Reports/storeLabel";
-import { usePhotoWords } from "../Reports/usePhotoWords";
+import { storeLabel } from "./storeLabel";
+import { usePhotoWords } from "./usePhotoWords";
 
 type Use = PhotoMatch["original"];
 
 /** A photo beside the earlier one that it matches, each with where and when it was sent. */
-export default function PhotoPair({ here, original }: { here: Use; original: Use }) {
+function PhotoPair({ here, original }: { here: Use; original: Use }) {
   const t = useTexts("reports");
   const format = useFormat();
   const words = usePhotoWords();
@@ -57,6 +57,25 @@ export default function PhotoPair({ here, original }: { here: Use; original: Use
       )}
     </Row>
   );
+}
+
+export default function PhotoMatches({
+  visit,
+}: {
+  visit: ListedVisit & Pick<VisitDetail, "photos" | "matches">;
+}) {
+  return visit.matches.map(({ photoId, original }) => {
+    const photo = visit.photos.find(({ id }) => id === photoId);
+    return (
+      photo && (
+        <PhotoPair
+          key={photoId}
+          here={{ ...visit, ...photo, visitId: visit.id }}
+          original={original}
+        />
+      )
+    );
+  });
 }
 
 const styles = StyleSheet.create({
