@@ -167,6 +167,8 @@ test("a busy workspace leaves no row behind", async () => {
   const template = await agency.template();
   const [visit] = (await agency.route(ana, { templates: [template] })).visits;
   await phone.send(ana, phone.answer(visit, template, "shelf", [visit.id]), phone.skip(visit));
+  const unplanned = phone.checkIn({ id: template.id }, { storeId: visit.storeId });
+  expect((await phone.send(ana, unplanned)).visits).toHaveLength(1);
   await ok(admin, `POST /exceptions/${(await ok(admin, "GET /exceptions")).items[0].id}/close`);
   await ok(admin, "GET /dashboard/trend");
   await ok(ana, "GET /me/badge");

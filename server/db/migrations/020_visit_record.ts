@@ -82,6 +82,14 @@ update visits v set worked_tasks = array(
 where status in ('done', 'skipped')
   and (edited_template_ids <> '{}' or exists (select from answers where visit_id = v.id));
 
+-- Other visits go with their routes. A key to the company would lock its row for every stop that is planned.
+create function clear_unplanned() returns trigger language plpgsql as $$
+begin
+  delete from visits where company_id = old.company_id and promoter_id = old.id and route_id is null;
+  return old;
+end $$;
+create trigger clear_unplanned before delete on users for each row execute function clear_unplanned();
+
 alter table companies add unplanned_off_at timestamptz;
 create function note_unplanned_off() returns trigger language plpgsql as $$
 begin
