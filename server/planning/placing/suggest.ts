@@ -141,7 +141,7 @@ async function placeAmong(
   }
   const rest = loose.filter(({ chosenId }) => !chosenId);
   const { task, read } = await taskOf(placing(rest));
-  const solved = planTeam(task, { steps: Math.min(MOST_STEPS, STEPS_A_VISIT * (rest.length - 1)) });
+  const solved = planTeam(task, Math.min(MOST_STEPS, STEPS_A_VISIT * (rest.length - 1)));
   for (const { plan, added } of solved.routes.map(read)) {
     changed.set(slotKey(plan), withWork(plan, added));
     choices.push(...added.map((visit) => ({ visit, slot: plan })));

@@ -7,26 +7,40 @@ import { Recreate } from "./recreate";
 import { Ruin } from "./ruin";
 
 /** In average legs. */
-const HOT = 1;
+const HOT = 1.2;
 const COLD = 0.04;
 export const STAGES = 100;
 /** Effort is counted, never timed, so that a busy machine gives the same plan. */
-const MOST_STEPS = 600_000;
-const MOST_EFFORT_A_STEP = 2500;
+const MOST_STEPS = 400_000;
+const LEAST_FREEDOM = 0.2;
+const MOST_EFFORT_A_STEP = 1500;
+/**
+ * The share of their weight with which waiting and uneven days begin. At full weight from the
+ * start, they would freeze the plan before its tours have become compact.
+ */
+export const FIRST_WAIT_SHARE = 0.0005;
+const FIRST_DAY_SHARE = 0.005;
+const FULL_WEIGHT_STAGE = 97;
 
-const stepsFor = (visits: number) => Math.min(MOST_STEPS, 5 * visits ** 2 + 100 * visits);
+/** Stops that stay leave less to search. */
+export function stepsFor(model: Model): number {
+  const visits = movableVisits(model).length;
+  const kept = sumOf(toursOf(model), ({ terms }) => terms.stops.length);
+  const freedom = Math.max(LEAST_FREEDOM, visits / (visits + kept));
+  return freedom * Math.min(MOST_STEPS, 5 * visits ** 2 + 100 * visits);
+}
 
 /** A stretch of the search. By default all of it. */
 export interface Course {
+  /** Of all `STAGES`. */
+  steps: number;
   /** The stages after the first number, through the second. */
   stages?: [number, number];
-  /** Of all `STAGES`. */
-  steps?: number;
   seed?: number;
-  /** Those of the whole plan, when the model is a part of it. */
-  averageLeg?: number;
-  level?: number;
-  onProgress?(share: number): void;
+  /** That of the whole team's first plan. */
+  averageLeg: number;
+  /** Whether some weights begin low, which takes many steps to make up for. */
+  easesIn: boolean;
 }
 
 export function averageLegOf(model: Model): number {
@@ -34,6 +48,10 @@ export function averageLegOf(model: Model): number {
   return (
     1 + sumOf(tours, ({ metres }) => metres) / (1 + sumOf(tours, ({ visits }) => visits.length))
   );
+}
+
+export function weighWaiting({ workers }: Model, share: number): void {
+  for (const worker of workers) worker.waitPrice = share * worker.fullWaitPrice;
 }
 
 /** Leaves a visit out only if it fits nowhere at all. */
@@ -44,13 +62,12 @@ export function placeTheRest(model: Model): void {
 /**
  * Improves the model's tours, by Christiaens and Vanden Berghe's slack induction by string removals:
  * take a few neighbouring runs of visits out, put them back greedily, and keep the result unless
- * it is worse by more than the falling temperature allows.
+ * it is worse by more than the falling temperature allows. Gives the plan's cost.
  */
-export function anneal(model: Model, course: Course): void {
+export function anneal(model: Model, course: Course, onProgress?: (share: number) => void): number {
   const visits = movableVisits(model);
-  if (visits.length === 0) return;
-  const { stages: [first, last] = [0, STAGES], steps = stepsFor(visits.length) } = course;
-  const { averageLeg = averageLegOf(model), level, seed, onProgress } = course;
+  if (visits.length === 0) return 0;
+  const { stages: [first, last] = [0, STAGES], steps, averageLeg, seed, easesIn } = course;
   const random = new Random(seed);
   const plan = new Plan(model.task.days);
   const ruin = new Ruin(plan, random);
@@ -58,11 +75,15 @@ export function anneal(model: Model, course: Course): void {
   const averageVisit = sumOf(visits, ({ seconds }) => seconds) / visits.length;
   if (model.task.balance) plan.balance = new Balance(model.workers, averageVisit);
 
+  const prices = model.workers.map((w) => w.waitPrice);
   const stepsAStage = steps / STAGES;
   for (let stage = first + 1; stage <= last; stage++) {
     const temperature = stage === STAGES ? 0 : averageLeg * HOT * (COLD / HOT) ** (stage / STAGES);
     const mostEffort = (stage - first) * Math.max(stepsAStage, 1000) * MOST_EFFORT_A_STEP;
-    plan.balance?.setQuotas(level);
+    const ease = easesIn ? Math.max(0, 1 - stage / FULL_WEIGHT_STAGE) : 0;
+    weighWaiting(model, FIRST_WAIT_SHARE ** ease);
+    plan.balance?.setQuotas();
+    if (plan.balance) plan.balance.dayShare = FIRST_DAY_SHARE ** ease;
     for (let step = 0; step < stepsAStage && recreate.effort < mostEffort; step++) {
       const loose = ruin.strike(random.oneOf(visits));
       recreate.nearby(loose, ruin.retried);
@@ -71,4 +92,5 @@ export function anneal(model: Model, course: Course): void {
     onProgress?.(stage / STAGES);
   }
   recreate.anywhere(looseVisits(model));
+  return plan.costOf(toursOf(model));
 }

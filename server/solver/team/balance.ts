@@ -20,6 +20,8 @@ const ANY_LOAD: Band = { least: 0, most: Infinity };
  * quota that allows for the travel so far. Pricing travel too would reward the idle for detours.
  */
 export class Balance {
+  /** How much of their weight even days have. */
+  dayShare = 1;
   private readonly people: Band[] = [];
   private readonly days: Band[] = [];
 
@@ -28,7 +30,8 @@ export class Balance {
     private readonly averageVisit: number,
   ) {}
 
-  setQuotas(level = evenLevel(this.workers)): void {
+  setQuotas(): void {
+    const level = evenLevel(this.workers);
     for (const worker of this.workers) {
       const share = level * capacity(worker);
       const quota = Math.max(0, share - busy(worker) - travelOf(worker));
@@ -50,12 +53,12 @@ export class Balance {
   }
 
   addedToDay({ worker, visitSeconds }: Tour, seconds: number): number {
-    return DAY_WEIGHT * added(this.days[worker.index], visitSeconds, seconds);
+    return this.dayShare * DAY_WEIGHT * added(this.days[worker.index], visitSeconds, seconds);
   }
 }
 
 /** The share of their shifts that all would work, but for those whose routes exceed it already. */
-export function evenLevel(workers: Worker[]): number {
+function evenLevel(workers: Worker[]): number {
   const working = workers.filter(({ tours }) => tours.length > 0);
   const work = sumOf(working, (worker) => busy(worker) + worker.visitSeconds + travelOf(worker));
   const level = work / sumOf(working, capacity);

@@ -4,7 +4,7 @@ import { pointKey, type Travel } from "@shelftrail/domain/rules/legs";
 import { unlessOver } from "@shelftrail/domain/rules/scheduleWindows";
 import { ANYWHERE, LegTable, rowsFor } from "./legTable";
 import { assign, FREE_DAY } from "./plan";
-import type { TeamDay, TeamTask } from "./task";
+import type { TeamDay, TeamStore, TeamTask } from "./task";
 import { Tour, type Worker } from "./tour";
 import { isPlaced, Visit, type Site, type Stop } from "./visit";
 
@@ -13,6 +13,8 @@ export interface Layout {
   /** `days` holds the stops of each of the promoter's days. */
   plans: { promoter: number; minutesLeft: number[]; days: Stop[][] }[];
   loose: Stop[];
+  /** The stores whose stops all stay as they are. */
+  resting?: number[];
 }
 
 export interface Model {
@@ -37,12 +39,15 @@ const hasWork = ({ stops, worked }: TeamDay) => stops.length + worked > 0;
 /** A layout as the search needs it, with a site for each of its stores and of `moreStores`. */
 export function modelOf(
   task: TeamTask,
-  { plans, loose }: Layout,
+  { plans, loose, resting }: Layout,
   moreStores: number[] = [],
 ): Model {
   const stops = [...loose, ...plans.flatMap(({ days }) => days.flat())];
   const stores = [...new Set([...moreStores, ...stops.map(({ store }) => store)])];
-  const sites = new Map(stores.map((store, index) => [store, siteOf(task, store, index + 1)]));
+  const rests = new Set(resting);
+  const sites = new Map(
+    stores.map((store, index) => [store, siteOf(task.stores[store], index + 1, rests.has(store))]),
+  );
   const points: Point[] = stores.map((store) => task.stores[store]);
   const origins = new Map<string, number>();
   for (const { start } of plans.flatMap(({ promoter }) => task.promoters[promoter].days))
@@ -56,11 +61,13 @@ export function modelOf(
     const promoter = task.promoters[plan.promoter];
     const legs = tables.get(promoter.travel) ?? new LegTable(promoter.travel, points, straight);
     tables.set(promoter.travel, legs);
+    const waitPrice = task.waitPrice ?? waitPriceOf(promoter.travel);
     const worker: Worker = {
       index: plan.promoter,
       promoter,
       legs,
-      waitPrice: task.waitPrice ?? waitPriceOf(promoter.travel),
+      fullWaitPrice: waitPrice,
+      waitPrice,
       tours: [],
       visitSeconds: 0,
       minutesLeft: [...plan.minutesLeft],
@@ -89,15 +96,17 @@ export function modelOf(
   return model;
 }
 
-const siteOf = (task: TeamTask, store: number, place: number): Site => ({
-  store: task.stores[store],
+const siteOf = (store: TeamStore, place: number, resting: boolean): Site => ({
+  store,
   place,
+  resting,
   visits: [],
   kept: [],
   served: false,
   spokenFor: false,
   nearSites: [],
   nearWorkers: [],
+  lastWorker: null,
   remoteness: 0,
 });
 
@@ -110,7 +119,7 @@ export function visitFor({ task, sites }: Model, stop: Stop): Visit {
 
 export function addVisit(model: Model, stop: Stop): Visit {
   const visit = visitFor(model, stop);
-  (stop.kept ? visit.site.kept : visit.site.visits).push(visit);
+  (visit.kept ? visit.site.kept : visit.site.visits).push(visit);
   return visit;
 }
 
@@ -134,5 +143,7 @@ export const layoutOf = (model: Model): Layout => ({
     minutesLeft,
     days: tours.map(({ visits }) => visits.map(({ stop }) => stop)),
   })),
-  loose: looseVisits(model).map(({ stop }) => stop),
+  loose: [...model.sites.values()]
+    .flatMap(({ visits, kept }) => [...visits, ...kept])
+    .flatMap(({ tour, stop }) => (tour ? [] : stop)),
 });

@@ -5,7 +5,7 @@ import { isPlaced, type Site, type Visit } from "./visit";
 
 // What the search weighs beside travel and waiting, in metres.
 const UNPLACED_VISIT = 1e8;
-const ANOTHER_PROMOTER = 400_000;
+export const ANOTHER_PROMOTER = 400_000;
 const CROWDED_DAY = 100_000;
 /** For starting a route, when there are routes that could be filled. */
 export const FREE_DAY = 30_000;
@@ -58,6 +58,7 @@ export class Plan {
       const visit = tour.visits[at];
       if (visit.kept) continue;
       assign(visit, null);
+      visit.site.lastWorker = tour.worker;
       this.change -= this.placedCost(visit, tour);
       loose.push(visit);
     }
@@ -75,6 +76,14 @@ export class Plan {
       }
     }
     this.change = touched.length = held.length = 0;
+  }
+
+  /** What these tours cost, above what they would with only the visits that are kept. */
+  costOf(tours: Tour[]): number {
+    for (const tour of tours) this.remove(tour, 0, tour.visits.length, []);
+    const cost = -this.change;
+    this.settle(-Infinity);
+    return cost;
   }
 
   private reroute(tour: Tour, visits: readonly Visit[]): void {

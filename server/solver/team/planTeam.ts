@@ -1,4 +1,4 @@
-import { anneal, placeTheRest, type Course } from "./anneal";
+import { anneal, averageLegOf, placeTheRest, weighWaiting } from "./anneal";
 import { bundle, joinStops } from "./join";
 import {
   addVisit,
@@ -21,9 +21,9 @@ const SECONDS_SPARED = 90 * 60;
  * Gives each needed visit a promoter, a day and a place in that day's order, or says why it has
  * none. It joins a stop that goes to its store anyway, or else goes where it costs least.
  */
-export function planTeam(task: TeamTask, course: Course = {}): TeamPlan {
+export function planTeam(task: TeamTask, steps: number): TeamPlan {
   const model = firstPlan(task);
-  anneal(model, course);
+  anneal(model, { steps, averageLeg: averageLegOf(model), easesIn: false });
   return finalPlan(task, layoutOf(model));
 }
 
@@ -34,7 +34,7 @@ export const emptyModel = (task: TeamTask) =>
     task.needs.map(({ store }) => store),
   );
 
-export function firstPlan(task: TeamTask): Model {
+export function firstPlan(task: TeamTask, waitShare = 1): Model {
   const model = emptyModel(task);
   for (const stop of neededStops(model)) addVisit(model, stop);
   const longestDay = toursOf(model).reduce((most, t) => Math.max(most, t.shiftEnd - t.start), 0);
@@ -43,6 +43,7 @@ export function firstPlan(task: TeamTask): Model {
     bundle(site, longestDay - SECONDS_SPARED);
   }
   findNeighbours(model);
+  weighWaiting(model, waitShare);
   placeTheRest(model);
   return model;
 }

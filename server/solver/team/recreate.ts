@@ -1,10 +1,13 @@
 import type { Random } from "../random";
 import type { Model } from "./model";
-import type { Plan } from "./plan";
-import type { Spot, Worker } from "./tour";
-import type { Visit } from "./visit";
+import { ANOTHER_PROMOTER, type Plan } from "./plan";
+import type { Spot, Tour, Worker } from "./tour";
+import { isPlaced, type Visit } from "./visit";
 
-const NEAR_SITES = 20;
+const NEAR_VISITS = 10;
+const NEAR_WORKERS_SHARE = 1 / 4;
+/** Someone who lives far from every store needs work too. */
+const ANYONE_CHANCE = 0.2;
 
 const longestFirst = (a: Visit, b: Visit) => b.seconds - a.seconds;
 const farthestFirst = (a: Visit, b: Visit) => b.site.remoteness - a.site.remoteness;
@@ -27,8 +30,9 @@ export class Recreate {
   private readonly best: Spot = { tour: null, gap: 0, cost: Infinity };
   private readonly workers: Worker[];
   private readonly workerAt: Map<number, Worker>;
-  /** By worker: the last of the `placings` that asked them. */
+  /** By worker: the last of the `placings` that asked them, and what they cost in it. */
   private readonly asked: Int32Array;
+  private readonly workerCosts: Float64Array;
   private placings = 0;
 
   constructor(
@@ -37,7 +41,9 @@ export class Recreate {
     private readonly random: Random,
   ) {
     this.workers = workers;
+    for (const { tours } of workers) for (const tour of tours) tour.asked = 0;
     this.workerAt = new Map(workers.map((worker) => [worker.index, worker]));
+    this.workerCosts = new Float64Array(task.promoters.length);
     this.asked = new Int32Array(task.promoters.length);
   }
 
@@ -65,42 +71,54 @@ export class Recreate {
 
   private askAround(visit: Visit, blinks: Random | null): void {
     const { site } = visit;
+    const { best, random } = this;
     this.placings++;
-    this.best.tour = null;
-    this.best.cost = Infinity;
+    best.tour = null;
+    best.cost = Infinity;
     this.plan.consider(visit);
     for (const { tour } of site.visits) if (tour) this.ask(tour.worker, visit, blinks);
     for (const usual of site.store.usual) {
       const worker = this.workerAt.get(usual);
       if (worker) this.ask(worker, visit, blinks);
     }
-    for (const { worker } of this.plan.touched) this.ask(worker, visit, blinks);
-    for (let i = 1; i < Math.min(NEAR_SITES, site.nearSites.length); i++) {
-      const { visits } = site.nearSites[i];
-      if (visits.length > 0 && visits[0].tour) this.ask(visits[0].tour.worker, visit, blinks);
+    const outbidsOthers = best.cost < ANOTHER_PROMOTER / 2 && site.store.usual.length === 0;
+    if (outbidsOthers && site.visits.some(isPlaced)) return;
+
+    for (const tour of this.plan.touched) this.askTour(tour, visit, blinks);
+    for (let i = 1, met = 0; i < site.nearSites.length && met < NEAR_VISITS; i++) {
+      for (const { tour } of site.nearSites[i].visits) {
+        if (!tour) continue;
+        this.askTour(tour, visit, blinks);
+        met++;
+      }
     }
-    for (const worker of site.nearWorkers) this.ask(worker, visit, blinks);
-    // Someone who lives far from every store needs work too.
-    this.ask(this.random.oneOf(this.workers), visit, blinks);
+    if (site.lastWorker) this.ask(site.lastWorker, visit, blinks);
+    if (blinks && best.tour && site.nearWorkers.length > 0) {
+      for (let i = 0; i < NEAR_WORKERS_SHARE * site.nearWorkers.length; i++)
+        this.ask(random.oneOf(site.nearWorkers), visit, blinks);
+    } else for (const worker of site.nearWorkers) this.ask(worker, visit, blinks);
+    if (random.chance(ANYONE_CHANCE)) this.ask(random.oneOf(this.workers), visit, blinks);
   }
 
-  private ask(worker: Worker, visit: Visit, blinks: Random | null): void {
-    if (this.asked[worker.index] === this.placings) return;
-    this.asked[worker.index] = this.placings;
-    this.searchTours(worker, visit, blinks);
+  private ask({ tours }: Worker, visit: Visit, blinks: Random | null): void {
+    for (let i = 0; i < tours.length; i++) this.askTour(tours[i], visit, blinks);
   }
 
-  private searchTours(worker: Worker, visit: Visit, blinks: Random | null): void {
+  private askTour(tour: Tour, visit: Visit, blinks: Random | null): void {
+    if (tour.asked === this.placings) return;
+    tour.asked = this.placings;
+    this.effort++;
+    if (tour.room < visit.seconds) return;
     const { plan, best } = this;
-    const workerCost = plan.workerCost(visit, worker);
-    this.effort += worker.tours.length + visit.site.visits.length;
-    for (const tour of worker.tours) {
-      if (tour.room < visit.seconds) continue;
-      const cost = workerCost + plan.dayCost(visit, tour);
-      if (cost - tour.waitCost >= best.cost) continue;
-      this.effort += tour.visits.length + 1;
-      tour.bid(visit, cost, best, blinks);
+    const { index } = tour.worker;
+    if (this.asked[index] !== this.placings) {
+      this.asked[index] = this.placings;
+      this.workerCosts[index] = plan.workerCost(visit, tour.worker);
     }
+    const cost = this.workerCosts[index] + plan.dayCost(visit, tour);
+    if (cost - tour.waitCost >= best.cost) return;
+    this.effort += tour.visits.length + 1;
+    tour.bid(visit, cost, best, blinks);
   }
 
   private takeBest(visit: Visit): void {

@@ -6,8 +6,8 @@ import type { Site, Visit } from "./visit";
 const AVERAGE_REMOVED = 8;
 const LONGEST_STRING = 10;
 const SPLIT_CHANCE = 0.5;
-const TAIL_CHANCE = 0.1;
-const WHOLE_STORE_CHANCE = 0.5;
+const TAIL_CHANCE = 0.07;
+const WHOLE_STORE_CHANCE = 0.7;
 const NEAR_SITES = 10;
 const MOST_RETRIED = 4;
 

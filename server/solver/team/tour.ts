@@ -23,6 +23,7 @@ export interface Worker {
   index: number;
   promoter: TeamPromoter;
   legs: LegTable;
+  fullWaitPrice: number;
   waitPrice: number;
   tours: Tour[];
   /** Of all of their tours. */
@@ -60,9 +61,10 @@ export class Tour {
   room = 0;
   /** What it costs, in metres, to have any work on this day. */
   openingCost = 0;
+  /** The last placing that asked it. */
+  asked = 0;
 
   private readonly meal: Meal | null;
-  private readonly waitPrice: number;
   private workSeconds = 0;
   private waitSeconds = 0;
   private firstGap = 0;
@@ -85,7 +87,6 @@ export class Tour {
     this.start = this.leaves[0] = terms.startMin * 60;
     this.shiftEnd = promoter.shiftEndMin * 60;
     this.meal = mealOf({ ...promoter, startMin: terms.startMin });
-    this.waitPrice = worker.waitPrice;
     this.places[0] = origin;
     this.leavesRested[0] = NEVER;
   }
@@ -97,7 +98,7 @@ export class Tour {
 
   /** The most that one more visit can save. */
   get waitCost(): number {
-    return this.waitPrice * this.waitSeconds;
+    return this.worker.waitPrice * this.waitSeconds;
   }
 
   /** As the route's `plannedMin` will be. */
@@ -113,7 +114,9 @@ export class Tour {
   follow(visits: readonly Visit[]): void {
     const { worker, day, places, legMetres, legSeconds, leaves, leavesRested, latest } = this;
     const last = visits.length;
-    let [metres, travel, work] = [0, 0, 0];
+    let metres = 0;
+    let travel = 0;
+    let work = 0;
     this.visits = visits;
     this.firstGap = 0;
     for (let gap = 0; gap < last; gap++) {
@@ -158,13 +161,19 @@ export class Tour {
     const there = this.worker.legs.metresTo(visit.place);
     const onwards = this.worker.legs.metresFrom(visit.place);
     const base = length === 0 ? baseCost + this.openingCost : baseCost;
+    const openings = visit.openings[this.day];
+    if (openings.length === 0) return;
+    const soonestEnd = openings[0] + visit.seconds;
+    const lastStart = openings[openings.length - 1];
     for (let gap = firstGap, last = visit.first ? firstGap : length; gap <= last; gap++) {
+      if (this.leaves[gap] > lastStart) return;
+      if (this.latest[gap] < soonestEnd) continue;
       const metresThere = there[places[gap]];
       const metresOn = onwards[places[gap + 1]];
       const detour = metresThere + metresOn - legMetres[gap];
       if (base + detour - waitCost >= best.cost) continue;
       const wait = this.waitWith(visit, gap, metresThere, metresOn);
-      const cost = base + detour - waitCost + this.waitPrice * wait;
+      const cost = base + detour - waitCost + this.worker.waitPrice * wait;
       if (wait === NEVER || cost >= best.cost || blinks?.chance(BLINK)) continue;
       if (this.goesTo(visit)) return;
       best.tour = this;

@@ -17,7 +17,7 @@ export interface Unit {
 /** A stop with the new work that it holds. Plain data, so that it can go to a thread. */
 export interface Stop extends TeamStop {
   units: Unit[];
-  /** The search leaves it where it is. */
+  /** It was on its day to begin with, and stays. */
   kept: boolean;
 }
 
@@ -32,6 +32,7 @@ export const joined = (own: Stop, added: Stop): Stop => ({
 export interface Site {
   store: TeamStore;
   place: number;
+  resting: boolean;
   /** Its stops that the search may move. */
   visits: Visit[];
   kept: Visit[];
@@ -42,6 +43,8 @@ export interface Site {
   /** Those that have `visits`, nearest first and itself included. */
   nearSites: Site[];
   nearWorkers: Worker[];
+  /** Who last lost one of its visits. */
+  lastWorker: Worker | null;
   /** The metres from the nearest place where a day starts. */
   remoteness: number;
 }
@@ -66,7 +69,7 @@ export class Visit {
   ) {
     this.place = site.place;
     this.seconds = stop.plannedMin * 60;
-    this.kept = stop.kept;
+    this.kept = stop.kept || site.resting;
     this.first = stop.first ?? false;
     const week = site.store.week.map((windows) => openingsOf(windows, stop.plannedMin));
     this.openings = Array.from({ length: days }, (_, day) => week[day % 7]);

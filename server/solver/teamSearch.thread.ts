@@ -1,0 +1,4 @@
+import { serveThread } from "../jobs/thread";
+import { runSearch } from "./team/thorough";
+
+await serveThread(runSearch);
