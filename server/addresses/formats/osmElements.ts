@@ -4,17 +4,25 @@ import { OSMTransform } from "osm-pbf-parser-node";
 
 export type Tags = Partial<Record<string, string>>;
 
+export interface OsmRelation {
+  type: "relation";
+  members: { type: string; ref: number; role: string }[];
+  tags?: Tags;
+}
+
 export type OsmElement =
   | ({ type: "node"; id: number; tags?: Tags } & Point)
-  | { type: "way"; refs: number[]; tags?: Tags }
-  | { type?: "relation"; tags?: undefined };
+  | { type: "way"; id: number; refs: number[]; tags?: Tags }
+  | OsmRelation
+  // The file's header.
+  | { type?: undefined; tags?: undefined };
 
 /** The elements of a .osm.pbf file, block by block, with only the tags named. */
 export async function* osmElements(
   bytes: AsyncIterable<Buffer>,
   tags: string[],
 ): AsyncGenerator<OsmElement[]> {
-  const parser = new OSMTransform({ withTags: { node: tags, way: tags, relation: false } });
+  const parser = new OSMTransform({ withTags: { node: tags, way: tags, relation: tags } });
   try {
     // Not piped: on bad input the parser throws from within `write`, which would end the process.
     for await (const chunk of bytes) {
