@@ -1,9 +1,5 @@
 import { dequal } from "dequal";
 import { hasOptions, productField, type Step, type StepInput } from "../api/templates";
-import { folded } from "./folded";
-
-/** Letter case and accents do not make another brand. */
-export const isSameBrand = (a: string, b: string) => folded(a) === folded(b);
 
 /** The steps that were added, edited or removed. */
 export const changedSteps = (before: readonly Step[], after: readonly Step[]) => [

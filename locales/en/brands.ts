@@ -43,6 +43,11 @@ export default {
     byChain: "By chain",
     byStore: "By store",
     emptyTitle: "No contract line runs on these days",
+    undrafted:
+      "Repeating days become drafts two weeks ahead. Any after {{day}} that are not drafts yet are not counted here.",
+    draftNow: "Make their drafts",
+    drafted_one: "{{count, number}} draft made",
+    drafted_other: "{{count, number}} drafts made",
   },
   lines: {
     title: "Contract",

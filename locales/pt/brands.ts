@@ -46,6 +46,11 @@ export default {
     byChain: "Por rede",
     byStore: "Por loja",
     emptyTitle: "Nenhuma linha de contrato vale nesses dias",
+    undrafted:
+      "Os roteiros fixos viram rascunhos com duas semanas de antecedência. Depois de {{day}}, os que ainda não viraram não contam aqui.",
+    draftNow: "Gerar os rascunhos",
+    drafted_one: "{{count, number}} rascunho gerado",
+    drafted_other: "{{count, number}} rascunhos gerados",
   },
   lines: {
     title: "Contrato",

@@ -4,7 +4,7 @@ import { weekOf } from "@shelftrail/domain/rules/periods";
 import { useState } from "react";
 import { AppText, Card, Column, DataList, Screen, type Action } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useApiQuery, useSession, useTexts, useToday } from "../../hooks";
+import { useApiQuery, useFormat, useSession, useTexts, useToday } from "../../hooks";
 import { useBrands } from "../../hooks/useBrands";
 import type { ScreenProps } from "../../types/navigation";
 import TwoLines from "../Reports/TwoLines";
@@ -16,9 +16,11 @@ import TallyBar from "./TallyBar";
 export default function BrandsScreen({ navigation }: ScreenProps<"BrandsScreen">) {
   const t = useTexts("brands");
   const today = useToday();
+  const format = useFormat();
+  const week = weekOf(today);
   const { company } = useSession();
   const brands = useBrands();
-  const thisWeek = useApiQuery(getCoverageTotals, { query: weekOf(today) });
+  const thisWeek = useApiQuery(getCoverageTotals, { query: week });
   const nextWeek = useApiQuery(getCoverageTotals, { query: weekOf(addDays(today, 7)) });
   const [adding, setAdding] = useState(false);
   const add: Action = { label: t("add"), icon: "plus", onPress: () => setAdding(true) };
@@ -39,7 +41,16 @@ export default function BrandsScreen({ navigation }: ScreenProps<"BrandsScreen">
   if (rows.length > 0) rows.push(rowOf(OWN, company.name, t("ownWork")));
 
   return (
-    <Screen title={t("common:sections.brands")} scroll={false} mainAction={rows.length > 0 && add}>
+    <Screen
+      title={t("common:sections.brands")}
+      subtitle={
+        thisWeek.data?.lines
+          ? `${t("common:fields.thisWeek")}: ${format.dayRange(week.from, week.to)}`
+          : undefined
+      }
+      scroll={false}
+      mainAction={rows.length > 0 && add}
+    >
       <DataList
         query={{ ...brands, error: brands.error ?? thisWeek.error ?? nextWeek.error }}
         items={rows}

@@ -2,7 +2,6 @@ import type { Tally } from "@shelftrail/domain/api/coverage";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Column, Row } from "../../components";
-import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useIsWide, useTexts } from "../../hooks";
 import GapPills from "./GapPills";
@@ -20,13 +19,11 @@ export default function ChainTallies({ chains }: { chains: (Tally & { chain: str
       <Row wrap top gap={spacing.lg} lineGap={spacing.md}>
         {shown.map(({ chain, ...tally }) => (
           <Column key={chain} gap={spacing.xs} style={wide ? styles.third : styles.whole}>
-            <Row>
-              <AppText variant="small" bold numberOfLines={1} style={sharedStyles.fill}>
-                {chain ?? t("noChain")}
-              </AppText>
-              <GapPills tally={tally} />
-            </Row>
+            <AppText variant="small" bold>
+              {chain ?? t("noChain")}
+            </AppText>
             <TallyBar tally={tally} />
+            <GapPills tally={tally} />
           </Column>
         ))}
       </Row>

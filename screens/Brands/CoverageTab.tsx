@@ -20,6 +20,7 @@ import { filterOf, type TabProps } from "./page";
 import RangePicker from "./RangePicker";
 import SurplusNote from "./SurplusNote";
 import TallyBar from "./TallyBar";
+import UndraftedNote from "./UndraftedNote";
 import type { BrandActions } from "./useBrandActions";
 import type { Coverage } from "./useCoverage";
 import { useLineWords } from "./useLineWords";
@@ -71,6 +72,9 @@ export default function CoverageTab({ can, coverage, ...page }: Props) {
         <>
           <RangePicker {...coverage} setParams={setParams} />
           <SurplusNote brand={brand} />
+          {Boolean(totals?.missing) && (
+            <UndraftedNote key={coverage.range.to} {...coverage.range} />
+          )}
           {coverage.missingNextWeek > 0 && (
             <Note
               tone="warning"
@@ -110,7 +114,7 @@ export default function CoverageTab({ can, coverage, ...page }: Props) {
         { title: t("lines.store"), flex: 3, render: store },
         { title: t("lines.template"), flex: 2, render: task },
         ...counts,
-        { title: t("coverage.title"), width: 150, end: true, render: state },
+        { title: t("coverage.title"), width: 200, end: true, render: state },
       ]}
       renderCard={(row) => (
         <Card gap={spacing.sm} onPress={() => can.editLine(row)}>

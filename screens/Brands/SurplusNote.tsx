@@ -19,7 +19,8 @@ function SurplusDialog({ lines, onClose }: { lines: Surplus[]; onClose(): void }
       label={storeName}
       hint={[
         templateName,
-        ...dates.map((date) => format.day(date, "short")),
+        dates.length > 0 &&
+          `${t("common:visits", { count: dates.length })}, ${format.dayRange(dates[0], dates[dates.length - 1])}`,
         count && t("surplus.repeating", { count }),
       ]
         .filter(Boolean)

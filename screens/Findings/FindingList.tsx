@@ -8,19 +8,17 @@ import { colors, radii, sizes, spacing } from "../../constants/theme";
 import { useFormat, usePagedQuery, useTexts } from "../../hooks";
 import TwoLines from "../Reports/TwoLines";
 import FindingFacts from "./FindingFacts";
-import ProductFilter from "./ProductFilter";
 import type { Focus } from "./useFindingFilter";
 
-interface Props extends Focus {
+interface Props extends Omit<Focus, "onProduct"> {
   kind: FindingKind;
   header: ReactNode;
 }
 
-export default function FindingList({ kind, header, ...focus }: Props) {
+export default function FindingList({ kind, header, filter, productId }: Props) {
   const t = useTexts("brands");
   const format = useFormat();
   const navigation = useNavigation();
-  const { filter, productId } = focus;
   const latest = kind !== "price_jump";
   const query = usePagedQuery(listFindings, { query: { ...filter, productId, kind, latest } });
   const [viewed, setViewed] = useState<Finding>();
@@ -44,12 +42,7 @@ export default function FindingList({ kind, header, ...focus }: Props) {
       <PagedList
         query={query}
         keyOf={(finding) => finding.visitId + finding.productId}
-        header={
-          <>
-            {header}
-            <ProductFilter {...focus} kind={kind} />
-          </>
-        }
+        header={header}
         empty={{
           icon: "barcode-scan",
           title: t(`findings.none.${kind}`),

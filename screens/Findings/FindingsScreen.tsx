@@ -9,6 +9,7 @@ import type { ScreenProps } from "../../types/navigation";
 import PeriodFilter from "../Reports/PeriodFilter";
 import FindingList from "./FindingList";
 import PriceChart from "./PriceChart";
+import ProductFilter from "./ProductFilter";
 import ShelfChart from "./ShelfChart";
 import { useFindingFilter, type Focus } from "./useFindingFilter";
 
@@ -29,7 +30,7 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
   const filters = (
     <Column gap={spacing.sm}>
       <PeriodFilter from={filter.from} to={filter.to} onChange={navigation.setParams} />
-      <Row>
+      <Row wrap>
         {brands.length > 1 && (
           <SelectField
             hideLabel
@@ -45,6 +46,7 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
           onChange={(chain) => navigation.setParams({ chain })}
           style={styles.field}
         />
+        {view !== "charts" && <ProductFilter {...focus} kind={view} />}
       </Row>
     </Column>
   );
@@ -66,7 +68,7 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
           <PriceChart {...focus} />
         </ScrollArea>
       ) : (
-        <FindingList {...focus} kind={view} header={filters} />
+        <FindingList filter={filter} productId={focus.productId} kind={view} header={filters} />
       )}
     </Screen>
   );
@@ -74,6 +76,6 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
 
 const styles = StyleSheet.create({
   views: { maxWidth: 560 },
-  field: { flex: 1, maxWidth: 275 },
+  field: { flexBasis: 200, flexGrow: 1, maxWidth: 400 },
   charts: { gap: spacing.md, paddingBottom: spacing.lg },
 });

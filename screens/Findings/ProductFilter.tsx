@@ -34,5 +34,5 @@ export default function ProductFilter({
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: 560 },
+  field: { flexBasis: 280, flexGrow: 2 },
 });

@@ -2,7 +2,7 @@ import type { ContractFilter } from "@shelftrail/domain/api/contracts";
 import type { Tally } from "@shelftrail/domain/api/coverage";
 import { daysBetween } from "@shelftrail/domain/rules/dates";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
-import { periodsTouching, type DayRange } from "@shelftrail/domain/rules/periods";
+import { periodsEndingIn, periodsTouching, type DayRange } from "@shelftrail/domain/rules/periods";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { countedTasks, type TaskScope } from "./countedTasks";
@@ -94,9 +94,7 @@ export async function talliedLines(tx: Tx, filter: DayRange & ContractFilter, to
   );
   const groups = [...rhythms.values()].flatMap((lines) => {
     const touching = periodsTouching(lines[0], filter);
-    return touching.length > 0
-      ? { lines, periods: touching.filter(({ to }) => to <= filter.to) }
-      : [];
+    return touching.length > 0 ? { lines, periods: periodsEndingIn(lines[0], filter) } : [];
   });
   const [from = filter.to] = groups.flatMap(({ periods }) => periods.at(0)?.from ?? []).sort();
   const all = groups.flatMap(({ lines }) => lines);
