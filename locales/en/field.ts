@@ -320,7 +320,7 @@ export default {
     retryAt: "Retry {{store}}",
     showAll: "Show all {{count, number}}",
     empty: "Everything is sent",
-    emptyHint: "The office has all the work done on this phone.",
+    emptyHint: "No work is left on this phone to send.",
     offlineHint: "You can keep working. All this is sent by itself when the signal is back.",
     sendingPhoto_one: "Sending the last photo",
     sendingPhoto_other: "Sending a photo, {{count}} to go",

@@ -321,7 +321,7 @@ export default {
     retryAt: "Reenviar {{store}}",
     showAll: "Mostrar todas as {{count, number}}",
     empty: "Tudo enviado",
-    emptyHint: "O escritório recebeu todo o trabalho feito neste celular.",
+    emptyHint: "Não há mais trabalho neste celular para enviar.",
     offlineHint: "Pode continuar trabalhando. Tudo isto é enviado sozinho quando o sinal voltar.",
     sendingPhoto_one: "Enviando a última foto",
     sendingPhoto_other: "Enviando foto, faltam {{count}}",

@@ -61,6 +61,9 @@ const press = async (name, role = "button") => {
 const expectHeld = (facts) =>
   waitFor(() => expect(server.rows.visits.need(visits[0].id)).toMatchObject(facts));
 
+/** For a reply of a newer server, or one with only the fields that matter. */
+const unchecked = (endpoint) => ({ ...endpoint, response: undefined });
+
 /** Kills the app once its plan is stored, and opens it again with no signal. */
 async function reopenOffline() {
   await waitFor(() => expect([...device.storage.values.values()].join()).toContain("Padaria Lua"));
@@ -331,7 +334,7 @@ describe("receipts", () => {
     await press("Menu");
     await press("Unsent work", "menuitem");
     await screen.findByText("All of your own work is sent");
-    expect(screen.queryByText(/^The office has all/)).toBeNull();
+    expect(screen.queryByText(/^No work is left/)).toBeNull();
   });
 
   test("a finished route does not promise to send what was refused", async () => {
@@ -355,6 +358,24 @@ describe("receipts", () => {
     expect(await screen.findByText("Everything is sent")).toBeVisible();
   });
 
+  test("what can never be sent is given up only after a question", async () => {
+    await open();
+    await press("Check in");
+    jest.spyOn(device.photoFiles, "uriOf");
+    await act(async () => device.online.set(false));
+    await press("Gallery");
+    await screen.findByText("1 of 5 photos");
+    await device.photoFiles.remove(device.photoFiles.uriOf.mock.calls[0][0]);
+    await act(async () => device.online.set(true));
+    await screen.findByText("Not sent: needs you");
+    await press("Back");
+    await press("Review");
+    await press("Give up");
+    await screen.findByText(/^It is deleted from this phone for good/);
+    await press("Give up");
+    expect(await screen.findByText("Everything is sent")).toBeVisible();
+  });
+
   test("a door document that a short drop cut off is fetched again", async () => {
     const id = "00000000-0000-4000-8000-0000000000d1";
     const letter = { id, title: "Entry letter", fileUrl: `/media/${id}`, mime: "image/png" };
@@ -363,7 +384,7 @@ describe("receipts", () => {
       .fn(async () => new ArrayBuffer(8))
       .mockRejectedValueOnce(new Error("Cut"));
     await open("", [
-      [listDocuments, page],
+      [unchecked(listDocuments), page],
       [downloadMedia, download],
     ]);
     await waitFor(async () => expect(await device.fileShelf.names(user.id)).toHaveLength(1));
@@ -376,7 +397,11 @@ async function openWithSteps(steps, more, answers = []) {
   const { services, server: front } = await open("", answers);
   await screen.findByText("Next stop · 1");
   const plan = services.queries.client.getQueryData(queryKeyOf(getToday));
-  front.answer(getToday, { ...plan, templates: [{ ...plan.templates[0], steps }], ...more });
+  front.answer(unchecked(getToday), {
+    ...plan,
+    templates: [{ ...plan.templates[0], steps }],
+    ...more,
+  });
   await act(() => services.queries.invalidate());
 }
 
@@ -396,7 +421,10 @@ test("a scanned barcode finds its product, whatever its leading zeros", async ()
     id: `00000000-0000-4000-8000-00000000000${i}`,
     name: `Coffee ${i}`,
     ean,
+    code: null,
+    category: null,
     chains: [],
+    competitor: false,
   }));
   await openWithSteps(
     [{ id: "shelf", label: "Shelf", type: "products", required: true, fields: ["present"] }],

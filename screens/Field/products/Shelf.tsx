@@ -16,7 +16,7 @@ import { detailsOf } from "./entry";
 import EntryDialog from "./EntryDialog";
 import ProductFinder from "./ProductFinder";
 import ProductList, { ObservedContext } from "./ProductList";
-import ProductRow, { type Audit } from "./ProductRow";
+import type { Audit } from "./ProductRow";
 import ShelfActions from "./ShelfActions";
 import { useEntry } from "./useEntry";
 import { useNotation } from "./useNotation";
