@@ -210,13 +210,16 @@ test("a busy workspace leaves no row behind", async () => {
     ({ name }) => `select '${name}' as name from ${name} where company_id = $1`,
   );
   const filled = () => server.sql(`${holding.join(" union ")} order by 1`, [agency.id]);
-  // A table that this test leaves empty must hang from the company by keys that cascade.
+  // A table that this test leaves empty must hang from the company by keys that cascade, or by a trigger.
   const cascading = await server.sql(`
     with recursive hanging (id) as (
       select 'companies'::regclass::oid
       union select conrelid from pg_constraint join hanging on confrelid = id where confdeltype = 'c')
-    select id::regclass::text as name from hanging`);
-  expect([...(await filled()), ...cascading]).toEqual(expect.arrayContaining(tables));
+    select id::regclass::text as name from hanging
+    union select substring(prosrc from 'delete from ([a-z_]+)') from pg_proc
+    where oid in (select tgfoid from pg_trigger join hanging on tgrelid = id)`);
+  const covered = [...(await filled()), ...cascading].map(({ name }) => name);
+  expect(tables.filter(({ name }) => !covered.includes(name))).toEqual([]);
   await ok(admin, "POST /me/erase", { password: PASSWORD });
   expect(await filled()).toEqual([]);
 });
