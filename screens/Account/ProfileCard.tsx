@@ -1,5 +1,6 @@
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { updateProfile } from "@shelftrail/domain/api/profile";
+import { pathsChangedBy } from "@shelftrail/domain/api/subjects";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import {
@@ -35,7 +36,7 @@ export default function ProfileCard() {
       const { url } = await api.upload(uploadMedia, file, {}, { onProgress: setProgress });
       const saved = await api.call(updateProfile, { body: { photoUrl: url } });
       session.update({ user: saved });
-      void queries.invalidate();
+      void queries.invalidate(pathsChangedBy(updateProfile));
       setChoosing(false);
       if (!saved.pendingPhotoUrl) toast.success(t("profile.photoSaved"));
     },

@@ -75,6 +75,13 @@ async function leavePseudonym(tx: Tx, user: UserRow, actor: Actor, now: Date) {
       .where("promoterId", "=", user.id)
       .execute();
   }
+  // A late check-out or a skip may have been made at home. Its distance from the store stays.
+  await tx.db
+    .updateTable("visits")
+    .set({ endLat: null, endLon: null })
+    .where("promoterId", "=", user.id)
+    .where("endLat", "is not", null)
+    .execute();
   await letGo(tx, user, actor);
   await changeUser(tx, user.id, {
     name: pseudonymOf(user.id, user.language),

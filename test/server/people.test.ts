@@ -147,7 +147,11 @@ describe("erasure", () => {
 
     const route = await post("/routes", { ...fromHome, date: agency.today() });
     const [visit] = (await post(`/routes/${route.id}/publish`)).visits;
-    await phone.send(user, phone.checkIn(visit), phone.checkOut(visit));
+    await phone.send(
+      user,
+      phone.checkIn(visit),
+      phone.checkOut(visit, { lat: person.homeLat, lon: person.homeLon }),
+    );
     await post("/schedules", { ...fromHome, weekday: 5, everyWeeks: 1, startsOn: "2026-03-13" });
     await post("/absences", {
       promoterId: user.id,
