@@ -1,8 +1,7 @@
-import { Component, Suspense, type PropsWithChildren } from "react";
+import { Component, type PropsWithChildren } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { EmptyState, Skeleton } from "../components";
+import { EmptyState } from "../components";
 import { sharedStyles } from "../constants/styles";
-import { spacing } from "../constants/theme";
 import { useIsShown } from "../hooks";
 import { i18n } from "../locales";
 
@@ -30,19 +29,9 @@ export default function ScreenBoundary({ children }: PropsWithChildren) {
   const covered = !useIsShown() && Platform.OS === "web";
   return (
     <View style={[sharedStyles.fill, covered && styles.hidden]}>
-      <CrashNet>
-        <Suspense
-          fallback={
-            <View style={styles.waiting}>
-              <Skeleton />
-            </View>
-          }
-        >
-          {children}
-        </Suspense>
-      </CrashNet>
+      <CrashNet>{children}</CrashNet>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ waiting: { padding: spacing.lg }, hidden: { display: "none" } });
+const styles = StyleSheet.create({ hidden: { display: "none" } });

@@ -1,24 +1,47 @@
-import { lazy, type ComponentType } from "react";
-import { EmptyState } from "../components";
-import { i18n } from "../locales";
+import { useEffect, useState, type ComponentType } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState, Skeleton } from "../components";
+import { spacing } from "../constants/theme";
+import { useTexts } from "../hooks";
 
-type Name = keyof typeof import("./officeScreens");
+type Screens = typeof import("./officeScreens");
 
-/** A reload also helps when the server has had a new release since this page was opened. */
-const NotLoaded = () => (
-  <EmptyState
-    icon="alert-circle-outline"
-    tone="error"
-    title={i18n.t("failure.loadTitle")}
-    message={i18n.t("failure.network")}
-    action={{ label: i18n.t("retry"), icon: "refresh", onPress: () => location.reload() }}
-  />
-);
+let loaded: Screens | undefined;
 
-export const officeScreen = (name: Name): ComponentType =>
-  lazy<ComponentType>(() =>
-    import("./officeScreens").then(
-      (screens) => ({ default: screens[name] as ComponentType }),
-      () => ({ default: NotLoaded }),
-    ),
-  );
+// Not Suspense: on a slow processor, its retry never gets past an animated skeleton.
+export const officeScreen = (name: keyof Screens): ComponentType =>
+  function OfficeScreen(props: object) {
+    const t = useTexts("common");
+    const [screens, setScreens] = useState(loaded);
+    const [failed, setFailed] = useState(false);
+    useEffect(() => {
+      import("./officeScreens").then(
+        (fetched) => setScreens((loaded ??= fetched)),
+        () => setFailed(true),
+      );
+    }, []);
+
+    if (screens) {
+      const Screen = screens[name] as ComponentType;
+      return <Screen {...props} />;
+    }
+    if (!failed) {
+      return (
+        <View style={styles.waiting}>
+          <Skeleton />
+        </View>
+      );
+    }
+    // A reload also helps when the server has had a new release since this page was opened.
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t("failure.loadTitle")}
+        message={t("failure.network")}
+        action={{ label: t("retry"), icon: "refresh", onPress: () => location.reload() }}
+      />
+    );
+  };
+
+const styles = StyleSheet.create({ waiting: { padding: spacing.lg } });

@@ -25,7 +25,7 @@ const ALSO_CHANGES: Record<string, string[]> = {
   stores: [...PLAN, "brands"],
   templates: [...VISITS, "schedules", "brands"],
   brands: [...VISITS, "templates", "products"],
-  contracts: ["brands", "coverage", "statements", "months"],
+  contracts: [...PLAN, "brands"],
   products: ["brands", "findings", "today", "visits"],
   months: ["statements"],
   rates: ["statements", "months"],

@@ -1,0 +1,3 @@
+import { ANYONE } from "../../support/accessRows";
+
+export default { "GET /ready": [ANYONE] };
