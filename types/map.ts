@@ -1,3 +1,4 @@
+import type { StreetLines } from "@shelftrail/domain/api/roads";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
 import type { Point } from "@shelftrail/domain/rules/geo";
 
@@ -24,6 +25,8 @@ export interface MapContent {
   homes?: readonly (Point & { id: string; color: string; label: string })[];
   /** Left out, one line joins the start and the stops. */
   routes?: readonly { id: string; points: readonly Point[]; color?: string }[];
+  /** The legs of those lines that are drawn along their streets. */
+  streets?: StreetLines;
   pin?: (Point & { radiusM?: number }) | null;
   checkIns?: readonly (Point & { id: string; outside?: boolean; label?: string })[];
   stores?: readonly (Point & { id: string; name: string; pinConfirmed?: boolean })[];

@@ -28,7 +28,7 @@ export function ScaleBar({ camera, raised }: { camera: Camera; raised: boolean }
   const format = useFormat();
   const { metres, pixels } = scaleOf(camera);
   return (
-    <View aria-hidden style={[styles.scale, raised && styles.raised]}>
+    <View aria-hidden style={[styles.label, styles.scale, raised && styles.raised]}>
       <View testID="map-scale" style={[styles.bar, { width: pixels }]} />
       <AppText variant="caption" muted allowFontScaling={false}>
         {metres < 1000 ? `${metres} m` : `${format.number(metres / 1000)} km`}
@@ -36,6 +36,14 @@ export function ScaleBar({ camera, raised }: { camera: Camera; raised: boolean }
     </View>
   );
 }
+
+export const StreetsCredit = ({ raised }: { raised: boolean }) => (
+  <View style={[styles.label, styles.credit, raised && styles.raised]}>
+    <AppText variant="caption" muted allowFontScaling={false}>
+      © OpenStreetMap
+    </AppText>
+  </View>
+);
 
 const styles = StyleSheet.create({
   buttons: { position: "absolute", right: 0, top: 0, width: sizes.control },
@@ -46,19 +54,20 @@ const styles = StyleSheet.create({
     height: 36,
     width: 36,
   },
-  scale: {
+  label: {
     alignItems: "center",
     backgroundColor: mapColors.label,
     borderRadius: radii.control,
     bottom: 6,
     flexDirection: "row",
     gap: spacing.xs,
-    left: 6,
     paddingHorizontal: 6,
     paddingVertical: 2,
     pointerEvents: "none",
     position: "absolute",
   },
+  scale: { left: 6 },
+  credit: { right: 6 },
   raised: { bottom: 36 },
   bar: { borderColor: colors.muted, borderTopWidth: 0, borderWidth: 1, height: 5 },
 });

@@ -16,7 +16,7 @@ import type { MapArea, MapContent } from "../../types/map";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import { isSameView, visibleArea, zoomed } from "./camera";
-import { MapButtons, ScaleBar } from "./MapControls";
+import { MapButtons, ScaleBar, StreetsCredit } from "./MapControls";
 import Plot from "./Plot";
 import { sceneOf } from "./scene";
 import Tiles from "./Tiles";
@@ -44,14 +44,14 @@ interface Props extends MapContent {
 
 /** The app's one map. The plot shows at once, and gives way to Mapbox if and when its tiles load. */
 export default function TrailMap(props: Props) {
-  const { stops, start, homes, routes, pin, checkIns, stores, selectedIds } = props;
+  const { stops, start, homes, routes, streets, pin, checkIns, stores, selectedIds } = props;
   const { fills, onPress, onPinMove } = props;
   const t = useTexts("stores");
   const { mapboxToken } = useServices();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const scene = useMemo(
-    () => sceneOf({ stops, start, homes, routes, pin, checkIns, stores, selectedIds }),
-    [stops, start, homes, routes, pin, checkIns, stores, selectedIds],
+    () => sceneOf({ stops, start, homes, routes, streets, pin, checkIns, stores, selectedIds }),
+    [stops, start, homes, routes, streets, pin, checkIns, stores, selectedIds],
   );
   const { camera, isEmpty, move, showAll, stayForPin } = useCamera(scene, size, props.fitKey);
 
@@ -110,6 +110,7 @@ export default function TrailMap(props: Props) {
         ) : (
           <>
             {size.width > 0 && <ScaleBar camera={camera} raised={tiled} />}
+            {scene.lines.some(({ onStreets }) => onStreets) && <StreetsCredit raised={tiled} />}
             <MapButtons
               actions={[
                 {

@@ -1,4 +1,5 @@
 import type { Point } from "@shelftrail/domain/rules/geo";
+import { alongStreets } from "@shelftrail/domain/rules/legsDrawn";
 import { routeColor } from "../../constants/mapTheme";
 import { VISIT_TONES } from "../../constants/statusTones";
 import { colors, tones } from "../../constants/theme";
@@ -68,7 +69,10 @@ export function sceneOf(content: MapContent) {
     ...homes.map((home) => dot(home, home.color, home.label)),
   ].sort((a, b) => a.radius - b.radius);
   const lines = routes
-    .map(({ points, color }, index) => ({ points, color: color ?? routeColor(index) }))
+    .map(({ points: ends, color }, index) => {
+      const points = alongStreets(ends, content.streets);
+      return { points, color: color ?? routeColor(index), onStreets: points.length > ends.length };
+    })
     .filter(({ points }) => points.length > 1);
   const ring = pin?.radiusM ? ringAround(pin, pin.radiusM) : [];
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { byId, day, id, timeOfDay } from "./fields";
+import { distanceBasis } from "./roads";
 import { getRoute } from "./routes";
 import { getWeekSummary } from "./week";
 import { defineChange } from "./writes";
@@ -43,6 +44,7 @@ export const optimizeWeek = defineChange({
   response: z.object({
     routes: z.int(),
     reordered: z.int(),
+    distanceBasis: distanceBasis.default("straight"),
     before: routeLength,
     after: routeLength,
     approximate: z.boolean(),

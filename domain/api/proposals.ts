@@ -7,8 +7,10 @@ import { explain } from "../validation";
 import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, instant, timeOfDay } from "./fields";
+import { distanceBasis } from "./roads";
 import { newStop, stopPlan } from "./routes";
 import { endsBeforeStart } from "./schedules";
+import { travelMode } from "./users";
 import { defineCreate } from "./writes";
 
 export const PROPOSAL_LIMITS = {
@@ -217,6 +219,7 @@ const proposal = proposalHead.extend({
   stores: z.array(z.object({ storeId: id, ...storePlace })),
   /** The visits of `needs` that existing routes make. */
   alreadyPlanned: z.int(),
+  distanceBasis,
   acceptance: acceptance.nullable(),
 });
 export type Proposal = z.infer<typeof proposal>;
@@ -236,6 +239,7 @@ const proposalRequest = z.object({
       supervisorId: id.nullable(),
       homeLat: z.number().nullable(),
       homeLon: z.number().nullable(),
+      travelMode,
     }),
   ),
   needs: z.array(need.extend(storePlace)),

@@ -3,6 +3,7 @@ import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
 import { day, id, timeOfDay } from "./fields";
 import { unplacedCause } from "./proposals";
+import { distanceBasis } from "./roads";
 import { newStop } from "./routes";
 
 export const SUGGESTED_AT_ONCE = 300;
@@ -87,6 +88,7 @@ const suggestion = z.object({
   placed: z.array(placedVisit),
   unplaced: z.array(z.object({ visitId: id, date: day, cause: unplacedCause, reason: z.string() })),
   days: z.array(changedDay),
+  distanceBasis: distanceBasis.default("straight"),
 });
 export type Suggestion = z.infer<typeof suggestion>;
 

@@ -31,6 +31,10 @@ export interface Leg {
 
 export const pointKey = ({ lat, lon }: Point) => `${lat} ${lon}`;
 
+export const distinctPoints = (points: readonly Point[]) => [
+  ...new Map(points.map(({ lat, lon }) => [pointKey({ lat, lon }), { lat, lon }])).values(),
+];
+
 /** A team's table is asked about by each of its thousands of days. */
 const rowsByTable = new WeakMap<RoadTable, Map<string, number>>();
 
@@ -76,4 +80,16 @@ export type DistanceBasis = "roads" | "mixed" | "straight";
 export function basisOf(legs: readonly Leg[]): DistanceBasis {
   if (!legs.some(({ onRoads }) => onRoads)) return "straight";
   return legs.every(({ onRoads, metres }) => onRoads || metres === 0) ? "roads" : "mixed";
+}
+
+/** Of several days together. */
+export function commonBasis(
+  days: readonly { basis: DistanceBasis; metres: number }[],
+): DistanceBasis {
+  const bases = [
+    ...new Set(
+      days.flatMap(({ basis, metres }) => (metres > 0 || basis !== "straight" ? basis : [])),
+    ),
+  ];
+  return bases.length > 1 ? "mixed" : (bases.at(0) ?? "straight");
 }

@@ -1,4 +1,23 @@
 export default {
+  basis: {
+    straight: "Distances are straight lines.",
+    roads: "Distances follow the roads.",
+    mixed: "Distances follow the roads, and straight lines where the map has none.",
+    transit: "Public transport is estimated along footpaths, with no timetables.",
+  },
+  traffic: {
+    title: "Traffic",
+    hint: "How many times as long a trip takes as it would on empty roads.",
+    speedsHint: "The average speeds apply only off the road map, and to public transport.",
+    change: "Compare and change",
+    fit: "A typical trip took {{real}} from check-out to check-in, where plans allow {{planned}} ({{count, number}} trips).",
+    use: "Use {{factor}}",
+    comparing: "Comparing with your team's latest trips…",
+    notCompared: "Your team's latest trips could not be loaded for comparison.",
+    needsLegs:
+      "A way of travelling is compared once your team has made {{count}} trips with it in four weeks.",
+    saved: "Saved. Routes from today on will be timed again.",
+  },
   optimized: {
     shorter: "{{distance}} shorter",
     longer: "{{distance}} longer, to keep the opening hours",

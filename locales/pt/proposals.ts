@@ -1,6 +1,25 @@
 import type english from "../en/proposals";
 
 export default {
+  basis: {
+    straight: "Distâncias em linha reta.",
+    roads: "Distâncias pelas ruas.",
+    mixed: "Distâncias pelas ruas, e em linha reta onde o mapa não chega.",
+    transit: "O transporte público é estimado pelos caminhos a pé, sem horários.",
+  },
+  traffic: {
+    title: "Trânsito",
+    hint: "Quantas vezes um trajeto demora em relação às ruas vazias.",
+    speedsHint: "As velocidades médias valem só fora do mapa de ruas e para o transporte público.",
+    change: "Comparar e alterar",
+    fit: "Um trajeto típico levou {{real}} do check-out ao check-in, e os planos preveem {{planned}} ({{count, number}} trajetos).",
+    use: "Usar {{factor}}",
+    comparing: "Comparando com os últimos trajetos da equipe…",
+    notCompared: "Não foi possível carregar os últimos trajetos da equipe para comparar.",
+    needsLegs:
+      "Um meio de transporte é comparado depois que a equipe faz {{count}} trajetos com ele em quatro semanas.",
+    saved: "Salvo. Os horários dos roteiros de hoje em diante serão recalculados.",
+  },
   optimized: {
     shorter: "{{distance}} a menos",
     longer: "{{distance}} a mais, para respeitar os horários",

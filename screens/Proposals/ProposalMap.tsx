@@ -3,16 +3,23 @@ import { useMemo } from "react";
 import { routeColor, TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { useIsWide, useTexts } from "../../hooks";
+import { useStreets } from "../../hooks/useRoads";
 import type { MapStop } from "../../types/map";
 import type { StoresById, TeamView, Workload } from "./types";
 
 /** The whole team has a colour for each promoter, and one promoter has a colour for each day. */
 function drawingOf(workloads: Workload[], stores: StoresById, colorByDay: boolean) {
-  const routes = workloads.flatMap(({ id, homeLat, homeLon, color, routes: days }) =>
+  const routes = workloads.flatMap(({ id, homeLat, homeLon, travelMode, color, routes: days }) =>
     days.map(({ date, storeIds }, day) => {
       const visited = storeIds.flatMap((storeId) => stores.get(storeId) ?? []);
       const points = [pointOf(homeLat, homeLon) ?? [], visited].flat();
-      return { id: `${id} ${date}`, color: colorByDay ? routeColor(day) : color, points, visited };
+      return {
+        id: `${id} ${date}`,
+        color: colorByDay ? routeColor(day) : color,
+        travelMode,
+        points,
+        visited,
+      };
     }),
   );
   // A store is marked once, as the stop of its first visit.
@@ -31,15 +38,23 @@ function drawingOf(workloads: Workload[], stores: StoresById, colorByDay: boolea
   return { routes: routes.reverse(), stops: [...stops.values()], homes };
 }
 
-export default function ProposalMap({ workloads, chosen, stores, onChoose }: TeamView) {
+export default function ProposalMap({
+  workloads,
+  chosen,
+  stores,
+  onChoose,
+  onRoads,
+}: TeamView & { onRoads: boolean }) {
   const t = useTexts("proposals");
   const drawing = useMemo(
     () => drawingOf(chosen ? [chosen] : workloads, stores, Boolean(chosen)),
     [workloads, chosen, stores],
   );
+  const streets = useStreets(onRoads ? drawing.routes : []);
   return (
     <TrailMap
       {...drawing}
+      streets={streets}
       label={t("result.map")}
       style={sharedStyles.fill}
       fills={useIsWide()}

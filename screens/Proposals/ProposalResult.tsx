@@ -5,6 +5,7 @@ import { EmptyState, Row, Screen, SelectField, SplitView, StatTile } from "../..
 import { routeColor } from "../../components/map";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
 import type { ProposalFocus } from "../../types/navigation/proposals";
+import BasisNote from "../Traffic/BasisNote";
 import ProposalMap from "./ProposalMap";
 import ProposalNotes from "./ProposalNotes";
 import { totalsOf } from "./totals";
@@ -79,6 +80,7 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
         asideHeight={280}
         aside={
           <ProposalMap
+            onRoads={proposal.distanceBasis !== "straight"}
             workloads={workloads}
             chosen={chosen}
             stores={stores}
@@ -119,6 +121,7 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
                 value={format.km(addedKm < 10 ? addedKm : Math.round(addedKm))}
               />
             </Row>
+            <BasisNote basis={proposal.distanceBasis} />
           </>
         }
       >

@@ -3,6 +3,7 @@ import type { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { ResultDialog } from "../../components";
 import { useFormat, useTexts } from "../../hooks";
 import BeforeAfter from "../Routes/BeforeAfter";
+import BasisNote from "../Traffic/BasisNote";
 import DayLinks from "./DayLinks";
 
 interface Props {
@@ -33,6 +34,7 @@ export default function OptimizedDialog({ result, onClose }: Props) {
       onClose={onClose}
     >
       {reordered > 0 && <BeforeAfter {...result} />}
+      {reordered > 0 && <BasisNote basis={result.distanceBasis} />}
       <DayLinks
         title={t("optimize.endLater", { count: days.length })}
         days={days}

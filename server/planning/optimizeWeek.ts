@@ -1,4 +1,5 @@
 import { optimizeWeek } from "@shelftrail/domain/api/optimize";
+import { commonBasis } from "@shelftrail/domain/rules/legs";
 import { kmOf, type DaySchedule } from "@shelftrail/domain/rules/schedule";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { handleInSteps } from "../http/handler";
@@ -104,6 +105,7 @@ export const optimizeAll = handleInSteps(optimizeWeek, async (call) => {
   return {
     routes: days.length,
     reordered: reordered.size,
+    distanceBasis: commonBasis(days.map(({ after }) => after)),
     before: lengthOf(days.map(({ before }) => before)),
     after: lengthOf(days.map(({ after }) => after)),
     approximate: days.some(({ approximate }) => approximate),

@@ -31,8 +31,22 @@ const request = {
   fill: false,
   fromContracts: false,
   promoters: [
-    { id: ana, name: "Ana Souza", supervisorId: null, homeLat: -23.5, homeLon: -46.6 },
-    { id: bruno, name: "Bruno Lima", supervisorId: null, homeLat: null, homeLon: null },
+    {
+      id: ana,
+      name: "Ana Souza",
+      supervisorId: null,
+      travelMode: "car",
+      homeLat: -23.5,
+      homeLon: -46.6,
+    },
+    {
+      id: bruno,
+      name: "Bruno Lima",
+      supervisorId: null,
+      travelMode: "car",
+      homeLat: null,
+      homeLon: null,
+    },
   ],
   needs: [{ ...need, ...store }],
 };
@@ -50,6 +64,7 @@ const running = {
   stores: [],
   unplaced: [],
   alreadyPlanned: 0,
+  distanceBasis: "straight",
 };
 const done = {
   ...running,

@@ -16,7 +16,7 @@ interface StoredRoute extends Omit<ProposedRoute, "added"> {
   added: (ProposedRoute["added"][number] & { line: string; after: number })[];
 }
 
-export interface ProposalResult extends Pick<Proposal, "alreadyPlanned"> {
+export interface ProposalResult extends Pick<Proposal, "alreadyPlanned" | "distanceBasis"> {
   routes: StoredRoute[];
   unplaced: Omit<Proposal["unplaced"][number], "reason">[];
 }

@@ -2,10 +2,9 @@ import type { StopPlan } from "@shelftrail/domain/api/routes";
 import type { TravelMode } from "@shelftrail/domain/api/users";
 import { workingTimeOf } from "@shelftrail/domain/api/workingTime";
 import { addDays, mondayOf, weekdayOf } from "@shelftrail/domain/rules/dates";
-import type { Point } from "@shelftrail/domain/rules/geo";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { clockTime, windowBetween } from "@shelftrail/domain/rules/hours";
-import { pointKey, type Travel } from "@shelftrail/domain/rules/legs";
+import { distinctPoints, type Travel } from "@shelftrail/domain/rules/legs";
 import { startOf } from "@shelftrail/domain/rules/routePlan";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { loadCompany } from "../../accounts/records";
@@ -126,7 +125,7 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
       const wanted = [...groupBy(plans, ({ promoterId }) => modeOf(promoterId))].map(
         ([travelMode, some]) => ({
           travelMode,
-          points: distinct([
+          points: distinctPoints([
             ...placesOf(more),
             ...some.flatMap(({ stops }) => placesOf(stops)),
             ...some.flatMap(
@@ -145,7 +144,3 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
     },
   };
 }
-
-const distinct = (points: Point[]) => [
-  ...new Map(points.map(({ lat, lon }) => [pointKey({ lat, lon }), { lat, lon }])).values(),
-];

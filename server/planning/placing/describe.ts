@@ -5,6 +5,7 @@ import {
   type Taker,
 } from "@shelftrail/domain/api/suggestions";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { commonBasis } from "@shelftrail/domain/rules/legs";
 import { kmOf } from "@shelftrail/domain/rules/schedule";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sameSlot, type RoutePlan, type Slot } from "../../routes/plan";
@@ -96,5 +97,9 @@ export async function describeSuggestion(
       };
     }),
   );
-  return { placed: changed.flatMap(placedOn), days };
+  return {
+    placed: changed.flatMap(placedOn),
+    days,
+    distanceBasis: commonBasis(measured.map(({ after }) => after.whole)),
+  };
 }

@@ -156,7 +156,8 @@ export const suggest = handle(suggestPlacements, async ({ tx, body, now, languag
   const present = presentAt((await loadCompany(tx)).timezone, now);
   if (body.date && body.date < present.today) throw pastDay();
   const loose = await loadLoose(tx, body, present.today);
-  if (loose.length === 0) return { placed: [], unplaced: [], days: [] };
+  if (loose.length === 0)
+    return { placed: [], unplaced: [], days: [], distanceBasis: "straight" as const };
   const dates = loose.map(({ date }) => date).sort();
   const range = { from: dates[0], to: dates[dates.length - 1] };
   checkRange(range);

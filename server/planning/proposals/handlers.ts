@@ -16,10 +16,11 @@ import {
 import { DAY_MS } from "@shelftrail/domain/rules/dates";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { loadCompany } from "../../accounts/records";
-import type { Tx } from "../../db/transaction";
+import { statement, type Tx } from "../../db/transaction";
 import { handle } from "../../http/handler";
 import { createOnce } from "../../http/writes";
 import { enqueue } from "../../jobs/job";
+import { roadsOf } from "../../roads/store";
 import { idsOf, startPlanning } from "../../routes/held";
 import { presentAt } from "../placing/present";
 import { loadWorkSetting } from "../placing/calendar";
@@ -47,6 +48,12 @@ const everyPromoter = ({ db }: Tx) =>
     .orderBy("id")
     .execute();
 
+/** On a road map these count too, since the legs between all of them are held at once. */
+const countOtherStores = statement<{ count: number }>(`
+  select count(*)::int from (
+    select store_id from visits where promoter_id = any ($1::uuid[]) and date between $2 and $3 and not cancelled
+    except select unnest($4::uuid[])) others`);
+
 /** Refuses what cannot be planned, and says who and how many stores it is about. */
 async function checkRequest(tx: Tx, body: ProposalBody, today: string) {
   const promoterIds = body.promoterIds ?? idsOf(await everyPromoter(tx));
@@ -64,6 +71,12 @@ async function checkRequest(tx: Tx, body: ProposalBody, today: string) {
     sumOf(needs, ({ times }) => times) > visits
   )
     throw tooMuchToPlan();
+
+  if (body.fill && (await roadsOf(tx))) {
+    const values = [promoterIds, body.from, body.to, needs.map(({ storeId }) => storeId)];
+    if (storeCount + (await tx.run(countOtherStores, values))[0].count > stores)
+      throw tooMuchToPlan();
+  }
 
   const running = await tx.db
     .selectFrom("proposals")
@@ -115,7 +128,12 @@ const read = handle(getProposal, async ({ tx, params, language }) => {
   const { result, acceptance, ...head } = await selectProposal(tx, params.id)
     .select([...HEAD_COLUMNS, "result", "acceptance"])
     .executeTakeFirstOrThrow(missing);
-  const { routes = [], unplaced = [], alreadyPlanned = 0 } = result ?? {};
+  const {
+    routes = [],
+    unplaced = [],
+    alreadyPlanned = 0,
+    distanceBasis = "straight",
+  } = result ?? {};
   return {
     ...head,
     acceptance: acceptance && (await withoutDeletedRoutes(tx, acceptance)),
@@ -129,6 +147,7 @@ const read = handle(getProposal, async ({ tx, params, language }) => {
       reason: UNPLACED_REASONS[store.cause][language],
     })),
     alreadyPlanned,
+    distanceBasis,
   };
 });
 

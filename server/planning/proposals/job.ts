@@ -7,6 +7,7 @@ import { runThread } from "../../jobs/thread";
 import type { TeamPlan, TeamTask } from "../../solver/team/task";
 import { presentAt } from "../placing/present";
 import { prepare } from "./prepare";
+import { draftAhead } from "./repeatsAhead";
 
 /** Today is planned from so much later, to leave time for solving and for a look at the result. */
 const LEAD_MIN = 15;
@@ -60,9 +61,12 @@ async function solve({ companyId, id }: Payload, { database, clock, signal }: Jo
   if (!begun) return;
   if (begun.attempts > MOST_ATTEMPTS) throw new Unsolvable("It was interrupted too often");
 
-  const { task, resultOf } = await database.inCompany(companyId, async (tx) =>
-    prepare(tx, presentAt((await loadCompany(tx)).timezone, clock.now(), LEAD_MIN), begun.request),
-  );
+  const { request } = begun;
+  const transact = <Value>(work: (tx: Tx) => Promise<Value>) => database.inCompany(companyId, work);
+  const present = presentAt((await transact(loadCompany)).timezone, clock.now(), LEAD_MIN);
+  if (request.fill || request.fromContracts)
+    await draftAhead({ transact, today: present.today }, request);
+  const { task, resultOf } = await transact((tx) => prepare(tx, present, request));
   const plan = await planWhileWanted(task, signal, (progress) =>
     database.inCompany(companyId, async (tx) => {
       const { numUpdatedRows } = await whileRunning(tx, id).set({ progress }).executeTakeFirst();

@@ -1,5 +1,6 @@
 import { addDays, daysOf } from "@shelftrail/domain/rules/dates";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { commonBasis } from "@shelftrail/domain/rules/legs";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import type { ProposalResult, StoredRequest } from "../../db/tables/proposals";
 import type { Tx } from "../../db/transaction";
@@ -45,7 +46,7 @@ export async function prepare(tx: Tx, present: Present, request: StoredRequest) 
   });
 
   /** No route is taken on trust: the schedule rule measures it. */
-  function proposed(solved: TeamPlan["routes"][number]): ProposalResult["routes"][number] {
+  function proposed(solved: TeamPlan["routes"][number]) {
     const { plan, added } = read(solved);
     const filled = withWork(plan, added);
     const [before, after] = [plan, filled].map((day) =>
@@ -53,7 +54,7 @@ export async function prepare(tx: Tx, present: Present, request: StoredRequest) 
     );
     if (warningsOf(before, after, Infinity).length > 0)
       throw new Error("A planned route breaks the schedule rule");
-    return {
+    const route: ProposalResult["routes"][number] = {
       promoterId: plan.promoterId,
       date: plan.date,
       storeIds: filled.stops.map(({ storeId }) => storeId),
@@ -78,12 +79,15 @@ export async function prepare(tx: Tx, present: Present, request: StoredRequest) 
       }),
       pendingIds: pendingOf(plan).flatMap(({ id }) => id ?? []),
     };
+    return { route, basis: after.whole.basis, metres: after.whole.metres };
   }
 
   async function resultOf({ routes, unplaced }: TeamPlan): Promise<ProposalResult> {
     const alike = groupBy(unplaced, ({ need, cause }) => wanted[need].line + cause);
+    const days = await mapGently(routes, proposed);
     return {
-      routes: await mapGently(routes, proposed),
+      routes: days.map(({ route }) => route),
+      distanceBasis: commonBasis(days),
       unplaced: [...alike.values()].map((periods) => {
         const [{ need, cause }] = periods;
         const { storeId, templateIds } = wanted[need];

@@ -24,7 +24,7 @@ export const missing = () => notFound();
 export const loadPromoters = (tx: Tx, ids: string[]) =>
   tx.db
     .selectFrom("users")
-    .select(["id", "name", "supervisorId", "homeLat", "homeLon"])
+    .select(["id", "name", "supervisorId", "homeLat", "homeLon", "travelMode"])
     .where((eb) => eb("id", "=", eb.fn.any(eb.val(ids))))
     .orderBy(
       (eb) => eb.fn("plain_words", ["name"]),

@@ -6,6 +6,7 @@ import { sumOf } from "@shelftrail/domain/rules/sum";
 import { lackingIn } from "../../contracts/lacking";
 import { statement, type Tx } from "../../db/transaction";
 import type { Wanted } from "../placing/task";
+import { lessRepeatsAhead } from "./repeatsAhead";
 
 // By anyone: those that were made or still can be.
 const selectVisits = statement<{ storeId: string; date: string; templateIds: string[] }>(`
@@ -19,7 +20,7 @@ export async function loadWanted(tx: Tx, request: ProposalBody, today: string) {
   const dates = daysOf(from, to);
   if (request.fromContracts) {
     const lacks = await lackingIn(tx, { from, to, brand, own }, today);
-    const wanted = lacks.map((lack): Wanted => ({
+    const wanted = (await lessRepeatsAhead(tx, lacks, to, today)).map((lack): Wanted => ({
       line: lack.contractId,
       storeId: lack.storeId,
       templateIds: [lack.templateId],
