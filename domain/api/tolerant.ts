@@ -33,14 +33,14 @@ function loosen(schema: Schema): z.ZodType {
   if (schema instanceof z.ZodOptional) return loosen(schema.unwrap()).optional().catch(undefined);
   if (schema instanceof z.ZodNullable) return loosen(schema.unwrap()).nullable().catch(null);
   if (schema instanceof z.ZodBoolean) return schema.catch(false);
-  if (schema instanceof z.ZodEnum) return z.string();
+  if (schema instanceof z.ZodEnum) return z.string().optional();
   return z.safeParse(schema, null).success ? z.catch(schema, null) : (schema as z.ZodType);
 }
 
 /**
  * The schema as a phone reads it, from a newer server or from what an older app stored. Unknown
  * fields stay. A list, tick or nullable field that is missing or strange is empty, false or null.
- * A single unknown name, such as a step's type, stays as it is: ask `isKnown` before showing it.
+ * A single name, such as a step's type, may be unknown or missing: ask `isKnown` before showing it.
  */
 export const tolerant = <S extends z.ZodType>(schema: S) =>
   loosen(schema) as z.ZodType<z.output<S>>;

@@ -51,7 +51,7 @@ test("a required step of an unknown kind is kept whole for the update, and block
 test("a plan that 1.1.0 cached can be worked offline", async () => {
   const day = await promoterDay();
   const ADDED =
-    "tasks decisions hiddenPhotoIds onPlan doNext minutesInStore leftAt contact lastVisits minAppVersion".split(
+    "tasks decisions hiddenPhotoIds onPlan doNext minutesInStore leftAt contact lastVisits minAppVersion distanceBasis".split(
       " ",
     );
   const cached = JSON.parse(JSON.stringify(day.app.plan), (key, value) =>
