@@ -10,7 +10,6 @@ import { dayPlanOf, scheduleDay } from "@shelftrail/domain/rules/schedule";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { loadDemoRoads, RIVER_LON } from "../../dev/server/demoRoads";
-import { AVENIDA_PAULISTA } from "../support/agency";
 import { idsOf, planningOffice, stopsAt, storeIdsOn } from "../support/planning";
 import { startTestServer } from "../support/testServer";
 
@@ -25,10 +24,10 @@ afterAll(() => server.stop());
 
 /** Steps of about 100 m east of the river, and north of a place far from its bridges. */
 const byRiver = (east, north = 0) => ({
-  lat: FAR_FROM_BRIDGES + north / 1000,
+  lat: -23.588 + north / 1000,
   lon: RIVER_LON + east / 1000,
 });
-const FAR_FROM_BRIDGES = AVENIDA_PAULISTA.lat;
+
 const homeAt = ({ lat, lon }) => ({ homeLat: lat, homeLon: lon });
 const pointsOf = (route) => [
   { lat: route.startLat, lon: route.startLon },
