@@ -16,6 +16,7 @@ import { productSheets } from "./products/import";
 import { reports } from "./reports";
 import { reuse } from "./reuse";
 import { review } from "./review";
+import { roads } from "./roads";
 import { routes } from "./routes";
 import { statements } from "./statements";
 import { stores } from "./stores";
@@ -34,6 +35,7 @@ const subjects = [
   products,
   templates,
   documents,
+  roads,
   routes,
   visits,
   team,

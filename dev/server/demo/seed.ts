@@ -12,6 +12,7 @@ import {
 } from "@shelftrail/domain/rules/dates";
 import { monthOf } from "@shelftrail/domain/rules/periods";
 import { DEMO_TEAM } from "../../logins";
+import { loadDemoRoads } from "../demoRoads";
 import { loadDemoStreets } from "../demoStreets";
 import { DEMO_ZONE, foundAgency } from "./agency";
 import { openStage, type Player, type Stage } from "./stage";
@@ -106,6 +107,7 @@ export async function seedDemo(environment: Record<string, string>) {
   try {
     const today = dayIn(DEMO_ZONE, Date.now());
     await loadDemoStreets(stage.database);
+    await loadDemoRoads(stage.database);
     const founding = (await stage.database.privileged.companies()).length === 0;
     const first = addDays(today, -DAYS_OF_HISTORY);
     const crew = await (founding ? begin(stage, first, today) : gather(stage));
