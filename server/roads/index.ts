@@ -2,6 +2,7 @@ import { getOwnStreets, getRoadLegs, getStreets } from "@shelftrail/domain/api/r
 import { DAYS_CACHED_AHEAD } from "@shelftrail/domain/api/today";
 import { getTraffic, getTrafficFit, updateTraffic } from "@shelftrail/domain/api/traffic";
 import { addDays } from "@shelftrail/domain/rules/dates";
+import { logChange } from "../audit/log";
 import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { checkVersion } from "../http/writes";
@@ -51,11 +52,18 @@ const mergeFactors = statement("update traffic set factors = factors || $1");
 
 const traffic = handle(getTraffic, ({ tx }) => trafficOf(tx));
 
-const changeTraffic = handle(updateTraffic, async ({ tx, body: { version, ...factors } }) => {
-  checkVersion(version, (await tx.run(lockTraffic))[0]);
-  await tx.run(mergeFactors, [JSON.stringify(factors)]);
-  return trafficOf(tx);
-});
+const changeTraffic = handle(
+  updateTraffic,
+  async ({ tx, actor, body: { version, ...factors } }) => {
+    checkVersion(version, (await tx.run(lockTraffic))[0]);
+    const { version: was, ...from } = await loadTraffic(tx);
+    await tx.run(mergeFactors, [JSON.stringify(factors)]);
+    const saved = await trafficOf(tx);
+    const changes = { traffic: { from, to: { ...from, ...factors } } };
+    if (saved.version > was) await logChange(tx, actor.id, { action: "settings_changed", changes });
+    return saved;
+  },
+);
 
 const fit = handle(getTrafficFit, async ({ tx, actor }) => {
   const map = await roadsOf(tx);
