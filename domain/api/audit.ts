@@ -27,7 +27,6 @@ export const LOGGED_ACTIONS = {
 } as const;
 
 export const logTopic = z.enum(["people", "access", "badges", "settings", "pay"]);
-export type LogTopic = z.infer<typeof logTopic>;
 
 const loggedAction = z.enum(Object.values(LOGGED_ACTIONS).flat());
 export type LoggedAction = z.infer<typeof loggedAction>;

@@ -8,5 +8,3 @@ export const monthOn = (day: string) => day.slice(0, 7);
 export const daysOfMonth = (month: string) => monthOf(`${month}-01`);
 
 export const monthBefore = (month: string) => monthOn(addDays(daysOfMonth(month).from, -1));
-
-export const monthAfter = (month: string) => monthOn(addDays(daysOfMonth(month).to, 1));

@@ -26,3 +26,8 @@ export const BASIS_NAMES: Translated<Record<PromoterTotal["distanceBasis"], stri
   en: { straight: "Straight lines", mixed: "Partly straight lines", roads: "By road" },
   pt: { straight: "Em linha reta", mixed: "Em parte em linha reta", roads: "Pelas ruas" },
 };
+
+export const BILLING_LEGEND: Translated = {
+  en: "Billed: done, within the contract. Extra: done beyond it, and not charged. Short: what a contracted period lacked when it ended.",
+  pt: "Faturado: feito dentro do contrato. Extra: feito além dele, sem cobrança. Faltou: o que um período contratado ficou devendo ao terminar.",
+};

@@ -16,8 +16,6 @@ export default {
   ownWork: "Your own contract lines",
   amount: "Amount",
   searchStores: "Search these stores",
-  legend:
-    "Billed: done, within the contract. Extra: done beyond it, and not charged. Short: what a contracted period lacked when it ended.",
   otherReason: "Another reason",
   unpriced_one: "{{count}} billed task has no price",
   unpriced_other: "{{count, number}} billed tasks have no price",

@@ -4,7 +4,7 @@ export default {
   title: "Mês",
   statement: "Demonstrativo",
   mine: "Meu demonstrativo",
-  asOf: "em {{when}}",
+  asOf: "atualizado em {{when}}",
   state: {
     running: "Em andamento",
     ended: "Em aberto",
@@ -18,8 +18,6 @@ export default {
   ownWork: "Linhas de contrato próprias",
   amount: "Valor",
   searchStores: "Buscar nestas lojas",
-  legend:
-    "Faturado: feito dentro do contrato. Extra: feito além dele, sem cobrança. Faltou: o que um período contratado ficou devendo ao terminar.",
   otherReason: "Outro motivo",
   unpriced_one: "{{count}} tarefa faturada não tem preço",
   unpriced_other: "{{count, number}} tarefas faturadas não têm preço",

@@ -33,7 +33,7 @@ const branchOf = (store: StoreTotal) => listed(store.storeCode, store.storeAddre
 
 function Summary({ statement, adjusted }: { statement: BrandStatement; adjusted?: string }) {
   const t = useTexts("statements");
-  const { kinds, count, billed } = useFigures(statement);
+  const { kinds, count, billed, legend } = useFigures(statement);
   const amount = billed(statement);
   const { unpriced, reasons } = statement;
   const byReason = reasons.map(
@@ -69,7 +69,7 @@ function Summary({ statement, adjusted }: { statement: BrandStatement; adjusted?
       </Row>
       {unbilled.length > 0 && <AppText variant="small">{unbilled.join("\n")}</AppText>}
       <AppText variant="caption" muted>
-        {t("legend")}
+        {legend}
       </AppText>
       {adjusted && <Note tone="waiting" title={adjusted} message={t("adjustmentsHint")} />}
     </>

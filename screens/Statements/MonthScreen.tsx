@@ -68,6 +68,7 @@ export default function MonthScreen({ navigation, route: { params } }: ScreenPro
     },
   };
   const canClose = state !== undefined && state.ended && !state.closedAt;
+  const isClosed = Boolean(state?.closedAt);
   const close = () => setAsking(undefined);
 
   return (
@@ -78,10 +79,10 @@ export default function MonthScreen({ navigation, route: { params } }: ScreenPro
       mainAction={
         canClose
           ? { label: t("close.action"), icon: "lock-outline", onPress: () => setAsking("close") }
-          : state && everything
+          : isClosed && everything
       }
       menu={[
-        canClose && everything,
+        !isClosed && everything,
         ...(["xlsx", "csv"] as const).map((format): Action => ({
           label: t(`promoterSheet.${format}`),
           icon: "download",

@@ -25,7 +25,7 @@ export function useBillingList<Row extends AdjustedBilling>(options: Options<Row
       ? listed(
           t("adjustments"),
           ...entryKind.options.map((kind) =>
-            signed(adjustments[kind], (size) => `${count(size)} ${kinds[kind].toLowerCase()}`),
+            signed(adjustments[kind], (size) => `${count(size)}\u00a0${kinds[kind].toLowerCase()}`),
           ),
           signed(adjustments.amountCents, money),
         )

@@ -1,7 +1,7 @@
 import type { Billing, Effort } from "@shelftrail/domain/api/statements";
 import { hasAmount } from "@shelftrail/domain/rules/billing";
 import { moneyIn } from "@shelftrail/domain/rules/money";
-import { BASIS_NAMES, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
+import { BASIS_NAMES, BILLING_LEGEND, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
 import { useFormat, useLanguage, useSession } from "../../hooks";
 
 /** A statement's figures in words, in the currency of its month. */
@@ -13,6 +13,7 @@ export function useFigures(state: { currency: string } | undefined) {
   return {
     kinds: ENTRY_NAMES[language],
     bases: BASIS_NAMES[language],
+    legend: BILLING_LEGEND[language],
     money,
     count: (value: number) => format.number(value),
     km: (value: number) => `${format.number(value)} km`,

@@ -13,6 +13,7 @@ import {
   toast,
 } from "../../components";
 import { useApiQuery, useRecordForm, useServices, useTexts } from "../../hooks";
+import TrafficCard from "../Traffic/TrafficCard";
 import { companyForm, settingsOf, type SettingsValues } from "./companyForm";
 import Halves from "./Halves";
 import HolidaysCard from "./HolidaysCard";
@@ -21,7 +22,7 @@ import SpeedBandsField from "./SpeedBandsField";
 import { useFieldWords } from "./useFieldWords";
 import { MealBreakField, WeeklyLimitField } from "./WorkingTimeFields";
 
-function Settings({ company }: { company: Company }) {
+function CompanyForm({ company }: { company: Company }) {
   const t = useTexts("team");
   const navigation = useNavigation();
   const { api, session } = useServices();
@@ -112,6 +113,7 @@ function Settings({ company }: { company: Company }) {
         second={
           <>
             <HolidaysCard control={control} />
+            <TrafficCard />
             <Card title={t("company.speeds")}>
               <AppText variant="small" muted>
                 {t("company.speedsHint")}
@@ -130,7 +132,7 @@ function Settings({ company }: { company: Company }) {
 export default function CompanySettingsScreen() {
   const t = useTexts("common");
   const query = useApiQuery(getProfile);
-  if (query.data) return <Settings company={query.data.company} />;
+  if (query.data) return <CompanyForm company={query.data.company} />;
   return (
     <Screen title={t("sections.company")}>
       <Awaited query={query} />

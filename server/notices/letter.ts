@@ -32,12 +32,12 @@ const PASTE_HINT: Translated = {
   pt: "Ou cole este código no aplicativo:",
 };
 
-interface Setting {
+interface Rendering {
   language: Language;
   linkTo(action: Action): string;
 }
 
-function asText(letter: Letter, { language, linkTo }: Setting): string {
+function asText(letter: Letter, { language, linkTo }: Rendering): string {
   const rows = letter.rows?.map(({ label, value }) => `- ${label}: ${value}`).join("\n");
   const actions = letter.actions.flatMap((action) => [
     `${action.label}:\n${linkTo(action)}`,
@@ -61,7 +61,7 @@ const STYLES = {
   footnote: `padding:14px 4px 0;color:${LOOK.muted};font-size:13px`,
 };
 
-function asHtml(letter: Letter, { language, linkTo }: Setting): string {
+function asHtml(letter: Letter, { language, linkTo }: Rendering): string {
   const rows = letter.rows?.map(
     ({ label, value }) =>
       html`<p style="${STYLES.row}"><strong>${label}</strong><br />${value}</p>`,
@@ -121,7 +121,7 @@ export async function sendLetter(
   letter: Letter,
 ) {
   if (!email) return;
-  const setting: Setting = {
+  const rendering: Rendering = {
     language,
     linkTo: (action) => appAddress(settings, action),
   };
@@ -130,8 +130,8 @@ export async function sendLetter(
       messageId: messageIdOf(jobId, email, settings.PUBLIC_URL),
       to: email,
       subject: letter.subject,
-      text: asText(letter, setting),
-      html: asHtml(letter, setting),
+      text: asText(letter, rendering),
+      html: asHtml(letter, rendering),
     });
   } catch (err) {
     if (!hasNoMailbox(err)) throw err;

@@ -63,7 +63,7 @@ async function calendarsIn({ db }: Tx, range: DayRange, part: Narrowing, today: 
  * The billing rule, on the record as it stands. A period bills its first `times` done tasks. The
  * company's own tasks count only where it has a line for them.
  */
-export async function currentEntries(tx: Tx, range: DayRange, part: Narrowing, today: string) {
+async function currentEntries(tx: Tx, range: DayRange, part: Narrowing, today: string) {
   const calendars = await calendarsIn(tx, range, part, today);
   const mayHaveBrand = part.brandId
     ? sql`v.template_ids || v.edited_template_ids

@@ -5,14 +5,14 @@ import { LOCALE_TAGS, type Language } from "@shelftrail/domain/language";
 import { hasAmount } from "@shelftrail/domain/rules/billing";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { moneyIn } from "@shelftrail/domain/rules/money";
-import { ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
+import { BILLING_LEGEND, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
 import { dayFormat, INK, newPaper, PAGE, rule, TEXT_WIDTH, write } from "../reports/book/paper";
 import type { Month } from "./month";
 import { monthName, WORDS } from "./words";
 
 const { margin } = PAGE;
 const COUNTED = ["billed", "extra", "short", "notDone"] as const;
-const WIDTH = { name: 225, count: 50, amount: TEXT_WIDTH - 225 - COUNTED.length * 50 };
+const WIDTH = { name: 210, count: 50, amount: TEXT_WIDTH - 210 - COUNTED.length * 50 };
 const ROW_HEIGHT = 29;
 
 async function* pdfBytes(statement: BrandStatement & Month, language: Language) {
@@ -97,7 +97,7 @@ async function* pdfBytes(statement: BrandStatement & Month, language: Language) 
         statement.unpriced !== 0 &&
         `${words.unpriced}: ${count(statement.unpriced)}`,
     ];
-    y = write(paper, words.legend, margin, y, { ...small, lines: 2 }) + 10;
+    y = write(paper, BILLING_LEGEND[language], margin, y, { ...small, lines: 2 }) + 10;
     for (const remark of remarks)
       if (remark) y = write(paper, remark, margin, y, { lines: 12 }) + 4;
     y += 10;

@@ -22,8 +22,6 @@ const en = {
   adjustment: "Adjusts month",
   adjustments: "Of which adjustments to closed months",
   unpriced: "Billed with no price",
-  legend:
-    "Billed: done, within the contract. Extra: done beyond it, and not charged. Short: what a contracted period lacked when it ended.",
   visitId: "Visit id",
   promoter: "Promoter",
   days: "Days worked",
@@ -64,8 +62,6 @@ export const WORDS: Translated<typeof en> = {
     adjustment: "Ajusta o mês",
     adjustments: "Dos quais, ajustes de meses fechados",
     unpriced: "Faturado sem preço",
-    legend:
-      "Faturado: feito dentro do contrato. Extra: feito além dele, sem cobrança. Faltou: o que um período contratado ficou devendo ao terminar.",
     visitId: "Id da visita",
     promoter: "Promotor",
     days: "Dias trabalhados",

@@ -110,7 +110,7 @@ test("Profile changes the password, the photo and the language", async () => {
     path: "profile/password",
     answers: [
       [changePassword, undefined],
-      [uploadMedia, { url }],
+      [uploadMedia, { id: user.id, url, mime: "image/jpeg" }],
       [
         updateProfile,
         ({ body: { language = "en" } }) => (user = { ...user, language, pendingPhotoUrl: url }),
@@ -161,7 +161,12 @@ test("a promoter who is deactivated sees only a notice, until they are reactivat
   await see("Your account was deactivated");
   expect(screen.queryByRole("tab")).toBeNull();
 
-  server.answer(getProfile, { user, company: COMPANY });
+  server.answer(getProfile, {
+    user,
+    company: COMPANY,
+    emailProven: true,
+    needsCurrentPassword: true,
+  });
   await askAgain();
   expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });

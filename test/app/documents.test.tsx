@@ -12,7 +12,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 import { pageOf } from "./support/places";
-import { aUser, renderApp } from "./support/renderApp";
+import { aUser, COMPANY, renderApp } from "./support/renderApp";
 import { press, type } from "./support/user";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -23,6 +23,9 @@ jest.mock("react-native/Libraries/Core/Devtools/getDevServer", () => ({
 function aDocument(digit, fields) {
   const id = `00000000-0000-4000-8000-0000000000d${digit}`;
   const usual = {
+    companyId: COMPANY.id,
+    createdBy: aUser("admin").id,
+    version: 1,
     mime: "application/pdf",
     bytes: 48_000,
     audience: "all",

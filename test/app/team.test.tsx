@@ -2,11 +2,13 @@ import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { badgeUnknown, checkBadge, getMyBadge } from "@shelftrail/domain/api/badges";
 import { listBrands } from "@shelftrail/domain/api/brands";
 import { updateCompany } from "@shelftrail/domain/api/company";
-import { listVisits } from "@shelftrail/domain/api/history";
+import { listedVisit, listVisits } from "@shelftrail/domain/api/history";
 import { makeAccessLink } from "@shelftrail/domain/api/membership";
 import { accountInactive, serverFault } from "@shelftrail/domain/api/problems";
 import { getProfile } from "@shelftrail/domain/api/profile";
+import { getPromoterStatement } from "@shelftrail/domain/api/statements";
 import { listChains } from "@shelftrail/domain/api/stores";
+import { tolerant } from "@shelftrail/domain/api/tolerant";
 import {
   emailTaken,
   getTeamSummary,
@@ -20,6 +22,7 @@ import * as Brightness from "expo-brightness";
 import { Camera } from "expo-camera";
 import { setStringAsync } from "expo-clipboard";
 import { AppState, Platform, Share } from "react-native";
+import { pageOf } from "./support/places";
 import { aUser, COMPANY, renderApp } from "./support/renderApp";
 import { fire, press, type } from "./support/user";
 
@@ -45,6 +48,8 @@ const BADGE = {
   issuedAt: "2026-03-11",
   validUntil: "2099-03-11",
   status: "valid",
+  userId: aUser("promoter").id,
+  token: "2099-03-11.signature",
   name: "Marina Duarte",
   role: "promoter",
   photoUrl: null,
@@ -138,33 +143,27 @@ describe("the team", () => {
     version: 4,
     badge: { ...BADGE, status: "expired" },
   });
+  const oldVisit = tolerant(listedVisit).parse({
+    ...{ id: COMPANY.id, storeId: COMPANY.id, promoterId: renata.id, promoterName: renata.name },
+    ...{ date: "2020-02-03", status: "done", shownStatus: "done" },
+    ...{ storeName: "Mercado Sol", storeAddress: "", seq: 1, plannedMin: 30, revision: 1 },
+    ...{ photosTaken: 0, photosReceived: 0 },
+  });
   const answers = [
     [
       listUsers,
-      ({ query }) => ({ items: query.role ? [] : [aUser("admin"), renata], nextCursor: null }),
+      ({ query }) => ({
+        items: query.role ? [] : [aUser("admin", { supervisorName: null, badge: null }), renata],
+        nextCursor: null,
+      }),
     ],
     [
       getTeamSummary,
       { status: { active: 2, pending: 0, inactive: 0 }, attention: { photo: 0, badge: 1 } },
     ],
     [getUser, renata],
-    [
-      listVisits,
-      {
-        items: [
-          {
-            id: "1",
-            date: "2020-02-03",
-            status: "done",
-            storeName: "Mercado Sol",
-            flags: [],
-            photosTaken: 0,
-          },
-        ],
-        nextCursor: null,
-      },
-    ],
-    ...[listBrands, listChains].map((list) => [list, { items: [] }]),
+    [listVisits, pageOf(oldVisit)],
+    ...[listBrands, listChains].map((list) => [list, pageOf()]),
     [updateUser, ({ body }) => ({ ...renata, ...body })],
     [inviteUser, () => Promise.reject(emailTaken())],
   ];
@@ -226,7 +225,10 @@ describe("the team", () => {
       role: "admin",
       path: "company",
       answers: [
-        [getProfile, () => ({ user: aUser("admin"), company, emailProven: true })],
+        [
+          getProfile,
+          () => ({ user: aUser("admin"), company, emailProven: true, needsCurrentPassword: true }),
+        ],
         [updateCompany, ({ body }) => (company = { ...company, ...body })],
       ],
     });
@@ -244,4 +246,50 @@ describe("the team", () => {
       }),
     );
   });
+});
+
+test("a promoter's statement, with a voided task and its reason, opens again with no signal", async () => {
+  const { id, name } = aUser("promoter");
+  const day = {
+    days: 1,
+    absentDays: 0,
+    visitsDone: 3,
+    visitsVoided: 1,
+    minutesInStore: 90,
+    unknownTimes: 0,
+    km: 4.45,
+    amountCents: 4001,
+  };
+  const statement = {
+    ...day,
+    ...{ month: "2026-02", ended: true, closedAt: null, currency: "BRL" },
+    ...{ promoterId: id, promoterName: name, distanceBasis: "straight", adjustments: null },
+    rates: { visitCents: 1800, kmCents: 90 },
+    byDay: [{ ...day, date: "2026-02-19", adjustment: false }],
+    voidedTasks: [
+      {
+        visitId: id,
+        templateId: id,
+        date: "2026-02-19",
+        storeName: "Sol",
+        task: "Shelf",
+        note: "Old photo",
+      },
+    ],
+  };
+  const path = `month/2026-02/promoter/${id}`;
+  const { device } = await renderApp({
+    role: "promoter",
+    path,
+    answers: [[getPromoterStatement, statement]],
+  });
+  await screen.findByText("R$40.01");
+  const { storage, secrets } = device;
+  const kept = jest.spyOn(storage, "setItem");
+  await waitFor(() => expect(String(kept.mock.calls)).toContain("Old photo"));
+
+  screen.unmount();
+  await renderApp({ path, online: false, device: { storage, secrets } });
+  await screen.findByText("R$40.01");
+  expect(screen.getByText("“Old photo”")).toBeTruthy();
 });

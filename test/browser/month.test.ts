@@ -25,7 +25,7 @@ test("a month is closed and downloaded, and late work reaches the next month's b
 
   await scene.work(scene.bruno, scene.unsent);
   await desk.getByRole("combobox", { name: "Month" }).selectOption("March 2026");
-  await button(desk, /Boreal Higiene.*\+1 billed.*\+R\$422\.50/).click();
+  await button(desk, /Boreal Higiene.*\+1\sbilled.*\+R\$422\.50/).click();
   await button(desk, /Alameda Santos/).click();
   await button(desk, /Billed \+1/).click();
   await expect(desk).toHaveURL(new RegExp(scene.unsent.id));

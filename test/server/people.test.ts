@@ -39,10 +39,11 @@ describe("the admins' log", () => {
       await agency.user("supervisor", { name: "Caio" }),
     ];
     const badge = await ana.call(getMyBadge);
-    for (const _ of [1, 2]) await caio.call(updateUser, on(ana, { weeklyLimitMin: 1800 }));
+    for (let turn = 0; turn < 2; turn++)
+      await caio.call(updateUser, on(ana, { weeklyLimitMin: 1800 }));
     await admin.call(updateUser, on(ana, { role: "supervisor", supervisorId: caio.id }));
     await admin.call(renewBadge, on(badge, { validUntil: "2026-12-31" }));
-    for (const _ of [1, 2]) await admin.call(revokeBadge, on(badge));
+    for (let turn = 0; turn < 2; turn++) await admin.call(revokeBadge, on(badge));
     await admin.call(reissueBadge, on(badge));
     for (const step of [deactivateUser, deactivateUser, reactivateUser])
       await admin.call(step, on(ana));
