@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
+import { IMPORT_CALLS, type ImportKind, type ImportReport } from "@shelftrail/domain/api/imports";
+import { pathsChangedBy } from "@shelftrail/domain/api/subjects";
 import { useEffect, useState } from "react";
 import { Button, DataList, Dialog, Note, ResultDialog } from "../../components";
 import { useServices, useTexts } from "../../hooks";
@@ -15,8 +16,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
   const totals = useTotals(kind, report).filter(({ count }) => count > 0);
   const [showingProblems, setShowingProblems] = useState(false);
   const { problems, toConfirm, created, withoutEmail = 0 } = report;
-  // One sheet can change stores, plans and coverage at once.
-  useEffect(() => void queries.client.invalidateQueries(), [queries]);
+  useEffect(() => void queries.invalidate(pathsChangedBy(IMPORT_CALLS[kind])), [queries, kind]);
 
   function openList() {
     if (kind === "contracts" || kind === "products") navigation.goBack();

@@ -86,7 +86,9 @@ test("what is unclear is asked first, and the answers go with the import", async
   const report = {
     ...REPORT,
     questions: ["a", "b", "c"].map(question),
-    changed: [{ row: 5, name: "Lua", changes: [{ field: "radiusM", from: 150, to: 80 }] }],
+    changed: [
+      { row: 5, name: "Lua", detail: "", changes: [{ field: "radiusM", from: 150, to: 80 }] },
+    ],
     notes: [7, 8, 9].map((row) => ({ row, kind: "pin_guessed", message: `Guess ${row}` })),
   };
   const { server } = await renderApp({

@@ -10,8 +10,8 @@ import {
 } from "../graph";
 import { wayUse, type WayUse } from "./rules";
 
-export const MOST_WAYS = 500_000;
-export const MOST_NODES = 30_000_000;
+const MOST_WAYS = 500_000;
+const MOST_NODES = 30_000_000;
 
 export interface Way {
   id: number;

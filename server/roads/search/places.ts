@@ -3,7 +3,7 @@ import Flatbush from "flatbush";
 import { UNITS_A_DEGREE, type Streets } from "../graph";
 
 /** Beyond this a point counts as off the map. */
-export const FARTHEST_ROAD_M = 500;
+const FARTHEST_ROAD_M = 500;
 const REACHES_M = [60, 180, FARTHEST_ROAD_M];
 
 const RADIANS_A_UNIT = Math.PI / 180 / UNITS_A_DEGREE;

@@ -55,29 +55,32 @@ async function bucketsOf(router: Router, places: readonly (Place | null)[]) {
 }
 
 type Buckets = Awaited<ReturnType<typeof bucketsOf>>;
-type Best = Record<"cost" | "ms" | "cm", Float64Array>;
+/** For each target: its best route so far, and the entries of bucket and climb at that route's top. */
+type Best = Record<"cost" | "ms" | "cm", Float64Array> & Record<"down" | "up", Int32Array>;
 
 /** A best route climbs from its start and descends to its end, so the two searches meet at its top. */
-function meet(
-  router: Router,
-  from: Place,
-  { bucketOf, first, target, cost, ms, cm }: Buckets,
-  best: Best,
-) {
+function meet(router: Router, from: Place, buckets: Buckets, best: Best) {
   const climb = router.climb(from, true);
-  const { cost: bestCost, ms: bestMs, cm: bestCm } = best;
-  bestCost.fill(Infinity);
+  const { bucketOf, first, target, cost } = buckets;
+  const { cost: least, down, up } = best;
+  least.fill(Infinity);
   for (let i = 0; i < climb.nodes.length; i++) {
     const bucket = bucketOf.get(climb.nodes[i]);
     if (bucket === undefined) continue;
-    const [upCost, upMs, upCm] = [climb.costs[i], climb.ms[i], climb.cm[i]];
+    const climbed = climb.costs[i];
     for (let at = first[bucket], end = first[bucket + 1]; at < end; at++) {
       const to = target[at];
-      if (upCost + cost[at] >= bestCost[to]) continue;
-      bestCost[to] = upCost + cost[at];
-      bestMs[to] = upMs + ms[at];
-      bestCm[to] = upCm + cm[at];
+      const total = climbed + cost[at];
+      if (total >= least[to]) continue;
+      least[to] = total;
+      down[to] = at;
+      up[to] = i;
     }
+  }
+  for (let to = 0; to < least.length; to++) {
+    if (least[to] === Infinity) continue;
+    best.ms[to] = climb.ms[up[to]] + buckets.ms[down[to]];
+    best.cm[to] = climb.cm[up[to]] + buckets.cm[down[to]];
   }
 }
 
@@ -124,10 +127,12 @@ export async function fillTable(router: Router, table: Table) {
   }
   const buckets = await bucketsOf(router, places);
   const [cost, ms, cm] = [0, 1, 2].map(() => new Float64Array(places.length));
+  const [down, up] = [0, 1].map(() => new Int32Array(places.length));
+  const best = { cost, ms, cm, down, up };
   for (const [row, from] of places.entries()) {
     if (!from) continue;
-    meet(router, from, buckets, { cost, ms, cm });
-    writeRow(router, places, row, { cost, ms, cm }, table);
+    meet(router, from, buckets, best);
+    writeRow(router, places, row, best, table);
     await takeTurns();
   }
 }
