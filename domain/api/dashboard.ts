@@ -102,7 +102,12 @@ const dashboard = z.object({
     stores: z.boolean(),
     templates: z.boolean(),
     promoters: z.boolean(),
+    /** A route, even a draft, or a repeating day. */
+    plan: z.boolean(),
+    /** A published route. */
     routes: z.boolean(),
+    /** The first day from today on that has a route. */
+    plannedFrom: day.nullable(),
   }),
 });
 export type Dashboard = z.infer<typeof dashboard>;

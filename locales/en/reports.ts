@@ -67,8 +67,9 @@ export default {
   },
   start: {
     title: "Welcome to Shelftrail",
-    message: "Four steps put your team in the field. Their day then shows here as it happens.",
-    progress: "{{count}} of 4 steps done",
+    message:
+      "Five steps put your team in the field. If you keep stores, team and routes in spreadsheets, import them as they are.",
+    progress: "{{done}} of {{all}} steps done",
     done: "Done",
     askAdmin: "An admin of your company sends the invitations.",
     stores: {
@@ -78,18 +79,23 @@ export default {
     },
     templates: {
       title: "Say what a visit asks for",
-      hint: "Checks, prices, notes and photos, for each brand.",
+      hint: "Checks, prices, notes and photos.",
       action: "Add a template",
     },
     promoters: {
       title: "Bring in your team",
-      hint: "Each promoter gets an e-mail, the app and a badge.",
+      hint: "Each promoter gets an invitation, the app and a badge.",
       action: "Invite a promoter",
     },
-    routes: {
-      title: "Publish the first route",
-      hint: "Choose the stops, and Shelftrail finds the shortest order.",
+    plan: {
+      title: "Plan the routes",
+      hint: "From the sheet of who goes where on which days, or one route at a time.",
       action: "Plan a route",
+    },
+    routes: {
+      title: "Publish the week",
+      hint: "Promoters see their routes once they are published.",
+      action: "Open the week",
     },
   },
   exceptions: {

@@ -70,8 +70,8 @@ export default {
   start: {
     title: "Boas-vindas ao Shelftrail",
     message:
-      "Quatro passos colocam sua equipe em campo. Depois, o dia dela aparece aqui em tempo real.",
-    progress: "{{count}} de 4 passos feitos",
+      "Cinco passos colocam sua equipe em campo. Se você tem lojas, equipe e roteiros em planilhas, importe-as como estão.",
+    progress: "{{done}} de {{all}} passos feitos",
     done: "Feito",
     askAdmin: "Um administrador da sua empresa envia os convites.",
     stores: {
@@ -81,18 +81,23 @@ export default {
     },
     templates: {
       title: "Defina o que a visita pede",
-      hint: "Conferências, preços, anotações e fotos, por marca.",
+      hint: "Conferências, preços, anotações e fotos.",
       action: "Adicionar modelo",
     },
     promoters: {
       title: "Traga sua equipe",
-      hint: "Cada promotor recebe um e-mail, o app e um crachá.",
+      hint: "Cada promotor recebe um convite, o app e um crachá.",
       action: "Convidar promotor",
     },
-    routes: {
-      title: "Publique o primeiro roteiro",
-      hint: "Escolha as paradas, e o Shelftrail acha a ordem mais curta.",
+    plan: {
+      title: "Planeje os roteiros",
+      hint: "Pela planilha de quem vai aonde em cada dia, ou um roteiro por vez.",
       action: "Planejar roteiro",
+    },
+    routes: {
+      title: "Publique a semana",
+      hint: "Os promotores veem os roteiros depois de publicados.",
+      action: "Abrir a semana",
     },
   },
   exceptions: {

@@ -28,7 +28,7 @@ export default function DayBoard({ day, team, supervisorId, onPlace }: Props) {
   const needs = needsOf(days, day.skippedStops, moment);
   const canPlan = date >= useToday();
   const plan = {
-    label: t("start.routes.action"),
+    label: t("start.plan.action"),
     onPress: () => navigation.navigate("RoutePlannerScreen", { date }),
   };
   const review = {

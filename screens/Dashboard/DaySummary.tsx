@@ -1,7 +1,7 @@
 import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
 import { hasStarted } from "@shelftrail/domain/rules/attention";
 import { sumOf } from "@shelftrail/domain/rules/sum";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText, Card, Column, Row, Touchable } from "../../components";
 import { colors, radii, spacing, tones } from "../../constants/theme";
 import { useFormat, useIsWide, useTexts } from "../../hooks";
@@ -16,6 +16,7 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
   const t = useTexts("reports");
   const format = useFormat();
   const wide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   const { only, toggleOnly } = usePromoterView(days);
   const tally = tallyOf(days);
   const routes = days.filter(({ routeId }) => routeId);
@@ -24,9 +25,9 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
   return (
     <Card>
       <Row wrap gap={spacing.md}>
-        <Row gap={spacing.md} style={styles.headline}>
+        <Row wrap gap={spacing.md} style={[styles.grows, { flexBasis: 300 * fontScale }]}>
           <ProgressRing tally={tally} />
-          <Column fill gap={2}>
+          <Column gap={2} style={[styles.grows, { flexBasis: 130 * fontScale }]}>
             <AppText variant="heading">
               {t("day.done", { done: tally.done, count: tally.planned })}
             </AppText>
@@ -75,7 +76,7 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  grows: { flexGrow: 1, flexShrink: 1 },
   counts: { alignItems: "stretch", flexBasis: 620, flexGrow: 1, flexShrink: 1 },
   // As wide as its words, so that large text wraps the row and not a word.
   count: {

@@ -1,30 +1,68 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Dashboard } from "@shelftrail/domain/api/dashboard";
 import type { ImportKind } from "@shelftrail/domain/api/imports";
+import { mondayOf } from "@shelftrail/domain/rules/dates";
 import { StyleSheet } from "react-native";
-import { AppText, Button, Card, Column, IconDisc, Meter, Pill, Row } from "../../components";
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  IconDisc,
+  Meter,
+  Pill,
+  Row,
+  type IconName,
+} from "../../components";
 import { colors, spacing } from "../../constants/theme";
-import { useSession, useTexts } from "../../hooks";
+import { useSession, useTexts, useToday } from "../../hooks";
 
-const STEPS = [
-  { key: "stores", icon: "storefront-outline", screen: "StoreEditorScreen" },
-  { key: "templates", icon: "clipboard-check-outline", screen: "TemplateEditorScreen" },
-  { key: "promoters", icon: "account-plus-outline", screen: "InviteScreen" },
-  { key: "routes", icon: "map-marker-path", screen: "RoutePlannerScreen" },
-] as const;
+interface Step {
+  key: Exclude<keyof Dashboard["setup"], "plannedFrom">;
+  icon: IconName;
+  sheet?: ImportKind;
+  byHand(): void;
+}
 
-const SHEETS: Partial<Record<keyof Dashboard["setup"], ImportKind>> = {
-  stores: "stores",
-  promoters: "team",
-};
-
+/** Leads a new company to its first published week, from its own sheets or by hand. */
 export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
   const t = useTexts("reports");
   const sheetText = useTexts("imports");
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const isAdmin = useSession().user.role === "admin";
-  const left = STEPS.filter(({ key }) => !setup[key]);
-  const done = STEPS.length - left.length;
+  const today = useToday();
+  const steps: Step[] = [
+    {
+      key: "stores",
+      icon: "storefront-outline",
+      sheet: "stores",
+      byHand: () => navigate("StoreEditorScreen"),
+    },
+    {
+      key: "promoters",
+      icon: "account-plus-outline",
+      sheet: "team",
+      byHand: () => navigate("InviteScreen"),
+    },
+    {
+      key: "templates",
+      icon: "clipboard-check-outline",
+      byHand: () => navigate("TemplateEditorScreen"),
+    },
+    {
+      key: "plan",
+      icon: "map-marker-path",
+      sheet: "schedules",
+      byHand: () => navigate("RoutePlannerScreen"),
+    },
+    {
+      key: "routes",
+      icon: "send-outline",
+      byHand: () => navigate("WeekBoardScreen", { from: mondayOf(setup.plannedFrom ?? today) }),
+    },
+  ];
+  const left = steps.filter(({ key }) => !setup[key]);
+  const done = steps.length - left.length;
 
   return (
     <Card>
@@ -39,13 +77,13 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
       <Meter
         thin
         tone="success"
-        label={t("start.progress", { count: done })}
-        value={done / STEPS.length}
+        label={t("start.progress", { done, all: steps.length })}
+        value={done / steps.length}
       />
-      {STEPS.map((step, index) => {
-        const { key, icon, screen } = step;
+      {steps.map((step, index) => {
+        const { key, icon, sheet, byHand } = step;
         const allowed = isAdmin || key !== "promoters";
-        const kind = SHEETS[key];
+        const offered = !setup[key] && allowed && (key !== "routes" || setup.plan);
         return (
           <Row key={key} wrap style={index > 0 && styles.later}>
             <Row gap={12} style={styles.words}>
@@ -58,21 +96,21 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
               </Column>
               {setup[key] && <Pill soft tone="success" label={t("start.done")} />}
             </Row>
-            {!setup[key] && allowed && kind && (
+            {offered && sheet && (
               <Button
                 compact
                 variant="outlined"
-                label={sheetText(`${kind}.title`)}
-                onPress={() => navigation.navigate("SheetImportScreen", { kind })}
+                label={sheetText(`${sheet}.title`)}
+                onPress={() => navigate("SheetImportScreen", { kind: sheet })}
                 style={styles.button}
               />
             )}
-            {!setup[key] && allowed && (
+            {offered && (
               <Button
                 compact
                 variant={step === left[0] ? "filled" : "outlined"}
                 label={t(`start.${key}.action`)}
-                onPress={() => navigation.navigate(screen)}
+                onPress={byHand}
                 style={styles.button}
               />
             )}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Exception } from "@shelftrail/domain/api/exceptions";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, CheckboxField, ExceptionPill, Row, Touchable } from "../../components";
 import { colors, spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
@@ -8,6 +8,8 @@ import TwoLines from "../Reports/TwoLines";
 import type { Ticks } from "../Reports/useTicks";
 import { Closing } from "./ExceptionStory";
 import { useExceptionWords } from "./useExceptionWords";
+
+const LARGEST_TEXT_SIDE_BY_SIDE = 1.3;
 
 interface Props {
   exception: Exception;
@@ -54,17 +56,18 @@ export default function ExceptionRow({ exception, onClose, ticks }: Props) {
   const open = useOpenException(onClose);
   const { whose, what } = useExceptionWords(exception);
   const { kind, storeName, storeAddress, closedAt } = exception;
+  const inCorner = useWindowDimensions().fontScale <= LARGEST_TEXT_SIDE_BY_SIDE;
   return (
     <View>
       <Touchable onPress={() => open(exception)} hoverColor={colors.hover} style={styles.story}>
-        <Row style={!closedAt && styles.besideButton}>
+        <Row style={inCorner && !closedAt && styles.besideButton}>
           <ExceptionPill kind={kind} />
         </Row>
         {storeName && <TwoLines bold first={storeName} second={storeAddress} />}
         <TwoLines first={what} second={whose} />
         <Closing exception={exception} />
       </Touchable>
-      <View style={styles.corner}>
+      <View style={inCorner && styles.corner}>
         <CloseControls exception={exception} onClose={onClose} ticks={ticks} />
       </View>
     </View>

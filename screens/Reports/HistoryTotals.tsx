@@ -1,11 +1,12 @@
 import { getVisitTotals, type VisitFilter } from "@shelftrail/domain/api/history";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Row, StatTile } from "../../components";
 import { useApiQuery, useFormat, useTexts } from "../../hooks";
 
 export default function HistoryTotals({ filter }: { filter: VisitFilter }) {
   const t = useTexts("reports");
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const totals = useApiQuery(getVisitTotals, { query: filter }).data;
   if (!totals || totals.visits === 0) return null;
 
@@ -27,7 +28,7 @@ export default function HistoryTotals({ filter }: { filter: VisitFilter }) {
       {counts.map(([label, count, hint]) => (
         <StatTile key={label} compact label={label} value={format.number(count)} hint={hint} />
       ))}
-      <Row style={styles.time}>
+      <Row style={[styles.time, { flexBasis: 210 * fontScale }]}>
         <StatTile
           compact
           label={t("visit.inStore")}
@@ -39,4 +40,4 @@ export default function HistoryTotals({ filter }: { filter: VisitFilter }) {
   );
 }
 
-const styles = StyleSheet.create({ time: { alignSelf: "stretch", flexBasis: 210, flexGrow: 2 } });
+const styles = StyleSheet.create({ time: { alignSelf: "stretch", flexGrow: 2, flexShrink: 1 } });

@@ -65,7 +65,7 @@ export default function VisitHistoryScreen({
           title: t("history.emptyTitle"),
           message: t("history.emptyMessage"),
           action: {
-            label: t("start.routes.action"),
+            label: t("start.plan.action"),
             onPress: () => navigation.navigate("RoutePlannerScreen"),
           },
         }}

@@ -46,10 +46,12 @@ const openExceptions = (companyId: string, team: Team) => sql<number>`(
     select from exceptions e where company_id = ${companyId} and closed_at is null and ${ofTeam("e", team)}
     order by raised_at desc limit ${DASHBOARD_LIMITS.exceptionsCounted}) counted)`;
 
-const SETUP = sql<Dashboard["setup"]>`json_build_object(
+const setup = (today: string) => sql<Dashboard["setup"]>`json_build_object(
   'stores', (select id from stores order by id limit 1) is not null,
   'templates', exists (select from templates where not deleted),
   'promoters', exists (select from users where role = 'promoter'),
+  'plan', (select min(date) from routes where not deleted) is not null or exists (select from schedules),
+  'plannedFrom', (select min(date) from routes where date >= ${today} and not deleted),
   'routes', (select min(date) from routes where status <> 'draft') is not null)`;
 
 async function besideProgress(tx: Tx, date: string, today: string, team: Team, language: Language) {
@@ -61,7 +63,7 @@ async function besideProgress(tx: Tx, date: string, today: string, team: Team, l
         waitingStops(today, team).as("waitingStops"),
         draftRoutes(date, team).as("draftRoutes"),
         openExceptions(tx.companyId, team).as("openExceptions"),
-        SETUP.as("setup"),
+        setup(today).as("setup"),
       ])
       .executeTakeFirstOrThrow(),
     exceptionRows(tx)

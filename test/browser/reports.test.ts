@@ -108,7 +108,7 @@ test("a reload and Back keep the Dashboard's longer list, search, filter and ope
   }
   const page = await site.open({ user: agency.admin });
   const panel = page.getByRole("region", { name: "Promoters" });
-  const rows = button(panel, /Ana \d/);
+  const rows = button(panel, /^Ana \d/);
   const stops = button(panel, /Aurora \d/);
 
   await button(panel, "Show more").click();
@@ -119,7 +119,8 @@ test("a reload and Back keep the Dashboard's longer list, search, filter and ope
   await panel.getByRole("textbox").fill("ana 2");
   await expect(rows).toHaveCount(7);
   await page.getByRole("checkbox", { name: /Not started/ }).click();
-  for (const name of [/Ana 21/, /Ana 23/, /Ana 21/, /Ana 26/]) await button(panel, name).click();
+  for (const name of [/^Ana 21/, /^Ana 23/, /^Ana 21/, /^Ana 26/])
+    await button(panel, name).click();
   async function expectSamePlace() {
     await expect(stops).toHaveText([/Aurora 23/, /Aurora 26/]);
     await expect(rows).toHaveCount(7);
