@@ -1,12 +1,12 @@
 import { focusManager, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { AppState } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import AppSurface from "./components/frame/AppSurface";
 import { KeyboardProvider } from "./components/frame/keyboard";
+import { GestureRoot } from "./components/gestures";
 import ConfirmProvider from "./components/overlays/ConfirmProvider";
 import { paperTheme } from "./constants/libraryThemes";
 import { ServicesContext } from "./hooks/useServices";
@@ -27,7 +27,7 @@ export default function App({ services, children }: PropsWithChildren<{ services
   if (!store) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
@@ -48,6 +48,6 @@ export default function App({ services, children }: PropsWithChildren<{ services
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,9 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState, type PropsWithChildren } from "react";
-import { Animated, Platform, StyleSheet, View, type DimensionValue } from "react-native";
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View, type DimensionValue } from "react-native";
 import { colors, radii, spacing, tones } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import Card from "../layout/Card";
+import SkeletonPulse from "./SkeletonPulse";
 
 const DELAY_MS = 300;
 const SHADES = [colors.faintLine, tones.neutral.tint] as const;
@@ -29,31 +30,9 @@ export function SkeletonBlock({
 /** Pulsing blocks, by default shaped like cards. An answer that comes quickly shows none. */
 export default function Skeleton({ children }: PropsWithChildren) {
   const t = useTexts("common");
-  const [opacity] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const fadeTo = (toValue: number, duration = 500) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration,
-        useNativeDriver: Platform.OS !== "web",
-        // Lists wait for interactions to end before they draw more rows.
-        isInteraction: false,
-      });
-    const pulse = Animated.sequence([
-      fadeTo(1, 100),
-      Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]), { resetBeforeIteration: false }),
-    ]);
-    const timer = setTimeout(() => pulse.start(), DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      pulse.stop();
-    };
-  }, [opacity]);
-
   return (
     <View role="progressbar" aria-busy aria-label={t("loading")} style={styles.frame}>
-      <Animated.View style={[styles.blocks, { opacity }]}>
+      <SkeletonPulse delayMs={DELAY_MS} style={styles.blocks}>
         {children ??
           TITLE_WIDTHS.map((width) => (
             <Card key={width} gap={spacing.sm} style={styles.card}>
@@ -61,7 +40,7 @@ export default function Skeleton({ children }: PropsWithChildren) {
               <SkeletonBlock width="85%" />
             </Card>
           ))}
-      </Animated.View>
+      </SkeletonPulse>
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
@@ -12,7 +11,7 @@ import IconButton from "../basics/IconButton";
 import { Column, Row } from "../layout/Flow";
 import Overlay from "../overlays/Overlay";
 import MediaImage from "./MediaImage";
-import Zoomable, { MOST_ZOOM } from "./Zoomable";
+import Zoomable, { type Zoom } from "./Zoomable";
 
 export interface ViewedPhoto {
   url: string;
@@ -37,18 +36,15 @@ const ARROW_KEYS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached }: Props) {
   const t = useTexts("common");
   const { top, bottom } = useSafeAreaInsets();
-  const zoom = useSharedValue(1);
+  const zoom = useRef<Zoom>(null);
   const [wanted, setWanted] = useState(startAt);
   const last = photos.length - 1;
   const index = Math.min(wanted, last);
 
   function step(by: number) {
-    zoom.set(1);
     setWanted(Math.max(0, Math.min(last, index + by)));
     if (index + by >= last) onEndReached?.();
   }
-  const zoomBy = (factor: number) => () =>
-    zoom.set(withTiming(Math.max(1, Math.min(MOST_ZOOM, zoom.get() * factor))));
 
   const onKey = useEffectEvent(
     ({ key }: KeyboardEvent) => key in ARROW_KEYS && step(ARROW_KEYS[key]),
@@ -79,17 +75,17 @@ export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached
             onFill
             icon="magnify-minus-outline"
             label={t("media.zoomOut")}
-            onPress={zoomBy(0.5)}
+            onPress={() => zoom.current?.by(0.5)}
           />
           <IconButton
             onFill
             icon="magnify-plus-outline"
             label={t("media.zoomIn")}
-            onPress={zoomBy(2)}
+            onPress={() => zoom.current?.by(2)}
           />
           <IconButton onFill icon="close" label={t("close")} onPress={onClose} />
         </Row>
-        <Zoomable key={url} zoom={zoom} onSwipe={step}>
+        <Zoomable key={url} ref={zoom} onSwipe={step}>
           <MediaImage
             {...picture}
             url={url}

@@ -1,71 +1,67 @@
-import { useState, type PropsWithChildren } from "react";
+import { useImperativeHandle, useRef, useState, type PropsWithChildren, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import { TouchArea } from "../gestures";
+import type { Spot } from "../gestures/types";
 
-export const MOST_ZOOM = 5;
+const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;
 const SWIPE_PX = 60;
 
-interface Props extends PropsWithChildren {
-  zoom: SharedValue<number>;
-  /** A sideways drag while it is not zoomed: 1 for the next, -1 for the previous. */
-  onSwipe(direction: number): void;
+export interface Zoom {
+  by(factor: number): void;
 }
 
-/** Pinch or double-tap to zoom, and drag to look around. */
-export default function Zoomable({ zoom, onSwipe, children }: Props) {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const x = useSharedValue(0);
-  const y = useSharedValue(0);
+interface Props extends PropsWithChildren {
+  ref: Ref<Zoom>;
+  /** A sideways drag while it is not zoomed: 1 for the next, -1 for the previous. */
+  onSwipe?(direction: number): void;
+}
 
-  function within(offset: number, side: number) {
-    "worklet";
-    const slack = (side * (zoom.get() - 1)) / 2;
-    return Math.max(-slack, Math.min(slack, offset));
+const between = (least: number, most: number, value: number) =>
+  Math.max(least, Math.min(most, value));
+
+/** Pinch or double-tap to zoom, and drag to look around. */
+export default function Zoomable({ ref, onSwipe, children }: Props) {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ scale, x, y }, setView] = useState({ scale: 1, x: 0, y: 0 });
+  const pinched = useRef(false);
+
+  const move = (factor: number, by: Spot = { x: 0, y: 0 }) =>
+    setView((view) => {
+      const next = between(1, MOST_ZOOM, view.scale * factor);
+      const inFrame = (side: number, offset: number) =>
+        between((side * (1 - next)) / 2, (side * (next - 1)) / 2, offset);
+      return { scale: next, x: inFrame(width, view.x + by.x), y: inFrame(height, view.y + by.y) };
+    });
+  useImperativeHandle(ref, () => ({ by: move }));
+
+  function pinch(factor: number) {
+    pinched.current = true;
+    move(factor);
   }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
-    zoom.set(Math.max(1, Math.min(MOST_ZOOM, zoom.get() * scaleChange))),
-  );
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .maxDistance(20)
-    .onEnd(() => zoom.set(withTiming(zoom.get() > 1 ? 1 : TAP_ZOOM)));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .onChange(({ changeX, changeY }) => {
-      x.set(within(x.get() + changeX, width));
-      y.set(within(y.get() + changeY, height));
-    })
-    .onEnd(({ translationX }) => {
-      if (zoom.get() === 1 && Math.abs(translationX) > SWIPE_PX) onSwipe(-Math.sign(translationX));
-    });
-
-  const moved = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: within(x.get(), width) },
-      { translateY: within(y.get(), height) },
-      { scale: zoom.get() },
-    ],
-  }));
+  function drop(moved: Spot | null) {
+    if (moved && scale === 1 && !pinched.current && Math.abs(moved.x) > SWIPE_PX)
+      onSwipe?.(-Math.sign(moved.x));
+  }
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
+    <TouchArea
+      style={styles.window}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onDown={() => (pinched.current = false)}
+      onDrag={(by) => move(1, by)}
+      onDrop={drop}
+      onPinch={pinch}
+      taps={2}
+      onTap={() => move(scale > 1 ? 0 : TAP_ZOOM)}
+    >
       <View
-        collapsable={false}
-        style={styles.window}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={[styles.content, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}
       >
-        <Animated.View style={[styles.content, moved]}>{children}</Animated.View>
+        {children}
       </View>
-    </GestureDetector>
+    </TouchArea>
   );
 }
 

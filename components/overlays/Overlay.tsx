@@ -1,7 +1,7 @@
 import { use, useEffect, useId, type PropsWithChildren } from "react";
 import { Modal, Platform, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useIsShown } from "../../hooks";
+import { GestureRoot } from "../gestures";
 import { LayersContext } from "./layers";
 
 interface Props extends PropsWithChildren {
@@ -32,7 +32,7 @@ export default function Overlay({ label, onClose, firm, ground, children }: Prop
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={firm ? undefined : onClose}
@@ -40,7 +40,7 @@ export default function Overlay({ label, onClose, firm, ground, children }: Prop
         />
         {children}
         {topmost === id && above}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

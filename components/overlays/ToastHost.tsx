@@ -1,16 +1,17 @@
 import { StyleSheet, View } from "react-native";
-import ToastManager from "toastify-react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, radii, shadows, spacing, tones, type Tone } from "../../constants/theme";
+import { colors, radii, shadows, spacing, tones } from "../../constants/theme";
 import { useIsWide } from "../../hooks";
+import type { ToastMessage } from "../../utils/toast";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import { TONE_ICONS } from "../feedback/Note";
+import ToastHostSlot from "./ToastHostSlot";
 
 /** Above the tab bar and a pinned main action. */
 const PHONE_OFFSET = 140;
 
-const drawToast = ({ type, text1 }: { type: Tone; text1?: string }) => (
+const drawToast = ({ type, text1 }: ToastMessage) => (
   <View
     role="alert"
     style={[
@@ -26,19 +27,11 @@ const drawToast = ({ type, text1 }: { type: Tone; text1?: string }) => (
   </View>
 );
 
-const DRAWINGS = { success: drawToast, info: drawToast, error: drawToast };
-
 /** Toasts never take a tap that was meant for what lies beneath them. */
 export default function ToastHost() {
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <ToastManager
-        config={DRAWINGS}
-        position="bottom"
-        bottomOffset={useIsWide() ? spacing.xl : PHONE_OFFSET}
-        showProgressBar={false}
-        useModal={false}
-      />
+      <ToastHostSlot bottom={useIsWide() ? spacing.xl : PHONE_OFFSET} draw={drawToast} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { SIGNATURE } from "@shelftrail/domain/rules/steps";
 import { useState } from "react";
-import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Dialog } from "..";
 import { useTexts } from "../../hooks";
+import { TouchArea } from "../gestures";
+import type { Spot } from "../gestures/types";
 import Signature from "./Signature";
 
 /** Points closer than this add length to the path and nothing to its look. */
@@ -23,7 +23,7 @@ export default function SignatureDialog({ title, onSign, onClose }: Props) {
   const [scale, setScale] = useState(1);
   const [{ path, full }, setInk] = useState(BLANK);
 
-  const draw = (touch: { x: number; y: number }, starts: boolean) =>
+  const draw = (touch: Spot, starts: boolean) =>
     setInk((ink) => {
       const x = inside(touch.x * scale, SIGNATURE.width);
       const y = inside(touch.y * scale, SIGNATURE.height);
@@ -33,12 +33,6 @@ export default function SignatureDialog({ title, onSign, onClose }: Props) {
         ? { ...ink, full: true }
         : { ...ink, path: longer, x, y };
     });
-  const pen = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => draw(touch, true))
-    .onUpdate((touch) => draw(touch, false));
 
   return (
     <Dialog
@@ -50,14 +44,13 @@ export default function SignatureDialog({ title, onSign, onClose }: Props) {
       action={{ label: t("common:save"), disabled: !path, onPress: () => onSign(path) }}
       secondAction={{ label: t("common:clear"), disabled: !path, onPress: () => setInk(BLANK) }}
     >
-      <GestureDetector gesture={pen}>
-        <View
-          collapsable={false}
-          onLayout={({ nativeEvent }) => setScale(SIGNATURE.width / nativeEvent.layout.width)}
-        >
-          <Signature path={path} label={t("step.signature")} />
-        </View>
-      </GestureDetector>
+      <TouchArea
+        onDown={(at) => draw(at, true)}
+        onDrag={(_, at) => draw(at, false)}
+        onLayout={({ nativeEvent }) => setScale(SIGNATURE.width / nativeEvent.layout.width)}
+      >
+        <Signature path={path} label={t("step.signature")} />
+      </TouchArea>
     </Dialog>
   );
 }

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent } from "react";
-import { useSharedValue, withTiming } from "react-native-reanimated";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { MediaImage } from "../../components";
-import Zoomable, { MOST_ZOOM } from "../../components/media/Zoomable";
+import Zoomable, { type Zoom } from "../../components/media/Zoomable";
 import { sharedStyles } from "../../constants/styles";
 import ViewerBar from "./ViewerBar";
 
@@ -14,19 +13,15 @@ export default function PictureView({
   title: string;
   onShown(): void;
 }) {
-  const zoom = useSharedValue(1);
+  const zoom = useRef<Zoom>(null);
   const shown = useEffectEvent(onShown);
   useEffect(() => void shown(), []);
   return (
     <>
-      <Zoomable zoom={zoom} onSwipe={() => {}}>
+      <Zoomable ref={zoom}>
         <MediaImage whole url={uri} label={title} style={sharedStyles.fill} />
       </Zoomable>
-      <ViewerBar
-        onZoom={(factor) =>
-          zoom.set(withTiming(Math.max(1, Math.min(MOST_ZOOM, zoom.get() * factor))))
-        }
-      />
+      <ViewerBar onZoom={(factor) => zoom.current?.by(factor)} />
     </>
   );
 }

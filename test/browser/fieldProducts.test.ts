@@ -17,7 +17,7 @@ async function arrive(fields, lastValue) {
   const downloads = [];
   const prepare = (page) =>
     page.on("requestfinished", (asked) =>
-      downloads.push(...(/(?<!\/app\/.*)\/shelf(-list)?/.exec(asked.url()) ?? [])),
+      downloads.push(...(/(?<!\/app\/.*)\/shelf(?:-list)?/.exec(asked.url()) ?? [])),
     );
   const phone = await site.open({ user, viewport: PHONE, prepare });
   await expect.poll(() => downloads.toSorted()).toEqual(["/shelf", "/shelf-list"]);
