@@ -3,6 +3,7 @@ import { LIMITS } from "../limits";
 import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, latitude, longitude, pageOf, pageQuery, text, timeOfDay } from "./fields";
+import { distanceBasis } from "./roads";
 import { store } from "./stores";
 import { user } from "./users";
 import { visit } from "./visits";
@@ -27,6 +28,8 @@ export const routeHead = z.object({
   startTime: timeOfDay,
   plannedKm: z.number(),
   plannedMin: z.int(),
+  /** Whether its legs follow the roads or straight lines. */
+  distanceBasis,
   version: z.int(),
 });
 
@@ -37,8 +40,6 @@ export const route = routeHead.extend({
   /** How many stops are expected to meet a closed store, and to end after the shift. */
   closedStops: z.int(),
   pastShiftStops: z.int(),
-  /** Whether its legs follow the roads or straight lines. */
-  distanceBasis: z.enum(["roads", "mixed", "straight"]),
   visits: z.array(
     visit.extend({
       storeName: z.string(),

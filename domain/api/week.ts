@@ -68,6 +68,7 @@ export const getBoard = defineEndpoint({
 const weekSummary = z.object({
   routes: z.int(),
   km: z.number(),
+  distanceBasis: route.shape.distanceBasis,
   min: z.int(),
   /** Those from today on, which can still be optimized and published. */
   drafts: z.int(),

@@ -1,6 +1,7 @@
-import { LONGEST_VISIT_MIN, type RoutePromoter, type StopPlan } from "../api/routes";
+import { LONGEST_VISIT_MIN, type Route, type RoutePromoter, type StopPlan } from "../api/routes";
 import type { VisitStatus } from "../api/visits";
 import type { Point } from "./geo";
+import { commonBasis } from "./legs";
 
 /** A stop that the promoter has begun or ended. The plan can no longer change it. */
 export const isWorked = ({ status }: { status?: VisitStatus }) =>
@@ -30,3 +31,8 @@ export function joinedWork(own: Work, added: Work): Work {
       : Math.min(own.plannedMin + added.plannedMin, LONGEST_VISIT_MIN);
   return { templateIds: [...own.templateIds, ...more], plannedMin };
 }
+
+export const basisOf = (routes: readonly Pick<Route, "distanceBasis" | "plannedKm">[]) =>
+  commonBasis(
+    routes.map((route) => ({ basis: route.distanceBasis, metres: route.plannedKm * 1000 })),
+  );

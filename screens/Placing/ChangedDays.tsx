@@ -1,5 +1,6 @@
 import type { ChangedDay } from "@shelftrail/domain/api/suggestions";
 import {
+  Column,
   ListGroup,
   ListRow,
   Pill,
@@ -10,6 +11,7 @@ import {
 } from "../../components";
 import { spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
+import BasisNote from "../Traffic/BasisNote";
 import type { Placing } from "./usePlacing";
 
 function DayRow({ promoterName, date, draft, before, after, warnings }: ChangedDay) {
@@ -47,13 +49,16 @@ export default function ChangedDays({ placing: { query, days } }: { placing: Pla
   if (!query) return null;
   return (
     <QueryView query={query} skeleton={<SkeletonBlock height={88} />}>
-      {() =>
+      {({ distanceBasis }) =>
         days.length > 0 && (
-          <ListGroup title={t("place.days")}>
-            {days.map((day) => (
-              <DayRow key={day.promoterId + day.date} {...day} />
-            ))}
-          </ListGroup>
+          <Column gap={spacing.xs}>
+            <ListGroup title={t("place.days")}>
+              {days.map((day) => (
+                <DayRow key={day.promoterId + day.date} {...day} />
+              ))}
+            </ListGroup>
+            <BasisNote basis={distanceBasis} />
+          </Column>
         )
       }
     </QueryView>

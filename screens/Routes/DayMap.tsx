@@ -1,8 +1,11 @@
+import { useWindowDimensions } from "react-native";
 import { Column } from "../../components";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useIsWide, useTexts } from "../../hooks";
+import { useStreets } from "../../hooks/useRoads";
+import BasisNote from "../Traffic/BasisNote";
 import DayTotals from "./DayTotals";
 import { stopColor } from "./stopColor";
 import type { DayView } from "./useDayView";
@@ -12,18 +15,32 @@ interface Props {
   onPress(stopKey: string): void;
 }
 
+/** On a phone: room for the map, and for the text above it at whatever size the user reads. */
+export const useDayMapHeight = () => 200 + 95 * useWindowDimensions().fontScale ** 1.5;
+
 /** The day's totals over its map. */
-export default function DayMap({ view: { stops, start, schedule }, onPress }: Props) {
+export default function DayMap({ view: { promoter, stops, start, schedule }, onPress }: Props) {
   const t = useTexts("routes");
   const wide = useIsWide();
+  const streets = useStreets(
+    schedule && schedule.basis !== "straight"
+      ? [{ travelMode: promoter.travelMode, points: [start, ...stops.map(({ store }) => store)] }]
+      : [],
+  );
   return (
     <Column fill gap={spacing.sm}>
-      {schedule && <DayTotals {...schedule} />}
+      {schedule && (
+        <>
+          <DayTotals {...schedule} />
+          <BasisNote basis={schedule.basis} travelMode={promoter.travelMode} />
+        </>
+      )}
       <TrailMap
         label={t("map")}
         style={sharedStyles.fill}
         fills={wide}
         start={start}
+        streets={streets}
         stops={stops.map((stop, index) => ({
           id: stop.key,
           lat: stop.store.lat,

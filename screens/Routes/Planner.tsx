@@ -10,7 +10,7 @@ import { sharedStyles } from "../../constants/styles";
 import { useIsWide, useLeaveGuard, useTexts, useToday } from "../../hooks";
 import ClashNote from "./ClashNote";
 import DayFields from "./DayFields";
-import DayMap from "./DayMap";
+import DayMap, { useDayMapHeight } from "./DayMap";
 import DayNotes from "./DayNotes";
 import FitNote from "./FitNote";
 import OptimizedNote from "./OptimizedNote";
@@ -37,6 +37,7 @@ export default function Planner({ saved, blank, onOpen }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const wide = useIsWide();
+  const mapHeight = useDayMapHeight();
   const scrollRef = useAnimatedRef<ScrollView>();
   const [openKey, setOpenKey] = useState<string>();
 
@@ -134,7 +135,7 @@ export default function Planner({ saved, blank, onOpen }: Props) {
     >
       <SplitView
         scrollRef={scrollRef}
-        asideHeight={form.stops.length > 0 ? 270 : 0}
+        asideHeight={form.stops.length > 0 ? mapHeight : 0}
         aside={(wide || form.stops.length > 0) && <DayMap view={view} onPress={openStop} />}
         lead={
           <>

@@ -1,6 +1,7 @@
 import { day } from "@shelftrail/domain/api/fields";
 import { listRoutes, type Route } from "@shelftrail/domain/api/routes";
 import { mondayOf } from "@shelftrail/domain/rules/dates";
+import { basisOf } from "@shelftrail/domain/rules/routePlan";
 import { isFinished, shownStatusOf } from "@shelftrail/domain/rules/routeState";
 import { useState } from "react";
 import {
@@ -22,6 +23,7 @@ import { useApiQuery, useFormat, useIsWide, usePagedQuery, useTexts, useToday } 
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import PlaceDialog from "../Placing/PlaceDialog";
+import BasisNote from "../Traffic/BasisNote";
 import RouteWarnings from "./RouteWarnings";
 import { storeTally } from "./storeNames";
 
@@ -125,6 +127,7 @@ export default function RoutesScreen({
       <Row wrap>
         <DateStepper value={date} onChange={(next) => navigation.setParams({ date: next })} />
         <TeamScopeSwitch scope={scope} onChange={(team) => navigation.setParams({ team })} />
+        {query.items.length > 0 && <BasisNote basis={basisOf(query.items)} />}
       </Row>
       <PagedList
         query={query}

@@ -109,6 +109,6 @@ export default function StopList({
 }
 
 const styles = StyleSheet.create({
-  handle: { flexGrow: 1, gap: 2, userSelect: "none", width: sizes.control },
-  number: { borderRadius: radii.round, minHeight: 28, minWidth: 28 },
+  handle: { flexGrow: 1, gap: 2, minWidth: sizes.control, userSelect: "none" },
+  number: { borderRadius: radii.round, minHeight: 28, minWidth: 28, paddingHorizontal: 4 },
 });

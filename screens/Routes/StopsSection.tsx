@@ -4,7 +4,7 @@ import { LIMITS } from "@shelftrail/domain/limits";
 import { isWorked, type Work } from "@shelftrail/domain/rules/routePlan";
 import { useState, type PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, Button, Card, EmptyState, SectionTitle, type Action } from "../../components";
+import { AppText, Button, Card, EmptyState, Row, type Action } from "../../components";
 import StorePicker from "../../components/StorePicker";
 import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
@@ -78,23 +78,26 @@ export default function StopsSection({
         </Card>
       ) : (
         <>
-          <SectionTitle
-            title={t("common:stops", { count: stops.length })}
-            hint={room <= 0 ? t("stops.full", { most: LIMITS.stopsPerRoute }) : undefined}
-            trailing={
-              status !== "ended" &&
-              stops.length > 1 && (
-                <Button
-                  compact
-                  variant="text"
-                  label={t("tasks.forAll")}
-                  icon="clipboard-edit-outline"
-                  onPress={() => setDialog("allTasks")}
-                  style={styles.tucked}
-                />
-              )
-            }
-          />
+          <Row wrap spread>
+            <AppText variant="title" role="heading" aria-level={2}>
+              {t("common:stops", { count: stops.length })}
+            </AppText>
+            {status !== "ended" && stops.length > 1 && (
+              <Button
+                compact
+                variant="text"
+                label={t("tasks.forAll")}
+                icon="clipboard-edit-outline"
+                onPress={() => setDialog("allTasks")}
+                style={styles.tucked}
+              />
+            )}
+          </Row>
+          {room <= 0 && (
+            <AppText variant="small" muted>
+              {t("stops.full", { most: LIMITS.stopsPerRoute })}
+            </AppText>
+          )}
           {status !== "ended" && <ButtonRow actions={[add, optimize]} />}
           {children}
           <StopList {...list} />

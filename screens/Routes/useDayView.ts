@@ -4,6 +4,7 @@ import { workingTimeOf } from "@shelftrail/domain/api/workingTime";
 import { startOf } from "@shelftrail/domain/rules/routePlan";
 import { dayPlanOf, scheduleDay } from "@shelftrail/domain/rules/schedule";
 import { useSession } from "../../hooks";
+import { useRoadTable } from "../../hooks/useRoads";
 import { useStoresByIds } from "../../hooks/useStores";
 import { useMember } from "../../hooks/useTeam";
 import type { PlanForm } from "./planForm";
@@ -24,12 +25,16 @@ export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
   }));
   const places = stops.map(({ store, plannedMin }) => ({ hours: null, ...store, plannedMin }));
   const start = startOf(form.start, promoter ?? null, places);
+  const roads = useRoadTable(promoter?.travelMode, start ? [start, ...places] : []);
   if (!promoter || !start || stops.length === 0) return { promoter, stops, start };
 
   const startTime = timeOfDay.safeParse(form.startTime).data ?? promoter.shiftStart;
   const head = { date: form.date, startLat: start.lat, startLon: start.lon, startTime };
   const { mealBreak } = workingTimeOf(company, promoter);
-  const schedule = scheduleDay(dayPlanOf(head, places, promoter, company.speeds, mealBreak));
+  const schedule = scheduleDay({
+    ...dayPlanOf(head, places, promoter, company.speeds, mealBreak),
+    roads,
+  });
   return { promoter, stops, start, schedule };
 }
 

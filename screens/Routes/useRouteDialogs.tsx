@@ -1,13 +1,28 @@
 import type { Route } from "@shelftrail/domain/api/routes";
+import { repeatRoutes } from "@shelftrail/domain/api/schedules";
 import { isWorked } from "@shelftrail/domain/rules/routePlan";
 import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
 import { useState } from "react";
 import type { Action, IconName } from "../../components";
-import { useTexts, useToday } from "../../hooks";
+import { useApiMutation, useFormat, useTexts, useToday } from "../../hooks";
 import PlaceDialog from "../Placing/PlaceDialog";
 import PlaceDayDialog from "./PlaceDayDialog";
 import type { FormStop } from "./planForm";
-import RepeatRouteDialog from "./RepeatRouteDialog";
+import RepeatDialog from "./RepeatDialog";
+
+function RepeatRouteDialog({ route, onClose }: { route: Route; onClose(): void }) {
+  const t = useTexts("routes");
+  const format = useFormat();
+  const { mutateAsync } = useApiMutation(repeatRoutes);
+  return (
+    <RepeatDialog
+      title={t("repeat.action")}
+      message={t("repeat.route", { name: route.promoterName, day: format.day(route.date) })}
+      repeat={(everyWeeks) => mutateAsync({ body: { routeIds: [route.id], everyWeeks } })}
+      onClose={onClose}
+    />
+  );
+}
 
 type Kind = "move" | "copy" | "repeat";
 

@@ -21,7 +21,7 @@ import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useIsWide, useSession, useTexts, useToday } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
-import DayMap from "../Routes/DayMap";
+import DayMap, { useDayMapHeight } from "../Routes/DayMap";
 import FitNote from "../Routes/FitNote";
 import StopsSection from "../Routes/StopsSection";
 import { useDayView } from "../Routes/useDayView";
@@ -98,6 +98,7 @@ function ScheduleEditor({ schedule }: { schedule?: ScheduleDetail }) {
   const today = useToday();
   const wide = useIsWide();
   const { holidays } = useSession().company;
+  const mapHeight = useDayMapHeight();
   const scrollRef = useAnimatedRef<ScrollView>();
   const [openKey, setOpenKey] = useState<string>();
 
@@ -142,7 +143,7 @@ function ScheduleEditor({ schedule }: { schedule?: ScheduleDetail }) {
     >
       <SplitView
         scrollRef={scrollRef}
-        asideHeight={anyStops ? 270 : 0}
+        asideHeight={anyStops ? mapHeight : 0}
         aside={(wide || anyStops) && <DayMap view={view} onPress={setOpenKey} />}
         lead={
           <>

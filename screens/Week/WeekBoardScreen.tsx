@@ -9,6 +9,7 @@ import { useApiQuery, useIsWide, usePagedQuery, useTexts, useToday } from "../..
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import PlaceDialog from "../Placing/PlaceDialog";
+import BasisNote from "../Traffic/BasisNote";
 import AbsenceDialog from "./AbsenceDialog";
 import Board from "./Board";
 import DayDialog from "./DayDialog";
@@ -75,6 +76,7 @@ export default function WeekBoardScreen({
   const totals = summary && !nobody && (
     <>
       <WeekTotals summary={summary} copy={actions.copy} onListUnvisited={() => setListing(true)} />
+      {summary.routes > 0 && <BasisNote basis={summary.distanceBasis} />}
       <WeekNeeds
         from={from}
         waiting={summary.waiting}

@@ -22,7 +22,7 @@ import { checkVersion, createOnce } from "../http/writes";
 import { selectAbsences } from "../routes/cover";
 import { followAbsence } from "../routes/followAbsence";
 import { idsOf, startPlanning, type Planning } from "../routes/held";
-import { checkPromoter } from "../routes/setting";
+import { checkPromoter } from "../routes/planFacts";
 
 const absenceWithId = (tx: Tx, absenceId: string) =>
   selectAbsences(tx).where("absences.id", "=", absenceId);

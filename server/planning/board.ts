@@ -8,6 +8,7 @@ import {
   type Week,
 } from "@shelftrail/domain/api/week";
 import { addDays, daysOf } from "@shelftrail/domain/rules/dates";
+import { basisOf } from "@shelftrail/domain/rules/routePlan";
 import { sql } from "kysely";
 import { z } from "zod";
 import { cursorText, readCursor, toPage } from "../db/paging";
@@ -27,7 +28,7 @@ const inWeek = (from: string) => sql<boolean>`date between ${from} and ${lastDay
 
 export const weekBefore = (week: Week) => ({ ...week, from: addDays(week.from, -7) });
 
-export const routesOfWeek = (tx: Tx, { from, supervisorId }: Week) =>
+const routesOfWeek = (tx: Tx, { from, supervisorId }: Week) =>
   liveRoutes(tx).where(inWeek(from)).where(inTeamOf(supervisorId, "promoterId"));
 
 /** Each day of the week for each promoter, since cover may have left a planned day without a route. */
@@ -112,7 +113,7 @@ const board = handle(getBoard, async ({ tx, query }) => {
 
 const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
   const ahead = sql`date >= ${actor.today}`;
-  const [totals, stores, lastWeek, waiting] = await Promise.all([
+  const [totals, stores, lastWeek, waiting, bases] = await Promise.all([
     routesOfWeek(tx, query)
       .select([
         sql<number>`count(*)`.as("routes"),
@@ -136,8 +137,18 @@ const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
       .where(isWaiting("id", actor.today))
       .where(inTeamOf(query.supervisorId, "promoterId"))
       .executeTakeFirstOrThrow(),
+    routesOfWeek(tx, query)
+      .select(["distanceBasis", sql<number>`sum(planned_km)`.as("plannedKm")])
+      .groupBy("distanceBasis")
+      .execute(),
   ]);
-  return { ...totals, ...stores, ...waiting, lastWeekPlanned: lastWeek.length > 0 };
+  return {
+    ...totals,
+    ...stores,
+    ...waiting,
+    distanceBasis: basisOf(bases),
+    lastWeekPlanned: lastWeek.length > 0,
+  };
 });
 
 const unvisited = handle(listUnvisitedStores, async ({ tx, query }) => {

@@ -24,7 +24,7 @@ function stopsToCopy(model: UsualDay, there: UsualDay | undefined, repeating: Re
   ];
   const kept = withoutStops(model.stops, ended, now);
   if (!there) return stopsTogether([{ stops: kept }, ...begun]);
-  // A draft of only those repeating days that the model lacks is not yet that day's plan.
+  // A generated draft that holds only, say, this week's fortnightly stops still needs last week's.
   return there.untouched && begun.length === now.length ? withoutStops(kept, [there], []) : [];
 }
 

@@ -16,7 +16,7 @@ export async function planAgain(planning: Planning, drafts: readonly Draft[], ge
     ...drafts.flatMap((draft) => cover.wayFrom(draft).slice(1)),
   ]);
   const usable = drafts
-    .map((draft) => ({ ...draft, stops: plans.setting.stillUsable(draft.stops) }))
+    .map((draft) => ({ ...draft, stops: plans.facts.stillUsable(draft.stops) }))
     .filter((draft) => draft.stops.length > 0 && !plans.hasLeft(draft));
   for (const draft of usable) {
     const way = cover.wayFrom(draft);

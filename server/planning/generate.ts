@@ -74,7 +74,6 @@ export async function generate(planning: Planning, promoterIds: string[], reach:
 export const generatedDaysOf = ({ tx, today }: Planning, promoterIds: string[]) =>
   tx.db
     .selectFrom("schedules")
-    // The offset keeps this one look-up a repeating day, where a join might read all of the company's.
     .crossJoinLateral((eb) =>
       eb
         .selectFrom("generatedDays")

@@ -79,7 +79,7 @@ async function repeatSome(planning: Planning, slots: Slot[], rhythm: Rhythm) {
   );
 
   if (replacing.length > 0) {
-    // Up to its model, a day still gives the drafts that it would have.
+    // Dates before the repeated day keep the old stops, so their drafts are made first.
     const to = addDays(replacing.map(({ model }) => model.date).reduce(laterOf), -1);
     await generate(planning, promoterIds, { to });
     await planning.tx.run(inheritGeneratedDays, [idsOf(ended), ended.map(({ heirId }) => heirId)]);

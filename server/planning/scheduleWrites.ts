@@ -12,10 +12,10 @@ import { statement } from "../db/transaction";
 import { idsOf, type Planning } from "../routes/held";
 import { asNewStop, newPlan, type Slot } from "../routes/plan";
 import { checkRepeatingRoom, repeatingDaysOf, type RepeatingDay } from "../routes/repeatingRoom";
-import { loadSetting, type Setting } from "../routes/setting";
+import { loadPlanFacts, type PlanFacts } from "../routes/planFacts";
 import { generate, generatedDaysOf, horizon, retract } from "./generate";
 
-export type ScheduleRow = Pick<
+type ScheduleRow = Pick<
   RepeatingDay,
   "promoterId" | "weekday" | "everyWeeks" | "startsOn" | "stops"
 > &
@@ -40,13 +40,13 @@ const upsertSchedules = statement(`
 
 const deleteSchedules = statement("delete from schedules where id = any ($1::uuid[])");
 
-function checkRow(row: ScheduleRow, before: RepeatingDay | undefined, setting: Setting) {
-  if (row.promoterId !== before?.promoterId) setting.checkAssignable(row.promoterId);
+function checkRow(row: ScheduleRow, before: RepeatingDay | undefined, facts: PlanFacts) {
+  if (row.promoterId !== before?.promoterId) facts.checkAssignable(row.promoterId);
   for (const stop of row.stops) {
     const was = before?.stops.find(({ storeId }) => storeId === stop.storeId);
     // A store that it has may be gone altogether, and is then left out of its drafts.
     if (!was || stop.templateIds.some((id) => !was.templateIds.includes(id)))
-      setting.checkStop(stop, was);
+      facts.checkStop(stop, was);
   }
 }
 
@@ -74,8 +74,8 @@ export async function saveSchedules(
       return { ...before, ...fields };
     }),
   ].map((row) => ({ ...row, endsOn: row.endsOn ?? null, stops: row.stops.map(asNewStop) }));
-  const setting = await loadSetting(tx, rows);
-  for (const row of rows) checkRow(row, formerOf.get(row.id), setting);
+  const facts = await loadPlanFacts(tx, rows);
+  for (const row of rows) checkRow(row, formerOf.get(row.id), facts);
 
   const promoterIds = [...former, ...rows].map(({ promoterId }) => promoterId);
   const rowsOf = groupBy(rows, ({ promoterId }) => promoterId);
@@ -113,13 +113,13 @@ interface RepeatedStop extends Slot {
   stop: StopPlan;
 }
 
-function withStop(day: ScheduleRow, { stop, date }: RepeatedStop, setting: Setting) {
+function withStop(day: ScheduleRow, { stop, date }: RepeatedStop, facts: PlanFacts) {
   const host = day.stops.find(({ storeId }) => storeId === stop.storeId);
   if (host)
     return day.stops.map((own) => (own === host ? { ...own, ...joinedWork(own, stop) } : own));
   const plan = newPlan({ ...day, date, start: pointOf(day.startLat, day.startLon) });
-  const [added] = setting.dayOf({ ...plan, stops: [stop] }).stops;
-  const usable = setting.dayOf({ ...plan, stops: setting.stillUsable(day.stops) });
+  const [added] = facts.dayOf({ ...plan, stops: [stop] }).stops;
+  const usable = facts.dayOf({ ...plan, stops: facts.stillUsable(day.stops) });
   return day.stops.toSpliced(bestPosition(usable, added), 0, stop);
 }
 
@@ -129,7 +129,7 @@ export async function addToRepeatingDays(planning: Planning, added: readonly Rep
     planning.tx,
     added.map(({ promoterId }) => promoterId),
   );
-  const setting = await loadSetting(planning.tx, [
+  const facts = await loadPlanFacts(planning.tx, [
     ...present,
     ...added.map((one) => ({ ...one, stops: [one.stop] })),
   ]);
@@ -147,7 +147,7 @@ export async function addToRepeatingDays(planning: Planning, added: readonly Rep
       day = { promoterId, weekday: weekdayOf(date), everyWeeks, startsOn: date, endsOn, stops: [] };
       daysOf.set(promoterId, [...theirs, day]);
     }
-    day.stops = withStop(day, one, setting);
+    day.stops = withStop(day, one, facts);
     touched.add(day);
   }
 

@@ -6,7 +6,7 @@ import {
   asNewStop,
   everyStop,
   slotKey,
-  type HeldRoute,
+  type StoredRoute,
   type RoutePlan,
   type Slot,
 } from "../routes/plan";
@@ -21,7 +21,7 @@ export interface UsualDay extends Slot, Pick<RoutePlan, "start" | "startTime"> {
 }
 
 /** Each stop of a route, taken apart by the days that its work is usually on. */
-const piecesOf = (route: HeldRoute) =>
+const piecesOf = (route: StoredRoute) =>
   everyStop(route).flatMap((stop) => {
     const usual = partsOf(stop).filter(({ once }) => !once);
     return [...groupBy(usual, (part) => slotKey(usualSlot(part, route)))].map(([key, parts]) => ({

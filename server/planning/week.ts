@@ -7,7 +7,7 @@ import { whyNotPublishable } from "../routes/checks";
 import { loadAbsences } from "../routes/cover";
 import { lockRoutes, type Planning } from "../routes/held";
 import { saveRoutes } from "../routes/save";
-import { loadSetting } from "../routes/setting";
+import { loadPlanFacts } from "../routes/planFacts";
 import { checkWeekVersion, daysOfWeek, draftsOfWeek } from "./board";
 import { copyWeek } from "./copyWeek";
 import { optimizeAll } from "./optimizeWeek";
@@ -17,27 +17,27 @@ import { routesInTurns } from "./turns";
 async function publishSome(planning: Planning, ids: string[]) {
   const { tx, today } = planning;
   const drafts = await lockRoutes(planning, ids);
-  const [setting, absenceOn, { holidays }] = await Promise.all([
-    loadSetting(tx, drafts),
+  const [facts, absenceOn, { holidays }] = await Promise.all([
+    loadPlanFacts(tx, drafts),
     loadAbsences(planning),
     loadCompany(tx),
   ]);
 
   const judged = drafts.map((draft) => {
-    const { name } = setting.promoter(draft.promoterId);
+    const { name } = facts.promoter(draft.promoterId);
     const absent = absenceOn(draft) && promoterAbsent({ name });
     const holiday = holidays.includes(draft.date) ? onHoliday() : undefined;
-    return { draft, name, problem: whyNotPublishable(draft, setting, today) ?? absent ?? holiday };
+    return { draft, name, problem: whyNotPublishable(draft, facts, today) ?? absent ?? holiday };
   });
   const ready = judged.flatMap(({ draft, problem }) => (problem ? [] : draft));
   const edits = ready.map((before) => ({ before, after: { ...before, published: true } }));
-  await saveRoutes(planning, edits, setting);
+  await saveRoutes(planning, edits, facts);
 
   const storeIds = ready.flatMap(({ stops }) => stops.map(({ storeId }) => storeId));
   return {
     published: ready.length,
     promoters: new Set(ready.map(({ promoterId }) => promoterId)).size,
-    storesToConfirm: storeIds.filter((id) => !setting.store(id).pinConfirmed),
+    storesToConfirm: storeIds.filter((id) => !facts.store(id).pinConfirmed),
     refused: judged.flatMap(({ draft: { id, date }, name, problem }) =>
       problem ? { routeId: id, date, promoterName: name, reason: problem.text } : [],
     ),

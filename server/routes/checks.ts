@@ -10,44 +10,44 @@ import {
 } from "@shelftrail/domain/api/routeProblems";
 import { LIMITS } from "@shelftrail/domain/limits";
 import { isWorked, sameIds } from "@shelftrail/domain/rules/routePlan";
-import { everyStop, sameSlot, sameStop, type Edit, type HeldRoute, type RoutePlan } from "./plan";
-import type { Setting } from "./setting";
+import { everyStop, sameSlot, sameStop, type Edit, type StoredRoute, type RoutePlan } from "./plan";
+import type { PlanFacts } from "./planFacts";
 
-export function whyNotPublishable(plan: RoutePlan, setting: Setting, today: string) {
+export function whyNotPublishable(plan: RoutePlan, facts: PlanFacts, today: string) {
   if (plan.stops.length === 0) return emptyRoute();
-  return plan.date < today ? pastDay() : setting.whyNotAssignable(plan.promoterId);
+  return plan.date < today ? pastDay() : facts.whyNotAssignable(plan.promoterId);
 }
 
 /** Throws the `Problem` that refuses an edit. */
-export function checkEdit({ before, after }: Edit, setting: Setting, today: string) {
+export function checkEdit({ before, after }: Edit, facts: PlanFacts, today: string) {
   const inPlace = before && after && sameSlot(before, after);
-  if (before) checkRecordStands(before, inPlace ? after : undefined, setting, today);
+  if (before) checkRecordStands(before, inPlace ? after : undefined, facts, today);
   if (!after) return;
 
-  if (after.promoterId !== before?.promoterId) setting.checkAssignable(after.promoterId);
-  checkStops(before, after, setting);
+  if (after.promoterId !== before?.promoterId) facts.checkAssignable(after.promoterId);
+  checkStops(before, after, facts);
   if (after.published && !(before?.published && inPlace)) {
-    const problem = whyNotPublishable(after, setting, today);
+    const problem = whyNotPublishable(after, facts, today);
     if (problem) throw problem;
   }
 }
 
 /** The plan never rewrites what happened. `staying` is what remains on that promoter's day. */
 function checkRecordStands(
-  before: HeldRoute,
+  before: StoredRoute,
   staying: RoutePlan | undefined,
-  setting: Setting,
+  facts: PlanFacts,
   today: string,
 ) {
   if (before.published && before.date < today) throw routeEnded();
   for (const worked of before.stops.filter(isWorked)) {
     if (!staying?.stops.some((stop) => stop.id === worked.id && sameStop(stop, worked)))
-      throw stopWorked({ name: setting.store(worked.storeId).name });
+      throw stopWorked({ name: facts.store(worked.storeId).name });
     if (worked.checkInAt && before.published && !staying.published) throw routeStarted();
   }
 }
 
-function checkStops(before: HeldRoute | undefined, after: RoutePlan, setting: Setting) {
+function checkStops(before: StoredRoute | undefined, after: RoutePlan, facts: PlanFacts) {
   if (after.stops.length > LIMITS.stopsPerRoute) throw tooManyStops();
   const held = before ? everyStop(before) : [];
   const keptIds = after.stops.flatMap(({ id }) => id ?? []);
@@ -64,6 +64,6 @@ function checkStops(before: HeldRoute | undefined, after: RoutePlan, setting: Se
   }
 
   for (const stop of after.stops) {
-    setting.checkStop(stop, stop.moved ? stop : held.find(({ id }) => id === stop.id));
+    facts.checkStop(stop, stop.moved ? stop : held.find(({ id }) => id === stop.id));
   }
 }

@@ -6,13 +6,13 @@ import {
   everyStop,
   newPlan,
   sameSlot,
-  type HeldRoute,
+  type StoredRoute,
   type Part,
   type PlannedStop,
   type RoutePlan,
   type Slot,
 } from "./plan";
-import type { Setting } from "./setting";
+import type { PlanFacts } from "./planFacts";
 
 export interface Arrival {
   stop: PlannedStop;
@@ -36,7 +36,7 @@ export class Day {
 
   constructor(
     readonly slot: Slot,
-    readonly before?: HeldRoute,
+    readonly before?: StoredRoute,
   ) {
     this.head = before ?? newPlan({ ...slot, stops: [] });
     this.stops = [...everyStop(this.head)];
@@ -69,8 +69,8 @@ export class Day {
   }
 
   /** On a day that nobody works, the pending stops wait: as a draft, or beside a route that has started. */
-  plan(setting: Setting, { unworked = false, publishDrafts = false }): RoutePlan {
-    const ordered = this.inOrder(setting);
+  plan(facts: PlanFacts, { unworked = false, publishDrafts = false }): RoutePlan {
+    const ordered = this.inOrder(facts);
     const wasPublished = this.head.published;
     if (unworked && ordered.some(isWorked)) {
       const waiting = ordered.filter((stop) => !isWorked(stop));
@@ -109,7 +109,7 @@ export class Day {
     );
   }
 
-  private inOrder(setting: Setting) {
+  private inOrder(facts: PlanFacts) {
     let stops = this.stops;
     const firstFree = stops.findLastIndex(isWorked) + 1;
     const placed = this.arrivals.flatMap(({ stop, position = stop.doNext ? 0 : undefined }) =>
@@ -124,8 +124,8 @@ export class Day {
     const rest = this.arrivals.map(({ stop }) => stop).filter((stop) => !stops.includes(stop));
     if (stops.length === 0) return rest;
     for (const stop of rest) {
-      const day = setting.dayOf({ ...this.head, stops });
-      const [added] = setting.dayOf({ ...this.head, stops: [stop] }).stops;
+      const day = facts.dayOf({ ...this.head, stops });
+      const [added] = facts.dayOf({ ...this.head, stops: [stop] }).stops;
       stops = stops.toSpliced(bestPosition(day, added, firstFree), 0, stop);
     }
     return stops;

@@ -32,7 +32,7 @@ import { everyStop, newPlan, sameSlot, slotKey } from "./plan";
 import { findRoute, routeDetail } from "./read";
 import { rearrange } from "./rearrange";
 import { saveRoutes } from "./save";
-import { loadSetting } from "./setting";
+import { loadPlanFacts } from "./planFacts";
 
 function createDraft(
   { tx }: Planning,
@@ -121,13 +121,13 @@ const copy = handle(copyRoute, async ({ tx, actor, params, body: { id: ownId, ..
   return createDraft(planning, ownId, async (id) => {
     const route = await lockRoute(planning, params.id);
     if (to.date < actor.today) throw pastDay();
-    const setting = await loadSetting(tx, [route, to]);
+    const facts = await loadPlanFacts(tx, [route, to]);
     const plan = newPlan({
       ...to,
       ...startFor(route, to),
-      stops: setting.stillUsable(route.stops),
+      stops: facts.stillUsable(route.stops),
     });
-    await saveRoutes(planning, [{ after: { ...plan, id } }], setting);
+    await saveRoutes(planning, [{ after: { ...plan, id } }], facts);
   });
 });
 

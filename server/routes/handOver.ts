@@ -6,7 +6,7 @@ import { liveRoutes, startPlanning, type Planning } from "./held";
 import type { Slot } from "./plan";
 import { rearrange } from "./rearrange";
 import { checkRepeatingRoom } from "./repeatingRoom";
-import { checkPromoter } from "./setting";
+import { checkPromoter } from "./planFacts";
 
 export const FROM_HOME_AT_SHIFT_START = { startLat: null, startLon: null, startTime: null };
 

@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import { statement, type Tx } from "../db/transaction";
 import { checkVersion } from "../http/writes";
 import type { Absence } from "../notices/routeWords";
-import { slotKey, type HeldRoute, type Slot } from "./plan";
+import { slotKey, type StoredRoute, type Slot } from "./plan";
 
 /** A transaction that alone may change its company's plans. `startPlanning` makes it. */
 export interface Planning {
@@ -35,7 +35,7 @@ const lockRows = statement(
   "select from routes where id = any ($1::uuid[]) order by id for no key update",
 );
 
-const selectRoutes = statement<HeldRoute>(`
+const selectRoutes = statement<StoredRoute>(`
   select r.id, r.promoter_id as "promoterId", r.date, r.version, r.status <> 'draft' as published,
     case when r.custom_time then r.start_time end as "startTime",
     case when r.custom_start then json_build_object('lat', r.start_lat, 'lon', r.start_lon) end as start,

@@ -4,7 +4,7 @@ import {
   newPlan,
   sameSlot,
   type Edit,
-  type HeldRoute,
+  type StoredRoute,
   type PlannedStop,
   type RoutePlan,
   type Slot,
@@ -22,7 +22,7 @@ export const asCopy = (stop: PlannedStop): PlannedStop =>
 
 /** The edits that give a route another promoter or day. Its worked stops stay behind. */
 export function relocation(
-  before: HeldRoute,
+  before: StoredRoute,
   after: RoutePlan,
 ): [Edit & { after: RoutePlan }, ...Edit[]] {
   const worked = before.stops.filter(isWorked);

@@ -8,11 +8,11 @@ import {
   type PlannedStop,
   type RoutePlan,
 } from "./plan";
-import type { Setting } from "./setting";
+import type { PlanFacts } from "./planFacts";
 
-const about = (kind: StopNews["kind"], stop: PlannedStop, setting: Setting): StopNews => ({
+const about = (kind: StopNews["kind"], stop: PlannedStop, facts: PlanFacts): StopNews => ({
   kind,
-  store: setting.store(stop.storeId).name,
+  store: facts.store(stop.storeId).name,
   ...(kind !== "removed" && { note: stop.note || undefined, doNext: stop.doNext || undefined }),
 });
 
@@ -25,30 +25,30 @@ const told = (kind: RouteChange["kind"], route: RoutePlan, news?: StopNews[]): R
   news,
 });
 
-function changeOf(before: RoutePlan, after: RoutePlan, setting: Setting): RouteChange[] {
+function changeOf(before: RoutePlan, after: RoutePlan, facts: PlanFacts): RouteChange[] {
   const gone = new Set(before.stops);
   const news = after.stops.flatMap((stop) => {
     const atThatStore = [...gone].filter(({ storeId }) => storeId === stop.storeId);
     const unclaimed = ({ id }: PlannedStop) => !after.stops.some((other) => other.id === id);
     const was = atThatStore.find(({ id }) => id === stop.id) ?? atThatStore.find(unclaimed);
-    if (!was) return about("added", stop, setting);
+    if (!was) return about("added", stop, facts);
     gone.delete(was);
-    if (!sameStop(was, stop)) return about("changed", stop, setting);
-    return sameRemarks(was, stop) ? [] : about("noted", stop, setting);
+    if (!sameStop(was, stop)) return about("changed", stop, facts);
+    return sameRemarks(was, stop) ? [] : about("noted", stop, facts);
   });
-  for (const stop of gone) news.push(about("removed", stop, setting));
+  for (const stop of gone) news.push(about("removed", stop, facts));
 
-  const startTime = setting.startTimeOf(after);
-  const newTime = startTime === setting.startTimeOf(before) ? undefined : startTime;
+  const startTime = facts.startTimeOf(after);
+  const newTime = startTime === facts.startTimeOf(before) ? undefined : startTime;
   const newStart = before.start?.lat !== after.start?.lat || before.start?.lon !== after.start?.lon;
   if (news.length === 0 && !newTime && !newStart) return [];
   return [{ ...told("changed", after, news), newTime, newStart }];
 }
 
 /** What an edit means to the promoters whose phones show it. */
-export function newsOf({ before, after }: Edit, setting: Setting): RouteChange[] {
+export function newsOf({ before, after }: Edit, facts: PlanFacts): RouteChange[] {
   if (before?.published && after?.published && sameSlot(before, after))
-    return changeOf(before, after, setting);
+    return changeOf(before, after, facts);
   const lost = before?.published ? [told("withdrawn", before)] : [];
   if (!after?.published) return lost;
 
@@ -56,7 +56,7 @@ export function newsOf({ before, after }: Edit, setting: Setting): RouteChange[]
     (before?.published && before.promoterId !== after.promoterId) ||
     after.stops.every(({ parts }) => coveredPromoter(parts, after.promoterId));
   const remarks = after.stops.flatMap((stop) =>
-    stop.note || stop.doNext ? about("noted", stop, setting) : [],
+    stop.note || stop.doNext ? about("noted", stop, facts) : [],
   );
   return [...lost, told(anothers ? "taken_over" : "published", after, remarks)];
 }

@@ -36,11 +36,9 @@ export const leavingVisit = ({ published, ...stop }: PlannedStop): PlannedStop =
     ? mapParts(stop, (part) => ({ ...part, copyOf: [part.copyOf ?? [], stop.id ?? []].flat() }))
     : stop;
 
-/** Keeps a stop out of the usual plan. */
-export const justOnce = (stop: PlannedStop) => mapParts(stop, (part) => ({ ...part, once: true }));
-
+/** Keeps a stop that is added as "Do next" out of the usual plan. */
 export const onceIfUrgent = (stop: PlannedStop) =>
-  stop.doNext && !stop.id ? justOnce(stop) : stop;
+  stop.doNext && !stop.id ? mapParts(stop, (part) => ({ ...part, once: true })) : stop;
 
 /** One stop with the work and the remarks of both. */
 export function joinStops(host: PlannedStop, guest: PlannedStop): PlannedStop {
@@ -57,7 +55,7 @@ export function joinStops(host: PlannedStop, guest: PlannedStop): PlannedStop {
 /** The day that some work, now on `holder`, is on in the usual plan. */
 export const usualSlot = ({ trail }: Part, holder: Slot): Slot => trail.at(0) ?? holder;
 
-/** Work that is back on a day which it had left forgets the way that it went. */
+/** Cuts the trail back when work returns to a day that is on it. */
 export function arrivedOn(part: Part, slot: Slot): Part {
   const index = part.trail.findIndex((step) => sameSlot(step, slot));
   return index < 0 ? part : { ...part, trail: part.trail.slice(0, index) };

@@ -9,8 +9,8 @@ import {
   asNewStop,
   everyStop,
   slotKey,
-  type HeldRoute,
-  type HeldStop,
+  type StoredRoute,
+  type StoredStop,
   type PlannedStop,
   type Slot,
 } from "./plan";
@@ -40,7 +40,7 @@ const selectPlaceable = statement<Slot & { id: string }>(
 );
 
 /** The record stays as it is, so a visit that failed, or whose day is over, is placed as a copy. */
-function secondTry(stop: HeldStop, route: HeldRoute, finished: string[] = []): PlannedStop {
+function secondTry(stop: StoredStop, route: StoredRoute, finished: string[] = []): PlannedStop {
   const templateIds = stop.templateIds.filter((id) => !finished.includes(id));
   const onRecord = route.stops.includes(stop);
   const step = stepFrom(route, everyStop(route).indexOf(stop), false);

@@ -59,19 +59,19 @@ export interface RoutePlan extends Slot {
   waiting: readonly PlannedStop[];
 }
 
-export type HeldStop = PlannedStop &
+export type StoredStop = PlannedStop &
   Pick<Visit, "id" | "seq" | "plannedArrival" | "status" | "checkInAt"> & { published: boolean };
 
 /** A route as it is stored. It is also a plan: the one that changes nothing. */
-export interface HeldRoute extends RoutePlan {
+export interface StoredRoute extends RoutePlan {
   version: number;
-  stops: readonly HeldStop[];
-  waiting: readonly HeldStop[];
+  stops: readonly StoredStop[];
+  waiting: readonly StoredStop[];
 }
 
 /** No `before` creates a route, and no `after` deletes one. */
 export interface Edit {
-  before?: HeldRoute;
+  before?: StoredRoute;
   after?: RoutePlan;
 }
 
@@ -118,3 +118,5 @@ export const sameRemarks = (a: StopRemarks, b: StopRemarks) =>
 
 export const sameStops = (a: readonly StopPlan[], b: readonly StopPlan[]) =>
   a.length === b.length && a.every((stop, index) => sameStop(stop, b[index]));
+
+export type { StoredRoute as HeldRoute, StoredStop as HeldStop };

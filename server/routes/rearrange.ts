@@ -20,9 +20,9 @@ import {
   type Step,
 } from "./plan";
 import { saveRoutes } from "./save";
-import { loadSetting } from "./setting";
+import { loadPlanFacts } from "./planFacts";
 
-export type PartFilter = (part: Part, stop: PlannedStop) => boolean;
+type PartFilter = (part: Part, stop: PlannedStop) => boolean;
 
 interface Move extends Pick<Arrival, "position" | "starting"> {
   /** By default all pending work moves. */
@@ -44,7 +44,7 @@ export const stepFrom = (
   absent,
 });
 
-/** The stop once the absent promoters on a way have passed it on. A day that it had left keeps its place for it. */
+/** Adds each absent day on `way` to the trail, reusing the step of a day that is on it already. */
 const passedAlong = (stop: PlannedStop, way: readonly Slot[], position: number) =>
   mapParts(stop, (part) =>
     way.slice(0, -1).reduce<Part>((passing, day) => {
@@ -53,8 +53,6 @@ const passedAlong = (stop: PlannedStop, way: readonly Slot[], position: number) 
       return { ...passing, trail: [...arrivedOn(passing, day).trail, { ...step, absent: true }] };
     }, part),
   );
-
-export type Rearrangement = Awaited<ReturnType<typeof rearrange>>;
 
 /**
  * Moves pending work between days, for reassigning, cover, leavers and placing alike. Name every
@@ -68,7 +66,7 @@ export async function rearrange(
 ) {
   const routeIds = await routeIdsIn(planning.tx, slots);
   const routes = await lockRoutes(planning, [...routeIds.values()]);
-  const setting = await loadSetting(planning.tx, [...routes, ...slots]);
+  const facts = await loadPlanFacts(planning.tx, [...routes, ...slots]);
   const held = new Map(routes.map((route) => [slotKey(route), route]));
   const days = new Map<string, Day>();
   const moves: { from: Day; to: Day }[] = [];
@@ -82,13 +80,12 @@ export async function rearrange(
   }
 
   const hasLeft = ({ promoterId }: Slot) =>
-    promoterId === leaverId || setting.whyNotAssignable(promoterId) !== undefined;
+    promoterId === leaverId || facts.whyNotAssignable(promoterId) !== undefined;
   const isUnworked = (slot: Slot) => hasLeft(slot) || cover.isAbsent(slot);
 
   function checkWorks(slot: Slot) {
-    setting.checkAssignable(slot.promoterId);
-    if (cover.isAbsent(slot))
-      throw promoterAbsent({ name: setting.promoter(slot.promoterId).name });
+    facts.checkAssignable(slot.promoterId);
+    if (cover.isAbsent(slot)) throw promoterAbsent({ name: facts.promoter(slot.promoterId).name });
   }
 
   /** Offers the matching work of each pending stop to `taken`, and takes it off the day if that agrees. */
@@ -170,10 +167,10 @@ export async function rearrange(
   async function save({ automatic = false, publishDrafts = false } = {}): Promise<MovedStops> {
     const changed = [...days.values()].filter((day) => day.changed);
     const plans = changed.map(
-      (day) => [day, day.plan(setting, { unworked: isUnworked(day.slot), publishDrafts })] as const,
+      (day) => [day, day.plan(facts, { unworked: isUnworked(day.slot), publishDrafts })] as const,
     );
     const edits = editsOf(new Map(plans)).map((edit) => ({ ...edit, automatic }));
-    await saveRoutes(planning, edits, setting);
+    await saveRoutes(planning, edits, facts);
 
     const saved = edits.flatMap(({ after }) => after ?? []);
     const untouched = [...days.values()].flatMap((day) => (day.changed ? [] : (day.before ?? [])));
@@ -185,7 +182,7 @@ export async function rearrange(
         .map(({ id, date, promoterId }) => ({
           routeId: id,
           date,
-          promoterName: setting.promoter(promoterId).name,
+          promoterName: facts.promoter(promoterId).name,
         }))
         .sort(byDate),
     };
@@ -200,18 +197,18 @@ export async function rearrange(
         routeId: plan.id,
         date: plan.date,
         storeId,
-        storeName: setting.store(storeId).name,
+        storeName: facts.store(storeId).name,
       }));
 
   /** Has a day's stops wait, or come back, now that its promoter has stopped or started working it. */
   function review(slot: Slot) {
     const day = dayOn(slot);
     if (!day.before) return;
-    const { published, stops } = day.plan(setting, { unworked: isUnworked(slot) });
+    const { published, stops } = day.plan(facts, { unworked: isUnworked(slot) });
     day.changed ||= published !== day.before.published || stops.length !== day.before.stops.length;
   }
 
-  return { setting, dayOn, hasLeft, checkWorks, take, move, add, review, save };
+  return { facts, dayOn, hasLeft, checkWorks, take, move, add, review, save };
 }
 
 const byDate = (a: { date: string }, b: { date: string }) => a.date.localeCompare(b.date);

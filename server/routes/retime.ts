@@ -2,7 +2,7 @@ import type { Job } from "../jobs/job";
 import { liveRoutes, lockRoutes, type Planning } from "./held";
 import { changeRoutesInBatches } from "./inBatches";
 import { writeEdits } from "./rows";
-import { loadSetting } from "./setting";
+import { loadPlanFacts } from "./planFacts";
 
 interface Scope {
   companyId: string;
@@ -28,7 +28,7 @@ async function retime(planning: Planning, ids: readonly string[]) {
   const routes = await lockRoutes(planning, ids);
   const edits = routes.map((route) => ({ before: route, after: route }));
   // The version stays, since this clashes with no edit that someone has open.
-  await writeEdits(planning.tx, edits, await loadSetting(planning.tx, routes), {
+  await writeEdits(planning.tx, edits, await loadPlanFacts(planning.tx, routes), {
     newVersion: false,
   });
 }

@@ -12,10 +12,10 @@ import {
   sameSlot,
   sameStop,
   type CausedEdit,
-  type HeldRoute,
+  type StoredRoute,
   type RoutePlan,
 } from "./plan";
-import type { Setting } from "./setting";
+import type { PlanFacts } from "./planFacts";
 
 /** Few enough that other requests are answered in between. */
 export const ROUTES_A_BATCH = 100;
@@ -65,7 +65,7 @@ const linkCopies = statement(`
   update visits set replaced_by = ($2::jsonb ->> id::text)::uuid, waiting = false
   where id = any ($1::uuid[]) and replaced_by is distinct from ($2::jsonb ->> id::text)::uuid`);
 
-function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, setting: Setting) {
+function rowsOf(before: StoredRoute | undefined, after: RoutePlan, day: DayPlan, facts: PlanFacts) {
   const { id: routeId, promoterId, date } = after;
   const times = scheduleDay(day);
   const held = before ? everyStop(before) : [];
@@ -117,7 +117,7 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, s
   const status: RouteStatus = after.published
     ? publishedStatusOf(kept.slice(0, after.stops.length).map((was) => was ?? UNTOUCHED))
     : "draft";
-  const startTime = setting.startTimeOf(after);
+  const startTime = facts.startTimeOf(after);
   const route = {
     id: routeId,
     promoterId,
@@ -127,7 +127,7 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, s
     startLon: day.start.lon,
     customStart: after.start !== null,
     startTime,
-    customTime: startTime !== setting.promoter(promoterId).shiftStart,
+    customTime: startTime !== facts.promoter(promoterId).shiftStart,
     km: times.km,
     min: times.min,
     closedStops: times.closedStops,
@@ -141,13 +141,13 @@ function rowsOf(before: HeldRoute | undefined, after: RoutePlan, day: DayPlan, s
 export async function writeEdits(
   tx: Tx,
   edits: readonly CausedEdit[],
-  setting: Setting,
+  facts: PlanFacts,
   { newVersion }: { newVersion: boolean },
 ) {
   // Each batch is worked out while the database writes the one before.
   let writing: Promise<unknown> | undefined;
   for (let first = 0; first < edits.length; first += ROUTES_A_BATCH) {
-    const batch = writeBatch(tx, edits.slice(first, first + ROUTES_A_BATCH), setting, newVersion);
+    const batch = writeBatch(tx, edits.slice(first, first + ROUTES_A_BATCH), facts, newVersion);
     await Promise.race([writing, batch]);
     writing = batch;
   }
@@ -157,16 +157,16 @@ export async function writeEdits(
 async function writeBatch(
   tx: Tx,
   edits: readonly CausedEdit[],
-  setting: Setting,
+  facts: PlanFacts,
   newVersion: boolean,
 ) {
   const staying = edits.flatMap(({ before, after }) => (after ? { before, after } : []));
   const days = await withRoads(
     tx,
-    staying.map(({ after }) => setting.dayOf(after)),
+    staying.map(({ after }) => facts.dayOf(after)),
   );
   const written = staying.map(({ before, after }, index) =>
-    rowsOf(before, after, days[index], setting),
+    rowsOf(before, after, days[index], facts),
   );
   const deleted = edits.flatMap(({ before, after, mergedInto }) =>
     before && !after ? { ...before, mergedInto } : [],

@@ -9,7 +9,7 @@ import { checkVersion, createOnce } from "../http/writes";
 import { lockRoute, lockRoutes, startPlanning } from "./held";
 import { asCopy } from "./move";
 import { onceIfUrgent } from "./parts";
-import type { HeldRoute, PlannedStop } from "./plan";
+import type { StoredRoute, PlannedStop } from "./plan";
 import { saveRoutes } from "./save";
 
 /** A visit that a promoter added is on no route, and so is no stop. */
@@ -26,12 +26,12 @@ const findStop = (tx: Tx, id: string) =>
     .where(sql<boolean>`(not cancelled or waiting)`)
     .executeTakeFirstOrThrow(() => notFound());
 
-const having = (before: HeldRoute, stops: PlannedStop[]) => ({
+const having = (before: StoredRoute, stops: PlannedStop[]) => ({
   before,
   after: { ...before, stops },
 });
 
-const without = (route: HeldRoute, visitId: string) =>
+const without = (route: StoredRoute, visitId: string) =>
   having(
     route,
     route.stops.filter(({ id }) => id !== visitId),

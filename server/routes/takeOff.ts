@@ -4,7 +4,7 @@ import { isWorked, type Work } from "@shelftrail/domain/rules/routePlan";
 import { statement } from "../db/transaction";
 import { idsOf, lockRoutes, type Planning } from "./held";
 import { partsOf, withParts } from "./parts";
-import { everyStop, sameStops, type HeldStop } from "./plan";
+import { everyStop, sameStops, type StoredStop } from "./plan";
 import { saveRoutes } from "./save";
 
 /** A stop that still has tasks is not cut below this. */
@@ -47,7 +47,7 @@ export async function takeTasksOff(
   const unanswered = tasks.filter(({ visitId, templateId }) => !answered.has(visitId + templateId));
   const tasksAt = groupBy(unanswered, ({ visitId }) => visitId);
 
-  function lightened(stop: HeldStop) {
+  function lightened(stop: StoredStop) {
     const leaving = tasksAt.get(stop.id);
     if (!leaving || isWorked(stop)) return stop;
     const parts = partsOf(stop).flatMap((part) => withoutTasks(part, leaving));

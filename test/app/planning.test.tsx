@@ -8,6 +8,7 @@ import {
 import { getCoverageTotals } from "@shelftrail/domain/api/coverage";
 import { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { listVisitsToPlace, placeVisits } from "@shelftrail/domain/api/placements";
+import { getRoadLegs } from "@shelftrail/domain/api/roads";
 import { stopWorked } from "@shelftrail/domain/api/routeProblems";
 import { getRoute, listRoutes, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import {
@@ -23,7 +24,7 @@ import { listTemplates } from "@shelftrail/domain/api/templates";
 import { getUser, listUsers } from "@shelftrail/domain/api/users";
 import { visit as visitSchema } from "@shelftrail/domain/api/visits";
 import { getBoard, getWeekSummary } from "@shelftrail/domain/api/week";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { mergePlans } from "../../screens/Routes/mergePlans";
 import { formOf } from "../../screens/Routes/planForm";
 import { listInWords, storeTally } from "../../screens/Routes/storeNames";
@@ -111,6 +112,7 @@ const open = (path, ...answers) =>
       [listRoutes, pageOf(route)],
       [getRoute, route],
       [listAbsences, pageOf()],
+      [getRoadLegs, { roads: null }],
       ...answers,
     ],
   });
@@ -187,10 +189,10 @@ test.each([
   await edit();
   await pressControl("Close");
   await press("Keep editing");
-  expect(isOpen()).toBe(true);
+  await waitFor(() => expect(isOpen()).toBe(true));
   await press("Cancel");
   await press("Discard");
-  expect(isOpen()).toBe(false);
+  await waitFor(() => expect(isOpen()).toBe(false));
   expect(screen.getByRole("button", { name: "Save draft" })).toBeDisabled();
 });
 
@@ -224,7 +226,7 @@ test("optimizing a week names the days that now end later, and opens them", asyn
   await open(
     `week?from=${MONDAY}`,
     [getBoard, pageOf({ ...ana, days: [{ ...route, stops: 3, covering: 0 }], absences: [] })],
-    [getWeekSummary, { ...counts, ...length, lastWeekPlanned: false }],
+    [getWeekSummary, { ...counts, ...length, distanceBasis: "straight", lastWeekPlanned: false }],
     [
       optimizeWeek,
       {
@@ -267,7 +269,10 @@ test("the week board shows work that nobody has, and a week over its limit", asy
         absences: [],
       }),
     ],
-    [getWeekSummary, { ...counts, waiting: 2, version: 1, lastWeekPlanned: false }],
+    [
+      getWeekSummary,
+      { ...counts, waiting: 2, version: 1, distanceBasis: "straight", lastWeekPlanned: false },
+    ],
     [
       getCoverageTotals,
       { ...tally, brands: [{ ...tally, brandId: idOf(8), brand: "Café Serra" }], chains: [] },
@@ -406,6 +411,7 @@ describe("an absence", () => {
             },
           ],
           unplaced: [],
+          distanceBasis: "straight",
           days: [
             {
               ...taker,

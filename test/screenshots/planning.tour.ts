@@ -13,7 +13,7 @@ const site = await startSite();
 afterAll(site.stop);
 const user = await plannedWeek(site.server);
 const emptyUser = (await site.server.agency()).admin;
-const { routes, team, toOptimize } = user;
+const { routes, toOptimize } = user;
 
 const nobodyCovers = (week) =>
   week.call(createAbsence, {
