@@ -29,7 +29,8 @@ function reopened(visit: AnsweredVisit, withCheckIn: boolean): AnsweredVisit {
     ),
     ...(visit.status === "done" && { answers: [], observations: [] }),
   };
-  return withCheckIn ? open : { ...open, ...NOT_BEGUN };
+  const ofPhotos = visit.flags.filter((flag) => flag === "photo_old" || flag === "photo_reused");
+  return withCheckIn ? open : { ...open, ...NOT_BEGUN, flags: ofPhotos };
 }
 
 /** The skip with which a visit ended, as a change. */

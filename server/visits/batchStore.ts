@@ -61,7 +61,8 @@ function rowOf(visit: AnsweredVisit) {
 
 function queueFollowUps(tx: Tx, visit: AnsweredVisit, newAnswers: readonly Answer[]) {
   const { companyId } = tx;
-  const handedOn = visit.status === "done" && visit.replacedBy !== null;
+  const worked = visit.status === "done" || visit.tasks.some(({ outcome }) => outcome === "done");
+  const handedOn = worked && visit.replacedBy !== null;
   const mayHaveLostOldPhoto =
     visit.flags.includes("photo_old") &&
     newAnswers.some(({ visitId, type }) => visitId === visit.id && type === "photo");

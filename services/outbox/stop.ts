@@ -79,13 +79,13 @@ export function layOver(
   // Thousands of observations may wait, so they are laid over together.
   const seen: Observation[] = [];
   for (const item of unsent) {
-    if (isFinished(visit)) break;
     if (item.kind !== "change" || item.change.type === "read" || stateOf(item) === "refused")
       continue;
     if (item.change.type === "product") {
       seen.push(...observationIn(item));
       continue;
     }
+    if (isFinished(visit)) continue;
     visit = withSeen(visit, seen.splice(0));
     try {
       visit = applyChange(visit, item.change, { store, templates });

@@ -238,5 +238,15 @@ test("observations stay on screen through a lost reply and a restart, and all ar
     500,
     { present: false },
   ]);
+
+  // The plan tells of the check-out before its reply does, and has no observations for a finished visit.
+  await app.outbox.observe(stop, shelf, [missing]);
   await app.outbox.checkOut(stop, { productCounts });
+  server.switches.loseReplies = true;
+  await app.setOnline(true);
+  server.switches.loseReplies = false;
+  app.plan = await app.fetchPlan();
+  expect(observedAt(app.stop(stop.visit).visit, shelf).get(missing.productId)).toEqual(
+    missing.value,
+  );
 });

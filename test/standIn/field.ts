@@ -18,6 +18,9 @@ import { page } from "./rows";
 
 const SINGLE_CALLS = { checkin: checkIn, answer: saveAnswer, checkout: checkOut, skip: skipVisit };
 
+const asInToday = (visit) =>
+  visit.status === "checked_in" ? visit : { ...visit, observations: [] };
+
 function withId(list, id) {
   const found = list.find((row) => row.id === id);
   if (!found) throw notFound();
@@ -142,7 +145,7 @@ export function fieldRoutes(rows, clock) {
       routes: rows.routes
         .where((route) => route.promoterId === user.id && route.published && route.date >= date)
         .map(({ id }) => rows.routeDetail(id))
-        .map((route) => ({ ...route, visits: route.visits.map(detailOf) })),
+        .map((route) => ({ ...route, visits: route.visits.map(detailOf).map(asInToday) })),
       otherVisits: visitsFor(user).filter(isShown),
       stores: rows.stores.where(),
       templates: rows.templates.where(),

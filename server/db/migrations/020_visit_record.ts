@@ -99,6 +99,9 @@ end $$;
 create trigger note_unplanned_off before update of unplanned_visits on companies for each row
   when (old.unplanned_visits <> new.unplanned_visits) execute function note_unplanned_off();
 
+create trigger note_decided after update of decisions on visits
+  for each row when (old.decisions <> new.decisions) execute function note_changed_day();
+
 alter table exceptions drop constraint exceptions_kind_check;
 
 -- Changes that arrived after another phone had ended their visit.
