@@ -1,11 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
+import { Animated, Platform, StyleSheet, View } from "react-native";
 import { AppText, Column, errorMessage, Icon, Row, Touchable } from "../../../components";
 import { sharedStyles } from "../../../constants/styles";
 import { colors, radii, spacing, tones } from "../../../constants/theme";
@@ -14,6 +8,7 @@ import { PIN_LENGTH } from "../../../services/lockService";
 import type { IconName } from "../../../types/ui";
 
 const KEY = 70;
+const JOLT = { duration: 50, useNativeDriver: Platform.OS !== "web" };
 
 interface SideKeyProps {
   icon: IconName;
@@ -41,8 +36,7 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
   const t = useTexts("account");
   const [digits, setDigits] = useState("");
   const [complaint, setComplaint] = useState<string>();
-  const offset = useSharedValue(0);
-  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [offset] = useState(() => new Animated.Value(0));
 
   async function press(digit: string) {
     const pin = digits + digit;
@@ -53,7 +47,9 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
     setDigits("");
     setComplaint(wrong);
     if (wrong)
-      offset.set(withSequence(...[-10, 10, -6, 6, 0].map((x) => withTiming(x, { duration: 50 }))));
+      Animated.sequence(
+        [-10, 10, -6, 6, 0].map((toValue) => Animated.timing(offset, { toValue, ...JOLT })),
+      ).start();
   }
 
   const digitKey = (digit: string) => (
@@ -77,7 +73,7 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
         accessible
         role="img"
         aria-label={t("lock.typed", { count: digits.length })}
-        style={[styles.dots, shaken]}
+        style={[styles.dots, { transform: [{ translateX: offset }] }]}
       >
         {Array.from({ length: PIN_LENGTH }, (_, place) => (
           <View key={place} style={[styles.dot, place < digits.length && styles.filled]} />
