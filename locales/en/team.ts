@@ -42,6 +42,7 @@ export default {
     motorcycle: "Speed by motorcycle",
     transit: "Speed by public transport",
     walk: "Speed on foot",
+    traffic: "Traffic",
     badge: "Badge",
     validUntil: "Valid until",
     created: "New people",

@@ -44,6 +44,7 @@ export default {
     motorcycle: "Velocidade de moto",
     transit: "Velocidade de transporte público",
     walk: "Velocidade a pé",
+    traffic: "Trânsito",
     badge: "Crachá",
     validUntil: "Válido até",
     created: "Pessoas novas",

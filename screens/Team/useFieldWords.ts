@@ -1,4 +1,5 @@
 import { speedBands } from "@shelftrail/domain/api/speeds";
+import { trafficFactors } from "@shelftrail/domain/api/traffic";
 import { role, travelMode } from "@shelftrail/domain/api/users";
 import { mealBreak } from "@shelftrail/domain/api/workingTime";
 import { z } from "zod";
@@ -48,6 +49,11 @@ export function useFieldWords() {
       minutes
         ? t("values.break", { length: format.duration(minutes), from, to })
         : t("work.noBreak"),
+    ),
+    traffic: reading(trafficFactors, (factors) =>
+      travelMode.options
+        .map((mode) => `${t(`common:travelMode.${mode}`)} × ${format.number(factors[mode])}`)
+        .join("; "),
     ),
     weeklyLimitMin: duration,
     minutes: duration,

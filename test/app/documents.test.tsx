@@ -133,9 +133,9 @@ test("a file over the limit is refused unsent, and a retried save does not send 
       [getDocument, { ...letter, readCount: 0, audienceCount: 1 }],
       [
         listDocumentReaders,
-        pageOf({ userId: "1", name: "Ana Lima", photoUrl: null, readAt: null }),
+        pageOf({ userId: aUser("promoter").id, name: "Ana Lima", photoUrl: null, readAt: null }),
       ],
-      [uploadMedia, { url: planogram.fileUrl }],
+      [uploadMedia, { ...planogram, url: planogram.fileUrl }],
       [createDocument, () => Promise.reject(new Error("Connection lost"))],
     ],
   });

@@ -9,6 +9,7 @@ import { createServices } from "../../services";
 import { realDevice } from "../../services/device";
 import { fakeDevice } from "./support/fakeDevice";
 import { fakeServer } from "./support/fakeServer";
+import { aUser, COMPANY } from "./support/renderApp";
 
 jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
 jest.mock("expo-secure-store", () => ({
@@ -16,14 +17,22 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: jest.fn(),
 }));
 
-const sessionOf = (id, turn = 1) => ({
-  accessToken: `${id}-access-${turn}`,
-  refreshToken: `${id}-refresh-${turn}`,
-  user: { id, role: "supervisor", status: "active" },
-  company: { timezone: "UTC" },
+const USERS = { ana: aUser("supervisor"), bia: aUser("supervisor", { id: COMPANY.id }) };
+const PROFILE = {
+  user: USERS.ana,
+  company: COMPANY,
+  emailProven: true,
+  needsCurrentPassword: true,
+};
+
+const sessionOf = (name, turn = 1) => ({
+  accessToken: `${name}-access-${turn}`,
+  refreshToken: `${name}-refresh-${turn}`,
+  user: USERS[name],
+  company: COMPANY,
 });
 const onlyRenewed = ({ headers }) =>
-  headers.Authorization.endsWith("-2") ? {} : Promise.reject(noSession());
+  headers.Authorization.endsWith("-2") ? PROFILE : Promise.reject(noSession());
 const contentOf = (store) => [...store.values.values()].join();
 
 async function start(device = fakeDevice()) {
@@ -63,7 +72,7 @@ test.each([new Error("lost"), serverFault()])(
     server.answer(refreshSession, () => Promise.reject(failure));
     await expect(api.call(getProfile)).rejects.toThrow("No answer");
     server.answer(refreshSession, sessionOf("ana", 2));
-    await expect(api.call(getProfile)).resolves.toEqual({});
+    await expect(api.call(getProfile)).resolves.toEqual(PROFILE);
   },
 );
 
@@ -82,7 +91,7 @@ test("a locked keychain signs nobody out", async () => {
   const { api, secrets } = await start((await signedIn()).device);
   jest.spyOn(secrets, "getItem").mockRejectedValueOnce(new Error("locked"));
   await expect(api.call(getProfile)).rejects.toThrow("locked");
-  await expect(api.call(getProfile)).resolves.toEqual({});
+  await expect(api.call(getProfile)).resolves.toEqual(PROFILE);
 });
 
 test("a reinstalled app drops the tokens that the keychain kept", async () => {
@@ -99,7 +108,7 @@ test("a request is never repeated as the next user", async () => {
   });
   await expect(api.call(getProfile)).rejects.toMatchObject({ status: 401 });
   expect(server.sentTo(getProfile)).toHaveLength(1);
-  expect(session.current().user.id).toBe("bia");
+  expect(session.current().user.id).toBe(USERS.bia.id);
 });
 
 test("a sign-out with no signal reaches the server later", async () => {

@@ -285,8 +285,7 @@ test("a promoter's statement, with a voided task and its reason, opens again wit
   });
   await screen.findByText("R$40.01");
   const { storage, secrets } = device;
-  const kept = jest.spyOn(storage, "setItem");
-  await waitFor(() => expect(String(kept.mock.calls)).toContain("Old photo"));
+  await waitFor(() => expect([...storage.values.values()].join()).toContain("Old photo"));
 
   screen.unmount();
   await renderApp({ path, online: false, device: { storage, secrets } });
