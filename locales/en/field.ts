@@ -3,6 +3,8 @@ export default {
   noMapsApp: "No maps app could be opened.",
   expected: "Expected at {{time}}",
   today: {
+    straight: "{{km}} in a straight line",
+    partlyStraight: "{{km}}, partly in a straight line",
     doNext: "Do next",
     doNextStop: "Do next · {{number}}",
     lastNight: "Left from yesterday",

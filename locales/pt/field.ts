@@ -5,6 +5,8 @@ export default {
   noMapsApp: "Não foi possível abrir um app de mapas.",
   expected: "Chegada prevista às {{time}}",
   today: {
+    straight: "{{km}} em linha reta",
+    partlyStraight: "{{km}}, parte em linha reta",
     doNext: "Fazer a seguir",
     doNextStop: "Fazer a seguir · {{number}}",
     lastNight: "Ficaram de ontem",

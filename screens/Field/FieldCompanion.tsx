@@ -8,6 +8,7 @@ import { useServices } from "../../hooks";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useOnForeground } from "../../hooks/useOnForeground";
 import { useOutbox } from "../../hooks/useOutbox";
+import { useStreetsAhead } from "../../hooks/useRoads";
 import { useKeepForOffline } from "./useKeepForOffline";
 import { useKeepMyVisits } from "./useMyVisits";
 import { useWorkableFrom } from "./useWorkableFrom";
@@ -26,6 +27,7 @@ export default function FieldCompanion() {
   useOnForeground(outbox.sendAll);
   useKeepMyVisits(plan?.date);
   useKeepForOffline(plan, agenda);
+  useStreetsAhead(plan?.routes);
 
   const resume = useEffectEvent(() => {
     outbox.recoverPhotos(photos.recover).catch((error) => toast.error(errorMessage(error)));

@@ -14,7 +14,7 @@ const noRoom = defineProblem("no_room_for_file", 507, {
 
 export type OnProgress = (fraction: number) => void;
 
-export interface FileToKeep {
+interface FileToKeep {
   /** `/media/:id` */
   url: string;
   /** By default its id. */

@@ -153,7 +153,7 @@ test("Acceptance check 7: Offline work syncs once without duplicates", async () 
   const desk = await day.openDashboard();
   await expect(text(desk, "1 of 2 visits done")).toBeVisible();
   await desk
-    .getByRole("button", { name: /Ana Souza/ })
+    .getByRole("button", { name: /Ana Souza/, expanded: false })
     .first()
     .click();
   await desk

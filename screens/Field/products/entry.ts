@@ -22,7 +22,7 @@ export const entry = z.object({
 });
 export type Entry = z.infer<typeof entry>;
 
-export interface Notation {
+interface Notation {
   money: Money;
   language: Language;
 }
@@ -54,7 +54,7 @@ const inReadersOrder = ([first, second]: string[], language: Language) =>
   language === "en" ? [first, second] : [second, first];
 
 /** Null when there is no such date. */
-export function readDay(text: string, language: Language) {
+function readDay(text: string, language: Language) {
   const [, first, second, year] = /^(\d\d)\/(\d\d)\/(?:20)?(\d\d)$/.exec(text) ?? [];
   return (
     day.safeParse([`20${year}`, ...inReadersOrder([first, second], language)].join("-")).data ??

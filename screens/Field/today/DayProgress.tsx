@@ -4,9 +4,10 @@ import { AppText, Column, Meter, Note, Row } from "../../../components";
 import { useFormat, useTexts } from "../../../hooks";
 import { standingOf, useUnsent } from "../../../hooks/useUnsent";
 import type { Stop } from "../../../services/outbox/stop";
+import { useRouteKm } from "./useRouteKm";
 
 interface Props {
-  route: Pick<Route, "plannedKm" | "plannedMin">;
+  route: Pick<Route, "plannedKm" | "plannedMin" | "distanceBasis">;
   stops: Stop[];
   isToday: boolean;
 }
@@ -14,6 +15,7 @@ interface Props {
 export default function DayProgress({ route, stops, isToday }: Props) {
   const t = useTexts("field");
   const format = useFormat();
+  const routeKm = useRouteKm();
   const count = (status: VisitStatus) =>
     stops.filter(({ visit }) => visit.status === status).length;
   const total = stops.length;
@@ -30,7 +32,7 @@ export default function DayProgress({ route, stops, isToday }: Props) {
           </AppText>
           <AppText variant="small" muted>
             {t("today.estimate", {
-              km: format.km(route.plannedKm),
+              km: routeKm(route),
               time: format.duration(route.plannedMin),
             })}
           </AppText>

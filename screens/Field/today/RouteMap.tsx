@@ -3,6 +3,7 @@ import type { Route } from "@shelftrail/domain/api/routes";
 import { TrailMap } from "../../../components/map";
 import { sharedStyles } from "../../../constants/styles";
 import { useIsWide, useTexts } from "../../../hooks";
+import { useOwnStreets } from "../../../hooks/useRoads";
 import type { Stop } from "../../../services/outbox/stop";
 
 interface Props {
@@ -19,6 +20,7 @@ export default function RouteMap({ route, stops }: Props) {
       style={sharedStyles.fill}
       fills={useIsWide()}
       fitKey={stops.map(({ store }) => store.id).join()}
+      streets={useOwnStreets()}
       start={{ lat: route.startLat, lon: route.startLon }}
       stops={stops.map(({ visit: { id, status }, store: { lat, lon, name } }, index) => ({
         id,
