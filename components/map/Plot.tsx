@@ -1,15 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 import { mapColors, mapSizes } from "../../constants/mapTheme";
 import { colors, radii } from "../../constants/theme";
 import AppText from "../basics/AppText";
+import { TouchArea } from "../gestures";
 import { panned, projection, zoomed, type Camera, type Pixel, type Size } from "./camera";
 import { LABEL, layOut, placeAt } from "./layout";
 import { StartMark, StopMark } from "./Marks";
 import PlotPin from "./PlotPin";
 import PlotShapes from "./PlotShapes";
 import type { DrawingProps } from "./scene";
-import { usePlotGesture } from "./usePlotGesture";
 import { useWheelZoom } from "./useWheelZoom";
 
 interface Props extends DrawingProps {
@@ -31,16 +30,11 @@ export default function Plot({ scene, camera, size, fills, onCamera, onPress, on
     onCamera((now) => zoomed(now, levels, { x: x - size.width / 2, y: y - size.height / 2 }));
   const wheelTarget = useWheelZoom(fills, zoom);
 
-  const gesture = usePlotGesture({
-    fills,
-    onPan: (by) => onCamera((now) => panned(now, by)),
-    onZoom: zoom,
-    onTap(pixel) {
-      const id = onPress && placeAt(layout, pixel);
-      if (id) onPress(id);
-      else dropPin?.(pixel);
-    },
-  });
+  function tap(pixel: Pixel) {
+    const id = onPress && placeAt(layout, pixel);
+    if (id) onPress(id);
+    else dropPin?.(pixel);
+  }
 
   return (
     <View
@@ -49,40 +43,42 @@ export default function Plot({ scene, camera, size, fills, onCamera, onPress, on
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.ground]}
     >
-      <GestureDetector gesture={gesture} touchAction={fills ? "none" : "pan-y"}>
-        <View
-          collapsable={false}
-          style={[
-            StyleSheet.absoluteFill,
-            styles.surface,
-            (onPress ?? onPinMove) && styles.pressable,
-          ]}
-        >
-          <PlotShapes layout={layout} camera={camera} size={size} />
-          {layout.labels.map(({ text, box }, index) => (
-            <View key={index} style={[styles.placed, box]}>
-              <AppText
-                variant="caption"
-                numberOfLines={1}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {text}
-              </AppText>
-            </View>
-          ))}
-          {layout.start && (
-            <View style={centredOn(layout.start)}>
-              <StartMark />
-            </View>
-          )}
-          {layout.markers.map((marker) => (
-            <View key={marker.id} style={centredOn(marker)}>
-              <StopMark {...marker} />
-            </View>
-          ))}
-        </View>
-      </GestureDetector>
+      <TouchArea
+        testID="plot"
+        letsScroll={!fills}
+        onDrag={(by) => onCamera((now) => panned(now, by))}
+        onPinch={(factor, focus) => zoom(Math.log2(factor), focus)}
+        onTap={tap}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.surface,
+          (onPress ?? onPinMove) && styles.pressable,
+        ]}
+      >
+        <PlotShapes layout={layout} camera={camera} size={size} />
+        {layout.labels.map(({ text, box }, index) => (
+          <View key={index} style={[styles.placed, box]}>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {text}
+            </AppText>
+          </View>
+        ))}
+        {layout.start && (
+          <View style={centredOn(layout.start)}>
+            <StartMark />
+          </View>
+        )}
+        {layout.markers.map((marker) => (
+          <View key={marker.id} style={centredOn(marker)}>
+            <StopMark {...marker} />
+          </View>
+        ))}
+      </TouchArea>
       {layout.pin && <PlotPin {...layout.pin} onDrop={dropPin} />}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
+import { TouchArea } from "../gestures";
 import type { Pixel } from "./camera";
 import { PinMark } from "./Marks";
 
@@ -10,23 +10,21 @@ const STILL = { x: 0, y: 0 };
 export default function PlotPin({ x, y, onDrop }: Pixel & { onDrop?(pixel: Pixel): void }) {
   const [dragged, setDragged] = useState(STILL);
   const place = { left: x + dragged.x - sizes.control / 2, top: y + dragged.y - sizes.control };
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(1)
-    .onChange((event) => setDragged({ x: event.translationX, y: event.translationY }))
-    .onEnd((event) => onDrop?.({ x: x + event.translationX, y: y + event.translationY }))
-    .onFinalize(() => setDragged(STILL));
+
+  function drop(moved: Pixel | null) {
+    if (moved) onDrop?.({ x: x + moved.x, y: y + moved.y });
+    setDragged(STILL);
+  }
 
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        testID="map-pin"
-        collapsable={false}
-        style={[styles.pin, !onDrop && styles.fixed, place]}
-      >
-        <PinMark />
-      </View>
-    </GestureDetector>
+    <TouchArea
+      testID="map-pin"
+      onDrag={(by) => setDragged((now) => ({ x: now.x + by.x, y: now.y + by.y }))}
+      onDrop={drop}
+      style={[styles.pin, !onDrop && styles.fixed, place]}
+    >
+      <PinMark />
+    </TouchArea>
   );
 }
 

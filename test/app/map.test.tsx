@@ -83,14 +83,14 @@ test("a drag moves the ground with the finger, and a pinch zooms about its middl
   const { x, y } = pinTip();
 
   await gesture(
-    "map-pan",
+    "plot-pan",
     { translationX: 0, translationY: 0 },
     { translationX: 25, translationY: -5 },
     { translationX: 40, translationY: -10 },
   );
   expect(pixelsBetween(pinTip(), { x: x + 40, y: y - 10 })).toBeLessThan(0.01);
 
-  await gesture("map-pinch", ...[1, 1.5, 2].map((scale) => ({ scale, focalX: x, focalY: y })));
+  await gesture("plot-pinch", ...[1, 1.5, 2].map((scale) => ({ scale, focalX: x, focalY: y })));
   expect(pixelsBetween(pinTip(), { x: x + 80, y: y - 20 })).toBeLessThan(0.01);
 
   fireEvent.press(screen.getByRole("button", { name: "Fit everything in view" }));
