@@ -7,7 +7,7 @@ import { defineChange, defineCreate, defineDelete } from "./writes";
 export const DEFAULT_NEAR_EXPIRY_DAYS = 30;
 
 /** Other records and filters name a brand by this, in any letter case and with or without accents. */
-export const brandName = filledText(100);
+const brandName = filledText(100);
 
 export const brandFilter = z.object({
   brand: brandName.optional(),

@@ -57,7 +57,7 @@ export const contractTerms = z.object({
 });
 export type ContractTerms = z.output<typeof contractTerms>;
 
-export const contractBody = contractTerms.extend({ templateId: id, storeId: id });
+const contractBody = contractTerms.extend({ templateId: id, storeId: id });
 export type ContractBody = z.output<typeof contractBody>;
 
 export const contractFilter = brandFilter.extend({

@@ -44,7 +44,6 @@ export const listCoverage = defineEndpoint({
 });
 
 const total = tally.extend({ lines: z.int() });
-export type CoverageTotal = z.infer<typeof total>;
 
 export const getCoverageTotals = defineEndpoint({
   method: "GET",

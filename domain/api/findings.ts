@@ -7,12 +7,14 @@ import { computedDay, id, pageOf, pageQuery, queryFlag, text } from "./fields";
 export const findingKind = z.enum(["out_of_stock", "near_expiry", "price_jump"]);
 export type FindingKind = z.infer<typeof findingKind>;
 
-const findingFilter = yearAtMost.safeExtend({
+const shelfFilter = yearAtMost.safeExtend({
   ...brandFilter.shape,
   chain: text(100).optional(),
   storeId: id.optional(),
-  productId: id.optional(),
 });
+export type ShelfFilter = z.output<typeof shelfFilter>;
+
+const findingFilter = shelfFilter.safeExtend({ productId: id.optional() });
 export type FindingFilter = z.output<typeof findingFilter>;
 
 const finding = z.object({
@@ -59,7 +61,6 @@ const productCount = z.object({
   productName: z.string(),
   stores: z.int(),
 });
-export type ProductCount = z.infer<typeof productCount>;
 
 export const countFindings = defineEndpoint({
   method: "GET",
@@ -84,7 +85,7 @@ export const getShelfShares = defineEndpoint({
   path: "/findings/shelf",
   summary: "How many of the products that were looked at were on the shelf, by week and chain",
   access: "office",
-  query: findingFilter,
+  query: shelfFilter,
   response: z.object({ items: z.array(shelfShare) }),
 });
 
@@ -105,7 +106,7 @@ export const getPriceSpreads = defineEndpoint({
   summary:
     "The spread of the stores' last prices for a product and the competitors in its category",
   access: "office",
-  query: findingFilter.safeExtend({ productId: id }),
+  query: shelfFilter.safeExtend({ productId: id }),
   response: z.object({
     items: z.array(priceSpread),
     chains: z.array(priceSpread.extend({ chain: z.string().nullable() })),

@@ -10,7 +10,7 @@ import { defineChange, defineCreate, defineDelete } from "./writes";
 export const PRODUCTS_PER_BRAND = 10_000;
 
 /** What a phone needs to know of a product. */
-export const listedProduct = z.object({
+const listedProduct = z.object({
   id,
   name: z.string(),
   ean: z.string().nullable(),

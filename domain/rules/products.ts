@@ -1,7 +1,7 @@
 import type { Product } from "../api/products";
 import { chainKey } from "./storeKeys";
 
-export const PRICE_JUMP_PERCENT = 30;
+const PRICE_JUMP_PERCENT = 30;
 
 /** Those of a brand's products that a store of this chain stocks. */
 export function productsFor<Listed extends Pick<Product, "chains">>(

@@ -122,7 +122,7 @@ export function isAnswered(value: AnswerValue | undefined): boolean {
   return typeof value === "number" || value === true;
 }
 
-export type TemplateSteps = Pick<Template, "id" | "version" | "steps">;
+type TemplateSteps = Pick<Template, "id" | "version" | "steps">;
 export type StepRef = Pick<Answer, "templateId" | "stepId">;
 
 export const isSameStep = (a: StepRef, b: StepRef) =>

@@ -4,16 +4,18 @@ import {
   getShelfShares,
   type FindingFilter,
   type PriceSpread,
+  type ShelfFilter,
   type ShelfShare,
 } from "@shelftrail/domain/api/findings";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { mondayOf } from "@shelftrail/domain/rules/dates";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { sql } from "kysely";
+import { ofBrand } from "../brands/names";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { liveProducts } from "../products/read";
-import { matchingFindings, passing } from "./matching";
+import { matchingFindings, seenWithin } from "./matching";
 
 /** In how many stores each product had each kind of finding, most first. */
 export function storesByProduct(tx: Tx, filter: FindingFilter) {
@@ -31,17 +33,12 @@ export function storesByProduct(tx: Tx, filter: FindingFilter) {
 }
 
 /** Competitors' items are left out. */
-export async function shelfShares(tx: Tx, filter: FindingFilter) {
+export async function shelfShares(tx: Tx, filter: ShelfFilter) {
   const monday = sql`${sql.lit(mondayOf(filter.from))}::date`;
   const { rows } = await sql<ShelfShare>`
-    select ${monday} + 7 * weeks as week, s.chain, sum(looked) as looked, sum(present) as present
-    from (
-      select o.store_id, (o.date - ${monday}) / 7 as weeks,
-        count(*) as looked, count(*) filter (where o.present) as present
-      from observations o join products p on p.id = o.product_id
-      where ${passing("o", filter)} and o.present is not null and not o.voided and not p.competitor
-      group by 1, 2) counted
-    join stores s on s.id = store_id
+    select ${monday} + (c.date - ${monday}) / 7 * 7 as week, s.chain, sum(looked) as looked, sum(present) as present
+    from shelf_counts c join stores s on s.id = c.store_id
+    where ${seenWithin("c", filter)} and ${ofBrand("c.brandId", filter)}
     group by 1, 2 order by 1, 2`.execute(tx.db);
   return rows;
 }
@@ -75,7 +72,7 @@ const prices = handle(getPriceSpreads, async ({ tx, query: { productId, ...filte
       round(percentile_cont(0.5) within group (order by price_cents)::numeric) as median_cents
     from products p, stores s, lateral (
       select price_cents from observations o
-      where o.store_id = s.id and o.product_id = p.id and ${passing("o", filter)}
+      where o.store_id = s.id and o.product_id = p.id and ${seenWithin("o", filter)}
         and price_cents is not null and not voided
       order by o.date desc, o.answered_at desc limit 1) last
     where p.id = any (${[productId, ...ids]}::uuid[])

@@ -1,20 +1,15 @@
-import type { FindingFilter } from "@shelftrail/domain/api/findings";
+import type { FindingFilter, ShelfFilter } from "@shelftrail/domain/api/findings";
 import { sql } from "kysely";
 import { ofBrand } from "../brands/names";
 import { inChain } from "../brands/search";
 import type { Tx } from "../db/transaction";
 
-/** Whether a finding or an observation, of product `p`, passes the filter. */
-export function passing(
-  row: "f" | "o",
-  { from, to, chain, storeId, productId, ...brand }: FindingFilter,
-) {
+/** Whether the row of this alias is of the filter's days and stores. */
+export function seenWithin(row: string, { from, to, chain, storeId }: ShelfFilter) {
   const conditions = [
     sql`${sql.ref(`${row}.date`)} between ${from} and ${to}`,
-    ofBrand("p.brandId", brand),
     chain && inChain(`${row}.storeId`, chain),
     storeId && sql`${sql.ref(`${row}.storeId`)} = ${storeId}`,
-    productId && sql`p.id = ${productId}`,
   ];
   return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
@@ -24,5 +19,7 @@ export const matchingFindings = ({ db }: Tx, filter: FindingFilter) =>
   db
     .selectFrom("findings as f")
     .innerJoin("products as p", "p.id", "f.productId")
-    .where(passing("f", filter))
+    .where(seenWithin("f", filter))
+    .where(ofBrand("p.brandId", filter))
+    .$if(Boolean(filter.productId), (all) => all.where("p.id", "=", filter.productId!))
     .where(sql<boolean>`(not p.competitor or f.kind = 'price_jump')`);

@@ -5,6 +5,7 @@ import {
   deleteProduct,
   getShelfList,
   listProducts,
+  updateProduct,
 } from "@shelftrail/domain/api/products";
 import { addDays, instantIn } from "@shelftrail/domain/rules/dates";
 import { isPriceJump, productsFor } from "@shelftrail/domain/rules/products";
@@ -121,6 +122,13 @@ test("a stock-out counts its visits in a row, and says when the product came bac
     { week: "2026-02-23", chain: "Sol", looked: 1, present: 0 },
     { week: "2026-03-02", chain: "Sol", looked: 3, present: 2 },
     { week: "2026-03-09", chain: "Sol", looked: 1, present: 0 },
+  ]);
+
+  await call(updateProduct, { params: rival, body: { competitor: false, brand: "Zenith" } });
+  const ofZenith = { ...MARCH, brand: "Zenith" };
+  expect(await found(ofZenith)).toMatchObject([{ productName: "Rival" }]);
+  expect((await call(api.getShelfShares, { query: ofZenith })).items).toMatchObject([
+    { looked: 1, present: 0 },
   ]);
 });
 
