@@ -51,6 +51,7 @@ export const unplacedCause = z.enum([
   "nobody_free",
   "shifts_full",
   "weekly_limit",
+  "not_next",
 ]);
 export type UnplacedCause = z.infer<typeof unplacedCause>;
 
@@ -79,6 +80,10 @@ export const UNPLACED_REASONS: Record<UnplacedCause, Translated> = {
   shifts_full: {
     en: "Everyone who could go has a full day. Try another day or more promoters.",
     pt: "Todos que poderiam ir estão com o dia cheio. Tente outro dia ou mais promotores.",
+  },
+  not_next: {
+    en: "Nobody can go there next and still make their other stops. Allow any time of the day.",
+    pt: "Ninguém consegue ir lá em seguida e ainda fazer as outras paradas. Permita qualquer horário do dia.",
   },
   weekly_limit: {
     en: "Those who have room for it would pass their weekly limit. Try another week or more promoters.",

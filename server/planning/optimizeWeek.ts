@@ -8,9 +8,9 @@ import { workAhead } from "../jobs/workAhead";
 import { withRoads } from "../roads/tables";
 import { idsOf, lockRoutes, readRoutes, startPlanning, type Planning } from "../routes/held";
 import { reordering } from "../routes/optimize";
-import type { HeldRoute } from "../routes/plan";
+import type { StoredRoute } from "../routes/plan";
 import { saveRoutes } from "../routes/save";
-import { loadSetting } from "../routes/setting";
+import { loadPlanFacts } from "../routes/planFacts";
 import type { Order } from "../solver/dayOptimizer";
 import { optimizeDays } from "../solver/optimize";
 import { checkWeekVersion, draftsOfWeek } from "./board";
@@ -20,7 +20,7 @@ import { ROUTES_A_TURN } from "./turns";
 const ROUTES_A_THREAD = 1500;
 
 /** Returns the ids of the routes that it reordered. A draft that someone edited meanwhile keeps their order. */
-async function applyOrders(planning: Planning, solved: { draft: HeldRoute; order: Order }[]) {
+async function applyOrders(planning: Planning, solved: { draft: StoredRoute; order: Order }[]) {
   const orders = new Map(solved.map(({ draft, order }) => [draft.id + draft.version, order]));
   const present = await lockRoutes(planning, idsOf(solved.map(({ draft }) => draft)));
   const edits = present.flatMap((route) =>
@@ -63,18 +63,18 @@ export const optimizeAll = handleInSteps(optimizeWeek, async (call) => {
   const { transact, actor, body, services } = call;
 
   async function solve(ids: string[]) {
-    const { drafts, setting, plans } = await transact(async (tx) => {
+    const { drafts, facts, plans } = await transact(async (tx) => {
       const read = await readRoutes(tx, ids);
       const stillDrafts = read.filter(({ published }) => !published);
-      const loaded = await loadSetting(tx, stillDrafts);
+      const loaded = await loadPlanFacts(tx, stillDrafts);
       const timed = await withRoads(tx, await mapGently(stillDrafts, loaded.dayOf));
-      return { drafts: stillDrafts, setting: loaded, plans: timed };
+      return { drafts: stillDrafts, facts: loaded, plans: timed };
     });
     const days = await optimizeDays(services, plans);
     return drafts.map((draft, index) => ({
       ...days[index],
       draft,
-      promoterName: setting.promoter(draft.promoterId).name,
+      promoterName: facts.promoter(draft.promoterId).name,
     }));
   }
 

@@ -7,13 +7,13 @@ import { withRoads } from "../roads/tables";
 import type { Order } from "../solver/dayOptimizer";
 import { optimizeDay } from "../solver/optimize";
 import { lockRoute, readRoutes, startPlanning } from "./held";
-import type { Edit, HeldRoute } from "./plan";
+import type { Edit, StoredRoute } from "./plan";
 import { routeDetail } from "./read";
 import { saveRoutes } from "./save";
-import { loadSetting } from "./setting";
+import { loadPlanFacts } from "./planFacts";
 
 /** The edit that puts a route's stops in this order, unless they are in it already. */
-export const reordering = (before: HeldRoute, order: Order): Required<Edit>[] =>
+export const reordering = (before: StoredRoute, order: Order): Required<Edit>[] =>
   order.every((from, to) => from === to)
     ? []
     : [{ before, after: { ...before, stops: order.map((index) => before.stops[index]) } }];
@@ -24,7 +24,7 @@ export const optimize = handle(optimizeRoute, async ({ tx, actor, params, body, 
   if (!draft) throw notFound();
   checkVersion(body.version, draft, routeChanged);
   if (draft.published) throw notADraft();
-  const [day] = await withRoads(tx, [(await loadSetting(tx, [draft])).dayOf(draft)]);
+  const [day] = await withRoads(tx, [(await loadPlanFacts(tx, [draft])).dayOf(draft)]);
   const { order, ...outcome } = optimizeDay(services, day, body.keepHours);
 
   const planning = await startPlanning(tx, actor.today);

@@ -13,8 +13,8 @@ import { inBatches } from "../../jobs/batches";
 import { roadTables } from "../../roads/tables";
 import { loadAbsences } from "../../routes/cover";
 import { idsOf, readRoutes } from "../../routes/held";
-import { newPlan, slotKey, type HeldRoute, type RoutePlan, type Slot } from "../../routes/plan";
-import { loadSetting } from "../../routes/setting";
+import { newPlan, slotKey, type StoredRoute, type RoutePlan, type Slot } from "../../routes/plan";
+import { loadPlanFacts } from "../../routes/planFacts";
 import type { Present } from "./present";
 
 const selectHeads = statement<Slot & { id: string; min: number }>(`
@@ -39,9 +39,9 @@ export const weekKey = ({ promoterId, date }: Slot) => promoterId + mondayOf(dat
 
 const NOBODY = "00000000-0000-0000-0000-000000000000";
 
-/** The setting of some promoters, and of work that is nobody's yet. */
-export const loadWorkSetting = (tx: Tx, promoterIds: string[], stops: readonly StopPlan[]) =>
-  loadSetting(tx, [
+/** The facts about some promoters, and of work that is nobody's yet. */
+export const loadWorkFacts = (tx: Tx, promoterIds: string[], stops: readonly StopPlan[]) =>
+  loadPlanFacts(tx, [
     { promoterId: NOBODY, stops },
     ...promoterIds.map((promoterId) => ({ promoterId })),
   ]);
@@ -60,18 +60,18 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
   const headOn = new Map(heads.map((head) => [slotKey(head), head]));
   const headsByWeek = groupBy(heads, weekKey);
 
-  const routes = new Map<string, HeldRoute>();
+  const routes = new Map<string, StoredRoute>();
   const fillable = slots.flatMap(
     (slot) => (fill && slot.date >= today && headOn.get(slotKey(slot))) || [],
   );
   for (const batch of inBatches(idsOf(fillable)))
     for (const route of await readRoutes(tx, batch)) routes.set(slotKey(route), route);
   const planned = [...routes.values()].flatMap(({ stops }) => stops);
-  const setting = await loadWorkSetting(tx, promoterIds, [...work, ...planned]);
+  const facts = await loadWorkFacts(tx, promoterIds, [...work, ...planned]);
 
   /** A new route for today starts now, if its shift has begun. */
   function freeDay(slot: Slot) {
-    const { shiftStart, shiftEnd } = setting.promoter(slot.promoterId);
+    const { shiftStart, shiftEnd } = facts.promoter(slot.promoterId);
     const [opens, closes] = windowBetween(shiftStart, shiftEnd);
     const now =
       slot.date === today ? Math.ceil(present.minute / START_STEP_MIN) * START_STEP_MIN : 0;
@@ -86,12 +86,12 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
   /** A published route makes a work day of any day. */
   const works = (slot: Slot) =>
     routes.get(slotKey(slot))?.published ||
-    (setting.promoter(slot.promoterId).workDays.includes(weekdayOf(slot.date)) &&
+    (facts.promoter(slot.promoterId).workDays.includes(weekdayOf(slot.date)) &&
       !company.holidays.includes(slot.date));
 
   return {
     present,
-    setting,
+    facts,
     isAbsent,
     works,
     routeOn: (slot: Slot) => routes.get(slotKey(slot)),
@@ -104,14 +104,14 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
     takesWork: (slot: Slot) =>
       slot.date >= today &&
       (fill || !headOn.has(slotKey(slot))) &&
-      !setting.whyNotAssignable(slot.promoterId) &&
+      !facts.whyNotAssignable(slot.promoterId) &&
       works(slot) &&
       !isAbsent(slot) &&
       !freeDay(slot).over,
 
     /** What the weekly limit leaves of this day's week, beside the routes that it has. */
     minutesLeft(slot: Slot) {
-      const { weeklyLimitMin } = workingTimeOf(company, setting.promoter(slot.promoterId));
+      const { weeklyLimitMin } = workingTimeOf(company, facts.promoter(slot.promoterId));
       return (
         (weeklyLimitMin ?? Infinity) - sumOf(headsByWeek.get(weekKey(slot)) ?? [], ({ min }) => min)
       );
@@ -119,9 +119,9 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
 
     /** Finds how each promoter travels among the places of these plans and of this work. */
     async travelAmong(plans: readonly RoutePlan[], more: readonly StopPlan[]) {
-      const modeOf = (promoterId: string) => setting.promoter(promoterId).travelMode;
+      const modeOf = (promoterId: string) => facts.promoter(promoterId).travelMode;
       const placesOf = (stops: readonly StopPlan[]) =>
-        stops.map(({ storeId }) => setting.store(storeId));
+        stops.map(({ storeId }) => facts.store(storeId));
       const wanted = [...groupBy(plans, ({ promoterId }) => modeOf(promoterId))].map(
         ([travelMode, some]) => ({
           travelMode,
@@ -129,7 +129,7 @@ export async function loadCalendar(tx: Tx, present: Present, { slots, work, fill
             ...placesOf(more),
             ...some.flatMap(({ stops }) => placesOf(stops)),
             ...some.flatMap(
-              ({ start, promoterId }) => startOf(start, setting.promoter(promoterId), []) ?? [],
+              ({ start, promoterId }) => startOf(start, facts.promoter(promoterId), []) ?? [],
             ),
           ]),
         }),

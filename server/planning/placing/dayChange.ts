@@ -3,7 +3,7 @@ import type { DayOutline, DayWarning } from "@shelftrail/domain/api/suggestions"
 import type { Travel } from "@shelftrail/domain/rules/legs";
 import { isWorked, joinedWork } from "@shelftrail/domain/rules/routePlan";
 import { scheduleDay, type DayPlan } from "@shelftrail/domain/rules/schedule";
-import type { HeldStop, PlannedStop, RoutePlan } from "../../routes/plan";
+import type { StoredStop, PlannedStop, RoutePlan } from "../../routes/plan";
 import type { Calendar } from "./calendar";
 
 /** Work for a day. It joins the pending stop at its store, or else follows `after` of the pending stops. */
@@ -35,11 +35,11 @@ export function withWork(plan: RoutePlan, added: readonly AddedWork[]): RoutePla
   return { ...plan, stops };
 }
 
-type Stop = PlannedStop & Partial<HeldStop>;
+type Stop = PlannedStop & Partial<StoredStop>;
 
 /** The part of a day that lies ahead. Today that is from now, and from the store of the last check-in. */
-export function aheadOf({ setting, present }: Calendar, plan: RoutePlan): DayPlan {
-  const day = setting.dayOf({ ...plan, stops: pendingOf(plan) });
+export function aheadOf({ facts, present }: Calendar, plan: RoutePlan): DayPlan {
+  const day = facts.dayOf({ ...plan, stops: pendingOf(plan) });
   if (plan.date !== present.today) return day;
   const [last] = plan.stops
     .flatMap((stop: Stop) => (stop.checkInAt ? { ...stop, checkInAt: stop.checkInAt } : []))
@@ -47,7 +47,7 @@ export function aheadOf({ setting, present }: Calendar, plan: RoutePlan): DayPla
   if (!last) return { ...day, startMin: Math.max(day.startMin, present.minute) };
   const busyUntil =
     last.status === "checked_in" ? present.minuteOf(last.checkInAt) + last.plannedMin : 0;
-  const { lat, lon } = setting.store(last.storeId);
+  const { lat, lon } = facts.store(last.storeId);
   const startMin = Math.max(busyUntil, present.minute);
   return { ...day, start: { lat, lon }, startsAtFirstStop: false, startMin };
 }
@@ -56,7 +56,7 @@ export type Measured = ReturnType<typeof measure>;
 
 /** A day's length as its route will show it, and the times of what lies ahead. */
 export function measure(calendar: Calendar, plan: RoutePlan, { roads }: Pick<Travel, "roads">) {
-  const whole = scheduleDay({ ...calendar.setting.dayOf(plan), roads });
+  const whole = scheduleDay({ ...calendar.facts.dayOf(plan), roads });
   const asPlanned = plan.date !== calendar.present.today && !plan.stops.some(isWorked);
   return { whole, ahead: asPlanned ? whole : scheduleDay({ ...aheadOf(calendar, plan), roads }) };
 }

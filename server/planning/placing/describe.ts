@@ -30,7 +30,7 @@ export async function describeSuggestion(
   const timed = (plan: RoutePlan) => measure(calendar, plan, travelOf(plan.promoterId));
   const who = ({ promoterId }: Slot) => ({
     promoterId,
-    promoterName: calendar.setting.promoter(promoterId).name,
+    promoterName: calendar.facts.promoter(promoterId).name,
   });
   const { task, read } = await taskOf(placing);
   const offers = offersFor(task, OTHERS_OFFERED + 1);

@@ -3,6 +3,7 @@ import { notFound } from "@shelftrail/domain/api/problems";
 import { UNPLACED_REASONS, type UnplacedCause } from "@shelftrail/domain/api/proposals";
 import { pastDay, stopGone, storeNotFound } from "@shelftrail/domain/api/routeProblems";
 import { suggestPlacements, type SuggestionBody } from "@shelftrail/domain/api/suggestions";
+import { LATE_AFTER_MIN } from "@shelftrail/domain/rules/attention";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import type { Point } from "@shelftrail/domain/rules/geo";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
@@ -26,8 +27,12 @@ import { HABIT_DAYS, loadUsual, taskOf, type Placing, type Wanted } from "./task
 const CIRCLES = [15, 150];
 const STEPS_A_VISIT = 50;
 const MOST_STEPS = 1500;
-const LATE_AFTER_MIN = 15;
-const HELPED_BY_MORE_PROMOTERS: UnplacedCause[] = ["shifts_full", "weekly_limit", "out_of_reach"];
+const HELPED_BY_MORE_PROMOTERS: UnplacedCause[] = [
+  "shifts_full",
+  "weekly_limit",
+  "not_next",
+  "out_of_reach",
+];
 
 /** A visit to place. Its `line` is its id. */
 interface Loose extends Wanted, Point {
@@ -93,7 +98,7 @@ function hasNotShownUp({ present, routeOn }: Calendar, day: Slot) {
 /** Where a visit goes in the day of someone who was chosen for it, whether or not it fits. */
 function forcedInto({ calendar, travelOf }: Placing, plan: RoutePlan, visit: Loose) {
   const day = { ...aheadOf(calendar, plan), ...travelOf(plan.promoterId) };
-  const [stop] = calendar.setting.dayOf({ ...plan, stops: [visit] }).stops;
+  const [stop] = calendar.facts.dayOf({ ...plan, stops: [visit] }).stops;
   const passedOver = pendingOf({
     ...plan,
     stops: plan.stops.slice(0, plan.stops.findLastIndex(isWorked) + 1),
@@ -116,7 +121,7 @@ async function placeAmong(
   );
   const slots = [...shortlisted, ...forced.map(({ slot }) => slot)];
   const calendar = await loadCalendar(tx, present, { slots, work: loose, fill: true });
-  const { setting } = calendar;
+  const { facts } = calendar;
   const open = shortlisted.filter(calendar.takesWork);
   const travelOf = await calendar.travelAmong(slots.map(calendar.planOn), loose);
   const changed = new Map<string, RoutePlan>();
@@ -135,8 +140,8 @@ async function placeAmong(
 
   const choices: Choice[] = [...forced];
   for (const { visit, slot } of forced) {
-    setting.checkAssignable(slot.promoterId);
-    if (calendar.isAbsent(slot)) throw promoterAbsent(setting.promoter(slot.promoterId));
+    facts.checkAssignable(slot.promoterId);
+    if (calendar.isAbsent(slot)) throw promoterAbsent(facts.promoter(slot.promoterId));
     changed.set(slotKey(slot), forcedInto(placing([]), planOn(slot), visit));
   }
   const rest = loose.filter(({ chosenId }) => !chosenId);

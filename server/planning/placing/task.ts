@@ -105,7 +105,7 @@ export async function taskOf(placing: Placing) {
   );
   const weekdays = dates.slice(0, 7).map(weekdayOf);
   const stores = [...storeIndexes.keys()].map((storeId): TeamStore => {
-    const { lat, lon, hours } = calendar.setting.store(storeId);
+    const { lat, lon, hours } = calendar.facts.store(storeId);
     return {
       lat,
       lon,
@@ -132,7 +132,7 @@ function teamPromoter(
   days: TeamDay[],
 ): TeamPromoter {
   const { promoterId } = anyPlan;
-  const { shiftStart, shiftEnd } = calendar.setting.promoter(promoterId);
+  const { shiftStart, shiftEnd } = calendar.facts.promoter(promoterId);
   const [shiftStartMin, shiftEndMin] = windowBetween(shiftStart, shiftEnd);
   const elsewhere = dates.flatMap((date, index) =>
     days.some(({ day }) => day === index)
@@ -142,7 +142,7 @@ function teamPromoter(
   return {
     travel: travelOf(promoterId),
     shiftEndMin,
-    mealBreak: calendar.setting.dayOf(anyPlan).mealBreak,
+    mealBreak: calendar.facts.dayOf(anyPlan).mealBreak,
     days,
     minutesLeft: Array.from({ length: Math.max(...days.map(({ week }) => week)) + 1 }, (_, week) =>
       calendar.minutesLeft({ promoterId, date: addDays(from, 7 * week) }),

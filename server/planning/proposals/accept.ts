@@ -34,7 +34,7 @@ function stillWanted(calendar: Calendar, wanted: Wanted[]) {
 
   function take(work: Proposed["added"][number], date: string) {
     const need = byLine.get(work.line)?.find(({ dates }) => dates.includes(date));
-    const [usable] = calendar.setting.stillUsable([work]);
+    const [usable] = calendar.facts.stillUsable([work]);
     if (!need || !usable || need.times === 0 || need.servedOn.includes(date)) return [];
     need.times--;
     return { ...work, ...usable };
@@ -57,7 +57,7 @@ function stillWanted(calendar: Calendar, wanted: Wanted[]) {
 async function stillFitting({ tx }: Planning, calendar: Calendar, changes: Change[]) {
   const days = await withRoads(
     tx,
-    await mapGently(changes, ({ after }) => calendar.setting.dayOf(after)),
+    await mapGently(changes, ({ after }) => calendar.facts.dayOf(after)),
   );
   const minutesLeft = new Map<string, number>();
   const fits = await mapGently([...changes.entries()], ([index, { before, after }]) => {

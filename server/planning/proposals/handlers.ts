@@ -23,7 +23,7 @@ import { enqueue } from "../../jobs/job";
 import { roadsOf } from "../../roads/store";
 import { idsOf, startPlanning } from "../../routes/held";
 import { presentAt } from "../placing/present";
-import { loadWorkSetting } from "../placing/calendar";
+import { loadWorkFacts } from "../placing/calendar";
 import { suggest } from "../placing/suggest";
 import { acceptRoutes } from "./accept";
 import { workOutProposal } from "./job";
@@ -57,9 +57,9 @@ const countOtherStores = statement<{ count: number }>(`
 /** Refuses what cannot be planned, and says who and how many stores it is about. */
 async function checkRequest(tx: Tx, body: ProposalBody, today: string) {
   const promoterIds = body.promoterIds ?? idsOf(await everyPromoter(tx));
-  const setting = await loadWorkSetting(tx, promoterIds, body.needs);
-  for (const id of promoterIds) setting.checkAssignable(id);
-  for (const need of body.needs) setting.checkStop(need);
+  const facts = await loadWorkFacts(tx, promoterIds, body.needs);
+  for (const id of promoterIds) facts.checkAssignable(id);
+  for (const need of body.needs) facts.checkStop(need);
   if (body.to < today) throw rangeIsOver();
 
   const needs = body.fromContracts ? (await loadWanted(tx, body, today)).wanted : body.needs;

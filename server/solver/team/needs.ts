@@ -57,7 +57,9 @@ export function unplacedBy(model: Model, routes: TeamPlan["routes"]): TeamPlan["
   function causeOf(need: TeamNeed, taken: number[]): UnplacedCause {
     const { worked, open, longEnough, possible, toursOn } = prospectsOf(need);
     const tours = possible.filter((day) => !taken.includes(day)).flatMap(toursOn);
-    if (tours.length > 0) return tours.some(outOfHours(need)) ? "weekly_limit" : "shifts_full";
+    if (tours.some(outOfHours(need))) return "weekly_limit";
+    if (need.first && tours.some(({ room }) => room >= need.plannedMin * 60)) return "not_next";
+    if (tours.length > 0) return "shifts_full";
     if (worked.length === 0) return "nobody_free";
     if (taken.length > 0) return "too_few_days";
     if (open.length === 0) return "closed";

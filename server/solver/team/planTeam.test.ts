@@ -346,9 +346,10 @@ test.each([
   ["too_few_days", {}, { times: 2 }],
   ["nobody_free", { workDays: [] }, {}],
   ["shifts_full", { routes: { 0: [stop(1, 590)] } }, {}],
+  ["not_next", { routes: { 0: [stop(1, 300)] } }, { first: true, week: everyDay([[780, 1080]]) }],
   ["weekly_limit", { minutesLeft: [29] }, {}],
-])("what does not fit is listed as %s", (cause, person, { times = 1, ...store }) => {
-  expect(plan([promoter(person)], storesOf(2, store), [need(0, { times })]).unplaced).toEqual([
-    { need: 0, visits: 1, cause },
-  ]);
+])("what does not fit is listed as %s", (cause, person, { times = 1, first, ...store }) => {
+  expect(
+    plan([promoter(person)], storesOf(2, store), [need(0, { times, first })]).unplaced,
+  ).toEqual([{ need: 0, visits: 1, cause }]);
 });
