@@ -10,6 +10,7 @@ export default function MoreScreen() {
   const { user, company } = useSession();
   const { sections, account } = useSections();
   const tabs = tabsFor(user.role);
+  const others = sections.filter(({ name }) => !tabs.some((tab) => tab.name === name));
   const rowOf = ({ name, label, icon }: Section) => (
     <ListRow
       key={name}
@@ -20,8 +21,22 @@ export default function MoreScreen() {
   );
   return (
     <Screen title={t("sections.more")} subtitle={company.name} narrow>
-      <ListGroup>
-        {sections.filter(({ name }) => !tabs.some((tab) => tab.name === name)).map(rowOf)}
+      {others
+        .filter(({ pages }) => pages.length > 0)
+        .map(({ label, pages }) => (
+          <ListGroup key={label} title={t(`sections.${label}`)}>
+            {pages.map((page) => (
+              <ListRow
+                key={page.name}
+                icon={page.icon}
+                title={t(`pages.${page.label}`)}
+                onPress={() => openPlace(page)}
+              />
+            ))}
+          </ListGroup>
+        ))}
+      <ListGroup title={t("frame.manage")}>
+        {others.filter(({ pages }) => pages.length === 0).map(rowOf)}
       </ListGroup>
       <ListGroup title={t("frame.account")}>{account.map(rowOf)}</ListGroup>
     </Screen>

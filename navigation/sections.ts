@@ -8,6 +8,7 @@ type Label = keyof typeof english.sections;
 export interface Page {
   name: ScreenName;
   label: keyof typeof english.pages;
+  icon: IconName;
 }
 
 /** An entry of the rail or the tab bar. Its pages, if it has several, show as tabs inside it. */
@@ -24,7 +25,11 @@ export interface InUse {
   products?: boolean;
 }
 
-const page = (name: ScreenName, label: Page["label"]): Page => ({ name, label });
+const page = (name: ScreenName, label: Page["label"], icon: IconName): Page => ({
+  name,
+  label,
+  icon,
+});
 
 function grouping(label: Label, icon: IconName, ...offered: (Page | false | undefined)[]): Section {
   const pages = offered.filter((each) => typeof each === "object");
@@ -42,8 +47,13 @@ const BADGE = section("BadgeScreen", "badge", "badge-account-outline");
 const BADGE_CHECK = section("BadgeCheckScreen", "badgeCheck", "qrcode-scan");
 const PROFILE = section("ProfileScreen", "profile", "account-circle-outline");
 const COMPANY = section("CompanySettingsScreen", "company", "cog-outline");
-const MONTH = page("MonthScreen", "month");
-const BRANDS = grouping("brands", "tag-outline", page("BrandsScreen", "contracts"), MONTH);
+const MONTH = page("MonthScreen", "month", "receipt-text-outline");
+const BRANDS = grouping(
+  "brands",
+  "tag-outline",
+  page("BrandsScreen", "contracts", "tag-outline"),
+  MONTH,
+);
 const MORE = section("MoreScreen", "more", "dots-horizontal");
 
 /** In the order of the side rail, which follows a working day. */
@@ -62,18 +72,18 @@ export function sectionsFor(viewer: Viewer, { brands, products }: InUse = {}): S
     grouping(
       "routes",
       "map-marker-path",
-      page("RoutesScreen", "day"),
-      page("WeekBoardScreen", "week"),
-      page("SchedulesScreen", "schedules"),
-      page("TeamPlannerScreen", "teamPlanner"),
+      page("RoutesScreen", "day", "map-marker-path"),
+      page("WeekBoardScreen", "week", "calendar-week"),
+      page("SchedulesScreen", "schedules", "calendar-sync-outline"),
+      page("TeamPlannerScreen", "teamPlanner", "auto-fix"),
     ),
     grouping(
       "work",
       "history",
-      page("VisitHistoryScreen", "history"),
-      page("PhotoGalleryScreen", "photos"),
-      page("ReviewScreen", "review"),
-      products && page("FindingsScreen", "findings"),
+      page("VisitHistoryScreen", "history", "history"),
+      page("PhotoGalleryScreen", "photos", "image-multiple-outline"),
+      page("ReviewScreen", "review", "eye-check-outline"),
+      products && page("FindingsScreen", "findings", "barcode-scan"),
       !brands && MONTH,
     ),
     ...(brands ? [BRANDS] : []),

@@ -29,7 +29,7 @@ const ALSO_CHANGES: Record<string, string[]> = {
   products: ["brands", "findings", "today", "visits"],
   months: ["statements"],
   rates: ["statements", "months"],
-  company: [...PLAN, "me", "badges"],
+  company: [...PLAN, "me", "badges", "roads"],
   users: [...PLAN, "me", "badges", "documents", "rates"],
   me: ["users", "badges"],
   badges: ["users", "me"],

@@ -46,6 +46,7 @@ export default {
     sync: "Sync now",
     refresh: "Refresh",
     menu: "Menu",
+    manage: "Manage",
     account: "Account",
     sections: "Sections",
     unsentWork: "Unsent work",

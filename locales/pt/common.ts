@@ -47,6 +47,7 @@ export default {
     sync: "Sincronizar agora",
     refresh: "Atualizar",
     menu: "Menu",
+    manage: "Cadastros",
     account: "Conta",
     sections: "Seções",
     unsentWork: "Envios pendentes",
