@@ -59,7 +59,7 @@ export const answer = z.object({
 });
 export type Answer = z.infer<typeof answer>;
 
-export const taskOutcome = z.enum(["pending", "done", "not_done", "missed", "voided"]);
+const taskOutcome = z.enum(["pending", "done", "not_done", "missed", "voided"]);
 export type TaskOutcome = z.infer<typeof taskOutcome>;
 
 /** One template at one visit, named and branded as the version that the phone showed. */

@@ -25,12 +25,12 @@ import {
   type SteadyList,
 } from "./syncShown";
 import type { TaskTemplate } from "./tasks";
+import { unplannedVisit } from "./visitBlanks";
 import {
   applyChange,
   barsCheckIn,
   isOpen,
   unknownTask,
-  unplannedVisit,
   type VisitContext,
 } from "./visitWork";
 
@@ -63,7 +63,7 @@ export interface SentChange {
 }
 
 /** A visit of this promoter's that was published at some time, or that they added. */
-export interface HeldVisit {
+interface HeldVisit {
   visit: AnsweredVisit;
   store: PinnedStore;
   /** Templates added or removed since publication, which the phone may or may not have shown. */

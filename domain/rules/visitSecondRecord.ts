@@ -4,10 +4,10 @@ import { isFinished } from "./routeState";
 import { judgeBatch, type HeldRecords, type SentChange } from "./syncBatch";
 import type { Receipt } from "./syncReceipt";
 import { OPEN_TASK } from "./tasks";
-import { NOT_BEGUN, NOT_ENDED } from "./visitWork";
+import { NOT_BEGUN, NOT_ENDED } from "./visitBlanks";
 
 /** A change that arrived after another phone had ended its visit. */
-export interface KeptChange {
+interface KeptChange {
   sent: SentChange;
   receipt: Receipt;
 }

@@ -1,7 +1,6 @@
 import { mediaUrlOf } from "../api/media";
-import { DEFAULT_VISIT_MIN } from "../api/routes";
 import type { ChangeOf, VisitChange } from "../api/sync";
-import type { Answer, AnsweredVisit, Visit, VisitWork } from "../api/visits";
+import type { Answer, AnsweredVisit, Visit } from "../api/visits";
 import { defineProblem } from "../problem";
 import {
   arrivalFlags,
@@ -28,6 +27,7 @@ import {
   withTask,
   type TaskTemplate,
 } from "./tasks";
+import { NOT_BEGUN } from "./visitBlanks";
 import { recordedMinutes } from "./visitTime";
 
 export const visitFinished = defineProblem("visit_finished", 409, {
@@ -74,60 +74,6 @@ export interface VisitContext {
   /** Those of the cited photos whose bytes the server has. */
   photos?: readonly { id: string; takenAt: string | null }[];
 }
-
-export const NOT_ENDED = {
-  checkOutAt: null,
-  leftAt: null,
-  skippedAt: null,
-  skipReason: null,
-  skipNote: null,
-  skipPhotoId: null,
-  endLat: null,
-  endLon: null,
-  endAccuracyM: null,
-  endDistM: null,
-  endReceivedAt: null,
-};
-
-export const NOT_BEGUN: VisitWork = {
-  status: "pending",
-  flags: [],
-  checkInAt: null,
-  checkInLat: null,
-  checkInLon: null,
-  checkInAccuracyM: null,
-  checkInDistM: null,
-  outsideRadius: false,
-  checkInReceivedAt: null,
-  ...NOT_ENDED,
-};
-
-/** A visit that its promoter adds, before its check-in. */
-export const unplannedVisit = (
-  where: Pick<Visit, "id" | "promoterId" | "date" | "storeId">,
-  templates: readonly TaskTemplate[],
-): AnsweredVisit => ({
-  ...where,
-  routeId: null,
-  seq: 0,
-  plannedMin: DEFAULT_VISIT_MIN,
-  plannedArrival: null,
-  templateIds: templates.map(({ id }) => id),
-  note: null,
-  doNext: false,
-  coversFor: null,
-  replacedBy: null,
-  cancelled: false,
-  onPlan: false,
-  ...NOT_BEGUN,
-  minutesInStore: null,
-  correctedMin: null,
-  hiddenPhotoIds: [],
-  decisions: [],
-  revision: 0,
-  tasks: templates.map((template) => taskOf({ tasks: [] }, template)),
-  answers: [],
-});
 
 /** The one visit at which a promoter is. One that was left open no longer counts. */
 export const isOpen = (visit: Pick<Visit, "status" | "flags">) =>

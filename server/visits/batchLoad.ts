@@ -11,14 +11,14 @@ import { productsCited, withAudits } from "./observations";
 import { ANSWERED_VISIT } from "./visitJson";
 
 /** A route, other than a draft, with what its status follows from. */
-interface RouteProgress {
+interface RouteStanding {
   id: string;
   status: RouteStatus;
   visits: Pick<Visit, "id" | "status" | "checkInAt">[];
 }
 
 export interface Held extends HeldRecords {
-  routes: RouteProgress[];
+  routes: RouteStanding[];
   /** Whether the batch retries a change that was refused. */
   refusedBefore: boolean;
 }

@@ -3,7 +3,7 @@ import { Problem } from "@shelftrail/domain/problem";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
 import { hasWork } from "@shelftrail/domain/rules/tasks";
-import { NOT_BEGUN } from "@shelftrail/domain/rules/visitWork";
+import { NOT_BEGUN } from "@shelftrail/domain/rules/visitBlanks";
 import { idList, statement, type Tx } from "../db/transaction";
 import { recordReads } from "../documents/reads";
 import { enqueue } from "../jobs/job";

@@ -8,7 +8,7 @@ import { PHOTO_URLS } from "./visitJson";
 const PREDATES_VISIT = `m.taken_at < v.check_in_at - interval '${OLD_PHOTO_MIN} minutes'`;
 
 /** The evidence of `photo_old` on visit `v`: a JSON list of `{url, takenAt}`. */
-export const OLD_PHOTOS = `to_json(array(
+const OLD_PHOTOS = `to_json(array(
   select json_build_object('url', url, 'takenAt', iso(m.taken_at))
   from (select * from answers where visit_id = v.id offset 0) a,
     lateral (select url, right(url, 36)::uuid as id from unnest(${PHOTO_URLS}) url offset 0) photo,

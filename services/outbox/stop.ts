@@ -17,7 +17,8 @@ import {
   type StepRef,
 } from "@shelftrail/domain/rules/steps";
 import { hasWork, isAudited, openSteps, taskOf } from "@shelftrail/domain/rules/tasks";
-import { applyChange, unplannedVisit } from "@shelftrail/domain/rules/visitWork";
+import { unplannedVisit } from "@shelftrail/domain/rules/visitBlanks";
+import { applyChange } from "@shelftrail/domain/rules/visitWork";
 import { v4 as uuid } from "uuid";
 import {
   stateOf,

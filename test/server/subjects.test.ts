@@ -4,7 +4,7 @@ import { afterAll, expect, test } from "vitest";
 import { handlers } from "../../server/subjects";
 import { allowedCaller, createWorld, sendRow } from "../support/accessRows";
 import { ACCESS_TABLE } from "../support/accessTable";
-import { startTestServer } from "../support/testServer";
+import { startTestServer, TEST_NOW } from "../support/testServer";
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -34,6 +34,7 @@ test.each(writes)("%s changes only what the app then reads again", async (call, 
   const kept = reads.filter(({ path }) => !stale.some((start) => path.startsWith(start)));
   async function readAll() {
     await server.jobsDone();
+    server.clock.set(TEST_NOW);
     const replies = await Promise.all(
       kept.map((read) => sendRow(world.admin, read.call, read.request)),
     );
