@@ -224,7 +224,6 @@ export default {
     action: "Urgent visit",
     search: "Find the store",
     send: "Send the visit",
-    notNow: "Nobody can go there next.",
     later: "Any time that day",
     noStores: "No stores yet",
     noStoresHint: "Add the store under Stores first.",

@@ -234,7 +234,6 @@ export default {
     action: "Visita urgente",
     search: "Buscar a loja",
     send: "Enviar a visita",
-    notNow: "Ninguém pode ir lá em seguida.",
     later: "A qualquer hora do dia",
     noStores: "Nenhuma loja ainda",
     noStoresHint: "Cadastre a loja em Lojas primeiro.",

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { v4 as uuid } from "uuid";
 import {
+  Button,
   ContextCard,
   DateField,
   Dialog,
   ListRow,
-  Note,
   PagedList,
   SearchBox,
 } from "../../components";
@@ -62,10 +62,11 @@ function UrgentVisit({ store, templateIds, onClose }: VisitProps) {
     >
       <ContextCard title={store.name} detail={store.address} />
       <TakerField placing={placing} visitId={id} store={store.name} />
-      {work?.doNext && placing.outcomeOf(id).reason !== undefined && (
-        <Note
-          message={t("urgent.notNow")}
-          action={{ label: t("urgent.later"), onPress: () => setValue("doNext", false) }}
+      {placing.outcomeOf(id).cause === "not_next" && (
+        <Button
+          variant="outlined"
+          label={t("urgent.later")}
+          onPress={() => setValue("doNext", false)}
         />
       )}
       <TaskFields control={control} />

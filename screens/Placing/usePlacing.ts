@@ -38,7 +38,7 @@ export function usePlacing(
     outcomeOf: (id: string) => ({
       heldBack: choices[id] === null,
       place: placed.find(({ visitId }) => visitId === id),
-      reason: unplaced.find(({ visitId }) => visitId === id)?.reason,
+      ...unplaced.find(({ visitId }) => visitId === id),
     }),
     /** What accepting sends. */
     placements: placed.map(({ visitId, promoterId, date: day, position }) => ({

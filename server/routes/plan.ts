@@ -118,5 +118,3 @@ export const sameRemarks = (a: StopRemarks, b: StopRemarks) =>
 
 export const sameStops = (a: readonly StopPlan[], b: readonly StopPlan[]) =>
   a.length === b.length && a.every((stop, index) => sameStop(stop, b[index]));
-
-export type { StoredRoute as HeldRoute, StoredStop as HeldStop };

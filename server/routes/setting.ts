@@ -1,1 +1,0 @@
-export { loadPlanFacts as loadSetting, type PlanFacts as Setting } from "./planFacts";
