@@ -26,7 +26,7 @@ export const pairOf = ({ storeId, templateId }: Pair) => storeId + templateId;
 
 /**
  * The tasks that count towards a contract, as the table `task`: those that are done or can still
- * be, drafts included. A draft whose day has passed never will be.
+ * be, drafts and stops that wait to be placed included. A draft whose day has passed never will be.
  */
 export const countedTasks = ({ from, to, storeIds, templateIds }: TaskScope, today: string) =>
   sql<CountedTask>`(
@@ -36,7 +36,9 @@ export const countedTasks = ({ from, to, storeIds, templateIds }: TaskScope, tod
     where v.date between ${from} and ${to} and task.outcome in ('pending', 'done')
       and v.store_id = any (${[...new Set(storeIds)]}::uuid[])
       and task.template_id = any (${[...new Set(templateIds)]}::uuid[])
-      and (v.status <> 'pending' or not v.cancelled and v.date >= ${today}))`.as("task");
+      and (v.status <> 'pending' or (not v.cancelled or v.waiting) and v.date >= ${today}))`.as(
+    "task",
+  );
 
 /** The tasks of these lines from the periods that hold `day` on, by `pairOf`. */
 export async function tasksFrom({ db }: Tx, lines: (Pair & Rhythm)[], day: string, today: string) {

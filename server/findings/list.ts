@@ -28,8 +28,8 @@ const PHOTO_URL = sql<string | null>`(
   select '/media/' || photo
   from answers a, jsonb_array_elements_text(case when jsonb_typeof(a.value) = 'array' then a.value end) photo
   where a.visit_id = f.visit_id and a.template_id = f.template_id and a.type = 'photo'
-    and exists (select from media where id = (select photo::uuid))
-    and not exists (select from visits where id = f.visit_id and photo::uuid = any (hidden_photo_ids))
+    and (select uploader_id from media where id = (select photo::uuid)) = (
+      select promoter_id from visits where id = f.visit_id and photo::uuid <> all (hidden_photo_ids))
   order by a.position limit 1)`;
 
 const isLatest = (to: string) => sql<boolean>`not exists (

@@ -1,17 +1,23 @@
 import { sql, type Expression } from "kysely";
 import { statement, type Tx } from "../db/transaction";
 
-/** From day $2 on, template $1's lines are brand $3's. The days before stay with the brand that bought them. */
+/**
+ * Template $1's lines pass to brand $3 on day $2, or the day after at a store where that day's work
+ * has begun. The days before stay with the brand that bought them.
+ */
 export const handLinesOver = statement(`
-  with running as (select * from contracts where template_id = $1 and (ends_on is null or ends_on >= $2)),
-  changed as (
+  with dated as (
+    select c.*, $2::date + (store_id in (
+      select store_id from visits where date = $2 and status <> 'pending' and $1 = any (template_ids)))::int as passes_on
+    from contracts c where template_id = $1
+  ), changed as (
     update contracts c set
-      ends_on = case when c.starts_on < $2 then $2::date - 1 else c.ends_on end,
-      brand_id = case when c.starts_on < $2 then c.brand_id else $3 end
-    from running where c.id = running.id returning running.*)
+      ends_on = case when c.starts_on < passes_on then passes_on - 1 else c.ends_on end,
+      brand_id = case when c.starts_on < passes_on then c.brand_id else $3 end
+    from dated where c.id = dated.id and (c.ends_on is null or c.ends_on >= passes_on) returning dated.*)
   insert into contracts (template_id, store_id, times, per, planned_min, starts_on, ends_on, weekdays, price_cents)
-  select template_id, store_id, times, per, planned_min, $2, ends_on, weekdays, price_cents
-  from changed where starts_on < $2`);
+  select template_id, store_id, times, per, planned_min, passes_on, ends_on, weekdays, price_cents
+  from changed where starts_on < passes_on`);
 
 /** Ends the lines `c` that match on a day, and deletes those that would start later. */
 export async function endLines({ db }: Tx, matching: Expression<boolean>, endsOn: string) {

@@ -131,6 +131,23 @@ test("only a task of the line's template counts, and only while it is done or ca
   ).toMatchObject([{ contractId: ofCoffee.id, from: TODAY, to: WEEK.to, missing: 1 }]);
 });
 
+test("this morning's visit stays with the brand that the template served then", async () => {
+  const { agency, promoter, store, coffee, call, sign, items } = await setUp();
+  await sign(coffee);
+  const [visit] = (await agency.route(promoter, { stores: [store], templates: [coffee] })).visits;
+  await phone.send(
+    promoter,
+    phone.checkIn(visit),
+    phone.answer(visit, coffee, "tidy", true),
+    phone.checkOut(visit),
+  );
+  await call(updateTemplate, { params: coffee, body: { brand: "Lua" } });
+  expect(await items(listCoverage, { ...WEEK, brand: "Café Aurora" })).toMatchObject([
+    { endsOn: TODAY, delivered: 1 },
+  ]);
+  expect(await items(listCoverage, { ...WEEK, brand: "Lua" })).toMatchObject([{ delivered: 0 }]);
+});
+
 test("coverage equals a count by the period rule, for any mix of rhythms", async () => {
   const { agency, promoter, coffee, juice, call, sign } = await setUp();
   const seed = process.env.SEED ?? "";
