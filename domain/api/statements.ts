@@ -128,7 +128,7 @@ const effort = z.object({
   days: z.int(),
   absentDays: z.int(),
   visitsDone: z.int(),
-  /** Those of them whose done tasks were all voided. They earn nothing. */
+  /** Those of them whose done tasks were all voided. They earn no visit rate. */
   visitsVoided: z.int(),
   minutesInStore: z.int(),
   /** Done visits whose minutes are unknown, and so in no total. */

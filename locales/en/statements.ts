@@ -45,7 +45,8 @@ export default {
   untimed_one: "{{count}} visit with unknown time",
   untimed_other: "{{count, number}} visits with unknown time",
   kmNote: "Km run from each worked stop to the day's next ({{basis}}).",
-  notPayroll: "A visit whose tasks were all voided earns nothing. This is not a payslip.",
+  notPayroll:
+    "A visit that was skipped or wholly voided earns no visit rate. This is not a payslip.",
   downloadAll: "Download everything",
   promoterSheet: {
     xlsx: "Promoters, for Excel",

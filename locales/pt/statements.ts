@@ -47,7 +47,8 @@ export default {
   untimed_one: "{{count}} visita com tempo desconhecido",
   untimed_other: "{{count, number}} visitas com tempo desconhecido",
   kmNote: "Os km vão de cada parada trabalhada à seguinte do dia ({{basis}}).",
-  notPayroll: "Uma visita com todas as tarefas anuladas não é paga. Isto não é um holerite.",
+  notPayroll:
+    "Uma visita pulada ou toda anulada não recebe o valor por visita. Isto não é um holerite.",
   downloadAll: "Baixar tudo",
   promoterSheet: {
     xlsx: "Promotores, para Excel",

@@ -36,7 +36,7 @@ export default function PromotersOfMonth({ month, query }: Props) {
     { title: t("common:role.promoter"), render: (row) => <RowHeading {...headingOf(row)} /> },
     figure(t("days"), 50, ({ days }) => count(days)),
     figure(t("absent"), 66, ({ absentDays }) => count(absentDays)),
-    figure(t("visitsDone"), 60, ({ visitsDone }) => count(visitsDone)),
+    figure(t("visitsDone"), 80, ({ visitsDone }) => count(visitsDone)),
     figure(t("inStore"), 96, ({ minutesInStore }) => words.duration(minutesInStore)),
     figure("Km", 66, ({ km }) => format.amount(km)),
   ];

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { updateCompany } from "@shelftrail/domain/api/company";
+import { uploadMedia } from "@shelftrail/domain/api/media";
 import { getLooseEnds } from "@shelftrail/domain/api/months";
 import {
   getBrandStatement,
@@ -11,12 +12,18 @@ import {
 import { updateTemplate } from "@shelftrail/domain/api/templates";
 import { restoreTask, voidTask } from "@shelftrail/domain/api/visitsReview";
 import { unzipSync } from "fflate";
-import { afterAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { midnightSweep } from "../../server/visits/sweep";
 import { EVERY_STEP_TYPE } from "../support/agency";
 import { phoneOn } from "../support/changes";
 import { billingOffice } from "../support/month";
+import { jpeg } from "../support/pictures";
 import { startTestServer } from "../support/testServer";
+
+vi.mock("@shelftrail/domain/api/exports", async (original) => ({
+  ...(await original()),
+  PHOTOS_PER_BOOK: 1,
+}));
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -224,4 +231,21 @@ test("one download holds every brand's statement, sheets and book", async () => 
     .map((part) => Buffer.from(part).toString())
     .join();
   expect([text.includes("Aurora shelf"), text.includes("Pão")]).toEqual([true, false]);
+});
+
+test("a month with more photos than a book holds gets several books", async () => {
+  const phone = phoneOn(server.clock);
+  const shelf = await agency.template({
+    steps: EVERY_STEP_TYPE.filter(({ type }) => type === "photo"),
+  });
+  for (const date of ["2027-03-16", "2027-03-17"]) {
+    const visit = await office.plan(ana, date, store, [shelf]);
+    const photo = await ana.upload(uploadMedia, await jpeg());
+    await office.work(ana, visit, () => [phone.answer(visit, shelf, "shelf", [photo.id])]);
+  }
+  const files = unzipSync((await admin.send("GET", "/months/2027-03/everything.zip")).body);
+  expect(Object.keys(files).filter((name) => name.endsWith(".pdf"))).toEqual([
+    "Photo-book_2027-03-01_2027-03-16.pdf",
+    "Photo-book_2027-03-17_2027-03-31.pdf",
+  ]);
 });
