@@ -39,7 +39,7 @@ interface OfTask {
 }
 
 /** The brand and name that an answer's template had in the version that was answered. */
-export const versionColumns = ({ words, versionOf, selection }: Edition) => [
+export const versionColumns = ({ words, versionOf }: Edition) => [
   {
     title: words.brand,
     width: 18,
@@ -50,11 +50,13 @@ export const versionColumns = ({ words, versionOf, selection }: Edition) => [
     width: 26,
     value: ({ answer }: OfTask) => versionOf(answer)?.name ?? null,
   },
+];
+
+export const voidedColumn = ({ words, selection }: Edition) =>
   !selection.forClient && {
     title: words.voided,
     value: ({ answer, voided }: OfTask) => (voided.includes(answer.templateId) ? words.yes : null),
-  },
-];
+  };
 
 /** A cell holds one hyperlink, so each photo has a column. The link opens it on its visit's page. */
 function photoColumn({ words, publicUrl }: Edition, index: number): SheetColumn<AnswerRow> {
@@ -80,8 +82,9 @@ export function answerColumns(edition: Edition) {
     (spell: (photo: ReceivedPhoto) => string, between: string) => (row: AnswerRow) =>
       row.answer.photos?.map(spell).join(between) ?? null;
 
-  return [
-    ...amongVisitColumns<AnswerRow>(edition, [
+  return amongVisitColumns<AnswerRow>(
+    edition,
+    [
       ...versionColumns(edition),
       { title: words.stepNumber, width: 8, value: ({ answer }) => answer.position + 1 },
       { title: words.step, width: 34, value: ({ answer }) => answer.label },
@@ -90,16 +93,19 @@ export function answerColumns(edition: Edition) {
       { title: words.photoLinks, width: 30, value: eachPhoto(({ url }) => publicUrl + url, " ") },
       { title: words.version, width: 8, value: ({ answer }) => answer.templateVersion },
       { title: words.stepId, value: ({ answer }) => answer.stepId },
-    ]),
-    {
-      title: words.photoTimes,
-      width: 34,
-      value: eachPhoto(({ takenAt }) => (takenAt ? localTime(takenAt) : words.unknown), ", "),
-    },
-    {
-      title: words.photoSources,
-      value: eachPhoto(({ source }) => words[source ?? "unknown"], ", "),
-    },
-    ...Array.from({ length: LIMITS.photosPerStep }, (_, i) => photoColumn(edition, i)),
-  ];
+    ],
+    [
+      voidedColumn(edition),
+      {
+        title: words.photoTimes,
+        width: 34,
+        value: eachPhoto(({ takenAt }) => (takenAt ? localTime(takenAt) : words.unknown), ", "),
+      },
+      {
+        title: words.photoSources,
+        value: eachPhoto(({ source }) => words[source ?? "unknown"], ", "),
+      },
+      ...Array.from({ length: LIMITS.photosPerStep }, (_, i) => photoColumn(edition, i)),
+    ],
+  );
 }

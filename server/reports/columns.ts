@@ -22,10 +22,14 @@ export const statusName = ({ selection, language }: Edition, status: VisitStatus
     ? OUTCOME_NAMES[language].not_done
     : STATUS_NAMES[language][status];
 
-/** A sheet's own columns, between those that say which visit a row belongs to. */
+/**
+ * A sheet's own columns, between those that say which visit a row belongs to. Spreadsheets read
+ * columns by position, so a new one goes at the end of `trailing`.
+ */
 export function amongVisitColumns<Row extends AnyRow>(
   edition: Edition,
-  own: (SheetColumn<Row> | false)[],
+  own: SheetColumn<Row>[],
+  trailing: (SheetColumn<Row> | false)[] = [],
 ): SheetColumn<Row>[] {
   const { words, language, selection } = edition;
   const flagsOf = ({ flags }: Row) =>
@@ -39,9 +43,10 @@ export function amongVisitColumns<Row extends AnyRow>(
     { title: words.store, width: 34, value: (row) => row.storeName },
     { title: words.chain, width: 20, value: (row) => row.storeChain },
     { title: words.status, value: (row) => statusName(edition, row.shownStatus) },
-    ...own.filter((column) => column !== false),
+    ...own,
     { title: words.flags, width: 34, value: (row) => flagsOf(row).join(", ") },
     { title: words.visitId, width: 38, value: (row) => row.id },
+    ...trailing.filter((column) => column !== false),
   ];
 }
 

@@ -54,17 +54,22 @@ interface Watcher {
 
 const takeTurn = statement("select pg_advisory_xact_lock(hashtextextended('late' || $1::text, 0))");
 
+// Admins stand in for a missing supervisor, unless all that could reach them is an unconfirmed address.
 const selectWatchers = statement<Watcher>(`
-  select boss.id as "supervisorId", exists (select from devices where user_id = boss.id) as "hasPhone",
+  with office as materialized (
+    select id, role, late_notices, email_proven, exists (select from devices where user_id = users.id) as has_phone
+    from users where role <> 'promoter' and status = 'active')
+  select boss.id as "supervisorId", boss.has_phone as "hasPhone",
     coalesce(n.promoter_ids, '{}') as told, array_agg(u.id) as unstarted
   from routes r
     cross join lateral (select id, supervisor_id from users where id = r.promoter_id limit 1) u
-    cross join lateral (
-      select id from users where id = u.supervisor_id and status = 'active' and late_notices limit 1) boss
+    left join office own on own.id = u.supervisor_id
+    join office boss on boss.late_notices
+      and coalesce(boss.id = own.id, boss.role = 'admin' and (boss.email_proven or boss.has_phone))
     left join late_notices n on n.supervisor_id = boss.id and n.date = $1
   where r.date = $1 and r.status = 'published' and not r.deleted
     and (n.told_at is null or n.told_at <= $2 and u.id <> all (n.promoter_ids))
-  group by boss.id, n.promoter_ids`);
+  group by boss.id, boss.has_phone, n.promoter_ids`);
 
 /** First stops lie minutes apart, so a notice waits a little for teammates who are about to be late too. */
 function readyToTell(days: readonly LatePromoter[]) {

@@ -1,7 +1,7 @@
 import type { ObservedProduct } from "@shelftrail/domain/api/history";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
-import { versionColumns } from "./answerSheet";
+import { versionColumns, voidedColumn } from "./answerSheet";
 import { amongVisitColumns } from "./columns";
 import type { Edition } from "./edition";
 import { asList } from "./fragments";
@@ -32,17 +32,21 @@ type ProductRow = Awaited<ReturnType<typeof productRows>>[number];
 export function productColumns(edition: Edition) {
   const { words } = edition;
   const yesOrNo = (value: boolean | null) => (value === null ? null : value ? words.yes : words.no);
-  return amongVisitColumns<ProductRow>(edition, [
-    ...versionColumns(edition),
-    { title: words.product, width: 40, value: ({ answer }) => answer.name },
-    { title: words.barcode, width: 18, value: ({ answer }) => answer.ean },
-    { title: words.productCode, value: ({ answer }) => answer.code },
-    { title: words.category, width: 20, value: ({ answer }) => answer.category },
-    { title: words.competitor, value: ({ answer }) => yesOrNo(answer.competitor) },
-    { title: words.onShelf, value: ({ answer }) => yesOrNo(answer.present) },
-    { title: words.price, value: ({ answer }) => answer.priceCents && answer.priceCents / 100 },
-    { title: words.expiry, kind: "day", value: ({ answer }) => answer.expiresOn },
-    { title: words.facings, value: ({ answer }) => answer.facings },
-    { title: words.stock, value: ({ answer }) => answer.stock },
-  ]);
+  return amongVisitColumns<ProductRow>(
+    edition,
+    [
+      ...versionColumns(edition),
+      { title: words.product, width: 40, value: ({ answer }) => answer.name },
+      { title: words.barcode, width: 18, value: ({ answer }) => answer.ean },
+      { title: words.productCode, value: ({ answer }) => answer.code },
+      { title: words.category, width: 20, value: ({ answer }) => answer.category },
+      { title: words.competitor, value: ({ answer }) => yesOrNo(answer.competitor) },
+      { title: words.onShelf, value: ({ answer }) => yesOrNo(answer.present) },
+      { title: words.price, value: ({ answer }) => answer.priceCents && answer.priceCents / 100 },
+      { title: words.expiry, kind: "day", value: ({ answer }) => answer.expiresOn },
+      { title: words.facings, value: ({ answer }) => answer.facings },
+      { title: words.stock, value: ({ answer }) => answer.stock },
+    ],
+    [voidedColumn(edition)],
+  );
 }

@@ -20,13 +20,16 @@ const noteOf = ({ task, decisions }: TaskRow) =>
 /** A visit's minutes are left to its own sheet: here they would be summed once for each task. */
 export function taskColumns(edition: Edition) {
   const { words, language, selection } = edition;
-  return amongVisitColumns<TaskRow>(edition, [
-    { title: words.brand, width: 18, value: ({ task }) => task.brand },
-    { title: words.template, width: 26, value: ({ task }) => task.name },
-    { title: words.outcome, value: ({ task }) => OUTCOME_NAMES[language][task.outcome] },
-    { title: words.reason, width: 30, value: ({ task }) => task.reason },
-    !selection.brand && { title: words.note, width: 30, value: noteOf },
-    momentColumn(edition, words.checkIn, (row) => row.checkInAt),
-    { title: words.address, width: 40, value: (row) => row.storeAddress },
-  ]);
+  return amongVisitColumns<TaskRow>(
+    edition,
+    [
+      { title: words.brand, width: 18, value: ({ task }) => task.brand },
+      { title: words.template, width: 26, value: ({ task }) => task.name },
+      { title: words.outcome, value: ({ task }) => OUTCOME_NAMES[language][task.outcome] },
+      { title: words.reason, width: 30, value: ({ task }) => task.reason },
+      momentColumn(edition, words.checkIn, (row) => row.checkInAt),
+      { title: words.address, width: 40, value: (row) => row.storeAddress },
+    ],
+    [!selection.brand && { title: words.note, width: 30, value: noteOf }],
+  );
 }

@@ -1,4 +1,5 @@
-import { getDashboard } from "@shelftrail/domain/api/dashboard";
+import { getDashboard, getTrend } from "@shelftrail/domain/api/dashboard";
+import { acceptSecondRecord } from "@shelftrail/domain/api/visitsReview";
 import { instantIn } from "@shelftrail/domain/rules/dates";
 import { afterAll, expect, test } from "vitest";
 import { noticeLatePromoters } from "../../server/reports/lateNotices";
@@ -120,4 +121,33 @@ test("a supervisor hears of their late promoters together and once, unless they 
     { title: "1 promoter has no check-in yet", body: "Edu" },
   ]);
   expect([...(await mailsTo(server, pushed)), ...(await mailsTo(server, deaf))]).toEqual([]);
+});
+
+test("the admins hear of a late promoter who has no supervisor", async () => {
+  itIs("07:00");
+  const agency = await server.agency();
+  const owner = await agency.user("admin", { emailProven: true });
+  const supervisor = await agency.user("supervisor", { lateNotices: false });
+  await expectedAt(agency, { name: "Ana" }, "08:00");
+  await expectedAt(agency, { name: "Bia", supervisorId: supervisor.id }, "08:00");
+  itIs("08:20");
+  await server.runJob(noticeLatePromoters);
+  expect((await mailsTo(server, owner)).map(({ text }) => text.match(/^- \w+/gm))).toEqual([
+    ["- Ana"],
+  ]);
+  expect(await mailsTo(server, agency.admin)).toEqual([]);
+});
+
+test("the last weeks count a second phone's work that is accepted days later", async () => {
+  const { admin, ...agency } = await server.agency();
+  const ana = await expectedAt(agency, {}, "08:00");
+  const [visit] = ana.visits;
+  await phone.send(ana, phone.skip(visit));
+  await phone.send(ana, phone.checkIn(visit), phone.checkOut(visit));
+  server.clock.set("2026-03-16T13:00:00Z");
+  const tally = async () =>
+    (await admin.call(getTrend)).days.find(({ date }) => date === visit.date);
+  expect(await tally()).toMatchObject({ done: 0, skipped: 1 });
+  await admin.call(acceptSecondRecord, { params: visit });
+  expect(await tally()).toMatchObject({ done: 1, skipped: 0 });
 });

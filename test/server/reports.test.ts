@@ -265,6 +265,18 @@ describe("proof for a brand", async () => {
     ]);
   });
 
+  test.each([
+    [
+      "visits",
+      "Stop,Planned arrival,Check-in,Check-out,Planned minutes,Minutes in store,Distance (m),Accuracy (m),Photos taken,Photos received,Templates,Address,Skip reason",
+    ],
+    ["answers", "Brand,Template,Step no.,Step,Answer,Answered at,Photo links,Version,Step ID"],
+  ])("the released columns of %s keep their places", async (name, own) => {
+    expect(String(await reportFile(admin, `${name}.csv`))).toContain(
+      `\ufeffDate,Promoter,Store code,Store,Chain,Status,${own},Flags,Visit ID`,
+    );
+  });
+
   test("answers keep deleted steps and namesakes apart, and hold no other brand's", async () => {
     expect(await xlsx("answers.xlsx")).toMatchObject([
       { Step: "Preço", "Step ID": "ours", Answer: 12.9, Flags: "After access ended" },

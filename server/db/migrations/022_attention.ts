@@ -35,6 +35,10 @@ end $$;
 create trigger list_photo_visit after insert or update of type on answers
   for each row when (new.type = 'photo') execute function list_photo_visit();
 
+-- Work that arrived on its own day may be accepted long after.
+create trigger note_accepted_work after update of decisions on visits
+  for each row when (old.decisions <> new.decisions) execute function note_changed_day();
+
 create table reviewed_visits (
   company_id uuid not null default current_company(),
   visit_id uuid not null,
