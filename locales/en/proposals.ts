@@ -114,7 +114,6 @@ export default {
       "{{count, number}} of these routes are published. Their promoters are told as soon as you accept.",
     newVisits: "New visits",
     extraDistance: "Extra distance",
-    ends: "ends {{time}}",
     newStop: "New stop",
     joined: "New task",
     nothingMissing: "Nothing is missing on these days",

@@ -118,7 +118,6 @@ export default {
       "{{count, number}} destes roteiros estão publicados. Os promotores são avisados assim que você aceitar.",
     newVisits: "Visitas novas",
     extraDistance: "Distância extra",
-    ends: "término {{time}}",
     newStop: "Parada nova",
     joined: "Tarefa nova",
     nothingMissing: "Não falta nada nestes dias",

@@ -25,9 +25,16 @@ export default function ProposedDays({ workload, stores }: Props) {
     const change = (was: string | undefined, now: string) =>
       was && was !== now ? `${was} → ${now}` : now;
     const distance = change(before ? format.km(before.km) : undefined, format.km(plannedKm));
-    return endsAt
-      ? `${distance} · ${t("result.ends", { time: change(before?.endsAt, endsAt) })}`
-      : distance;
+    return (
+      <Row wrap spread gap={spacing.xs}>
+        <AppText variant="small">{distance}</AppText>
+        {endsAt && (
+          <AppText variant="small">
+            {t("optimized.ends", { time: change(before?.endsAt, endsAt) })}
+          </AppText>
+        )}
+      </Row>
+    );
   }
 
   function stop({ storeIds, before, added, waits }: ProposedRoute, storeId: string, index: number) {
@@ -69,7 +76,7 @@ export default function ProposedDays({ workload, stores }: Props) {
         </AppText>
       </Row>
       <Column gap={spacing.xs} style={styles.stops}>
-        <AppText variant="small">{figures(route)}</AppText>
+        {figures(route)}
         {route.storeIds.map((storeId, index) => stop(route, storeId, index))}
       </Column>
     </Column>
