@@ -3,7 +3,7 @@ import type { AddressPoint } from "../../server/addresses/load/addressPoint";
 import { loadAddresses } from "../../server/addresses/load/loadAddresses";
 import type { Database } from "../../server/db/database";
 
-export interface DemoStreet {
+interface DemoStreet {
   name: string;
   /** In the order that the street passes them. */
   districts: string[];

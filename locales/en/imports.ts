@@ -236,7 +236,8 @@ export default {
     updated_one: "Update",
     updated_other: "Updates",
     unchanged: "No change",
-    removed: "Taken off",
+    removed_one: "Visit taken off",
+    removed_other: "Visits taken off",
     leftOut: "Left out",
   },
   result: {

@@ -240,7 +240,8 @@ export default {
     updated_one: "Atualização",
     updated_other: "Atualizações",
     unchanged: "Sem mudança",
-    removed: "Retiradas",
+    removed_one: "Visita retirada",
+    removed_other: "Visitas retiradas",
     leftOut: "De fora",
   },
   result: {

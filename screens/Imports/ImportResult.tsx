@@ -7,8 +7,6 @@ import { useServices, useTexts } from "../../hooks";
 import RowRemark from "./RowRemark";
 import { useTotals } from "./useTotals";
 
-const LISTS = { stores: "StoresScreen", team: "TeamScreen", schedules: "SchedulesScreen" } as const;
-
 export default function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
   const t = useTexts("imports");
   const navigation = useNavigation();
@@ -18,12 +16,8 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
   const { problems, toConfirm, created, withoutEmail = 0 } = report;
   useEffect(() => void queries.invalidate(pathsChangedBy(IMPORT_CALLS[kind])), [queries, kind]);
 
-  function openList() {
-    if (kind === "contracts" || kind === "products") navigation.goBack();
-    else navigation.navigate(LISTS[kind]);
-  }
   function confirmPins() {
-    openList();
+    navigation.goBack();
     navigation.navigate("PinReviewScreen");
   }
 
@@ -43,7 +37,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
       title={t(problems.length > 0 ? "result.partly" : "result.title")}
       tone={problems.length > 0 ? "warning" : "success"}
       totals={totals}
-      onClose={openList}
+      onClose={navigation.goBack}
       action={toConfirm > 0 && { label: t("result.confirmPins"), onPress: confirmPins }}
     >
       {toConfirm > 0 && (

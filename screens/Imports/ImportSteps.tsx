@@ -1,6 +1,6 @@
 import { getBrand } from "@shelftrail/domain/api/brands";
+import { columnsMissing } from "@shelftrail/domain/api/importProblems";
 import {
-  columnsMissing,
   sheetOutline,
   type ImportKind,
   type SheetChoices,

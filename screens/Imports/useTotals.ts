@@ -20,6 +20,8 @@ export function useTotals(
     total(t("totals.updated", { count: updated }), updated, "info"),
     total(t("totals.unchanged"), unchanged),
     total(t("totals.leftOut"), problems.length, "error"),
-    ...(removals.length > 0 ? [total(t("totals.removed"), removals.length, "warning")] : []),
+    ...(removals.length > 0
+      ? [total(t("totals.removed", { count: removals.length }), removals.length, "warning")]
+      : []),
   ];
 }

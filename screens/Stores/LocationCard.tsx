@@ -33,7 +33,7 @@ export default function LocationCard({ control, saved, onSearch, onSubmit }: Pro
   const why = doubt();
 
   function vouch() {
-    pinStays.onChange(true);
+    pinStays.onChange(Boolean(lags));
     onChange({ ...pin, pinConfirmed: true });
   }
 

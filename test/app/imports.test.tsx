@@ -1,11 +1,6 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
-import {
-  columnsMissing,
-  getImport,
-  importStores,
-  importTeam,
-  notASheet,
-} from "@shelftrail/domain/api/imports";
+import { columnsMissing, notASheet } from "@shelftrail/domain/api/importProblems";
+import { getImport, importStores, importTeam } from "@shelftrail/domain/api/imports";
 import { screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { renderApp } from "./support/renderApp";

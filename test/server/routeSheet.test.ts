@@ -46,9 +46,16 @@ async function company() {
   return { agency, admin: agency.admin, ana, bia, stores, templates, schedules, plan, send };
 }
 
-const answer = ({ questions }, ...values) => ({
-  answers: Object.fromEntries(values.map((value, i) => [questions[i].key, value])),
-});
+/** Gives each value to the next question that offers it, or else to the next that is open. */
+function answer({ questions }, ...values) {
+  const answers = {};
+  for (const given of values) {
+    const left = questions.filter(({ key }) => !(key in answers));
+    const offering = left.find(({ options }) => options.some(({ value }) => value === given));
+    answers[(offering ?? left.find(({ assumed }) => !assumed)).key] = given;
+  }
+  return { answers };
+}
 
 describe("layouts", () => {
   const WEEK = ["Ana fri: Sol", "Ana tue: Sol Lua", "Bia thu: Mar"];
@@ -104,6 +111,13 @@ test("a row for each brand makes one stop, and a store that moves keeps its work
   expect(await schedules()).toMatchObject([{ weekday: 2, stops }]);
 });
 
+test("a sheet that names no task can give all its new stops one", async () => {
+  const { send, schedules, templates } = await company();
+  const sheet = "promotor;loja;dia\nAna Lima;Sol;seg";
+  await send(sheet, answer(await send(sheet, { dryRun: true }), templates[1].id));
+  expect(await schedules()).toMatchObject([{ stops: [{ templateIds: [templates[1].id] }] }]);
+});
+
 test("whatever is unknown or ambiguous is asked once, and nothing is guessed", async () => {
   const { send, plan, agency, ana, stores } = await company();
   await agency.store({ code: "1", name: "Cesto", chain: "Cesto" });
@@ -134,7 +148,11 @@ test("a code beside another store's name, or a stranger's, is asked about", asyn
   );
   expect(await send(`promotor;dia;código;loja\n${rows.join("\n")}`)).toMatchObject({
     created: 1,
-    questions: [{ options: [{ label: "Lua" }, { label: "Mar" }] }, { options: [{ label: "Mar" }] }],
+    questions: [
+      { assumed: true },
+      { options: [{ label: "Lua" }, { label: "Mar" }] },
+      { options: [{ label: "Mar" }] },
+    ],
   });
 });
 

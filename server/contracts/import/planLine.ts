@@ -11,7 +11,7 @@ import { RowRefusal } from "../../sheets/read/sheetRow";
 export type Line = Required<ContractTerms> & { id: string };
 
 /** `before` is the line that the row is about, and `ended` that line cut short by new terms. */
-export interface LinePlan {
+interface LinePlan {
   line: Line;
   before?: Line;
   ended?: Line;

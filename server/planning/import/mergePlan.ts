@@ -50,6 +50,8 @@ export interface MergeRules {
   tasksInWords(ids: readonly string[]): string;
   /** The stop that a store's new visit has moved from, whose tasks and minutes it keeps. */
   movedFrom(storeId: string): StopPlan | undefined;
+  /** For a new stop whose row names none. */
+  defaultTasks(): string[];
 }
 
 const occasionKey = ({ date, everyWeeks }: Occasion) =>
@@ -81,7 +83,7 @@ function stopOf(visits: readonly Visit[], was: StopPlan | undefined, rules: Merg
   return {
     ...was,
     storeId,
-    templateIds: ((!hasTasks && usual) || written).templateIds,
+    templateIds: hasTasks ? written.templateIds : (usual?.templateIds ?? rules.defaultTasks()),
     plannedMin: ((visits.every(({ minutes }) => !minutes) && usual) || written).plannedMin,
   };
 }

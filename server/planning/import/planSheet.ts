@@ -8,6 +8,7 @@ import type { Planning } from "../../routes/held";
 import { sameStops } from "../../routes/plan";
 import type { ImportContext } from "../../sheets/import/importer";
 import { Questions } from "../../sheets/import/questions";
+import { askDefaultTasks, askToClear, askToRemove } from "./choices";
 import { cycleReader } from "./cycle";
 import { loadDatedDays } from "./datedDays";
 import { mergePlan, overfullDays, type MergedDay, type Visit } from "./mergePlan";
@@ -32,56 +33,6 @@ const dayIsFixed = ({ name }: Promoter) => ({
   en: `${name}'s day is already published, or is part of a cover. Change it in Routes.`,
   pt: `O dia de ${name} já foi publicado ou faz parte de uma cobertura. Altere-o em Roteiros.`,
 });
-
-const askToRemove = (questions: Questions, assumed: "remove" | "keep") =>
-  questions.ask("missing visits", undefined, () => ({
-    kind: "reading",
-    text: {
-      en: "These promoters have planned visits that are not in the sheet.",
-      pt: "Estes promotores têm visitas planejadas que não constam da planilha.",
-    },
-    options: [
-      {
-        value: "remove",
-        label: {
-          en: "Take them off: the sheet is their whole plan",
-          pt: "Retirar: a planilha é o plano completo deles",
-        },
-      },
-      {
-        value: "keep",
-        label: { en: "Keep them: the sheet only adds", pt: "Manter: a planilha só acrescenta" },
-      },
-    ],
-    assumed,
-  })) === "remove";
-
-function askToClear(questions: Questions, absent: readonly Promoter[]) {
-  const names =
-    absent
-      .slice(0, 5)
-      .map(({ name }) => name)
-      .join(", ") + (absent.length > 5 ? "…" : ".");
-  const answer = questions.ask("missing promoters", undefined, () => ({
-    kind: "reading",
-    text: {
-      en: `Promoters who have repeating days, and none in this sheet (${absent.length}): ${names}`,
-      pt: `Promotores que têm roteiros fixos, e nenhum nesta planilha (${absent.length}): ${names}`,
-    },
-    options: [
-      {
-        value: "keep",
-        label: { en: "Leave their days as they are", pt: "Deixar os roteiros deles como estão" },
-      },
-      {
-        value: "remove",
-        label: { en: "Stop their repeating days", pt: "Encerrar os roteiros fixos deles" },
-      },
-    ],
-    assumed: "keep",
-  }));
-  return answer === "remove";
-}
 
 /** `map`, with other requests served between one promoter and the next. */
 export async function eachPromoter<Item, Result>(
@@ -154,6 +105,7 @@ export async function planSheet(
       {
         onlyAdds,
         tasksInWords: standing.tasksInWords,
+        defaultTasks: () => askDefaultTasks(questions, standing.templates),
         spares: ({ storeId }) =>
           onlyAdds ||
           unplaced.has(storeId) ||

@@ -3,6 +3,7 @@ import { inBatches } from "../../jobs/batches";
 import { enqueue } from "../../jobs/job";
 import { startPlanning, type Planning } from "../../routes/held";
 import type { Importer } from "../../sheets/import/importer";
+import { generate } from "../generate";
 import { generateAhead } from "../generateAhead";
 import { saveSchedules } from "../scheduleWrites";
 import { saveDatedDays } from "./datedDays";
@@ -11,6 +12,8 @@ import { routeReport } from "./routeReport";
 import type { RouteValues } from "./routeSheet";
 
 const PROMOTERS_A_SAVE = 25;
+/** A larger team gets its drafts from the job, which lets other supervisors in between. */
+const MOST_DRAFTED_AT_ONCE = 200;
 
 async function savePlans(planning: Planning, plans: readonly PromoterPlan[]) {
   const days = plans.flatMap(({ promoter, days }) =>
@@ -51,6 +54,8 @@ export const routeImporter: Importer<RouteValues> = {
     for (const [i, batch] of batches.entries()) {
       onProgress(i / batches.length);
       await savePlans(planning, batch);
+      const promoterIds = batch.map(({ promoter }) => promoter.id);
+      if (changed.length <= MOST_DRAFTED_AT_ONCE) await generate(planning, promoterIds);
     }
     if (changed.length > 0) await enqueue(tx, generateAhead, [{}]);
     return routeReport(plan, language);

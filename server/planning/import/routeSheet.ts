@@ -1,4 +1,4 @@
-import { weekdayTwice } from "@shelftrail/domain/api/imports";
+import { weekdayTwice } from "@shelftrail/domain/api/importProblems";
 import { stopPlan } from "@shelftrail/domain/api/routes";
 import type { Translated } from "@shelftrail/domain/language";
 import { folded } from "@shelftrail/domain/rules/folded";
@@ -25,7 +25,7 @@ import {
 } from "../../stores/import/storeColumns";
 
 /** One thing that a row says about when its store is visited. Texts are read later, as they may need a question. */
-export interface WrittenDay {
+interface WrittenDay {
   weekday?: number;
   days?: string;
   date?: string;

@@ -6,6 +6,7 @@ import type { Questions } from "../../sheets/import/questions";
 import { remembered } from "../../sheets/import/remembered";
 import { attempt, RowRefusal, type RefusedRow } from "../../sheets/read/sheetRow";
 import { storeFinder, type FoundStore } from "../../stores/import/storeFinder";
+import { NO_TASK } from "./choices";
 import { promoterFinder, type Promoter } from "./promoterFinder";
 import type { RouteRow } from "./routeSheet";
 import type { StandingPlan } from "./standingPlan";
@@ -21,7 +22,6 @@ export interface WantedRow extends Pick<RouteRow, "row" | "notes"> {
   when: When[];
 }
 
-const NO_TASK = { value: "none", label: { en: "No task", pt: "Nenhuma tarefa" } };
 const TOO_MANY_TASKS = {
   en: `A stop has at most ${LIMITS.templatesPerStop} tasks.`,
   pt: `Uma parada tem no máximo ${LIMITS.templatesPerStop} tarefas.`,

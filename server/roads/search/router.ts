@@ -3,7 +3,7 @@ import { CM, COST, EDGE, MS, NODE, type Network, type Streets } from "../graph";
 import { placeFinder, type Place } from "./places";
 
 /** The nodes that a search settled on its way up the hierarchy, and what it took to reach each. */
-export interface Climb {
+interface Climb {
   nodes: number[];
   costs: number[];
   ms: number[];

@@ -36,7 +36,7 @@ export interface ImportContext extends ImportOrder {
 }
 
 export type Outcome = Pick<PreviewRow, "outcome"> & Pick<ChangedRow, "changes">;
-export type StoredRow = PreviewRow & Outcome & { notes: WordedNote[] };
+type StoredRow = PreviewRow & Outcome & { notes: WordedNote[] };
 export type RowResult = StoredRow | RefusedRow;
 
 export interface ImportResult extends Partial<Pick<ImportReport, "removals" | "withoutEmail">> {

@@ -1,9 +1,5 @@
-import {
-  getImport,
-  IMPORT_CALLS,
-  importInterrupted,
-  type ImportReport,
-} from "@shelftrail/domain/api/imports";
+import { importInterrupted } from "@shelftrail/domain/api/importProblems";
+import { getImport, IMPORT_CALLS, type ImportReport } from "@shelftrail/domain/api/imports";
 import { notFound } from "@shelftrail/domain/api/problems";
 import { Problem } from "@shelftrail/domain/problem";
 import { roleAllows } from "@shelftrail/domain/rules/access";

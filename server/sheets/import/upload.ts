@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
-import { IMPORT_CALLS, MOST_ROWS_AT_ONCE, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { sheetTooLarge } from "@shelftrail/domain/api/importProblems";
+import { IMPORT_CALLS, MOST_ROWS_AT_ONCE } from "@shelftrail/domain/api/imports";
 import { unreadableRequest } from "@shelftrail/domain/api/problems";
 import { fairGate } from "../../fairGate";
 import { handleInSteps, type Handler } from "../../http/handler";

@@ -1,4 +1,5 @@
-import { notInSheet, type SheetChoices } from "@shelftrail/domain/api/imports";
+import { notInSheet } from "@shelftrail/domain/api/importProblems";
+import type { SheetChoices } from "@shelftrail/domain/api/imports";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { plainText } from "../../addresses/words/normalise";
 import type { TitleCounter } from "./grid";

@@ -1,5 +1,6 @@
 import { storableText } from "@shelftrail/domain/api/fields";
-import { cellTooLong, MOST_COLUMNS, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { cellTooLong, sheetTooLarge } from "@shelftrail/domain/api/importProblems";
+import { MOST_COLUMNS } from "@shelftrail/domain/api/imports";
 import { LIMITS } from "@shelftrail/domain/limits";
 
 /** A row that is not blank, with the number that a spreadsheet shows beside it. */

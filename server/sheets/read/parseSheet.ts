@@ -1,9 +1,9 @@
-import {
-  columnsMissing,
-  type ImportField,
-  type ImportKind,
-  type SheetChoices,
-  type SheetOutline,
+import { columnsMissing } from "@shelftrail/domain/api/importProblems";
+import type {
+  ImportField,
+  ImportKind,
+  SheetChoices,
+  SheetOutline,
 } from "@shelftrail/domain/api/imports";
 import type { Language } from "@shelftrail/domain/language";
 import { inBatches } from "../../jobs/batches";

@@ -1,4 +1,4 @@
-import { notASheet, quotesBroken, tooManyRows } from "@shelftrail/domain/api/imports";
+import { notASheet, quotesBroken, tooManyRows } from "@shelftrail/domain/api/importProblems";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";

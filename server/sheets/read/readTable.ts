@@ -1,4 +1,4 @@
-import { notInSheet, sheetHasNoRows, tooManyRows } from "@shelftrail/domain/api/imports";
+import { notInSheet, sheetHasNoRows, tooManyRows } from "@shelftrail/domain/api/importProblems";
 import { fileEmpty } from "@shelftrail/domain/api/media";
 import { LIMITS } from "@shelftrail/domain/limits";
 import {

@@ -1,5 +1,6 @@
 import { posix } from "node:path";
-import { MOST_COLUMNS, sheetTooLarge, tooManyRows } from "@shelftrail/domain/api/imports";
+import { sheetTooLarge, tooManyRows } from "@shelftrail/domain/api/importProblems";
+import { MOST_COLUMNS } from "@shelftrail/domain/api/imports";
 import { fileDamaged } from "@shelftrail/domain/api/media";
 import { Problem } from "@shelftrail/domain/problem";
 import { CellBudget, MOST_LINES, toLine, type Grid, type Line } from "./grid";

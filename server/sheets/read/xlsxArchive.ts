@@ -1,4 +1,4 @@
-import { notASheet, sheetTooLarge } from "@shelftrail/domain/api/imports";
+import { notASheet, sheetTooLarge } from "@shelftrail/domain/api/importProblems";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import { Unzip, UnzipInflate, type UnzipFile } from "fflate";
 import { Parser } from "saxen";

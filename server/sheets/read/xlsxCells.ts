@@ -71,7 +71,7 @@ export function readNumberFormats(readPart: ReadPart, path: string, budget: Cell
 }
 
 /** A day as `YYYY-MM-DD`, or a time as `HH:MM`. Excel's fractions of a day may fall a hair short. */
-export function serialText(serial: number, from1904 = false) {
+function serialText(serial: number, from1904: boolean) {
   const days = serial - SERIAL_OF_1970 + (from1904 ? DAYS_FROM_1900_TO_1904 : 0);
   const moment = new Date(days * DAY_MS + 500).toJSON() ?? "";
   return serial <= 1 ? moment.slice(11, 16) : moment.slice(0, 10);

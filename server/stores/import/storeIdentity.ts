@@ -4,7 +4,7 @@ import { compareNames, nameKey, type Likeness } from "../../sheets/import/likene
 import { addressKey, oneExtendsOther } from "../pins";
 
 /** What tells one store from another, as a row or the store itself has it. */
-export interface Traits {
+interface Traits {
   code: string;
   chain: string;
   /** Empty for a name such as "Loja 1", which says no more than the code. */
