@@ -1,23 +1,13 @@
 import { travelMode } from "@shelftrail/domain/api/users";
 import { useController, useWatch } from "react-hook-form";
-import {
-  AppText,
-  Button,
-  Card,
-  ChipsField,
-  Column,
-  Row,
-  SelectField,
-  TimeField,
-} from "../../components";
+import { AppText, Button, Card, Column, Row, SelectField, TimeField } from "../../components";
+import WeekdaysField from "../../components/people/WeekdaysField";
 import PlacePicker from "../../components/PlacePicker";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { useFormat, useSession, useTexts } from "../../hooks";
+import { useSession, useTexts } from "../../hooks";
 import type { MemberControl } from "./memberForm";
 import { MealBreakField, WeeklyLimitField } from "./WorkingTimeFields";
-
-const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
 function HomeField({ control }: { control: MemberControl }) {
   const t = useTexts("team");
@@ -48,7 +38,6 @@ function HomeField({ control }: { control: MemberControl }) {
 
 export default function WorkCard({ control }: { control: MemberControl }) {
   const t = useTexts("team");
-  const format = useFormat();
   const { company } = useSession();
   const [start, end] = useWatch({ control, name: ["shiftStart", "shiftEnd"] });
   return (
@@ -77,12 +66,7 @@ export default function WorkCard({ control }: { control: MemberControl }) {
           style={sharedStyles.fill}
         />
       </Row>
-      <ChipsField
-        control={control}
-        name="workDays"
-        label={t("labels.workDays")}
-        options={WEEK.map((value) => ({ value, label: format.weekday(value, "short") }))}
-      />
+      <WeekdaysField control={control} name="workDays" label={t("labels.workDays")} />
       <MealBreakField control={control} name="mealBreak" company={company} />
       <WeeklyLimitField control={control} name="weeklyLimitMin" company={company} />
       <HomeField control={control} />
