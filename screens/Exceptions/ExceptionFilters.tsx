@@ -1,15 +1,15 @@
 import { listExceptions } from "@shelftrail/domain/api/exceptions";
 import { exceptionKind } from "@shelftrail/domain/api/visits";
 import { addDays } from "@shelftrail/domain/rules/dates";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Row, SegmentedField, SelectField } from "../../components";
+import { Row, SegmentedField, SelectField } from "../../components";
 import TeamScopeSwitch from "../../components/TeamScopeSwitch";
-import { useIsWide, useTexts, useToday } from "../../hooks";
+import { useTexts, useToday } from "../../hooks";
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ExceptionParams } from "../../types/navigation/reports";
 import PromoterFilter from "../Reports/PromoterFilter";
 import StoreFilter from "../Reports/StoreFilter";
+import { useFoldedFilters } from "../Reports/useFoldedFilters";
 
 const DAYS = ["today", "week", "earlier"] as const;
 
@@ -43,11 +43,9 @@ interface Props extends ReturnType<typeof useExceptionFilter> {
   onChange(change: ExceptionParams): void;
 }
 
-/** On a phone, those that are not in use are folded away. */
 export default function ExceptionFilters({ scope, days, closed, filter, onChange }: Props) {
   const t = useTexts("reports");
-  const [unfolded, setUnfolded] = useState(false);
-  const showAll = useIsWide() || unfolded;
+  const { showAll, unfoldButton } = useFoldedFilters();
   return (
     <>
       <Row wrap>
@@ -76,15 +74,7 @@ export default function ExceptionFilters({ scope, days, closed, filter, onChange
           onChange={(kind) => onChange({ kind })}
           style={styles.filter}
         />
-        {!showAll && (
-          <Button
-            compact
-            variant="outlined"
-            icon="filter-variant"
-            label={t("filter.more")}
-            onPress={() => setUnfolded(true)}
-          />
-        )}
+        {unfoldButton}
         {(showAll || days) && (
           <SelectField
             hideLabel

@@ -1,5 +1,4 @@
 import { visitStatus } from "@shelftrail/domain/api/visits";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Row, SelectField } from "../../components";
 import ChainSelect from "../../components/ChainSelect";
@@ -10,6 +9,7 @@ import type { VisitFilterParams } from "../../types/navigation/reports";
 import PeriodFilter from "./PeriodFilter";
 import PromoterFilter from "./PromoterFilter";
 import StoreFilter from "./StoreFilter";
+import { useFoldedFilters } from "./useFoldedFilters";
 import type { Filtering } from "./useVisitFilter";
 
 interface Props extends Filtering {
@@ -28,10 +28,9 @@ const CLEARED: VisitFilterParams = {
 export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
   const t = useTexts("reports");
   const wide = useIsWide();
-  const [unfolded, setUnfolded] = useState(false);
+  const { showAll, unfoldButton } = useFoldedFilters();
   const named = useBrands().data?.map(({ name }) => name) ?? [];
   const brands = new Set([undefined, ...named, filter.brand]);
-  const showAll = wide || unfolded;
   const clear = narrowedBy > 0 && (
     <Button
       compact
@@ -61,15 +60,7 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
             style={styles.field}
           />
         )}
-        {!showAll && (
-          <Button
-            compact
-            variant="outlined"
-            icon="filter-variant"
-            label={t("filter.more")}
-            onPress={() => setUnfolded(true)}
-          />
-        )}
+        {unfoldButton}
         {(showAll || filter.chain) && (
           <ChainSelect
             value={filter.chain}

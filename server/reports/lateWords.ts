@@ -4,7 +4,7 @@ import type { Letter } from "../notices/letter";
 
 export type LatePromoter = PromoterDay & { silent: boolean };
 
-export const LATE_PATH = "dashboard?team=mine";
+export const LATE_PATH = "dashboard";
 const NAMES_IN_PUSH = 5;
 
 const en = {

@@ -126,16 +126,16 @@ test("a supervisor hears of their late promoters together and once, unless they 
 test("the admins hear of a late promoter who has no supervisor", async () => {
   itIs("07:00");
   const agency = await server.agency();
-  const owner = await agency.user("admin", { emailProven: true });
+  const unconfirmed = await agency.user("admin", { emailProven: false });
   const supervisor = await agency.user("supervisor", { lateNotices: false });
   await expectedAt(agency, { name: "Ana" }, "08:00");
   await expectedAt(agency, { name: "Bia", supervisorId: supervisor.id }, "08:00");
   itIs("08:20");
   await server.runJob(noticeLatePromoters);
-  expect((await mailsTo(server, owner)).map(({ text }) => text.match(/^- \w+/gm))).toEqual([
+  expect((await mailsTo(server, agency.admin)).map(({ text }) => text.match(/^- \w+/gm))).toEqual([
     ["- Ana"],
   ]);
-  expect(await mailsTo(server, agency.admin)).toEqual([]);
+  expect(await mailsTo(server, unconfirmed)).toEqual([]);
 });
 
 test("the last weeks count a second phone's work that is accepted days later", async () => {
