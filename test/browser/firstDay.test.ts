@@ -55,6 +55,8 @@ test("an edited store asks before the browser goes back, and the search outlasts
   await press("Keep editing");
   await type("Name", "Mercado das Flores\n");
   await see("Store saved");
+  // The browser goes back a moment after the screen does. Until then, a reload opens the saved store.
+  await page.waitForURL(/q=flores/);
   await page.reload();
   await see("1 store");
   await see("Cambuí · CP-1");
@@ -129,7 +131,7 @@ test("a route is published, and its skipped stop reaches the Dashboard and is cl
 });
 
 test("the visits are exported, and Back returns to the history's filter", async () => {
-  await open("Visit history");
+  await open("Visits");
   await tick("Today");
   await press(/Mercado das Flores/);
   await see(/Closed by Helena Prado/);

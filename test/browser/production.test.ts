@@ -32,6 +32,15 @@ test("any screen's address serves the web app under a strict content policy", as
   expect((await first.send("GET", "/app/no-such-file.js")).status).toBe(404);
 });
 
+test("the web app has a manifest and icons, so that it can be installed", async () => {
+  const [, address] = /rel="manifest" href="(.+?)"/.exec((await first.send("GET", "/app/")).body);
+  const { body: manifest } = await first.send("GET", address);
+  expect(manifest).toMatchObject({ name: "Shelftrail", start_url: "/app/", display: "standalone" });
+  expect(manifest.icons.map(({ sizes }) => sizes)).toEqual(["192x192", "512x512"]);
+  for (const { src } of manifest.icons)
+    expect((await first.send("GET", `/app/${src}`)).headers.get("content-type")).toBe("image/png");
+});
+
 test("the sign-in limit holds across both processes", async () => {
   const attempt = async (client, password) =>
     (await client.send("POST", "/auth/login", { email: agency.admin.email, password })).status;
