@@ -11,8 +11,7 @@ import { addManifest } from "./web/manifest";
 const OUTPUT = "dist/web";
 const ICON_FONT = "icons.woff2";
 const COMPRESSIBLE = /\.(html|m?js|css|wasm|txt)$/;
-/** The two levels above this one take ten times as long. */
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } };
 
 const built = async () =>
   (await readdir(OUTPUT, { recursive: true })).map((file) => join(OUTPUT, file));

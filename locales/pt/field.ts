@@ -291,9 +291,9 @@ export default {
     offlineSome:
       "Pode continuar trabalhando. O que está na fila é enviado sozinho quando o sinal voltar. O resto depende de você.",
     staysAtSignOut_one:
-      "{{count}} alteração fica neste aparelho e não será enviada sozinha. Veja o trabalho não enviado.",
+      "{{count}} alteração fica neste aparelho e não será enviada sozinha. Veja Envios pendentes.",
     staysAtSignOut_other:
-      "{{count, number}} alterações ficam neste aparelho e não serão enviadas sozinhas. Veja o trabalho não enviado.",
+      "{{count, number}} alterações ficam neste aparelho e não serão enviadas sozinhas. Veja Envios pendentes.",
     typedCause: "É enviado quando você concluir esta etapa.",
     openVisit: "Abrir a visita",
     entries_one: "{{count}} registro",

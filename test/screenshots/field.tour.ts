@@ -141,7 +141,7 @@ const checkOut = press(/check.out$/i);
 const back = press(/^(Back|Voltar)$/);
 const escape = (page) => page.keyboard.press("Escape");
 const offline = (lost) => (page) => page.context().setOffline(lost);
-const openStop = (index) => (page) => page.getByText(STORES[index][0]).last().click();
+const openStop = (index) => press(STORES[index][0]);
 const fromMenu = (name) =>
   inTurn(press("Menu"), (page) => page.getByRole("menuitem", { name }).click());
 const tick = (page) => page.getByRole("checkbox").click();
