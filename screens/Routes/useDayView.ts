@@ -12,7 +12,7 @@ import type { PlanForm } from "./planForm";
 /** The form with its promoter and stores in full, and the times that follow from them. */
 export function useDayView(form: PlanForm, route: RouteDetail | undefined) {
   const { company } = useSession();
-  const own = route?.promoter.id === form.promoterId ? route.promoter : undefined;
+  const own = route && route.promoter.id === form.promoterId ? route.promoter : undefined;
   const chosen = useMember(own ? null : form.promoterId).data;
   const promoter = own ?? chosen;
   const unsaved = form.stops.filter(({ id }) => !id).map(({ store }) => store.id);

@@ -12,6 +12,7 @@ import { getRoadLegs } from "@shelftrail/domain/api/roads";
 import { stopWorked } from "@shelftrail/domain/api/routeProblems";
 import { getRoute, listRoutes, publishRoute, updateRoute } from "@shelftrail/domain/api/routes";
 import {
+  createSchedule,
   deleteSchedule,
   getSchedule,
   listSchedules,
@@ -360,6 +361,25 @@ describe("a repeating day", () => {
     await see("Saved");
     const stops = [stores[0], stores[2]].map(({ id }) => expect.objectContaining({ storeId: id }));
     expect(server.sentTo(updateSchedule)[0].body).toEqual({ version: 4, stops });
+  });
+
+  test("can be added by hand, once it has a promoter and a store", async () => {
+    const { server } = await open(
+      "schedules/edit",
+      [listUsers, pageOf(ana)],
+      [getUser, ana],
+      [listStores, pageOf(...stores)],
+      [createSchedule, schedule],
+    );
+    await press("Save");
+    await see("Add at least one store.");
+    await pressControl(/^Promoter/);
+    for (const label of [ana.name, "Add stores", "Dourado", "Add 1 store", "Save"])
+      await press(label);
+    await see("Saved");
+    expect(server.sentTo(createSchedule)).toMatchObject([
+      { body: { id: expect.any(String), promoterId: ana.id, stops: [{ storeId: stores[3].id }] } },
+    ]);
   });
 
   test("can be stopped", async () => {
