@@ -18,7 +18,8 @@ export default function MapPanel({ checkIns }: Pick<Dashboard, "checkIns">) {
         lat,
         lon,
         outside: outsideRadius,
-        label: storeLabel(storeName, storeBranch),
+        // A long label loses its middle, so it ends with the street and not the town.
+        label: storeLabel(storeName, storeBranch && storeBranch.split(",")[0]),
       })),
     [checkIns],
   );
