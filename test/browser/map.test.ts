@@ -90,12 +90,11 @@ test.each([
       }),
     );
 
-  // A pinch is recognised once the gap has changed by 45 px, which leaves from 85 px to 170.
-  await pinch(20, 85);
+  await pinch(40, 80);
   await expect.poll(legPx).toBeGreaterThan(1.8 * leg);
   expect(await legPx()).toBeLessThan(2.05 * leg);
   expect(apart(await stop(2), from)).toBeLessThan(SLOP_PX / 2);
 
-  await pinch(85, 20);
+  await pinch(80, 35);
   await expect.poll(legPx).toBeLessThan(leg);
 });
