@@ -4,11 +4,10 @@ import { periodOn } from "@shelftrail/domain/rules/periods";
 import type { PropsWithChildren } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { ChipsField, DateField, Note, NumberField, Row, SelectField } from "../../components";
+import { DateField, Note, NumberField, Row, SelectField } from "../../components";
+import WeekdaysField from "../../components/people/WeekdaysField";
 import { useFormat, useSession, useTexts, useToday } from "../../hooks";
 import type { TermsControl } from "./termsForm";
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Its children stand between what a visit is and when the line runs. */
 export default function TermsFields({
@@ -79,13 +78,7 @@ export default function TermsFields({
       {opening.due === 0 && opening.to >= today && (
         <Note message={t("terms.partPeriod", { day: format.day(addDays(opening.to, 1)) })} />
       )}
-      <ChipsField
-        control={control}
-        name="weekdays"
-        label={t("terms.weekdays")}
-        optional
-        options={WEEKDAYS.map((value) => ({ value, label: format.weekday(value, "short") }))}
-      />
+      <WeekdaysField control={control} name="weekdays" label={t("terms.weekdays")} optional />
     </>
   );
 }
