@@ -64,7 +64,7 @@ export default {
     add_other: "Add {{count, number}} stores",
     allMatching: "Select all {{count, number}}",
     allInView: "Select all in view",
-    searchOrPaste: "Search, or paste a column of codes",
+    searchOrPaste: "Search, or paste codes",
     unknown_one: "No active store has the code {{codes}}",
     unknown_other: "No active store has these {{count, number}} codes: {{codes}}",
     ambiguous_one: "Several chains use the code {{codes}} Choose the chain, then paste again.",

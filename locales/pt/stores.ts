@@ -65,7 +65,7 @@ export default {
     add_other: "Adicionar {{count, number}} lojas",
     allMatching: "Marcar todas as {{count, number}}",
     allInView: "Marcar as visíveis",
-    searchOrPaste: "Busque ou cole uma coluna de códigos",
+    searchOrPaste: "Busque ou cole códigos",
     unknown_one: "Nenhuma loja ativa tem o código {{codes}}",
     unknown_other: "Nenhuma loja ativa tem estes {{count, number}} códigos: {{codes}}",
     ambiguous_one: "Várias redes usam o código {{codes}} Escolha a rede e cole de novo.",
