@@ -20,10 +20,11 @@ interface RunningServer {
 export async function startServer(
   services: Services,
   options: AppOptions = {},
+  served = jobs,
 ): Promise<RunningServer> {
   const { settings, database, mailer, storage } = services;
   await mkdir(storage.incoming, { recursive: true });
-  const runner = await startJobs(services, jobs);
+  const runner = await startJobs(services, served);
   const app = await buildApp(services, [...healthHandlers, ...handlers], {
     ...options,
     async extend(unfinished) {

@@ -11,12 +11,17 @@ import { movableClock } from "../../dev/server/movableClock";
 import { startPushReceiver } from "../../dev/server/pushReceiver";
 import { createPool } from "../../server/db/pool";
 import { createLog, realServices } from "../../server/realServices";
+import { noticeLatePromoters } from "../../server/reports/lateNotices";
 import { startServer } from "../../server/server";
 import { readSettings } from "../../server/settings";
+import { jobs } from "../../server/subjects";
 import { createAgency } from "./agency";
 
 /** A Wednesday, 10:00 in São Paulo. */
 export const TEST_NOW = "2026-03-11T13:00:00.000Z";
+
+/** Whenever a real minute ended, this one would add a mail to those that a test counts. */
+const JOBS = jobs.filter((job) => job !== noticeLatePromoters);
 
 export const newDatabaseName = () => `shelftrail_test_${randomBytes(6).toString("hex")}`;
 
@@ -61,7 +66,7 @@ export async function startTestServer({
   clock.set(now);
   const real = await realServices(settings, log, towns);
   const services = { ...real, clock, planner: { ...real.planner, ...planner } };
-  const running = await startServer(services, appOptions);
+  const running = await startServer(services, appOptions, JOBS);
   settings.PUBLIC_URL = running.url;
   const owner = createPool(databaseUrl, log, { max: 2 });
   const sql = async (text, values = []) => (await owner.query(text, values)).rows;
