@@ -230,7 +230,12 @@ describe("when the plan changed meanwhile", () => {
 
   test("work is judged by the template version that the phone showed", async () => {
     const steps = JSON.stringify([{ id: "new", label: "New", type: "text", required: true }]);
-    await agency.insert("templateVersions", { templateId: template.id, version: 2, steps });
+    await agency.insert("templateVersions", {
+      name: template.name,
+      templateId: template.id,
+      version: 2,
+      steps,
+    });
     await change("templates", template, "version = 2, deleted = true");
     allApplied(await send(...wholeVisit(first).slice(0, 3)));
     expect(await promoter.call(getToday)).toMatchObject({
