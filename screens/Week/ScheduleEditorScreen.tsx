@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { getSchedule, REPEAT_WEEKS, type ScheduleDetail } from "@shelftrail/domain/api/schedules";
 import { nextDates, nextOccurrence } from "@shelftrail/domain/rules/repeating";
 import { pointOf } from "@shelftrail/domain/rules/routePlan";
+import { WEEKDAYS } from "@shelftrail/domain/rules/weekdays";
 import { useState } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import { StyleSheet, type ScrollView } from "react-native";
@@ -29,7 +30,6 @@ import type { StopsEditor } from "../Routes/usePlanForm";
 import { useScheduleForm, type ScheduleValues } from "./useScheduleForm";
 import { useStopRepeating } from "./useStopRepeating";
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DATES_SHOWN = 3;
 
 interface RhythmProps {
