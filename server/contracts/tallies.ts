@@ -50,19 +50,31 @@ async function loadMarks(tx: Tx, scope: TaskScope, today: string) {
     )
     .executeTakeFirstOrThrow();
 
-  const marks = new Map<number, number[]>();
-  for (let at = 0; at < packed.length; at += 8) {
-    const task = packed.readDoubleBE(at);
-    const key = Math.floor(task / MARKS);
-    const ofPair = marks.get(key);
-    if (ofPair) ofPair.push(task - key * MARKS);
-    else marks.set(key, [task - key * MARKS]);
-  }
+  const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
+  const sorted = new Float64Array(packed.length / 8);
+  for (let index = 0; index < sorted.length; index++) sorted[index] = view.getFloat64(index * 8);
+  sorted.sort();
   const [templates, stores] = [templateIds, storeIds].map(
     (ids) => new Map(ids.map((id, index) => [id, index + 1])),
   );
-  return (templateId: string, storeId: string) =>
-    marks.get(templates.get(templateId)! * storeIds.length + stores.get(storeId)!) ?? [];
+  return (templateId: string, storeId: string) => {
+    const base = (templates.get(templateId)! * storeIds.length + stores.get(storeId)!) * MARKS;
+    const marks = [];
+    for (let at = firstFrom(sorted, base); at < sorted.length && sorted[at] < base + MARKS; at++)
+      marks.push((sorted[at] - base) | 0);
+    return marks;
+  };
+}
+
+function firstFrom(sorted: Float64Array, value: number) {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 interface NumberedPeriod {
