@@ -36,10 +36,21 @@ export async function handOverRoutes(tx: Tx, today: string, { promoterId, succes
     plans.review(day);
   }
   const outcome = await plans.save({ automatic: true });
+  await tx.run(forgetStarts, [promoterId]);
   const [{ repeatingDays }] = await tx.run(countPlans, [promoterId, today]);
   await announceLeftWork(tx, promoterId, { stops: outcome.unplaced.length, repeatingDays });
   return outcome;
 }
+
+// A chosen start may be the leaver's home, and their stops will never come back to it.
+const forgetStarts = statement(`
+  update visits set parts = (
+    select jsonb_agg(jsonb_set(part, '{trail}', to_jsonb(array(
+      select case when step ->> 'promoterId' = $1 then step || '{"start": null}' else step end
+      from jsonb_array_elements(part -> 'trail') step))))
+    from jsonb_array_elements(parts) part)
+  where parts is not null and jsonb_path_exists(parts,
+    '$[*].trail[*] ? (@.promoterId == $id && exists(@.start.lat))', jsonb_build_object('id', $1::text))`);
 
 const countPlans = statement<{ stops: number; repeatingDays: number }>(`
   select (select count(*) from visits where promoter_id = $1 and date >= $2
@@ -113,6 +124,6 @@ export async function dropRoutesOf(tx: Tx, today: string, userId: string) {
   const planning = await startPlanning(tx, today);
   await tx.run(endCovering, [userId]);
   await returnCoveredStops(planning, userId);
-  const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes];
+  const steps = [lockOwn, deleteVisits, returnToEarlierPromoter, deleteRoutes, forgetStarts];
   await Promise.all(steps.map((step) => tx.run(step, [userId])));
 }

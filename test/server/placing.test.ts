@@ -165,6 +165,21 @@ test("the rest of a leaver's started route waits instead of being missed, and th
   ]);
 });
 
+test("stops that a cover holds forget where a leaver's day started", async () => {
+  await published(ana, stores, { date: TOMORROW, startLat: -23.123456, startLon: -46.654321 });
+  await supervisor.send("POST", "/absences", {
+    promoterId: ana.id,
+    coverId: bruno.id,
+    from: TOMORROW,
+    to: TOMORROW,
+  });
+  const remembering = () => server.sql("select from visits where parts::text like '%23.123456%'");
+  expect(await remembering()).toHaveLength(4);
+  await agency.admin.send("POST", `/users/${ana.id}/deactivate`, {});
+  expect(await remembering()).toEqual([]);
+  expect((await routesOf(bruno))[0].visits).toMatchObject(Array(4).fill({ coversForName: "Ana" }));
+});
+
 test("deleting a cover leaves the stops that they held waiting", async () => {
   await published(ana, stores, { date: TOMORROW });
   await supervisor.send("POST", "/absences", {
