@@ -1,4 +1,4 @@
-import { visitWork, type Answer, type AnsweredVisit } from "@shelftrail/domain/api/visits";
+import { visitWork, type AnsweredVisit } from "@shelftrail/domain/api/visits";
 import { Problem } from "@shelftrail/domain/problem";
 import { publishedStatusOf } from "@shelftrail/domain/rules/routeState";
 import type { JudgedBatch } from "@shelftrail/domain/rules/syncBatch";
@@ -59,16 +59,23 @@ function rowOf(visit: AnsweredVisit) {
   return row;
 }
 
-function queueFollowUps(tx: Tx, visit: AnsweredVisit, newAnswers: readonly Answer[]) {
+type Before = Pick<AnsweredVisit, "answers" | "checkInAt">;
+
+/** The rule judges a photo's age as it is cited. These are the cases that it cannot see. */
+function needsPhotoAge(before: Before, visit: AnsweredVisit) {
+  const earlier = before.answers.filter(({ type }) => type === "photo");
+  if (before.checkInAt !== visit.checkInAt && earlier.length > 0) return true;
+  return visit.flags.includes("photo_old") && visit.answers !== before.answers;
+}
+
+function queueFollowUps(tx: Tx, before: Before, visit: AnsweredVisit) {
   const { companyId } = tx;
   const worked = visit.status === "done" || visit.tasks.some(({ outcome }) => outcome === "done");
   const handedOn = worked && visit.replacedBy !== null;
-  const mayHaveLostOldPhoto =
-    visit.flags.includes("photo_old") &&
-    newAnswers.some(({ visitId, type }) => visitId === visit.id && type === "photo");
   return Promise.all([
     handedOn && enqueue(tx, withdrawCopies, [{ companyId, visitIds: [visit.id] }]),
-    mayHaveLostOldPhoto && enqueue(tx, recheckPhotoAge, [{ companyId, visitId: visit.id }]),
+    needsPhotoAge(before, visit) &&
+      enqueue(tx, recheckPhotoAge, [{ companyId, visitId: visit.id }]),
   ]);
 }
 
@@ -109,7 +116,7 @@ export function storeBatch(tx: Tx, promoterId: string, held: Held, judged: Judge
       judged.reads.length && recordReads(tx, promoterId, judged.reads, now),
       ...routes.map(({ id, status }) => tx.run(updateRouteStatus, [id, status])),
       followFlags(tx, changed, now),
-      ...changed.map(({ after }) => queueFollowUps(tx, after, answers)),
+      ...changed.map(({ before, after }) => queueFollowUps(tx, before, after)),
     ]),
   );
 

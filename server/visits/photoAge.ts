@@ -49,13 +49,13 @@ const selectOldPhotos = statement<{ photos: unknown[] }>(
   `select ${OLD_PHOTOS} as photos from visits v where id = $1`,
 );
 
-/** For a flagged visit whose photos have changed. */
+/** For a visit whose check-in came after its photos, or that may have lost its old one. */
 export const recheckPhotoAge: Job<{ companyId: string; visitId: string }> = {
   name: "recheck_photo_age",
   run: ({ companyId, visitId }, { database, clock }) =>
     database.inCompany(companyId, async (tx) => {
       await lockVisit(tx, visitId);
       const [{ photos }] = await tx.run(selectOldPhotos, [visitId]);
-      if (photos.length === 0) await lowerFlag(tx, visitId, "photo_old", clock.now());
+      await (photos.length > 0 ? raiseFlag : lowerFlag)(tx, visitId, "photo_old", clock.now());
     }),
 };

@@ -166,6 +166,16 @@ describe("flags", () => {
     await server.jobsDone();
     expect([(await day.stored(first)).flags, await day.openExceptions()]).toEqual([[], []]);
   });
+
+  test("a photo that came long before the check-in is judged once that arrives", async () => {
+    const id = await day.upload({ takenAt: minutesIn(0) });
+    await day.send(day.answer(first, day.coffee, "shelf", [id]));
+    await server.jobsDone();
+    day.pass(90);
+    await day.send(day.checkIn(first));
+    await server.jobsDone();
+    expect(await day.openExceptions()).toEqual(["photo_old"]);
+  });
 });
 
 describe("a check-in", () => {
