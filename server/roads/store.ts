@@ -9,8 +9,6 @@ import { emptyTable, fillTable, takeTurns } from "./search/table";
 import { readPart, storedRegions, type StoredRegion } from "./storedRegions";
 
 export interface Roads {
-  /** Changes whenever a map is added, replaced or removed. */
-  edition: string;
   /** With no traffic. Null if none of the points is on a map. */
   table(points: readonly Point[], mode: TravelMode): Promise<RoadTable | null>;
   /** The line from each point to the next, or null where no road leads there. */
@@ -71,8 +69,6 @@ export async function roadsOf(tx: Tx): Promise<Roads | null> {
   if (regions.length === 0) return null;
 
   return {
-    edition: ids.join(),
-
     async table(points, mode) {
       const near = regions.filter((region) => points.some(covers(region)));
       if (near.length === 0) return null;

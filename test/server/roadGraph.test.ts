@@ -277,7 +277,8 @@ test("a running server picks up what the command loads, and a bad file changes n
     mkdtemp(join(tmpdir(), "shelftrail-roads-")),
   ]);
   onTestFinished(() => Promise.all([server.stop(), rm(folder, { recursive: true })]));
-  const { id } = await server.agency();
+  const agency = await server.agency();
+  const { id } = agency;
   const env = {
     ...process.env,
     DATABASE_URL: server.services.settings.DATABASE_URL,
@@ -296,6 +297,8 @@ test("a running server picks up what the command loads, and a bad file changes n
       return table && [...table.metres.subarray(1, 3)];
     });
   expect(await acrossTheRiver()).toBeUndefined();
+  const walker = await agency.user("promoter", { travelMode: "walk" });
+  await agency.route(walker, { stores: await Promise.all(banks.slice(0, 2).map(agency.store)) });
 
   const file = osmFileOf(inventedMap());
   await writeFile(join(folder, "city.osm.pbf"), file);
@@ -306,6 +309,10 @@ test("a running server picks up what the command loads, and a bad file changes n
     expect.toSatisfy((metres) => metres > 5 * metresBetween(banks[0], banks[1])),
     NO_ROAD,
   ]);
+
+  await server.jobsDone();
+  const [{ planned_km }] = await server.sql("select planned_km from routes");
+  expect(planned_km).toBeCloseTo(loaded[0] / 1000, 1);
 
   await writeFile(join(folder, "city.osm.pbf"), file.subarray(0, file.length / 2));
   await writeFile(join(folder, "bare.osm.pbf"), osmFileOf([]));

@@ -19,6 +19,14 @@ create table road_chunks (
 );
 alter table road_chunks alter bytes set storage external;
 
+create function retime_for_map() returns trigger language plpgsql as $$
+begin
+  perform queue_retiming(jsonb_build_object('companyId', id)) from companies;
+  return null;
+end $$;
+create trigger retime_routes after insert or delete on road_regions
+  for each row execute function retime_for_map();
+
 create function loaded_road_regions() returns setof road_regions
 language sql stable security definer set search_path = public, pg_temp as $$
   select * from road_regions order by loaded_at desc
