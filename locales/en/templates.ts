@@ -14,7 +14,7 @@ export default {
   brandHint: "A brand's reports hold only the answers and photos of its templates.",
   rebrand: "Move past visits to the new brand",
   rebrandHint:
-    "Turn on if the brand was a mistake. Otherwise past work stays with {{brand}}, and contract lines pass to the new brand from today.",
+    "Turn on if the brand was a mistake. Otherwise past work stays with {{brand}}, and contract lines pass to the new brand from today, without their prices.",
   stepsTitle: "Steps",
   steps_one: "{{count}} step",
   steps_other: "{{count}} steps",

@@ -16,7 +16,7 @@ export default {
   brandHint: "Os relatórios de uma marca trazem só as respostas e fotos dos modelos dela.",
   rebrand: "Passar as visitas anteriores para a nova marca",
   rebrandHint:
-    "Ative se a marca estava errada. Caso contrário, o trabalho feito fica com {{brand}}, e as linhas de contrato passam para a nova marca a partir de hoje.",
+    "Ative se a marca estava errada. Caso contrário, o trabalho feito fica com {{brand}}, e as linhas de contrato passam para a nova marca a partir de hoje, sem os valores.",
   stepsTitle: "Etapas",
   steps_one: "{{count}} etapa",
   steps_other: "{{count}} etapas",

@@ -94,8 +94,8 @@ test("a template that passes to another brand leaves it the past, and a deleted 
   await call(updateTemplate, { params: coffee, body: { brand: "Lua", rebrandPastWork: true } });
   await call(deleteTemplate, { params: coffee });
   expect(await items(api.listContracts)).toMatchObject([
-    { brand: "Café Aurora", templateName: "Coffee audit", endsOn: "2026-03-10" },
-    { brand: "Lua", templateName: "Lua audit", startsOn: TODAY, endsOn: TODAY },
+    { brand: "Café Aurora", templateName: "Coffee audit", endsOn: "2026-03-10", priceCents: 3500 },
+    { brand: "Lua", templateName: "Lua audit", startsOn: TODAY, endsOn: TODAY, priceCents: null },
   ]);
 });
 
