@@ -52,7 +52,7 @@ export function useRecordForm<
   const settle = useSettleClashes();
   const [newId] = useState(() => uuid());
   const seen = useRef(record);
-  const triedToCreate = useRef(false);
+  const lostReply = useRef(false);
   const fieldsOf = (saved: Saved): Fields => options.fieldsOf?.(saved) ?? saved;
 
   function plainly(value: unknown) {
@@ -92,11 +92,12 @@ export function useRecordForm<
     const body = await bodyOf(values);
     let base = seen.current;
     if (!base) {
-      const again = triedToCreate.current;
-      triedToCreate.current = true;
-      base = (await write(create!, { body: { ...body, id: newId } })) as Saved;
+      base = (await write(create!, { body: { ...body, id: newId } }).catch((error: unknown) => {
+        lostReply.current ||= !isRefusal(error);
+        throw error;
+      })) as Saved;
       // An earlier try may have been stored with what the form held then.
-      if (!again) return base;
+      if (!lostReply.current) return base;
     }
     return change(base, editsBetween(fieldsOf(base), body, options), alsoSend?.(values));
   }

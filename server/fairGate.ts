@@ -1,10 +1,18 @@
+import { unavailable } from "@shelftrail/domain/api/problems";
 import { Semaphore } from "async-mutex";
+
+interface Limits {
+  total: number;
+  each: number;
+  /** Work that has waited longer is not started, since whoever asked for it has gone. */
+  patienceMs?: number;
+}
 
 /**
  * Lets work of a `total` cost run at once in this process, and at most `each` of it for one company.
  * So one company's flood waits in its own queue, and another company passes it.
  */
-export function fairGate({ total, each }: { total: number; each: number }) {
+export function fairGate({ total, each, patienceMs = Infinity }: Limits) {
   const shared = new Semaphore(total);
   const queues = new Map<string, { own: Semaphore; length: number }>();
   let waiting = 0;
@@ -15,8 +23,10 @@ export function fairGate({ total, each }: { total: number; each: number }) {
     queues.set(companyId, queue);
     queue.length++;
     waiting++;
+    const since = performance.now();
     function start() {
       waiting--;
+      if (performance.now() - since > patienceMs) throw unavailable();
       return work();
     }
     try {

@@ -1,4 +1,3 @@
-import { mkdir } from "node:fs/promises";
 import { buildApp, type AppOptions } from "./http/app";
 import { startJobs } from "./jobs/runner";
 import { healthHandlers } from "./operations/health";
@@ -22,8 +21,7 @@ export async function startServer(
   options: AppOptions = {},
   served = jobs,
 ): Promise<RunningServer> {
-  const { settings, database, mailer, storage } = services;
-  await mkdir(storage.incoming, { recursive: true });
+  const { settings, database, mailer } = services;
   const runner = await startJobs(services, served);
   const app = await buildApp(services, [...healthHandlers, ...handlers], {
     ...options,

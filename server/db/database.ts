@@ -7,7 +7,7 @@ import { privilegedLookups, type PrivilegedLookups } from "./privileged";
 import { queryBuilder, transact, type Tx } from "./transaction";
 
 /** A company whose requests all wait for one lock still leaves connections to the others. */
-const CONNECTIONS = { total: 16, each: 12 };
+const CONNECTIONS = { total: 16, each: 12, patienceMs: 30_000 };
 
 export interface Database {
   /** The only way to a company's rows. */

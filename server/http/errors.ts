@@ -12,7 +12,7 @@ import { Problem } from "@shelftrail/domain/problem";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 /** A lost connection, a database that is restarting or out of resources, storage that is full or fails. */
-const PASSING_FAULT = /^(08|53|57P|ECONN|EPIPE|ENOSPC|EROFS|EDQUOT|ESTORAGE)/;
+const PASSING_FAULT = /^(08|53|57P|ECONN|EPIPE|ENOENT|ENOSPC|EROFS|EDQUOT|ESTORAGE)/;
 
 function toProblem(error: Error, request: FastifyRequest): Problem {
   if (error instanceof Problem) return error;

@@ -1,4 +1,4 @@
-import { mkdir, readdir, rm, stat } from "node:fs/promises";
+import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { mediaIdOf } from "@shelftrail/domain/api/media";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
@@ -24,8 +24,7 @@ const removeAbandonedUploads: Job<object> = {
   every: "17 * * * *",
   async run(_, { storage }) {
     const folder = storage.incoming;
-    await mkdir(folder, { recursive: true });
-    for (const name of await readdir(folder)) {
+    for (const name of await readdir(folder).catch(() => [])) {
       const stats = await stat(join(folder, name)).catch(() => null);
       if (stats && Date.now() - stats.mtimeMs > ABANDONED_AFTER_MS)
         await rm(join(folder, name), { force: true });

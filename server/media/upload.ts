@@ -15,7 +15,6 @@ import { handleInSteps } from "../http/handler";
 import { readUpload } from "../http/upload";
 import { fileKey, removeFile } from "./files";
 import { inspectFile } from "./inspect";
-import { incomingPath } from "./storage/storage";
 
 const findExceeded = statement<{ allowanceMb: number }>(`
   select media_allowance_mb as "allowanceMb" from companies
@@ -49,7 +48,7 @@ async function writeUpload(source: Readable, path: string) {
 export const upload = handleInSteps(uploadMedia, async ({ request, actor, transact, services }) => {
   const { storage } = services;
   const { companyId } = actor;
-  const incoming = await incomingPath(storage);
+  const incoming = await storage.incomingPath();
   try {
     const { fields, content } = await readUpload(request, uploadMedia, (file) =>
       writeUpload(file, incoming),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { readdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { uploadMedia } from "@shelftrail/domain/api/media";
 import { MEGABYTE } from "@shelftrail/domain/limits";
@@ -71,8 +71,7 @@ test("a disk that takes no writes still gives thumbnails", async ({ onTestFinish
   const { url } = await promoter.upload(uploadMedia, await jpeg({ width: 640, height: 640 }));
   const incoming = join(server.mediaDir, "incoming");
   await rm(incoming, { recursive: true });
-  await writeFile(incoming, "");
-  onTestFinished(() => rm(incoming));
+  onTestFinished(() => mkdir(incoming));
   const { body } = await promoter.send("GET", `${url}?size=thumb`);
   expect(await sharp(body).metadata()).toMatchObject({ width: 320, height: 320 });
 });

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, rename, rmdir } from "node:fs/promises";
 import { request } from "node:http";
 import { connect } from "node:net";
 import { text } from "node:stream/consumers";
@@ -142,16 +142,16 @@ test("metrics need their token, and name routes by their patterns", async () => 
     expect(metrics).toContain(line);
 });
 
-test("readiness notices unusable storage, and its return", async () => {
+test("readiness notices an unmounted disk, and its return", async () => {
   async function statuses() {
     server.clock.advance(10_000);
     const replies = ["/health", "/ready"].map((path) => server.nobody.send("GET", path));
     return (await Promise.all(replies)).map(({ status }) => status);
   }
   await rename(server.mediaDir, `${server.mediaDir}-aside`);
-  await writeFile(server.mediaDir, "");
+  await mkdir(server.mediaDir);
   expect(await statuses()).toEqual([204, 503]);
-  await rm(server.mediaDir);
+  await rmdir(server.mediaDir);
   await rename(`${server.mediaDir}-aside`, server.mediaDir);
   expect(await statuses()).toEqual([204, 204]);
 });

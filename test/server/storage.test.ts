@@ -15,7 +15,7 @@ const scratch = await mkdtemp(join(tmpdir(), "shelftrail-storage-"));
 afterAll(() => rm(scratch, { recursive: true }));
 
 // With S3_URL and its key set, the same tests also run against that server.
-const storages = [["a folder", diskStorage(join(scratch, "media"))]];
+const storages = [["a folder", await diskStorage(join(scratch, "media"))]];
 if (process.env.S3_URL) storages.push(["S3", await openStorage(readStorageSettings(process.env))]);
 
 describe.each(storages)("%s", (_, storage) => {
@@ -58,7 +58,7 @@ describe.each(storages)("%s", (_, storage) => {
       const sha256 = createHash("sha256").update(bytes).digest("hex");
       return { companyId, id: randomUUID(), sha256, bytes };
     });
-    const disk = diskStorage(root);
+    const disk = await diskStorage(root);
     for (const file of [whole, cutOff]) await keepBytes(disk, fileKey(file), file.bytes);
     await keepBytes(disk, fileKey(damaged), damaged.bytes.subarray(1));
     await keepBytes(disk, thumbnailKey(whole), Buffer.from("small"));

@@ -48,7 +48,15 @@ test("past work keeps its brand and its outcome, and a night is no time in store
   const told = items.map(({ minutesInStore, tasks }) =>
     [minutesInStore, ...tasks.map(({ brand, outcome }) => `${brand} ${outcome}`)].join("; "),
   );
-  expect(told.sort()).toEqual([]);
+  expect(told.sort()).toEqual([
+    "25; Café Serra done; Suco Bom done",
+    "25; Marca Antiga done",
+    "25; null done",
+    "; Café Serra done",
+    "; Café Serra done; Suco Bom not_done",
+    "; Suco Bom missed",
+    "; null missed",
+  ]);
 });
 
 test("a phone's session and unsent work outlast its update", async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Storage } from "./storage";
@@ -12,23 +13,29 @@ async function flushFolder(folder: string) {
   await handle.sync().finally(() => handle.close());
 }
 
-export const diskStorage = (root: string): Storage => ({
-  incoming: join(root, "incoming"),
+export async function diskStorage(root: string): Promise<Storage> {
+  // Made only now. If the disk is unmounted later, uploads must fail rather than land beneath it.
+  const incoming = join(root, "incoming");
+  await mkdir(incoming, { recursive: true });
+  return {
+    incoming,
+    incomingPath: async () => join(incoming, randomUUID()),
 
-  async keep(key, path) {
-    const folder = dirname(join(root, key));
-    const created = await mkdir(folder, { recursive: true });
-    await rename(path, join(root, key));
-    const changed = created ? [folder, dirname(folder), dirname(dirname(folder))] : [folder];
-    await Promise.all(changed.map(flushFolder));
-  },
+    async keep(key, path) {
+      const folder = dirname(join(root, key));
+      const created = await mkdir(folder, { recursive: true });
+      await rename(path, join(root, key));
+      const changed = created ? [folder, dirname(folder), dirname(dirname(folder))] : [folder];
+      await Promise.all(changed.map(flushFolder));
+    },
 
-  async open(key) {
-    const file = await open(join(root, key)).catch(unlessMissing);
-    return file && { bytes: (await file.stat()).size, content: file.createReadStream() };
-  },
+    async open(key) {
+      const file = await open(join(root, key)).catch(unlessMissing);
+      return file && { bytes: (await file.stat()).size, content: file.createReadStream() };
+    },
 
-  has: async (key) => Boolean(await stat(join(root, key)).catch(unlessMissing)),
-  remove: (key) => rm(join(root, key), { force: true }),
-  removeFolder: (key) => rm(join(root, key), { recursive: true, force: true }),
-});
+    has: async (key) => Boolean(await stat(join(root, key)).catch(unlessMissing)),
+    remove: (key) => rm(join(root, key), { force: true }),
+    removeFolder: (key) => rm(join(root, key), { recursive: true, force: true }),
+  };
+}

@@ -5,7 +5,7 @@ import { join, posix } from "node:path";
 import type { Readable } from "node:stream";
 import { workAhead } from "../../jobs/workAhead";
 import { digestInKey } from "../files";
-import { incomingPath, type Storage } from "./storage";
+import type { Storage } from "./storage";
 
 const AT_ONCE = 8;
 
@@ -32,7 +32,7 @@ export function copyFolder(root: string, storage: Storage) {
   async function copy(key: string): Promise<"there" | "copied" | "damaged" | "altered"> {
     if (await arrived(key)) return "there";
     if (!(await isWhole(key, createReadStream(join(root, key))))) return "damaged";
-    const path = await incomingPath(storage);
+    const path = await storage.incomingPath();
     await copyFile(join(root, key), path);
     await storage.keep(key, path);
     return (await arrived(key)) ? "copied" : "altered";

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { rm, stat } from "node:fs/promises";
+import { mkdir, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join, posix } from "node:path";
 import type { Readable } from "node:stream";
@@ -40,9 +41,14 @@ export function s3Storage(address: string, settings: StorageSettings): Storage {
     },
   });
   const at = (key: string) => ({ Bucket, Key: posix.join(...folder, key) });
+  const incoming = join(tmpdir(), `shelftrail-incoming-${Bucket}`);
 
   return {
-    incoming: join(tmpdir(), `shelftrail-incoming-${Bucket}`),
+    incoming,
+    async incomingPath() {
+      await mkdir(incoming, { recursive: true });
+      return join(incoming, randomUUID());
+    },
 
     async keep(key, path) {
       const file = { ContentLength: (await stat(path)).size, Body: createReadStream(path) };

@@ -1,12 +1,12 @@
-import { randomUUID } from "node:crypto";
-import { mkdir, rm, writeFile } from "node:fs/promises";
-import { join } from "node:path";
+import { rm, writeFile } from "node:fs/promises";
 import type { Readable } from "node:stream";
 
 /** Where photos and documents are kept. A key is a relative path with forward slashes. */
 export interface Storage {
   /** A local folder for files that are still arriving or being checked. */
   incoming: string;
+  /** A new path in that folder. */
+  incomingPath(): Promise<string>;
   /** Moves a flushed file of `incoming` to its key. Once this resolves, it outlasts a power cut. */
   keep(key: string, path: string): Promise<void>;
   /** Nothing if there is no such file. */
@@ -16,13 +16,8 @@ export interface Storage {
   removeFolder(key: string): Promise<void>;
 }
 
-export async function incomingPath({ incoming }: Storage): Promise<string> {
-  await mkdir(incoming, { recursive: true });
-  return join(incoming, randomUUID());
-}
-
 export async function keepBytes(storage: Storage, key: string, bytes: Buffer) {
-  const path = await incomingPath(storage);
+  const path = await storage.incomingPath();
   try {
     await writeFile(path, bytes, { flush: true });
     await storage.keep(key, path);
