@@ -2,6 +2,7 @@ import { optimizeWeek } from "@shelftrail/domain/api/optimize";
 import { commonBasis } from "@shelftrail/domain/rules/legs";
 import { kmOf, type DaySchedule } from "@shelftrail/domain/rules/schedule";
 import { sumOf } from "@shelftrail/domain/rules/sum";
+import { fairGate } from "../fairGate";
 import { handleInSteps } from "../http/handler";
 import { inBatches, mapGently } from "../jobs/batches";
 import { workAhead } from "../jobs/workAhead";
@@ -18,6 +19,7 @@ import { ROUTES_A_TURN } from "./turns";
 
 /** Enough to be worth a thread, and few enough that handing them over holds nothing up. */
 const ROUTES_A_THREAD = 1500;
+const ordering = fairGate({ total: 2, each: 1 });
 
 /** Returns the ids of the routes that it reordered. A draft that someone edited meanwhile keeps their order. */
 async function applyOrders(planning: Planning, solved: { draft: StoredRoute; order: Order }[]) {
@@ -78,13 +80,15 @@ export const optimizeAll = handleInSteps(optimizeWeek, async (call) => {
     }));
   }
 
+  const solveInTurn = (ids: string[]) => ordering.run(actor.companyId, () => solve(ids));
+
   await transact((tx) => checkWeekVersion(tx, body));
   const all = await transact((tx) =>
     draftsOfWeek(tx, body, actor.today).select("id").orderBy("promoterId").execute(),
   );
   const reordered = new Set<string>();
   const days: Outcome[] = [];
-  for await (const solved of workAhead(inBatches(idsOf(all), ROUTES_A_THREAD), 1, solve)) {
+  for await (const solved of workAhead(inBatches(idsOf(all), ROUTES_A_THREAD), 1, solveInTurn)) {
     const improved = solved.filter(({ draft, order }) => reordering(draft, order).length > 0);
     for (const turn of inBatches(improved, ROUTES_A_TURN)) {
       const ids = await transact(async (tx) =>

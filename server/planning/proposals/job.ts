@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Problem } from "@shelftrail/domain/problem";
+import { sumOf } from "@shelftrail/domain/rules/sum";
 import { loadCompany } from "../../accounts/records";
 import type { Tx } from "../../db/transaction";
+import { fairGate } from "../../fairGate";
 import { enqueue, type Job, type JobContext } from "../../jobs/job";
 import { runThread } from "../../jobs/thread";
 import type { TeamPlan, TeamTask } from "../../solver/team/task";
+import { LEAST_VISITS_FOR_RIVALS } from "../../solver/team/thorough";
 import { presentAt } from "../placing/present";
 import { prepare } from "./prepare";
 import { draftAhead } from "./repeatsAhead";
@@ -15,6 +18,10 @@ const RESTART_AFTER_MS = 1000;
 const REPORT_EVERY_MS = 500;
 /** A proposal whose process died this often is not tried again. */
 const MOST_ATTEMPTS = 3;
+
+/** One search that takes every core, and a small one beside it; or else a few small ones. */
+const LARGE_COST = 3;
+const solving = fairGate({ total: LARGE_COST + 1, each: LARGE_COST });
 
 interface Payload {
   companyId: string;
@@ -67,7 +74,7 @@ async function solve({ companyId, id }: Payload, { database, clock, signal }: Jo
   if (request.fill || request.fromContracts)
     await draftAhead({ transact, today: present.today }, request);
   const { task, resultOf } = await transact((tx) => prepare(tx, present, request));
-  const plan = await planWhileWanted(task, signal, (progress) =>
+  const plan = await planWhileWanted(companyId, task, signal, (progress) =>
     database.inCompany(companyId, async (tx) => {
       const { numUpdatedRows } = await whileRunning(tx, id).set({ progress }).executeTakeFirst();
       return numUpdatedRows > 0;
@@ -86,6 +93,7 @@ async function solve({ companyId, id }: Payload, { database, clock, signal }: Jo
  * That is how a cancellation arrives, whichever process received it.
  */
 async function planWhileWanted(
+  companyId: string,
   task: TeamTask,
   stopping: AbortSignal,
   report: (progress: number) => Promise<boolean>,
@@ -97,9 +105,12 @@ async function planWhileWanted(
     while (await report(progress).catch(() => true));
     return null;
   }
-  const planning = runThread<TeamTask, TeamPlan>("solver/planTeam", task, {
-    signal: AbortSignal.any([stopping, over.signal]),
-    onProgress: (share) => (progress = share),
-  }).catch(unsolvable);
+  const search = () =>
+    runThread<TeamTask, TeamPlan>("solver/planTeam", task, {
+      signal: AbortSignal.any([stopping, over.signal]),
+      onProgress: (share) => (progress = share),
+    });
+  const large = sumOf(task.needs, ({ times }) => times) >= LEAST_VISITS_FOR_RIVALS;
+  const planning = solving.run(companyId, search, large ? LARGE_COST : 1).catch(unsolvable);
   return Promise.race([planning, untilCancelled()]).finally(() => over.abort());
 }

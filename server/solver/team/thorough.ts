@@ -9,7 +9,7 @@ import type { TeamPlan, TeamTask } from "./task";
 // so the plan is the same on any number of them.
 
 /** From this size on, rival searches end far enough apart that it pays to take the best. */
-const LEAST_VISITS_FOR_RIVALS = 60;
+export const LEAST_VISITS_FOR_RIVALS = 60;
 const RIVALS = 4;
 const LEAST_VISITS_A_REGION = 600;
 const LEAST_PROMOTERS_A_REGION = 12;
