@@ -45,7 +45,7 @@ function PromoterDialog({ title, onPick, onClose, exceptId, withInactive }: Dial
         renderCard={(promoter) => (
           <ListRow
             title={promoter.name}
-            detail={promoter.email}
+            detail={promoter.email || promoter.phone}
             leading={<Avatar name={promoter.name} url={promoter.photoUrl} />}
             trailing={promoter.status !== "active" && <UserPill status={promoter.status} />}
             onPress={() => onPick(promoter)}

@@ -65,10 +65,10 @@ function PromotersDialog({ title, ids, onChange, onClose }: DialogProps) {
           title: t("picker.empty"),
           message: t("picker.emptyHint"),
         }}
-        renderCard={({ id, name, email }) => (
+        renderCard={({ id, name, email, phone }) => (
           <CheckboxField
             label={name}
-            hint={email}
+            hint={email || (phone ?? "")}
             value={chosen.has(id)}
             onChange={(on) => onChange(on ? [...ids, id] : ids.filter((other) => other !== id))}
           />

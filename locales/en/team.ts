@@ -173,6 +173,8 @@ export default {
     heir_other: "New supervisor for their {{count, number}} people",
     successorHint: "Stops that nobody takes wait to be placed.",
     done: "{{name}} was deactivated",
+    handedOver_one: "{{name}} was deactivated, and {{count}} stop was handed over",
+    handedOver_other: "{{name}} was deactivated, and {{count, number}} stops were handed over",
     waiting: "Nobody has these stops yet. They wait to be placed.",
   },
   signOut: {

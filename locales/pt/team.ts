@@ -174,9 +174,12 @@ export default {
     nobody: "Ninguém por enquanto",
     heir_one: "Novo supervisor para {{count}} pessoa",
     heir_other: "Novo supervisor para {{count, number}} pessoas",
-    successorHint: "Paradas que ninguém assumir aguardam distribuição.",
+    successorHint: "Paradas que ninguém assumir aguardam encaixe.",
     done: "A conta de {{name}} foi desativada",
-    waiting: "Ninguém assumiu estas paradas. Elas aguardam distribuição.",
+    handedOver_one: "A conta de {{name}} foi desativada, e {{count}} parada foi repassada",
+    handedOver_other:
+      "A conta de {{name}} foi desativada, e {{count, number}} paradas foram repassadas",
+    waiting: "Ninguém assumiu estas paradas. Elas aguardam encaixe.",
   },
   signOut: {
     action: "Desconectar aparelhos",

@@ -1,7 +1,7 @@
 import { deactivateUser } from "@shelftrail/domain/api/membership";
 import type { Member } from "@shelftrail/domain/api/users";
 import { useState } from "react";
-import { Dialog, errorMessage, Note, SelectField } from "../../components";
+import { Dialog, errorMessage, Note, SelectField, toast } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import { useApiMutation, useSession, useTexts } from "../../hooks";
 import { useOffice } from "../../hooks/useTeam";
@@ -18,8 +18,9 @@ export default function DeactivateDialog({ member, onClose }: { member: Member; 
   );
   const successorId = chosenId ?? (teamSize > 0 ? [...nextInLine, ...heirs].at(0)?.id : undefined);
   const deactivate = useApiMutation(deactivateUser, {
-    success: t("deactivate.done", { name }),
     onSuccess({ handOver }) {
+      const count = handOver.moved;
+      toast.success(t(count > 0 ? "deactivate.handedOver" : "deactivate.done", { name, count }));
       if (!needsAttention(handOver)) onClose();
     },
   });

@@ -26,7 +26,7 @@ const en = {
   visitsDone: "Visits done",
   storesVisited: "Stores visited",
   periodsNote:
-    "Counted over the contract's weeks, fortnights and months that end in these days. Short is what those that are over lacked.",
+    "Counted over the contract's weeks, fortnights and months that end in these days. One that is still running is never short.",
   byChain: "By chain",
   byStore: "By store",
   visits: "Visits",
@@ -91,7 +91,7 @@ export const WORDS: Translated<Words> = {
     visitsDone: "Visitas feitas",
     storesVisited: "Lojas visitadas",
     periodsNote:
-      "Contado nas semanas, quinzenas e meses do contrato que terminam nestes dias. Faltou é o que ficaram devendo os que já terminaram.",
+      "Contado nas semanas, quinzenas e meses do contrato que terminam nestes dias. O que ainda está em curso não conta como falta.",
     byChain: "Por rede",
     byStore: "Por loja",
     visits: "Visitas",

@@ -11,8 +11,8 @@ import { peopleOf } from "./promoterStatements";
 import { presentRates } from "./rates";
 
 const storeDays = statement(`
-  insert into closed_days (month, promoter_id, date, figures)
-  select $1, * from json_to_recordset($2) day ("promoterId" uuid, date date, figures json)`);
+  insert into closed_days (month, promoter_id, date, store_ids, figures)
+  select $1, * from json_to_recordset($2) day ("promoterId" uuid, date date, "storeIds" uuid[], figures json)`);
 
 async function storeFigures(tx: Tx, month: Month) {
   // Read first: a change that comes during the count keeps its mark, for the next month to look at.

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
@@ -8,7 +9,9 @@ import { NO_FIGURES, workedDays, type Figures, type PromoterDay } from "./worked
 
 const FIGURES = Object.keys(NO_FIGURES) as (keyof Figures)[];
 
-const keyOf = ({ promoterId, date }: Omit<PromoterDay, "figures">) => promoterId + date;
+type DayKey = Pick<PromoterDay, "promoterId" | "date">;
+
+const keyOf = ({ promoterId, date }: DayKey) => promoterId + date;
 
 export function sumOfDays(added: readonly PromoterDay[], takenBack: readonly PromoterDay[] = []) {
   const sum = { ...NO_FIGURES };
@@ -22,7 +25,7 @@ export function sumOfDays(added: readonly PromoterDay[], takenBack: readonly Pro
 /** For each changed day of a closed month: how it is now, less all that has been said of it. */
 async function adjustments(tx: Tx, month: Month, promoterIds: readonly string[]) {
   if (month.adjusts.length === 0) return [];
-  const { rows: days } = await sql<Omit<PromoterDay, "figures">>`
+  const { rows: days } = await sql<DayKey>`
     select distinct promoter_id, date from month_changes
     where month = any (${month.adjusts}) and month = to_char(date, 'YYYY-MM')
       and promoter_id = any (${promoterIds}::uuid[])`.execute(tx.db);
@@ -30,15 +33,29 @@ async function adjustments(tx: Tx, month: Month, promoterIds: readonly string[])
     select found.* from json_to_recordset(${JSON.stringify(days)}) day ("promoterId" uuid, date date),
       lateral (select * from ${sql.table(table)} where promoter_id = "promoterId" and date = day.date offset 0) found`;
 
-  const current = await workedDays(tx, onThoseDays("visits"), await rateFinder(tx, month));
-  const { rows: said } = await onThoseDays("closed_days").execute(tx.db);
-  const [currentOn, saidOn] = [groupBy(current, keyOf), groupBy(said, keyOf)];
+  const said = await sql<PromoterDay>`${onThoseDays("closed_days")} order by month`.execute(tx.db);
+  const saidOn = groupBy(said.rows, keyOf);
+  // A day keeps its km while it keeps its stops, whatever became of the map, the pins or the travel mode.
+  const current = await workedDays(
+    tx,
+    onThoseDays("visits"),
+    await rateFinder(tx, month),
+    (day) => {
+      const before = saidOn.get(keyOf(day)) ?? [];
+      return isDeepStrictEqual(before.at(-1)?.storeIds, day.storeIds)
+        ? sumOfDays(before)
+        : undefined;
+    },
+  );
+  const currentOn = groupBy(current, keyOf);
   return days.flatMap((day) => {
     const now = currentOn.get(keyOf(day)) ?? [];
     const figures = sumOfDays(now, saidOn.get(keyOf(day)));
     // An absence is taken back only by work on its day.
     if (now.length === 0) figures.absentDays = 0;
-    return Object.values(figures).some(Boolean) ? { ...day, figures } : [];
+    return Object.values(figures).some(Boolean)
+      ? { ...day, storeIds: now.at(0)?.storeIds ?? [], figures }
+      : [];
   });
 }
 
@@ -63,6 +80,7 @@ export async function promoterDays(
     .map(({ promoterId, date }) => ({
       promoterId,
       date,
+      storeIds: [],
       figures: { ...NO_FIGURES, absentDays: 1 },
     }));
   return [...worked, ...away, ...(await adjustments(tx, month, promoterIds))];

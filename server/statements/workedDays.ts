@@ -26,16 +26,13 @@ export type Figures = typeof NO_FIGURES;
 export interface PromoterDay {
   promoterId: string;
   date: string;
+  /** The stores that were checked in to, in order. */
+  storeIds: string[];
   figures: Figures;
 }
 
-type Counted = Pick<PromoterDay, "promoterId" | "date"> &
-  Pick<
-    Figures,
-    "visitsDone" | "visitsVoided" | "tasksVoided" | "minutesInStore" | "unknownTimes"
-  > & {
-    storeIds: string[];
-  };
+type Counted = Omit<PromoterDay, "figures"> &
+  Pick<Figures, "visitsDone" | "visitsVoided" | "tasksVoided" | "minutesInStore" | "unknownTimes">;
 
 const countDays = (visits: RawBuilder<unknown>) => sql<Counted>`
   select promoter_id, date, json_agg(store_id order by check_in_at, seq) as store_ids,
@@ -95,23 +92,30 @@ async function legFinder(tx: Tx, days: readonly Counted[]) {
 /** To the 10 m that a statement shows, so that a day's km times the rate is its amount. */
 const lengthOf = (legs: readonly Leg[]) => 10 * Math.round(sumOf(legs, (leg) => leg.metres) / 10);
 
+type Way = Pick<Figures, "metres" | "roadMetres">;
+
+const wayAlong = (legs: readonly Leg[]): Way => ({
+  metres: lengthOf(legs),
+  roadMetres: lengthOf(legs.filter(({ onRoads }) => onRoads)),
+});
+
 /** The days on which any of these visits was checked in to, as the record stands. */
 export async function workedDays(
   tx: Tx,
   visits: RawBuilder<unknown>,
   ratesOf: (promoterId: string, day: string) => Rates,
+  measuredBefore?: (day: Counted) => Way | undefined,
 ): Promise<PromoterDay[]> {
   const { rows } = await countDays(visits).execute(tx.db);
   const legsOf = await legFinder(tx, rows);
   return rows.map((day) => {
     const { promoterId, date, storeIds, ...counts } = day;
     const { visitCents, kmCents } = ratesOf(promoterId, date);
-    const metres = lengthOf(legsOf(day));
-    const roadMetres = lengthOf(legsOf(day).filter(({ onRoads }) => onRoads));
+    const { metres, roadMetres } = measuredBefore?.(day) ?? wayAlong(legsOf(day));
     const amountCents =
       (counts.visitsDone - counts.visitsVoided) * (visitCents ?? 0) +
       Math.round((metres * (kmCents ?? 0)) / 1000);
     const figures = { ...counts, days: 1, absentDays: 0, metres, roadMetres, amountCents };
-    return { promoterId, date, figures };
+    return { promoterId, date, storeIds, figures };
   });
 }

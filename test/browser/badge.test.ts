@@ -52,11 +52,11 @@ test("Acceptance check 9: Deactivation revokes the badge", async () => {
   await button(dialog, /^Who takes over/).click();
   await button(dialog, /Caio Nunes/).click();
   await button(dialog, "Deactivate").click();
-  await expect(dialog).toContainText(/2\s*Stops handed over/);
-  await button(dialog, "Done").click();
+  await expect(page.getByText("2 stops were handed over")).toBeVisible();
   expect((await successor.send("GET", "/today")).body.routes[0].visits).toHaveLength(2);
 
-  await page.getByRole("tab", { name: "Badge check" }).click();
+  await button(page, "Menu").click();
+  await page.getByRole("menuitem", { name: "Badge check" }).click();
   await page.getByLabel("Badge ID").fill(badge.id.toLowerCase());
   await page.keyboard.press("Enter");
   await expect(page.getByRole("alert").filter({ hasText: badge.id })).toContainText("Revoked");

@@ -145,6 +145,17 @@ test("work that arrives after the closing is billed and paid once, at that month
   expect([await brandsIn("2027-05"), (await monthOf(ana, "2027-05")).byDay]).toEqual([[], []]);
 });
 
+test("a closed day's km change only with its stops, and not with a pin that moved since", async () => {
+  const next = await agency.store({ lat: store.lat + 0.09 });
+  await admin.call(updateRates, { params: agency, body: { visitCents: 1000, kmCents: 100 } });
+  await workOn("03-22");
+  const second = await office.worked(ana, "2027-03-22", next, [aurora]);
+  await office.close("2027-03");
+  await server.sql("update stores set lat = lat + 1 where id = $1", [next.id]);
+  await office.decide(voidTask, second, aurora);
+  expect((await monthOf(ana, "2027-04")).adjustments).toMatchObject({ km: 0, amountCents: -1000 });
+});
+
 test("work that arrives during the closing is in one month or the next", async () => {
   await office.sell(aurora, store, {
     startsOn: "2027-03-01",

@@ -60,6 +60,7 @@ create table closed_days (
   month text collate "C" not null,
   promoter_id uuid not null,
   date date not null,
+  store_ids uuid[] not null,
   figures json not null,
   primary key (company_id, promoter_id, month, date),
   foreign key (company_id, month) references closed_months on delete cascade deferrable initially deferred
