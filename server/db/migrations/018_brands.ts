@@ -20,12 +20,13 @@ create table brands (
 ${companyRowsOnly("brands")}
 ${versionedBy("brands", ["name", "near_expiry_days"])}
 
--- Of several spellings, one that a template carries now is kept.
+-- Of several spellings, one that a template carries now is kept, with accents and in mixed case if one is.
 insert into brands (company_id, name)
 select distinct on (company_id, brand_key(name)) company_id, name from (
   select company_id, brand as name, deleted::int as age from templates
   union all select company_id, former_brand, 2 from template_versions
-) named where name <> '' order by company_id, brand_key(name), age, name;
+) named where name <> '' order by company_id, brand_key(name), age,
+  octet_length(name) desc, (name ~ '[a-z]' and name ~ '[A-Z]') desc, name;
 
 alter table template_versions
   add column name text,
@@ -33,9 +34,14 @@ alter table template_versions
   -- From then on it was the template's version, until a higher one's time.
   add column since timestamptz not null default '1900-01-01Z';
 
--- An earlier brand's versions take its name, as the template's own may by now name the next client.
+-- Only the latest name is known. If it has a word of another client's name, an earlier brand's
+-- versions are named after that brand, whose reports must not name a rival.
 update template_versions tv set
-  name = coalesce(tv.former_brand, t.name),
+  name = case when tv.former_brand is not null and exists (
+      select string_to_table(plain_words(t.name), ' ')
+      intersect select string_to_table(plain_words(name), ' ') from brands where company_id = t.company_id
+      except select string_to_table(plain_words(tv.former_brand) || ' de da do e of and the', ' '))
+    then tv.former_brand else t.name end,
   brand_id = (select id from brands b
     where b.company_id = t.company_id and b.key = brand_key(coalesce(tv.former_brand, t.brand))),
   since = least(now(), coalesce((
