@@ -161,6 +161,16 @@ test("two brands' tasks are worked offline with the app's camera, and the office
   await phone.context().setOffline(true);
   await button(phone, "Photo 2").click();
   await isLoaded(phone.getByRole("dialog"));
+  const width = async () => (await phone.getByRole("dialog").locator("img").boundingBox()).width;
+  await phone.mouse.dblclick(180, 370);
+  await expect.poll(width).toBe(2.5 * PHONE.width);
+  await button(phone, "Zoom out").dblclick();
+  await expect.poll(width).toBe(PHONE.width);
+  await phone.mouse.move(100, 370);
+  await phone.mouse.down();
+  await phone.mouse.move(250, 370, { steps: 3 });
+  await phone.mouse.up();
+  await expect(text(phone, /^1 of 2$/)).toBeVisible();
 });
 
 test("a wrong check-in is undone, a forgotten one gets its time, and the route goes on after midnight", async () => {
