@@ -299,6 +299,7 @@ test("a running server picks up what the command loads, and a bad file changes n
   expect(await acrossTheRiver()).toBeUndefined();
   const walker = await agency.user("promoter", { travelMode: "walk" });
   await agency.route(walker, { stores: await Promise.all(banks.slice(0, 2).map(agency.store)) });
+  await server.sql("update routes set custom_start = false");
 
   const file = osmFileOf(inventedMap());
   await writeFile(join(folder, "city.osm.pbf"), file);
