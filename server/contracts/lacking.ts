@@ -1,6 +1,5 @@
 import type { BrandFilter } from "@shelftrail/domain/api/brands";
 import type { Contract } from "@shelftrail/domain/api/contracts";
-import { addDays } from "@shelftrail/domain/rules/dates";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { dueBy, overlapOf, periodsTouching, type DayRange } from "@shelftrail/domain/rules/periods";
 import { sql } from "kysely";
