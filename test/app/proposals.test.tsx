@@ -169,7 +169,12 @@ test("what is missing is planned for everyone, and each day shows before and aft
   });
   await press("Plan routes");
   await press(/Ana Souza/);
-  await see(/^1 of these routes is published/, /6.* → 8.4 km · ends 12:10 → 13:45/, "New stop");
+  await see(
+    /^1 of these routes is published/,
+    /^6.* → 8.4 km/,
+    "Ends at 12:10 → 13:45",
+    "New stop",
+  );
   expect(server.sentTo(createProposal)[0].body).toEqual({
     ...range,
     id: expect.any(String),

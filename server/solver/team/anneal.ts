@@ -75,7 +75,6 @@ export function anneal(model: Model, course: Course, onProgress?: (share: number
   const averageVisit = sumOf(visits, ({ seconds }) => seconds) / visits.length;
   if (model.task.balance) plan.balance = new Balance(model.workers, averageVisit);
 
-  const prices = model.workers.map((w) => w.waitPrice);
   const stepsAStage = steps / STAGES;
   for (let stage = first + 1; stage <= last; stage++) {
     const temperature = stage === STAGES ? 0 : averageLeg * HOT * (COLD / HOT) ** (stage / STAGES);
