@@ -26,13 +26,7 @@ import {
 } from "./syncShown";
 import type { TaskTemplate } from "./tasks";
 import { unplannedVisit } from "./visitBlanks";
-import {
-  applyChange,
-  barsCheckIn,
-  isOpen,
-  unknownTask,
-  type VisitContext,
-} from "./visitWork";
+import { applyChange, barsCheckIn, isOpen, unknownTask, type VisitContext } from "./visitWork";
 
 /** Once an outbox has sent such a change, it has moved on to other visits. */
 export const isLeaving = (type: unknown) =>

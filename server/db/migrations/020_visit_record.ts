@@ -102,6 +102,16 @@ create trigger note_unplanned_off before update of unplanned_visits on companies
 create trigger note_decided after update of decisions on visits
   for each row when (old.decisions <> new.decisions) execute function note_changed_day();
 
+-- In place of the foreign key, which looked the visit up again for every answer.
+alter table answers drop constraint answers_company_id_visit_id_fkey;
+create function clear_answers() returns trigger language plpgsql as $$
+begin
+  delete from answers where visit_id = old.id and company_id = old.company_id;
+  return null;
+end $$;
+create trigger clear_answers after delete on visits
+  for each row when (old.published) execute function clear_answers();
+
 alter table exceptions drop constraint exceptions_kind_check;
 
 -- Changes that arrived after another phone had ended their visit.
