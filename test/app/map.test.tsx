@@ -66,6 +66,8 @@ test("with a token, the plot stays until the tiles load, and returns when the si
       lat: -23.5,
       lon: -46.6,
       pinConfirmed: true,
+      pinSource: "given",
+      version: 1,
     }),
   );
   await screen.findByText("Every pin is confirmed");
