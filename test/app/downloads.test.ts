@@ -40,7 +40,7 @@ test("a file goes straight to disk with its user's token, and reports its progre
   const stream = jest.spyOn(File, "downloadFileAsync");
   const onProgress = jest.fn();
   const files = await keptFilesOf("ana", () => Promise.reject(accountInactive()));
-  await files.keep(LETTER, "letter.pdf", onProgress);
+  await files.keep({ url: LETTER, name: "letter.pdf" }, onProgress);
   expect(stream.mock.calls).toMatchObject([
     [`https://api.agency.test${LETTER}`, {}, { headers: { Authorization: "Bearer access" } }],
   ]);
@@ -51,13 +51,13 @@ test("a file goes straight to disk with its user's token, and reports its progre
 test("a stream that breaks off is fetched again whole", async () => {
   breakOff();
   const files = await keptFilesOf("bia", Uint8Array.from(Buffer.from("whole")).buffer);
-  expect(await new File(await files.keep(LETTER)).text()).toBe("whole");
+  expect(await new File(await files.keep({ url: LETTER })).text()).toBe("whole");
 });
 
 test("a refused file gives the server's reason and leaves nothing behind", async () => {
   breakOff();
   const files = await keptFilesOf("caio", () => Promise.reject(accountInactive()));
-  await expect(files.keep(LETTER)).rejects.toMatchObject({ code: accountInactive.code });
+  await expect(files.keep({ url: LETTER })).rejects.toMatchObject({ code: accountInactive.code });
   expect(await files.names()).toEqual([]);
 });
 
@@ -75,4 +75,17 @@ test("an export goes straight to disk, in its reader's language, and then to the
     ],
   ]);
   expect(shareAsync).toHaveBeenCalledWith((await stream.mock.results[0].value).uri);
+});
+
+test("a product list is asked for once a version, and stays until its next one has come", async () => {
+  const { replies, names } = await keptFilesOf("eva");
+  const noSignal = () => Promise.reject(new Error("No signal"));
+  await replies.keep("coffee", "1", async () => ["Café"]);
+  await replies.keep("coffee", "1", noSignal);
+  await expect(replies.keep("coffee", "2", noSignal)).rejects.toThrow("No signal");
+  expect(await replies.read("coffee")).toEqual(["Café"]);
+
+  await replies.keep("coffee", "2", async () => ["Café", "Chá"]);
+  expect(await replies.read("coffee")).toEqual(["Café", "Chá"]);
+  expect(await names()).toHaveLength(1);
 });
