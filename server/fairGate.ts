@@ -38,3 +38,6 @@ export function fairGate({ total, each, patienceMs = Infinity }: Limits) {
 
   return { run, waiting: () => waiting };
 }
+
+/** For work that can take hundreds of megabytes, such as reading a sheet or decoding a large picture. */
+export const memoryHungry = fairGate({ total: 2, each: 1 });

@@ -1,7 +1,7 @@
 import { imageTooHeavy, imageTooLarge } from "@shelftrail/domain/api/media";
 import { LIMITS, MEGABYTE } from "@shelftrail/domain/limits";
 import sharp, { type Metadata, type Sharp, type SharpOptions } from "sharp";
-import { fairGate } from "../fairGate";
+import { fairGate, memoryHungry } from "../fairGate";
 import type { Services } from "../services";
 import { readFile, type StoredName } from "./files";
 
@@ -10,7 +10,6 @@ sharp.cache(false);
 
 /** Node has four threads for decoding, hashing passwords and files. One company leaves it two. */
 const decoding = fairGate({ total: 3, each: 2 });
-const decodingLarge = fairGate({ total: 1, each: 1 });
 /** A stored picture is held in memory from when it is fetched until it is decoded. */
 const holding = fairGate({ total: 8, each: 4 });
 const LARGE_PIXELS = 8e6;
@@ -35,7 +34,7 @@ export async function decodePicture<Result>(
   if (options.failOn !== "none" && heldBytes(header) > LIMITS.interlacedImageMb * MEGABYTE)
     throw imageTooHeavy();
   const decode = () => decoding.run(companyId, () => use(picture));
-  return pixels > LARGE_PIXELS ? decodingLarge.run(companyId, decode) : decode();
+  return pixels > LARGE_PIXELS ? memoryHungry.run(companyId, decode) : decode();
 }
 
 /** A stored picture, upright. Throws `fileLost` if it is gone. */
