@@ -151,6 +151,5 @@ export default {
     doneTitle: "Every pin is confirmed",
     doneMessage:
       "A store comes here when its address changes or is only roughly found, or when three check-ins agree on another spot.",
-    backToStores: "Back to stores",
   },
 };

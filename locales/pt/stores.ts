@@ -152,6 +152,5 @@ export default {
     doneTitle: "Todos os pinos estão confirmados",
     doneMessage:
       "Uma loja aparece aqui quando o endereço muda ou só é encontrado de forma aproximada ou quando três check-ins indicam outro ponto.",
-    backToStores: "Voltar para as lojas",
   },
 } satisfies typeof english;

@@ -27,7 +27,7 @@ export default function PinReviewScreen({ navigation, route }: ScreenProps<"PinR
           tone="success"
           title={t("pins.doneTitle")}
           message={t("pins.doneMessage")}
-          action={{ label: t("pins.backToStores"), onPress: navigation.goBack }}
+          action={{ label: t("common:done"), onPress: navigation.goBack }}
         />
       )}
     </Screen>

@@ -42,7 +42,8 @@ test("stores are imported, and their pins confirmed across a reload", async () =
   await see("1 left");
   await page.reload();
   await press("Confirm pin");
-  await press("Back to stores");
+  await press("Done");
+  await open("Stores");
   await see("5 stores");
 });
 
@@ -68,6 +69,8 @@ test("the team is imported", async () => {
   await choose("File", "equipe.csv", `Nome;E-mail\nCaio Nunes;${caio.email}`);
   await press("Import 1 person");
   await press("Done");
+  await expect(page.getByLabel("2 of 5 steps done")).toBeVisible();
+  await open("Team");
   await see("1 active · 1 pending");
 });
 
@@ -118,16 +121,16 @@ test("a route is published, and its skipped stop reaches the Dashboard and is cl
   await phone.keyboard.press("Enter");
   await phone.getByRole("button", { name: /Mercado das Flores.*Rua das Flores/ }).click();
   await phone.getByRole("button", { name: "Skip stop" }).click();
-  await phone.getByRole("dialog").getByRole("textbox").fill("Closed for stocktaking");
+  await phone.getByRole("dialog").getByText("Store closed").click();
   await phone.getByRole("dialog").getByRole("button", { name: "Skip stop" }).click();
 
-  await see("Reason: Closed for stocktaking");
+  await see("Reason: Store closed");
   await press("Close exception");
   await type(/^Note/, "Goes back on Friday");
   await page.keyboard.press("Escape");
   await press("Keep editing");
   await press("Close exception");
-  await see("Nothing needs you");
+  await see("No open exceptions");
 });
 
 test("the visits are exported, and Back returns to the history's filter", async () => {
@@ -142,6 +145,6 @@ test("the visits are exported, and Back returns to the history's filter", async 
 
   await press("Export");
   const [file] = await Promise.all([page.waitForEvent("download"), press("Visits: CSV")]);
-  expect(await text(await file.createReadStream())).toMatch(/Caio Nunes.*Closed for stocktaking/);
+  expect(await text(await file.createReadStream())).toMatch(/Caio Nunes.*Store closed/);
   await site.closePages();
 });
