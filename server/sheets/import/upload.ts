@@ -2,7 +2,7 @@ import { buffer } from "node:stream/consumers";
 import { sheetTooLarge } from "@shelftrail/domain/api/importProblems";
 import { IMPORT_CALLS, MOST_ROWS_AT_ONCE } from "@shelftrail/domain/api/imports";
 import { unreadableRequest } from "@shelftrail/domain/api/problems";
-import { fairGate } from "../../fairGate";
+import { fairGate, memoryHungry } from "../../fairGate";
 import { handleInSteps, type Handler } from "../../http/handler";
 import { readUpload } from "../../http/upload";
 import { runThread } from "../../jobs/thread";
@@ -15,8 +15,6 @@ const READER_HEAP_MB = 320;
 
 /** A file is held whole until it is parsed, so the others wait unread. */
 const uploads = fairGate({ total: 12, each: 3 });
-/** A thread costs tens of megabytes, however small its file. */
-const readers = fairGate({ total: 2, each: 1 });
 
 const parseOnThread = (thread: string, upload: SheetUpload) =>
   runThread<SheetUpload, ParsedSheet>(thread, upload, { maxHeapMb: READER_HEAP_MB }).catch(
@@ -35,7 +33,7 @@ export function importHandler<Values>(importer: Importer<Values>) {
       if (request.raw.destroyed) throw unreadableRequest();
       const { content: bytes, fields } = await readUpload(request, endpoint, buffer);
       const parse = () => parseOnThread(importer.thread, { ...fields, bytes, language });
-      return { fields, sheet: await readers.run(companyId, parse) };
+      return { fields, sheet: await memoryHungry.run(companyId, parse) };
     });
     const order = {
       actor: { id, companyId, timezone, today },
