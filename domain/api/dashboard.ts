@@ -63,6 +63,7 @@ const skippedStop = z.object({
   storeName: z.string(),
   storeBranch: branch,
   reason: z.string(),
+  note: z.string().nullable(),
 });
 export type SkippedStop = z.infer<typeof skippedStop>;
 

@@ -43,6 +43,7 @@ export const evidence = visit.pick({
   checkOutAt: true,
   leftAt: true,
   endDistM: true,
+  skipNote: true,
 });
 
 export const exception = z.object({

@@ -28,7 +28,10 @@ export default function NeedRow({
   const silent = isOutOfTouch(day, watching.moment);
 
   function facts() {
-    if (stop) return `${storeLabel(stop.storeName, stop.storeBranch)}: ${stop.reason}`;
+    if (stop) {
+      const why = [stop.reason, stop.note].filter(Boolean).join(" · ");
+      return `${storeLabel(stop.storeName, stop.storeBranch)}: ${why}`;
+    }
     if (kind === "late") {
       const store = storeLabel(day.dueStoreName, day.dueStoreBranch);
       return t(silent ? "attention.lateSilent" : "attention.lateInTouch", {

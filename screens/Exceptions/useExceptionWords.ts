@@ -6,6 +6,7 @@ export function useExceptionWords(exception: Exception) {
   const t = useTexts("reports");
   const format = useFormat();
   const { kind, closedAt, closedByName: name, refused, evidence } = exception;
+  const whySkipped = [exception.skipReason, evidence?.skipNote].filter(Boolean).join(" · ");
   return {
     whose: `${format.nearDay(exception.date)} · ${exception.promoterName}`,
     what: t(`why.${exception.secondRecord ? "second_record" : kind}`, {
@@ -14,7 +15,7 @@ export function useExceptionWords(exception: Exception) {
       endDistance: format.metres(evidence?.endDistM ?? 0),
       stayed: format.duration((evidence && recordedMinutes(evidence)) ?? 0),
       planned: format.duration(evidence?.plannedMin ?? 0),
-      reason: refused?.refusal ?? exception.skipReason ?? "–",
+      reason: refused?.refusal ?? (whySkipped || "–"),
     }),
     closing:
       closedAt &&

@@ -26,7 +26,7 @@ const checkIns = (date: string, team: Team) => sql<CheckInPoint>`
 
 const skippedStops = (date: string, team: Team) => sql<SkippedStop>`
   select id as "visitId", promoter_id as "promoterId", s.name as "storeName", ${BRANCH} as "storeBranch",
-    skip_reason as reason
+    skip_reason as reason, skip_note as note
   from (
     select * from visits v
     where date = ${date} and on_plan and status = 'skipped' and replaced_by is null and ${ofTeam("v", team)}

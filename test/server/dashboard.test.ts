@@ -68,13 +68,14 @@ test("work off the plan stands beside it, also when its whole route is gone", as
 test("a skipped stop asks for attention until it is closed, and an absent promoter's stops wait", async () => {
   const { admin, ...agency } = await server.agency();
   const ana = await expectedAt(agency, {}, "08:00", "09:00", "10:00");
-  await phone.send(ana, phone.skip(ana.visits[0], "Entry refused"));
+  await phone.send(ana, { ...phone.skip(ana.visits[0], "Entry refused"), note: "No badge" });
   const date = agency.today();
   await agency.insert("absences", { promoterId: ana.id, startsOn: date, endsOn: date });
 
   const board = await admin.call(getDashboard);
   expect(board).toMatchObject({
-    skippedStops: [{ visitId: ana.visits[0].id, reason: "Entry refused" }],
+    skippedStops: [{ visitId: ana.visits[0].id, reason: "Entry refused", note: "No badge" }],
+    exceptions: [{ evidence: { skipNote: "No badge" } }],
     waitingStops: 2,
     routes: [{ absent: true, late: false }],
   });
