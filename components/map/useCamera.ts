@@ -10,6 +10,7 @@ export function useCamera(scene: Scene, size: Size, fitKey?: string) {
   const [fit, setFit] = useState({ key, area });
   const [moved, setMoved] = useState<Camera>();
   const [dropped, setDropped] = useState<Point>();
+  const onStreets = scene.lines.some((line) => line.onStreets);
 
   function showAll() {
     setFit({ key, area });
@@ -21,6 +22,9 @@ export function useCamera(scene: Scene, size: Size, fitKey?: string) {
       setFit({ ...fit, key });
     else showAll();
     setDropped(undefined);
+  } else if (onStreets && JSON.stringify(area) !== JSON.stringify(fit.area)) {
+    // Streets arrive after their stops, and may bend outside them.
+    setFit({ key, area });
   }
 
   const fitted = useMemo(() => cameraToFit(fit.area, size), [fit.area, size]);
