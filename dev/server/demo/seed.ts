@@ -7,6 +7,7 @@ import {
   dayIn,
   daysOf,
   instantIn,
+  MINUTE_MS,
   mondayOf,
   weekdayOf,
 } from "@shelftrail/domain/rules/dates";
@@ -15,6 +16,7 @@ import { DEMO_TEAM } from "../../logins";
 import { loadDemoRoads } from "../demoRoads";
 import { loadDemoStreets } from "../demoStreets";
 import { DEMO_ZONE, foundAgency } from "./agency";
+import { chance } from "./chance";
 import { openStage, type Player, type Stage } from "./stage";
 import { DEMO_PROMOTERS } from "./territory";
 import { loadWeek } from "./week";
@@ -22,6 +24,15 @@ import { DOUBTS, workDay } from "./workday";
 
 const DAYS_OF_HISTORY = 14;
 const DAYS_AHEAD = 2;
+
+/** The first promoter on the sign-in screen, who always has stops left to try the app with. */
+const isTriedOut = ({ email }: Player) => email === DEMO_PROMOTERS[0].email;
+
+/** The last start that was over an hour ago, so that such a day is under way and on time. */
+const recentStart = (date: string) =>
+  ["08:00", "09:00", "10:00", "11:00", "12:00"].findLast(
+    (time) => +instantIn(DEMO_ZONE, date, time) < Date.now() - 60 * MINUTE_MS,
+  );
 
 async function publish(admin: Player, params: { id: string }) {
   await admin.call(optimizeRoute, { params, body: { keepHours: true } });
@@ -33,7 +44,13 @@ async function planDay({ admin, promoters, week }: Crew, date: string) {
   for (const promoter of promoters) {
     const stops = week.stopsOf(promoter, Math.min(weekdayOf(date), 6));
     if (stops.length === 0) continue;
-    const body = { promoterId: promoter.id, date, stops };
+    const startsLate = isTriedOut(promoter) && date === dayIn(DEMO_ZONE, Date.now());
+    const body = {
+      promoterId: promoter.id,
+      date,
+      stops,
+      startTime: startsLate ? recentStart(date) : undefined,
+    };
     await publish(admin, await admin.call(createRoute, { body }));
   }
 }
@@ -65,7 +82,7 @@ type Crew = NonNullable<Awaited<ReturnType<typeof gather>>>;
 async function liveDay(crew: Crew, date: string, today: string) {
   const { stage, admin, promoters } = crew;
   if (weekdayOf(date) === 7 && date !== today) return;
-  stage.clock.set(date < today ? instantIn(DEMO_ZONE, date, "15:00") : Date.now());
+  stage.clock.set(date < today ? instantIn(DEMO_ZONE, date, "19:00") : Date.now());
   const { items: routes } = await admin.call(listRoutes, { query: { date } });
   if (routes.length === 0) await planDay(crew, date);
   const untouched = routes.filter(({ status, version }) => status === "draft" && version === 1);
@@ -78,7 +95,9 @@ async function liveDay(crew: Crew, date: string, today: string) {
   await Promise.all(
     promoters.map((promoter, index) =>
       workDay(promoter, stage.clock.now(), {
-        extent: date < today ? "whole" : "half",
+        stopsLeft:
+          date < today ? Number(chance(promoter.email, date) < 0.12) : isTriedOut(promoter) ? 2 : 0,
+        delayMin: date === today && promoter === promoters.at(-1) ? 90 : 0,
         photoShare: date < lastWorkDay ? 0.06 : 1,
         doubt: date === lastWorkDay ? DOUBTS[index - 2] : undefined,
       }),

@@ -3,6 +3,7 @@ import { uploadMedia } from "@shelftrail/domain/api/media";
 import { sync } from "@shelftrail/domain/api/sync";
 import { getToday, type Today } from "@shelftrail/domain/api/today";
 import { LIMITS } from "@shelftrail/domain/limits";
+import { expectedMinute } from "@shelftrail/domain/rules/attention";
 import { DAY_MS, instantIn, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { inBatches } from "../../../server/jobs/batches";
 import { DEMO_ZONE } from "./agency";
@@ -12,12 +13,16 @@ import { SKIP_REASONS } from "./catalogue";
 import { chance, pick } from "./chance";
 import type { Player } from "./stage";
 
-const STOP_EVERY_MS = 62 * MINUTE_MS;
+/** As a share of the stop's planned minutes. */
+const LATEST_ARRIVAL = 0.12;
 
 export const DOUBTS = ["photo_reused", "photo_old", "short_visit", "left_far"] as const;
 
 interface Manner {
-  extent: "whole" | "half";
+  /** The last ones, which are not visited. */
+  stopsLeft: number;
+  /** Lost after the first stop. */
+  delayMin: number;
   photoShare: number;
   /** What the day's last visit gives the office to look into. */
   doubt?: (typeof DOUBTS)[number];
@@ -26,15 +31,16 @@ interface Manner {
 interface Day {
   promoter: Player;
   held: Today;
+  now: string;
   /** The photos taken so far. */
   gallery: Buffer[];
 }
 
 async function changesOf(
   visit: Today["otherVisits"][number],
-  { promoter, held, gallery }: Day,
+  { promoter, held, now, gallery }: Day,
   timeAt: (share: number) => string,
-  { extent, photoShare, doubt }: Manner,
+  { photoShare, doubt }: Manner,
 ) {
   const luck = doubt ? 0.5 : chance(visit.id);
   const store = held.stores.find(({ id }) => id === visit.storeId);
@@ -46,12 +52,12 @@ async function changesOf(
     lon: store.lon,
     accuracyM: Math.round(6 + luck * 20),
   });
-  const arrival = luck * 0.15;
-  const stay = doubt === "short_visit" ? 0.05 : 0.45 + chance(visit.id, "stay") * 0.3;
+  const arrival = luck * LATEST_ARRIVAL;
+  const stay = doubt === "short_visit" ? 0.1 : 0.72 + chance(visit.id, "stay") * 0.16;
   const changes: object[] = [
     { type: "checkin", at: timeAt(arrival), ...fix(luck > 0.95 ? 0.0035 : (luck - 0.5) * 0.001) },
   ];
-  if (extent === "half") return changes;
+  if (timeAt(arrival + stay) > now) return changes;
 
   const answeredAt = timeAt(arrival + stay * 0.7);
   async function takePhoto(seed: string) {
@@ -73,33 +79,24 @@ async function changesOf(
   return [...changes, { type: "checkout", at: timeAt(arrival + stay), ...leaving }];
 }
 
-/** Works the route of the day that `now` is in, as a phone would: all of it, or about half. */
-export async function workDay(promoter: Player, now: Date, { extent, photoShare, doubt }: Manner) {
+/** Works the route of the day that `now` is in, as a phone would, as far as its plan has come. */
+export async function workDay(promoter: Player, now: Date, manner: Manner) {
   const held = await promoter.call(getToday);
-  const visits = held.routes.find(({ date }) => date === held.date)?.visits ?? [];
-  const seed = promoter.email + held.date;
-  const worked = visits.slice(
-    0,
-    extent === "half" ? pick([2, 3, 4], seed) : chance(seed) < 0.12 ? -1 : undefined,
-  );
-
-  // From eight o'clock, or squeezed into what there has been of the day.
+  const route = held.routes.find(({ date }) => date === held.date);
+  if (!route) return;
+  const worked = route.visits.slice(0, route.visits.length - manner.stopsLeft);
   const midnight = instantIn(DEMO_ZONE, held.date).getTime();
-  const stopMs = Math.min(STOP_EVERY_MS, (now.getTime() - midnight) / worked.length);
-  const start = Math.min(
-    instantIn(DEMO_ZONE, held.date, "08:10").getTime(),
-    now.getTime() - stopMs * worked.length,
-  );
 
-  const day: Day = { promoter, held, gallery: [] };
+  const day: Day = { promoter, held, now: now.toISOString(), gallery: [] };
   const changes = [];
   for (const [index, visit] of worked.entries()) {
-    const timeAt = (share: number) => new Date(start + (index + share) * stopMs).toISOString();
-    const made = await changesOf(visit, day, timeAt, {
-      extent: index === 3 ? extent : "whole",
-      photoShare,
-      doubt: visit === worked.at(-1) ? doubt : undefined,
-    });
+    const hours = held.stores.find(({ id }) => id === visit.storeId)?.hours ?? null;
+    const start = expectedMinute({ ...visit, hours }, route) + (index > 0 ? manner.delayMin : 0);
+    const timeAt = (share: number) =>
+      new Date(midnight + (start + share * visit.plannedMin) * MINUTE_MS).toISOString();
+    if (timeAt(LATEST_ARRIVAL) > day.now) break;
+    const doubt = visit === worked.at(-1) ? manner.doubt : undefined;
+    const made = await changesOf(visit, day, timeAt, { ...manner, doubt });
     changes.push(
       ...made.map((change) => ({ ...change, clientId: randomUUID(), visitId: visit.id })),
     );
