@@ -21,19 +21,33 @@ const ownWork = ({ outbox: { ready, items, started, confirmed, drafts } }: Store
   confirmed,
   drafts,
 });
+type Work = ReturnType<typeof ownWork>;
+
 const neverChanged = () => true;
+
+const besidesProducts = ({ items }: Work) =>
+  items.filter((item) => item.kind !== "change" || item.change.type !== "product");
+
+/** For those who need not hear of each product that is checked. */
+export const sameButForProducts = (a: Work, b: Work) =>
+  a.ready === b.ready &&
+  a.started === b.started &&
+  shallowEqual(besidesProducts(a), besidesProducts(b));
 
 /**
  * The promoter's stops: the cached plan with the outbox laid over it. It rests while its screen is
  * covered. Only a screen that must `watch` the plan for changes asks for it on each showing.
  */
-export function useAgenda({ watch = false } = {}) {
+export function useAgenda({
+  watch = false,
+  isSame = (a: Work, b: Work) => shallowEqual(a, b),
+} = {}) {
   const zone = useCompanyZone();
   const query = useApiQuery(getToday, undefined, {
     persist: true,
     ...(watch ? WATCHFUL : SPARING),
   });
-  const work = useAppSelector(ownWork, useIsShown() ? shallowEqual : neverChanged);
+  const work = useAppSelector(ownWork, useIsShown() ? isSame : neverChanged);
   // Until the outbox is read, the plan alone would show finished work as still to do.
   const plan = work.ready ? readPlan(query.data) : undefined;
   const { error, fetchStatus, refetch, dataUpdatedAt: fetchedAt } = query;

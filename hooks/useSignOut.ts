@@ -1,7 +1,6 @@
 import { useConfirm } from "./useConfirm";
 import { useServices } from "./useServices";
 import { useTexts } from "./useTexts";
-import { useUnsent } from "./useUnsent";
 
 /**
  * Signs out, after a warning if there is unsent work, which stays on the device, or no connection
@@ -10,12 +9,12 @@ import { useUnsent } from "./useUnsent";
 export function useSignOut(asking?: { title: string; message: string }) {
   const t = useTexts("common");
   const confirm = useConfirm();
-  const { session, online } = useServices();
+  const { session, online, outbox } = useServices();
   const words = useTexts("field");
-  const { waiting, flagged, total } = useUnsent();
-  const sendable = waiting + flagged;
 
   return async () => {
+    const { waiting, flagged, total } = outbox.state().unsent;
+    const sendable = waiting + flagged;
     const warnings = [
       asking?.message,
       sendable > 0 && t("signOut.message", { count: sendable }),

@@ -4,8 +4,8 @@ import { isOpen } from "@shelftrail/domain/rules/visitWork";
 import { use, useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 import { errorMessage, toast } from "../../components";
-import { useServices } from "../../hooks";
-import { useAgenda } from "../../hooks/useAgenda";
+import { useAppSelector, useServices } from "../../hooks";
+import { sameButForProducts, useAgenda } from "../../hooks/useAgenda";
 import { useOnForeground } from "../../hooks/useOnForeground";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useStreetsAhead } from "../../hooks/useRoads";
@@ -16,12 +16,24 @@ import { useWorkableFrom } from "./useWorkableFrom";
 /** Long enough for the plan that made a record needless to reach storage first. */
 const FORGET_AFTER_MS = 10_000;
 
+function HistoryRefresher() {
+  const { queries } = useServices();
+  const allSent = useAppSelector(({ outbox }) => outbox.items.length === 0);
+  useEffect(() => {
+    if (allSent) void queries.invalidate([listVisits.path]);
+  }, [allSent, queries]);
+  return null;
+}
+
 /** Keeps a promoter's plan cached and their outbox moving, whichever screen they are on. */
 export default function FieldCompanion() {
-  const { photos, queries } = useServices();
+  const { photos } = useServices();
   const navigation = use(NavigationContainerRefContext);
   const outbox = useOutbox();
-  const { query, plan, agenda, today, work } = useAgenda({ watch: true });
+  const { query, plan, agenda, today, work } = useAgenda({
+    watch: true,
+    isSame: sameButForProducts,
+  });
   const workableFrom = useWorkableFrom(today);
 
   useOnForeground(outbox.sendAll);
@@ -60,10 +72,5 @@ export default function FieldCompanion() {
       void Promise.allSettled([outbox.dismiss(...agenda.acceptedIds)]);
   }, [agenda, outbox]);
 
-  const allSent = work.items.length === 0;
-  useEffect(() => {
-    if (allSent) void queries.invalidate([listVisits.path]);
-  }, [allSent, queries]);
-
-  return null;
+  return <HistoryRefresher />;
 }

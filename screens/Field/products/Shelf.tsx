@@ -3,7 +3,7 @@ import type { ListedProduct } from "@shelftrail/domain/api/products";
 import type { Step } from "@shelftrail/domain/api/steps";
 import { barcodeKey } from "@shelftrail/domain/rules/barcodes";
 import { folded } from "@shelftrail/domain/rules/folded";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Chip, Column, errorMessage, Row, Screen } from "../../../components";
 import { sharedStyles } from "../../../constants/styles";
@@ -20,6 +20,8 @@ import type { Audit } from "./ProductRow";
 import ShelfActions from "./ShelfActions";
 import { useEntry } from "./useEntry";
 import { useNotation } from "./useNotation";
+
+const SteadyChip = memo(Chip);
 
 const matching = (products: ListedProduct[], search: string) =>
   search === ""
@@ -80,6 +82,7 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
     }),
     [step, today, spell, see, setEntry],
   );
+  const toggleOnlyLeft = useCallback(() => setOnlyLeft((on) => !on), []);
   const showScanned = useCallback((code: string) => {
     setOnlyLeft(false);
     setSearch(code);
@@ -114,11 +117,7 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
       <Column fill gap={spacing.xs} style={styles.content}>
         <ProductFinder {...{ products, search }} onSearch={setSearch} onScan={showScanned} />
         <Row spread>
-          <Chip
-            label={t("products.onlyLeft")}
-            selected={onlyLeft}
-            onPress={() => setOnlyLeft(!onlyLeft)}
-          />
+          <SteadyChip label={t("products.onlyLeft")} selected={onlyLeft} onPress={toggleOnlyLeft} />
           <AppText
             variant="small"
             bold
