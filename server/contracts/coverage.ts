@@ -23,13 +23,27 @@ const byText = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 const gapsFirst = (a: SortKey, b: SortKey) =>
   b[0] - a[0] || byText(a[1], b[1]) || byText(a[2], b[2]);
 
+/** In order, without sorting all the lines for the sake of one page. */
+function firstAfter(after: SortKey | undefined, lines: TalliedLine[], count: number) {
+  let first: { line: TalliedLine; key: SortKey }[] = [];
+  let last: SortKey | undefined;
+  const trimmed = () => first.sort((a, b) => gapsFirst(a.key, b.key)).slice(0, count);
+  for (const line of lines) {
+    const key = keyOf(line);
+    if ((after && gapsFirst(key, after) <= 0) || (last && gapsFirst(key, last) > 0)) continue;
+    first.push({ line, key });
+    if (first.length === 2 * count) {
+      first = trimmed();
+      last = first[count - 1].key;
+    }
+  }
+  return trimmed();
+}
+
 export async function pageOfCoverage(tx: Tx, query: Filter & PageQuery, today: string) {
   const after = readCursor(query, sortKey);
-  const sorted = (await talliedLines(tx, query, today))
-    .map((line) => ({ line, key: keyOf(line) }))
-    .filter(({ key }) => !after || gapsFirst(key, after) > 0)
-    .sort((a, b) => gapsFirst(a.key, b.key));
-  const page = toPage(sorted, query, ({ key }) => key);
+  const lines = await talliedLines(tx, query, today);
+  const page = toPage(firstAfter(after, lines, query.limit + 1), query, ({ key }) => key);
 
   const named = await namedLines(tx)
     .where(among(page.items.map(({ line }) => line.id)))

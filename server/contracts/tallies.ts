@@ -101,6 +101,7 @@ function countInto(tally: Tally, { first, last, due, over }: NumberedPeriod, mar
 
 /** Each matching line that touches the range, with its tally of the periods that end in it. */
 export async function talliedLines(tx: Tx, filter: DayRange & ContractFilter, today: string) {
+  await sql`set local work_mem = '32MB'`.execute(tx.db);
   const rhythms = groupBy(await linesAlike(tx, filter), (line) =>
     [line.times, line.per, line.startsOn, line.endsOn].join(),
   );
