@@ -8,9 +8,9 @@ import { filePrint, findCandidates, type PhotoUse, type Print } from "./prints";
 
 type Likeness = ReturnType<typeof likenessOf>;
 
-const SAME_PICTURE = 0.95;
+const SAME_PICTURE = 0.9;
 /** Within a visit, a retake from the same spot is honest, so only the unchanged picture counts. */
-const UNCHANGED = 0.99;
+const UNCHANGED = 0.98;
 
 function isReuse([a, b]: PhotoUse[], { score, moved }: Likeness) {
   const sameBytes = a.sha256 === b.sha256;

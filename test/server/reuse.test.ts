@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { uploadMedia } from "@shelftrail/domain/api/media";
+import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { findPhotosToCheck } from "../../server/reuse/check";
 import { phoneOn } from "../support/changes";
@@ -57,6 +58,25 @@ test("each kind of edited copy is set beside its original; a retake and another 
     }
   }
   expect(await flagged()).toEqual(expected);
+});
+
+test("a shelf taken again from the very same spot, after work on it, is no copy", async () => {
+  const { upload, work, flagged } = await field();
+  const before = await shelfPhoto(8);
+  const part = { left: 0, top: 0, width: 300, height: 600 };
+  const input = await sharp(await shelfPhoto(9))
+    .extract(part)
+    .toBuffer();
+  await work(["before", await upload(before)]);
+  await work([
+    "after",
+    await upload(
+      sharp(before)
+        .composite([{ input, ...part }])
+        .toBuffer(),
+    ),
+  ]);
+  expect(await flagged()).toEqual({});
 });
 
 test("the later visit is flagged even if the original's bytes come last", async () => {

@@ -111,8 +111,9 @@ export const studied = (picture: Grey) => ({
 type Studied = ReturnType<typeof studied>;
 
 /**
- * Lays one picture over the other by their common spots. `score`, up to 1, is how alike the middling
- * tile is; `moved` says whether one had to be cropped, turned or mirrored for that.
+ * Lays one picture over the other by their common spots. `score`, up to 1, is the likeness that three
+ * tiles in four reach, so a shelf that was worked on and taken again from one spot scores low.
+ * `moved` says whether one had to be cropped, turned or mirrored for that.
  */
 export function likenessOf(a: Studied, b: Studied) {
   const [same, mirror] = [1, -1].map((facing) => {
@@ -133,7 +134,7 @@ export function likenessOf(a: Studied, b: Studied) {
       return Math.hypot(x - corner.x, y - corner.y) < 0.5;
     };
     return {
-      score: scores.sort((low, high) => low - high)[Math.floor(scores.length / 2)],
+      score: scores.sort((low, high) => low - high)[Math.floor(scores.length / 4)],
       moved:
         facing < 0 || !stays({ x: 0, y: 0 }) || !stays({ x: a.picture.width, y: a.picture.height }),
     };
