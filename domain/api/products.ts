@@ -119,6 +119,11 @@ export const barcodeTaken = defineProblem("barcode_taken", 409, {
   pt: "Outro produto desta lista já tem este código de barras.",
 });
 
+export const productHasHistory = defineProblem("product_has_history", 409, {
+  en: "This product's past audits belong to its present list. Add it to the other brand as a new product.",
+  pt: "As auditorias já feitas deste produto pertencem à lista atual. Adicione-o à outra marca como um novo produto.",
+});
+
 export const tooManyProducts = defineProblem("too_many_products", 422, {
   en: "A brand's list holds at most 10,000 products.",
   pt: "A lista de uma marca comporta no máximo 10.000 produtos.",

@@ -109,6 +109,7 @@ export default {
   media: {
     camera: "Camera",
     library: "Gallery",
+    picture: "Photo",
     file: "File",
     photo: "Photo {{number}}",
     position: "{{number}} of {{total}}",
@@ -131,10 +132,8 @@ export default {
     teamPlanner: "Team planner",
     work: "Visits",
     brands: "Brands",
-    products: "Products",
     findings: "Findings",
     review: "Review",
-    month: "Month",
     stores: "Stores",
     templates: "Task templates",
     team: "Team",
@@ -170,13 +169,6 @@ export default {
     motorcycle: "Motorcycle",
     transit: "Public transport",
     walk: "On foot",
-  },
-  stepType: {
-    checkbox: "Checkbox",
-    number: "Number",
-    text: "Text",
-    photo: "Photo",
-    choice: "Choice",
   },
   weekday: {
     mon: "Monday",

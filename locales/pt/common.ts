@@ -110,6 +110,7 @@ export default {
   media: {
     camera: "Câmera",
     library: "Galeria",
+    picture: "Foto",
     file: "Arquivo",
     photo: "Foto {{number}}",
     position: "{{number}} de {{total}}",
@@ -132,10 +133,8 @@ export default {
     teamPlanner: "Planejar equipe",
     work: "Visitas",
     brands: "Marcas",
-    products: "Produtos",
     findings: "Achados",
     review: "Revisão",
-    month: "Mês",
     stores: "Lojas",
     templates: "Modelos de tarefas",
     team: "Equipe",
@@ -167,13 +166,6 @@ export default {
   },
   exceptionKind: EXCEPTION_NAMES.pt,
   travelMode: { car: "Carro", motorcycle: "Moto", transit: "Transporte público", walk: "A pé" },
-  stepType: {
-    checkbox: "Confirmação",
-    number: "Número",
-    text: "Texto",
-    photo: "Foto",
-    choice: "Escolha",
-  },
   weekday: {
     mon: "Segunda",
     tue: "Terça",

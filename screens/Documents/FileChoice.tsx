@@ -58,7 +58,7 @@ export default function FileChoice({ value, onChange, hint, error, disabled }: P
       return file && onChange(file, file.name.replace(/\.\w+$/, "").replace(/_+/g, " "));
     }
     const [photo] = await photos.pick(source, { limit: 1 });
-    if (photo) onChange({ uri: photo.uri, name: t("common:stepType.photo"), mime: "image/jpeg" });
+    if (photo) onChange({ uri: photo.uri, name: t("common:media.picture"), mime: "image/jpeg" });
   }
 
   return (

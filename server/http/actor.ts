@@ -16,6 +16,7 @@ export interface Actor extends Claims {
   deactivatedAt: string | null;
   lastContactAt: string | null;
   timezone: string;
+  hasMediaAllowance: boolean;
   /** The company's date. */
   today: string;
 }
@@ -24,7 +25,8 @@ const findCaller = statement<Omit<Actor, keyof Claims | "today">>(`
   with session as (select user_id, ended_at from sessions where id = $1)
   select u.id, u.role, u.status, u.last_contact_at as "lastContactAt",
     coalesce((select ended_at from session), u.deactivated_at) as "deactivatedAt",
-    (select timezone from companies) as timezone
+    (select timezone from companies) as timezone,
+    (select media_allowance_mb is not null from companies) as "hasMediaAllowance"
   from users u where u.id = (select user_id from session)`);
 
 function presentedClaims(request: FastifyRequest, endpoint: Endpoint, tokens: Tokens): Claims {

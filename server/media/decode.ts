@@ -8,8 +8,8 @@ import { readFile, type StoredName } from "./files";
 // Each picture is read once, so caching it would only hold files open.
 sharp.cache(false);
 
-/** Node has four threads for decoding, hashing passwords and files. One company leaves it two. */
-const decoding = fairGate({ total: 3, each: 2 });
+/** Node has four threads for decoding, hashing passwords and files. One company leaves it one. */
+const decoding = fairGate({ total: 4, each: 3 });
 /** A stored picture is held in memory from when it is fetched until it is decoded. */
 const holding = fairGate({ total: 8, each: 4 });
 const LARGE_PIXELS = 8e6;

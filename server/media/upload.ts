@@ -56,8 +56,10 @@ export const upload = handleInSteps(uploadMedia, async ({ request, actor, transa
     const { bytes, sha256 } = content;
     const id = fields.id ?? randomUUID();
     const name = { companyId, id, sha256 };
-    const [exceeded] = await transact((tx) => tx.run(findExceeded, [id, bytes]));
-    if (exceeded) throw allowanceUsedUp(exceeded);
+    if (actor.hasMediaAllowance) {
+      const [exceeded] = await transact((tx) => tx.run(findExceeded, [id, bytes]));
+      if (exceeded) throw allowanceUsedUp(exceeded);
+    }
     const mime = await inspectFile(companyId, incoming, bytes);
 
     // The file first: a row must never name bytes that are not stored.

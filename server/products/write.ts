@@ -2,13 +2,14 @@ import {
   barcodeTaken,
   createProduct,
   deleteProduct,
+  productHasHistory,
   PRODUCTS_PER_BRAND,
   tooManyProducts,
   updateProduct,
 } from "@shelftrail/domain/api/products";
 import { brandNamed } from "../brands/names";
 import { onViolation } from "../db/errors";
-import type { Tx } from "../db/transaction";
+import { statement, type Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { checkVersion, createOnce } from "../http/writes";
 import { findProduct, liveProducts } from "./read";
@@ -50,12 +51,21 @@ const create = handle(createProduct, ({ tx, body: { brand, ...fields } }) =>
   }),
 );
 
+const seenForAnother = statement(`
+  select from observations o join template_versions tv
+    on (tv.template_id, tv.version) = (o.template_id, o.template_version)
+  where o.product_id = $1 and tv.brand_id is distinct from $2 limit 1`);
+
 const update = handle(updateProduct, async ({ tx, params: { id }, body }) => {
   const before = await lockProduct(tx, id, body.version);
   const { version: _, brand = before.brand, ...edits } = body;
+  const brandId = (await brandNamed(tx, brand))?.id ?? null;
+  // Findings go with their product, and one client's must not reach another.
+  if (brandId !== before.brandId && (await tx.run(seenForAnother, [id, brandId])).length > 0)
+    throw productHasHistory();
   await tx.db
     .updateTable("products")
-    .set({ ...edits, brandId: (await brandNamed(tx, brand))?.id ?? null })
+    .set({ ...edits, brandId })
     .where("id", "=", id)
     .execute()
     .catch(taken);

@@ -69,6 +69,16 @@ async function setUp() {
   return { agency, call, template, product, audit, decide, found };
 }
 
+test("a product that was audited for one brand cannot take its findings to another", async () => {
+  const { agency, call, product, audit, found } = await setUp();
+  const [seen, unseen] = [await product("Juice"), await product("Tea")];
+  await audit(await agency.store(), 10, [seen, missing]);
+  const move = (params) => call(updateProduct, { params, body: { brand: "Rival" } });
+  await expect(move(seen)).rejects.toThrow("product_has_history");
+  expect(await move(unseen)).toMatchObject({ brand: "Rival" });
+  expect(await found({ brand: "Aurora" })).toHaveLength(1);
+});
+
 test("a barcode is one product's, whatever its zeros, and a cut one is named", async () => {
   const { agency, call, template, product } = await setUp();
   const sweets = await product("Sweets", { ean: "22000018465.0", chains: ["Pão de Mel"] });
