@@ -104,7 +104,7 @@ test("a barcode is one product's, whatever its zeros, and a cut one is named", a
 });
 
 test("a stock-out counts its visits in a row, and says when the product came back", async () => {
-  const { agency, call, product, audit, decide, found } = await setUp();
+  const { agency, call, template, product, audit, decide, found } = await setUp();
   const [store, coffee] = [await agency.store({ chain: "Sol" }), await product("Coffee")];
   const [rival, tea] = [await product("Rival", { competitor: true }), await product("Tea")];
   await audit(store, 1, [coffee, missing]);
@@ -134,6 +134,9 @@ test("a stock-out counts its visits in a row, and says when the product came bac
     { week: "2026-03-09", chain: "Sol", looked: 1, present: 0 },
   ]);
 
+  // A product can follow once the work in which it was seen has moved.
+  const rebrand = { brand: "Zenith", rebrandPastWork: true };
+  await agency.admin.send("PATCH", `/templates/${template.id}`, rebrand);
   await call(updateProduct, { params: rival, body: { competitor: false, brand: "Zenith" } });
   const ofZenith = { ...MARCH, brand: "Zenith" };
   expect(await found(ofZenith)).toMatchObject([{ productName: "Rival" }]);
