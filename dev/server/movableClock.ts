@@ -13,5 +13,3 @@ export function movableClock() {
     },
   };
 }
-
-export type MovableClock = ReturnType<typeof movableClock>;

@@ -55,7 +55,6 @@ const promoterDay = z.object({
 export type PromoterDay = z.infer<typeof promoterDay>;
 
 const routeProgress = promoterDay.extend({ routeId: id, status: routeStatus });
-export type RouteProgress = z.infer<typeof routeProgress>;
 
 const skippedStop = z.object({
   visitId: id,

@@ -90,7 +90,6 @@ const suggestion = z.object({
   days: z.array(changedDay),
   distanceBasis: distanceBasis.default("straight"),
 });
-export type Suggestion = z.infer<typeof suggestion>;
 
 export const suggestPlacements = defineEndpoint({
   method: "POST",
