@@ -3,8 +3,11 @@ import { LANGUAGES } from "@shelftrail/domain/language";
 import sharp from "sharp";
 import { DESK, expect, PHONE } from "./browser";
 import { flawsOf } from "./finish";
+import { enlargeText } from "./largeText";
 
-const FOLDER = "test-results/screenshots";
+/** `TEXT_SCALE=1.75 npm run screenshots` shows the screens with a phone's largest text. */
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+const FOLDER = TEXT_SCALE === 1 ? "test-results/screenshots" : "test-results/screenshots/large";
 const GAP = 16;
 const SETTLE_MS = 700;
 const MOST_SCREENFULS = 5;
@@ -42,6 +45,8 @@ async function writeSheets(file, shots) {
   for (const [viewport, taken] of shots)
     if (taken.length > 0) await writeSheet(file, taken, viewport, viewport === PHONE ? 5 : 2);
 }
+
+const sizeText = (page) => TEXT_SCALE === 1 || enlargeText(page, TEXT_SCALE);
 
 const noShots = () => new Map([DESK, PHONE].map((viewport) => [viewport, []]));
 
@@ -118,15 +123,16 @@ export async function photograph(
     const viewer = typeof user === "function" ? await user() : user;
     let state;
     let page;
-    const intercept = (opened) =>
+    const prepare = inTurn(sizeText, (opened) =>
       opened.route(isData, (route) => {
         if (state === "failing") return route.fulfill({ status: 500, body: "" });
         if (state === "full") return route.continue();
-      });
+      }),
+    );
     for (state of ["loading", "failing", "full"]) {
       if (state !== "full" && !wanted.includes(state)) continue;
       if (page) await page.reload();
-      else page = await site.open({ user: viewer, path, language, prepare: intercept });
+      else page = await site.open({ user: viewer, path, language, prepare });
       await page.getByRole("button").first().waitFor();
       if (state === "full") await act?.(page, language, viewer);
       await shoot(page, state);
@@ -138,7 +144,7 @@ export async function photograph(
     await page.context().setOffline(true);
     await shoot(page, "offline");
     if (emptyUser && wanted.includes("empty"))
-      await shoot(await site.open({ user: emptyUser, path, language }), "empty");
+      await shoot(await site.open({ user: emptyUser, path, language, prepare: sizeText }), "empty");
 
     await writeSheets(`${name}-${language}`, shots);
     await writeSheets(`${name}-scrolled-${language}`, scrolled);
