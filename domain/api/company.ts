@@ -42,6 +42,8 @@ export const company = z.object({
   currency: z.string().default("USD"),
   /** Why a stop or a task was not done. Read it through `reasonsToOffer`. */
   notDoneReasons: z.array(z.string()).default([]),
+  /** The one of those that says that a promoter was turned away. Ask `meansRefusedEntry`. */
+  refusedEntryReason: z.string().nullable().default(null),
   mealBreak: mealBreak.nullable().default(null),
   weeklyLimitMin: z.int().nullable().default(null),
   /** Whether promoters may add a visit of their own. */
@@ -65,6 +67,7 @@ export const updateCompany = defineChange({
         .array(filledText(REASON_LENGTH))
         .max(MOST_REASONS)
         .overwrite((reasons) => [...new Set(reasons)]),
+      refusedEntryReason: filledText(REASON_LENGTH).nullable(),
       mealBreak: mealBreak.nullable(),
       weeklyLimitMin: weeklyLimitMin.nullable(),
       unplannedVisits: z.boolean(),

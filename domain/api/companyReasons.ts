@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language, type Translated } from "../language";
+import type { Language, Translated } from "../language";
 
 const ENTRY_REFUSED: Translated = { en: "Entry refused", pt: "Entrada negada" };
 
@@ -13,8 +13,9 @@ const USUAL_REASONS: Translated[] = [
 export const reasonsToOffer = (own: readonly string[], language: Language) =>
   own.length > 0 ? own : USUAL_REASONS.map((reason) => reason[language]);
 
-/** The reasons which say that a promoter was turned away at the door. */
-export const REFUSED_ENTRY_REASONS = LANGUAGES.map((language) => ENTRY_REFUSED[language]);
+/** Whether a reason says that a promoter was turned away: in the company's words, or the usual. */
+export const meansRefusedEntry = (reason: string, own: string | null) =>
+  reason === own || Object.values(ENTRY_REFUSED).includes(reason);
 
 /** In every language. These and the company's own are the only reasons that a client is shown. */
 export const LISTED_REASONS = USUAL_REASONS.flatMap((reason) => Object.values(reason));

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { cents } from "./contracts";
 import { defineEndpoint } from "./endpoint";
 import { SHEET_TYPES } from "./exports";
-import { byId, computedDay, id, pageOf, pageQuery } from "./fields";
+import { byId, computedDay, day, id, pageOf, pageQuery } from "./fields";
 import { byMonth, monthState } from "./months";
 import { defineChange } from "./writes";
 
@@ -163,9 +163,15 @@ export const rates = z.object({
 });
 export type Rates = z.infer<typeof rates>;
 
+/** With no first day, they have held from the start. */
+const datedRates = rates.extend({ startsOn: day.nullable() });
+export type DatedRates = z.infer<typeof datedRates>;
+
 const promoterStatement = promoterTotal.extend({
   ...monthState.shape,
+  /** On the month's first day. */
   rates,
+  rateChanges: z.array(rates.extend({ startsOn: computedDay })).default([]),
   byDay: z.array(effort.extend({ date: computedDay, adjustment: z.boolean() })),
   voidedTasks: z.array(
     z.object({
@@ -190,7 +196,11 @@ export const getPromoterStatement = defineEndpoint({
   response: promoterStatement,
 });
 
-const ownRates = rates.extend({ id, version: z.int() });
+const ownRates = datedRates.extend({
+  id,
+  version: z.int(),
+  earlier: z.array(datedRates).describe("The rates that held before, the newest first"),
+});
 export type OwnRates = z.infer<typeof ownRates>;
 
 export const getRates = defineEndpoint({
@@ -205,9 +215,17 @@ export const getRates = defineEndpoint({
 export const updateRates = defineChange({
   method: "PATCH",
   path: "/rates/:id",
-  summary: "Set those rates for every open month; where a person's is null, the company's holds",
+  summary: "Set those rates from a day on; where a person's is null, the company's holds",
   access: "admin",
   params: byId,
-  body: rates.partial(),
+  body: rates
+    .extend({
+      startsOn: day
+        .nullable()
+        .describe(
+          "By default today. Null, the default for first rates, prices every month that is not closed. With unchanged rates, it moves their first day",
+        ),
+    })
+    .partial(),
   response: ownRates,
 });

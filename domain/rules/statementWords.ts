@@ -1,5 +1,5 @@
-import type { EntryKind, PromoterTotal } from "../api/statements";
-import type { Translated } from "../language";
+import type { EntryKind, PromoterTotal, Rates } from "../api/statements";
+import type { Language, Translated } from "../language";
 
 // What screens, sheets and the PDF all call these.
 
@@ -31,3 +31,21 @@ export const BILLING_LEGEND: Translated = {
   en: "Billed: done, within the contract. Extra: done beyond it, and not charged. Short: what a contracted period lacked when it ended.",
   pt: "Faturado: feito dentro do contrato. Extra: feito além dele, sem cobrança. Faltou: o que um período contratado ficou devendo ao terminar.",
 };
+
+const RATE_WORDS = {
+  en: { aVisit: "a visit", aKm: "a km", none: "No rate" },
+  pt: { aVisit: "por visita", aKm: "por km", none: "Sem valor" },
+};
+
+export function ratesInWords(
+  { visitCents, kmCents }: Rates,
+  language: Language,
+  money: (cents: number) => string,
+) {
+  const { aVisit, aKm, none } = RATE_WORDS[language];
+  const parts = [
+    visitCents !== null && `${money(visitCents)} ${aVisit}`,
+    kmCents !== null && `${money(kmCents)} ${aKm}`,
+  ];
+  return parts.filter(Boolean).join(" · ") || none;
+}

@@ -37,6 +37,7 @@ export default {
     currency: "Currency",
     holidays: "Holidays",
     notDoneReasons: "Reasons for work not done",
+    refusedEntryReason: "Reason for a refused entry",
     unplannedVisits: "Unplanned visits",
     car: "Speed by car",
     motorcycle: "Speed by motorcycle",
@@ -51,10 +52,12 @@ export default {
     month: "Month",
     visitCents: "Rate a visit",
     kmCents: "Rate a km",
+    startsOn: "Paid from",
     task: "Task",
     minutes: "Time in store",
   },
   values: {
+    always: "The start",
     band: "{{speed}} km/h up to {{distance}}",
     lastBand: "{{speed}} km/h",
     break: "{{length}} between {{from}} and {{to}}",
@@ -265,8 +268,8 @@ export default {
     unplannedHint: "Promoters may add a visit at a store from their routes of the last 90 days.",
     reason: "Reason {{number}}",
     addReason: "Add a reason",
-    reasonsHint:
-      "Promoters pick one to skip a stop or a task. “Entry refused”, in those words, goes to the top of the Dashboard.",
+    reasonsHint: "Promoters pick one to skip a stop or a task.",
+    refusedEntryHint: "The Dashboard shows it ahead of other skipped stops.",
     speeds: "Travel speeds",
     speedsHint:
       "Averages over the straight line between two stops, so lower than on the road. Planned times follow them.",

@@ -39,6 +39,7 @@ export default {
     currency: "Moeda",
     holidays: "Feriados",
     notDoneReasons: "Motivos de trabalho não feito",
+    refusedEntryReason: "Motivo de entrada negada",
     unplannedVisits: "Visitas não planejadas",
     car: "Velocidade de carro",
     motorcycle: "Velocidade de moto",
@@ -53,10 +54,12 @@ export default {
     month: "Mês",
     visitCents: "Valor por visita",
     kmCents: "Valor por km",
+    startsOn: "Valem a partir de",
     task: "Tarefa",
     minutes: "Tempo na loja",
   },
   values: {
+    always: "Desde o início",
     band: "{{speed}} km/h até {{distance}}",
     lastBand: "{{speed}} km/h",
     break: "{{length}} entre {{from}} e {{to}}",
@@ -272,8 +275,8 @@ export default {
       "O promotor pode incluir uma visita a uma loja dos roteiros dele dos últimos 90 dias.",
     reason: "Motivo {{number}}",
     addReason: "Adicionar motivo",
-    reasonsHint:
-      "O promotor escolhe um para pular uma parada ou tarefa. “Entrada negada”, com essas palavras, vai para o topo do Painel.",
+    reasonsHint: "O promotor escolhe um para pular uma parada ou uma tarefa.",
+    refusedEntryHint: "O Painel o mostra antes das outras paradas puladas.",
     speeds: "Velocidades",
     speedsHint:
       "Médias em linha reta entre duas paradas, por isso menores que na rua. Os horários planejados seguem estas médias.",

@@ -23,9 +23,10 @@ export default function DayBoard({ day, team, supervisorId, onPlace }: Props) {
   const navigation = useNavigation();
   const wide = useIsWide();
   const { date, now, checkIns, draftRoutes, waitingStops } = day;
-  const moment = { date, now, timezone: useSession().company.timezone };
+  const { timezone, refusedEntryReason } = useSession().company;
+  const moment = { date, now, timezone };
   const days = [...day.withoutRoute, ...day.routes];
-  const needs = needsOf(days, day.skippedStops, moment);
+  const needs = needsOf(days, day.skippedStops, moment, refusedEntryReason);
   const canPlan = date >= useToday();
   const plan = {
     label: t("start.plan.action"),

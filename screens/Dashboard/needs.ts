@@ -1,4 +1,4 @@
-import { REFUSED_ENTRY_REASONS } from "@shelftrail/domain/api/companyReasons";
+import { meansRefusedEntry } from "@shelftrail/domain/api/companyReasons";
 import type { PromoterDay, SkippedStop } from "@shelftrail/domain/api/dashboard";
 import { concernOf, type Moment } from "@shelftrail/domain/rules/attention";
 
@@ -12,7 +12,12 @@ export interface Need {
 }
 
 /** What needs the supervisor, the most pressing first. */
-export function needsOf(days: PromoterDay[], skipped: SkippedStop[], moment: Moment) {
+export function needsOf(
+  days: PromoterDay[],
+  skipped: SkippedStop[],
+  moment: Moment,
+  refusedEntryReason: string | null,
+) {
   const dayOf = new Map(days.map((day) => [day.promoterId, day]));
   const ofPeople = days.flatMap((day): Need[] => {
     const kind = concernOf(day, moment);
@@ -20,7 +25,7 @@ export function needsOf(days: PromoterDay[], skipped: SkippedStop[], moment: Mom
   });
   const ofStops = skipped.flatMap((stop): Need[] => {
     const day = dayOf.get(stop.promoterId);
-    const kind = REFUSED_ENTRY_REASONS.includes(stop.reason) ? "refused" : "skipped";
+    const kind = meansRefusedEntry(stop.reason, refusedEntryReason) ? "refused" : "skipped";
     return day ? [{ kind, day, stop }] : [];
   });
   return [...ofPeople, ...ofStops].sort(

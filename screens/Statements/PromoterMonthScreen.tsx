@@ -22,14 +22,16 @@ import { usePromoterMonth } from "./usePromoterMonth";
 
 function Totals({ statement }: { statement: PromoterStatement }) {
   const t = useTexts("statements");
-  const { count, money, earned, bases } = useFigures(statement);
+  const format = useFormat();
+  const { count, earned, bases, rates } = useFigures(statement);
   const words = useEffortWords(statement);
-  const { visitCents, kmCents } = statement.rates;
   const amount = earned(statement);
-  const rates = listed(
-    visitCents !== null && t("rates.aVisit", { amount: money(visitCents) }),
-    kmCents !== null && t("rates.aKm", { amount: money(kmCents) }),
-  );
+  const paidAt = [
+    rates(statement.rates),
+    ...statement.rateChanges.map((change) =>
+      t("rates.from", { day: format.day(change.startsOn, "short"), rates: rates(change) }),
+    ),
+  ].join("\n");
 
   return (
     <>
@@ -37,7 +39,7 @@ function Totals({ statement }: { statement: PromoterStatement }) {
         <StatTile compact label={t("days")} value={count(statement.days)} />
         <StatTile compact label={t("visitsDone")} value={count(statement.visitsDone)} />
         <StatTile compact label="Km" value={count(statement.km)} />
-        {amount && <AmountTile value={amount} hint={rates} />}
+        {amount && <AmountTile value={amount} hint={paidAt} />}
       </Row>
       <AppText variant="small">
         {listed(

@@ -1,7 +1,12 @@
-import type { Billing, Effort } from "@shelftrail/domain/api/statements";
+import type { Billing, Effort, Rates } from "@shelftrail/domain/api/statements";
 import { hasAmount } from "@shelftrail/domain/rules/billing";
 import { moneyIn } from "@shelftrail/domain/rules/money";
-import { BASIS_NAMES, BILLING_LEGEND, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
+import {
+  BASIS_NAMES,
+  BILLING_LEGEND,
+  ENTRY_NAMES,
+  ratesInWords,
+} from "@shelftrail/domain/rules/statementWords";
 import { useFormat, useLanguage, useSession } from "../../hooks";
 
 /** A statement's figures in words, in the currency of its month. */
@@ -20,6 +25,7 @@ export function useFigures(state: { currency: string } | undefined) {
     month: (month: string) => format.day(`${month}-01`, "month"),
     billed: (billing: Billing) => (hasAmount(billing) ? money(billing.amountCents) : undefined),
     earned: ({ amountCents }: Effort) => (amountCents === null ? undefined : money(amountCents)),
+    rates: (rates: Rates) => ratesInWords(rates, language, money),
     /** For an adjustment. Nothing for zero. */
     signed: (value: number | null, say: (size: number) => string) =>
       value ? `${value < 0 ? "−" : "+"}${say(Math.abs(value))}` : undefined,

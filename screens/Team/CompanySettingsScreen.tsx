@@ -36,7 +36,7 @@ function CompanyForm({ company }: { company: Company }) {
     sets: ["holidays"],
     labels: {
       ...words.forForm("name", "timezone", "currency", "holidays", "mealBreak", "weeklyLimitMin"),
-      ...words.forForm("notDoneReasons", "unplannedVisits"),
+      ...words.forForm("notDoneReasons", "refusedEntryReason", "unplannedVisits"),
       speeds: {
         label: t("company.speeds"),
         show: ({ speeds }) =>

@@ -10,6 +10,9 @@ export const companyForm = updateCompany.body
   .extend({
     speeds: speedTable,
     notDoneReasons: z.array(text(REASON_LENGTH)).overwrite((rows) => rows.filter(Boolean)),
+    refusedEntryReason: text(REASON_LENGTH)
+      .nullable()
+      .overwrite((reason) => reason || null),
   });
 export type SettingsValues = z.output<typeof companyForm>;
 export type CompanyControl = Control<z.input<typeof companyForm>, unknown, SettingsValues>;

@@ -59,6 +59,7 @@ export function useFieldWords() {
     minutes: duration,
     visitCents: money,
     kmCents: money,
+    startsOn: reading(z.string().nullable(), (day) => (day ? dated(day) : t("values.always"))),
     month: reading(z.string(), (month) => format.day(`${month}-01`, "month")),
     holidays: reading(z.array(z.string()), (days) => days.map(dated).join("; ")),
     validUntil: reading(z.string(), dated),

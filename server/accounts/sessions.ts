@@ -6,7 +6,7 @@ import type { Tx } from "../db/transaction";
 import { handlePublic, type Call, type Exchange } from "../http/handler";
 import { SESSION_LIFE_MS } from "../http/tokens";
 import { clearCookies, refreshCookie, setCookies, usesCookies } from "./cookies";
-import { voidSignInLinks } from "./links";
+import { voidLinksMadeBy, voidSignInLinks } from "./links";
 import { loadCompany, loadUser, type UserRow } from "./records";
 import {
   readToken,
@@ -73,8 +73,8 @@ export async function dropCredentials(tx: Tx, userId: string, keptSessionId: str
 }
 
 /**
- * Ends a user's sessions for good, with their push tokens and unused links. The rows stay for a
- * while: with them a promoter's phone hands in the work that it still holds.
+ * Ends a user's sessions for good, with their push tokens and the unused links that they were sent
+ * or shown. The rows stay for a while: with them a promoter's phone hands in the work that it holds.
  */
 export async function endSessionsOf(
   tx: Tx,
@@ -95,6 +95,7 @@ export async function endSessionsOf(
     .where("sessionId", "is distinct from", keptSessionId)
     .execute();
   await voidSignInLinks(tx, userId);
+  await voidLinksMadeBy(tx, userId);
 }
 
 /** A token is live until the one that replaced it has been used, since that reply may have been lost. */

@@ -1,16 +1,12 @@
-import type {
-  Effort,
-  PromoterStatement,
-  PromoterTotal,
-  Rates,
-} from "@shelftrail/domain/api/statements";
+import type { Effort, PromoterStatement, PromoterTotal } from "@shelftrail/domain/api/statements";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
+import { paysAnything } from "@shelftrail/domain/rules/rates";
 import { sql } from "kysely";
 import type { Tx } from "../db/transaction";
 import { NAMED_TASKS } from "../visits/taskRows";
 import type { Month } from "./month";
 import { promoterDays, sumOfDays } from "./promoterDays";
-import { rateFinder } from "./rates";
+import { monthRatesFinder } from "./rates";
 import type { PromoterDay } from "./workedDays";
 
 interface Person {
@@ -34,9 +30,9 @@ export const peopleOf = ({ db }: Tx, { month, from, to, adjusts, closedAt }: Mon
     .orderBy("nameKey")
     .orderBy("id");
 
-function effortOf(days: readonly PromoterDay[], { visitCents, kmCents }: Rates): Effort {
+function effortOf(days: readonly PromoterDay[], hasRates: boolean): Effort {
   const { metres, amountCents, ...counts } = sumOfDays(days);
-  const isPaid = visitCents !== null || kmCents !== null || amountCents !== 0;
+  const isPaid = hasRates || amountCents !== 0;
   return { ...counts, km: metres / 1000, amountCents: isPaid ? amountCents : null };
 }
 
@@ -44,16 +40,16 @@ function totalOf(
   person: Person,
   month: Month,
   days: readonly PromoterDay[],
-  rates: Rates,
+  hasRates: boolean,
 ): PromoterTotal {
   const adjusting = days.filter(({ date }) => date < month.from);
   const { metres, roadMetres } = sumOfDays(days);
   return {
-    ...effortOf(days, rates),
+    ...effortOf(days, hasRates),
     promoterId: person.id,
     promoterName: person.name,
     distanceBasis: roadMetres === 0 ? "straight" : roadMetres === metres ? "roads" : "mixed",
-    adjustments: adjusting.length > 0 ? effortOf(adjusting, rates) : null,
+    adjustments: adjusting.length > 0 ? effortOf(adjusting, hasRates) : null,
   };
 }
 
@@ -64,11 +60,12 @@ export async function promoterTotals(tx: Tx, month: Month, people: readonly Pers
     people.map(({ id }) => id),
   );
   const daysOf = groupBy(days, ({ promoterId }) => promoterId);
-  const ratesOf = await rateFinder(tx, month);
+  const ratesOf = await monthRatesFinder(tx, month);
   return people.map((person) => {
-    const rates = ratesOf(person.id, month.from);
+    const { rates, rateChanges } = ratesOf(person.id);
+    const hasRates = [rates, ...rateChanges].some(paysAnything);
     const own = daysOf.get(person.id) ?? [];
-    return { ...totalOf(person, month, own, rates), rates, own };
+    return { ...totalOf(person, month, own, hasRates), rates, rateChanges, hasRates, own };
   });
 }
 
@@ -93,14 +90,14 @@ export async function promoterStatement(
   month: Month,
   person: Person,
 ): Promise<PromoterStatement> {
-  const [{ own, ...total }] = await promoterTotals(tx, month, [person]);
+  const [{ own, hasRates, ...total }] = await promoterTotals(tx, month, [person]);
   const withVoids = own.flatMap(({ date, figures }) => (figures.tasksVoided > 0 ? date : []));
   return {
     ...month,
     ...total,
     byDay: own
       .map((day) => ({
-        ...effortOf([day], total.rates),
+        ...effortOf([day], hasRates),
         date: day.date,
         adjustment: day.date < month.from,
       }))

@@ -1,7 +1,8 @@
 import type { BrandStatement, StatementLine, StoreTotal } from "@shelftrail/domain/api/statements";
 import type { Language } from "@shelftrail/domain/language";
+import { moneyIn } from "@shelftrail/domain/rules/money";
 import { monthOn } from "@shelftrail/domain/rules/months";
-import { BASIS_NAMES, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
+import { BASIS_NAMES, ENTRY_NAMES, ratesInWords } from "@shelftrail/domain/rules/statementWords";
 import type { Tx } from "../db/transaction";
 import type { Transact } from "../http/handler";
 import { inBatches } from "../jobs/batches";
@@ -82,6 +83,11 @@ export async function promoterSheet(tx: Tx, month: Month, language: Language) {
     title: `${title} (${month.currency})`,
     value: (row: Row) => inUnits(cents(row)),
   });
+  const { format } = moneyIn(month.currency, language);
+  const rateChanges = (row: Row) =>
+    row.rateChanges
+      .map((change) => `${change.startsOn}: ${ratesInWords(change, language, format)}`)
+      .join("; ") || null;
 
   return {
     name: words.promoters,
@@ -96,6 +102,7 @@ export async function promoterSheet(tx: Tx, month: Month, language: Language) {
       money(words.amount, ({ amountCents }) => amountCents),
       { title: words.adjustedVisits, value: ({ adjustments }) => adjustments?.visitsDone ?? null },
       money(words.adjustedAmount, ({ adjustments }) => adjustments?.amountCents),
+      { title: words.rateChanges, width: 50, value: rateChanges },
     ],
   } satisfies SheetLayout<Row>;
 }

@@ -34,6 +34,7 @@ const en = {
   basis: "Km are",
   visitRate: "Rate a visit",
   kmRate: "Rate a km",
+  rateChanges: "Rates later in the month",
   adjustedVisits: "Visits from closed months",
   adjustedAmount: "Amount from closed months",
 };
@@ -74,6 +75,7 @@ export const WORDS: Translated<typeof en> = {
     basis: "Km medidos",
     visitRate: "Valor por visita",
     kmRate: "Valor por km",
+    rateChanges: "Reajustes no mês",
     adjustedVisits: "Visitas de meses fechados",
     adjustedAmount: "Valor de meses fechados",
   },

@@ -25,7 +25,7 @@ export const giveAccessLink = handle(makeAccessLink, async (call) => {
   const user = await lockUser(tx, params.id);
   if (user.email) throw hasEmail();
   if (user.status === "inactive") throw linkNeedsAccess();
-  const link = await createLink(tx, "invite", user, now);
+  const link = await createLink(tx, "invite", user, now, actor.id);
   await logChange(tx, actor.id, { action: "access_link_made", userId: user.id });
   return { url: appAddress(services.settings, link), expiresAt: link.expiresAt };
 });

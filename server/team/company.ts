@@ -31,6 +31,7 @@ const LOGGED_WHOLE = [
   "timezone",
   "currency",
   "notDoneReasons",
+  "refusedEntryReason",
   "mealBreak",
   "weeklyLimitMin",
   "unplannedVisits",

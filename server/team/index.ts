@@ -1,4 +1,5 @@
 import { listEntries } from "../audit/entries";
+import { dropImport } from "../sheets/import/forget";
 import { importJob } from "../sheets/import/longImport";
 import { importHandler } from "../sheets/import/upload";
 import type { Subject } from "../subject";
@@ -32,5 +33,5 @@ export const team: Subject = {
     listEntries,
     importHandler(teamImporter),
   ],
-  jobs: [mailNewTeam, importJob(teamImporter)],
+  jobs: [mailNewTeam, importJob(teamImporter), dropImport],
 };

@@ -21,7 +21,7 @@ import { handle, handleInSteps } from "../http/handler";
 import { checkVersion } from "../http/writes";
 import { discardCompanyMedia } from "../media/cleanup";
 import { dropRoutesOf, handOverRoutes, hasPlans } from "../routes/handOver";
-import { forgetImports } from "../sheets/import/longImport";
+import { forgetImports } from "../sheets/import/forget";
 import { holdMember, keepAnAdmin } from "./roster";
 import { passOnTeam } from "./supervision";
 
@@ -48,7 +48,7 @@ async function reasonToKeep(tx: Tx, user: UserRow, today: string) {
 async function letGo(tx: Tx, user: UserRow, actor: Actor) {
   if (user.role !== "promoter") await passOnTeam(tx, user.id, { actorId: actor.id });
   await changePhotos(tx, user, NO_PHOTOS);
-  await forgetImports(tx);
+  await forgetImports(tx, user);
 }
 
 async function removeUser(tx: Tx, user: UserRow, actor: Actor) {

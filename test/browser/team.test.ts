@@ -6,6 +6,7 @@ import { getUser } from "@shelftrail/domain/api/users";
 import { afterAll, afterEach, test } from "vitest";
 import { PASSWORD } from "../support/agency";
 import { expect, PHONE, startSite } from "../support/browser";
+import { phoneOn } from "../support/changes";
 import { shareDocument } from "../support/documents";
 import { waysIn } from "../support/sessions";
 
@@ -91,6 +92,22 @@ test("an older form undoes none of a colleague's changes to settings or a docume
   await expect
     .poll(() => admin.call(getDocument, { params }))
     .toMatchObject({ title: "Renamed", promoterIds: [stays.id] });
+});
+
+test("a refused entry is still known for one after its reason is reworded", async () => {
+  const desk = await site.open({ user: admin, path: "company" });
+  await field(desk, "Reason 2").clear();
+  await field(desk, "Reason 2").fill("Turned away");
+  await press(desk, "Save");
+  await expect(desk.getByText("Saved", { exact: true })).toBeVisible();
+
+  const promoter = await agency.user("promoter");
+  const { visits } = await agency.route(promoter, { stores: 2 });
+  const phone = phoneOn(site.server.clock);
+  await phone.send(promoter, phone.skip(visits[0], "Turned away"), phone.skip(visits[1]));
+  await desk.goto(site.urlOf("dashboard"));
+  for (const kind of ["Entry refused (1)", "Stop skipped (1)"])
+    await expect(desk.getByText(kind)).toBeVisible();
 });
 
 test("a founder's first magic link says that it removed the password, and asks for a new one", async () => {

@@ -207,6 +207,29 @@ describe("a person with no e-mail", () => {
     ]);
   });
 
+  test.each([
+    ["deactivated", ["POST /deactivate"]],
+    ["deactivated and brought back", ["POST /deactivate", "POST /reactivate"]],
+    ["signed out everywhere", ["POST /sign-out"]],
+    ["made a supervisor", ["PATCH "], { role: "supervisor" }],
+    ["deleted", ["DELETE "]],
+  ])("cannot use a link from an admin who was then %s", async (_, calls, body = undefined) => {
+    const company = await server.agency();
+    const [leaver, user] = [
+      await company.user("admin"),
+      await company.user("promoter", { email: "", phone: "21 99999-0009" }),
+    ];
+    const codeFrom = async (maker) => {
+      const { url } = (await maker.send("POST", `/users/${user.id}/access-link`)).body;
+      return new URL(url).searchParams.get("code");
+    };
+    const [theirs, colleagues] = [await codeFrom(leaver), await codeFrom(company.admin)];
+    for (const [method, action] of calls.map((call) => call.split(" ")))
+      await company.admin.send(method, `/users/${leaver.id}${action}`, body);
+    expect(await statusOf(accept(theirs))).toBe(400);
+    expect(await statusOf(accept(colleagues))).toBe(200);
+  });
+
   test("needs a phone that nobody else on the team has", async () => {
     const user = await invite({ email: "", phone: "(21) 99999-0001" });
     const refusals = [

@@ -6,12 +6,13 @@ import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { afterAll, expect, test } from "vitest";
 import { formWithFile } from "../../dev/server/apiClient";
 import { loadDemoStreets } from "../../dev/server/demoStreets";
-import { forgetImports } from "../../server/sheets/import/longImport";
+import { forgetImports } from "../../server/sheets/import/forget";
 import { knownStores } from "../../server/stores/import/knownStores";
 import { storeImporter } from "../../server/stores/import/storeImporter";
 import { storeSheet } from "../../server/stores/import/storeSheet";
 import { teamImporter } from "../../server/team/import/teamImporter";
 import { teamSheet } from "../../server/team/import/teamSheet";
+import { holdCompany } from "../../server/team/roster";
 import { mailsTo } from "../support/mail";
 import { directImport, importSheet } from "../support/sheets";
 import { startTestServer } from "../support/testServer";
@@ -322,27 +323,56 @@ test("people come by phone alone, and a pending person's corrected e-mail makes 
   expect(await sendTeam(second, { answers })).toMatchObject({ created: 1, unchanged: 2 });
 });
 
-test("once imports are forgotten, none holds a cell, and one under way stores nothing", async () => {
-  const agency = await server.agency();
-  await agency.admin.send("POST", "/stores/import?dryRun", longSheet("Segredo"));
-  await server.jobsDone();
-  const { body } = await server.services.database.inCompany(agency.id, async (tx) => {
+/** Sends a long sheet, and erases someone while its import waits to store the rows. */
+async function importDuringErasure(agency, path, sheet, person) {
+  const { body } = await agency.inCompany(async (tx) => {
     await knownStores(tx, { toChange: true });
-    const queued = await agency.admin.send("POST", "/stores/import", longSheet("Segredo"));
-    await forgetImports(tx);
+    await holdCompany(tx);
+    const queued = await agency.admin.send("POST", path, sheet);
+    await forgetImports(tx, { email: "", phoneKey: null, ...person });
     return queued;
   });
   await server.jobsDone();
-  expect(await agency.admin.call(getImport, { params: body })).toMatchObject({
-    error: { code: "import_interrupted" },
-  });
-  expect(await storesOf(agency)).toEqual([]);
+  return agency.admin.call(getImport, { params: body });
+}
+
+async function keptOfImports(agency) {
   const kept = await server.sql(
     `select report::text from imports where company_id = $1
      union all select rows from import_batches where company_id = $1`,
     [agency.id],
   );
-  expect(JSON.stringify(kept)).not.toMatch(/Loja|Segredo/);
+  return JSON.stringify(kept);
+}
+
+test("an import goes on while someone is erased, and soon after no import holds a cell", async () => {
+  const agency = await server.agency();
+  await agency.admin.send("POST", "/stores/import?dryRun", longSheet("Antigo"));
+  await server.jobsDone();
+  expect(await keptOfImports(agency)).toMatch(/Antigo/);
+  const report = await importDuringErasure(agency, "/stores/import", longSheet("Segredo"), {});
+  expect(report).toMatchObject({ status: "done", created: report.rows });
+  expect(await keptOfImports(agency)).not.toMatch(/Antigo/);
+
+  await server.jobsDone({ hurry: true });
+  await server.jobsDone({ hurry: true });
+  expect(await keptOfImports(agency)).toBe("[]");
+});
+
+test.each([
+  [{ email: "p7@x.test" }, "failed"],
+  [{ phoneKey: "11988880007" }, "failed"],
+  [{ email: "other@x.test", phoneKey: "11977770007" }, "done"],
+])("erasing %j during the import of a team leaves it %s", async (person, status) => {
+  const agency = await server.agency();
+  const rows = Array.from(
+    { length: 1001 },
+    (_, n) => `Pessoa ${n};${n === 7 ? "p7@x.test" : ""};${11988880000 + n}`,
+  );
+  const sheet = formWithFile(Buffer.from(["nome;e-mail;celular", ...rows].join("\n")));
+  const report = await importDuringErasure(agency, importTeam.path, sheet, person);
+  expect(report.status).toBe(status);
+  if (status === "failed") expect(await keptOfImports(agency)).not.toMatch(/Pessoa/);
 });
 
 test("uploads that are abandoned, also while they wait their turn, hold up no later one", async () => {

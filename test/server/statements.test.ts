@@ -16,7 +16,7 @@ import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { midnightSweep } from "../../server/visits/sweep";
 import { EVERY_STEP_TYPE } from "../support/agency";
 import { phoneOn } from "../support/changes";
-import { billingOffice } from "../support/month";
+import { billingOffice, rowsOf } from "../support/month";
 import { jpeg } from "../support/pictures";
 import { startTestServer } from "../support/testServer";
 
@@ -83,7 +83,7 @@ test("a promoter's month counts km in the order worked, pays no voided visit, an
     [0.09, 0.018].map((north) => agency.store({ lat: store.lat + north })),
   );
   await admin.call(updateRates, { params: agency, body: { visitCents: 1000, kmCents: 85 } });
-  await admin.call(updateRates, { params: ana, body: { visitCents: 1800 } });
+  await admin.call(updateRates, { params: ana, body: { visitCents: 1800, startsOn: null } });
   const visits = [];
   for (const stop of [store, far, near])
     visits.push(await office.worked(ana, "2027-03-10", stop, [aurora]));
@@ -143,6 +143,47 @@ test("work that arrives after the closing is billed and paid once, at that month
   await office.close("2027-04");
   expect(await brandsIn("2027-04")).toMatchObject([{ adjustments }]);
   expect([await brandsIn("2027-05"), (await monthOf(ana, "2027-05")).byDay]).toEqual([[], []]);
+});
+
+test("a new rate holds from today, or from its day, and earlier days keep theirs", async () => {
+  const set = (of, body) => admin.call(updateRates, { params: of, body });
+  const paid = async () => (await monthOf(ana, "2027-03")).byDay.map((day) => day.amountCents);
+  await workOn("03-08", "03-15", "03-22");
+  await set(agency, { visitCents: 1000 });
+  expect(await set(agency, { visitCents: 1500 })).toMatchObject({ startsOn: agency.today() });
+  await set(ana, { visitCents: 2000 });
+  expect(await paid()).toEqual([1000, 1000, 1000]);
+
+  await set(agency, { startsOn: "2027-03-08" });
+  await set(agency, { startsOn: "2027-03-15" });
+  await set(ana, { startsOn: "2027-03-22" });
+  expect(await paid()).toEqual([1000, 1500, 2000]);
+  const sheet = await admin.send("GET", "/statements/promoters.csv?month=2027-03");
+  expect(rowsOf(sheet.body)).toMatchObject([
+    {
+      "Rate a visit (USD)": "10",
+      "Rates later in the month": "2027-03-15: $15.00 a visit; 2027-03-22: $20.00 a visit",
+      "Amount (USD)": "45",
+    },
+  ]);
+
+  const offline = await office.plan(ana, "2027-03-16", store, [aurora]);
+  await office.close("2027-03");
+  expect(await set(agency, { visitCents: 9900, startsOn: null })).toMatchObject({ earlier: [] });
+  await office.work(ana, offline);
+  expect(await paid()).toEqual([1000, 1500, 2000]);
+  expect((await monthOf(ana, "2027-04")).adjustments).toMatchObject({ amountCents: 1500 });
+});
+
+test("a month that was closed before rates had days pays late work at its own rates", async () => {
+  const offline = await office.plan(ana, "2027-03-16", store, [aurora]);
+  await office.close("2027-03");
+  await server.sql("update closed_months set rates = $2 where company_id = $1", [
+    agency.id,
+    JSON.stringify([{ id: agency.id, visitCents: 700, kmCents: null }]),
+  ]);
+  await office.work(ana, offline);
+  expect((await monthOf(ana, "2027-04")).adjustments).toMatchObject({ amountCents: 700 });
 });
 
 test("a closed day's km change only with its stops, and not with a pin that moved since", async () => {

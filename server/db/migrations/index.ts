@@ -27,6 +27,7 @@ import photoReuse from "./026_photo_reuse";
 import months from "./027_months";
 import clientLinks from "./028_client_links";
 import roads from "./029_roads";
+import office from "./035_office";
 import foundation from "./000_foundation";
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -61,4 +62,5 @@ export const MIGRATIONS: Record<string, string> = {
   "027_months": months,
   "028_client_links": clientLinks,
   "029_roads": roads,
+  "035_office": office,
 };

@@ -18,6 +18,7 @@ declare module "." {
       holidays: Generated<string[]>;
       currency: Generated<string>;
       notDoneReasons: Generated<string[]>;
+      refusedEntryReason: string | null;
       mealBreak: MealBreak | null;
       weeklyLimitMin: number | null;
       unplannedVisits: Generated<boolean>;
@@ -74,6 +75,7 @@ declare module "." {
       purpose: LinkPurpose;
       userId: string;
       sentTo: string;
+      madeBy: string | null;
       expiresAt: Instant;
     };
     attempts: { key: string; expiries: Date[] };

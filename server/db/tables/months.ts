@@ -1,15 +1,19 @@
-import type { Rates } from "@shelftrail/domain/api/statements";
+import type { DatedRates, Rates } from "@shelftrail/domain/api/statements";
 import type { Generated, GeneratedAlways } from "kysely";
-import type { CompanyRow, Instant, Json } from "./columns";
+import type { CompanyRow, DefaultJson, Instant, Json } from "./columns";
+
+/** A month that was closed before rates had days holds none. */
+export type StoredRates = Rates & { id: string; startsOn?: string | null; earlier?: DatedRates[] };
 
 declare module "." {
   interface Tables {
-    rates: CompanyRow & Rates & { id: string; version: Generated<number> };
+    rates: CompanyRow &
+      DatedRates & { id: string; earlier: DefaultJson<DatedRates[]>; version: Generated<number> };
     closedMonths: CompanyRow & {
       month: string;
       closedAt: Instant;
       currency: string;
-      rates: Json<(Rates & { id: string })[]>;
+      rates: Json<StoredRates[]>;
     };
     monthChanges: CompanyRow & {
       id: GeneratedAlways<number>;

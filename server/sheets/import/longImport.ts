@@ -21,7 +21,7 @@ const PROGRESS_EVERY_MS = 300;
  */
 const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
-async function findImport({ db }: Tx, id: string, now: Date) {
+export async function findImport({ db }: Tx, id: string, now: Date) {
   const found = await db
     .selectFrom("imports")
     .selectAll()
@@ -38,7 +38,7 @@ async function findImport({ db }: Tx, id: string, now: Date) {
 }
 
 /** False if the import had ended already. */
-async function finish({ db }: Tx, id: string, report: ImportReport) {
+export async function finish({ db }: Tx, id: string, report: ImportReport) {
   const { numUpdatedRows } = await db
     .updateTable("imports")
     .set({ progress: 1, report: JSON.stringify(report) })
@@ -47,25 +47,6 @@ async function finish({ db }: Tx, id: string, report: ImportReport) {
     .executeTakeFirstOrThrow();
   await db.deleteFrom("importBatches").where("importId", "=", id).execute();
   return numUpdatedRows > 0;
-}
-
-/**
- * For when a person is erased: a sheet of any kind may name them, in any cell. Results are dropped,
- * and imports under way end as interrupted.
- */
-export async function forgetImports({ db }: Tx) {
-  const blank = reportOf({ sheets: [], columns: [], mapping: {}, rows: 0 }, false, { rows: [] });
-  const stopped = await db
-    .updateTable("imports")
-    .set({ progress: 1, report: JSON.stringify({ ...blank, status: "failed" }) })
-    .where("progress", "<", 1)
-    .returning("id")
-    .execute();
-  await db
-    .deleteFrom("imports")
-    .where(sql<boolean>`id <> all (${stopped.map(({ id }) => id)})`)
-    .execute();
-  await db.deleteFrom("importBatches").execute();
 }
 
 /** Saves progress now and then, and never makes the import wait for that. */
