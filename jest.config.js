@@ -13,10 +13,14 @@ const TRANSFORMED = [
   "uuid",
 ];
 
-const project = (platform) => ({
+/** These test nothing that differs between the two phones, so they run as one of them. */
+const ALIKE = ["fieldEntry", "imports", "planning", "proposals", "reports", "session"];
+
+const project = (platform, leftOut = []) => ({
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/test/app"],
   testMatch: ["**/*.test.ts?(x)"],
+  testPathIgnorePatterns: leftOut.map((name) => `/${name}\\.test`),
   setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join("|")})`,
@@ -26,7 +30,7 @@ const project = (platform) => ({
 });
 
 module.exports = {
-  projects: [project("ios"), project("android")],
+  projects: [project("ios"), project("android", ALIKE)],
   testTimeout: 60_000,
   maxWorkers: 2,
 };

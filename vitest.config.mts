@@ -1,17 +1,23 @@
 import { defineConfig } from "vitest/config";
 
 const project = (name: string, include: string, testTimeout: number) => ({
-  extends: true as const,
-  test: { name, include: [include], testTimeout },
+  test: {
+    name,
+    include: [include],
+    testTimeout,
+    hookTimeout: 120_000,
+    setupFiles: ["test/support/seedProperties.ts"],
+    execArgv: ["--import", "./test/support/builtThreads.mjs"],
+    // Loading the server takes longer than most files' tests, so a process keeps it for its next file.
+    isolate: false,
+  },
 });
 
 export default defineConfig({
   test: {
-    setupFiles: ["test/support/seedProperties.ts"],
-    execArgv: ["--import", "./dev/typescript.mjs"],
+    globalSetup: "test/support/buildThreads.ts",
     // Each file's server opens its own connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
-    hookTimeout: 120_000,
     projects: [
       project(
         "node",

@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
-import { promisify } from "node:util";
+import { parseArgs, promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { cutIconFont } from "./web/iconFont";
 import { addManifest } from "./web/manifest";
@@ -11,7 +11,9 @@ import { addManifest } from "./web/manifest";
 const OUTPUT = "dist/web";
 const ICON_FONT = "icons.woff2";
 const COMPRESSIBLE = /\.(html|m?js|css|wasm|txt)$/;
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } };
+/** With `--quick`, as for tests, the packed files are larger and take a second to make. */
+const { quick } = parseArgs({ options: { quick: { type: "boolean" } } }).values;
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: quick ? 4 : 11 } };
 
 const built = async () =>
   (await readdir(OUTPUT, { recursive: true })).map((file) => join(OUTPUT, file));

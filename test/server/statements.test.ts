@@ -12,6 +12,7 @@ import {
 import { updateTemplate } from "@shelftrail/domain/api/templates";
 import { restoreTask, voidTask } from "@shelftrail/domain/api/visitsReview";
 import { unzipSync } from "fflate";
+import * as exportLimits from "@shelftrail/domain/api/exports";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { midnightSweep } from "../../server/visits/sweep";
 import { EVERY_STEP_TYPE } from "../support/agency";
@@ -20,10 +21,8 @@ import { billingOffice, rowsOf } from "../support/month";
 import { jpeg } from "../support/pictures";
 import { startTestServer } from "../support/testServer";
 
-vi.mock("@shelftrail/domain/api/exports", async (original) => ({
-  ...(await original()),
-  PHOTOS_PER_BOOK: 1,
-}));
+vi.spyOn(exportLimits, "PHOTOS_PER_BOOK", "get").mockReturnValue(1);
+afterAll(() => vi.restoreAllMocks());
 
 const server = await startTestServer();
 afterAll(server.stop);

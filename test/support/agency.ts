@@ -4,6 +4,7 @@ import argon2 from "argon2";
 import { apiClient } from "../../dev/server/apiClient";
 import { createTokens } from "../../server/http/tokens";
 import { addTemplate } from "../../server/templates/records";
+import { counterByServer } from "./counter";
 
 export const PASSWORD = "correct horse battery";
 export const AVENIDA_PAULISTA = { lat: -23.5614, lon: -46.6559 };
@@ -23,7 +24,7 @@ export const EVERY_STEP_TYPE = [
 ];
 
 let passwordHash;
-let serial = 0;
+const nextSerial = counterByServer();
 
 /** A company whose rows are put straight into the database, for tests of something else. */
 export async function createAgency(
@@ -46,7 +47,7 @@ export async function createAgency(
 
   /** An active user with `PASSWORD`, and a client (`call`, `send`, `upload`) whose token is always fresh. */
   async function user(role, fields = {}) {
-    serial += 1;
+    const serial = nextSerial(server);
     const row = await insert("users", {
       name: `Person ${serial}`,
       email: `${role}${serial}@agency.test`,
@@ -63,7 +64,7 @@ export async function createAgency(
 
   const store = (fields = {}) =>
     insert("stores", {
-      name: `Mercado ${(serial += 1)}`,
+      name: `Mercado ${nextSerial(server)}`,
       address: "Avenida Paulista, 1578",
       ...AVENIDA_PAULISTA,
       ...fields,
@@ -99,6 +100,7 @@ export async function createAgency(
   }
 
   return {
+    server,
     id,
     name,
     timezone,

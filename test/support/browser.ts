@@ -19,8 +19,10 @@ function shiftDate(offsetMs) {
   const realNow = Date.now;
   Date.now = () => realNow() + globalThis.clockOffsetMs;
   globalThis.Date = new Proxy(Date, {
-    construct: (target, args, subclass) =>
-      Reflect.construct(target, args.length ? args : [Date.now()], subclass),
+    // A method, since tsx would wrap a named arrow in a helper that the page lacks.
+    construct(target, args, subclass) {
+      return Reflect.construct(target, args.length ? args : [Date.now()], subclass);
+    },
   });
 }
 

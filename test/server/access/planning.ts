@@ -1,8 +1,9 @@
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { OFFICE, OUR_OFFICE } from "../../support/accessRows";
+import { counterByServer } from "../../support/counter";
 
-let daysUsed = 0;
-const freeDay = (agency) => addDays(agency.today(), 100 + (daysUsed += 1));
+const nextDay = counterByServer();
+const freeDay = (agency) => addDays(agency.today(), 100 + nextDay(agency.server));
 const week = ({ agency }) => ({ from: agency.today() });
 const asQuery = async (world) => ({ query: week(world) });
 const asBody = async (world) => ({ body: week(world) });

@@ -1,10 +1,11 @@
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { MEMBER, OUR_OFFICE, OWNER_OR_OFFICE } from "../../support/accessRows";
+import { counterByServer } from "../../support/counter";
 
-let daysUsed = 0;
+const nextDay = counterByServer();
 const freeDay = ({ agency, promoter }) => ({
   promoterId: promoter.id,
-  date: addDays(agency.today(), (daysUsed += 1)),
+  date: addDays(agency.today(), nextDay(agency.server)),
 });
 const newDraft = (world) =>
   world.agency.route(world.promoter, { ...freeDay(world), stores: [world.store], status: "draft" });
