@@ -9,18 +9,19 @@ import { Ruin } from "./ruin";
 /** In average legs. */
 const HOT = 1.2;
 const COLD = 0.04;
+/** It stays hot while the weights rise, so that the plan can give way to them. */
+const LATE_COOLING = 3;
 export const STAGES = 100;
 /** Effort is counted, never timed, so that a busy machine gives the same plan. */
 const MOST_STEPS = 400_000;
 const LEAST_FREEDOM = 0.2;
 const MOST_EFFORT_A_STEP = 1500;
 /**
- * The share of their weight with which waiting and uneven days begin. At full weight from the
+ * The share of their weight with which waiting and uneven work begin. At full weight from the
  * start, they would freeze the plan before its tours have become compact.
  */
-export const FIRST_WAIT_SHARE = 0.0005;
-const FIRST_DAY_SHARE = 0.005;
-const FULL_WEIGHT_STAGE = 97;
+export const FIRST_SHARE = 0.06;
+const FULL_WEIGHT_STAGE = 90;
 
 /** Stops that stay leave less to search. */
 export function stepsFor(model: Model): number {
@@ -39,6 +40,8 @@ export interface Course {
   seed?: number;
   /** That of the whole team's first plan. */
   averageLeg: number;
+  /** The whole team's `evenLevel`, for a search of only some of it. */
+  level?: number;
   /** Whether some weights begin low, which takes many steps to make up for. */
   easesIn: boolean;
 }
@@ -77,12 +80,12 @@ export function anneal(model: Model, course: Course, onProgress?: (share: number
 
   const stepsAStage = steps / STAGES;
   for (let stage = first + 1; stage <= last; stage++) {
-    const temperature = stage === STAGES ? 0 : averageLeg * HOT * (COLD / HOT) ** (stage / STAGES);
+    const cooled = (stage / STAGES) ** LATE_COOLING;
+    const temperature = stage === STAGES ? 0 : averageLeg * HOT * (COLD / HOT) ** cooled;
     const mostEffort = (stage - first) * Math.max(stepsAStage, 1000) * MOST_EFFORT_A_STEP;
-    const ease = easesIn ? Math.max(0, 1 - stage / FULL_WEIGHT_STAGE) : 0;
-    weighWaiting(model, FIRST_WAIT_SHARE ** ease);
-    plan.balance?.setQuotas();
-    if (plan.balance) plan.balance.dayShare = FIRST_DAY_SHARE ** ease;
+    const share = easesIn ? FIRST_SHARE ** Math.max(0, 1 - stage / FULL_WEIGHT_STAGE) : 1;
+    weighWaiting(model, share);
+    plan.balance?.weigh(share, course.level);
     for (let step = 0; step < stepsAStage && recreate.effort < mostEffort; step++) {
       const loose = ruin.strike(random.oneOf(visits));
       recreate.nearby(loose, ruin.retried);

@@ -1,11 +1,10 @@
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import type { Tour, Worker } from "./tour";
 
-/** How far a promoter's workload, and one of their days, may stray from even at no cost. */
+/** How far a promoter's workload may stray from even at no cost. */
 const PERSON_LEEWAY = 0.07;
-const DAY_LEEWAY = 0.25;
-/** Even days matter less than even people. */
-const DAY_WEIGHT = 0.3;
+/** Even days matter far less than even people: a day with an afternoon store is long anyway. */
+const DAY_WEIGHT = 0.08;
 
 /** The seconds of visits that cost nothing. */
 interface Band {
@@ -13,52 +12,54 @@ interface Band {
   most: number;
 }
 
-const ANY_LOAD: Band = { least: 0, most: Infinity };
-
 /**
  * Has every promoter work the same share of their shifts. Only visit time is priced, against a
  * quota that allows for the travel so far. Pricing travel too would reward the idle for detours.
  */
 export class Balance {
-  /** How much of their weight even days have. */
-  dayShare = 1;
+  /** How much of its weight evenness has. */
+  private share = 1;
   private readonly people: Band[] = [];
-  private readonly days: Band[] = [];
+  /** By promoter: the seconds of visits in an even day, or 0 if their days need not be even. */
+  private readonly evenDays: number[] = [];
 
   constructor(
     private readonly workers: Worker[],
     private readonly averageVisit: number,
   ) {}
 
-  setQuotas(): void {
-    const level = evenLevel(this.workers);
+  /** Sets the quotas anew, and gives them this share of their weight. */
+  weigh(share: number, level = evenLevel(this.workers)): void {
+    this.share = share;
     for (const worker of this.workers) {
-      const share = level * capacity(worker);
-      const quota = Math.max(0, share - busy(worker) - travelOf(worker));
-      const daily = quota / worker.tours.length;
-      this.people[worker.index] = around(
-        quota,
-        Math.max(PERSON_LEEWAY * share, this.averageVisit / 2),
-      );
+      const load = level * capacity(worker);
+      const quota = Math.max(0, load - busy(worker) - travelOf(worker));
+      const leeway = Math.max(PERSON_LEEWAY * load, this.averageVisit / 2);
+      this.people[worker.index] = { least: quota - leeway, most: quota + leeway + 1 };
       // Whoever has routes to fill is not given more days for the sake of even ones.
-      this.days[worker.index] = worker.tours.some(({ openingCost }) => openingCost > 0)
-        ? ANY_LOAD
-        : around(daily, Math.max(DAY_LEEWAY * daily, this.averageVisit));
+      const { tours } = worker;
+      const even = tours.length > 1 && tours.every(({ openingCost }) => openingCost === 0);
+      this.evenDays[worker.index] = even ? Math.max(quota / tours.length, this.averageVisit) : 0;
     }
   }
 
   /** The seconds of imbalance that one more visit adds to a promoter; negative where it helps. */
   addedToPerson({ index, visitSeconds }: Worker, seconds: number): number {
-    return added(this.people[index], visitSeconds, seconds);
+    const band = this.people[index];
+    return this.share * (outside(band, visitSeconds + seconds) - outside(band, visitSeconds));
   }
 
   addedToDay({ worker, visitSeconds }: Tour, seconds: number): number {
-    return this.dayShare * DAY_WEIGHT * added(this.days[worker.index], visitSeconds, seconds);
+    const even = this.evenDays[worker.index];
+    if (even === 0) return 0;
+    return (
+      this.share * DAY_WEIGHT * (stray(even, visitSeconds + seconds) - stray(even, visitSeconds))
+    );
   }
 }
 
 /** The share of their shifts that all would work, but for those whose routes exceed it already. */
-function evenLevel(workers: Worker[]): number {
+export function evenLevel(workers: Worker[]): number {
   const working = workers.filter(({ tours }) => tours.length > 0);
   const work = sumOf(working, (worker) => busy(worker) + worker.visitSeconds + travelOf(worker));
   const level = work / sumOf(working, capacity);
@@ -77,13 +78,11 @@ const settled = (worker: Worker) =>
 
 const travelOf = ({ tours }: Worker) => sumOf(tours, (tour) => tour.travelSeconds);
 
-const around = (middle: number, leeway: number): Band => ({
-  least: middle - leeway,
-  most: middle + leeway + 1,
-});
-
-const added = (band: Band, load: number, seconds: number) =>
-  outside(band, load + seconds) - outside(band, load);
+/** Next to nothing for a day that is a little long or short, and an even day's worth for an empty one. */
+function stray(even: number, load: number): number {
+  const off = Math.abs(load / even - 1);
+  return even * off * off * off;
+}
 
 /** Overwork counts for more the larger it is, so that what cannot be avoided is shared. */
 const outside = ({ least, most }: Band, load: number) =>

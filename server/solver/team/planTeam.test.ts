@@ -220,6 +220,17 @@ test("workloads are even unless only distance is to count, and the plan is the s
   expect(plan(team, stores)).toEqual(plan(team, stores));
 });
 
+test("a week's days are about even, but the morning before an afternoon store is filled", () => {
+  const worker = promoter({ workDays: upTo(3) });
+  const stopsByDay = (stores) =>
+    plan([worker], stores, needsAt(stores, { plannedMin: 60 }))
+      .routes.map(({ added }) => added.length)
+      .sort();
+  expect(stopsByDay(storesOf(9))).toEqual([3, 3, 3]);
+  const week = Array(7).fill([[13 * 60, 18 * 60]]);
+  expect(stopsByDay([...storesOf(9), ...storesOf(1, { week })])).toEqual([2, 2, 6]);
+});
+
 test("a short shift gets less, and so does someone who has routes already", () => {
   const stores = storesOf(9);
   const shares = (...team) =>

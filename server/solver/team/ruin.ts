@@ -1,12 +1,13 @@
 import type { Random } from "../random";
 import type { Plan } from "./plan";
-import type { Tour } from "./tour";
+import type { Tour, Worker } from "./tour";
 import type { Site, Visit } from "./visit";
 
 const AVERAGE_REMOVED = 8;
 const LONGEST_STRING = 10;
 const SPLIT_CHANCE = 0.5;
 const TAIL_CHANCE = 0.07;
+const AREA_CHANCE = 0.02;
 const WHOLE_STORE_CHANCE = 0.7;
 const NEAR_SITES = 10;
 const MOST_RETRIED = 4;
@@ -28,6 +29,7 @@ export class Ruin {
     this.retryUnplaced(seed.site);
     this.retried = this.loose.length;
     if (seed.tour && this.random.chance(TAIL_CHANCE)) this.swapTails(seed, seed.tour);
+    else if (seed.tour && this.random.chance(AREA_CHANCE)) this.swapAreas(seed, seed.tour.worker);
     this.removeStrings(seed);
     if (this.random.chance(WHOLE_STORE_CHANCE)) this.freeWholeStores();
     return this.loose;
@@ -77,7 +79,7 @@ export class Ruin {
    * since the first to go pays for the whole way from home.
    */
   private swapTails(seed: Visit, tour: Tour): void {
-    const { random, plan } = this;
+    const { random } = this;
     const { nearSites, nearWorkers } = seed.site;
     const near = nearSites[random.between(0, Math.min(2 * NEAR_SITES, nearSites.length) - 1)];
     const met = near.visits.length > 0 ? random.oneOf(near.visits) : seed;
@@ -88,12 +90,26 @@ export class Ruin {
     const whole = random.chance(0.2);
     const cut = whole ? 0 : tour.visits.indexOf(seed);
     const otherCut = whole ? 0 : other.visits.indexOf(met) + 1;
-    const tail: Visit[] = [];
-    const otherTail: Visit[] = [];
-    plan.remove(tour, cut, tour.visits.length - cut, tail);
-    plan.remove(other, otherCut, other.visits.length - otherCut, otherTail);
+    const [tail, otherTail] = [this.takeTail(tour, cut), this.takeTail(other, otherCut)];
     this.append(other, tail);
     this.append(tour, otherTail);
+  }
+
+  /** Two promoters trade all their days, which no trade of one day leads to: it would split stores. */
+  private swapAreas({ site }: Visit, worker: Worker): void {
+    const other = site.nearWorkers.length > 0 ? this.random.oneOf(site.nearWorkers) : worker;
+    const days = worker.tours.length;
+    if (other === worker || days === 1 || other.tours.length !== days) return;
+    const tours = [...worker.tours, ...other.tours];
+    tours
+      .map((tour) => this.takeTail(tour, 0))
+      .forEach((visits, at) => this.append(tours[(at + days) % tours.length], visits));
+  }
+
+  private takeTail(tour: Tour, first: number): Visit[] {
+    const tail: Visit[] = [];
+    this.plan.remove(tour, first, tour.visits.length - first, tail);
+    return tail;
   }
 
   private append(tour: Tour, visits: Visit[]): void {

@@ -1,4 +1,5 @@
-import { anneal, averageLegOf, FIRST_WAIT_SHARE, STAGES, stepsFor, type Course } from "./anneal";
+import { anneal, averageLegOf, FIRST_SHARE, STAGES, stepsFor, type Course } from "./anneal";
+import { evenLevel } from "./balance";
 import { layoutOf, modelOf, movableVisits, type Layout, type Model } from "./model";
 import { findNeighbours } from "./neighbours";
 import { finalPlan, firstPlan } from "./planTeam";
@@ -13,7 +14,7 @@ export const LEAST_VISITS_FOR_RIVALS = 60;
 const RIVALS = 4;
 const LEAST_VISITS_A_REGION = 600;
 const LEAST_PROMOTERS_A_REGION = 12;
-/** These even out the workloads, which no region can do alone. */
+/** These share the work out across the whole map, which no region can do alone. */
 const STAGES_AS_A_WHOLE = 4;
 /** Each round cuts at another angle, so that no border stays. */
 const STAGES_A_ROUND = 12;
@@ -47,7 +48,7 @@ export async function planThoroughly(
   runAll: RunAll,
   { steps, onProgress }: { steps?: number; onProgress?: OnProgress } = {},
 ): Promise<TeamPlan> {
-  const whole = firstPlan(task, FIRST_WAIT_SHARE);
+  const whole = firstPlan(task, FIRST_SHARE);
   const course = {
     steps: steps ?? stepsFor(whole),
     averageLeg: averageLegOf(whole),
@@ -84,7 +85,8 @@ async function byRegions(whole: Model, halvings: number, course: Course, runAll:
   const steps = course.steps / Math.sqrt(2 ** halvings);
   let layout = layoutOf(whole);
   for (let stage = STAGES_AS_A_WHOLE, seed = 0; stage < STAGES; stage += STAGES_A_ROUND, seed++) {
-    const round: Course = { ...course, steps, seed, stages: [stage, stage + STAGES_A_ROUND] };
+    const level = evenLevel(modelOf(task, layout).workers);
+    const round: Course = { ...course, steps, seed, level, stages: [stage, stage + STAGES_A_ROUND] };
     const regions = cut(task, layout, halvings, seed * GOLDEN_ANGLE);
     const found = await runAll(regions.map((region) => ({ task, layout: region, course: round })));
     layout = merged(found.map((region) => region.layout));
