@@ -46,6 +46,7 @@ const selectRoutes = statement<StoredRoute>(`
     from (
       select id, seq, store_id as "storeId", template_ids as "templateIds", planned_min as "plannedMin",
         planned_arrival as "plannedArrival", status, iso(check_in_at) as "checkInAt", published, cancelled,
+        iso(case when end_dist_m <= 500 then skipped_at end) as "skippedThereAt",
         note, do_next as "doNext", generated, parts
       from visits where route_id = r.id and (not cancelled or waiting and status = 'pending')) stop) held
   where not r.deleted order by r.date, r.id`);

@@ -60,7 +60,11 @@ export interface RoutePlan extends Slot {
 }
 
 export type StoredStop = PlannedStop &
-  Pick<Visit, "id" | "seq" | "plannedArrival" | "status" | "checkInAt"> & { published: boolean };
+  Pick<Visit, "id" | "seq" | "plannedArrival" | "status" | "checkInAt"> & {
+    published: boolean;
+    /** When it was skipped, if the phone was at the store then. */
+    skippedThereAt?: string | null;
+  };
 
 /** A route as it is stored. It is also a plan: the one that changes nothing. */
 export interface StoredRoute extends RoutePlan {

@@ -93,6 +93,29 @@ test("today counts from now and from where the promoter is", async () => {
   ).toMatchObject([{ before: null, startTime: "10:05", after: { endsAt: "10:39" } }]);
 });
 
+test("an urgent call allows for the way from a refused door, or from the first stop of a day with no home", async () => {
+  const { agency, ana, at, published, suggest } = await office();
+  const dora = await agency.user("promoter", { homeLat: null, homeLon: null });
+  const [route] = await Promise.all([ana, dora].map((who) => published(who, at(9, 8))));
+  const stop = { id: randomUUID(), ...stopsAt(at(1), { doNext: true })[0] };
+  const startFor = async ({ id }) =>
+    (await suggest({ stops: [stop], chosen: [{ visitId: stop.id, promoterId: id }] })).placed[0]
+      .startsAt;
+  const skip = (visit, step) =>
+    ana.send("POST", `/visits/${visit.id}/skip`, {
+      clientId: randomUUID(),
+      at: "2026-03-11T12:50:00Z",
+      reason: "Entry refused",
+      ...stepsNorth(step),
+    });
+  expect(await startFor(dora)).toBe("10:22");
+
+  await skip(route.visits[1], 0);
+  expect(await startFor(ana)).toBe("10:05");
+  await skip(route.visits[0], 9);
+  expect(await startFor(ana)).toBe("10:22");
+});
+
 test("nobody is suggested past their shift, weekly limit or absence, but a choice stands with a warning", async () => {
   const { agency, ana, bruno, carla, at, published, suggest, refusal } = await office();
   const date = TOMORROW;

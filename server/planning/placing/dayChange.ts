@@ -37,19 +37,29 @@ export function withWork(plan: RoutePlan, added: readonly AddedWork[]): RoutePla
 
 type Stop = PlannedStop & Partial<StoredStop>;
 
-/** The part of a day that lies ahead. Today that is from now, and from the store of the last check-in. */
+/** The part of a day that lies ahead. Today that is from now, and from the store where the promoter last was. */
 export function aheadOf({ facts, present }: Calendar, plan: RoutePlan): DayPlan {
   const day = facts.dayOf({ ...plan, stops: pendingOf(plan) });
   if (plan.date !== present.today) return day;
+  const from = ({ storeId }: Stop, startMin: number) => {
+    const { lat, lon } = facts.store(storeId);
+    return { ...day, start: { lat, lon }, startsAtFirstStop: false, startMin };
+  };
   const [last] = plan.stops
-    .flatMap((stop: Stop) => (stop.checkInAt ? { ...stop, checkInAt: stop.checkInAt } : []))
-    .sort((a, b) => b.checkInAt.localeCompare(a.checkInAt));
-  if (!last) return { ...day, startMin: Math.max(day.startMin, present.minute) };
-  const busyUntil =
-    last.status === "checked_in" ? present.minuteOf(last.checkInAt) + last.plannedMin : 0;
-  const { lat, lon } = facts.store(last.storeId);
-  const startMin = Math.max(busyUntil, present.minute);
-  return { ...day, start: { lat, lon }, startsAtFirstStop: false, startMin };
+    .flatMap((stop: Stop) => {
+      const thereAt = stop.checkInAt ?? stop.skippedThereAt;
+      return thereAt ? { ...stop, thereAt } : [];
+    })
+    .sort((a, b) => b.thereAt.localeCompare(a.thereAt));
+  if (last) {
+    const busyUntil =
+      last.status === "checked_in" ? present.minuteOf(last.thereAt) + last.plannedMin : 0;
+    return from(last, Math.max(busyUntil, present.minute));
+  }
+  if (present.minute <= day.startMin) return day;
+  // With no home, they have gone to the first stop that their phone shows.
+  const first = day.startsAtFirstStop && plan.stops.find(({ published }) => published);
+  return first ? from(first, present.minute) : { ...day, startMin: present.minute };
 }
 
 export type Measured = ReturnType<typeof measure>;
