@@ -2,7 +2,7 @@ import type { SpeedTable } from "../api/speeds";
 import type { User } from "../api/users";
 import type { MealBreak } from "../api/workingTime";
 import { weekdayOf } from "./dates";
-import { waitPriceOf } from "./dayCost";
+import { legPricing, waitPriceOf } from "./dayCost";
 import type { Point } from "./geo";
 import { clockTime, minutesOf, windowBetween, windowsOn, type TimeWindow } from "./hours";
 import { basisOf, legsAmong, type DistanceBasis, type Travel } from "./legs";
@@ -65,7 +65,7 @@ export interface DaySchedule {
   travelMin: number;
   /** For stores to open, and for the break's window. */
   waitMin: number;
-  /** What planning keeps low: the metres, plus the waiting at its price. */
+  /** What planning keeps low: the legs and the waiting, at their prices. */
   cost: number;
   endsAt: string;
   /** The same in minutes from midnight, which go on counting overnight. */
@@ -192,6 +192,7 @@ export function scheduleDay(day: DayPlan): DaySchedule {
     pastShift: time.leaves > day.shiftEndMin * 60,
   }));
   const metres = sumOf(legs, (leg) => leg.metres);
+  const hours = steps.map(({ openings }) => openings);
   return {
     stops,
     metres,
@@ -200,7 +201,7 @@ export function scheduleDay(day: DayPlan): DaySchedule {
     min: wholeMinutes(sumOf(steps, ({ travel, visit }) => travel + visit)),
     travelMin: wholeMinutes(sumOf(steps, ({ travel }) => travel)),
     waitMin: wholeMinutes(wait),
-    cost: metres + waitPriceOf(day) * wait,
+    cost: sumOf(legs, legPricing(day, hours)) + waitPriceOf(day) * wait,
     endsAt: clockOf(end),
     endMin: wholeMinutes(end),
     closedStops: closed,

@@ -21,7 +21,7 @@ export default {
   optimized: {
     shorter: "{{distance}} shorter",
     longer: "{{distance}} longer, to keep the opening hours",
-    longerWaitsLess: "{{distance}} longer, to wait less",
+    longerSooner: "{{distance}} longer, to end sooner",
     opensMore: "As long as before, with more stores open",
     waitsLess: "As long as before, with less waiting",
     same: "The order stays as it is",
@@ -38,7 +38,7 @@ export default {
         "Another order finds fewer stores closed, for {{distance}} more. It ends at {{time}}.",
       allOpenButLater: "Another order finds every store open, but ends at {{time}}.",
       moreOpenButLater: "Another order finds fewer stores closed, but ends at {{time}}.",
-      waitsLess: "Another order waits less and ends at {{time}}, for {{distance}} more.",
+      sooner: "Another order ends sooner, at {{time}}, for {{distance}} more.",
       shorterButLater: "Another order is {{distance}} shorter, but ends at {{time}}.",
     },
     keepHours: "Use that order",

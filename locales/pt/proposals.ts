@@ -23,7 +23,7 @@ export default {
   optimized: {
     shorter: "{{distance}} a menos",
     longer: "{{distance}} a mais, para respeitar os horários",
-    longerWaitsLess: "{{distance}} a mais, para esperar menos",
+    longerSooner: "{{distance}} a mais, para terminar mais cedo",
     opensMore: "A mesma distância, com mais lojas abertas",
     waitsLess: "A mesma distância, com menos espera",
     same: "A ordem fica como está",
@@ -41,7 +41,7 @@ export default {
         "Outra ordem encontra menos lojas fechadas, com {{distance}} a mais. Termina às {{time}}.",
       allOpenButLater: "Outra ordem encontra todas as lojas abertas, mas termina às {{time}}.",
       moreOpenButLater: "Outra ordem encontra menos lojas fechadas, mas termina às {{time}}.",
-      waitsLess: "Outra ordem espera menos e termina às {{time}}, com {{distance}} a mais.",
+      sooner: "Outra ordem termina mais cedo, às {{time}}, com {{distance}} a mais.",
       shorterButLater: "Outra ordem tem {{distance}} a menos, mas termina às {{time}}.",
     },
     keepHours: "Usar essa ordem",

@@ -15,14 +15,14 @@ interface Props extends PropsWithChildren {
 function outcomeOf(before: OrderedDay, after: OrderedDay) {
   const opensMore = after.closedStops < before.closedStops;
   if (after.km < before.km) return "shorter";
-  if (after.km > before.km) return opensMore ? "longer" : "longerWaitsLess";
+  if (after.km > before.km) return opensMore ? "longer" : "longerSooner";
   if (opensMore) return "opensMore";
   return after.waitMin < before.waitMin ? "waitsLess" : "same";
 }
 
 function offerOf(applied: OrderedDay, other: OrderedDay) {
   const longer = other.km > applied.km;
-  if (other.closedStops === applied.closedStops) return longer ? "waitsLess" : "shorterButLater";
+  if (other.closedStops === applied.closedStops) return longer ? "sooner" : "shorterButLater";
   if (other.closedStops === 0) return longer ? "allOpen" : "allOpenButLater";
   return longer ? "moreOpen" : "moreOpenButLater";
 }

@@ -46,7 +46,8 @@ export function optimizeDay(
 
     const safe = ifHarmless(applying(day, planner.orderStops(limited(day, best))));
     const extraKm = kmOf(best.after.metres - safe.after.metres);
-    const worthOffering = betterDayFirst(best.after, safe.after) < 0;
+    const worthOffering =
+      betterDayFirst(best.after, safe.after) < 0 && !noWorse(safe.after, best.after);
     return { ...safe, alternative: worthOffering ? { ...best.after, extraKm } : null };
   } catch (err) {
     log.warn({ err }, "The day solver failed");
@@ -54,7 +55,10 @@ export function optimizeDay(
   }
 }
 
-/** Optimizes many days off the event loop. A day ends later only to find more stores open. */
+/**
+ * Optimizes many days off the event loop. A day ends later only to find more stores open, and gets
+ * longer only for that or to wait less.
+ */
 export async function optimizeDays(
   { planner, log }: Tools,
   days: readonly DayPlan[],
@@ -65,9 +69,9 @@ export async function optimizeDays(
   }
   try {
     const results = await solve(days);
-    const later = [...days.keys()].filter((index) => needlesslyLater(results[index]));
-    const safe = await solve(later.map((index) => limited(days[index], results[index])));
-    later.forEach((index, turn) => (results[index] = ifHarmless(safe[turn])));
+    const harmed = [...days.keys()].filter((index) => harmsNeedlessly(results[index]));
+    const safe = await solve(harmed.map((index) => limited(days[index], results[index])));
+    harmed.forEach((index, turn) => (results[index] = ifHarmless(safe[turn])));
     return results;
   } catch (err) {
     log.warn({ err }, "The day solver failed");
@@ -75,13 +79,15 @@ export async function optimizeDays(
   }
 }
 
-const harmless = ({ before, after }: OptimizedDay) =>
-  after.metres <= before.metres &&
-  after.endMin <= before.endMin &&
-  after.closedStops <= before.closedStops;
+const noWorse = (a: DaySchedule, b: DaySchedule) =>
+  a.metres <= b.metres && a.endMin <= b.endMin && a.closedStops <= b.closedStops;
 
-const needlesslyLater = ({ before, after }: OptimizedDay) =>
-  after.endMin > before.endMin && after.closedStops === before.closedStops;
+const harmless = ({ before, after }: OptimizedDay) => noWorse(after, before);
+
+const harmsNeedlessly = ({ before, after }: OptimizedDay) =>
+  after.closedStops === before.closedStops &&
+  (after.endMin > before.endMin ||
+    (after.metres > before.metres && after.waitMin >= before.waitMin));
 
 const ifHarmless = (result: OptimizedDay): OptimizedDay =>
   harmless(result) ? result : { ...result, order: [...result.order.keys()], after: result.before };

@@ -1,4 +1,4 @@
-import { waitPriceOf } from "@shelftrail/domain/rules/dayCost";
+import { legPricing, waitPriceOf } from "@shelftrail/domain/rules/dayCost";
 import { legsAmong } from "@shelftrail/domain/rules/legs";
 import type { DayPlan, DaySchedule } from "@shelftrail/domain/rules/schedule";
 import {
@@ -25,7 +25,8 @@ export interface DayToOrder extends DayPlan {
  */
 export interface DayMatrix {
   size: number;
-  metres: Int32Array;
+  metres: Float64Array;
+  costs: Float64Array;
   seconds: Int32Array;
   departure: number;
   visitSeconds: Int32Array;
@@ -53,25 +54,29 @@ export function dayMatrix(day: DayToOrder): DayMatrix {
   const size = points.length;
   const departure = day.startMin * 60;
   const legBetween = legsAmong(day, points);
+  const hours = stops.map((stop) =>
+    unlessOver(openingsOf(stop.windows, stop.plannedMin), departure),
+  );
+  const priceOf = legPricing(day, hours);
   // A route ends at its last stop, so the legs back to node 0 stay at nothing.
-  const [metres, seconds] = [new Int32Array(size * size), new Int32Array(size * size)];
+  const [metres, costs] = [new Float64Array(size * size), new Float64Array(size * size)];
+  const seconds = new Int32Array(size * size);
   for (let from = startsAtFirstStop ? 1 : 0; from < size; from++) {
     for (let to = 1; to < size; to++) {
       const leg = legBetween(from, to);
       metres[from * size + to] = leg.metres;
+      costs[from * size + to] = priceOf(leg);
       seconds[from * size + to] = leg.seconds;
     }
   }
   return {
     size,
     metres,
+    costs,
     seconds,
     departure,
     visitSeconds: Int32Array.of(0, ...stops.map((stop) => stop.plannedMin * 60)),
-    openings: [
-      ANY_TIME,
-      ...stops.map((stop) => unlessOver(openingsOf(stop.windows, stop.plannedMin), departure)),
-    ],
+    openings: [ANY_TIME, ...hours],
     meal: mealOf(day),
     waitPrice: waitPriceOf(day),
     // Up to the last second that rounds to that minute.
@@ -79,8 +84,15 @@ export function dayMatrix(day: DayToOrder): DayMatrix {
   };
 }
 
+/** The same day, were waiting free. */
+export const byDistance = (day: DayMatrix): DayMatrix => ({
+  ...day,
+  costs: day.metres,
+  waitPrice: 0,
+});
+
 /**
- * Metres and priced waiting, plus `CLOSED_COST` for each stop that would be closed, with the break
+ * Legs and waiting, plus `CLOSED_COST` for each stop that would be closed, with the break
  * where that is least. Infinite beyond the day's limits.
  */
 export function costOf(day: DayMatrix, stops: ArrayLike<number>): number {
@@ -92,7 +104,7 @@ export function costOf(day: DayMatrix, stops: ArrayLike<number>): number {
 
 function costWithBreak(day: DayMatrix, stops: ArrayLike<number>, breakAt: number): number {
   const { size, openings, visitSeconds } = day;
-  let [metres, penalty, from, now, due] = [0, 0, 0, day.departure, day.meal];
+  let [metres, cost, from, now, due] = [0, 0, 0, day.departure, day.meal];
   for (let at = 0; at < stops.length; at++) {
     const stop = stops[at];
     let ready = now + day.seconds[from * size + stop];
@@ -105,13 +117,13 @@ function costWithBreak(day: DayMatrix, stops: ArrayLike<number>, breakAt: number
     const opens = earliestStart(openings[stop], ready);
     const start = Math.max(opens, ready);
     metres += day.metres[from * size + stop];
-    penalty += day.waitPrice * (start - busyUntil) + (opens === TOO_LATE ? CLOSED_COST : 0);
+    cost += day.costs[from * size + stop] + day.waitPrice * (start - busyUntil);
+    if (opens === TOO_LATE) cost += CLOSED_COST;
     now = start + visitSeconds[stop];
     from = stop;
     if (due && now > due.last) return Infinity;
   }
-  metres += day.metres[from * size];
-  return metres > day.mostMetres || now > day.latestEnd ? Infinity : metres + penalty;
+  return metres > day.mostMetres || now > day.latestEnd ? Infinity : cost + day.costs[from * size];
 }
 
 /** After this nobody waits any more. */

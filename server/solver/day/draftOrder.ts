@@ -20,7 +20,7 @@ const BLINK = 0.01;
 export class DraftOrder {
   /** The stops in order, once all are in. */
   readonly stops: Int32Array;
-  /** Metres, plus `CLOSED_COST` for each stop whose hours were given up. */
+  /** The legs' costs, plus `CLOSED_COST` for each stop whose hours were given up. */
   baseCost = 0;
   /** Metres for each second late. */
   price = 0.5;
@@ -75,7 +75,7 @@ export class DraftOrder {
   /** Starts from an order without the set `out`, and gives the stops that are left to put in. */
   load(order: Int32Array, out: number): number[] {
     const { nodes } = this;
-    const { size, metres, openings } = this.day;
+    const { size, costs, openings } = this.day;
     const left: number[] = [];
     let length = 0;
     let total = 0;
@@ -84,14 +84,14 @@ export class DraftOrder {
       this.hours[stop] = openings[stop];
       nodes[length + 1] = stop;
       if (out & bitOf(stop) || (this.timeForwards(length + 1) > 0 && this.strict)) left.push(stop);
-      else total += metres[nodes[length++] * size + stop];
+      else total += costs[nodes[length++] * size + stop];
     }
     nodes[length + 1] = 0;
     this.latest[length + 1] = END_OF_TIME;
     this.lateAfter[length + 1] = 0;
     for (let at = length; at > 0; at--) this.timeBackwards(at);
     this.length = length;
-    this.baseCost = total + metres[nodes[length] * size];
+    this.baseCost = total + costs[nodes[length] * size];
     return left;
   }
 
@@ -135,10 +135,10 @@ export class DraftOrder {
   }
 
   private detour(stop: number, gap: number): number {
-    const { size, metres } = this.day;
+    const { size, costs } = this.day;
     const before = this.nodes[gap] * size;
     const after = this.nodes[gap + 1];
-    return metres[before + stop] + metres[stop * size + after] - metres[before + after];
+    return costs[before + stop] + costs[stop * size + after] - costs[before + after];
   }
 
   /** The day's lateness and waiting with a stop in this gap, if the others kept their windows and break. */

@@ -25,9 +25,10 @@ const firstOf = (set: number) => 32 - Math.clz32(set & -set);
  * no other beats in both cost and time. Ways that cannot beat the `known` order are dropped.
  */
 export function exactOrder(day: DayMatrix, known: number[]): number[] {
-  const { size, seconds, openings, visitSeconds, waitPrice } = day;
+  const { size, costs, seconds, openings, visitSeconds, waitPrice } = day;
   const all = bitOf(size) - 1;
-  const toFinish = shortestFinishes(day);
+  const toFinish = leastFinishes(size, costs);
+  const metresLeft = day.mostMetres < Infinity ? leastFinishes(size, day.metres) : null;
   const beats = comparer(day);
   const labels = new Array<Label[] | undefined>(all + 1);
   labels[0] = [
@@ -46,12 +47,14 @@ export function exactOrder(day: DayMatrix, known: number[]): number[] {
     const due = meal ? null : previous.due;
     if (leaves > day.latestEnd || (due && leaves > due.last)) return;
 
-    const finish = toFinish[(all ^ seen) * size + stop];
+    const rest = (all ^ seen) * size + stop;
+    const finish = toFinish[rest];
     const metres = previous.metres + day.metres[leg];
     const wait = start - arrival - (meal?.seconds ?? 0);
     const cost =
-      previous.cost + day.metres[leg] + waitPrice * wait + (opens === TOO_LATE ? CLOSED_COST : 0);
-    if (cost + finish >= bound || metres + finish > day.mostMetres) return;
+      previous.cost + costs[leg] + waitPrice * wait + (opens === TOO_LATE ? CLOSED_COST : 0);
+    if (cost + finish >= bound || (metresLeft && metres + metresLeft[rest] > day.mostMetres))
+      return;
 
     const label = { stop, cost, metres, leaves, due, previous };
     if (seen === all) [best, bound] = [label, cost + finish];
@@ -64,8 +67,7 @@ export function exactOrder(day: DayMatrix, known: number[]): number[] {
       for (let left = all ^ seen; left > 0; left &= left - 1) {
         const stop = firstOf(left);
         const next = seen | bitOf(stop);
-        const onwards =
-          day.metres[previous.stop * size + stop] + toFinish[(all ^ next) * size + stop];
+        const onwards = costs[previous.stop * size + stop] + toFinish[(all ^ next) * size + stop];
         if (least + onwards >= bound) continue;
         extend(previous, stop, next, null);
         if (previous.due) extend(previous, stop, next, previous.due);
@@ -75,17 +77,17 @@ export function exactOrder(day: DayMatrix, known: number[]): number[] {
   return best ? wayTo(best) : known;
 }
 
-/** At `set * size + from`: the fewest metres from a stop through a set of others, at any hour. */
-function shortestFinishes({ size, metres }: DayMatrix): Int32Array {
-  const table = new Int32Array(bitOf(size) * size);
-  for (let from = 1; from < size; from++) table[from] = metres[from * size];
+/** At `set * size + from`: the least sum of these legs from a stop through a set of others, at any hour. */
+function leastFinishes(size: number, legs: Float64Array): Float64Array {
+  const table = new Float64Array(bitOf(size) * size);
+  for (let from = 1; from < size; from++) table[from] = legs[from * size];
   for (let set = 1; set < bitOf(size); set++) {
     for (let others = (bitOf(size) - 1) ^ set; others > 0; others &= others - 1) {
       const from = firstOf(others);
-      let least = 2 ** 30;
+      let least = Infinity;
       for (let left = set; left > 0; left &= left - 1) {
         const to = firstOf(left);
-        least = Math.min(least, metres[from * size + to] + table[(set ^ bitOf(to)) * size + to]);
+        least = Math.min(least, legs[from * size + to] + table[(set ^ bitOf(to)) * size + to]);
       }
       table[set * size + from] = least;
     }

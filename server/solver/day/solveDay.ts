@@ -1,5 +1,12 @@
 import { ANY_TIME } from "@shelftrail/domain/rules/scheduleWindows";
-import { costOf, nearestNeighbour, NO_LIMITS, stopsOf, type DayMatrix } from "./dayMatrix";
+import {
+  byDistance,
+  costOf,
+  nearestNeighbour,
+  NO_LIMITS,
+  stopsOf,
+  type DayMatrix,
+} from "./dayMatrix";
 import { descend } from "./descend";
 import { exactOrder } from "./exactOrder";
 import { improveOrder } from "./improveOrder";
@@ -24,7 +31,7 @@ const search = (day: DayMatrix, rounds: number) =>
 
 /** Improves the present order, and shorter ones that care less for waits or hours, inside the limits. */
 function withinLimits(day: DayMatrix): number[] {
-  const shortest = { ...day, ...NO_LIMITS, waitPrice: 0 };
+  const shortest = { ...byDistance(day), ...NO_LIMITS };
   const careless = [
     { ...shortest, waitPrice: day.waitPrice / 4 },
     shortest,
