@@ -1,6 +1,7 @@
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { periodOn, type DayRange, type Rhythm } from "@shelftrail/domain/rules/periods";
 import { sql } from "kysely";
+import { readAll } from "../db/json";
 import type { Tx } from "../db/transaction";
 import { TASK_ROWS } from "../visits/taskRows";
 
@@ -25,20 +26,18 @@ type Pair = Pick<CountedTask, "storeId" | "templateId">;
 export const pairOf = ({ storeId, templateId }: Pair) => storeId + templateId;
 
 /**
- * The tasks that count towards a contract, as the table `task`: those that are done or can still
- * be, drafts and stops that wait to be placed included. A draft whose day has passed never will be.
+ * The visits whose tasks may count towards a contract, drafts and stops that wait to be placed
+ * included. A draft whose day has passed never will be done.
  */
-export const countedTasks = ({ from, to, storeIds, templateIds }: TaskScope, today: string) =>
-  sql<CountedTask>`(
-    select v.id as visit_id, v.promoter_id, v.store_id, task.template_id, v.date,
-      task.outcome = 'done' as done, v.status = 'pending' as waiting
-    from visits v, lateral ${sql.raw(TASK_ROWS)} task
-    where v.date between ${from} and ${to} and task.outcome in ('pending', 'done')
-      and v.store_id = any (${[...new Set(storeIds)]}::uuid[])
-      and task.template_id = any (${[...new Set(templateIds)]}::uuid[])
-      and (v.status <> 'pending' or (not v.cancelled or v.waiting) and v.date >= ${today}))`.as(
-    "task",
-  );
+export const countedVisits = ({ from, to, storeIds }: TaskScope, today: string) => sql`(
+  select id, promoter_id, store_id, date, status, skip_reason, template_ids, worked_tasks from visits
+  where date between ${from} and ${to} and store_id = any (${[...new Set(storeIds)]}::uuid[])
+    and (status <> 'pending' or (not cancelled or waiting) and date >= ${today}))`;
+
+/** The tasks of such a visit `v` that are done or can still be. */
+export const countedTasks = ({ templateIds }: TaskScope) => sql`(
+  select template_id, outcome = 'done' as done from ${sql.raw(TASK_ROWS)} task
+  where outcome in ('pending', 'done') and template_id = any (${[...new Set(templateIds)]}::uuid[]))`;
 
 /** The tasks of these lines from the periods that hold `day` on, by `pairOf`. */
 export async function tasksFrom({ db }: Tx, lines: (Pair & Rhythm)[], day: string, today: string) {
@@ -46,6 +45,10 @@ export async function tasksFrom({ db }: Tx, lines: (Pair & Rhythm)[], day: strin
   const [from = day] = [...rhythms.values()].map(([line]) => periodOn(line, day).from).sort();
   const storeIds = lines.map((line) => line.storeId);
   const templateIds = lines.map((line) => line.templateId);
-  const tasks = countedTasks({ from, to: "infinity", storeIds, templateIds }, today);
-  return groupBy(await db.selectFrom(tasks).selectAll().execute(), pairOf);
+  const scope = { from, to: "infinity", storeIds, templateIds };
+  const tasks = sql<CountedTask>`
+    select v.id as "visitId", v.promoter_id as "promoterId", v.store_id as "storeId",
+      task.template_id as "templateId", v.date, task.done, v.status = 'pending' as waiting
+    from ${countedVisits(scope, today)} v, lateral ${countedTasks(scope)} task`;
+  return groupBy(await readAll(db, tasks), pairOf);
 }

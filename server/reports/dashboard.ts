@@ -7,11 +7,12 @@ import {
 } from "@shelftrail/domain/api/dashboard";
 import type { Language } from "@shelftrail/domain/language";
 import { sql } from "kysely";
+import { asList } from "../db/json";
 import type { Tx } from "../db/transaction";
 import { handleInSteps, ReadyJson } from "../http/handler";
 import { waitingVisitIds } from "../routes/waiting";
 import { describeExceptions, exceptionRows } from "./exceptionRows";
-import { asList, BRANCH } from "./fragments";
+import { BRANCH } from "./fragments";
 import { promoterDays } from "./promoterDays";
 import { ofTeam, teamOf, type Team } from "./team";
 

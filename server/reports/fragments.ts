@@ -1,8 +1,6 @@
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 
-/** Rows as one JSON value, which is read many times faster than the rows themselves. */
-export const asList = <Row>(rows: RawBuilder<Row>) =>
-  sql<Row[]>`(select coalesce(json_agg(listed), '[]') from (${rows}) listed)`;
+export { asList } from "../db/json";
 
 /** What tells store `s` from its chain's others. */
 export const BRANCH = sql<string | null>`coalesce(nullif(s.address, ''), s.code)`;

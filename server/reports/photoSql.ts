@@ -1,7 +1,8 @@
 import type { PhotoMatch, StepPhoto } from "@shelftrail/domain/api/history";
 import { sql } from "kysely";
+import { asList } from "../db/json";
 import { PHOTO_URLS } from "../visits/visitJson";
-import { asList, BRANCH } from "./fragments";
+import { BRANCH } from "./fragments";
 import { answerShown, type Selection } from "./matching";
 
 export type ReceivedPhoto = Pick<StepPhoto, "id" | "url" | "takenAt" | "source" | "hidden"> & {

@@ -1,10 +1,10 @@
 import type { ObservedProduct } from "@shelftrail/domain/api/history";
 import { sql } from "kysely";
+import { asList } from "../db/json";
 import type { Tx } from "../db/transaction";
 import { versionColumns, voidedColumn } from "./answerSheet";
 import { amongVisitColumns } from "./columns";
 import type { Edition } from "./edition";
-import { asList } from "./fragments";
 import { answerShown, VOIDED, type Selection } from "./matching";
 import { namedVisits } from "./visitRows";
 

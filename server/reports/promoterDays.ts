@@ -2,8 +2,9 @@ import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
 import { expectedMinute, LATE_AFTER_MIN } from "@shelftrail/domain/rules/attention";
 import { clockTime, minutesOf } from "@shelftrail/domain/rules/hours";
 import { sql } from "kysely";
+import { readAll } from "../db/json";
 import type { Tx } from "../db/transaction";
-import { asList, BRANCH } from "./fragments";
+import { BRANCH } from "./fragments";
 import { localTimeIn } from "./localTime";
 import { ofTeam, type Team } from "./team";
 
@@ -77,9 +78,7 @@ export async function promoterDays(
   { timezone, now }: { timezone: string; now: Date },
 ): Promise<PromoterDay[]> {
   const [today, time] = localTimeIn(timezone)(now.toISOString()).split(" ");
-  const { days } = await db
-    .selectNoFrom(asList(counted(date, team)).as("days"))
-    .executeTakeFirstOrThrow();
+  const days = await readAll(db, counted(date, team));
   return days.map(({ due, hasCheckedIn, ...day }) => {
     if (!due || day.absent || date !== today) return Object.assign(day, NOTHING_DUE);
     const minute = expectedMinute(due, { date, startTime: due.startTime });
