@@ -1,3 +1,4 @@
+import type { ResponseOf } from "@shelftrail/domain/api/endpoint";
 import {
   countFindings,
   getPriceSpreads,
@@ -15,21 +16,22 @@ import { ofBrand } from "../brands/names";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { liveProducts } from "../products/read";
-import { matchingFindings, seenWithin } from "./matching";
+import { MATTERS, seenWithin } from "./matching";
 
 /** In how many stores each product had each kind of finding, most first. */
-export function storesByProduct(tx: Tx, filter: FindingFilter) {
-  const cases = matchingFindings(tx, filter)
-    .select(["f.kind", "f.productId", "f.storeId"])
-    .distinct();
-  return tx.db
-    .selectFrom(cases.as("f"))
-    .select(({ fn }) => ["f.kind", "f.productId", fn.countAll<number>().as("stores")])
-    .select(sql<string>`(select name from products where id = f.product_id)`.as("productName"))
-    .groupBy(["f.kind", "f.productId"])
-    .orderBy("stores", "desc")
-    .orderBy("productName")
-    .execute();
+export async function storesByProduct(tx: Tx, filter: FindingFilter) {
+  // Product by product, since the index then gives the stores in order and nothing is sorted.
+  const { rows } = await sql<ResponseOf<typeof countFindings>["items"][number]>`
+    select f.kind, f.product_id, p.name as product_name, f.stores
+    from products p, lateral (
+      select p.id as product_id, kind, count(*) as stores from (
+        select distinct on (kind, store_id) kind from findings f
+        where product_id = p.id and ${seenWithin("f", filter)}) cases
+      group by kind offset 0) f
+    where ${ofBrand("p.brandId", filter)} and ${MATTERS}
+      and ${filter.productId ? sql`p.id = ${filter.productId}` : sql`true`}
+    order by stores desc, product_name, kind`.execute(tx.db);
+  return rows;
 }
 
 /** Competitors' items are left out. */
@@ -65,16 +67,19 @@ const prices = handle(getPriceSpreads, async ({ tx, query: { productId, ...filte
     .filter((rival) => folded(rival.category ?? "") === folded(category ?? ""))
     .map(({ id }) => id);
 
+  const seen = sql`from observations o where product_id = p.id and ${seenWithin("o", filter)}`;
+  const priced = sql`${seen} and store_id = stocked.store_id and price_cents is not null and not voided`;
   // Each store counts once, however often it is visited.
   const { rows } = await sql<PriceSpread & { chain: string | null; overall: boolean }>`
     select p.id as product_id, p.name as product_name, p.competitor, s.chain, grouping(s.chain) = 1 as overall,
       count(*) as stores, min(price_cents) as lowest_cents, max(price_cents) as highest_cents,
       round(percentile_cont(0.5) within group (order by price_cents)::numeric) as median_cents
-    from products p, stores s, lateral (
-      select price_cents from observations o
-      where o.store_id = s.id and o.product_id = p.id and ${seenWithin("o", filter)}
-        and price_cents is not null and not voided
-      order by o.date desc, o.answered_at desc limit 1) last
+    from products p,
+      lateral (select distinct on (store_id) store_id ${seen}) stocked,
+      lateral (
+        select price_cents ${priced} and date = (select date ${priced} order by date desc limit 1)
+        order by answered_at desc limit 1) last,
+      lateral (select chain from stores where id = stocked.store_id offset 0) s
     where p.id = any (${[productId, ...ids]}::uuid[])
     group by p.id, p.name, p.competitor, rollup (s.chain)
     order by s.chain, p.id <> ${productId}, p.name`.execute(tx.db);

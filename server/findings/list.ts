@@ -3,6 +3,7 @@ import { day, id } from "@shelftrail/domain/api/fields";
 import { findingKind, listFindings } from "@shelftrail/domain/api/findings";
 import { sql } from "kysely";
 import { z } from "zod";
+import { storesIfFew } from "../brands/search";
 import { readCursor, toPage } from "../db/paging";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
@@ -39,29 +40,28 @@ const isLatest = (to: string) => sql<boolean>`not exists (
 
 export async function pageOfFindings(tx: Tx, query: Parsed<typeof listFindings, "query">) {
   const after = readCursor(query, z.tuple([day, id, id, findingKind]));
-  let found = matchingFindings(tx, query)
-    .selectAll("f")
-    .select(["p.name as productName", "p.competitor", "p.brandId"]);
+  let found = matchingFindings(tx, query).selectAll("f");
+  const storeIds = query.chain && (await storesIfFew(tx, query.chain));
+  if (storeIds) found = found.where(sql<boolean>`f.store_id = any (${storeIds}::uuid[])`);
   if (query.kind) found = found.where("f.kind", "=", query.kind);
   if (after)
     found = found.where(
       sql<boolean>`(f.date, f.visit_id, f.product_id, f.kind) < (${sql.join(after)})`,
     );
-
-  // Sorted first, so that only as many are compared with their successors as fill the page.
-  let page = tx.db.selectFrom(found.orderBy(ORDER).offset(0).as("f")).selectAll();
-  if (query.latest) page = page.where(isLatest(query.to));
+  if (query.latest) found = found.where(isLatest(query.to));
 
   const rows = await tx.db
     .selectFrom(
-      page
+      found
         .orderBy(ORDER)
         .limit(query.limit + 1)
         .as("f"),
     )
     .innerJoin("stores as s", "s.id", "f.storeId")
+    .innerJoin("products as p", "p.id", "f.productId")
     .leftJoin("brands as b", "b.id", "f.brandId")
     .selectAll("f")
+    .select(["p.name as productName", "p.competitor"])
     .select(["b.name as brand", "s.name as storeName", "s.address as storeAddress", "s.chain"])
     .select([IN_A_ROW.as("streak"), BACK_ON.as("backOn"), PHOTO_URL.as("photoUrl")])
     .orderBy(ORDER)

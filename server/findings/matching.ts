@@ -8,18 +8,22 @@ import type { Tx } from "../db/transaction";
 export function seenWithin(row: string, { from, to, chain, storeId }: ShelfFilter) {
   const conditions = [
     sql`${sql.ref(`${row}.date`)} between ${from} and ${to}`,
-    chain && inChain(`${row}.storeId`, chain),
+    // "is true" makes it a filter and not a join.
+    chain && sql`(${inChain(`${row}.storeId`, chain)}) is true`,
     storeId && sql`${sql.ref(`${row}.storeId`)} = ${storeId}`,
   ];
   return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
-/** The findings `f` of products `p`. Of a competitor's item only the price matters. */
+/** Whether finding `f` is shown. Of a competitor's item only the price matters. */
+export const MATTERS = sql<boolean>`(f.kind = 'price_jump'
+  or f.product_id not in (select id from products where competitor))`;
+
+/** The findings `f`. With no join, they are read in the order of an index. */
 export const matchingFindings = ({ db }: Tx, filter: FindingFilter) =>
   db
     .selectFrom("findings as f")
-    .innerJoin("products as p", "p.id", "f.productId")
     .where(seenWithin("f", filter))
-    .where(ofBrand("p.brandId", filter))
-    .$if(Boolean(filter.productId), (all) => all.where("p.id", "=", filter.productId!))
-    .where(sql<boolean>`(not p.competitor or f.kind = 'price_jump')`);
+    .where(ofBrand("f.brandId", filter))
+    .$if(Boolean(filter.productId), (all) => all.where("f.productId", "=", filter.productId!))
+    .where(MATTERS);

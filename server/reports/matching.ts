@@ -3,6 +3,7 @@ import type { VisitFilter } from "@shelftrail/domain/api/history";
 import type { VisitStatus } from "@shelftrail/domain/api/visits";
 import { sql, type Selectable } from "kysely";
 import { z } from "zod";
+import { inChain, storesIfFew } from "../brands/search";
 import { cursorText, readCursor } from "../db/paging";
 import type { Tables } from "../db/tables";
 import type { Tx } from "../db/transaction";
@@ -23,21 +24,6 @@ export interface Selection extends Omit<VisitFilter, "brand"> {
   /** All of a small chain's. */
   storeIds?: string[];
   withPhotos?: boolean;
-}
-
-/** The visits of so few stores are looked up. Those of more are met sooner by reading day after day. */
-const STORES_OF_SMALL_CHAIN = 200;
-
-const ofChain = (chain: string) => sql<boolean>`chain_key = (select chain_key(${chain}))`;
-
-async function storesIfFew({ db }: Tx, chain: string) {
-  const stores = await db
-    .selectFrom("stores")
-    .select("id")
-    .where(ofChain(chain))
-    .limit(STORES_OF_SMALL_CHAIN + 1)
-    .execute();
-  return stores.length > STORES_OF_SMALL_CHAIN ? undefined : stores.map((store) => store.id);
 }
 
 export async function selectionOf(tx: Tx, filter: VisitFilter): Promise<Selection> {
@@ -87,10 +73,7 @@ export function visitsMatching({ db, companyId }: Tx, selection: Selection) {
   if (status) visits = visits.where(statusIn(selection), "=", status);
   if (storeIds) visits = visits.where(sql<boolean>`v.store_id = any (${storeIds}::uuid[])`);
   // "is true" makes it a filter and not a join, so that visits are still read in date order.
-  else if (chain)
-    visits = visits.where(
-      sql<boolean>`v.store_id in (select id from stores where ${ofChain(chain)}) is true`,
-    );
+  else if (chain) visits = visits.where(sql<boolean>`${inChain("v.storeId", chain)} is true`);
   return visits;
 }
 

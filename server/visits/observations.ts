@@ -65,6 +65,9 @@ export async function withAudits<Records extends HeldRecords>(
   return { ...held, visits };
 }
 
+// Ahead of the upsert, whose triggers would lock the stores of corrections first, and those of new rows afterwards.
+const lockShelves = statement("select lock_shelves(current_company(), $1)");
+
 const upsertObservations = statement(`
   insert into observations (visit_id, store_id, date, template_id, template_version, step_id, product_id,
     answered_at, client_id, present, price_cents, expires_on, facings, stock)
@@ -93,5 +96,8 @@ export async function storeObservations(
       return change ? { ...change, storeId, date, ...seen.value } : [];
     }),
   );
-  await tx.run(upsertObservations, [JSON.stringify(rows)]);
+  await Promise.all([
+    tx.run(lockShelves, [[...new Set(rows.map((row) => row.storeId))]]),
+    tx.run(upsertObservations, [JSON.stringify(rows)]),
+  ]);
 }

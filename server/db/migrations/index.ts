@@ -27,6 +27,7 @@ import photoReuse from "./026_photo_reuse";
 import months from "./027_months";
 import clientLinks from "./028_client_links";
 import roads from "./029_roads";
+import shelves from "./030_shelves";
 import office from "./035_office";
 import foundation from "./000_foundation";
 
@@ -62,5 +63,6 @@ export const MIGRATIONS: Record<string, string> = {
   "027_months": months,
   "028_client_links": clientLinks,
   "029_roads": roads,
+  "030_shelves": shelves,
   "035_office": office,
 };

@@ -8,6 +8,7 @@ declare module "." {
       kind: FindingKind;
       visitId: string;
       productId: string;
+      brandId: string | null;
       storeId: string;
       templateId: string;
       seenAt: string;

@@ -30,13 +30,13 @@ export async function gatherFindings(tx: Tx, selection: Selection) {
   const { from = "-infinity", to = "infinity" } = selection;
   const ofVisit = matchingFindings(tx, { from, to })
     .selectAll("f")
-    .select("p.name as productName")
     .where(
       sql<boolean>`f.visit_id = v.id and exists (${observed} and a.product_id = f.product_id offset 0)`,
     );
   const { rows } = await sql<ProductFindings>`
     with found as (select own.* from (${audited}) v, lateral (${ofVisit.offset(0)}) own)
-    select latest.*, times, stores, s.name as store_name, ${BRANCH} as store_branch
+    select latest.*, times, stores, s.name as store_name, ${BRANCH} as store_branch,
+      (select name from products where id = product_id) as product_name
     from (select distinct on (kind, product_id) * from found order by kind, product_id, date desc, seen_at desc) latest
       join (
         select kind, product_id, count(*) as times, count(distinct store_id) as stores from found
