@@ -6,7 +6,8 @@ import type { Site, Visit } from "./visit";
 const AVERAGE_REMOVED = 8;
 const LONGEST_STRING = 10;
 const SPLIT_CHANCE = 0.5;
-const TAIL_CHANCE = 0.07;
+/** For a single day. With more days a trade is tried less often, since most would split a store. */
+const TAIL_CHANCE = 0.5;
 const AREA_CHANCE = 0.02;
 const WHOLE_STORE_CHANCE = 0.7;
 const NEAR_SITES = 10;
@@ -28,8 +29,10 @@ export class Ruin {
     this.loose = [];
     this.retryUnplaced(seed.site);
     this.retried = this.loose.length;
-    if (seed.tour && this.random.chance(TAIL_CHANCE)) this.swapTails(seed, seed.tour);
-    else if (seed.tour && this.random.chance(AREA_CHANCE)) this.swapAreas(seed, seed.tour.worker);
+    const { tour } = seed;
+    if (tour && this.random.chance(TAIL_CHANCE / tour.worker.tours.length))
+      this.swapTails(seed, tour);
+    else if (tour && this.random.chance(AREA_CHANCE)) this.swapAreas(seed, tour.worker);
     this.removeStrings(seed);
     if (this.random.chance(WHOLE_STORE_CHANCE)) this.freeWholeStores();
     return this.loose;
