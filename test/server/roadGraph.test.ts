@@ -327,3 +327,13 @@ test("a running server picks up what the command loads, and a bad file changes n
   );
   await expect(erase).rejects.toThrow("permission denied");
 });
+
+test("a map is refused at its 500,001st road, without being read to its end", async () => {
+  let id = 0;
+  function* endless() {
+    const road = () => ({ type: "way", id: ++id, refs: [1, 2], tags: { highway: "residential" } });
+    for (;;) yield Array.from({ length: 1000 }, road);
+  }
+  await expect(readMap(endless())).rejects.toThrow(/500,000 roads and paths.*--box/);
+  expect(id).toBe(501_000);
+});

@@ -10,6 +10,7 @@ import { dayPlanOf, scheduleDay } from "@shelftrail/domain/rules/schedule";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { loadDemoRoads, RIVER_LON } from "../../dev/server/demoRoads";
+import { removeRegion } from "../../server/roads/storedRegions";
 import { idsOf, planningOffice, stopsAt, storeIdsOn } from "../support/planning";
 import { startTestServer } from "../support/testServer";
 
@@ -159,4 +160,19 @@ test("the traffic factor that fits the team's trips is offered, and times routes
   expect(retimed.plannedKm).toBe(coming.plannedKm);
   expect(Math.abs(retimed.plannedMin - 120 - 2 * (coming.plannedMin - 120))).toBeLessThanOrEqual(1);
   expect((await reread(worked)).plannedMin).toBe(worked.plannedMin);
+});
+
+test("removing the map and loading it again time the coming routes anew", async () => {
+  const { west, stores, draft, reread } = await riverOffice();
+  const route = await draft(west, [stores[1]], { date: TOMORROW });
+  await removeRegion(server.services.database.addressPool, "demo");
+  await server.jobsDone();
+  expect(await reread(route)).toMatchObject({
+    distanceBasis: "straight",
+    plannedKm: metresBetween(byRiver(-9, -3), stores[1]) / 1000,
+  });
+
+  await loadDemoRoads(server.services.database);
+  await server.jobsDone();
+  expect(await reread(route)).toMatchObject({ distanceBasis: "roads", plannedKm: route.plannedKm });
 });
