@@ -32,8 +32,8 @@ export default function App({ services, children }: PropsWithChildren<{ services
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <QueryClientProvider client={services.queries.client}>
-              <PaperProvider theme={paperTheme}>
-                <KeyboardProvider>
+              <KeyboardProvider>
+                <PaperProvider theme={paperTheme}>
                   <ConfirmProvider>
                     <AppSurface>
                       <LockCover>
@@ -42,8 +42,8 @@ export default function App({ services, children }: PropsWithChildren<{ services
                       {children}
                     </AppSurface>
                   </ConfirmProvider>
-                </KeyboardProvider>
-              </PaperProvider>
+                </PaperProvider>
+              </KeyboardProvider>
             </QueryClientProvider>
           </StoreProvider>
         </ServicesContext>

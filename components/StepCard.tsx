@@ -3,11 +3,10 @@ import type { AnswerValue } from "@shelftrail/domain/api/visits";
 import { isAnswered } from "@shelftrail/domain/rules/steps";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { sharedStyles } from "../constants/styles";
 import { spacing, tones } from "../constants/theme";
-import { useTexts } from "../hooks";
+import { useTexts, useTextScale } from "../hooks";
 import { useTypedAnswer, type Typing } from "../hooks/useTypedAnswer";
-import { AppText, Card, CheckboxField, Icon, Row } from ".";
+import { AppText, Card, CheckboxField, Icon, Row, Words } from ".";
 import StepControl from "./steps/StepControl";
 import StepHint from "./steps/StepHint";
 
@@ -47,52 +46,42 @@ export default function StepCard({
     (blocking || !typed.editing ? typed.error : undefined) ??
     (missing ? t(`step.missing.${type}`) : undefined);
 
-  const mark =
-    (done ?? isAnswered(value)) && !typed.unsaved ? (
-      <Row gap={3} style={styles.mark}>
-        <Icon name="check-circle" size={16} tone="success" />
-        <AppText variant="caption" tone="success" bold>
-          {t("common:saved")}
-        </AppText>
-      </Row>
-    ) : (
-      <Row style={styles.mark}>
-        <AppText
-          variant="caption"
-          muted
-          bold={step.required}
-          tone={step.required ? "waiting" : undefined}
-        >
-          {t(step.required ? "step.required" : "step.optional")}
-        </AppText>
-      </Row>
-    );
+  const isSaved = (done ?? isAnswered(value)) && !typed.unsaved;
+  const isTick = type === "checkbox";
+  // As wide as its longest word, so that saving moves nothing under the thumb.
+  const markWidth = 70 * useTextScale();
 
   return (
     <Card
       tone={error ? "error" : undefined}
-      gap={type === "checkbox" ? 0 : spacing.sm}
-      style={[
-        type === "checkbox" && !step.hintUrl && styles.slim,
-        error !== undefined && styles.wrong,
-      ]}
+      gap={isTick ? 0 : spacing.sm}
+      style={[isTick && !step.hintUrl && styles.slim, error !== undefined && styles.wrong]}
     >
-      {type === "checkbox" ? (
-        <Row>
-          <CheckboxField
-            label={label}
-            value={value === true}
-            onChange={onAnswer}
-            style={sharedStyles.fill}
-          />
-          {mark}
+      <Row wrap lineGap={0} top={!isTick}>
+        <Words least={150}>
+          {isTick ? (
+            <CheckboxField label={label} value={value === true} onChange={onAnswer} />
+          ) : (
+            <AppText>{label}</AppText>
+          )}
+        </Words>
+        <Row gap={3} style={[styles.mark, { minWidth: markWidth }]}>
+          {isSaved && <Icon name="check-circle" size={16} tone="success" />}
+          {isSaved ? (
+            <AppText variant="caption" tone="success" bold>
+              {t("common:saved")}
+            </AppText>
+          ) : (
+            <AppText
+              variant="caption"
+              bold={step.required}
+              tone={step.required ? "waiting" : "neutral"}
+            >
+              {t(step.required ? "step.required" : "step.optional")}
+            </AppText>
+          )}
         </Row>
-      ) : (
-        <Row top>
-          <AppText style={sharedStyles.fill}>{label}</AppText>
-          {mark}
-        </Row>
-      )}
+      </Row>
       {step.hint || step.hintUrl ? <StepHint hint={step.hint} hintUrl={step.hintUrl} /> : null}
       {control || <StepControl step={step} value={value} field={typed.field} onAnswer={onAnswer} />}
       {error ? (
@@ -107,6 +96,5 @@ export default function StepCard({
 const styles = StyleSheet.create({
   slim: { paddingVertical: 8 },
   wrong: { backgroundColor: tones.error.tint },
-  // As wide as its longest word, so that saving moves nothing under the thumb.
-  mark: { justifyContent: "flex-end", minHeight: 22, minWidth: 70 },
+  mark: { justifyContent: "flex-end", marginLeft: "auto", minHeight: 22 },
 });

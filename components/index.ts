@@ -8,6 +8,7 @@ export { default as CountBadge } from "./basics/CountBadge";
 export { default as Icon } from "./basics/Icon";
 export { default as IconButton } from "./basics/IconButton";
 export { default as IconDisc } from "./basics/IconDisc";
+export { default as LineIcon } from "./basics/LineIcon";
 export { default as Logo } from "./basics/Logo";
 export { default as Pill, ExceptionPill, RoutePill, UserPill, VisitPill } from "./basics/Pill";
 export { default as Spinner } from "./basics/Spinner";
@@ -40,7 +41,7 @@ export { default as SplitView } from "./frame/SplitView";
 
 export { default as Card } from "./layout/Card";
 export { default as ContextCard } from "./layout/ContextCard";
-export { Column, Row } from "./layout/Flow";
+export { Column, Row, Words } from "./layout/Flow";
 export { default as ListRow, ListGroup } from "./layout/ListRow";
 export { default as SectionTitle } from "./layout/SectionTitle";
 export { default as StatTile } from "./layout/StatTile";

@@ -15,6 +15,7 @@ export const colors = {
   faintLine: "#e6e6e6",
   outline: "#858585",
   hover: "#f3f7fb",
+  pressed: "rgba(52, 122, 184, 0.12)",
   pressedFill: "rgba(0, 0, 0, 0.24)",
   scrim: "rgba(0, 0, 0, 0.7)",
   viewer: "#111111",
@@ -32,6 +33,8 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const fontSizes = { caption: 12, small: 14, body: 16, heading: 20, count: 30 } as const;
+/** Large type, and that of a bar which is always in view, follows a phone's text size only this far. */
+export const mostTextScale = { heading: 1.6, count: 1.4, bar: 1.15 } as const;
 export const radii = { control: 5, card: 8, thumbnail: 10, dialog: 15, round: 999 } as const;
 export const spacing = { xs: 5, sm: 10, md: 15, lg: 20, xl: 30 } as const;
 

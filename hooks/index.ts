@@ -6,6 +6,7 @@ export { useDebounced } from "./useDebounced";
 export { useFormat, useMinutesSince, useToday } from "./useFormat";
 export { useIsShown } from "./useIsShown";
 export { useIsWide } from "./useIsWide";
+export { useHasLargeText, useTextScale } from "./useTextScale";
 export { useAskToDiscard, useLeaveGuard, useReloadGuard } from "./useLeaveGuard";
 export { useRecordForm } from "./useRecordForm";
 export { useIsOnline, useServices } from "./useServices";

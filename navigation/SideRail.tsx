@@ -3,7 +3,7 @@ import { AppText, Icon, Logo, Touchable } from "../components";
 import { APP_NAME } from "../constants/env";
 import { sharedStyles } from "../constants/styles";
 import { colors, radii, sizes, spacing, tones } from "../constants/theme";
-import { useTexts } from "../hooks";
+import { useTexts, useTextScale } from "../hooks";
 import { openPlace } from "./navigationRef";
 import { holds } from "./sections";
 import { useSections } from "./useSections";
@@ -12,10 +12,11 @@ import { useSections } from "./useSections";
 export default function SideRail({ shown }: { shown: string[] }) {
   const t = useTexts("common");
   const { sections } = useSections();
+  const width = sizes.rail * useTextScale();
   const [current] = shown.flatMap((name) => sections.filter((each) => holds(each, name)));
 
   return (
-    <View role="navigation" aria-label={t("frame.sections")} style={styles.rail}>
+    <View role="navigation" aria-label={t("frame.sections")} style={[styles.rail, { width }]}>
       <View style={[sharedStyles.row, styles.brand]}>
         <Logo size={30} />
         <AppText variant="heading">{APP_NAME}</AppText>
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderColor: colors.line,
     borderRightWidth: 1,
-    width: sizes.rail,
   },
   brand: { height: sizes.control + 4, paddingHorizontal: spacing.lg },
   entries: {

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { AppText, CountBadge, Icon, Touchable } from "../components";
 import { sharedStyles } from "../constants/styles";
-import { colors, radii, sizes, tones } from "../constants/theme";
+import { colors, mostTextScale, radii, sizes, tones } from "../constants/theme";
 import { useIsWide, useSession, useTexts } from "../hooks";
 import { useMyDocuments } from "../hooks/useMyDocuments";
 import { holds, tabsFor } from "./sections";
@@ -50,7 +50,7 @@ export default function TabBar({ state, navigation }: BottomTabBarProps) {
               tone={tone}
               bold={selected}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={mostTextScale.bar}
             >
               {t(`sections.${tab.label}`)}
             </AppText>

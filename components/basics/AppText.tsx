@@ -1,5 +1,5 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
-import { colors, fontSizes, tones, type Tone } from "../../constants/theme";
+import { PixelRatio, StyleSheet, Text, type TextProps } from "react-native";
+import { colors, fontSizes, mostTextScale, tones, type Tone } from "../../constants/theme";
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -11,6 +11,8 @@ interface Props extends TextProps {
   onFill?: boolean;
 }
 
+const MOST_SCALE: Partial<Record<string, number>> = mostTextScale;
+
 export default function AppText({
   variant = "body",
   tone,
@@ -18,11 +20,15 @@ export default function AppText({
   bold,
   centred,
   onFill,
+  numberOfLines: lines,
   style,
   ...text
 }: Props) {
   return (
     <Text
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      // Large text needs more lines to say as much.
+      numberOfLines={lines && lines > 1 ? Math.round(lines * PixelRatio.getFontScale()) : lines}
       {...text}
       style={[
         variants[variant],

@@ -2,6 +2,8 @@ import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 import { Badge } from "react-native-paper";
 import { colors, fontSizes } from "../../constants/theme";
 
+const SIZE = 18;
+
 /** A number on the corner of its parent. Nothing for zero. */
 export default function CountBadge({
   count,
@@ -12,7 +14,7 @@ export default function CountBadge({
 }) {
   if (count === 0) return null;
   return (
-    <Badge aria-hidden size={18} style={[styles.badge, style]}>
+    <Badge aria-hidden allowFontScaling={false} size={SIZE} style={[styles.badge, style]}>
       {count > 99 ? "99+" : count}
     </Badge>
   );
@@ -24,6 +26,7 @@ const styles = StyleSheet.create({
     color: colors.onFill,
     fontSize: fontSizes.caption,
     fontWeight: "600",
+    lineHeight: SIZE,
     position: "absolute",
     right: 1,
     top: 2,

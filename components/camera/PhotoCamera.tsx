@@ -1,12 +1,11 @@
 import { openSettings } from "expo-linking";
 import { useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Button, IconButton, MediaImage, Note, Row, Spinner, Touchable } from "..";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, sizes, spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
-import Overlay from "../overlays/Overlay";
+import Viewer from "../overlays/Viewer";
 import TorchButton from "./TorchButton";
 import type { CameraTrouble, Shutter } from "./types";
 import Viewfinder from "./Viewfinder";
@@ -29,7 +28,6 @@ interface Props {
 export default function PhotoCamera(props: Props) {
   const { title, tally, lastUrl, failure, onShot, onSystemCamera, onClose } = props;
   const t = useTexts("field");
-  const { top, bottom } = useSafeAreaInsets();
   const shutter = useRef<Shutter>(null);
   const shooting = useRef<Promise<void>>(null);
   const [camera, setCamera] = useState<{ hasTorch: boolean }>();
@@ -68,53 +66,49 @@ export default function PhotoCamera(props: Props) {
   const isLive = camera !== undefined && !trouble;
 
   return (
-    <Overlay firm label={t("common:media.camera")} onClose={close} ground={colors.viewer}>
-      <View style={[sharedStyles.fill, { paddingBottom: bottom, paddingTop: top }]}>
-        <Row gap={0} style={styles.top}>
-          <AppText bold onFill numberOfLines={2} style={sharedStyles.fill}>
-            {title}
-          </AppText>
-          {isLive && camera.hasTorch && <TorchButton on={torch} onChange={setTorch} />}
-          <IconButton onFill icon="close" label={t("common:close")} onPress={close} />
-        </Row>
-        <View style={[sharedStyles.fill, sharedStyles.centred]}>
-          {!trouble && (
-            <View
-              style={[sharedStyles.centred, inBrowser ? StyleSheet.absoluteFill : styles.frame]}
-            >
-              {!camera && <Spinner color={colors.onFill} />}
-              <Viewfinder ref={shutter} torch={torch} onReady={setCamera} onTrouble={setTrouble} />
-            </View>
-          )}
-          <View style={[styles.notes, !trouble && styles.overPicture]}>
-            {trouble && <Note tone="warning" title={t("camera.off")} {...troubleNotes[trouble]} />}
-            {complaint ? <Note tone="error" message={complaint} /> : null}
-          </View>
-        </View>
-        <AppText variant="small" centred onFill aria-live="polite" style={styles.tally}>
-          {tally}
+    <Viewer label={t("common:media.camera")} onClose={close}>
+      <Row gap={0} style={styles.top}>
+        <AppText bold onFill numberOfLines={2} style={sharedStyles.fill}>
+          {title}
         </AppText>
-        <Row style={styles.bottom}>
-          <View style={sharedStyles.fill}>
-            {lastUrl ? <MediaImage url={lastUrl} label="" thumb style={styles.last} /> : null}
+        {isLive && camera.hasTorch && <TorchButton on={torch} onChange={setTorch} />}
+        <IconButton onFill icon="close" label={t("common:close")} onPress={close} />
+      </Row>
+      <View style={[sharedStyles.fill, sharedStyles.centred]}>
+        {!trouble && (
+          <View style={[sharedStyles.centred, inBrowser ? StyleSheet.absoluteFill : styles.frame]}>
+            {!camera && <Spinner color={colors.onFill} />}
+            <Viewfinder ref={shutter} torch={torch} onReady={setCamera} onTrouble={setTrouble} />
           </View>
-          <Touchable
-            label={t("camera.shoot")}
-            disabled={!isLive}
-            aria-busy={shot === "busy"}
-            onPress={() => (shooting.current ??= shoot())}
-            style={[styles.ring, !isLive && styles.idle]}
-          >
-            <View style={[sharedStyles.centred, styles.shutter]}>
-              {shot === "busy" && <Spinner />}
-            </View>
-          </Touchable>
-          <View style={styles.end}>
-            <Button compact label={t("common:done")} onPress={close} />
-          </View>
-        </Row>
+        )}
+        <View style={[styles.notes, !trouble && styles.overPicture]}>
+          {trouble && <Note tone="warning" title={t("camera.off")} {...troubleNotes[trouble]} />}
+          {complaint ? <Note tone="error" message={complaint} /> : null}
+        </View>
       </View>
-    </Overlay>
+      <AppText variant="small" centred onFill aria-live="polite" style={styles.tally}>
+        {tally}
+      </AppText>
+      <Row style={styles.bottom}>
+        <View style={sharedStyles.fill}>
+          {lastUrl ? <MediaImage url={lastUrl} label="" thumb style={styles.last} /> : null}
+        </View>
+        <Touchable
+          label={t("camera.shoot")}
+          disabled={!isLive}
+          aria-busy={shot === "busy"}
+          onPress={() => (shooting.current ??= shoot())}
+          style={[styles.ring, !isLive && styles.idle]}
+        >
+          <View style={[sharedStyles.centred, styles.shutter]}>
+            {shot === "busy" && <Spinner />}
+          </View>
+        </Touchable>
+        <View style={styles.end}>
+          <Button compact label={t("common:done")} onPress={close} />
+        </View>
+      </Row>
+    </Viewer>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones, type Tone } from "../../constants/theme";
+import { useTextScale } from "../../hooks";
 import type { Action, IconName } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Button from "../basics/Button";
-import Icon from "../basics/Icon";
+import LineIcon from "../basics/LineIcon";
 import { Column, Row } from "../layout/Flow";
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -32,13 +33,15 @@ export default function Note({
   action,
   children,
 }: Props) {
+  // On a phone, a title and a message send the action below them.
+  const flexBasis = (title && message ? 280 : 200) * useTextScale();
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
       style={[styles.note, { backgroundColor: tones[tone].tint }]}
     >
-      <Row top style={[styles.words, Boolean(title && message) && styles.wordy]}>
-        <Icon name={icon} size={20} tone={tone} />
+      <Row top style={[styles.words, { flexBasis }]}>
+        <LineIcon name={icon} size={20} tone={tone} />
         <Column fill gap={2}>
           {title ? (
             <AppText variant="small" bold tone={tone}>
@@ -62,7 +65,5 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "flex-end",
   },
-  words: { flexBasis: 200, flexGrow: 1, paddingHorizontal: 12, paddingVertical: spacing.sm },
-  // On a phone, that sends the action below the words.
-  wordy: { flexBasis: 280 },
+  words: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12, paddingVertical: spacing.sm },
 });

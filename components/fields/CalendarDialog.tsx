@@ -83,7 +83,7 @@ export default function CalendarDialog({ title, value, min, max, onPick, onClose
             disabled={lastOfPrevious < (min ?? "")}
             onPress={() => setMonth(monthOf(lastOfPrevious))}
           />
-          <AppText variant="title" aria-live="polite">
+          <AppText variant="title" centred aria-live="polite" style={sharedStyles.fill}>
             {format.day(month, "month")}
           </AppText>
           <IconButton
@@ -101,6 +101,7 @@ export default function CalendarDialog({ title, value, min, max, onPick, onClose
               variant="caption"
               muted
               centred
+              maxFontSizeMultiplier={1.3}
               style={styles.weekday}
             >
               {format.weekday(index + 1, "short")}

@@ -32,7 +32,7 @@ export default function Chip({ label, icon, onPress, disabled, selected }: Props
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", maxWidth: "100%" },
+  target: { justifyContent: "center", maxWidth: "100%", paddingVertical: 4 },
   chip: {
     backgroundColor: colors.card,
     borderColor: colors.outline,

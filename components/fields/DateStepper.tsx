@@ -2,7 +2,7 @@ import { addDays, mondayOf } from "@shelftrail/domain/rules/dates";
 import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { sharedStyles } from "../../constants/styles";
-import { useFormat, useIsWide, useTexts, useToday } from "../../hooks";
+import { useFormat, useIsWide, useTexts, useTextScale, useToday } from "../../hooks";
 import AppText from "../basics/AppText";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
@@ -20,7 +20,8 @@ export default function DateStepper({ value, onChange, week, style }: Props) {
   const t = useTexts("common");
   const format = useFormat();
   const today = useToday();
-  const wide = useIsWide();
+  const deskWidth = 270 * useTextScale();
+  const width = useIsWide() ? deskWidth : "100%";
   const [open, setOpen] = useState(false);
   const startOf = (day: string) => (week ? mondayOf(day) : day);
   const start = startOf(value);
@@ -28,7 +29,7 @@ export default function DateStepper({ value, onChange, week, style }: Props) {
   const text = week ? format.dayRange(start, addDays(start, 6)) : format.day(start);
 
   return (
-    <View style={[sharedStyles.input, styles.box, wide ? styles.wide : styles.full, style]}>
+    <View style={[sharedStyles.input, styles.box, { width }, style]}>
       <View style={styles.controls}>
         <IconButton
           icon="chevron-left"
@@ -41,7 +42,7 @@ export default function DateStepper({ value, onChange, week, style }: Props) {
           onPress={() => setOpen(true)}
           style={[sharedStyles.fill, sharedStyles.centred]}
         >
-          <AppText variant="title" numberOfLines={1}>
+          <AppText variant="title" centred>
             {text}
           </AppText>
           {start === startOf(today) && (
@@ -71,7 +72,5 @@ export default function DateStepper({ value, onChange, week, style }: Props) {
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 0 },
-  wide: { width: 270 },
-  full: { width: "100%" },
   controls: { flexDirection: "row", marginVertical: -1 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type RefObject } from "react";
+import { useLayoutEffect, useState, type ReactNode, type RefObject } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, sizes } from "../../constants/theme";
@@ -25,6 +25,11 @@ export function TextBox(props: TextLook & FieldState<string>) {
   const { value, onChange, onFocus, onBlur, attach, inputRef, icon, unit, trailing, ...input } =
     rest;
   const [focused, setFocused] = useState(false);
+  // Through a dialog's portal the new value comes one drawing late. Meanwhile a phone would put the
+  // old text back, and lose the cursor's place.
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
 
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style }}>
@@ -47,8 +52,11 @@ export function TextBox(props: TextLook & FieldState<string>) {
             attach?.(node);
             if (inputRef) inputRef.current = node;
           }}
-          value={value ?? ""}
-          onChangeText={onChange}
+          value={justTyped ?? value ?? ""}
+          onChangeText={(text) => {
+            setJustTyped(text);
+            onChange(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

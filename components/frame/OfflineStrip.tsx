@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, spacing } from "../../constants/theme";
+import { colors, mostTextScale, spacing } from "../../constants/theme";
 import { useIsOnline, useTexts } from "../../hooks";
 import { useOutboxStatus } from "../../hooks/useOutboxStatus";
 import AppText from "../basics/AppText";
@@ -13,7 +13,13 @@ export default function OfflineStrip() {
   return (
     <View role="status" aria-live="polite" style={[sharedStyles.centred, styles.strip]}>
       <Icon name="cloud-off-outline" size={16} color={colors.onFill} />
-      <AppText variant="small" bold onFill style={sharedStyles.shrink}>
+      <AppText
+        variant="small"
+        bold
+        onFill
+        maxFontSizeMultiplier={mostTextScale.bar}
+        style={sharedStyles.shrink}
+      >
         {waiting > 0 ? t("frame.offlineWaiting", { count: waiting }) : t("frame.offline")}
       </AppText>
     </View>

@@ -47,7 +47,7 @@ export default function ScreenHeading({
     <Column gap={spacing.sm}>
       <Row wrap={wide} style={wide && styles.wide}>
         <Column gap={2} style={wide ? styles.wideWords : sharedStyles.fill}>
-          <Row>
+          <Row wrap lineGap={2}>
             <AppText
               variant="heading"
               role="heading"

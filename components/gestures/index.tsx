@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { SLOP_PX, type TouchAreaProps } from "./types";
 
-/** Goes around the app and around each modal, and fills them. */
+/** Goes around the app, and fills the window. */
 export { GestureHandlerRootView as GestureRoot } from "react-native-gesture-handler";
 
 /** A view that can be dragged, pinched and tapped. */

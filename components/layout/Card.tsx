@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { Card as PaperCard } from "react-native-paper";
+import { Card as PaperCard, TouchableRipple } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
-import { colors, spacing, tones, type Tone } from "../../constants/theme";
-import Touchable from "../basics/Touchable";
+import { colors, radii, sizes, spacing, tones, type Tone } from "../../constants/theme";
 import SectionTitle from "./SectionTitle";
 
 export interface CardProps extends PropsWithChildren {
@@ -17,6 +16,8 @@ export interface CardProps extends PropsWithChildren {
   gap?: number;
   /** Give a `width` and no `flexBasis`, which Paper would take for a height on iOS. */
   style?: StyleProp<ViewStyle>;
+  /** The padding and layout within, for a card that may be pressed. */
+  contentStyle?: StyleProp<ViewStyle>;
 }
 
 const Content = ({ title, trailing, children }: CardProps) => (
@@ -33,36 +34,46 @@ export default function Card({
   tone,
   gap = spacing.md,
   style,
+  contentStyle,
   children,
 }: CardProps) {
-  const look = [
-    sharedStyles.card,
-    styles.padded,
-    { gap },
-    tone && { borderColor: tones[tone].fill },
-    style,
-  ];
+  const within = [styles.padded, { gap }, contentStyle];
   const content = (
     <Content title={title} trailing={trailing}>
       {children}
     </Content>
   );
-  if (!onPress) {
-    return (
-      <PaperCard mode="contained" style={look} contentStyle={styles.content}>
-        {content}
-      </PaperCard>
-    );
-  }
-  // Paper's card cannot tell a screen reader that it is a button.
   return (
-    <Touchable onPress={onPress} hoverColor={colors.hover} style={look}>
-      {content}
-    </Touchable>
+    <PaperCard
+      mode="contained"
+      style={[
+        sharedStyles.card,
+        tone && { borderColor: tones[tone].fill },
+        !onPress && within,
+        style,
+      ]}
+      contentStyle={styles.unboxed}
+    >
+      {onPress ? (
+        // The card's own `onPress` neither shows a press nor tells a screen reader of a button.
+        <TouchableRipple
+          borderless
+          role="button"
+          rippleColor={colors.pressed}
+          onPress={() => onPress()}
+          style={[styles.button, within]}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        content
+      )}
+    </PaperCard>
   );
 }
 
 const styles = StyleSheet.create({
   padded: { padding: spacing.md },
-  content: { display: "contents" },
+  unboxed: { display: "contents" },
+  button: { borderRadius: radii.card - 1, flexGrow: 1, minHeight: sizes.control },
 });

@@ -4,7 +4,7 @@ import type { IconName } from "../../types/ui";
 import AppText from "../basics/AppText";
 import IconDisc from "../basics/IconDisc";
 import Card from "./Card";
-import { Column, Row } from "./Flow";
+import { Row, Words } from "./Flow";
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -29,16 +29,18 @@ export default function ContextCard({
     <Card gap={spacing.sm}>
       <Row gap={12}>
         {icon ? <IconDisc name={icon} /> : leading}
-        <Column fill gap={2}>
-          <AppText variant="title">{title}</AppText>
-          {detail ? <AppText variant="small">{detail}</AppText> : null}
-          {note ? (
-            <AppText variant="small" muted>
-              {note}
-            </AppText>
-          ) : null}
-        </Column>
-        {trailing}
+        <Row fill wrap gap={12} lineGap={4}>
+          <Words>
+            <AppText variant="title">{title}</AppText>
+            {detail ? <AppText variant="small">{detail}</AppText> : null}
+            {note ? (
+              <AppText variant="small" muted>
+                {note}
+              </AppText>
+            ) : null}
+          </Words>
+          {trailing}
+        </Row>
       </Row>
       {children}
     </Card>

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
+import { useTextScale } from "../../hooks";
 
 interface Props extends ViewProps {
   gap?: number;
@@ -47,7 +48,14 @@ export function Column({ gap = spacing.md, fill, style, ...view }: Props) {
   return <View {...view} style={[{ gap }, fill && sharedStyles.fill, style]} />;
 }
 
+/** The words of a `<Row wrap>`. What would leave them under `least` px of plain text goes below. */
+export function Words({ least = 120, gap = 2, style, ...view }: Props & { least?: number }) {
+  const flexBasis = least * useTextScale();
+  return <View {...view} style={[styles.words, { flexBasis, gap }, style]} />;
+}
+
 const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1 },
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
   top: { alignItems: "flex-start" },

@@ -7,7 +7,7 @@ import type { IconName } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import Touchable from "../basics/Touchable";
-import { Column } from "./Flow";
+import { Column, Row, Words } from "./Flow";
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -36,21 +36,24 @@ export default function ListRow({
   const content = (
     <>
       {icon ? <Icon name={icon} tone={danger ? "error" : "info"} /> : leading}
-      <Column fill gap={0}>
-        <AppText tone={danger ? "error" : undefined}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" muted numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {detail ? (
-          <AppText variant="small" muted>
-            {detail}
-          </AppText>
-        ) : null}
-        {children}
-      </Column>
-      {trailing ?? (onPress && <Icon name="chevron-right" tone="neutral" />)}
+      <Row fill wrap gap={12} lineGap={4}>
+        <Words gap={0}>
+          <AppText tone={danger ? "error" : undefined}>{title}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" muted numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {detail ? (
+            <AppText variant="small" muted>
+              {detail}
+            </AppText>
+          ) : null}
+          {children}
+        </Words>
+        {trailing}
+      </Row>
+      {onPress && (trailing ?? null) === null && <Icon name="chevron-right" tone="neutral" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

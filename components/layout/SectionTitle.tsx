@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import AppText from "../basics/AppText";
-import { Column, Row } from "./Flow";
+import { Row, Words } from "./Flow";
 
 interface Props {
   title: string;
@@ -10,8 +10,8 @@ interface Props {
 
 export default function SectionTitle({ title, hint, trailing }: Props) {
   return (
-    <Row>
-      <Column fill gap={2}>
+    <Row wrap lineGap={4}>
+      <Words least={90}>
         <AppText variant="title" role="heading" aria-level={2}>
           {title}
         </AppText>
@@ -20,7 +20,7 @@ export default function SectionTitle({ title, hint, trailing }: Props) {
             {hint}
           </AppText>
         ) : null}
-      </Column>
+      </Words>
       {trailing}
     </Row>
   );

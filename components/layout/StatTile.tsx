@@ -17,7 +17,12 @@ interface Props {
 export default function StatTile({ label, value, hint, tone, compact, onPress }: Props) {
   const width = (compact ? 84 : 130) * useWindowDimensions().fontScale;
   return (
-    <Card onPress={onPress} gap={0} style={[styles.tile, { width }, compact && styles.compact]}>
+    <Card
+      onPress={onPress}
+      gap={0}
+      style={[styles.tile, { width }]}
+      contentStyle={compact ? styles.compact : styles.roomy}
+    >
       <AppText variant={compact ? "heading" : "count"} tone={tone}>
         {value}
       </AppText>
@@ -34,6 +39,7 @@ export default function StatTile({ label, value, hint, tone, compact, onPress }:
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: "stretch", flexGrow: 1, paddingVertical: 12 },
+  tile: { alignSelf: "stretch", flexGrow: 1 },
+  roomy: { paddingVertical: 12 },
   compact: { paddingHorizontal: 10, paddingVertical: 8 },
 });

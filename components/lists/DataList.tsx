@@ -7,7 +7,6 @@ import { Awaited, StaleNote, type QueryState } from "../feedback/QueryView";
 import { SCROLL_HABITS } from "../frame/ScrollArea";
 import { usePullToRefresh } from "../frame/usePullToRefresh";
 import { Column } from "../layout/Flow";
-import { ListScope } from "../overlays/listScope";
 import TableRow, { TableHead, type TableColumn } from "./TableRow";
 
 export interface DataListProps<Item> {
@@ -41,41 +40,39 @@ export default function DataList<Item>(props: DataListProps<Item>) {
   }
 
   return (
-    <ListScope>
-      <FlatList
-        {...SCROLL_HABITS}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) =>
-          columns ? (
-            <TableRow
-              columns={columns}
-              item={item}
-              last={index === items.length - 1}
-              onPress={onPressItem}
-            />
-          ) : (
-            <View style={index > 0 && styles.nextCard}>{renderCard(item, index)}</View>
-          )
-        }
-        ListHeaderComponent={
-          <Column>
-            {header}
-            {query && <StaleNote query={query} />}
-            {columns ? <TableHead columns={columns} /> : <View />}
-          </Column>
-        }
-        stickyHeaderIndices={columns && !header ? [0] : undefined}
-        ListEmptyComponent={placeholder()}
-        ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-        refreshControl={usePullToRefresh(props.onRefresh ?? query?.refetch)}
-        onEndReached={props.onEndReached}
-        initialNumToRender={14}
-        windowSize={7}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      />
-    </ListScope>
+    <FlatList
+      {...SCROLL_HABITS}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) =>
+        columns ? (
+          <TableRow
+            columns={columns}
+            item={item}
+            last={index === items.length - 1}
+            onPress={onPressItem}
+          />
+        ) : (
+          <View style={index > 0 && styles.nextCard}>{renderCard(item, index)}</View>
+        )
+      }
+      ListHeaderComponent={
+        <Column>
+          {header}
+          {query && <StaleNote query={query} />}
+          {columns ? <TableHead columns={columns} /> : <View />}
+        </Column>
+      }
+      stickyHeaderIndices={columns && !header ? [0] : undefined}
+      ListEmptyComponent={placeholder()}
+      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      refreshControl={usePullToRefresh(props.onRefresh ?? query?.refetch)}
+      onEndReached={props.onEndReached}
+      initialNumToRender={14}
+      windowSize={7}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

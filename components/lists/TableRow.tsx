@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, sizes, spacing, tones } from "../../constants/theme";
+import { useTextScale } from "../../hooks";
 import AppText from "../basics/AppText";
 import Touchable from "../basics/Touchable";
 
@@ -18,8 +19,8 @@ export interface TableColumn<Item> {
   controls?: boolean;
 }
 
-const cellStyle = ({ flex = 1, width, end }: TableColumn<never>) => [
-  width ? { width } : { flex },
+const cellStyle = ({ flex = 1, width, end }: TableColumn<never>, textScale: number) => [
+  width ? { width: width * textScale } : { flex },
   end && styles.end,
 ];
 
@@ -32,11 +33,12 @@ function Cells<Item>({
   draw(column: TableColumn<Item>): ReactNode;
   onPress?(): void;
 }) {
+  const textScale = useTextScale();
   const cells = (controls: boolean) =>
     columns.map(
       (column, index) =>
         Boolean(column.controls) === controls && (
-          <View key={index} style={[cellStyle(column), controls && styles.controls]}>
+          <View key={index} style={[cellStyle(column, textScale), controls && styles.controls]}>
             {draw(column)}
           </View>
         ),

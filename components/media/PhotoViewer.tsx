@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Platform, StyleSheet } from "react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import type { Action } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Button from "../basics/Button";
 import IconButton from "../basics/IconButton";
 import { Column, Row } from "../layout/Flow";
-import Overlay from "../overlays/Overlay";
+import Viewer from "../overlays/Viewer";
 import MediaImage from "./MediaImage";
 import Zoomable, { type Zoom } from "./Zoomable";
 
@@ -35,7 +34,6 @@ const ARROW_KEYS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached }: Props) {
   const t = useTexts("common");
-  const { top, bottom } = useSafeAreaInsets();
   const zoom = useRef<Zoom>(null);
   const [wanted, setWanted] = useState(startAt);
   const last = photos.length - 1;
@@ -62,76 +60,74 @@ export default function PhotoViewer({ photos, startAt = 0, onClose, onEndReached
   const picture = { label: caption ?? label, whole: true, style: StyleSheet.absoluteFill };
 
   return (
-    <Overlay label={label} onClose={onClose} ground={colors.viewer}>
-      <View style={[sharedStyles.fill, { paddingBottom: bottom, paddingTop: top }]}>
-        <Row gap={0} style={styles.top}>
-          <AppText variant="small" onFill style={sharedStyles.fill}>
-            {t("media.position", {
-              number: index + 1,
-              total: `${photos.length}${onEndReached ? "+" : ""}`,
-            })}
-          </AppText>
-          <IconButton
-            onFill
-            icon="magnify-minus-outline"
-            label={t("media.zoomOut")}
-            onPress={() => zoom.current?.by(0.5)}
-          />
-          <IconButton
-            onFill
-            icon="magnify-plus-outline"
-            label={t("media.zoomIn")}
-            onPress={() => zoom.current?.by(2)}
-          />
-          <IconButton onFill icon="close" label={t("close")} onPress={onClose} />
-        </Row>
-        <Zoomable key={url} ref={zoom} onSwipe={step}>
-          <MediaImage
-            {...picture}
-            url={url}
-            fallback={thumbUrl && <MediaImage {...picture} url={thumbUrl} />}
-          />
-        </Zoomable>
-        <Row style={styles.bottom}>
-          <IconButton
-            onFill
-            icon="chevron-left"
-            label={t("previous")}
-            disabled={index === 0}
-            onPress={() => step(-1)}
-          />
-          <Column fill gap={spacing.xs} style={sharedStyles.centred}>
-            {caption ? (
-              <AppText bold centred onFill numberOfLines={2}>
-                {caption}
-              </AppText>
-            ) : null}
-            {detail ? (
-              <AppText variant="small" centred onFill numberOfLines={3}>
-                {detail}
-              </AppText>
-            ) : null}
-            {action && (
-              <Button
-                {...action}
-                compact
-                onPress={() => {
-                  onClose();
-                  action.onPress();
-                }}
-              />
-            )}
-          </Column>
-          <IconButton
-            onFill
-            icon="chevron-right"
-            label={t("next")}
-            disabled={index === last}
-            onPress={() => step(1)}
-          />
-        </Row>
-      </View>
-    </Overlay>
+    <Viewer label={label} onClose={onClose}>
+      <Row gap={0} style={styles.top}>
+        <AppText variant="small" onFill style={sharedStyles.fill}>
+          {t("media.position", {
+            number: index + 1,
+            total: `${photos.length}${onEndReached ? "+" : ""}`,
+          })}
+        </AppText>
+        <IconButton
+          onFill
+          icon="magnify-minus-outline"
+          label={t("media.zoomOut")}
+          onPress={() => zoom.current?.by(0.5)}
+        />
+        <IconButton
+          onFill
+          icon="magnify-plus-outline"
+          label={t("media.zoomIn")}
+          onPress={() => zoom.current?.by(2)}
+        />
+        <IconButton onFill icon="close" label={t("close")} onPress={onClose} />
+      </Row>
+      <Zoomable key={url} ref={zoom} onSwipe={step}>
+        <MediaImage
+          {...picture}
+          url={url}
+          fallback={thumbUrl && <MediaImage {...picture} url={thumbUrl} />}
+        />
+      </Zoomable>
+      <Row style={styles.bottom}>
+        <IconButton
+          onFill
+          icon="chevron-left"
+          label={t("previous")}
+          disabled={index === 0}
+          onPress={() => step(-1)}
+        />
+        <Column fill gap={spacing.xs} style={sharedStyles.centred}>
+          {caption ? (
+            <AppText bold centred onFill numberOfLines={2}>
+              {caption}
+            </AppText>
+          ) : null}
+          {detail ? (
+            <AppText variant="small" centred onFill numberOfLines={3}>
+              {detail}
+            </AppText>
+          ) : null}
+          {action && (
+            <Button
+              {...action}
+              compact
+              onPress={() => {
+                onClose();
+                action.onPress();
+              }}
+            />
+          )}
+        </Column>
+        <IconButton
+          onFill
+          icon="chevron-right"
+          label={t("next")}
+          disabled={index === last}
+          onPress={() => step(1)}
+        />
+      </Row>
+    </Viewer>
   );
 }
 

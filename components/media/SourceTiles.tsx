@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: 2,
     minHeight: 80,
+    paddingVertical: 8,
   },
   disabled: { opacity: 0.45 },
 });

@@ -1,13 +1,15 @@
-import { useRef, useState } from "react";
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { useCallback, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Menu } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, shadows, sizes, spacing } from "../../constants/theme";
-import type { Actions, IconName } from "../../types/ui";
+import { useTexts } from "../../hooks";
+import type { Action, Actions, IconName } from "../../types/ui";
 import { offered } from "../../utils/actions";
 import Icon from "../basics/Icon";
 import IconButton from "../basics/IconButton";
-import Overlay from "./Overlay";
+import Layer from "./Layer";
+import { useIsInFront } from "./Overlay";
 
 interface Props {
   label: string;
@@ -16,76 +18,72 @@ interface Props {
   busy?: boolean;
 }
 
+/** Paper moves the focus whenever an animation ends, wherever it has gone meanwhile. */
+const AT_ONCE = { animation: { scale: 0 } };
+
+/** Paper lays a menu over its anchor, so that is only the button's top edge. */
+const EDGE = <View style={{ height: 1 }} />;
+
+function OpenMenu({ label, entries, close }: { label: string; entries: Action[]; close(): void }) {
+  const t = useTexts("common");
+  const maxWidth = useWindowDimensions().width - 2 * spacing.sm;
+  if (!useIsInFront()) return null;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Menu
+        visible
+        anchor={EDGE}
+        mode="flat"
+        theme={AT_ONCE}
+        // The app is drawn edge to edge, so the anchor's place already counts the status bar.
+        statusBarHeight={0}
+        overlayAccessibilityLabel={t("close")}
+        onDismiss={close}
+        style={[styles.clearOfButton, { maxWidth }]}
+        contentStyle={[sharedStyles.card, styles.menu]}
+      >
+        <Layer role="menu" label={label} onClose={close}>
+          {entries.map(({ label: title, icon, danger, ...action }) => (
+            <Menu.Item
+              key={title}
+              title={title}
+              leadingIcon={
+                icon && (() => <Icon name={icon} size={20} tone={danger ? "error" : "neutral"} />)
+              }
+              disabled={action.disabled || action.busy}
+              style={[styles.entry, styles.anyWidth]}
+              containerStyle={sharedStyles.centred}
+              contentStyle={[styles.title, styles.anyWidth]}
+              titleStyle={danger && styles.danger}
+              onPress={() => {
+                close();
+                action.onPress();
+              }}
+            />
+          ))}
+        </Layer>
+      </Menu>
+    </View>
+  );
+}
+
 export default function ActionMenu({ label, actions, icon = "dots-vertical", busy }: Props) {
-  const window = useWindowDimensions();
-  const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
-  const [at, setAt] = useState<LayoutRectangle>();
-  const [width, setWidth] = useState(0);
+  const close = useCallback(() => setOpen(false), []);
   const entries = offered(actions);
   if (entries.length === 0) return null;
-
-  function show() {
-    setAt(undefined);
-    setWidth(0);
-    anchor.current?.measure((_x, _y, across, height, x, y) =>
-      setAt({ x, y, width: across, height }),
-    );
-    setOpen(true);
-  }
-
-  const tall = entries.length * sizes.control + 2 * (spacing.xs + sharedStyles.card.borderWidth);
-  const lowest = window.height - tall - 2 * spacing.lg;
-  const place = at &&
-    width > 0 && {
-      left: Math.max(spacing.sm, at.x + at.width - width),
-      maxWidth: window.width - 2 * spacing.sm,
-      top: Math.max(spacing.sm, at.y + at.height > lowest ? at.y - tall : at.y + at.height),
-    };
-
+  // Paper's menu is mounted only while open, since a closed one takes the focus to its anchor.
   return (
-    <View ref={anchor} collapsable={false}>
-      <IconButton label={label} icon={icon} busy={busy} onPress={show} />
-      {open && (
-        <Overlay label={label} onClose={() => setOpen(false)}>
-          <View
-            role="menu"
-            style={[sharedStyles.card, styles.menu, place || styles.unplaced]}
-            onLayout={({ nativeEvent }) => width || setWidth(nativeEvent.layout.width)}
-          >
-            {entries.map(({ label: title, icon: mark, danger, ...action }) => (
-              <Menu.Item
-                key={title}
-                title={title}
-                leadingIcon={
-                  mark && (() => <Icon name={mark} size={20} tone={danger ? "error" : "neutral"} />)
-                }
-                disabled={action.disabled || action.busy}
-                style={[styles.entry, styles.anyWidth]}
-                containerStyle={sharedStyles.centred}
-                contentStyle={[styles.title, styles.anyWidth]}
-                titleStyle={danger && styles.danger}
-                onPress={() => {
-                  setOpen(false);
-                  action.onPress();
-                }}
-              />
-            ))}
-          </View>
-        </Overlay>
-      )}
+    <View>
+      <IconButton label={label} icon={icon} busy={busy} onPress={() => setOpen(true)} />
+      {open && <OpenMenu {...{ label, entries, close }} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: {
-    boxShadow: shadows.floating,
-    paddingVertical: spacing.xs,
-    position: "absolute",
-    minWidth: 240,
-  },
-  unplaced: { opacity: 0 },
+  clearOfButton: { paddingBottom: 1, paddingTop: sizes.control },
+  menu: { boxShadow: shadows.floating, minWidth: 240, paddingVertical: spacing.xs },
   entry: { outlineOffset: -2, paddingHorizontal: spacing.md },
   // Paper cuts a title off at one line, so the menu is as wide as its longest.
   anyWidth: { maxWidth: "100%" },

@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTexts } from "../../hooks";
 import { QuestionsContext, type Clash, type Question } from "../../hooks/useConfirm";
 import { useLock } from "../../hooks/useLock";
 import ClashDialog from "./ClashDialog";
 import Dialog from "./Dialog";
-import { LayersContext } from "./layers";
+import { OnLockScreen } from "./Overlay";
 
 interface Asked {
   dialog: ReactNode;
@@ -28,7 +28,6 @@ function QuestionDialog({ onAnswer, ...asked }: Question & { onAnswer(agreed: bo
 export default function ConfirmProvider({ children }: PropsWithChildren) {
   const { locked } = useLock();
   const [asked, setAsked] = useState<Asked>();
-  const [layers, setLayers] = useState<string[]>([]);
   const questions = useMemo(() => {
     const ask = <Answer,>(draw: (onAnswer: (answer: Answer) => void) => ReactNode) =>
       new Promise<Answer>((resolve) => {
@@ -47,22 +46,11 @@ export default function ConfirmProvider({ children }: PropsWithChildren) {
         )),
     };
   }, [locked]);
-  const open = useCallback((id: string) => {
-    setLayers((ids) => [...ids, id]);
-    return () => setLayers((ids) => ids.filter((each) => each !== id));
-  }, []);
-
-  const topmost = locked ? undefined : layers.at(-1);
-  const question = asked?.locked === locked && (
-    <LayersContext value={null}>{asked.dialog}</LayersContext>
-  );
 
   return (
     <QuestionsContext value={questions}>
-      <LayersContext value={{ open, topmost, above: question, hidden: locked }}>
-        {children}
-      </LayersContext>
-      {!topmost && question}
+      {children}
+      {asked && <OnLockScreen value={asked.locked}>{asked.dialog}</OnLockScreen>}
     </QuestionsContext>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sharedStyles } from "../../constants/styles";
-import { colors, radii, shadows, spacing } from "../../constants/theme";
+import { colors, mostTextScale, radii, spacing } from "../../constants/theme";
 import { useAskToDiscard, useIsWide, useReloadGuard, useTexts } from "../../hooks";
 import type { Action } from "../../types/ui";
 import AppText from "../basics/AppText";
@@ -13,7 +12,7 @@ import Note from "../feedback/Note";
 import { KeyboardAvoidingView } from "../frame/keyboard";
 import ScrollArea from "../frame/ScrollArea";
 import { Column, Row } from "../layout/Flow";
-import { OutsideList } from "./listScope";
+import Layer from "./Layer";
 import Overlay from "./Overlay";
 
 export interface DialogProps extends PropsWithChildren {
@@ -35,7 +34,6 @@ export interface DialogProps extends PropsWithChildren {
   tall?: boolean;
 }
 
-/** Paper's parts on our own overlay: its modal holds no focus, and names its backdrop in English. */
 export default function Dialog({
   visible = true,
   onClose,
@@ -52,7 +50,7 @@ export default function Dialog({
 }: DialogProps) {
   const t = useTexts("common");
   const wide = useIsWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const width = Math.min(large ? 1100 : 480, useWindowDimensions().width - 2 * spacing.sm);
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [bodyHeight, setBodyHeight] = useState(0);
   const askToDiscard = useAskToDiscard();
@@ -74,75 +72,78 @@ export default function Dialog({
   );
 
   const isForm = Boolean(action && children);
-  const dialog = (
-    <Overlay label={title} onClose={close} firm={isForm} ground={colors.scrim}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, isForm && styles.formStage]}>
-        <View
-          style={[
-            styles.dialog,
-            tall && styles.tall,
-            large && styles.large,
-            { marginBottom: bottom + spacing.md, marginTop: top + spacing.md },
-          ]}
+  const content = (
+    <Layer label={title} onClose={close} style={styles.content}>
+      <Row gap={12} style={styles.head}>
+        {leading}
+        <PaperDialog.Title
+          aria-level={2}
+          maxFontSizeMultiplier={mostTextScale.heading}
+          style={styles.title}
         >
-          <Row gap={12} style={styles.head}>
-            {leading}
-            <PaperDialog.Title aria-level={2} style={styles.title}>
-              {title}
-            </PaperDialog.Title>
-            <View style={styles.close}>
-              <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
-            </View>
+          {title}
+        </PaperDialog.Title>
+        <View style={styles.close}>
+          <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
+        </View>
+      </Row>
+      {tall ? (
+        <PaperDialog.Content style={[styles.body, sharedStyles.fill]}>{body}</PaperDialog.Content>
+      ) : (
+        <ScrollArea
+          contentContainerStyle={styles.body}
+          onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setBodyHeight(height)}
+        >
+          {body}
+        </ScrollArea>
+      )}
+      {action || second || failure ? (
+        <Column gap={spacing.sm} style={[styles.foot, scrolls && styles.ruled]}>
+          {failure ? <Note tone="error" message={failure} /> : null}
+          <Row style={styles.buttons}>
+            {second && <Button {...second} variant="outlined" style={buttonStyle} />}
+            {action && <Button {...action} style={buttonStyle} />}
           </Row>
-          {tall ? (
-            <PaperDialog.Content style={[styles.body, sharedStyles.fill]}>
-              {body}
-            </PaperDialog.Content>
-          ) : (
-            <ScrollArea
-              contentContainerStyle={styles.body}
-              onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setBodyHeight(height)}
-            >
-              {body}
-            </ScrollArea>
-          )}
-          {action || second || failure ? (
-            <Column gap={spacing.sm} style={[styles.foot, scrolls && styles.ruled]}>
-              {failure ? <Note tone="error" message={failure} /> : null}
-              <Row style={styles.buttons}>
-                {second && <Button {...second} variant="outlined" style={buttonStyle} />}
-                {action && <Button {...action} style={buttonStyle} />}
-              </Row>
-            </Column>
-          ) : null}
+        </Column>
+      ) : null}
+    </Layer>
+  );
+
+  return (
+    <Overlay>
+      <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
+        <View style={sharedStyles.fill}>
+          <PaperDialog
+            visible
+            // A slip of the thumb beside a form must lose nothing typed.
+            dismissable={!isForm}
+            dismissableBackButton
+            onDismiss={close}
+            style={[styles.dialog, { width }, tall && styles.tall, isForm && styles.form]}
+          >
+            {content}
+          </PaperDialog>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
   );
-  return tall ? <OutsideList>{dialog}</OutsideList> : dialog;
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    alignItems: "center",
-    flex: 1,
-    justifyContent: "center",
-    paddingHorizontal: spacing.sm,
-    pointerEvents: "box-none",
-  },
-  // A centred form would move as the keyboard opens, and its field be scrolled out of view.
-  formStage: { justifyContent: Platform.OS === "web" ? "center" : "flex-start" },
+  // On iOS, Paper gives `width` and `height` to an outer view, and their limits to an inner one.
   dialog: {
-    backgroundColor: colors.card,
+    alignSelf: "center",
     borderRadius: radii.dialog,
-    boxShadow: shadows.floating,
     flexShrink: 1,
-    maxWidth: 480,
-    width: "100%",
+    marginHorizontal: 0,
+    marginVertical: spacing.md,
+    maxHeight: "100%",
   },
-  tall: { flexBasis: 0, flexGrow: 1, maxHeight: 860 },
-  large: { maxWidth: 1100 },
+  tall: { height: 860 },
+  // A centred form would move as the keyboard opens, and its field be scrolled out of view.
+  form: { marginBottom: Platform.OS === "web" ? spacing.md : "auto" },
+  content: { flexGrow: 1, flexShrink: 1, marginTop: 0 },
   head: { padding: spacing.sm, paddingLeft: spacing.lg },
   title: {
     color: colors.heading,

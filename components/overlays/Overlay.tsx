@@ -1,46 +1,38 @@
-import { use, useEffect, useId, type PropsWithChildren } from "react";
-import { Modal, Platform, StyleSheet, View } from "react-native";
+import {
+  NavigationContainerRefContext,
+  NavigationContext,
+  NavigationRouteContext,
+  PreventRemoveContext,
+} from "@react-navigation/native";
+import { createContext, use, type PropsWithChildren } from "react";
+import { Portal } from "react-native-paper";
 import { useIsShown } from "../../hooks";
-import { GestureRoot } from "../gestures";
-import { LayersContext } from "./layers";
+import { QuestionsContext } from "../../hooks/useConfirm";
+import { useLock } from "../../hooks/useLock";
 
-interface Props extends PropsWithChildren {
-  label: string;
-  /** On Escape, Android's Back and a tap outside. */
-  onClose(): void;
-  /** Ignores a tap outside, so that a slip of the thumb loses nothing typed. */
-  firm?: boolean;
-  ground?: string;
+/** True around what belongs to the lock screen, over which nothing else may show. */
+export const OnLockScreen = createContext(false);
+
+/** False behind the lock, and while a browser's Back or a notice has put another screen in front. */
+export function useIsInFront() {
+  const { locked } = useLock();
+  return useIsShown() && locked === use(OnLockScreen);
 }
 
-/** A layer above the whole app that holds the keyboard's focus while its screen shows. */
-export default function Overlay({ label, onClose, firm, ground, children }: Props) {
-  const id = useId();
-  const { open, topmost, above, hidden } = use(LayersContext) ?? {};
-  const covered = topmost === id ? Boolean(above) : topmost !== undefined;
-  // A browser's Back, or a notice, leaves its screen mounted behind another.
-  const shown = useIsShown();
-  useEffect(() => (shown ? open?.(id) : undefined), [open, id, shown]);
-
+/** Draws above the whole app. Paper's portal would leave its screen's contexts behind. */
+export default function Overlay({ children }: PropsWithChildren) {
+  if (!useIsInFront()) return null;
   return (
-    <Modal
-      visible={shown && !hidden}
-      aria-hidden={covered && Platform.OS === "web"}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <GestureRoot>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={firm ? undefined : onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
-        />
-        {children}
-        {topmost === id && above}
-      </GestureRoot>
-    </Modal>
+    <Portal>
+      <NavigationContainerRefContext value={use(NavigationContainerRefContext)}>
+        <NavigationContext value={use(NavigationContext)}>
+          <NavigationRouteContext value={use(NavigationRouteContext)}>
+            <PreventRemoveContext value={use(PreventRemoveContext)}>
+              <QuestionsContext value={use(QuestionsContext)}>{children}</QuestionsContext>
+            </PreventRemoveContext>
+          </NavigationRouteContext>
+        </NavigationContext>
+      </NavigationContainerRefContext>
+    </Portal>
   );
 }

@@ -1,13 +1,22 @@
-import { createContext, type ReactNode } from "react";
+import { useEffect, useId, useSyncExternalStore } from "react";
+import { createListeners } from "../../utils/listeners";
 
-interface Layers {
-  /** Notes that an overlay has opened, until the returned function is called. */
-  open(id: string): () => void;
-  topmost?: string;
-  /** Drawn inside the topmost overlay, since iOS shows a second modal only from within the first. */
-  above?: ReactNode;
-  /** A modal would lie above the lock screen. */
-  hidden: boolean;
+/** The open dialogs, menus and viewers, lowest first. */
+const open: string[] = [];
+const changes = createListeners();
+
+export const useHasLayers = () => useSyncExternalStore(changes.subscribe, () => open.length > 0);
+
+/** Counts its caller among the layers, and says whether a later one lies over it. */
+export function useIsCovered() {
+  const id = useId();
+  useEffect(() => {
+    open.push(id);
+    changes.tell();
+    return () => {
+      open.splice(open.indexOf(id), 1);
+      changes.tell();
+    };
+  }, [id]);
+  return useSyncExternalStore(changes.subscribe, () => open.slice(0, -1).includes(id));
 }
-
-export const LayersContext = createContext<Layers | null>(null);

@@ -1,6 +1,6 @@
-import { use, useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
-import { LayersContext } from "../../components/overlays/layers";
+import { useHasLayers } from "../../components/overlays/layers";
 import { useIsShown } from "../../hooks";
 
 export const cardIdOf = (visitId: string) => `review-${visitId}`;
@@ -32,9 +32,7 @@ export function useReviewKeys<Item extends { id: string }>(
     if (step && items[index + step]) setPlace({ id: items[index + step].id, index: index + step });
   });
 
-  const listening = [useIsShown(), !use(LayersContext)?.topmost, Platform.OS === "web"].every(
-    Boolean,
-  );
+  const listening = [useIsShown(), !useHasLayers(), Platform.OS === "web"].every(Boolean);
   useEffect(() => {
     if (!listening) return;
     const listener = (event: KeyboardEvent) => onKey(event);

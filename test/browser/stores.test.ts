@@ -99,7 +99,8 @@ test("a menu with no room below its button opens above it", async () => {
   await more.evaluate((it) => it.scrollIntoView({ block: "end" }));
   const { y } = await more.boundingBox();
   await more.click();
-  await expect(page.getByRole("menu")).toHaveCSS("opacity", "1");
-  const menu = await page.getByRole("menu").boundingBox();
+  const sheet = page.getByRole("menu").locator("..");
+  await expect(sheet).toHaveCSS("opacity", "1");
+  const menu = await sheet.boundingBox();
   expect(Math.abs(menu.y + menu.height - y)).toBeLessThanOrEqual(1);
 });

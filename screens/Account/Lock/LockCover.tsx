@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
-import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { AppState, BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Button, Logo, ScrollArea } from "../../../components";
+import { useHasLayers } from "../../../components/overlays/layers";
 import { APP_NAME } from "../../../constants/env";
 import { sharedStyles } from "../../../constants/styles";
 import { colors, spacing } from "../../../constants/theme";
@@ -50,6 +51,8 @@ function Unlock() {
 export default function LockCover({ children }: PropsWithChildren) {
   const { lock } = useServices();
   const { locked } = useLock();
+  // A browser keeps its screen reader within a dialog by itself.
+  const underLayer = useHasLayers() && Platform.OS !== "web";
 
   useEffect(() => {
     const watch = AppState.addEventListener("change", (state) => {
@@ -61,7 +64,7 @@ export default function LockCover({ children }: PropsWithChildren) {
 
   return (
     <View style={sharedStyles.fill}>
-      <View aria-hidden={locked} collapsable={false} style={sharedStyles.fill}>
+      <View aria-hidden={locked || underLayer} collapsable={false} style={sharedStyles.fill}>
         {children}
       </View>
       {locked && <Unlock />}
