@@ -39,7 +39,7 @@ const withQuery = (request: RequestParts | undefined, more: object) => ({
   query: { ...(request?.query as object), ...more },
 });
 
-const apiQueryOptions = <E extends Endpoint>(
+export const apiQueryOptions = <E extends Endpoint>(
   api: ApiClient,
   endpoint: E,
   request?: RequestOf<E> & RequestParts,

@@ -278,6 +278,8 @@ export default {
     title: "Why skip this stop?",
     message: "A skipped stop can't be reopened.",
     keepsAnswers: "Your answers so far are kept. A skipped stop can't be reopened.",
+    partlyDone:
+      "You finished a task here, but a skipped stop is not a visit done. For it to count, choose “Can't do this one” in the other tasks and check out.",
     done: "Skipped {{store}}",
   },
   unsent: {
@@ -366,7 +368,7 @@ export default {
   history: {
     subtitle: "As the office has them",
     month: "Month",
-    timeUnknown: "time unknown",
+    timeUnknown: "time in store unknown",
     untimed_one: "The time of {{count}} visit is unknown, so it adds no hours.",
     untimed_other: "The times of {{count}} visits are unknown, so they add no hours.",
     voided_one: "The office voided {{count}} task. Its visit says why.",
@@ -376,6 +378,10 @@ export default {
     notDone: "Not done",
     dayTotal_one: "{{day}} · {{count}} done",
     dayTotal_other: "{{day}} · {{count}} done",
+    dayWaiting: "{{count}} to send",
+    afterClosing:
+      "Some of this arrived or changed after the month was closed. That part is on a later month's statement.",
+    adjusted: "The statement also holds what arrived or changed after an earlier month was closed.",
     photosPartly: "{{received}} of {{taken}} photos received",
     unsent_one: "{{count}} change on this phone isn't counted here yet.",
     unsent_other: "{{count, number}} changes on this phone aren't counted here yet.",

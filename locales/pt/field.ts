@@ -279,6 +279,8 @@ export default {
     title: "Por que pular esta parada?",
     message: "Uma parada pulada não pode ser reaberta.",
     keepsAnswers: "Suas respostas até aqui são mantidas. Uma parada pulada não pode ser reaberta.",
+    partlyDone:
+      "Você concluiu uma tarefa aqui, mas parada pulada não é visita feita. Para ela contar, escolha “Não consigo fazer esta” nas outras tarefas e faça o check-out.",
     done: "Parada pulada: {{store}}",
   },
   unsent: {
@@ -366,7 +368,7 @@ export default {
   history: {
     subtitle: "Como constam no escritório",
     month: "Mês",
-    timeUnknown: "tempo desconhecido",
+    timeUnknown: "tempo na loja desconhecido",
     untimed_one: "O tempo de {{count}} visita é desconhecido e não entra nas horas.",
     untimed_other: "O tempo de {{count}} visitas é desconhecido e não entra nas horas.",
     voided_one: "O escritório anulou {{count}} tarefa. A visita mostra o motivo.",
@@ -376,6 +378,11 @@ export default {
     notDone: "Não feitas",
     dayTotal_one: "{{day}} · {{count}} feita",
     dayTotal_other: "{{day}} · {{count}} feitas",
+    dayWaiting: "{{count}} a enviar",
+    afterClosing:
+      "Parte disto chegou ou mudou depois do fechamento do mês. Essa parte entra no demonstrativo de um mês seguinte.",
+    adjusted:
+      "O demonstrativo também inclui o que chegou ou mudou depois do fechamento de um mês anterior.",
     photosPartly: "{{received}} de {{taken}} fotos recebidas",
     unsent_one: "{{count}} alteração deste celular ainda não conta aqui.",
     unsent_other: "{{count, number}} alterações deste celular ainda não contam aqui.",

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from "react-native";
-import { AppText, Icon, Row, type IconName } from "../../components";
+import { AppText, LineIcon, Row, type IconName } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import type { Tone } from "../../constants/theme";
 import { useTexts } from "../../hooks";
@@ -19,9 +18,7 @@ export default function Fact({ icon, parts, tone, lines }: Props) {
   if (!text) return null;
   return (
     <Row top gap={6}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} tone={tone ?? "neutral"} />
-      </View>
+      <LineIcon name={icon} size={16} tone={tone ?? "neutral"} />
       <AppText variant="small" tone={tone} numberOfLines={lines} style={sharedStyles.fill}>
         {text}
       </AppText>
@@ -44,4 +41,12 @@ export function ReceiptFact({ stop }: { stop: Stop }) {
   return receipt && <Fact {...RECEIPT_LOOKS[receipt]} parts={[t(`receipt.${receipt}`)]} />;
 }
 
-const styles = StyleSheet.create({ icon: { paddingTop: 2 } });
+export function CoverFact({ name }: { name: string | undefined }) {
+  const t = useTexts("field");
+  return (
+    <Fact
+      icon="account-switch-outline"
+      parts={[name !== undefined && t("store.covering", { name })]}
+    />
+  );
+}

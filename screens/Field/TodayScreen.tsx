@@ -128,7 +128,7 @@ export default function TodayScreen({ navigation, route: { params } }: ScreenPro
             </>
           }
         >
-          <StopList title={t("today.stops")} stops={onRoute} route={onRoute} />
+          <StopList title={t("today.stops")} stops={onRoute} route={onRoute} plan={plan} />
           {rest}
         </SplitView>
       ) : (

@@ -1,4 +1,5 @@
 import { listVisits, type ListedVisit } from "@shelftrail/domain/api/history";
+import { getPromoterStatement } from "@shelftrail/domain/api/statements";
 import { tolerant } from "@shelftrail/domain/api/tolerant";
 import type { TaskedVisit } from "@shelftrail/domain/api/visits";
 import { LIMITS } from "@shelftrail/domain/limits";
@@ -6,7 +7,8 @@ import { addDays, MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { photosOf } from "@shelftrail/domain/rules/steps";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useIsShown, useServices } from "../../hooks";
+import { useIsShown, useServices, useSession } from "../../hooks";
+import { apiQueryOptions } from "../../hooks/useApiQuery";
 import type { ApiClient } from "../../services/api/client";
 import { allItems } from "../../services/api/pages";
 import type { Agenda } from "../../services/outbox/agenda";
@@ -68,8 +70,14 @@ function rowOfStop(stop: Stop): MyVisit {
   return unsent.length > 0 ? { ...row, unsent: stop } : row;
 }
 
-/** A visit that the promoter added has no place on the route, and follows it. */
-const placeOf = ({ seq }: MyVisit) => seq || LIMITS.stopsPerRoute + 1;
+/** A day's visits are listed as they were worked, and then those that were missed. */
+const turnOf = ({ checkInAt, skippedAt }: Pick<MyVisit, "checkInAt" | "skippedAt">) =>
+  checkInAt ?? skippedAt ?? "never";
+
+const byTurn = (a: MyVisit, b: MyVisit) =>
+  b.date.localeCompare(a.date) ||
+  turnOf(a.unsent?.visit ?? a).localeCompare(turnOf(b.unsent?.visit ?? b)) ||
+  a.seq - b.seq;
 
 /** Adds the month's work since its list was loaded. */
 function withOwnWork(listed: readonly MyVisit[], month: string, { stops }: Agenda) {
@@ -80,7 +88,7 @@ function withOwnWork(listed: readonly MyVisit[], month: string, { stops }: Agend
     if (stop.visit.status === "pending") rows.delete(id);
     else rows.set(id, rowOfStop(stop));
   }
-  return [...rows.values()].sort((a, b) => b.date.localeCompare(a.date) || placeOf(a) - placeOf(b));
+  return [...rows.values()].sort(byTurn);
 }
 
 const monthQuery = (api: ApiClient, month: string, today: string) =>
@@ -116,6 +124,7 @@ export function useMyVisits(month: string, today: string, agenda: Agenda) {
 /** Each day's plan no longer holds the day before, so a month is loaded daily until it is over. */
 export function useKeepMyVisits(planDate: string | undefined) {
   const { api, queries } = useServices();
+  const { id } = useSession().user;
   useEffect(() => {
     if (!planDate) return;
     const months = monthsListed(planDate);
@@ -126,8 +135,13 @@ export function useKeepMyVisits(planDate: string | undefined) {
     for (const month of months) {
       const query = monthQuery(api, month, planDate);
       const upTo = queries.client.getQueryData(query.queryKey)?.upTo ?? "";
-      if (upTo !== planDate && upTo <= addDays(lastDayOf(month), 1))
-        void queries.client.prefetchQuery({ ...query, staleTime: 0 });
+      if (upTo === planDate || upTo > addDays(lastDayOf(month), 1)) continue;
+      void queries.client.prefetchQuery({ ...query, staleTime: 0 });
+      // Its pay is shown beside it, and so must be no older.
+      const request = { params: { id }, query: { month: month.slice(0, 7) } };
+      void queries.client.prefetchQuery(
+        apiQueryOptions(api, getPromoterStatement, request, { persist: true, staleTime: 0 }),
+      );
     }
-  }, [api, queries, planDate]);
+  }, [api, queries, id, planDate]);
 }

@@ -2,9 +2,9 @@ import type { LastSeen, ObservedValue } from "@shelftrail/domain/api/observation
 import type { ListedProduct } from "@shelftrail/domain/api/products";
 import { isPriceJump } from "@shelftrail/domain/rules/products";
 import { createRef, useEffect, useState } from "react";
-import { StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 import { Button, Dialog, errorMessage, Row, TextField } from "../../../components";
-import { useConfirm, useFormat, useTexts } from "../../../hooks";
+import { useConfirm, useFormat, useHasLargeText, useTexts } from "../../../hooks";
 import { hasDetails, masked, offerOf, readTexts, textsOf, type Detail, type Entry } from "./entry";
 import type { Audit } from "./ProductRow";
 import { useNotation } from "./useNotation";
@@ -30,6 +30,7 @@ export default function EntryDialog(props: Props) {
   const format = useFormat();
   const confirm = useConfirm();
   const notation = useNotation();
+  const fieldWidth = useHasLargeText() ? "100%" : "40%";
   const [inputs] = useState(() => details.map(() => createRef<TextInput>()));
   const [failure, setFailure] = useState<string>();
   const [wrongDay, setWrongDay] = useState<string>();
@@ -88,7 +89,7 @@ export default function EntryDialog(props: Props) {
         value={texts[which]}
         onChange={(text) => report(onType({ ...typed, [which]: masked(which, text, notation) }))}
         onSubmitEditing={() => (following ? following.current?.focus() : finish(true))}
-        style={styles.field}
+        style={{ flexBasis: fieldWidth, flexGrow: 1 }}
       />
     );
   }
@@ -120,5 +121,3 @@ export default function EntryDialog(props: Props) {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexBasis: "40%", flexGrow: 1 } });

@@ -116,7 +116,7 @@ export default function Shelf({ stop, templateId, step, products, lastSeen }: Pr
     >
       <Column fill gap={spacing.xs} style={styles.content}>
         <ProductFinder {...{ products, search }} onSearch={setSearch} onScan={showScanned} />
-        <Row spread>
+        <Row spread wrap lineGap={0}>
           <SteadyChip label={t("products.onlyLeft")} selected={onlyLeft} onPress={toggleOnlyLeft} />
           <AppText
             variant="small"

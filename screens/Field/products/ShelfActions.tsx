@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { Button, Row } from "../../../components";
-import { sharedStyles } from "../../../constants/styles";
+import { spacing } from "../../../constants/theme";
 import { useTexts } from "../../../hooks";
 import { useJustShown } from "../doubleTap";
 
@@ -17,18 +18,25 @@ function ShelfActions({ asksPresence, offersTheRest, onTheRest }: Props) {
   const navigation = useNavigation();
   const justShown = useJustShown();
   return (
-    <Row>
+    <Row wrap lineGap={spacing.xs}>
       <Button
         compact
         variant="outlined"
         label={t(asksPresence ? "products.restThere" : "products.restNotFound")}
         disabled={justShown || !offersTheRest}
         onPress={onTheRest}
-        style={sharedStyles.fill}
+        style={styles.rest}
       />
-      <Button label={t("common:done")} disabled={justShown} onPress={navigation.goBack} />
+      <Button
+        label={t("common:done")}
+        disabled={justShown}
+        onPress={navigation.goBack}
+        style={styles.done}
+      />
     </Row>
   );
 }
 
 export default memo(ShelfActions);
+
+const styles = StyleSheet.create({ rest: { flexGrow: 9 }, done: { flexGrow: 1 } });

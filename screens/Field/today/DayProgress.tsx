@@ -26,7 +26,7 @@ export default function DayProgress({ route, stops, isToday }: Props) {
   return (
     <>
       <Column gap={6}>
-        <Row spread wrap gap={0}>
+        <Row spread wrap lineGap={0}>
           <AppText variant="small" bold>
             {isToday ? progress : t("common:stops", { count: total })}
           </AppText>

@@ -4,14 +4,14 @@ import { memo } from "react";
 import { AppText, TwoColumnCard, VisitPill } from "../../../components";
 import { useFormat, useTexts } from "../../../hooks";
 import type { Stop } from "../../../services/outbox/stop";
-import Fact, { ReceiptFact } from "../Fact";
+import Fact, { CoverFact, ReceiptFact } from "../Fact";
 import { timesOf } from "../../../utils/visitTimes";
 import { isToDo } from "./order";
 
 const TASKS_NAMED = 3;
 
 /** `number` is absent for a visit that is on no route. */
-function StopCard({ stop, number }: { stop: Stop; number?: number }) {
+function StopCard({ stop, number, covered }: { stop: Stop; number?: number; covered?: string }) {
   const t = useTexts("field");
   const format = useFormat();
   const navigation = useNavigation();
@@ -59,6 +59,7 @@ function StopCard({ stop, number }: { stop: Stop; number?: number }) {
           parts={[visit.doNext && t("today.doNext"), visit.note]}
         />
       )}
+      <CoverFact name={covered} />
       <ReceiptFact stop={stop} />
     </TwoColumnCard>
   );

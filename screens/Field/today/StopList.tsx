@@ -1,6 +1,8 @@
+import type { Today } from "@shelftrail/domain/api/today";
 import { Column, SectionTitle } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import type { Stop } from "../../../services/outbox/stop";
+import { coveredAt } from "./order";
 import StopCard from "./StopCard";
 
 interface Props {
@@ -9,15 +11,21 @@ interface Props {
   stops: Stop[];
   /** The route in which they have their numbers. */
   route?: Stop[];
+  plan?: Today;
 }
 
-export default function StopList({ stops, route, ...title }: Props) {
+export default function StopList({ stops, route, plan, ...title }: Props) {
   if (stops.length === 0) return null;
   return (
     <Column gap={spacing.sm}>
       <SectionTitle {...title} />
       {stops.map((stop) => (
-        <StopCard key={stop.visit.id} stop={stop} number={route && route.indexOf(stop) + 1} />
+        <StopCard
+          key={stop.visit.id}
+          stop={stop}
+          covered={coveredAt(stop, plan)}
+          number={route && route.indexOf(stop) + 1}
+        />
       ))}
     </Column>
   );

@@ -1,3 +1,4 @@
+import type { Today } from "@shelftrail/domain/api/today";
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import { isFinished } from "@shelftrail/domain/rules/routeState";
 import type { Stop } from "../../../services/outbox/stop";
@@ -6,6 +7,10 @@ import type { Stop } from "../../../services/outbox/stop";
 const SAME_SHIFT_MS = 120 * MINUTE_MS;
 
 export const isToDo = ({ visit }: Stop) => !isFinished(visit) && visit.status !== "checked_in";
+
+/** The name of the colleague whose stop it usually is. */
+export const coveredAt = ({ visit }: Stop, plan?: Pick<Today, "colleagues">) =>
+  plan?.colleagues.find(({ id }) => id === visit.coversFor)?.name;
 
 export const endOf = ({ visit }: Stop) => visit.checkOutAt ?? visit.skippedAt ?? "";
 

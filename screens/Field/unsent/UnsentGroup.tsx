@@ -85,6 +85,7 @@ export default function UnsentGroup({ items, stop, fallbackTitle }: Props) {
           key={line[0].id}
           items={line}
           templates={stop?.templates ?? []}
+          day={stop?.visit.date}
           explained={stateOf(line[0]) === "refused" || line === firstFailed}
         />
       ))}

@@ -13,11 +13,13 @@ interface Props {
   /** One item, or several that share their fate. */
   items: OutboxItem[];
   templates: ShownTemplate[];
+  /** That of its visit, which goes without saying. */
+  day?: string;
   /** Whether to say why it is still here. */
   explained: boolean;
 }
 
-export default function UnsentItem({ items, templates, explained }: Props) {
+export default function UnsentItem({ items, templates, day, explained }: Props) {
   const t = useTexts("field");
   const format = useFormat();
   const confirm = useConfirm();
@@ -26,6 +28,7 @@ export default function UnsentItem({ items, templates, explained }: Props) {
   const { icon, title, detail } = useItemWords(items, templates);
   const [photoUrl] = usePhotoUrls(item.kind === "photo" ? [item.id] : []);
   const state = stateOf(item);
+  const when = format.dayOf(item.at) === day ? format.time(item.at) : format.dateTime(item.at);
   const officeHasIt = item.kind === "change" && item.trouble?.cause === "refused";
   const way = officeHasIt ? "dismiss" : "giveUp";
 
@@ -62,7 +65,7 @@ export default function UnsentItem({ items, templates, explained }: Props) {
         )
       }
       title={title}
-      detail={[format.time(item.at), detail].filter(Boolean).join(" · ")}
+      detail={[when, detail].filter(Boolean).join(" · ")}
       state={state}
       cause={cause()}
     >

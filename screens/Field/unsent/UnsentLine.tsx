@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, Column, Pill, Row } from "../../../components";
+import { AppText, Column, Pill, Row, Words } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import { useTexts } from "../../../hooks";
 
@@ -27,23 +27,27 @@ export default function UnsentLine({ leading, title, detail, state, cause, child
     <Column gap={spacing.xs} style={styles.line}>
       <Row>
         {leading}
-        <Column fill gap={0}>
-          <AppText variant="small" bold numberOfLines={2}>
-            {title}
-          </AppText>
-          {detail ? (
-            <AppText variant="small" muted numberOfLines={2}>
-              {detail}
+        <Row fill wrap lineGap={4}>
+          <Words gap={0}>
+            <AppText variant="small" bold numberOfLines={2}>
+              {title}
             </AppText>
-          ) : null}
-        </Column>
-        <Pill label={t(`unsent.state.${state}`)} tone={tone} soft={tone === "waiting"} />
+            {detail ? (
+              <AppText variant="small" muted numberOfLines={2}>
+                {detail}
+              </AppText>
+            ) : null}
+          </Words>
+          <Pill label={t(`unsent.state.${state}`)} tone={tone} soft={tone === "waiting"} />
+        </Row>
       </Row>
       {cause ? (
-        <Row>
-          <AppText variant="small" tone={tone} style={styles.cause}>
-            {cause}
-          </AppText>
+        <Row wrap lineGap={0}>
+          <Words>
+            <AppText variant="small" tone={tone}>
+              {cause}
+            </AppText>
+          </Words>
           {children}
         </Row>
       ) : null}
@@ -53,5 +57,4 @@ export default function UnsentLine({ leading, title, detail, state, cause, child
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  cause: { flex: 1 },
 });

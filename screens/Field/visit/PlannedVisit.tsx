@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { WORKABLE_UNTIL } from "@shelftrail/domain/rules/visitTime";
+import { shownSteps } from "@shelftrail/domain/rules/steps";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -13,11 +14,10 @@ import {
   VisitPill,
 } from "../../../components";
 import { TrailMap } from "../../../components/map";
-import { sharedStyles } from "../../../constants/styles";
-import { useFormat, useIsWide, useTexts } from "../../../hooks";
+import { useFormat, useHasLargeText, useIsWide, useTexts } from "../../../hooks";
 import { stopInTheWay, type Agenda } from "../../../services/outbox/agenda";
 import type { Stop } from "../../../services/outbox/stop";
-import Fact, { ReceiptFact } from "../Fact";
+import Fact, { CoverFact, ReceiptFact } from "../Fact";
 import OfficeNote from "../OfficeNote";
 import PlanFacts from "../PlanFacts";
 import { useCheckIn } from "../useCheckIn";
@@ -37,7 +37,8 @@ interface Props {
 export default function PlannedVisit({ stop, agenda, today, briefing, covered }: Props) {
   const t = useTexts("field");
   const format = useFormat();
-  const wide = useIsWide();
+  const largeText = useHasLargeText();
+  const pinsChoices = !useIsWide() && !largeText;
   const navigation = useNavigation();
   const { visit, store, templates } = stop;
   const directions = useDirections(store);
@@ -51,9 +52,9 @@ export default function PlannedVisit({ stop, agenda, today, briefing, covered }:
       navigation.dispatch(StackActions.replace("VisitScreen", { visitId: inTheWay.visit.id })),
   };
   const choices = (
-    <Row>
-      <Button {...directions} variant="outlined" compact style={sharedStyles.fill} />
-      {isDue && <Button {...skip.action} variant="outlined" compact style={sharedStyles.fill} />}
+    <Row wrap>
+      <Button {...directions} variant="outlined" compact style={styles.choice} />
+      {isDue && <Button {...skip.action} variant="outlined" compact style={styles.choice} />}
     </Row>
   );
 
@@ -62,7 +63,7 @@ export default function PlannedVisit({ stop, agenda, today, briefing, covered }:
       narrow
       title={store.name}
       subtitle={store.address}
-      footer={!wide && choices}
+      footer={pinsChoices && choices}
       mainAction={isDue && (goThere || checkIn.action)}
     >
       {!isDue && <Note message={t("visit.comingDay")} />}
@@ -83,13 +84,10 @@ export default function PlannedVisit({ stop, agenda, today, briefing, covered }:
         />
         <PlanFacts stop={stop} />
         <Fact icon="store-outline" parts={[store.chain]} />
-        <Fact
-          icon="account-switch-outline"
-          parts={[covered !== undefined && t("store.covering", { name: covered })]}
-        />
+        <CoverFact name={covered} />
         <ReceiptFact stop={stop} />
       </Card>
-      {wide && choices}
+      {!pinsChoices && choices}
       {briefing}
       {templates.length > 0 && (
         <ListGroup title={t("visit.tasks")}>
@@ -98,7 +96,7 @@ export default function PlannedVisit({ stop, agenda, today, briefing, covered }:
               key={id}
               icon="clipboard-list-outline"
               title={name}
-              detail={[brand, t("visit.steps", { count: steps.length })]
+              detail={[brand, t("visit.steps", { count: shownSteps(steps, () => null).length })]
                 .filter(Boolean)
                 .join(" · ")}
             />
@@ -112,4 +110,4 @@ export default function PlannedVisit({ stop, agenda, today, briefing, covered }:
   );
 }
 
-const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 180 } });
+const styles = StyleSheet.create({ choice: { flexGrow: 1 }, map: { flexGrow: 1, minHeight: 180 } });

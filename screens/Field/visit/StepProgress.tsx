@@ -11,7 +11,7 @@ export default function StepProgress({ stop, blocking }: { stop: Stop; blocking:
   const urgency = blocking ? "error" : "waiting";
   return (
     <Column gap={4}>
-      <Row spread>
+      <Row spread wrap lineGap={0}>
         <AppText variant="small">{label}</AppText>
         <AppText variant="small" bold tone={missing > 0 ? urgency : "success"}>
           {missing > 0 ? t("visit.requiredLeft", { count: missing }) : t("visit.readyToCheckOut")}

@@ -6,6 +6,7 @@ import { Awaited, Screen } from "../../../components";
 import { useApiQuery, useTexts } from "../../../hooks";
 import { useAgenda } from "../../../hooks/useAgenda";
 import { layOver, type Stop } from "../../../services/outbox/stop";
+import { coveredAt } from "../today/order";
 import { useWorkableFrom } from "../useWorkableFrom";
 import OpenVisit from "./OpenVisit";
 import PlannedVisit from "./PlannedVisit";
@@ -51,6 +52,6 @@ export default function VisitView({ visitId, page }: Props) {
   if (visit.status === "checked_in")
     return page?.(stop) || <OpenVisit key={visitId} stop={stop} briefing={briefing} />;
   if (isFinished(visit) || visit.date < workableFrom) return <VisitRecord stop={stop} />;
-  const covered = plan?.colleagues.find(({ id }) => id === visit.coversFor)?.name;
+  const covered = coveredAt(stop, plan);
   return <PlannedVisit key={visitId} {...{ stop, agenda, today, briefing, covered }} />;
 }

@@ -38,7 +38,7 @@ export default function WorkFacts({ stop }: { stop: Stop }) {
         tone={stop.visit.flags.includes("outside_radius") ? "warning" : undefined}
         parts={[
           checkInAt && place,
-          checkInAccuracyM !== null && `± ${format.metres(checkInAccuracyM)}`,
+          checkInAccuracyM !== null && `±\u00a0${format.metres(checkInAccuracyM)}`,
         ]}
       />
       <Fact

@@ -1,8 +1,9 @@
-import { hasWork } from "@shelftrail/domain/rules/tasks";
+import { hasWork, isComplete, taskOf } from "@shelftrail/domain/rules/tasks";
 import { useState } from "react";
 import type { Action } from "../../../components";
 import { useTexts } from "../../../hooks";
 import { useOutbox } from "../../../hooks/useOutbox";
+import type { ShownTemplate } from "../../../services/outbox/format";
 import type { Stop } from "../../../services/outbox/stop";
 import { useProductCounts } from "../products/kept";
 import ExcuseDialog, { type Excuse } from "./ExcuseDialog";
@@ -19,6 +20,15 @@ export function useSkip(stop: Stop) {
   const skip = ({ reason, ...backing }: Excuse) =>
     leave((position) => outbox.skip(stop, reason, { ...backing, position, productCounts }));
 
+  function warning() {
+    const { visit, templates } = stop;
+    const isFinished = (template: ShownTemplate) =>
+      taskOf(visit, template).outcome !== "not_done" && isComplete(visit, template, productCounts);
+    // A skipped visit earns nothing, whatever was done at it.
+    if (templates.length > 1 && templates.some(isFinished)) return "partlyDone";
+    return hasWork(visit) ? "keepsAnswers" : "message";
+  }
+
   const action: Action = {
     label: t("skip.action"),
     icon: "debug-step-over",
@@ -28,7 +38,7 @@ export function useSkip(stop: Stop) {
     <ExcuseDialog
       visible={asking}
       title={t("skip.title")}
-      message={t(hasWork(stop.visit) ? "skip.keepsAnswers" : "skip.message")}
+      message={t(`skip.${warning()}`)}
       confirmLabel={action.label}
       onSubmit={skip}
       onClose={() => setAsking(false)}
