@@ -56,3 +56,17 @@ export const getCoverageTotals = defineEndpoint({
     chains: z.array(total.extend({ chain: z.string().nullable() })),
   }),
 });
+
+export const getUnplannedShares = defineEndpoint({
+  method: "GET",
+  path: "/coverage/shares",
+  summary:
+    "By brand, the tasks that these days lack of their share of the fortnights and months that go on after them",
+  access: "office",
+  query: yearAtMost.safeExtend(brandFilter.shape),
+  response: z.object({
+    brands: z.array(
+      z.object({ brandId: id.nullable(), brand: z.string().nullable(), missing: z.int() }),
+    ),
+  }),
+});

@@ -3,7 +3,7 @@ import { LIMITS } from "../limits";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, pageOf, pageQuery, queryFlag, timeOfDay } from "./fields";
-import { newStop, startFields, stopPlan, wholeStart } from "./routes";
+import { movedStops, newStop, startFields, stopPlan, wholeStart } from "./routes";
 import { store } from "./stores";
 import { defineChange, defineCreate, defineDelete } from "./writes";
 
@@ -74,7 +74,13 @@ export const listSchedules = defineEndpoint({
   path: "/schedules",
   summary: "List repeating days by promoter's name and weekday",
   access: "office",
-  query: pageQuery.extend({ promoterId: id.optional(), supervisorId: id.optional() }),
+  query: pageQuery.extend({
+    promoterId: id.optional(),
+    supervisorId: id.optional(),
+    orphaned: queryFlag
+      .optional()
+      .describe("Only those that still run, and whose promoter has left"),
+  }),
   response: pageOf(schedule),
 });
 
@@ -111,6 +117,21 @@ export const deleteSchedule = defineDelete({
   access: "office",
   params: byId,
   query: z.object({ removeDrafts: queryFlag.optional() }),
+});
+
+export const stillWorksRoutes = defineProblem("still_works_routes", 409, {
+  en: "This promoter works routes, so their repeating days stay theirs.",
+  pt: "Este promotor faz roteiros, então os roteiros fixos continuam com ele.",
+});
+
+export const handOverSchedules = defineEndpoint({
+  method: "POST",
+  path: "/schedules/hand-over",
+  write: "repeatable",
+  summary: "Give a leaver's repeating days, and their stops that still wait, to another promoter",
+  access: "office",
+  body: z.object({ promoterId: id, successorId: id }),
+  response: movedStops,
 });
 
 /** How many repeating days were made, and how many drafts they have given so far. */

@@ -171,7 +171,8 @@ const promoterStatement = promoterTotal.extend({
   ...monthState.shape,
   /** On the month's first day. */
   rates,
-  rateChanges: z.array(rates.extend({ startsOn: computedDay })).default([]),
+  /** A statement that an older app has kept lacks them. */
+  rateChanges: z.array(rates.extend({ startsOn: computedDay })).optional(),
   byDay: z.array(effort.extend({ date: computedDay, adjustment: z.boolean() })),
   voidedTasks: z.array(
     z.object({

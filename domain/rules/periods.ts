@@ -35,12 +35,19 @@ export const overlapOf = (a: DayRange, b: DayRange): DayRange => ({
   to: a.to < b.to ? a.to : b.to,
 });
 
+export const runsThroughout = ({ startsOn, endsOn }: Rhythm, { from, to }: DayRange) =>
+  startsOn <= from && (endsOn ?? to) >= to;
+
 /** The line's week, fortnight or month that holds this day. */
 export function periodOn({ times, per, startsOn, endsOn }: Rhythm, day: string): Period {
   const { from, to } = { week: weekOf, fortnight: fortnightOf, month: monthOf }[per](day, startsOn);
   const covered = overlapOf({ from, to }, { from: startsOn, to: endsOn ?? to });
   return { from, to, covered, due: covered.from === from && covered.to === to ? times : 0 };
 }
+
+/** The first day, from today on, on which new terms would cut no period in two. */
+export const nextPeriodStart = (line: Rhythm, today: string) =>
+  line.startsOn >= today ? line.startsOn : addDays(periodOn(line, addDays(today, -1)).to, 1);
 
 /** The line's periods that share a day with the range, in order. */
 export function periodsTouching(line: Rhythm, { from, to }: DayRange): Period[] {

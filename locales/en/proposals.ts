@@ -56,6 +56,7 @@ export default {
       "The visits that your contracts still need are fitted into the team's days. You see the result before anything changes.",
     instead: "Take the stores and visits from your contracts",
     which: "Contracts",
+    whichHint: "These days also get their share of the fortnightly and monthly visits.",
     all: "All contracts",
     own: "Those with no brand",
   },
@@ -107,7 +108,7 @@ export default {
     acceptAndRepeat: "Accept and repeat",
     repeatTitle: "Add these visits to the repeating days too?",
     repeatMessage:
-      "Each comes back with the same promoter on the same weekday, as often as its contract needs and until that ends.",
+      "Each comes back with the same promoter on the same weekday, every one, two or four weeks until its contract ends. Fortnightly and monthly visits that fall in other weeks still need planning.",
     published_one:
       "{{count}} of these routes is published. Its promoter is told as soon as you accept.",
     published_other:

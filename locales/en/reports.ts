@@ -246,7 +246,7 @@ export default {
     makeBook: "Export photo book",
     ready: "Your file is ready",
     tasks: "Tasks",
-    tasksHint: "Each task's brand and outcome, and why it was not done.",
+    tasksHint: "Each task's outcome, and why it was not done.",
     forBrand:
       "These files leave out other brands, internal notes, hidden photos and the work of voided tasks.",
     products: "Products",
@@ -302,7 +302,7 @@ export default {
   decide: {
     void: "Void the task",
     void_means:
-      "It is not billed, and its client sees none of its answers or photos. You can restore it.",
+      "A voided task is not billed, and its client sees none of its answers or photos. A visit with no done task left earns no visit rate. You can restore it on the visit's page.",
     restore: "Restore the task",
     restore_means: "It counts as done again.",
     hide_photo: "Hide from clients",
@@ -357,8 +357,6 @@ export default {
     voidCount_one: "Void {{count}} task",
     voidCount_other: "Void {{count}} tasks",
     hideMeans: "Clients don't see a hidden photo. Its task still counts.",
-    voidMeans:
-      "A voided task is not billed, and its client sees none of its answers or photos. You can restore it on its visit's page.",
     thisVisit: "This visit",
     original: "Sent first",
     otherStep: "Another step of it",

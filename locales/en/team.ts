@@ -174,7 +174,8 @@ export default {
     nobody: "Nobody for now",
     heir_one: "New supervisor for their {{count}} person",
     heir_other: "New supervisor for their {{count, number}} people",
-    successorHint: "Stops that nobody takes wait to be placed.",
+    successorHint:
+      "With nobody, their stops wait to be placed and their repeating days give no drafts.",
     done: "{{name}} was deactivated",
     handedOver_one: "{{name}} was deactivated, and {{count}} stop was handed over",
     handedOver_other: "{{name}} was deactivated, and {{count, number}} stops were handed over",
@@ -271,6 +272,7 @@ export default {
     reasonsHint: "Promoters pick one to skip a stop or a task.",
     refusedEntryHint: "The Dashboard shows it ahead of other skipped stops.",
     speeds: "Travel speeds",
+    showSpeeds: "See and change the speeds",
     speedsHint:
       "Averages over the straight line between two stops, so lower than on the road. Planned times follow them.",
     upTo: "Up to",

@@ -95,7 +95,8 @@ export default {
     stock: "Stock",
   },
   noProducts: "{{brand}} has no products yet. Add them on its page, under Brands.",
-  noOwnProducts: "Name a brand above, or add your company's own products under Brands.",
+  noOwnProducts:
+    "There are no products to ask about yet. Name a brand above, or add your company's own products under Brands.",
   addHint: "Add a hint",
   addHintOrCondition: "Add a hint or a condition",
   hint: "Hint",

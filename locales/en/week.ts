@@ -22,8 +22,8 @@ export default {
     waiting_one: "{{count}} visit is waiting for a promoter",
     waiting_other: "{{count, number}} visits are waiting for a promoter",
     place: "Place",
-    uncovered_one: "{{count}} contracted task due this week is not planned",
-    uncovered_other: "{{count, number}} contracted tasks due this week are not planned",
+    uncovered_one: "{{count}} contracted task of this week is not planned",
+    uncovered_other: "{{count, number}} contracted tasks of this week are not planned",
     plan: "Plan what is missing",
   },
   trouble: { uncovered: "No cover", overloaded: "Overtime", closed: "Store closed" },
@@ -107,6 +107,14 @@ export default {
     stopQuestion: "Stop repeating this day?",
     stopHint: "Its drafts that nobody has touched are removed. Published and edited routes stay.",
     stopped: "This day no longer repeats",
+  },
+  leaver: {
+    note: "Nobody has {{name}}'s repeating days, so they give no drafts",
+    action: "Hand over",
+    title: "Who takes over from {{name}}?",
+    message:
+      "They get all the repeating days, and the stops that still wait for a promoter. To share the days out, open each one under Repeating.",
+    done: "Repeating days handed over",
   },
   absence: {
     record: "Record an absence",

@@ -60,6 +60,7 @@ export default {
       "As visitas que seus contratos ainda pedem são encaixadas nos dias da equipe. Você vê o resultado antes de qualquer mudança.",
     instead: "Usar as lojas e visitas dos seus contratos",
     which: "Contratos",
+    whichHint: "Estes dias também recebem sua parte das visitas quinzenais e mensais.",
     all: "Todos os contratos",
     own: "Os que não têm marca",
   },
@@ -111,7 +112,7 @@ export default {
     acceptAndRepeat: "Aceitar e repetir",
     repeatTitle: "Incluir estas visitas também nos roteiros fixos?",
     repeatMessage:
-      "Cada uma volta com o mesmo promotor e no mesmo dia da semana, na frequência do contrato e até ele terminar.",
+      "Cada uma volta com o mesmo promotor no mesmo dia da semana, a cada uma, duas ou quatro semanas, até o fim do contrato. As visitas quinzenais e mensais de outras semanas ainda precisam ser planejadas.",
     published_one:
       "{{count}} destes roteiros está publicado. O promotor é avisado assim que você aceitar.",
     published_other:

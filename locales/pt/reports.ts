@@ -248,7 +248,7 @@ export default {
     makeBook: "Exportar book de fotos",
     ready: "Seu arquivo está pronto",
     tasks: "Tarefas",
-    tasksHint: "Marca e resultado de cada tarefa, e por que não foi feita.",
+    tasksHint: "O resultado de cada tarefa, e por que não foi feita.",
     forBrand:
       "Estes arquivos omitem outras marcas, observações internas, fotos ocultas e o trabalho de tarefas anuladas.",
     products: "Produtos",
@@ -304,7 +304,7 @@ export default {
   decide: {
     void: "Anular a tarefa",
     void_means:
-      "Ela não é faturada, e o cliente não vê suas respostas nem fotos. Você pode restaurá-la.",
+      "Uma tarefa anulada não é faturada, e o cliente não vê suas respostas nem fotos. A visita que ficar sem tarefa concluída não rende o valor por visita. Você pode restaurá-la na página da visita.",
     restore: "Restaurar a tarefa",
     restore_means: "Ela volta a contar como concluída.",
     hide_photo: "Ocultar dos clientes",
@@ -360,8 +360,6 @@ export default {
     voidCount_one: "Anular {{count}} tarefa",
     voidCount_other: "Anular {{count}} tarefas",
     hideMeans: "Os clientes não veem uma foto oculta. A tarefa continua valendo.",
-    voidMeans:
-      "Uma tarefa anulada não é faturada, e o cliente não vê suas respostas nem fotos. Você pode restaurá-la na página da visita.",
     thisVisit: "Esta visita",
     original: "Enviada antes",
     otherStep: "Outra etapa dela",

@@ -177,7 +177,8 @@ export default {
     nobody: "Ninguém por enquanto",
     heir_one: "Novo supervisor para {{count}} pessoa",
     heir_other: "Novo supervisor para {{count, number}} pessoas",
-    successorHint: "Paradas que ninguém assumir aguardam encaixe.",
+    successorHint:
+      "Sem ninguém, as paradas aguardam encaixe e os roteiros fixos não geram rascunhos.",
     done: "A conta de {{name}} foi desativada",
     handedOver_one: "A conta de {{name}} foi desativada, e {{count}} parada foi repassada",
     handedOver_other:
@@ -278,6 +279,7 @@ export default {
     reasonsHint: "O promotor escolhe um para pular uma parada ou uma tarefa.",
     refusedEntryHint: "O Painel o mostra antes das outras paradas puladas.",
     speeds: "Velocidades",
+    showSpeeds: "Ver e alterar as velocidades",
     speedsHint:
       "Médias em linha reta entre duas paradas, por isso menores que na rua. Os horários planejados seguem estas médias.",
     upTo: "Até",

@@ -97,7 +97,8 @@ export default {
     stock: "Estoque",
   },
   noProducts: "{{brand}} ainda não tem produtos. Adicione-os na página da marca, em Marcas.",
-  noOwnProducts: "Informe uma marca acima ou adicione os produtos da sua empresa em Marcas.",
+  noOwnProducts:
+    "Ainda não há produtos para conferir. Informe uma marca acima ou adicione os produtos da sua empresa em Marcas.",
   addHint: "Adicionar dica",
   addHintOrCondition: "Adicionar dica ou condição",
   hint: "Dica",

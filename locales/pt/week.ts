@@ -114,6 +114,14 @@ export default {
       "Os rascunhos em que ninguém mexeu são removidos. Roteiros publicados ou editados continuam.",
     stopped: "Este dia não se repete mais",
   },
+  leaver: {
+    note: "Os roteiros fixos de {{name}} estão sem promotor e não geram rascunhos",
+    action: "Repassar",
+    title: "Quem assume no lugar de {{name}}?",
+    message:
+      "A pessoa recebe todos os roteiros fixos e as paradas que ainda esperam promotor. Para dividi-los, abra cada um em Fixos.",
+    done: "Roteiros fixos repassados",
+  },
   absence: {
     record: "Registrar ausência",
     of: "Ausência de {{name}}",

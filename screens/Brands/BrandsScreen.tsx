@@ -12,6 +12,7 @@ import BrandDialog from "./BrandDialog";
 import GapPills from "./GapPills";
 import { OWN } from "./page";
 import TallyBar from "./TallyBar";
+import { useUnplanned } from "./useUnplanned";
 
 export default function BrandsScreen({ navigation }: ScreenProps<"BrandsScreen">) {
   const t = useTexts("brands");
@@ -21,7 +22,9 @@ export default function BrandsScreen({ navigation }: ScreenProps<"BrandsScreen">
   const { company } = useSession();
   const brands = useBrands();
   const thisWeek = useApiQuery(getCoverageTotals, { query: week });
-  const nextWeek = useApiQuery(getCoverageTotals, { query: weekOf(addDays(today, 7)) });
+  const ahead = weekOf(addDays(today, 7));
+  const nextWeek = useApiQuery(getCoverageTotals, { query: ahead });
+  const unplanned = useUnplanned(ahead).brands;
   const [adding, setAdding] = useState(false);
   const add: Action = { label: t("add"), icon: "plus", onPress: () => setAdding(true) };
   const open = ({ id }: { id: string }) => navigation.navigate("BrandScreen", { brandId: id });
@@ -32,7 +35,8 @@ export default function BrandsScreen({ navigation }: ScreenProps<"BrandsScreen">
     );
     const lines = (tally ?? next)?.lines;
     const detail = [about, lines && t("lines.count", { count: lines })].filter(Boolean).join(" · ");
-    return { id, name, detail, tally, nextWeek: next?.missing };
+    const gap = unplanned.find(({ brandId }) => (brandId ?? OWN) === id);
+    return { id, name, detail, tally, nextWeek: gap?.missing };
   }
 
   const rows = (brands.data ?? []).map(({ id, name, products: count }) =>

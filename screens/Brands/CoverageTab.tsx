@@ -1,4 +1,5 @@
 import { listCoverage, type CoverageRow } from "@shelftrail/domain/api/coverage";
+import { runsThroughout } from "@shelftrail/domain/rules/periods";
 import {
   Card,
   Column,
@@ -47,9 +48,10 @@ export default function CoverageTab({ can, coverage, ...page }: Props) {
   const store = (row: CoverageRow) => (
     <TwoLines bold first={row.storeName} second={words.place(row)} />
   );
-  const task = (row: CoverageRow) => (
-    <TwoLines first={row.templateName} second={words.rhythm(row)} />
-  );
+  function task(row: CoverageRow) {
+    const terms = [words.rhythm(row), !runsThroughout(row, coverage.range) && words.dates(row)];
+    return <TwoLines first={row.templateName} second={terms.filter(Boolean).join("\n")} />;
+  }
   const state = (row: CoverageRow) => (
     <Column gap={spacing.xs}>
       <GapPills tally={row} />

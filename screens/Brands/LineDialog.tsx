@@ -5,7 +5,7 @@ import {
   type Contract,
 } from "@shelftrail/domain/api/contracts";
 import { addDays } from "@shelftrail/domain/rules/dates";
-import { periodOn } from "@shelftrail/domain/rules/periods";
+import { nextPeriodStart } from "@shelftrail/domain/rules/periods";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Button, CheckboxField, DateField, Dialog, toast } from "../../components";
@@ -89,7 +89,7 @@ export default function LineDialog({ line, onClose }: Props) {
   // What is owed or billed changes from the next period, unless the user says otherwise.
   const [times, per, price] = useWatch({ control, name: ["times", "per", "price"] });
   const changed = times !== line.times || per !== line.per || price !== typedTerms(line).price;
-  const nextPeriod = addDays(periodOn(line, addDays(today, -1)).to, 1);
+  const nextPeriod = nextPeriodStart(line, today);
   const changesPast = changed && line.startsOn < today;
   const suggested = changesPast && nextPeriod <= (line.endsOn ?? nextPeriod) ? nextPeriod : null;
   useEffect(() => setValue("from", suggested), [setValue, suggested]);

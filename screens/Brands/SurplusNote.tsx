@@ -6,6 +6,8 @@ import { CheckboxField, DataList, Dialog, errorMessage, Note } from "../../compo
 import { useApiMutation, useApiQuery, useFormat, useTexts } from "../../hooks";
 import { filterOf } from "./page";
 
+const SHOWN_WHOLE = 20;
+
 function SurplusDialog({ lines, onClose }: { lines: Surplus[]; onClose(): void }) {
   const t = useTexts("brands");
   const format = useFormat();
@@ -13,9 +15,11 @@ function SurplusDialog({ lines, onClose }: { lines: Surplus[]; onClose(): void }
   const [failure, setFailure] = useState<string>();
   const remove = useApiMutation(removeSurplus, { success: t("surplus.done"), onSuccess: onClose });
   const contractIds = lines.map((line) => line.contractId).filter((id) => !kept.includes(id));
+  const isLong = lines.length > SHOWN_WHOLE;
 
   const row = ({ contractId, storeName, templateName, dates, repeatingDays: count }: Surplus) => (
     <CheckboxField
+      key={contractId}
       label={storeName}
       hint={[
         templateName,
@@ -34,7 +38,7 @@ function SurplusDialog({ lines, onClose }: { lines: Surplus[]; onClose(): void }
 
   return (
     <Dialog
-      tall
+      tall={isLong}
       title={t("surplus.title")}
       message={t("surplus.message")}
       onClose={onClose}
@@ -51,7 +55,11 @@ function SurplusDialog({ lines, onClose }: { lines: Surplus[]; onClose(): void }
           ),
       }}
     >
-      <DataList items={lines} keyOf={(line) => line.contractId} renderCard={row} />
+      {isLong ? (
+        <DataList items={lines} keyOf={(line) => line.contractId} renderCard={row} />
+      ) : (
+        lines.map(row)
+      )}
     </Dialog>
   );
 }

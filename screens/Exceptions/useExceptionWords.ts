@@ -1,12 +1,14 @@
+import { reasonIn } from "@shelftrail/domain/api/companyReasons";
 import type { Exception } from "@shelftrail/domain/api/exceptions";
 import { recordedMinutes } from "@shelftrail/domain/rules/visitTime";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useLanguage, useTexts } from "../../hooks";
 
 export function useExceptionWords(exception: Exception) {
   const t = useTexts("reports");
   const format = useFormat();
   const { kind, closedAt, closedByName: name, refused, evidence } = exception;
-  const whySkipped = [exception.skipReason, evidence?.skipNote].filter(Boolean).join(" · ");
+  const skipReason = reasonIn(useLanguage(), exception.skipReason ?? "");
+  const whySkipped = [skipReason, evidence?.skipNote].filter(Boolean).join(" · ");
   return {
     whose: `${format.nearDay(exception.date)} · ${exception.promoterName}`,
     what: t(`why.${exception.secondRecord ? "second_record" : kind}`, {

@@ -7,6 +7,7 @@ import { useTexts } from "../../hooks";
 import { useBrands } from "../../hooks/useBrands";
 import type { ScreenProps } from "../../types/navigation";
 import PeriodFilter from "../Reports/PeriodFilter";
+import { useFoldedFilters } from "../Reports/useFoldedFilters";
 import FindingList from "./FindingList";
 import PriceChart from "./PriceChart";
 import ProductFilter from "./ProductFilter";
@@ -26,28 +27,37 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
   const { filter } = focus;
   const named = useBrands().data?.map(({ name }) => name) ?? [];
   const brands = [...new Set([undefined, ...named, filter.brand])];
+  const { showAll, unfoldButton } = useFoldedFilters();
+  const narrowed = Boolean(filter.brand ?? filter.chain ?? focus.productId);
 
   const filters = (
     <Column gap={spacing.sm}>
-      <PeriodFilter from={filter.from} to={filter.to} onChange={navigation.setParams} />
-      <Row wrap>
-        {brands.length > 1 && (
-          <SelectField
-            hideLabel
-            label={t("brand")}
-            options={brands.map((value) => ({ value, label: value ?? t("findings.allBrands") }))}
-            value={filter.brand}
-            onChange={(brand) => navigation.setParams({ brand, productId: undefined })}
+      <PeriodFilter
+        from={filter.from}
+        to={filter.to}
+        onChange={navigation.setParams}
+        trailing={!narrowed && unfoldButton}
+      />
+      {(showAll || narrowed) && (
+        <Row wrap>
+          {brands.length > 1 && (
+            <SelectField
+              hideLabel
+              label={t("brand")}
+              options={brands.map((value) => ({ value, label: value ?? t("findings.allBrands") }))}
+              value={filter.brand}
+              onChange={(brand) => navigation.setParams({ brand, productId: undefined })}
+              style={styles.field}
+            />
+          )}
+          <ChainSelect
+            value={filter.chain}
+            onChange={(chain) => navigation.setParams({ chain })}
             style={styles.field}
           />
-        )}
-        <ChainSelect
-          value={filter.chain}
-          onChange={(chain) => navigation.setParams({ chain })}
-          style={styles.field}
-        />
-        {view !== "charts" && <ProductFilter {...focus} kind={view} />}
-      </Row>
+          {view !== "charts" && <ProductFilter {...focus} kind={view} />}
+        </Row>
+      )}
     </Column>
   );
 

@@ -11,7 +11,7 @@ export default function ImportResult({ kind, report }: { kind: ImportKind; repor
   const t = useTexts("imports");
   const navigation = useNavigation();
   const { queries } = useServices();
-  const totals = useTotals(kind, report).filter(({ count }) => count > 0);
+  const totals = useTotals(kind, report);
   const [showingProblems, setShowingProblems] = useState(false);
   const { problems, toConfirm, created, withoutEmail = 0 } = report;
   useEffect(() => void queries.invalidate(pathsChangedBy(IMPORT_CALLS[kind])), [queries, kind]);

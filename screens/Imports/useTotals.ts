@@ -2,7 +2,7 @@ import type { ImportKind, ImportReport } from "@shelftrail/domain/api/imports";
 import type { Tone } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 
-/** The four counts that add up to a sheet's rows, and then any visits that it takes off. */
+/** The counts that add up to a sheet's rows, and then the visits that it takes off. None is zero. */
 export function useTotals(
   kind: ImportKind,
   { created, updated, unchanged, problems, removals }: ImportReport,
@@ -13,15 +13,13 @@ export function useTotals(
     label,
     count,
     value: format.number(count),
-    tone: count > 0 ? tone : undefined,
+    tone,
   });
   return [
     total(t(`${kind}.created`, { count: created }), created, "success"),
     total(t("totals.updated", { count: updated }), updated, "info"),
     total(t("totals.unchanged"), unchanged),
     total(t("totals.leftOut"), problems.length, "error"),
-    ...(removals.length > 0
-      ? [total(t("totals.removed", { count: removals.length }), removals.length, "warning")]
-      : []),
-  ];
+    total(t("totals.removed", { count: removals.length }), removals.length, "warning"),
+  ].filter(({ count }) => count > 0);
 }

@@ -63,6 +63,14 @@ export default function VisitsDialog({ query, noShow, onClose }: Props) {
         ) : (
           <Row wrap top gap={spacing.lg} lineGap={spacing.md}>
             <Column style={styles.visits}>
+              {mayRecord && (
+                <CheckboxField
+                  label={t("place.recordAbsence", { name: noShow.name })}
+                  hint={t("place.recordAbsenceHint")}
+                  value={records}
+                  onChange={setTicked}
+                />
+              )}
               <DateField
                 label={t("place.day")}
                 placeholder={t("place.ownDays")}
@@ -83,14 +91,6 @@ export default function VisitsDialog({ query, noShow, onClose }: Props) {
             <Column style={styles.days}>
               <ChangedDays placing={placing} />
               {acceptance.draftsField}
-              {mayRecord && (
-                <CheckboxField
-                  label={t("place.recordAbsence", { name: noShow.name })}
-                  hint={t("place.recordAbsenceHint")}
-                  value={records}
-                  onChange={setTicked}
-                />
-              )}
             </Column>
           </Row>
         )

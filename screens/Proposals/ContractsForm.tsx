@@ -43,6 +43,7 @@ export default function ContractsForm({ earlier, ...props }: FormProps) {
         {names.length > 0 && (
           <SelectField
             label={t("contracts.which")}
+            hint={t("contracts.whichHint")}
             value={brand ?? (own ? OWN : ALL)}
             onChange={choose}
             options={[

@@ -37,7 +37,8 @@ export default function ProposalResult({ proposal, request, focus, onFocus, ...e
   const frame = {
     ...useHeading(proposal),
     mainAction,
-    ...(wide ? { actions } : { menu: actions }),
+    actions: wide ? actions.slice(0, 1) : [],
+    menu: wide ? actions.slice(1) : actions,
   };
   const stores = useMemo(
     () => new Map(proposal.stores.map((store) => [store.storeId, store])),

@@ -31,7 +31,7 @@ export default function Workloads({ workloads, chosen, stores, onChoose, scrollR
     const figures = [
       t("days", { count: routes.length }),
       t(fills ? "newVisits" : "common:visits", { count: visits }),
-      fills ? `${format.km(kmBefore)} → ${format.km(km)}` : format.km(km),
+      [...new Set([fills ? kmBefore : km, km].map((length) => format.km(length)))].join(" → "),
     ];
     return (
       <ScrolledTo key={id} scrollRef={scrollRef} above={spacing.sm} when={open}>

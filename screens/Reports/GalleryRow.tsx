@@ -84,19 +84,6 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
           const width = `${(100 * together.length) / columns}%` as const;
           return (
             <View key={visitId} style={[styles.visit, { width }]}>
-              <View style={styles.heading}>
-                {[storeName, storeBranch ?? "–", promoterName].map((line, index) => (
-                  <AppText
-                    key={index}
-                    variant="caption"
-                    bold={index === 0}
-                    muted={index > 0}
-                    numberOfLines={1}
-                  >
-                    {line}
-                  </AppText>
-                ))}
-              </View>
               <Row top>
                 {together.map((photo, index) => (
                   <Tile
@@ -106,6 +93,19 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
                   />
                 ))}
               </Row>
+              <View style={styles.whose}>
+                {[storeName, storeBranch ?? "–", promoterName].map((line, index) => (
+                  <AppText
+                    key={index}
+                    variant="caption"
+                    bold={index === 0}
+                    muted={index > 0}
+                    numberOfLines={index === 0 ? 3 : 1}
+                  >
+                    {line}
+                  </AppText>
+                ))}
+              </View>
             </View>
           );
         })}
@@ -118,7 +118,12 @@ const styles = StyleSheet.create({
   nextDay: { paddingTop: spacing.sm },
   row: { marginHorizontal: -spacing.sm / 2 },
   visit: { paddingHorizontal: spacing.sm / 2 },
-  heading: { borderColor: colors.line, borderTopWidth: 2, paddingVertical: spacing.xs },
+  whose: {
+    borderColor: colors.line,
+    borderTopWidth: 1,
+    marginTop: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   picture: {
     aspectRatio: 1,
     borderRadius: radii.thumbnail,

@@ -1,6 +1,8 @@
+import { reasonIn } from "@shelftrail/domain/api/companyReasons";
 import { mediaUrlOf } from "@shelftrail/domain/api/media";
 import type { Task } from "@shelftrail/domain/api/visits";
 import { Note, ThumbnailGrid } from "../../components";
+import { useLanguage } from "../../hooks";
 
 /** Why a task or a stop was not done, with the promoter's note and photo. */
 export default function ReasonNote({
@@ -8,10 +10,12 @@ export default function ReasonNote({
   note,
   photoId,
 }: Pick<Task, "reason" | "note" | "photoId">) {
+  const language = useLanguage();
   if (!reason) return null;
+  const title = reasonIn(language, reason);
   return (
-    <Note tone="warning" title={reason} message={note ?? undefined}>
-      {photoId && <ThumbnailGrid photos={[{ url: mediaUrlOf(photoId), caption: reason }]} />}
+    <Note tone="warning" title={title} message={note ?? undefined}>
+      {photoId && <ThumbnailGrid photos={[{ url: mediaUrlOf(photoId), caption: title }]} />}
     </Note>
   );
 }

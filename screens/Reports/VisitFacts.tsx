@@ -15,8 +15,10 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
   const { checkInDistM: distance, checkInAccuracyM: accuracy, plannedArrival, skippedAt } = visit;
   const minutes = useMinutesWords()(visit);
   const recorded = recordedMinutes(visit);
+  const isUnknown = minutes !== null && visit.minutesInStore === null;
   const aboutMinutes = [
-    minutes && visit.minutesInStore === null && t("minutes.inNoTotal"),
+    isUnknown && minutes,
+    isUnknown && t("minutes.inNoTotal"),
     visit.leftAt && t("minutes.leftAt", { time: format.time(visit.leftAt) }),
     visit.correctedMin !== null &&
       recorded !== null &&
@@ -59,7 +61,7 @@ export default function VisitFacts({ visit }: { visit: Visit }) {
         <StatTile
           compact
           label={t("visit.inStore")}
-          value={minutes ?? NOTHING}
+          value={isUnknown ? "?" : (minutes ?? NOTHING)}
           hint={aboutMinutes.filter(Boolean).join("\n")}
         />
         <StatTile

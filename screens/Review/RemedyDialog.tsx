@@ -39,7 +39,7 @@ export default function RemedyDialog({ remedy, visits, onSave, onClose }: Props)
   return (
     <NoteDialog
       title={t(`review.${remedy}Count`, { count })}
-      message={t(`review.${remedy}Means`)}
+      message={t(remedy === "void" ? "decide.void_means" : "review.hideMeans")}
       hint={t("decide.noteHint")}
       rules={decisionNote}
       danger={remedy === "void"}

@@ -85,11 +85,12 @@ export default function ReviewCard({ visit, current, ticked, onTick, ...deciding
           style={sharedStyles.fill}
         >
           <AppText variant="title" tone="info">
-            {store}
+            {visit.storeName}
           </AppText>
-          <AppText variant="small" muted>
-            {facts.filter(Boolean).join(" · ")}
+          <AppText variant="caption" muted>
+            {visit.storeBranch}
           </AppText>
+          <AppText variant="small">{facts.filter(Boolean).join(" · ")}</AppText>
         </Touchable>
         <CheckboxField hideLabel label={store} value={ticked} onChange={onTick} />
       </Row>

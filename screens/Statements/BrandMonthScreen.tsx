@@ -4,6 +4,7 @@ import {
   type BrandStatement,
   type StoreTotal,
 } from "@shelftrail/domain/api/statements";
+import { ownMissed } from "@shelftrail/domain/rules/billing";
 import { folded } from "@shelftrail/domain/rules/folded";
 import { useState } from "react";
 import {
@@ -35,16 +36,16 @@ function Summary({ statement, adjusted }: { statement: BrandStatement; adjusted?
   const t = useTexts("statements");
   const { kinds, count, billed, legend } = useFigures(statement);
   const amount = billed(statement);
-  const { unpriced, reasons } = statement;
+  const { unpriced, reasons, voided } = statement;
+  const missed = ownMissed(statement);
   const byReason = reasons.map(
     (own) => `${own.reason ?? t("otherReason")}\u00a0${count(own.count)}`,
   );
   const unbilled = [
     reasons.length > 0 && `${kinds.notDone}: ${listed(...byReason)}`,
     listed(
-      ...(["missed", "voided"] as const).map(
-        (kind) => statement[kind] !== 0 && `${kinds[kind]}: ${count(statement[kind])}`,
-      ),
+      missed !== 0 && `${kinds.missed}: ${count(missed)}`,
+      voided !== 0 && `${kinds.voided}: ${count(voided)}`,
     ),
   ].filter(Boolean);
 

@@ -4,7 +4,7 @@ import {
   listBrandStatements,
   listPromoterStatements,
 } from "@shelftrail/domain/api/statements";
-import { addDays } from "@shelftrail/domain/rules/dates";
+import { addDays, dayIn } from "@shelftrail/domain/rules/dates";
 import { monthBefore, monthOn } from "@shelftrail/domain/rules/months";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
@@ -30,6 +30,12 @@ import { useFigures } from "./useFigures";
 const CLOSING_DAYS = 10;
 const MONTHS_OFFERED = 36;
 
+/** Not one from before the company began. */
+function usualMonth(today: string, began: string) {
+  const lately = addDays(today, -CLOSING_DAYS);
+  return monthOn(lately < began && began <= today ? began : lately);
+}
+
 function monthsUpTo(last: string) {
   const months = [last];
   while (months.length < MONTHS_OFFERED) months.push(monthBefore(months[months.length - 1]));
@@ -47,7 +53,9 @@ export default function MonthScreen({ navigation, route: { params } }: ScreenPro
   const { user, company } = useSession();
   const { download, downloading } = useDownload();
   const [asking, setAsking] = useState<"close" | "rates">();
-  const month = monthField.safeParse(params?.month).data ?? monthOn(addDays(today, -CLOSING_DAYS));
+  const month =
+    monthField.safeParse(params?.month).data ??
+    usualMonth(today, dayIn(company.timezone, company.createdAt));
 
   const brands = usePagedQuery(listBrandStatements, { query: { month } });
   const promoters = usePagedQuery(listPromoterStatements, { query: { month } });
@@ -67,7 +75,13 @@ export default function MonthScreen({ navigation, route: { params } }: ScreenPro
       else download(exportMonth, request);
     },
   };
-  const canClose = state !== undefined && state.ended && !state.closedAt;
+  const hasFigures =
+    brands.items.length > 0 ||
+    promoters.hasNextPage ||
+    promoters.items.some(
+      ({ days, absentDays, adjustments }) => days + absentDays > 0 || adjustments,
+    );
+  const canClose = state !== undefined && state.ended && !state.closedAt && hasFigures;
   const isClosed = Boolean(state?.closedAt);
   const close = () => setAsking(undefined);
 

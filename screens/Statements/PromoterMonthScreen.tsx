@@ -28,7 +28,7 @@ function Totals({ statement }: { statement: PromoterStatement }) {
   const amount = earned(statement);
   const paidAt = [
     rates(statement.rates),
-    ...statement.rateChanges.map((change) =>
+    ...(statement.rateChanges ?? []).map((change) =>
       t("rates.from", { day: format.day(change.startsOn, "short"), rates: rates(change) }),
     ),
   ].join("\n");

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { listPromoterStatements, PromoterTotal } from "@shelftrail/domain/api/statements";
-import { AppText, PagedList, type TableColumn } from "../../components";
+import { sumOf } from "@shelftrail/domain/rules/sum";
+import { AppText, PagedList, Row, StatTile, type TableColumn } from "../../components";
 import { useFormat, useTexts, type usePagedQuery } from "../../hooks";
+import AmountTile from "./AmountTile";
 import FigureCard, { RowHeading } from "./FigureCard";
 import { useEffortWords } from "./useEffortWords";
 import { listed, useFigures } from "./useFigures";
@@ -16,7 +18,7 @@ export default function PromotersOfMonth({ month, query }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
   const state = query.data?.pages[0];
-  const { count, earned, bases } = useFigures(state);
+  const { count, money, earned, bases } = useFigures(state);
   const words = useEffortWords(state);
   const open = ({ promoterId }: PromoterTotal) =>
     navigation.navigate("PromoterMonthScreen", { month, promoterId });
@@ -40,7 +42,10 @@ export default function PromotersOfMonth({ month, query }: Props) {
     figure(t("inStore"), 96, ({ minutesInStore }) => words.duration(minutesInStore)),
     figure("Km", 66, ({ km }) => format.amount(km)),
   ];
-  if (query.items.some(earned)) columns.push(figure(t("amount"), 104, (row) => earned(row) ?? "–"));
+  const isPaid = query.items.some(earned);
+  const total = (name: "visitsDone" | "km" | "amountCents") =>
+    sumOf(query.items, (row) => row[name] ?? 0);
+  if (isPaid) columns.push(figure(t("amount"), 104, (row) => earned(row) ?? "–"));
   const used = new Set(query.items.flatMap(({ km, distanceBasis }) => (km ? distanceBasis : [])));
   const basis = used.size > 1 ? "mixed" : [...used].at(0);
 
@@ -61,11 +66,20 @@ export default function PromotersOfMonth({ month, query }: Props) {
         </FigureCard>
       )}
       header={
-        basis && (
-          <AppText variant="small" muted>
-            {t("kmNote", { basis: bases[basis].toLowerCase() })}
-          </AppText>
-        )
+        <>
+          {query.items.length > 1 && !query.hasNextPage && (
+            <Row wrap>
+              <StatTile compact label={t("visitsDone")} value={count(total("visitsDone"))} />
+              <StatTile compact label="Km" value={count(total("km"))} />
+              {isPaid && <AmountTile value={money(total("amountCents"))} />}
+            </Row>
+          )}
+          {basis && (
+            <AppText variant="caption" muted>
+              {t("kmNote", { basis: bases[basis].toLowerCase() })}
+            </AppText>
+          )}
+        </>
       }
     />
   );

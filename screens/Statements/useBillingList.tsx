@@ -1,5 +1,6 @@
 import type { MonthState } from "@shelftrail/domain/api/months";
 import { entryKind, type AdjustedBilling } from "@shelftrail/domain/api/statements";
+import { ownMissed } from "@shelftrail/domain/rules/billing";
 import type { TableColumn } from "../../components";
 import { useTexts } from "../../hooks";
 import FigureCard, { RowHeading, type Heading } from "./FigureCard";
@@ -24,7 +25,7 @@ export function useBillingList<Row extends AdjustedBilling>(options: Options<Row
     adjustments
       ? listed(
           t("adjustments"),
-          ...entryKind.options.map((kind) =>
+          ...[...SHOWN, "voided" as const].map((kind) =>
             signed(adjustments[kind], (size) => `${count(size)}\u00a0${kinds[kind].toLowerCase()}`),
           ),
           signed(adjustments.amountCents, money),
@@ -45,9 +46,10 @@ export function useBillingList<Row extends AdjustedBilling>(options: Options<Row
   const renderCard = (row: Row) => (
     <FigureCard {...headingOf(row)} amount={billed(row)} onPress={() => onPress(row)}>
       {listed(
-        ...entryKind.options.map(
-          (kind) => row[kind] !== 0 && `${kinds[kind]}\u00a0${count(row[kind])}`,
-        ),
+        ...entryKind.options.map((kind) => {
+          const tasks = kind === "missed" ? ownMissed(row) : row[kind];
+          return tasks !== 0 && `${kinds[kind]}\u00a0${count(tasks)}`;
+        }),
       )}
     </FigureCard>
   );

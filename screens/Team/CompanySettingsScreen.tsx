@@ -2,9 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { updateCompany, type Company } from "@shelftrail/domain/api/company";
 import { getProfile } from "@shelftrail/domain/api/profile";
 import { travelMode } from "@shelftrail/domain/api/users";
+import { useState } from "react";
 import {
   AppText,
   Awaited,
+  Button,
   Card,
   Screen,
   SwitchField,
@@ -27,6 +29,7 @@ function CompanyForm({ company }: { company: Company }) {
   const navigation = useNavigation();
   const { api, session } = useServices();
   const words = useFieldWords();
+  const [showsSpeeds, setShowsSpeeds] = useState(false);
   const { control, ...form } = useRecordForm(companyForm, {
     record: company,
     update: updateCompany,
@@ -118,9 +121,18 @@ function CompanyForm({ company }: { company: Company }) {
               <AppText variant="small" muted>
                 {t("company.speedsHint")}
               </AppText>
-              {travelMode.options.map((mode) => (
-                <SpeedBandsField key={mode} control={control} mode={mode} />
-              ))}
+              {showsSpeeds ? (
+                travelMode.options.map((mode) => (
+                  <SpeedBandsField key={mode} control={control} mode={mode} />
+                ))
+              ) : (
+                <Button
+                  compact
+                  variant="outlined"
+                  label={t("company.showSpeeds")}
+                  onPress={() => setShowsSpeeds(true)}
+                />
+              )}
             </Card>
           </>
         }

@@ -1,31 +1,23 @@
-import { listProducts } from "@shelftrail/domain/api/products";
 import { hasOptions, productField, type StepType } from "@shelftrail/domain/api/templates";
-import { useController, useWatch } from "react-hook-form";
-import { Note, NumberField, Row, SwitchField } from "../../components";
+import { useController } from "react-hook-form";
+import { NumberField, Row, SwitchField } from "../../components";
 import ToggleChips from "../../components/brands/ToggleChips";
 import { sharedStyles } from "../../constants/styles";
-import { useApiQuery, useDebounced, useTexts } from "../../hooks";
+import { useTexts } from "../../hooks";
 import OptionsField from "./OptionsField";
 import type { StepFieldProps } from "./useTemplateForm";
 
 function ProductFields({ control, index }: StepFieldProps) {
   const t = useTexts("templates");
   const { field, fieldState } = useController({ control, name: `steps.${index}.fields` });
-  const brand = useDebounced(useWatch({ control, name: "brand" })?.trim() || undefined);
-  const listed = useApiQuery(listProducts, { query: { brand, own: !brand, limit: 1 } }).data;
   return (
-    <>
-      <ToggleChips
-        label={t("askFor")}
-        options={productField.options.map((value) => ({ value, label: t(`field.${value}`) }))}
-        value={field.value ?? []}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-      {listed?.items.length === 0 && (
-        <Note tone="warning" message={brand ? t("noProducts", { brand }) : t("noOwnProducts")} />
-      )}
-    </>
+    <ToggleChips
+      label={t("askFor")}
+      options={productField.options.map((value) => ({ value, label: t(`field.${value}`) }))}
+      value={field.value ?? []}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ import { useApiMutation, useApiQuery, useConfirm, useIsWide, useTexts } from "..
 import type { ScreenProps } from "../../types/navigation";
 import BrandField from "./BrandField";
 import { EXAMPLES, exampleTemplate } from "./examples";
+import NoProductsNote from "./NoProductsNote";
 import StepList from "./StepList";
 import TemplatePreview from "./TemplatePreview";
 import { useTemplateForm, type Draft } from "./useTemplateForm";
@@ -60,6 +61,7 @@ function Editor({ saved, draft, navigation }: EditorProps) {
         />
         <BrandField form={form} saved={saved} />
       </Card>
+      <NoProductsNote control={form.control} />
       <StepList form={form} opened={opened} setOpened={setOpened} />
     </>
   );

@@ -21,11 +21,11 @@ import AbsenceList from "./AbsenceList";
 import AffectedRoutes from "./AffectedRoutes";
 import { useAbsenceForm } from "./useAbsenceForm";
 
-const usualRanges = (today: string) =>
+const usualRanges = (today: string, first: string) =>
   [
     { label: "common:today", from: today, to: today },
     { label: "common:tomorrow", from: addDays(today, 1), to: addDays(today, 1) },
-    { label: "absence.restOfWeek", from: today, to: addDays(mondayOf(today), 6) },
+    { label: "absence.restOfWeek", from: first, to: addDays(mondayOf(first), 6) },
     {
       label: "common:fields.nextWeek",
       from: addDays(mondayOf(today), 7),
@@ -117,7 +117,7 @@ function AbsenceForm({ record, navigation, route: { params } }: Props & { record
               />
             </Row>
             <Row wrap gap={8} lineGap={0}>
-              {usualRanges(today).map((days) => (
+              {usualRanges(today, from).map((days) => (
                 <Chip
                   key={days.label}
                   label={t(days.label)}

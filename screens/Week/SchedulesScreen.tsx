@@ -27,6 +27,7 @@ import {
 import { useTeamScope } from "../../hooks/useTeamScope";
 import type { ScreenProps } from "../../types/navigation";
 import { storeTally } from "../Routes/storeNames";
+import { useLeaver } from "./useLeaver";
 import { useRouteSheetImport } from "./useRouteSheetImport";
 import { useStopRepeating } from "./useStopRepeating";
 
@@ -57,6 +58,7 @@ export default function SchedulesScreen({
   );
   const sheets = useTexts("stores");
   const { download } = useDownload();
+  const leaver = useLeaver(scope);
   const importSheet = useRouteSheetImport();
   const stopRepeating = useStopRepeating();
   const open = (schedule?: Schedule) =>
@@ -151,6 +153,7 @@ export default function SchedulesScreen({
         query={query}
         keyOf={(schedule) => schedule.id}
         filtered={promoterId !== undefined}
+        header={leaver.note}
         columns={columns}
         onPressItem={open}
         empty={{
@@ -180,6 +183,7 @@ export default function SchedulesScreen({
           </TwoColumnCard>
         )}
       />
+      {leaver.dialog}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import Board from "./Board";
 import DayDialog from "./DayDialog";
 import { ABSENT_ICON, absenceOn, routeOn, type BoardCell } from "./dayMarks";
 import UnvisitedDialog from "./UnvisitedDialog";
+import { useLeaver } from "./useLeaver";
 import { useRouteSheetImport } from "./useRouteSheetImport";
 import { useWeekActions } from "./useWeekActions";
 import WeekNeeds from "./WeekNeeds";
@@ -44,6 +45,7 @@ export default function WeekBoardScreen({
   );
   const summary = useApiQuery(getWeekSummary, { query: week }, options).data;
   const actions = useWeekActions(week, summary);
+  const leaver = useLeaver(scope);
   const importSheet = useRouteSheetImport();
   const nobody = board.data !== undefined && board.items.length === 0 && !params?.q;
 
@@ -79,6 +81,7 @@ export default function WeekBoardScreen({
       {summary.routes > 0 && <BasisNote basis={summary.distanceBasis} />}
       <WeekNeeds
         from={from}
+        leaverNote={leaver.note}
         waiting={summary.waiting}
         onPlace={() => navigation.setParams({ place: "waiting" })}
       />
@@ -135,6 +138,7 @@ export default function WeekBoardScreen({
         />
       )}
       {actions.dialog}
+      {leaver.dialog}
     </Screen>
   );
 }

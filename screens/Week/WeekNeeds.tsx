@@ -1,36 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
-import { getCoverageTotals } from "@shelftrail/domain/api/coverage";
 import { addDays } from "@shelftrail/domain/rules/dates";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Note, Row } from "../../components";
-import { useApiQuery, useFormat, useTexts } from "../../hooks";
+import { useFormat, useTexts } from "../../hooks";
+import { useUnplanned } from "../Brands/useUnplanned";
 
 const BRANDS_NAMED = 3;
 
 interface Props {
   from: string;
+  leaverNote: ReactNode;
   waiting: number;
   onPlace(): void;
 }
 
-/** Work that nobody has: stops without a promoter, and contracted tasks without a stop. */
-export default function WeekNeeds({ from, waiting, onPlace }: Props) {
+/** Work that nobody has: repeating days and stops without a promoter, and contracted tasks without a stop. */
+export default function WeekNeeds({ from, leaverNote, waiting, onPlace }: Props) {
   const t = useTexts("week");
   const format = useFormat();
   const navigation = useNavigation();
   const days = { from, to: addDays(from, 6) };
-  const { missing = 0, brands = [] } = useApiQuery(getCoverageTotals, { query: days }).data ?? {};
-  if (waiting + missing === 0) return null;
+  const { missing, brands } = useUnplanned(days);
+  if (!leaverNote && waiting + missing === 0) return null;
 
-  const lacking = brands
-    .filter((one) => one.brand && one.missing > 0)
-    .sort((a, b) => b.missing - a.missing);
+  const lacking = brands.filter(({ brand }) => brand);
   const named = lacking
     .slice(0, BRANDS_NAMED)
     .map((one) => `${one.brand} ${format.number(one.missing)}`);
   const which = [...named, ...(lacking.length > BRANDS_NAMED ? ["…"] : [])].join(", ");
   return (
     <Row wrap top>
+      {leaverNote && <View style={styles.note}>{leaverNote}</View>}
       {waiting > 0 && (
         <View style={styles.note}>
           <Note

@@ -97,8 +97,11 @@ export const acceptInvitation = handlePublic(setPassword, async (call) => {
     if (status !== "pending" && email) throw linkNotValid();
     await dropCredentials(tx, id);
     await storeHash(tx, id, hash);
-    if (status === "pending")
-      await issueBadge(tx, id, dayIn((await loadCompany(tx)).timezone, call.now));
-    return openSession(tx, call, await changeUser(tx, id, { status: "active" }));
+    const joins = status === "pending";
+    if (joins) await issueBadge(tx, id, dayIn((await loadCompany(tx)).timezone, call.now));
+    // A newcomer goes on in the language in which they read the invitation's page.
+    const saidLanguage = call.request.headers["accept-language"]?.includes(call.language);
+    const language = joins && saidLanguage ? call.language : undefined;
+    return openSession(tx, call, await changeUser(tx, id, { status: "active", language }));
   });
 });

@@ -1,6 +1,7 @@
 import type { Tally } from "@shelftrail/domain/api/coverage";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { OUTCOME_NAMES } from "@shelftrail/domain/visitWords";
+import { sql } from "kysely";
 import { coverageTotals, pageOfCoverage } from "../contracts/coverage";
 import type { Tx } from "../db/transaction";
 import { shelfShares } from "../findings/figures";
@@ -8,6 +9,7 @@ import { html, type Piece } from "../notices/html";
 import { visitsMatching } from "../reports/matching";
 import { taskRows } from "../reports/taskSheet";
 import { totalsOf } from "../reports/totals";
+import { NAMED_TASKS } from "../visits/taskRows";
 import type { ClientStore } from "./filters";
 import { joined, nextPage, notice, table, type View } from "./view";
 
@@ -15,6 +17,11 @@ const LINES_A_PAGE = 100;
 
 const storeLink = ({ linkTo }: View, storeId: string, name: string, below: string | null) =>
   html`<a href="${linkTo({ storeId })}">${name}<small>${below}</small></a>`;
+
+const tileRow = (tiles: string[][]) =>
+  html`<ul class="tiles">
+    ${tiles.map(([figure, label]) => html`<li><b>${figure}</b><small>${label}</small></li>`)}
+  </ul>`;
 
 function tallies({ words, count }: View, title: string, rows: [Piece, Tally][]) {
   return table(
@@ -53,6 +60,8 @@ async function contractLines(tx: Tx, view: View) {
     const below = joined(
       line.storeAddress || line.storeCode,
       names.size > 1 && names.get(line.templateId),
+      line.startsOn > filter.from && `${words.since} ${view.day(line.startsOn)}`,
+      line.endsOn && line.endsOn < filter.to && `${words.until} ${view.day(line.endsOn)}`,
     );
     return [storeLink(view, line.storeId, line.storeName, below), line];
   });
@@ -86,6 +95,17 @@ async function storeVisits(
   );
 }
 
+/** What a statement counts: tasks by their own day, in whichever period of the contract that lies. */
+async function tasksDone(tx: Tx, { edition, brandId }: View) {
+  const { done } = await visitsMatching(tx, edition.selection)
+    .select(
+      sql<number>`coalesce(sum((select count(*) from ${sql.raw(NAMED_TASKS)} task
+        where task.brand_id = ${brandId} and task.outcome = 'done')), 0)::int`.as("done"),
+    )
+    .executeTakeFirstOrThrow();
+  return done;
+}
+
 /** Against the contract, or for a brand that has none, as visits done. */
 export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promise<Piece> {
   const { filter, words, count, edition } = view;
@@ -102,7 +122,7 @@ export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promi
 
   const looked = sumOf(shares, (share) => share.looked);
   const tiles = contracted
-    ? (["due", "delivered", "short"] as const).map((name) => [count(coverage[name]), words[name]])
+    ? [[count(await tasksDone(tx, view)), words.tasksDone]]
     : [
         [count(sumOf(visits, ({ done }) => done)), words.visitsDone],
         [count(doneAt.size), words.storesVisited],
@@ -129,10 +149,17 @@ export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promi
   ]);
 
   return [
-    html`<ul class="tiles">
-      ${tiles.map(([figure, label]) => html`<li><b>${figure}</b><small>${label}</small></li>`)}
-    </ul>`,
-    contracted && html`<small>${words.periodsNote}</small>`,
+    tileRow(tiles),
+    contracted && [
+      html`<h2>${words.againstContract}</h2>`,
+      tileRow(
+        (["due", "delivered", "short"] as const).map((name) => [
+          count(coverage[name]),
+          words[name],
+        ]),
+      ),
+      html`<small>${words.periodsNote}</small>`,
+    ],
     chains.length > 1 &&
       !view.asked.cursor && [html`<h2>${words.byChain}</h2>`, tallies(view, words.chain, chains)],
     !filter.storeId && html`<h2>${words.byStore}</h2>`,

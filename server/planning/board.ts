@@ -113,15 +113,18 @@ const board = handle(getBoard, async ({ tx, query }) => {
 
 const summary = handle(getWeekSummary, async ({ tx, actor, query }) => {
   const ahead = sql`date >= ${actor.today}`;
+  // The day of someone who is absent or has left waits to be placed, and cannot be published.
+  const toPublish = sql`${ahead} and status = 'draft' and id <> all (array(
+    select route_id from visits where ${isWaiting("id", actor.today)} and not cancelled))`;
   const [totals, stores, lastWeek, waiting, bases] = await Promise.all([
     routesOfWeek(tx, query)
       .select([
         sql<number>`count(*)`.as("routes"),
         sql<number>`coalesce(sum(planned_km), 0)`.as("km"),
         sql<number>`coalesce(sum(planned_min), 0)`.as("min"),
-        sql<number>`count(*) filter (where ${ahead} and status = 'draft')`.as("drafts"),
+        sql<number>`count(*) filter (where ${toPublish})`.as("drafts"),
         sql<number>`count(*) filter (where ${ahead} and past_shift_stops > 0)`.as("overloaded"),
-        sql<number>`count(*) filter (where ${ahead} and status = 'draft' and date = any (${HOLIDAYS}))`.as(
+        sql<number>`count(*) filter (where ${toPublish} and date = any (${HOLIDAYS}))`.as(
           "onHolidays",
         ),
         WEEK_VERSION,

@@ -6,12 +6,14 @@ import { placementHandlers } from "./placements";
 import { proposalHandlers } from "./proposals/handlers";
 import { workOutProposal } from "./proposals/job";
 import { scheduleHandlers } from "./schedules";
+import { unplannedShares } from "./shares";
 import { weekHandlers } from "./week";
 
 export const planning: Subject = {
   handlers: [
     ...boardHandlers,
     ...weekHandlers,
+    unplannedShares,
     ...scheduleHandlers,
     ...absenceHandlers,
     ...placementHandlers,

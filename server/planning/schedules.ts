@@ -5,9 +5,11 @@ import {
   deleteSchedule,
   generateDrafts,
   getSchedule,
+  handOverSchedules,
   listSchedules,
   REPEAT_WEEKS,
   repeatRoutes,
+  stillWorksRoutes,
   updateSchedule,
   type Schedule,
 } from "@shelftrail/domain/api/schedules";
@@ -16,13 +18,14 @@ import { checkRange } from "@shelftrail/domain/rules/repeating";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
 import { z } from "zod";
+import { loadUser } from "../accounts/records";
 import { cursorText, readCursor, toPage } from "../db/paging";
 import { inTeamOf } from "../db/scope";
 import type { Tx } from "../db/transaction";
 import { handle, handleInSteps } from "../http/handler";
 import { checkVersion, createOnce } from "../http/writes";
-import { FROM_HOME_AT_SHIFT_START } from "../routes/handOver";
-import { liveRoutes, startPlanning } from "../routes/held";
+import { FROM_HOME_AT_SHIFT_START, handOverRoutes } from "../routes/handOver";
+import { idsOf, liveRoutes, startPlanning } from "../routes/held";
 import { storesOf } from "../routes/read";
 import { daysToGenerate, generate } from "./generate";
 import { repeat } from "./repeat";
@@ -33,6 +36,8 @@ const namedStops = sql<Schedule["stops"]>`(
   select json_agg(stop) from (
     select listed.*, (select name from stores where id = listed."storeId" and active) as "storeName"
     from jsonb_to_recordset(stops) as listed ("storeId" uuid, "templateIds" uuid[], "plannedMin" int)) stop)`;
+
+const ORPHANED = sql<boolean>`(role <> 'promoter' or status = 'inactive')`;
 
 const selectSchedules = (tx: Tx) =>
   tx.db
@@ -47,7 +52,7 @@ const selectSchedules = (tx: Tx) =>
       "nameKey",
     ])
     .select(["weekday", "everyWeeks", "startsOn", "endsOn", "startLat", "startLon", "startTime"])
-    .select(sql<boolean>`role <> 'promoter' or status = 'inactive'`.as("orphaned"))
+    .select(ORPHANED.as("orphaned"))
     .select(namedStops.as("stops"));
 
 async function findSchedule(tx: Tx, scheduleId: string) {
@@ -61,12 +66,14 @@ async function loadSchedule(tx: Tx, scheduleId: string) {
   return day;
 }
 
-const list = handle(listSchedules, async ({ tx, query }) => {
+const list = handle(listSchedules, async ({ tx, actor, query }) => {
   const { promoterId, supervisorId } = query;
   const after = readCursor(query, z.tuple([cursorText, id, z.int32(), id]));
   let found = selectSchedules(tx)
     .where((eb) => eb.and({ promoterId }))
     .where(inTeamOf(supervisorId, "promoterId"));
+  if (query.orphaned)
+    found = found.where(ORPHANED).where(sql<boolean>`coalesce(ends_on >= ${actor.today}, true)`);
   const key = sql`name_key, users.id, weekday, schedules.id`;
   if (after) found = found.where(sql<boolean>`(${key}) > (${sql.join(after)})`);
   const rows = await found
@@ -105,6 +112,17 @@ const remove = handle(deleteSchedule, async ({ tx, actor, params, query }) => {
   await saveSchedules(planning, { removed: [params.id], spared: () => !query.removeDrafts });
 });
 
+const handOver = handle(handOverSchedules, async ({ tx, actor: { today }, body }) => {
+  const planning = await startPlanning(tx, today);
+  const { role, status } = await loadUser(tx, body.promoterId);
+  if (role === "promoter" && status !== "inactive") throw stillWorksRoutes();
+  const days = await selectSchedules(tx).where("promoterId", "=", body.promoterId).execute();
+  const moved = await handOverRoutes(tx, today, body);
+  // The days that came up while nobody had them.
+  await generate(planning, [body.successorId], { joining: idsOf(days) });
+  return moved;
+});
+
 const fromRoutes = handleInSteps(repeatRoutes, async ({ transact, actor: { today }, body }) => {
   const routes = await transact((tx) =>
     liveRoutes(tx)
@@ -134,4 +152,13 @@ const generateRange = handleInSteps(generateDrafts, async ({ transact, actor, bo
   return { created: sumOf(turns, (count) => count) };
 });
 
-export const scheduleHandlers = [list, one, create, update, remove, fromRoutes, generateRange];
+export const scheduleHandlers = [
+  list,
+  one,
+  create,
+  update,
+  remove,
+  handOver,
+  fromRoutes,
+  generateRange,
+];

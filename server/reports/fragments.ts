@@ -1,6 +1,4 @@
 import { sql } from "kysely";
 
-export { asList } from "../db/json";
-
 /** What tells store `s` from its chain's others. */
 export const BRANCH = sql<string | null>`coalesce(nullif(s.address, ''), s.code)`;

@@ -2,7 +2,7 @@ import { Readable } from "node:stream";
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { Billing, BrandStatement } from "@shelftrail/domain/api/statements";
 import { LOCALE_TAGS, type Language } from "@shelftrail/domain/language";
-import { hasAmount } from "@shelftrail/domain/rules/billing";
+import { hasAmount, ownMissed } from "@shelftrail/domain/rules/billing";
 import { dayIn } from "@shelftrail/domain/rules/dates";
 import { moneyIn } from "@shelftrail/domain/rules/money";
 import { BILLING_LEGEND, ENTRY_NAMES } from "@shelftrail/domain/rules/statementWords";
@@ -92,7 +92,7 @@ async function* pdfBytes(statement: BrandStatement & Month, language: Language) 
     );
     const remarks = [
       reasons.length > 0 && `${names.notDone}: ${reasons.join(" · ")}`,
-      statement.missed !== 0 && `${names.missed}: ${count(statement.missed)}`,
+      ownMissed(statement) !== 0 && `${names.missed}: ${count(ownMissed(statement))}`,
       hasAmount(statement) &&
         statement.unpriced !== 0 &&
         `${words.unpriced}: ${count(statement.unpriced)}`,

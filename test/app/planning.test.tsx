@@ -281,7 +281,7 @@ test("the week board shows work that nobody has, and a week over its limit", asy
   );
   await see(
     "2 visits are waiting for a promoter",
-    "3 contracted tasks due this week are not planned (Café Serra 3)",
+    "3 contracted tasks of this week are not planned (Café Serra 3)",
     "Over the limit of 1 h",
   );
 });

@@ -232,6 +232,7 @@ describe("the team", () => {
         [updateCompany, ({ body }) => (company = { ...company, ...body })],
       ],
     });
+    await press("See and change the speeds");
     await type("Car, row 1: Up to", "40");
     await press("Save");
     await screen.findByText(/Distances must rise/);

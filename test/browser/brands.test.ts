@@ -85,8 +85,8 @@ test("a contract is signed, planned, repriced, ended and taken off the plan", as
   await page.getByRole("textbox", { name: "Visits" }).fill("2");
   await page.getByLabel("Price a visit").fill("35.90");
   await click("Save");
-  await see(page, "Next week has 4 visits still to plan.");
-  await click("Plan next week");
+  await see(page, "Mar 16 – Mar 22");
+  await click("Plan what is missing");
   await click("Plan routes");
   await click("Accept for these days");
   await expect.poll(planned).toHaveLength(4);

@@ -60,3 +60,22 @@ test("a client narrows their page on a phone, until the link is revoked", async 
   await page.reload();
   await expect(page.getByRole("heading")).toHaveText("This link does not work");
 });
+
+test("a raise leaves last month's pay as it was, unless its day is cleared", async () => {
+  const { admin } = await endedFebruary(site.server);
+  const desk = await site.open({ user: admin, path: "month?month=2026-02&tab=promoters" });
+  const paid = (amount) => expect(button(desk, /^Ana Carolina/)).toContainText(amount);
+  await paid("R$98.02");
+  await fromMenu("Rates for promoters")(desk);
+  await desk.getByLabel("For each visit").fill("20");
+  await button(desk, "Save").click();
+  await fromMenu("Rates for promoters")(desk);
+  await expect(desk.getByText("Until Mar 10, 2026: R$18.00 a visit")).toBeVisible();
+  await button(desk, "Cancel").click();
+  await paid("R$98.02");
+
+  await fromMenu("Rates for promoters")(desk);
+  await button(desk, /^Clear.*Paid from/).click();
+  await button(desk, "Save").click();
+  await paid("R$108.02");
+});

@@ -1,4 +1,5 @@
 import { listAbsences } from "@shelftrail/domain/api/absences";
+import { repeatRoutes } from "@shelftrail/domain/api/schedules";
 import { afterAll, afterEach, test } from "vitest";
 import { expect, startSite } from "../support/browser";
 import { mailsTo } from "../support/mail";
@@ -73,4 +74,26 @@ test("from the Dashboard, a no-show is covered in at most 5 clicks and an urgent
   await expect(page.getByText(/^New route, ends/)).toBeVisible();
   await button(page, "Place 1 visit").click();
   await expect.poll(async () => (await routesOf(davi)).map(storesOn)).toEqual([["Dourado"]]);
+});
+
+test("from the week board, an absence runs to the end of the tapped week, and a leaver's days are handed over", async () => {
+  const { agency, supervisor, ana, bruno, draft, routesOf } = await planningOffice(server);
+  const route = await draft(ana, undefined, { date: "2026-03-17" });
+  await supervisor.call(repeatRoutes, { body: { routeIds: [route.id] } });
+  const path = "week?from=2026-03-16";
+  const page = await site.open({ user: supervisor, path });
+  await button(page, /^Ana, Tue/).click();
+  await button(page.getByRole("dialog"), "Record an absence").click();
+  await page.getByText("Rest of the week").click();
+  for (const day of ["First day: Tue, Mar 17", "Last day: Sun, Mar 22"])
+    await expect(button(page, day)).toBeVisible();
+
+  await agency.admin.send("POST", `/users/${ana.id}/deactivate`, {});
+  const board = await site.open({ user: supervisor, path });
+  await button(board, "Hand over").click();
+  await button(board, /^Promoter:/).click();
+  await button(board.getByRole("dialog").last(), /Bruno/).click();
+  await button(board.getByRole("dialog"), "Hand over").click();
+  await expect(board.getByText(/^Nobody has Ana's repeating days/)).toHaveCount(0);
+  expect((await routesOf(bruno)).map(({ date }) => date)).toEqual(["2026-03-17", "2026-03-24"]);
 });

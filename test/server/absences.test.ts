@@ -8,9 +8,10 @@ import {
   createSchedule,
   deleteSchedule,
   generateDrafts,
+  handOverSchedules,
   listSchedules,
 } from "@shelftrail/domain/api/schedules";
-import { copyLastWeek, getBoard, repeatWeek } from "@shelftrail/domain/api/week";
+import { copyLastWeek, getBoard, getWeekSummary, repeatWeek } from "@shelftrail/domain/api/week";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { phoneOn } from "../support/changes";
 import { mailsTo } from "../support/mail";
@@ -280,4 +281,27 @@ describe("cover and the usual plan", () => {
     expect(await planOf(bruno)).toEqual({ "05-04": "1" });
     expect((await get(listSchedules)).items).toHaveLength(1);
   });
+});
+
+test("a leaver's repeating days are listed until they are handed over, with their waiting stops and no day twice", async () => {
+  await mondays(ana, { startsOn: MONDAY, stops: stopsAt(stores.slice(0, 2)) });
+  await post(generateDrafts, { from: MONDAY, to: "2026-03-25" });
+  const handOver = { promoterId: ana.id, successorId: bruno.id };
+  expect(await refusal("POST", handOverSchedules.path, handOver)).toBe("409 still_works_routes");
+  const orphans = async () => (await get(listSchedules, { orphaned: true })).items;
+  expect(await orphans()).toEqual([]);
+
+  await agency.admin.send("POST", `/users/${ana.id}/deactivate`, {});
+  expect(await orphans()).toMatchObject([{ promoterName: "Ana" }]);
+  expect(await get(getWeekSummary, NEXT_WEEK)).toMatchObject({ drafts: 0, waiting: 4 });
+
+  server.clock.set(`${TUESDAY}T13:00:00Z`);
+  await draft(bruno, [stores[3]], { date: "2026-03-30" });
+  for (const moved of [2, 0])
+    expect(await post(handOverSchedules, handOver)).toMatchObject({ moved });
+  expect(await planOf(bruno)).toEqual({
+    "03-23": "01",
+    "03-30": expect.stringMatching(/^(013|310)$/),
+  });
+  expect(await orphans()).toEqual([]);
 });

@@ -130,6 +130,18 @@ describe("links in mail", () => {
     expect((await accept(body.code)).body.user.id).toBe(user.id);
   });
 
+  test.each([
+    ["pt-BR", "pt"],
+    ["*", "en"],
+  ])("a newcomer who reads their invitation in %s goes on in %s", async (tags, language) => {
+    const user = await invite();
+    const body = { code: await lastCode(server, user), password: PASSWORD };
+    const joined = await server.nobody.send("POST", "/auth/set-password", body, {
+      "accept-language": tags,
+    });
+    expect(joined.body.user.language).toBe(language);
+  });
+
   test("a corrected address voids the link that went to the wrong one", async () => {
     const user = await invite();
     const misdirected = await lastCode(server, user);

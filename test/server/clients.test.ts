@@ -290,3 +290,25 @@ test("a link can be shown again until it is revoked, and then opens nothing", as
   expect(await (await fetch(second.url)).text()).toContain("Ask the agency for a new one.");
   expect((await fetch(link.url)).status).toBe(200);
 });
+
+test("a month's page counts the tasks that its statement bills, also those of a week that ends in the next", async () => {
+  const own = await billingOffice(server);
+  const [promoter, store] = [await own.agency.user("promoter"), await own.agency.store()];
+  const brand = await own.brand("Boreal");
+  await own.sell(brand, store, { startsOn: "2026-02-02", endsOn: "2026-02-15" });
+  await own.sell(brand, store, { startsOn: "2026-02-16" });
+  for (const day of ["10", "17", "24"])
+    await own.worked(promoter, `2026-02-${day}`, store, [brand]);
+
+  const { url } = (await own.admin.send("POST", `/brands/${brand.brandId}/links`, {})).body;
+  const page = await (await fetch(`${url}?from=2026-02-01`)).text();
+  const [{ billed }] = (await own.admin.send("GET", "/statements/brands?month=2026-02")).body.items;
+  expect(billed).toBe(3);
+  for (const shown of [
+    "<b>3</b><small>Tasks done on these days",
+    "<b>2</b><small>Delivered",
+    "until Feb 15, 2026",
+    "from Feb 16, 2026",
+  ])
+    expect(page).toContain(shown);
+});

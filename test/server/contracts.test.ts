@@ -1,6 +1,10 @@
 import { createBrand, deleteBrand, listBrands, updateBrand } from "@shelftrail/domain/api/brands";
 import * as api from "@shelftrail/domain/api/contracts";
-import { getCoverageTotals, listCoverage } from "@shelftrail/domain/api/coverage";
+import {
+  getCoverageTotals,
+  getUnplannedShares,
+  listCoverage,
+} from "@shelftrail/domain/api/coverage";
 import { listRoutes } from "@shelftrail/domain/api/routes";
 import { createSchedule, generateDrafts, listSchedules } from "@shelftrail/domain/api/schedules";
 import { deleteTemplate, getTemplate, updateTemplate } from "@shelftrail/domain/api/templates";
@@ -233,4 +237,26 @@ test("a line that shrinks or goes takes its tasks off routes and repeating days,
   await call(api.deleteContract, { params: line, query: { takeOff: true } });
   expect(await items(listRoutes, nextWeek)).toMatchObject([{ visits: [juiceAlone] }]);
   expect(await items(listSchedules)).toMatchObject([{ weekday: 2, stops: [juiceAlone] }]);
+});
+
+test("a week is told of its unplanned share of monthly lines, the same with or without a brand", async () => {
+  const { agency, promoter, coffee, juice, call, sign } = await setUp();
+  const monthly = { times: 1, per: "month", startsOn: "2026-03-01" };
+  const stores = await Promise.all(Array.from({ length: 8 }, () => agency.store()));
+  for (const [place, { id }] of stores.entries())
+    await sign(place < 5 ? coffee : juice, { ...monthly, storeId: id });
+  const lacking = async (query = {}) =>
+    sumOf(
+      (await call(getUnplannedShares, { query: { ...WEEK, ...query } })).brands,
+      (own) => own.missing,
+    );
+  expect((await call(getCoverageTotals, { query: WEEK })).missing).toBe(0);
+  // By the 15th of 31 days, four of the eight have had their turn.
+  expect(await lacking()).toBe(4);
+  expect((await lacking({ brand: "Zenith" })) + (await lacking({ brand: "Café Aurora" }))).toBe(4);
+  // Coverage counts a month in the week in which it ends.
+  expect(await lacking({ from: "2026-03-30", to: "2026-03-31" })).toBe(0);
+
+  await agency.route(promoter, { stores, templates: [coffee, juice] });
+  expect(await lacking()).toBe(0);
 });

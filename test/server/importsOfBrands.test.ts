@@ -66,7 +66,7 @@ describe("contracts", () => {
     expect(await send(agency, sheet, { brandId })).toMatchObject({ created: 0, unchanged: 3 });
   });
 
-  test("a new price ends one line and starts the next, and new minutes do not", async () => {
+  test("a new price ends one line with its week and starts the next, and new minutes do not", async () => {
     const { agency } = await company();
     const sheet = (price, minutes) =>
       `brand,code,visits per week,price,minutes,first day\nvale,1,2,${price},30,2031-01-06\nvale,2,1,20,${minutes},2031-01-06`;
@@ -77,8 +77,8 @@ describe("contracts", () => {
     ]);
     expect(await send(agency, sheet(38, 60))).toMatchObject({ unchanged: 2 });
     expect(await linesOf(agency)).toMatchObject([
-      { price_cents: 3500, starts_on: "2031-01-06", ends_on: "2031-03-04" },
-      { price_cents: 3800, starts_on: "2031-03-05", ends_on: null },
+      { price_cents: 3500, starts_on: "2031-01-06", ends_on: "2031-03-09" },
+      { price_cents: 3800, starts_on: "2031-03-10", ends_on: null },
       { code: "02", planned_min: 60, starts_on: "2031-01-06" },
     ]);
   });

@@ -83,8 +83,8 @@ async function planLines(tx: Tx, rows: readonly ContractRow[], context: ImportCo
       if (!store || !template || !stated) throw read.find(({ refusal }) => refusal)?.refusal;
 
       const pair = template.id + store.id;
-      const { line, before, ended } = planLine(stated, linesOf.get(pair) ?? [], today, () =>
-        askFirstDay(questions, today, row),
+      const { line, before, ended } = planLine(stated, linesOf.get(pair) ?? [], today, (changed) =>
+        askFirstDay(questions, today, row, changed),
       );
       const fault = termsProblem(line);
       if (fault) throw new RowRefusal(fault.problem.text);

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { ContractTerms } from "@shelftrail/domain/api/contracts";
 import { DEFAULT_VISIT_MIN } from "@shelftrail/domain/api/routes";
 import { addDays, mondayOf } from "@shelftrail/domain/rules/dates";
-import { monthOf } from "@shelftrail/domain/rules/periods";
+import { monthOf, nextPeriodStart } from "@shelftrail/domain/rules/periods";
 import { dateInWords } from "../../sheets/import/dateReader";
 import type { Questions } from "../../sheets/import/questions";
 import { RowRefusal } from "../../sheets/read/sheetRow";
@@ -25,27 +25,43 @@ const NO_FREQUENCY = {
   pt: "Esta loja ainda não tem linha de contrato, então informe quantas visitas ela recebe.",
 };
 
-/** The day from which a new line, price or frequency holds where the sheet gives none. */
-export const askFirstDay = (questions: Questions, today: string, row: number) =>
-  questions.ask("first day", row, () => {
-    const month = monthOf(today);
-    const days = [
-      month.from,
-      mondayOf(today),
-      today,
-      addDays(mondayOf(today), 7),
-      addDays(month.to, 1),
-    ];
-    return {
+const NEXT_PERIOD = {
+  value: "next period",
+  label: {
+    en: "Each line's next period",
+    pt: "O próximo período de cada linha",
+  },
+};
+
+function daysAround(today: string) {
+  const month = monthOf(today);
+  const monday = mondayOf(today);
+  const days = [month.from, monday, today, addDays(monday, 7), addDays(month.to, 1)];
+  return [...new Set(days)].sort().map((value) => ({ value, label: dateInWords(value) }));
+}
+
+/** Where the sheet gives no day: the first day of a new line, or of new terms for the line `changed`. */
+export function askFirstDay(questions: Questions, today: string, row: number, changed?: Line) {
+  if (!changed) {
+    return questions.ask("first day", row, () => ({
       kind: "reading",
-      text: {
-        en: "From which day do new lines, prices and frequencies hold?",
-        pt: "A partir de que dia valem as linhas, os valores e as frequências novas?",
-      },
-      options: [...new Set(days)].sort().map((value) => ({ value, label: dateInWords(value) })),
+      text: { en: "On which day do new lines start?", pt: "Em que dia começam as linhas novas?" },
+      options: daysAround(today),
       assumed: today,
-    };
-  });
+    }));
+  }
+  // A period that two lines share owes nothing, and each of them may bill its full number of visits.
+  const answer = questions.ask("first day of changes", row, () => ({
+    kind: "reading",
+    text: {
+      en: "From when do new prices and frequencies hold?",
+      pt: "A partir de quando valem os valores e as frequências novas?",
+    },
+    options: [NEXT_PERIOD, ...daysAround(today)],
+    assumed: NEXT_PERIOD.value,
+  }));
+  return answer === NEXT_PERIOD.value ? nextPeriodStart(changed, today) : answer;
+}
 
 export const sharesDays = (
   line: Pick<Line, "startsOn" | "endsOn">,
@@ -58,7 +74,7 @@ export function planLine(
   stated: Partial<ContractTerms>,
   lines: readonly Line[],
   today: string,
-  firstDay: () => string,
+  firstDay: (changed?: Line) => string,
 ): LinePlan {
   const from = stated.startsOn ?? [today, stated.endsOn ?? today].sort()[0];
   const met = lines.filter((line) => sharesDays(line, from, stated.endsOn));
@@ -78,7 +94,7 @@ export function planLine(
     return { before, line };
 
   // Past visits keep the terms on which they were made.
-  const startsOn = stated.startsOn && from > before.startsOn ? from : firstDay();
+  const startsOn = stated.startsOn && from > before.startsOn ? from : firstDay(before);
   if (startsOn <= before.startsOn) return { before, line };
   const endsOn = [addDays(startsOn, -1), before.endsOn ?? FOREVER].sort()[0];
   return { before, ended: { ...before, endsOn }, line: { ...line, startsOn, id: randomUUID() } };

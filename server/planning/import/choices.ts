@@ -15,7 +15,7 @@ export function askDefaultTasks(questions: Questions, templates: Templates) {
       pt: "Que tarefa as paradas novas recebem quando a planilha não indica nenhuma?",
     },
     options: [NO_TASK, ...[...templates.values()].map(({ id, label }) => ({ value: id, label }))],
-    assumed: NO_TASK.value,
+    assumed: templates.size === 1 ? [...templates.keys()][0] : NO_TASK.value,
   }));
   return answer === NO_TASK.value ? [] : [answer];
 }

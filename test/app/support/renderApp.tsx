@@ -18,6 +18,7 @@ export const COMPANY = {
   holidays: [],
   currency: "BRL",
   notDoneReasons: [],
+  refusedEntryReason: null,
   mealBreak: null,
   weeklyLimitMin: null,
   unplannedVisits: true,

@@ -35,5 +35,6 @@ export default {
     withLine(({ id }) => ({ body: { contractIds: [id] } })),
   ],
   "GET /coverage": [OFFICE, inMarch],
+  "GET /coverage/shares": [OFFICE, inMarch],
   "GET /coverage/totals": [OFFICE, inMarch],
 };

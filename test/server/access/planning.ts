@@ -53,6 +53,13 @@ export default {
     OUR_OFFICE,
     async ({ route }) => ({ body: { routeIds: [route.id] } }),
   ],
+  "POST /schedules/hand-over": [
+    OUR_OFFICE,
+    async ({ agency, promoter }) => {
+      const leaver = await agency.user("promoter", { status: "inactive" });
+      return { body: { promoterId: leaver.id, successorId: promoter.id } };
+    },
+  ],
   "POST /schedules/generate": [
     OFFICE,
     async ({ agency }) => ({ body: { from: agency.today(), to: agency.today() } }),
