@@ -3,6 +3,7 @@ import { sumOf } from "@shelftrail/domain/rules/sum";
 import { OUTCOME_NAMES } from "@shelftrail/domain/visitWords";
 import { sql } from "kysely";
 import { coverageTotals, pageOfCoverage } from "../contracts/coverage";
+import { talliedLines, type TalliedLine } from "../contracts/tallies";
 import type { Tx } from "../db/transaction";
 import { shelfShares } from "../findings/figures";
 import { html, type Piece } from "../notices/html";
@@ -41,13 +42,9 @@ function tallies({ words, count }: View, title: string, rows: [Piece, Tally][]) 
   );
 }
 
-async function contractLines(tx: Tx, view: View) {
-  const { filter, asked, today, words } = view;
-  const page = await pageOfCoverage(
-    tx,
-    { ...filter, cursor: asked.cursor, limit: LINES_A_PAGE },
-    today,
-  );
+async function contractLines(tx: Tx, view: View, lines: TalliedLine[]) {
+  const { asked, words } = view;
+  const page = await pageOfCoverage(tx, lines, { cursor: asked.cursor, limit: LINES_A_PAGE });
   // A template's present name may be that of its next client.
   const versions = await tx.db
     .selectFrom("templateVersions")
@@ -109,15 +106,18 @@ async function tasksDone(tx: Tx, { edition, brandId }: View) {
 /** Against the contract, or for a brand that has none, as visits done. */
 export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promise<Piece> {
   const { filter, words, count, edition } = view;
+  const lines = await talliedLines(tx, filter, view.today);
+  const contracted = lines.length > 0;
   const [coverage, shares, visits] = await Promise.all([
-    coverageTotals(tx, filter, view.today),
+    coverageTotals(tx, lines),
     shelfShares(tx, filter),
-    totalsOf(tx, edition.selection).select("storeId").groupBy("storeId").execute(),
+    contracted
+      ? []
+      : totalsOf(tx, edition.selection).select("storeId").groupBy("storeId").execute(),
   ]);
   const doneAt = new Map(
     visits.flatMap(({ storeId, done }) => (done > 0 ? [[storeId, done]] : [])),
   );
-  const contracted = coverage.lines > 0;
   if (!contracted && visits.length === 0) return notice(words.nothingDelivered);
 
   const looked = sumOf(shares, (share) => share.looked);
@@ -163,7 +163,7 @@ export async function delivery(tx: Tx, view: View, stores: ClientStore[]): Promi
     chains.length > 1 &&
       !view.asked.cursor && [html`<h2>${words.byChain}</h2>`, tallies(view, words.chain, chains)],
     !filter.storeId && html`<h2>${words.byStore}</h2>`,
-    contracted ? await contractLines(tx, view) : visited(),
+    contracted ? await contractLines(tx, view, lines) : visited(),
     filter.storeId && (await storeVisits(tx, view)),
   ];
 }

@@ -1,8 +1,9 @@
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { periodOn, type DayRange, type Rhythm } from "@shelftrail/domain/rules/periods";
 import { sql } from "kysely";
-import { readAll } from "../db/json";
+import { groupedByHash } from "../db/grouping";
 import type { Tx } from "../db/transaction";
+import { mapGently } from "../jobs/batches";
 import { TASK_ROWS } from "../visits/taskRows";
 
 export interface CountedTask {
@@ -11,7 +12,6 @@ export interface CountedTask {
   storeId: string;
   templateId: string;
   date: string;
-  done: boolean;
   /** Nobody has checked in yet. */
   waiting: boolean;
 }
@@ -46,9 +46,24 @@ export async function tasksFrom({ db }: Tx, lines: (Pair & Rhythm)[], day: strin
   const storeIds = lines.map((line) => line.storeId);
   const templateIds = lines.map((line) => line.templateId);
   const scope = { from, to: "infinity", storeIds, templateIds };
-  const tasks = sql<CountedTask>`
-    select v.id as "visitId", v.promoter_id as "promoterId", v.store_id as "storeId",
-      task.template_id as "templateId", v.date, task.done, v.status = 'pending' as waiting
-    from ${countedVisits(scope, today)} v, lateral ${countedTasks(scope)} task`;
-  return groupBy(await readAll(db, tasks), pairOf);
+  const { rows } = await groupedByHash(db, () =>
+    sql<Pair & { tasks: [string, string, string, boolean][] }>`
+      select v.store_id, task.template_id,
+        json_agg(json_build_array(v.id, v.promoter_id, v.date, v.status = 'pending')) as tasks
+      from ${countedVisits(scope, today)} v, lateral ${countedTasks(scope)} task group by 1, 2`.execute(
+      db,
+    ),
+  );
+  const pairs = await mapGently(rows, ({ storeId, templateId, tasks }): [string, CountedTask[]] => [
+    pairOf({ storeId, templateId }),
+    tasks.map(([visitId, promoterId, date, waiting]) => ({
+      visitId,
+      promoterId,
+      storeId,
+      templateId,
+      date,
+      waiting,
+    })),
+  ]);
+  return new Map(pairs);
 }

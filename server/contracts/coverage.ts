@@ -1,8 +1,6 @@
-import type { ContractFilter } from "@shelftrail/domain/api/contracts";
 import { getCoverageTotals, listCoverage, type Tally } from "@shelftrail/domain/api/coverage";
 import type { PageQuery } from "@shelftrail/domain/api/fields";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
-import type { DayRange } from "@shelftrail/domain/rules/periods";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { z } from "zod";
 import { readCursor, toPage } from "../db/paging";
@@ -10,8 +8,6 @@ import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { among, namedLines } from "./lines";
 import { talliedLines, type TalliedLine } from "./tallies";
-
-type Filter = DayRange & ContractFilter;
 
 const gapOf = ({ missing, short }: Tally) => missing + short;
 
@@ -40,9 +36,8 @@ function firstAfter(after: SortKey | undefined, lines: TalliedLine[], count: num
   return trimmed();
 }
 
-export async function pageOfCoverage(tx: Tx, query: Filter & PageQuery, today: string) {
+export async function pageOfCoverage(tx: Tx, lines: TalliedLine[], query: PageQuery) {
   const after = readCursor(query, sortKey);
-  const lines = await talliedLines(tx, query, today);
   const page = toPage(firstAfter(after, lines, query.limit + 1), query, ({ key }) => key);
 
   const named = await namedLines(tx)
@@ -66,9 +61,8 @@ const totalOf = (lines: Tally[]) => ({
 });
 
 /** Coverage in all, by brand and by chain. */
-export async function coverageTotals(tx: Tx, filter: Filter, today: string) {
+export async function coverageTotals(tx: Tx, lines: TalliedLine[]) {
   const brands = await tx.db.selectFrom("brands").select(["id", "name"]).execute();
-  const lines = await talliedLines(tx, filter, today);
   const nameOf = (brandId: string | null) => brands.find(({ id }) => id === brandId)?.name ?? null;
   return {
     ...totalOf(lines),
@@ -82,6 +76,10 @@ export async function coverageTotals(tx: Tx, filter: Filter, today: string) {
 }
 
 export const coverageHandlers = [
-  handle(listCoverage, ({ tx, actor, query }) => pageOfCoverage(tx, query, actor.today)),
-  handle(getCoverageTotals, ({ tx, actor, query }) => coverageTotals(tx, query, actor.today)),
+  handle(listCoverage, async ({ tx, actor, query }) =>
+    pageOfCoverage(tx, await talliedLines(tx, query, actor.today), query),
+  ),
+  handle(getCoverageTotals, async ({ tx, actor, query }) =>
+    coverageTotals(tx, await talliedLines(tx, query, actor.today)),
+  ),
 ];

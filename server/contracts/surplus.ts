@@ -7,6 +7,7 @@ import { nextOccurrence } from "@shelftrail/domain/rules/repeating";
 import { sql, type Expression } from "kysely";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
+import { mapGently } from "../jobs/batches";
 import { startPlanning, type Planning } from "../routes/held";
 import { takeOffRepeating, takeTasksOff } from "../routes/takeOff";
 import { pairOf, tasksFrom } from "./countedTasks";
@@ -52,12 +53,11 @@ async function findSurplus(
   const pairs = [...groupBy(judged, pairOf)];
   const ofMatching = <Found extends { line: (typeof lines)[number] }>(found: Found[]) =>
     found.flatMap((each) => (each.line.matches ? { ...each, minutes: each.line.plannedMin } : []));
-  return {
-    tasks: pairs.flatMap(([pair, own]) => ofMatching(surplusTasks(own, tasksOf.get(pair) ?? []))),
-    repeats: pairs.flatMap(([pair, own]) =>
-      ofMatching(surplusRepeats(own, repeatingOf.get(pair) ?? [], firstUndrafted)),
-    ),
-  };
+  const tasks = await mapGently(pairs, ([pair, own]) => surplusTasks(own, tasksOf.get(pair) ?? []));
+  const repeats = await mapGently(pairs, ([pair, own]) =>
+    surplusRepeats(own, repeatingOf.get(pair) ?? [], firstUndrafted),
+  );
+  return { tasks: ofMatching(tasks.flat()), repeats: ofMatching(repeats.flat()) };
 }
 
 export async function takeSurplusOff(

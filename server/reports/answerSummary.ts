@@ -2,6 +2,7 @@ import { getAnswerSummary, summedType } from "@shelftrail/domain/api/summaries";
 import { groupBy } from "@shelftrail/domain/rules/groupBy";
 import { sumOf } from "@shelftrail/domain/rules/sum";
 import { sql } from "kysely";
+import { groupedByHash } from "../db/grouping";
 import type { Tx } from "../db/transaction";
 import { handle } from "../http/handler";
 import { templateVersions } from "../templates/records";
@@ -41,21 +42,28 @@ const valueCounts = (tx: Tx, selection: Selection) =>
     .select("given.value")
     .groupBy(["templateId", "given.version", "stepId", "given.value"]);
 
-const givenValues = (tx: Tx, selection: Selection) =>
-  tx.db
+async function givenValues(tx: Tx, selection: Selection) {
+  // Nearly every number is a value of its own, so the texts are joined without being read again.
+  const steps = await tx.db
     .selectFrom(valueCounts(tx, selection).as("counted"))
     .select(["templateId", "version", "stepId"])
-    .select(
-      sql<ValueCount[]>`json_agg(json_build_object('value', value::json, 'count', count))`.as(
-        "values",
-      ),
-    )
+    .select([
+      sql<string>`string_agg(coalesce(value, 'null'), ',')`.as("texts"),
+      sql<number[]>`json_agg(count)`.as("counts"),
+    ])
     .groupBy(["templateId", "version", "stepId"])
     .execute();
+  return steps.map(({ texts, counts, ...step }) => {
+    const values = JSON.parse(`[${texts}]`) as ValueCount["value"][];
+    return { ...step, values: values.map((value, index) => ({ value, count: counts[index] })) };
+  });
+}
 
 export const answerSummary = handle(getAnswerSummary, async ({ tx, query, language }) => {
   const selection = await selectionOf(tx, query);
-  const [done, given] = await Promise.all([doneTasks(tx, selection), givenValues(tx, selection)]);
+  const [given, done] = await groupedByHash(tx.db, () =>
+    Promise.all([givenValues(tx, selection), doneTasks(tx, selection)]),
+  );
   const tasksOf = new Map(done.map((counted) => [keyOf(counted), counted.tasks]));
   const givenIn = groupBy(given, keyOf);
   const used = await templateVersions(tx)

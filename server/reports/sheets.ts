@@ -6,7 +6,7 @@ import type { Edition } from "./edition";
 import { readInBatches, type Selection } from "./matching";
 import { productColumns, productRows } from "./productSheet";
 import { taskColumns, taskRows } from "./taskSheet";
-import { visitRows } from "./visitRows";
+import { sheetRows } from "./visitRows";
 import { visitColumns } from "./visitSheet";
 import type { Words } from "./words";
 
@@ -26,8 +26,8 @@ const sheet =
   });
 
 export const SHEETS = {
-  visits: sheet("visits", 150, visitRows, visitColumns),
-  tasks: sheet("tasks", 150, taskRows, taskColumns),
+  visits: sheet("visits", 300, sheetRows, visitColumns),
+  tasks: sheet("tasks", 300, taskRows, taskColumns),
   answers: sheet("answers", 60, answerRows, answerColumns),
   products: sheet("products", 20, productRows, productColumns),
 };

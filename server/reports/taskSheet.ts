@@ -3,10 +3,10 @@ import type { Tx } from "../db/transaction";
 import { amongVisitColumns, momentColumn } from "./columns";
 import type { Edition } from "./edition";
 import type { Selection } from "./matching";
-import { visitRows } from "./visitRows";
+import { sheetRows } from "./visitRows";
 
 export async function taskRows(tx: Tx, selection: Selection, visitIds: readonly string[]) {
-  const visits = await visitRows(tx, selection, visitIds);
+  const visits = await sheetRows(tx, selection, visitIds);
   return visits.flatMap((visit) => visit.tasks.map((task) => ({ task, ...visit })));
 }
 

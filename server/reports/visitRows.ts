@@ -1,5 +1,6 @@
-import { visit as visitFields, type TaskedVisit } from "@shelftrail/domain/api/visits";
+import { visit as visitFields, type TaskedVisit, type Visit } from "@shelftrail/domain/api/visits";
 import { sql } from "kysely";
+import type { z } from "zod";
 import type { Tx } from "../db/transaction";
 import { TASKS_JSON } from "../visits/taskRows";
 import { fieldsOf } from "../visits/visitJson";
@@ -40,7 +41,11 @@ export const namedVisits = (tx: Tx, selection: Selection, ids: readonly string[]
     ]);
 
 /** What of a visit is one brand's: its own tasks, no internal note, and no reason that names another. */
-function partOf(brand: ChosenBrand, visit: TaskedVisit, forLink = false) {
+function partOf(
+  brand: ChosenBrand,
+  visit: Pick<TaskedVisit, "tasks" | "skipReason">,
+  forLink = false,
+) {
   const tasks = visit.tasks
     .filter((task) => task.brand === brand.name && !(forLink && task.outcome === "voided"))
     .map(({ reason, ...task }) => ({
@@ -62,21 +67,51 @@ function partOf(brand: ChosenBrand, visit: TaskedVisit, forLink = false) {
   } satisfies Partial<TaskedVisit>;
 }
 
-const TASKED_VISIT = sql.raw<TaskedVisit>(
-  `(select to_json(visit) from (select ${fieldsOf(visitFields, "v")}, ${TASKS_JSON} as tasks) visit)`,
-);
-
-export async function visitRows(tx: Tx, selection: Selection, ids: readonly string[]) {
-  const { brand, forLink } = selection;
-  const rows = await namedVisits(tx, selection, ids)
-    .crossJoinLateral(photoCounts(selection).as("photos"))
-    .selectAll("photos")
-    .select(TASKED_VISIT.as("visit"))
-    .execute();
-  return rows.map(({ visit, ...named }) => {
-    if (brand) Object.assign(visit, partOf(brand, visit, forLink));
-    return Object.assign(visit, named);
-  });
+/** Gives a function that reads these fields of visits, with their tasks, names and counts of photos. */
+function rowsWith<Fields extends Pick<Visit, "skipReason">>(
+  fields: z.ZodObject & z.ZodType<Fields>,
+) {
+  const tasked = sql.raw(
+    `(select to_json(visit) from (select ${fieldsOf(fields, "v")}, ${TASKS_JSON} as tasks) visit)`,
+  );
+  return async (tx: Tx, selection: Selection, ids: readonly string[]) => {
+    const { brand, forLink } = selection;
+    const rows = await namedVisits(tx, selection, ids)
+      .crossJoinLateral(photoCounts(selection).as("photos"))
+      .selectAll("photos")
+      .select(tasked.as("json"))
+      .execute();
+    return rows.map(({ json, ...named }) => {
+      const visit = json as Fields & Pick<TaskedVisit, "tasks">;
+      if (brand) Object.assign(visit, partOf(brand, visit, forLink));
+      return Object.assign(visit, named);
+    });
+  };
 }
 
-export type VisitRow = Awaited<ReturnType<typeof visitRows>>[number];
+export const visitRows = rowsWith(visitFields);
+
+/** With only the fields that a sheet prints. */
+export const sheetRows = rowsWith(
+  visitFields.pick({
+    id: true,
+    routeId: true,
+    date: true,
+    seq: true,
+    plannedArrival: true,
+    plannedMin: true,
+    flags: true,
+    checkInAt: true,
+    checkInAccuracyM: true,
+    checkInDistM: true,
+    checkOutAt: true,
+    leftAt: true,
+    skipReason: true,
+    skipNote: true,
+    minutesInStore: true,
+    correctedMin: true,
+    decisions: true,
+  }),
+);
+
+export type VisitRow = Awaited<ReturnType<typeof sheetRows>>[number];

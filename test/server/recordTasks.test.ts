@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { getLastSeen } from "@shelftrail/domain/api/observations";
 import { addDays } from "@shelftrail/domain/rules/dates";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { statement } from "../../server/db/transaction";
+import { NAMED_TASKS } from "../../server/visits/taskRows";
 import { outcomesOf, recordDay } from "../support/recordDay";
 import { startTestServer } from "../support/testServer";
 
@@ -265,4 +267,15 @@ describe("observations", () => {
       { productId: beans.id, date, value: { present: false }, lastPriceCents: 499 },
     ]);
   });
+});
+
+test("under row security, a task's version is found through the index", async () => {
+  const agency = await server.agency();
+  const [, plan] = await agency.inCompany((tx) =>
+    Promise.all([
+      tx.run(statement("set local enable_seqscan = off")),
+      tx.run(statement(`explain select task.name from visits v, lateral ${NAMED_TASKS} task`)),
+    ]),
+  );
+  expect(plan.map(Object.values).join("\n")).toMatch(/Index Cond: .*\(template_id = /);
 });
