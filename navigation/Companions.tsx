@@ -6,7 +6,7 @@ import DocumentsAhead from "../screens/Documents/DocumentsAhead";
 import FieldCompanion from "../screens/Field/FieldCompanion";
 
 /** Mounted beside the screens for as long as someone is signed in, as to warm the cache. */
-export default function Companions({ inField }: { inField: boolean }) {
+export function Companions({ inField }: { inField: boolean }) {
   return (
     <>
       <ProfileRefresher />

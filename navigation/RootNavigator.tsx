@@ -1,34 +1,24 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState, type ComponentType, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { APP_NAME } from "../constants/env";
 import { navigationTheme } from "../constants/libraryThemes";
 import { useAppSelector, useIdentity, useServices, useSession } from "../hooks";
 import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
 import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
-import Companions from "./Companions";
-import * as fieldScreens from "./fieldScreens";
-import { keepTrail, linkingFor, pathOfState, stateOf } from "./links";
+import { Companions } from "./Companions";
+import { keepTrail, linkingFor, pathOfState, stateAheadOfAddress, stateOf } from "./links";
 import { navigationRef, redirectToSection } from "./navigationRef";
-import { ADDRESSES, screenNamed, screensFor, type Viewer } from "./addresses";
-import { officeScreen } from "./officeScreen";
+import { screenNamed, screensFor, type Viewer } from "./addresses";
 import ScreenBoundary from "./ScreenBoundary";
+import { screenOf } from "./screens";
 import { homeOf, isKeptSection } from "./sections";
 import TabBar from "./TabBar";
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
-
-const FIELD: Record<string, unknown> = fieldScreens;
-const isForField = (name: string): name is keyof typeof fieldScreens => name in FIELD;
-const SCREENS = Object.fromEntries(
-  ADDRESSES.map(({ name }) => [
-    name,
-    isForField(name) ? (FIELD[name] as ComponentType) : officeScreen(name),
-  ]),
-);
 
 const NO_HEADER = { headerShown: false };
 const withBoundary = ({ children }: { children: ReactNode }) => (
@@ -48,7 +38,7 @@ function Sections() {
       {screensFor(role)
         .filter(({ name }) => isKeptSection(name))
         .map(({ name }) => (
-          <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
+          <Tabs.Screen key={name} name={name} getComponent={() => screenOf(name)} />
         ))}
     </Tabs.Navigator>
   );
@@ -70,7 +60,9 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
   const [start] = useState(() => ({
     // By default a link is dropped if the phone takes over 150 ms to give it.
     linking: { ...linkingFor(viewer), getInitialURL: launchLink },
-    initialState: navigationRef.isReady() ? stateOf(pathLeftBehind(lastEnd), viewer) : undefined,
+    initialState: navigationRef.isReady()
+      ? stateOf(pathLeftBehind(lastEnd), viewer)
+      : stateAheadOfAddress(viewer),
   }));
 
   return (
@@ -78,7 +70,10 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
       {...start}
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        keepTrail(navigationRef.getRootState());
+        setReady(true);
+      }}
       onStateChange={keepTrail}
       onUnhandledAction={redirectToSection}
       documentTitle={{
@@ -95,7 +90,7 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
         {screensFor(viewer)
           .filter(({ name }) => !isKeptSection(name))
           .map(({ name }) => (
-            <Stack.Screen key={name} name={name} component={SCREENS[name]} />
+            <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />
           ))}
       </Stack.Navigator>
       {ready && viewer && <Companions inField={viewer === "promoter"} />}

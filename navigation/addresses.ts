@@ -3,7 +3,7 @@ import type { Role } from "@shelftrail/domain/api/users";
 import { roleAllows } from "@shelftrail/domain/rules/access";
 import type { ScreenName } from "../types/navigation";
 
-interface Address {
+export interface Address {
   name: ScreenName;
   path: string;
   /** As for endpoints, or `guest` for only those who are not signed in. */

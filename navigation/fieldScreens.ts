@@ -1,20 +1,24 @@
-// What a promoter may open, which must all be there with no signal.
-export { default as ChangePasswordScreen } from "../screens/Account/ChangePasswordScreen";
-export { default as ConfirmEmailScreen } from "../screens/Account/ConfirmEmailScreen";
-export { default as DeleteAccountScreen } from "../screens/Account/DeleteAccountScreen";
-export { default as MagicLinkScreen } from "../screens/Account/MagicLinkScreen";
-export { default as ProfileScreen } from "../screens/Account/ProfileScreen";
-export { default as SetPasswordScreen } from "../screens/Account/SetPasswordScreen";
-export { default as SignInScreen } from "../screens/Account/SignInScreen";
-export { default as BadgeCheckScreen } from "../screens/Badge/BadgeCheckScreen";
-export { default as BadgeScreen } from "../screens/Badge/BadgeScreen";
-export { default as DocumentViewerScreen } from "../screens/Documents/DocumentViewerScreen";
-export { default as MyDocumentsScreen } from "../screens/Documents/MyDocumentsScreen";
-export { default as AddVisitScreen } from "../screens/Field/AddVisitScreen";
-export { default as MyVisitsScreen } from "../screens/Field/MyVisitsScreen";
-export { default as ShelfScreen } from "../screens/Field/ShelfScreen";
-export { default as TaskScreen } from "../screens/Field/TaskScreen";
-export { default as TodayScreen } from "../screens/Field/TodayScreen";
-export { default as UnsentWorkScreen } from "../screens/Field/UnsentWorkScreen";
-export { default as VisitScreen } from "../screens/Field/VisitScreen";
-export { default as PromoterMonthScreen } from "../screens/Statements/PromoterMonthScreen";
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would run every screen's code at the start. */
+
+/** What a promoter may open, which must all be there with no signal. */
+export const FIELD_SCREENS = {
+  ChangePasswordScreen: () => require("../screens/Account/ChangePasswordScreen"),
+  ConfirmEmailScreen: () => require("../screens/Account/ConfirmEmailScreen"),
+  DeleteAccountScreen: () => require("../screens/Account/DeleteAccountScreen"),
+  MagicLinkScreen: () => require("../screens/Account/MagicLinkScreen"),
+  ProfileScreen: () => require("../screens/Account/ProfileScreen"),
+  SetPasswordScreen: () => require("../screens/Account/SetPasswordScreen"),
+  SignInScreen: () => require("../screens/Account/SignInScreen"),
+  BadgeCheckScreen: () => require("../screens/Badge/BadgeCheckScreen"),
+  BadgeScreen: () => require("../screens/Badge/BadgeScreen"),
+  DocumentViewerScreen: () => require("../screens/Documents/DocumentViewerScreen"),
+  MyDocumentsScreen: () => require("../screens/Documents/MyDocumentsScreen"),
+  AddVisitScreen: () => require("../screens/Field/AddVisitScreen"),
+  MyVisitsScreen: () => require("../screens/Field/MyVisitsScreen"),
+  ShelfScreen: () => require("../screens/Field/ShelfScreen"),
+  TaskScreen: () => require("../screens/Field/TaskScreen"),
+  TodayScreen: () => require("../screens/Field/TodayScreen"),
+  UnsentWorkScreen: () => require("../screens/Field/UnsentWorkScreen"),
+  VisitScreen: () => require("../screens/Field/VisitScreen"),
+  PromoterMonthScreen: () => require("../screens/Statements/PromoterMonthScreen"),
+};

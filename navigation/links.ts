@@ -4,15 +4,23 @@ import { Platform } from "react-native";
 import { APP_SCHEME, WEB_BASE_PATH } from "../constants/env";
 import type { StackParams } from "../types/navigation";
 import { actionFor, type Place } from "./navigationRef";
-import { ADDRESSES, mayOpen, parentOf, screenNamed, type Viewer } from "./addresses";
+import { ADDRESSES, mayOpen, parentOf, screenNamed, type Address, type Viewer } from "./addresses";
 import { homeOf, isKeptSection } from "./sections";
 import { trail } from "./trail";
 
-const PATHS = { screens: Object.fromEntries(ADDRESSES.map(({ name, path }) => [name, path])) };
 const BASE = new RegExp(`^${WEB_BASE_PATH}(?=[/?]|$)`);
 
+/** Only the addresses in question, since the library compiles a pattern for each that it is given. */
+const pathsWhere = (fits: (address: Address) => boolean) => ({
+  screens: Object.fromEntries(ADDRESSES.filter(fits).map(({ name, path }) => [name, path])),
+});
+const firstWordOf = (path: string) => /[^/?]+/.exec(path)?.[0];
+
 const pathOfPlace = ({ name, params }: Place) =>
-  getPathFromState({ routes: [{ name, params }] }, PATHS);
+  getPathFromState(
+    { routes: [{ name, params }] },
+    pathsWhere((address) => address.name === name),
+  );
 
 export function pathOfState(state: InitialState | undefined) {
   const place = state && findFocusedRoute(state);
@@ -21,7 +29,10 @@ export function pathOfState(state: InitialState | undefined) {
 
 function readPath(path: string): Place | undefined {
   try {
-    return getStateFromPath(path.replace(BASE, ""), PATHS)?.routes[0];
+    const inApp = path.replace(BASE, "");
+    const word = decodeURIComponent(firstWordOf(inApp) ?? "");
+    const paths = pathsWhere((address) => firstWordOf(address.path) === word);
+    return getStateFromPath(inApp, paths)?.routes[0];
   } catch {
     // A broken percent-escape.
     return undefined;
@@ -52,6 +63,10 @@ function resumedAt(path: string, viewer: Viewer) {
   const fits = viewer && last && pathOfPlace(last) === pathOfPlace(placeOf(path, viewer));
   return fits ? { routes: places.map(routeTo) } : undefined;
 }
+
+/** The screens that were open, if a reload came before the browser's address had followed them. */
+export const stateAheadOfAddress = (viewer: Viewer) =>
+  trail.isAheadOfAddress() ? resumedAt(trail.read().at(-1) ?? "/", viewer) : undefined;
 
 /** The navigation state that shows a path, with somewhere for Back to lead. */
 export function stateOf(path: string, viewer: Viewer) {

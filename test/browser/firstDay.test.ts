@@ -56,11 +56,23 @@ test("an edited store asks before the browser goes back, and the search outlasts
   await press("Keep editing");
   await type("Name", "Mercado das Flores\n");
   await see("Store saved");
-  // The browser goes back a moment after the screen does. Until then, a reload opens the saved store.
   await page.waitForURL(/q=flores/);
   await page.reload();
   await see("1 store");
   await see("Cambuí · CP-1");
+});
+
+test("the search also outlasts a reload that comes before a slow browser has gone back", async () => {
+  await press(/^Mercado das Flores/);
+  await type(/^Chain/, "Flores");
+  await page.evaluate(() => void (history.go = () => {}));
+  await page.keyboard.press("Enter");
+  await see("Store saved");
+  await expect(page).toHaveURL(/stores\/edit/);
+  await page.reload();
+  await see("1 store");
+  await see("Flores · CP-1");
+  await expect(page).toHaveURL(/q=flores/);
 });
 
 test("the team is imported", async () => {
