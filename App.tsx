@@ -21,7 +21,7 @@ focusManager.setEventListener((setFocused) => {
 });
 
 /** `children` are drawn beneath the screens, inside every provider. */
-export default function App({ services, children }: PropsWithChildren<{ services: Services }>) {
+export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [store, setStore] = useState<AppStore>();
   useEffect(() => void openStore(services).then(setStore), [services]);
   if (!store) return null;

@@ -1,14 +1,14 @@
 import "./utils/prepareRuntime";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
-import App from "./App";
+import { App } from "./App";
 import { createServices } from "./services";
 import { realDevice } from "./services/device";
 import { sendInBackground } from "./services/outbox/background";
-import { preparePage } from "./utils/preparePage";
+import { launch } from "./utils/launch";
 
-preparePage();
-const services = createServices(realDevice());
-sendInBackground(services);
-
-registerRootComponent(() => createElement(App, { services }));
+launch(() => {
+  const services = createServices(realDevice());
+  sendInBackground(services);
+  registerRootComponent(() => createElement(App, { services }));
+});

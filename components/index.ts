@@ -20,20 +20,26 @@ export { default as Note } from "./feedback/Note";
 export { default as QueryView, Awaited } from "./feedback/QueryView";
 export { default as Skeleton, SkeletonBlock } from "./feedback/Skeleton";
 
-export { default as Chip } from "./fields/Chip";
-export { ChipsField, RadioField, SegmentedField } from "./fields/ChoiceFields";
-export { default as DateField } from "./fields/DateField";
-export { default as DateStepper } from "./fields/DateStepper";
-export { default as FieldFrame } from "./fields/FieldFrame";
-export { default as NumberField } from "./fields/NumberField";
-export { default as PasswordField } from "./fields/PasswordField";
-export { default as PickerField } from "./fields/PickerField";
-export { default as SearchBox } from "./fields/SearchBox";
-export { default as SelectField } from "./fields/SelectField";
-export { default as TextField } from "./fields/TextField";
-export { default as TimeField } from "./fields/TimeField";
-export { default as TimeZoneField } from "./fields/TimeZoneField";
-export { CheckboxField, SwitchField } from "./fields/ToggleFields";
+// A default export that is passed on runs with this file. A named one waits until it is used.
+export {
+  Chip,
+  ChipsField,
+  RadioField,
+  SegmentedField,
+  DateField,
+  DateStepper,
+  FieldFrame,
+  NumberField,
+  PasswordField,
+  PickerField,
+  SearchBox,
+  SelectField,
+  TextField,
+  TimeField,
+  TimeZoneField,
+  CheckboxField,
+  SwitchField,
+} from "./fields";
 
 export { default as Screen } from "./frame/Screen";
 export { default as ScrollArea } from "./frame/ScrollArea";
@@ -47,15 +53,9 @@ export { default as SectionTitle } from "./layout/SectionTitle";
 export { default as StatTile } from "./layout/StatTile";
 export { default as TwoColumnCard } from "./layout/TwoColumnCard";
 
-export { default as DataList } from "./lists/DataList";
-export { default as PagedList } from "./lists/PagedList";
-export { Table, type TableColumn } from "./lists/TableRow";
+export { DataList, PagedList, Table, type TableColumn } from "./lists";
 
-export { default as Avatar } from "./media/Avatar";
-export { default as MediaImage } from "./media/MediaImage";
-export { default as PhotoViewer } from "./media/PhotoViewer";
-export { default as SourceTiles } from "./media/SourceTiles";
-export { default as ThumbnailGrid } from "./media/ThumbnailGrid";
+export { Avatar, MediaImage, PhotoViewer, SourceTiles, ThumbnailGrid } from "./media";
 
 export { default as ActionMenu } from "./overlays/ActionMenu";
 export { default as Dialog } from "./overlays/Dialog";

@@ -1,6 +1,6 @@
 import "../utils/prepareRuntime";
 import { registerRootComponent } from "expo";
-import App from "../App";
+import { App } from "../App";
 import { API_URL } from "../constants/env";
 import { createServices } from "../services";
 import { realDevice } from "../services/device";

@@ -1,30 +1,31 @@
-import "intl-pluralrules";
-import { pickLanguage, type Language, type Translated } from "@shelftrail/domain/language";
-import { getLocales } from "expo-localization";
+import { pickLanguage, type Translated } from "@shelftrail/domain/language";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
+import { deviceLanguages } from "./device";
 import english from "./en";
 import portuguese from "./pt";
 
 /** Unicode's rules put 0 in the singular and millions apart. Brazilians use the plural for both. */
 function withEverydayPlurals<Texts extends object>(texts: Texts): Texts {
-  return Object.fromEntries(
-    Object.entries(texts).flatMap(([key, text]) => {
-      if (typeof text !== "string") return [[key, withEverydayPlurals(text)]];
-      if (!key.endsWith("_other")) return [[key, text]];
-      const forms = ["zero", "many"].map((form) => key.replace(/other$/, form));
-      return [key, ...forms.filter((form) => !(form in texts))].map((form) => [form, text]);
-    }),
-  ) as Texts;
+  const all = { ...texts } as Record<string, string | object>;
+  for (const key of Object.keys(texts)) {
+    const text = all[key];
+    if (typeof text !== "string") all[key] = withEverydayPlurals(text);
+    else if (key.endsWith("_other"))
+      for (const form of ["zero", "many"]) all[key.replace(/other$/, form)] ??= text;
+  }
+  return all as Texts;
 }
+
+type Areas = Record<string, object>;
+const resourcesOf = ({ en, pt }: Translated<Areas>) => ({ en, pt: withEverydayPlurals(pt) });
 
 export const LANGUAGE_NAMES: Translated = { en: "English", pt: "Português" };
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: {},
-  lng: pickLanguage(String(getLocales().map((locale) => locale.languageTag))),
+void i18n.init({
+  resources: resourcesOf({ en: english, pt: portuguese }),
+  lng: pickLanguage(deviceLanguages().join()),
   fallbackLng: "en",
   defaultNS: "common",
   initAsync: false,
@@ -33,11 +34,10 @@ void i18n.use(initReactI18next).init({
 });
 
 /** The office's texts come with its screens. */
-export function addTexts({ en, pt }: Record<Language, object>) {
-  for (const [language, texts] of Object.entries({ en, pt: withEverydayPlurals(pt) }))
-    for (const [area, words] of Object.entries(texts))
+export function addTexts(texts: Translated<Areas>) {
+  for (const [language, areas] of Object.entries(resourcesOf(texts)))
+    for (const [area, words] of Object.entries(areas))
       i18n.addResourceBundle(language, area, words);
 }
-addTexts({ en: english, pt: portuguese });
 
 export const currentLanguage = () => pickLanguage(i18n.language);

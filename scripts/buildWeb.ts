@@ -7,9 +7,9 @@ import { parseArgs, promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { cutIconFont } from "./web/iconFont";
 import { addManifest } from "./web/manifest";
+import { addFile, addToHead } from "./web/page";
 
 const OUTPUT = "dist/web";
-const ICON_FONT = "icons.woff2";
 const COMPRESSIBLE = /\.(html|m?js|css|wasm|txt)$/;
 /** With `--quick`, as for tests, the packed files are larger and take a second to make. */
 const { quick } = parseArgs({ options: { quick: { type: "boolean" } } }).values;
@@ -29,7 +29,19 @@ function exportApp() {
 async function addIconFont() {
   const wholeFont = (await built()).find((path) => /MaterialCommunityIcons.*\.ttf$/.test(path));
   if (!wholeFont) throw new Error("The export holds no icon font.");
-  await writeFile(join(OUTPUT, ICON_FONT), await cutIconFont(await readFile(wholeFont)));
+  const font = await addFile(OUTPUT, "icons.woff2", await cutIconFont(await readFile(wholeFont)));
+  await addToHead(
+    OUTPUT,
+    `<link id="icon-font" rel="preload" as="font" href="${font}" crossorigin />`,
+  );
+}
+
+async function addWarmUp() {
+  const script = await readFile(new URL("web/warmUp.js", import.meta.url));
+  await addToHead(
+    OUTPUT,
+    `<script async src="${await addFile(OUTPUT, "warmUp.js", script)}"></script>`,
+  );
 }
 
 async function addServiceWorker() {
@@ -37,7 +49,7 @@ async function addServiceWorker() {
   const linked = [...page.matchAll(/(?:src|href)="([^"]+)"/g)].map(([, url]) => url);
   const lines = [
     `const RELEASE = "${createHash("sha256").update(page).digest("hex")}";`,
-    `const FIRST_LOAD = ${JSON.stringify([...new Set(linked), ICON_FONT])};`,
+    `const FIRST_LOAD = ${JSON.stringify([...new Set(linked)])};`,
     await readFile(new URL("web/worker.js", import.meta.url), "utf8"),
   ];
   await writeFile(join(OUTPUT, "worker.js"), lines.join("\n"));
@@ -53,6 +65,8 @@ async function compress(path: string) {
 
 exportApp();
 await addManifest(OUTPUT);
-await Promise.all([addIconFont(), addServiceWorker()]);
+await addIconFont();
+await addWarmUp();
+await addServiceWorker();
 await Promise.all((await built()).filter((path) => COMPRESSIBLE.test(path)).map(compress));
 console.log(`The web app is in ${OUTPUT}.`);

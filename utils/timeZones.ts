@@ -16,18 +16,18 @@ const zoneNamed = (name: string) =>
 
 const usable = new Map<string, string>();
 
+function knownZoneLike(name: string) {
+  const zone = zoneNamed(name);
+  const alike = rawTimeZones.filter(
+    (other) => other.rawOffsetInMinutes === zone?.rawOffsetInMinutes,
+  );
+  return [...(zone?.group ?? []), ...alike.map((other) => other.name)].find(isKnown) ?? "UTC";
+}
+
 /** An old phone may not know a zone's name. It then gets an older name, or a zone with that offset. */
 export function usableZone(name: string): string {
-  let found = usable.get(name);
-  if (!found) {
-    const zone = zoneNamed(name);
-    const alike = rawTimeZones.filter(
-      (other) => other.rawOffsetInMinutes === zone?.rawOffsetInMinutes,
-    );
-    found =
-      [name, ...(zone?.group ?? []), ...alike.map((other) => other.name)].find(isKnown) ?? "UTC";
-    usable.set(name, found);
-  }
+  const found = usable.get(name) ?? (isKnown(name) ? name : knownZoneLike(name));
+  usable.set(name, found);
   return found;
 }
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { explain } from "../validation";
 import { day, filledText, id, instant } from "./fields";
 import { speedBands, speedTable } from "./speeds";
-import { travelMode } from "./users";
+import { travelMode } from "./records";
 import { mealBreak, weeklyLimitMin } from "./workingTime";
 import { defineChange } from "./writes";
 

@@ -3,17 +3,16 @@ import { defineProblem } from "../problem";
 import { explain } from "../validation";
 import { brandFilter } from "./brands";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id, pageOf, pageQuery, queryFlag, text } from "./fields";
+import { byId, cents, day, id, pageOf, pageQuery, queryFlag, text } from "./fields";
 import { defineChange, defineCreate, defineDelete } from "./writes";
+
+export { cents } from "./fields";
 
 /** As many as fit in one call. */
 export const LINES_AT_ONCE = 20_000;
 
 export const per = z.enum(["week", "fortnight", "month"]);
 export type Per = z.infer<typeof per>;
-
-/** Money is whole cents of the company's currency. */
-export const cents = z.int().min(0).max(999_999_999);
 
 /** One line: this template, at this store, so many times a period. */
 export const contract = z.object({

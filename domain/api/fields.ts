@@ -37,6 +37,9 @@ export const instant = z.string().meta({ format: "date-time" });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+/** Money is whole cents of the company's currency. */
+export const cents = z.int().min(0).max(999_999_999);
+
 export const email = text(254).toLowerCase().check(z.email());
 
 /** A number in a query string. */

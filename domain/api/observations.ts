@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { cents } from "./contracts";
 import { defineEndpoint } from "./endpoint";
-import { byId, day, id } from "./fields";
+import { byId, cents, day, id } from "./fields";
 
 const count = z.int().min(0).max(LIMITS.numberAnswerMax);
 

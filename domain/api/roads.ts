@@ -2,11 +2,11 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { defineEndpoint } from "./endpoint";
 import { latitude, longitude } from "./fields";
-import { travelMode } from "./users";
+import { travelMode } from "./records";
+
+export { distanceBasis } from "./records";
 
 export const DAYS_DRAWN_AT_ONCE = 31;
-
-export const distanceBasis = z.enum(["roads", "mixed", "straight"]);
 
 /** A day's start and its stops. */
 const dayPoints = z

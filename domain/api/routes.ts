@@ -3,35 +3,15 @@ import { LIMITS } from "../limits";
 import { explain } from "../validation";
 import { defineEndpoint } from "./endpoint";
 import { byId, day, id, latitude, longitude, pageOf, pageQuery, text, timeOfDay } from "./fields";
-import { distanceBasis } from "./roads";
-import { store } from "./stores";
-import { user } from "./users";
+import { routeHead, store, user } from "./records";
 import { visit } from "./visits";
 import { defineChange, defineCreate, defineDelete } from "./writes";
+
+export { routeHead, routeStatus, type RouteStatus } from "./records";
 
 export const DEFAULT_VISIT_MIN = 30;
 export const LONGEST_VISIT_MIN = 1440;
 export const NOTE_LENGTH = 500;
-
-export const routeStatus = z.enum(["draft", "published", "in_progress", "done"]);
-export type RouteStatus = z.infer<typeof routeStatus>;
-
-/** A route without its stops. */
-export const routeHead = z.object({
-  id,
-  companyId: id,
-  promoterId: id,
-  date: day,
-  status: routeStatus,
-  startLat: z.number(),
-  startLon: z.number(),
-  startTime: timeOfDay,
-  plannedKm: z.number(),
-  plannedMin: z.int(),
-  /** Whether its legs follow the roads or straight lines. */
-  distanceBasis,
-  version: z.int(),
-});
 
 export const route = routeHead.extend({
   promoterName: z.string(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { explain } from "../validation";
-import { travelMode } from "./users";
+import { travelMode } from "./records";
 
 const speedBand = z.object({
   upToKm: z.number().positive().max(20_000).nullable(),

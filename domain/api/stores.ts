@@ -14,32 +14,14 @@ import {
   text,
 } from "./fields";
 import { defineChange, defineCreate, defineDelete } from "./writes";
+import { store } from "./records";
+
+export { store, type Store } from "./records";
 
 export const DEFAULT_RADIUS_M = 150;
 /** As many as fit in an address line that any proxy accepts. */
 export const STORE_IDS_PER_CALL = 100;
 export const MOST_STORE_POINTS = 50_000;
-
-export const store = z.object({
-  id,
-  companyId: id,
-  code: z.string().nullable(),
-  name: z.string(),
-  chain: z.string().nullable(),
-  address: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-  /** False while the pin is only a guess, known to street or town: "to confirm". */
-  pinConfirmed: z.boolean(),
-  radiusM: z.int(),
-  hours: z.string().nullable(),
-  /** Whom to ask for, their phone as it was typed, and how to get in. */
-  contact: z.string().nullable(),
-  phone: z.string().nullable(),
-  entryNotes: z.string().nullable(),
-  active: z.boolean(),
-});
-export type Store = z.infer<typeof store>;
 
 /** Given as coordinates, found from the address, or set before the address last changed. */
 const pinSource = z.enum(["given", "address", "former_address"]);

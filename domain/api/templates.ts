@@ -1,23 +1,14 @@
 import { z } from "zod";
 import { defineProblem } from "../problem";
 import { defineEndpoint } from "./endpoint";
-import { byId, filledText, id, pageOf, pageQuery, text } from "./fields";
-import { step, stepsInput } from "./steps";
+import { byId, filledText, pageOf, pageQuery, text } from "./fields";
+import { template } from "./records";
+import { stepsInput } from "./stepsInput";
 import { defineChange, defineCreate, defineDelete } from "./writes";
 
+export { template, type Template } from "./records";
 export * from "./steps";
-
-/** A template at one version. A version never changes. */
-export const template = z.object({
-  id,
-  companyId: id,
-  name: z.string(),
-  brand: z.string().nullable(),
-  brandId: id.nullish(),
-  version: z.int(),
-  steps: z.array(step),
-});
-export type Template = z.infer<typeof template>;
+export * from "./stepsInput";
 
 export const templateInput = z.object({
   name: filledText(200),

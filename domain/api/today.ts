@@ -1,9 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { day, id } from "./fields";
-import { routeHead } from "./routes";
-import { store } from "./stores";
-import { template } from "./templates";
+import { routeHead, store, template } from "./records";
 import { answeredVisit } from "./visits";
 
 export const DAYS_CACHED_AHEAD = 7;

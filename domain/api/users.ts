@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { LANGUAGES } from "../language";
 import { defineProblem } from "../problem";
 import { isPhone, tidyPhone } from "../rules/phone";
 import { explain } from "../validation";
@@ -10,7 +9,6 @@ import {
   email,
   filledText,
   id,
-  instant,
   latitude,
   longitude,
   pageOf,
@@ -21,15 +19,10 @@ import {
 } from "./fields";
 import { mealBreak, weeklyLimitMin } from "./workingTime";
 import { defineChange, defineCreate } from "./writes";
+import { role, travelMode, user, userStatus } from "./records";
 
-export const role = z.enum(["admin", "supervisor", "promoter"]);
-export type Role = z.infer<typeof role>;
-
-export const userStatus = z.enum(["pending", "active", "inactive"]);
-export type UserStatus = z.infer<typeof userStatus>;
-
-export const travelMode = z.enum(["car", "motorcycle", "transit", "walk"]);
-export type TravelMode = z.infer<typeof travelMode>;
+export { role, travelMode, user, userStatus };
+export type { Role, TravelMode, User, UserStatus } from "./records";
 
 /** Kept as it was written. `phoneKey` compares two. */
 export const phone = text(40)
@@ -41,39 +34,6 @@ export const phone = text(40)
       pt: "Digite um telefone com DDD.",
     }),
   );
-
-// The defaults complete a user that an older version of the app has stored.
-export const user = z.object({
-  id,
-  companyId: id,
-  name: z.string(),
-  /** Empty for a person who has none. */
-  email: z.string(),
-  phone: z.string().nullable().default(null),
-  role,
-  status: userStatus,
-  photoUrl: z.string().nullable(),
-  /** A changed photo that waits for a supervisor's approval. */
-  pendingPhotoUrl: z.string().nullable(),
-  supervisorId: id.nullable(),
-  language: z.enum(LANGUAGES),
-  homeLat: z.number().nullable(),
-  homeLon: z.number().nullable(),
-  travelMode,
-  shiftStart: timeOfDay,
-  shiftEnd: timeOfDay,
-  /** 1 is Monday. */
-  workDays: z.array(z.int()),
-  /** Null where the company's holds. Read both through `workingTimeOf`. */
-  mealBreak: mealBreak.nullable().default(null),
-  weeklyLimitMin: z.int().nullable().default(null),
-  /** Whether a supervisor is told of their late promoters. */
-  lateNotices: z.boolean().default(true),
-  lastContactAt: instant.nullable(),
-  erasedAt: instant.nullable().default(null),
-  version: z.int().default(0),
-});
-export type User = z.infer<typeof user>;
 
 /** A user as the office sees them. */
 export const member = user.extend({

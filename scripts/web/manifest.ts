@@ -1,10 +1,10 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import app from "../../app.json";
+import { addToHead, HOME } from "./page";
 
-const { name, backgroundColor, icon, experiments } = app.expo;
-const HOME = `${experiments.baseUrl}/`;
+const { name, backgroundColor, icon } = app.expo;
 const SIZES = [192, 512];
 const IOS_SIZE = 180;
 const iconName = (size: number) => `icon-${size}.png`;
@@ -27,8 +27,7 @@ export async function addManifest(folder: string) {
   };
   const links = `<link rel="manifest" href="${HOME}app.webmanifest" />
     <link rel="apple-touch-icon" href="${HOME}${iconName(IOS_SIZE)}" />`;
-  const page = join(folder, "index.html");
-  await writeFile(page, (await readFile(page, "utf8")).replace("</head>", `${links}</head>`));
+  await addToHead(folder, links);
   await writeFile(join(folder, "app.webmanifest"), JSON.stringify(manifest));
   for (const size of [...SIZES, IOS_SIZE])
     await sharp(icon)

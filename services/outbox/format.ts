@@ -1,6 +1,5 @@
-import { store } from "@shelftrail/domain/api/stores";
+import { store, template } from "@shelftrail/domain/api/records";
 import { change } from "@shelftrail/domain/api/sync";
-import { template } from "@shelftrail/domain/api/templates";
 import { tolerant } from "@shelftrail/domain/api/tolerant";
 import { answeredVisit } from "@shelftrail/domain/api/visits";
 import { LANGUAGES } from "@shelftrail/domain/language";
@@ -35,7 +34,8 @@ const queued = z.object({
 /** `title` names a document that was read. */
 const changeItem = queued.extend({
   kind: z.literal("change"),
-  change,
+  // Most starts find no change waiting, and need not build its schema.
+  change: z.lazy(() => change),
   title: z.string().optional(),
   /** It kept failing while the server answered otherwise, so other visits' work may overtake it. */
   stuck: z.boolean().optional(),
@@ -91,7 +91,7 @@ const heldVisit = z.object({ id: z.string(), at: z.string(), visit: answeredVisi
 /** The kinds of record, each stored under `shelftrail.outbox.<user>.<kind>.<id>`. */
 export const RECORDS = {
   /** Work that the server has not confirmed. */
-  item: z.discriminatedUnion("kind", [changeItem, photoItem]),
+  item: z.lazy(() => z.discriminatedUnion("kind", [changeItem, photoItem])),
   /** A visit as it was shown when work on it began, whatever the office changes later. */
   started: tolerant(
     heldVisit.extend({

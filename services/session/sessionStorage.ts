@@ -1,7 +1,7 @@
 import type { Session } from "@shelftrail/domain/api/accounts";
 import { company } from "@shelftrail/domain/api/company";
 import { tolerant } from "@shelftrail/domain/api/tolerant";
-import { user } from "@shelftrail/domain/api/users";
+import { user } from "@shelftrail/domain/api/records";
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;

@@ -1,4 +1,5 @@
 import type { Today } from "@shelftrail/domain/api/today";
+import { useDeferredValue } from "react";
 import { Column, SectionTitle } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import type { Stop } from "../../../services/outbox/stop";
@@ -15,11 +16,12 @@ interface Props {
 }
 
 export default function StopList({ stops, route, plan, ...title }: Props) {
+  const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
   if (stops.length === 0) return null;
   return (
     <Column gap={spacing.sm}>
       <SectionTitle {...title} />
-      {stops.map((stop) => (
+      {stops.slice(0, drawn).map((stop) => (
         <StopCard
           key={stop.visit.id}
           stop={stop}

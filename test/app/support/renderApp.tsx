@@ -3,11 +3,16 @@ import { getProfile } from "@shelftrail/domain/api/profile";
 import { DEFAULT_SPEEDS } from "@shelftrail/domain/api/speeds";
 import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import App from "../../../App";
+import { App } from "../../../App";
 import { i18n } from "../../../locales";
+import { ADDRESSES } from "../../../navigation/addresses";
+import { screenOf } from "../../../navigation/screens";
 import { createServices } from "../../../services";
 import { fakeDevice } from "./fakeDevice";
 import { fakeServer } from "./fakeServer";
+
+// Jest compiles a screen when it is first loaded, which must not use up a test's time.
+for (const { name } of ADDRESSES) screenOf(name);
 
 export const COMPANY = {
   id: "00000000-0000-4000-8000-0000000000c0",

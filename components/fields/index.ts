@@ -1,0 +1,14 @@
+export { default as Chip } from "./Chip";
+export { ChipsField, RadioField, SegmentedField } from "./ChoiceFields";
+export { default as DateField } from "./DateField";
+export { default as DateStepper } from "./DateStepper";
+export { default as FieldFrame } from "./FieldFrame";
+export { default as NumberField } from "./NumberField";
+export { default as PasswordField } from "./PasswordField";
+export { default as PickerField } from "./PickerField";
+export { default as SearchBox } from "./SearchBox";
+export { default as SelectField } from "./SelectField";
+export { default as TextField } from "./TextField";
+export { default as TimeField } from "./TimeField";
+export { default as TimeZoneField } from "./TimeZoneField";
+export { CheckboxField, SwitchField } from "./ToggleFields";
