@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 const project = (name: string, include: string, testTimeout: number) => ({
@@ -17,7 +18,7 @@ export default defineConfig({
   test: {
     globalSetup: "test/support/buildThreads.ts",
     // Each file's server opens its own connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       project(
         "node",
