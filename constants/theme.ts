@@ -33,8 +33,8 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const fontSizes = { caption: 12, small: 14, body: 16, heading: 20, count: 30 } as const;
-/** Large type, and that of a bar which is always in view, follows a phone's text size only this far. */
-export const mostTextScale = { heading: 1.6, count: 1.4, bar: 1.15 } as const;
+/** How far a phone's text size enlarges big type, a grid's labels, and bars that are always in view. */
+export const mostTextScale = { heading: 1.6, count: 1.4, grid: 1.3, bar: 1.15 } as const;
 export const radii = { control: 5, card: 8, thumbnail: 10, dialog: 15, round: 999 } as const;
 export const spacing = { xs: 5, sm: 10, md: 15, lg: 20, xl: 30 } as const;
 

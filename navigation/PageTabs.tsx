@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, Touchable } from "../components";
 import { sharedStyles } from "../constants/styles";
-import { colors, spacing } from "../constants/theme";
+import { colors, mostTextScale, spacing } from "../constants/theme";
 import { useIsWide, useTexts } from "../hooks";
 import { openPlace } from "./navigationRef";
 import { holds } from "./sections";
@@ -34,7 +34,13 @@ export default function PageTabs({ shown }: { shown: string }) {
             name === shown && styles.selected,
           ]}
         >
-          <AppText variant="small" bold centred tone={name === shown ? "info" : "neutral"}>
+          <AppText
+            variant="small"
+            bold
+            centred
+            maxFontSizeMultiplier={mostTextScale.bar}
+            tone={name === shown ? "info" : "neutral"}
+          >
             {t(`pages.${label}`)}
           </AppText>
         </Touchable>

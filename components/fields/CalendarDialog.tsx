@@ -2,7 +2,7 @@ import { addDays, daysOf, mondayOf } from "@shelftrail/domain/rules/dates";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { sharedStyles } from "../../constants/styles";
-import { colors, radii, spacing, tones } from "../../constants/theme";
+import { colors, mostTextScale, radii, spacing, tones } from "../../constants/theme";
 import { useFormat, useTexts, useToday } from "../../hooks";
 import AppText from "../basics/AppText";
 import IconButton from "../basics/IconButton";
@@ -101,7 +101,7 @@ export default function CalendarDialog({ title, value, min, max, onPick, onClose
               variant="caption"
               muted
               centred
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={mostTextScale.grid}
               style={styles.weekday}
             >
               {format.weekday(index + 1, "short")}

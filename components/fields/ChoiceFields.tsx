@@ -2,6 +2,7 @@ import type { FieldValues } from "react-hook-form";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks";
 import type { Option } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
@@ -47,16 +48,17 @@ function Segment({ option, chosen, style, ...control }: SegmentProps) {
   );
 }
 
-/** One of two to four short options, side by side. */
+/** One of two to four short options, side by side. With large text they come apart, and wrap. */
 export function SegmentedField<const Value, Form extends FieldValues, Sent>(
   props: Look<Value> & Binding<Value, Form, Sent>,
 ) {
   const { options, label, disabled } = props;
+  const wraps = useHasLargeText();
   return (
     <Bound<Value, Form, Sent> binding={props}>
       {({ value, onChange, error }) => (
         <FieldFrame {...props} error={error}>
-          <View role="radiogroup" aria-label={label} style={styles.segments}>
+          <View role="radiogroup" aria-label={label} style={wraps ? styles.chips : styles.segments}>
             {options.map((option, index) => (
               <Segment
                 key={option.label}
@@ -65,11 +67,15 @@ export function SegmentedField<const Value, Form extends FieldValues, Sent>(
                 chosen={option.value === value}
                 disabled={disabled}
                 onPress={() => onChange(option.value)}
-                style={[
-                  styles.joined,
-                  index === 0 && styles.first,
-                  index === options.length - 1 && styles.last,
-                ]}
+                style={
+                  wraps
+                    ? [styles.apart, styles.grows]
+                    : [
+                        styles.joined,
+                        index === 0 && styles.first,
+                        index === options.length - 1 && styles.last,
+                      ]
+                }
               />
             ))}
           </View>
@@ -155,9 +161,16 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: "row",
     gap: 6,
+    paddingVertical: 2,
   },
   joined: { borderLeftWidth: 0, flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
-  apart: { borderRadius: radii.control, minWidth: 52, paddingHorizontal: spacing.sm },
+  apart: {
+    borderRadius: radii.control,
+    maxWidth: "100%",
+    minWidth: 52,
+    paddingHorizontal: spacing.sm,
+  },
+  grows: { flexGrow: 1 },
   first: {
     borderBottomLeftRadius: radii.control,
     borderLeftWidth: 1,

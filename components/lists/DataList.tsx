@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import { useIsWide } from "../../hooks";
+import { useHasLargeText, useIsWide } from "../../hooks";
 import EmptyState, { NoMatches, type EmptyStateProps } from "../feedback/EmptyState";
 import { Awaited, StaleNote, type QueryState } from "../feedback/QueryView";
 import { SCROLL_HABITS } from "../frame/ScrollArea";
@@ -22,6 +22,8 @@ export interface DataListProps<Item> {
   empty?: EmptyStateProps;
   /** A search or filter is on, so an empty list means "Nothing found". */
   filtered?: boolean;
+  /** Stay above the list, unless large text would leave it no room. */
+  controls?: ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -33,6 +35,7 @@ export interface DataListProps<Item> {
 export default function DataList<Item>(props: DataListProps<Item>) {
   const { items, keyOf, renderCard, onPressItem, query, empty, filtered, header, footer } = props;
   const columns = useIsWide() && items.length > 0 ? props.columns : undefined;
+  const pinned = !useHasLargeText();
 
   function placeholder() {
     if (query && query.data === undefined) return <Awaited query={query} />;
@@ -40,39 +43,43 @@ export default function DataList<Item>(props: DataListProps<Item>) {
   }
 
   return (
-    <FlatList
-      {...SCROLL_HABITS}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) =>
-        columns ? (
-          <TableRow
-            columns={columns}
-            item={item}
-            last={index === items.length - 1}
-            onPress={onPressItem}
-          />
-        ) : (
-          <View style={index > 0 && styles.nextCard}>{renderCard(item, index)}</View>
-        )
-      }
-      ListHeaderComponent={
-        <Column>
-          {header}
-          {query && <StaleNote query={query} />}
-          {columns ? <TableHead columns={columns} /> : <View />}
-        </Column>
-      }
-      stickyHeaderIndices={columns && !header ? [0] : undefined}
-      ListEmptyComponent={placeholder()}
-      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-      refreshControl={usePullToRefresh(props.onRefresh ?? query?.refetch)}
-      onEndReached={props.onEndReached}
-      initialNumToRender={14}
-      windowSize={7}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {pinned && props.controls}
+      <FlatList
+        {...SCROLL_HABITS}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) =>
+          columns ? (
+            <TableRow
+              columns={columns}
+              item={item}
+              last={index === items.length - 1}
+              onPress={onPressItem}
+            />
+          ) : (
+            <View style={index > 0 && styles.nextCard}>{renderCard(item, index)}</View>
+          )
+        }
+        ListHeaderComponent={
+          <Column>
+            {!pinned && props.controls}
+            {header}
+            {query && <StaleNote query={query} />}
+            {columns ? <TableHead columns={columns} /> : <View />}
+          </Column>
+        }
+        stickyHeaderIndices={columns && pinned && !header ? [0] : undefined}
+        ListEmptyComponent={placeholder()}
+        ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+        refreshControl={usePullToRefresh(props.onRefresh ?? query?.refetch)}
+        onEndReached={props.onEndReached}
+        initialNumToRender={14}
+        windowSize={7}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 

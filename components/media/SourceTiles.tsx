@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, tones } from "../../constants/theme";
-import { useTexts } from "../../hooks";
+import { useTexts, useTextScale } from "../../hooks";
 import AppText from "../basics/AppText";
 import Icon from "../basics/Icon";
 import Touchable from "../basics/Touchable";
@@ -26,15 +26,16 @@ export default function SourceTiles<Source extends keyof typeof ICONS>({
   disabled,
 }: Props<Source>) {
   const t = useTexts("common");
+  const flexBasis = 70 * useTextScale();
   const labelOf = (source: keyof typeof ICONS) => t(`media.${source}`);
   return (
-    <Row>
+    <Row wrap>
       {sources.map((source) => (
         <Touchable
           key={source}
           disabled={disabled}
           onPress={() => onPick(source)}
-          style={[sharedStyles.centred, styles.tile, disabled && styles.disabled]}
+          style={[sharedStyles.centred, styles.tile, { flexBasis }, disabled && styles.disabled]}
         >
           <Icon name={ICONS[source]} size={28} tone="info" />
           <AppText variant="small" bold tone="info">
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colors.action,
     borderRadius: radii.card,
     borderWidth: 1,
-    flex: 1,
+    flexGrow: 1,
     gap: 2,
     minHeight: 80,
     paddingVertical: 8,

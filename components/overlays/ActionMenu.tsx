@@ -26,11 +26,14 @@ const EDGE = <View style={{ height: 1 }} />;
 
 function OpenMenu({ label, entries, close }: { label: string; entries: Action[]; close(): void }) {
   const t = useTexts("common");
-  const maxWidth = useWindowDimensions().width - 2 * spacing.sm;
+  const { width, height } = useWindowDimensions();
+  // Paper also dismisses when the window changes, as a phone's browser does on losing its keyboard.
+  const closeOnPress = useCallback((press?: unknown) => press && close(), [close]);
   if (!useIsInFront()) return null;
   return (
     <View style={StyleSheet.absoluteFill}>
       <Menu
+        key={`${width} ${height}`}
         visible
         anchor={EDGE}
         mode="flat"
@@ -38,8 +41,8 @@ function OpenMenu({ label, entries, close }: { label: string; entries: Action[];
         // The app is drawn edge to edge, so the anchor's place already counts the status bar.
         statusBarHeight={0}
         overlayAccessibilityLabel={t("close")}
-        onDismiss={close}
-        style={[styles.clearOfButton, { maxWidth }]}
+        onDismiss={closeOnPress}
+        style={[styles.clearOfButton, { maxWidth: width - 2 * spacing.sm }]}
         contentStyle={[sharedStyles.card, styles.menu]}
       >
         <Layer role="menu" label={label} onClose={close}>

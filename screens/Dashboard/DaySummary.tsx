@@ -1,10 +1,10 @@
 import type { PromoterDay } from "@shelftrail/domain/api/dashboard";
 import { hasStarted } from "@shelftrail/domain/rules/attention";
 import { sumOf } from "@shelftrail/domain/rules/sum";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { AppText, Card, Column, Row, Touchable } from "../../components";
+import { StyleSheet } from "react-native";
+import { AppText, Card, Row, Touchable, Words } from "../../components";
 import { colors, radii, spacing, tones } from "../../constants/theme";
-import { useFormat, useIsWide, useTexts } from "../../hooks";
+import { useFormat, useIsWide, useTexts, useTextScale } from "../../hooks";
 import ProgressRing from "./ProgressRing";
 import { tallyOf } from "./tally";
 import { TOTALS, usePromoterView } from "./usePromoterView";
@@ -16,7 +16,7 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
   const t = useTexts("reports");
   const format = useFormat();
   const wide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { only, toggleOnly } = usePromoterView(days);
   const tally = tallyOf(days);
   const routes = days.filter(({ routeId }) => routeId);
@@ -25,9 +25,9 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
   return (
     <Card>
       <Row wrap gap={spacing.md}>
-        <Row wrap gap={spacing.md} style={[styles.grows, { flexBasis: 300 * fontScale }]}>
+        <Row wrap gap={spacing.md} style={[styles.grows, { flexBasis: 300 * textScale }]}>
           <ProgressRing tally={tally} />
-          <Column gap={2} style={[styles.grows, { flexBasis: 130 * fontScale }]}>
+          <Words least={130}>
             <AppText variant="heading">
               {t("day.done", { done: tally.done, count: tally.planned })}
             </AppText>
@@ -42,7 +42,7 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
                 count: routes.length,
               })}
             </AppText>
-          </Column>
+          </Words>
         </Row>
         <Row wrap role="group" aria-label={t("day.totals")} gap={8} style={styles.counts}>
           {TOTALS.map(({ key, tone, of }) => {
@@ -57,6 +57,7 @@ export default function DaySummary({ days }: { days: PromoterDay[] }) {
                 onPress={() => toggleOnly(key)}
                 style={[
                   styles.count,
+                  { minWidth: 76 * textScale },
                   wide && styles.roomy,
                   chosen && styles.chosen,
                   count > 0 && { backgroundColor: tones[tone].tint },
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 2,
     flexGrow: 1,
-    minWidth: 76,
     paddingHorizontal: 8,
     paddingVertical: 4,
   },

@@ -12,6 +12,7 @@ import {
   Meter,
   Pill,
   Row,
+  Words,
   type IconName,
 } from "../../components";
 import { colors, spacing } from "../../constants/theme";
@@ -88,13 +89,15 @@ export default function GettingStarted({ setup }: Pick<Dashboard, "setup">) {
           <Row key={key} wrap style={index > 0 && styles.later}>
             <Row gap={12} style={styles.words}>
               <IconDisc name={setup[key] ? "check" : icon} tone={setup[key] ? "success" : "info"} />
-              <Column fill gap={0}>
-                <AppText variant="title">{t(`start.${key}.title`)}</AppText>
-                <AppText variant="small" muted>
-                  {t(allowed ? `start.${key}.hint` : "start.askAdmin")}
-                </AppText>
-              </Column>
-              {setup[key] && <Pill soft tone="success" label={t("start.done")} />}
+              <Row fill wrap lineGap={4}>
+                <Words gap={0}>
+                  <AppText variant="title">{t(`start.${key}.title`)}</AppText>
+                  <AppText variant="small" muted>
+                    {t(allowed ? `start.${key}.hint` : "start.askAdmin")}
+                  </AppText>
+                </Words>
+                {setup[key] && <Pill soft tone="success" label={t("start.done")} />}
+              </Row>
             </Row>
             {offered && sheet && (
               <Button

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SectionTitle } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks";
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -13,7 +14,7 @@ interface Props extends PropsWithChildren {
 export default function Panel({ children, ...heading }: Props) {
   return (
     <View role="region" aria-label={heading.title} style={[sharedStyles.card, styles.panel]}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, useHasLargeText() && styles.padded]}>
         <SectionTitle {...heading} />
       </View>
       {Children.map(children, (child) => child && <View style={styles.part}>{child}</View>)}
@@ -24,5 +25,6 @@ export default function Panel({ children, ...heading }: Props) {
 const styles = StyleSheet.create({
   panel: { overflow: "hidden" },
   heading: { justifyContent: "center", minHeight: 50, paddingHorizontal: spacing.md },
+  padded: { paddingVertical: spacing.sm },
   part: { borderColor: colors.faintLine, borderTopWidth: 1 },
 });

@@ -1,5 +1,5 @@
 import { percentDone } from "@shelftrail/domain/rules/completion";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "../../components";
 import { VISIT_TONES } from "../../constants/statusTones";
@@ -15,7 +15,6 @@ const HALF = `a ${RADIUS} ${RADIUS} 0 0 1 0`;
 const CLOCKWISE_FROM_TOP = `M ${SIZE / 2} ${THICKNESS / 2} ${HALF} ${2 * RADIUS} ${HALF} ${-2 * RADIUS}`;
 
 export default function ProgressRing({ tally }: { tally: Tally }) {
-  const side = SIZE * Math.max(1, useWindowDimensions().fontScale);
   const ring = { d: CLOCKWISE_FROM_TOP, fill: "none", strokeWidth: THICKNESS };
   // Each arc runs from the top to its own end, and the shorter ones lie over it.
   const arcs = WORKED_STATUSES.map((status, index) => ({
@@ -25,7 +24,7 @@ export default function ProgressRing({ tally }: { tally: Tally }) {
 
   return (
     <View>
-      <Svg width={side} height={side} viewBox={`0 0 ${SIZE} ${SIZE}`} aria-hidden>
+      <Svg width={SIZE} height={SIZE} aria-hidden>
         <Path {...ring} stroke={colors.faintLine} />
         {arcs.reverse().map(({ status, visits }) => (
           <Path

@@ -12,7 +12,7 @@ import {
   Row,
   SkeletonBlock,
 } from "../../components";
-import { colors, spacing } from "../../constants/theme";
+import { colors, mostTextScale, spacing } from "../../constants/theme";
 import { useApiQuery, useFormat, useTexts, useToday } from "../../hooks";
 import Panel from "./Panel";
 import { KEPT_CURRENT } from "./refresh";
@@ -47,15 +47,17 @@ function Trend({ days }: { days: DayTally[] }) {
           const week = totalOf(days.slice(start, start + 7));
           return (
             <Column key={start} accessible fill gap={0} style={styles.week}>
-              <AppText variant="caption" muted>
+              <AppText variant="caption" muted maxFontSizeMultiplier={mostTextScale.grid}>
                 {format.day(days[start].date, "short")}
               </AppText>
-              <AppText variant="title">{week.planned > 0 ? `${percentDone(week)}%` : "–"}</AppText>
+              <AppText variant="title" maxFontSizeMultiplier={mostTextScale.grid}>
+                {week.planned > 0 ? `${percentDone(week)}%` : "–"}
+              </AppText>
             </Column>
           );
         })}
       </Row>
-      <Row wrap gap={spacing.md} style={styles.legend}>
+      <Row wrap lineGap={2} gap={spacing.md} style={styles.legend}>
         {legend.map(([backgroundColor, label]) => (
           <Row key={label} gap={spacing.xs}>
             <View style={[styles.swatch, { backgroundColor }]} />

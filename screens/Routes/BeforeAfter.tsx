@@ -1,9 +1,8 @@
 import type { RouteLength } from "@shelftrail/domain/api/optimize";
 import { StyleSheet } from "react-native";
-import { AppText, Column, Icon, Pill, Row } from "../../components";
-import { sharedStyles } from "../../constants/styles";
+import { AppText, Column, Icon, Pill, Row, Words } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useHasLargeText, useTexts } from "../../hooks";
 
 /** Many days together have no end. */
 type Figures = RouteLength & { endsAt?: string };
@@ -17,6 +16,7 @@ interface Props {
 export default function BeforeAfter({ approximate, ...lengths }: Props) {
   const t = useTexts("proposals");
   const format = useFormat();
+  const stacked = useHasLargeText();
   const waits = lengths.before.waitMin + lengths.after.waitMin > 0;
   const figure = (side: "before" | "after") => (
     <Column gap={0} role="group" aria-label={t(`optimized.${side}`)} style={styles.figure}>
@@ -41,17 +41,17 @@ export default function BeforeAfter({ approximate, ...lengths }: Props) {
   );
   return (
     <Column gap={spacing.xs}>
-      <Row>
+      <Row wrap={stacked}>
         {figure("before")}
-        <Icon name="arrow-right" tone="neutral" />
+        {!stacked && <Icon name="arrow-right" tone="neutral" />}
         {figure("after")}
       </Row>
       {approximate && (
-        <Row>
+        <Row wrap lineGap={2}>
           <Pill label={t("optimized.approximate")} tone="waiting" />
-          <AppText variant="caption" style={sharedStyles.shrink}>
-            {t("optimized.approximateHint")}
-          </AppText>
+          <Words>
+            <AppText variant="caption">{t("optimized.approximateHint")}</AppText>
+          </Words>
         </Row>
       )}
     </Column>

@@ -1,11 +1,13 @@
 import { StyleSheet } from "react-native";
 import { Button, Row } from "../../components";
+import { useHasLargeText } from "../../hooks";
 import type { Actions } from "../../types/ui";
 import { offered } from "../../utils/actions";
 
 /** Outlined buttons that share the width: as many to a line as fit, or `inPairs`. */
 export default function ButtonRow({ actions, inPairs }: { actions: Actions; inPairs?: boolean }) {
-  const style = [styles.button, inPairs && styles.half];
+  const largeText = useHasLargeText();
+  const style = [styles.button, inPairs && !largeText && styles.half];
   return (
     <Row wrap>
       {offered(actions).map((action) => (

@@ -1,6 +1,5 @@
 import type { RoutePromoter } from "@shelftrail/domain/api/routes";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import {
   Avatar,
   ContextCard,
@@ -13,7 +12,7 @@ import {
 } from "../../components";
 import PromoterField from "../../components/people/PromoterField";
 import { spacing } from "../../constants/theme";
-import { useFormat, useIsWide, useTexts } from "../../hooks";
+import { useFormat, useIsWide, useTexts, useTextScale } from "../../hooks";
 import type { ShownStatus } from "./planForm";
 import StartDialog, { type StartPlace } from "./StartDialog";
 import type { PlanEditor } from "./usePlanForm";
@@ -35,6 +34,7 @@ export default function DayFields({
   const [choosing, setChoosing] = useState(false);
   const format = useFormat();
   const wide = useIsWide();
+  const textScale = useTextScale();
   const [unfolded, setUnfolded] = useState(false);
   const [address, setAddress] = useState<string>();
   const origin = form.start ? "chosen" : promoter?.homeLat === null ? "firstStop" : "home";
@@ -67,6 +67,11 @@ export default function DayFields({
     );
   }
 
+  const room = (least: number, flexGrow: number) => ({
+    flexBasis: least * textScale,
+    flexGrow,
+    flexShrink: 1,
+  });
   const ownTime = form.startTime === promoter?.shiftStart ? null : form.startTime;
   return (
     <Card gap={spacing.sm}>
@@ -78,17 +83,17 @@ export default function DayFields({
           onChange={(promoterId) => change({ promoterId, startTime: ownTime })}
           error={showErrors && !form.promoterId ? t("choosePromoter") : undefined}
           disabled={status !== "draft"}
-          style={styles.promoter}
+          style={room(200, 100)}
         />
         <DateField
           label={t("date")}
           value={form.date}
           onChange={(date) => change({ date })}
           disabled={status !== "draft"}
-          style={styles.date}
+          style={room(160, 1)}
         />
       </Row>
-      <Row top>
+      <Row wrap top>
         <PickerField
           label={t("start.label")}
           icon="map-marker-outline"
@@ -96,7 +101,7 @@ export default function DayFields({
           onPress={() => setChoosing(true)}
           onClear={form.start ? () => change({ start: null }) : undefined}
           disabled={status === "ended"}
-          style={styles.start}
+          style={room(150, 3)}
         />
         <TimeField
           label={t("start.time")}
@@ -104,7 +109,7 @@ export default function DayFields({
           value={form.startTime ?? promoter?.shiftStart}
           onChange={(startTime) => change({ startTime })}
           disabled={status === "ended"}
-          style={styles.time}
+          style={room(100, 1)}
         />
       </Row>
       {choosing && (
@@ -113,10 +118,3 @@ export default function DayFields({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  promoter: { flexBasis: 200, flexGrow: 100 },
-  date: { flexBasis: 160, flexGrow: 1 },
-  start: { flex: 1 },
-  time: { maxWidth: 160, width: "38%" },
-});

@@ -124,12 +124,14 @@ export default function RoutesScreen({
       actions={wide ? [urgent, board] : []}
       menu={wide ? [] : [urgent, board]}
     >
-      <Row wrap>
-        <DateStepper value={date} onChange={(next) => navigation.setParams({ date: next })} />
-        <TeamScopeSwitch scope={scope} onChange={(team) => navigation.setParams({ team })} />
-        {query.items.length > 0 && <BasisNote basis={basisOf(query.items)} />}
-      </Row>
       <PagedList
+        controls={
+          <Row wrap>
+            <DateStepper value={date} onChange={(next) => navigation.setParams({ date: next })} />
+            <TeamScopeSwitch scope={scope} onChange={(team) => navigation.setParams({ team })} />
+            {query.items.length > 0 && <BasisNote basis={basisOf(query.items)} />}
+          </Row>
+        }
         query={query}
         keyOf={({ id }) => id}
         columns={columns}

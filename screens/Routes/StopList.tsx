@@ -48,7 +48,7 @@ export default function StopList({
     const number = (
       <View style={[sharedStyles.centred, styles.handle]} testID={`stop-handle-${index + 1}`}>
         <View style={[sharedStyles.centred, styles.number, { backgroundColor: fill }]}>
-          <AppText variant="small" bold onFill>
+          <AppText variant="small" bold onFill allowFontScaling={false}>
             {index + 1}
           </AppText>
         </View>

@@ -48,7 +48,7 @@ test("the keyboard goes round a menu and its dialog, and comes back to the butto
   await strike("Escape", more);
 });
 
-test("Escape closes only the topmost layer, and a tap beside a form closes nothing", async () => {
+test("Escape closes only the topmost layer, a tap beside a form nothing, and a resize moves a menu", async () => {
   const { page, strike } = await openVisit();
   await button(page, "Skip stop").click();
   const note = page.getByLabel("Note for the office");
@@ -64,7 +64,10 @@ test("Escape closes only the topmost layer, and a tap beside a form closes nothi
 
   await button(page, "Cancel").click();
   await button(page, "More actions").click();
-  await expect(page.getByRole("menu")).toBeVisible();
+  const sheet = page.getByRole("menu").locator("..");
+  await expect(sheet).toHaveCSS("opacity", "1");
+  await page.setViewportSize({ width: 600, height: 500 });
+  await expect.poll(async () => (await sheet.boundingBox())?.x).toBeGreaterThan(300);
   await page.mouse.click(3, 3);
   await expect(page.getByRole("menu")).toHaveCount(0);
 });
