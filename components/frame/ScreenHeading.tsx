@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   // Under the top bar's menu, and no taller than the title, which so sits alike on every screen.
   tucked: { marginRight: -spacing.md, marginVertical: -spacing.sm },
   shared: { flexGrow: 1 },
-  main: { minWidth: 120, paddingHorizontal: spacing.lg },
+  main: { minWidth: 150 },
 });

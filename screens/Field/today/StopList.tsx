@@ -6,6 +6,9 @@ import type { Stop } from "../../../services/outbox/stop";
 import { coveredAt } from "./order";
 import StopCard from "./StopCard";
 
+/** The rest are out of view at first, and are drawn once the screen shows. */
+const DRAWN_FIRST = 2;
+
 interface Props {
   title: string;
   hint?: string;
