@@ -158,6 +158,32 @@ test("an expiry is near within 30 days of the visit, or the brand's own number",
   expect(await namesWith(29)).toEqual([]);
 });
 
+test("shares and expiries follow a product that changes its brand or turns out to be a competitor's", async () => {
+  const { agency, call, template, product, audit, found } = await setUp();
+  const [coffee, tea] = [await product("Coffee"), await product("Tea")];
+  await audit(await agency.store(), 2, [coffee, at(100, "2026-04-11")], [tea, missing]);
+  const shares = async (brand) =>
+    (await call(api.getShelfShares, { query: { ...MARCH, brand } })).items.map(
+      ({ present, looked }) => `${present} of ${looked}`,
+    );
+  const edit = (params, body) => call(updateProduct, { params, body });
+
+  await edit(tea, { competitor: true });
+  expect(await shares("Aurora")).toEqual(["1 of 1"]);
+  await edit(coffee, { competitor: true });
+  expect(await shares("Aurora")).toEqual([]);
+  for (const own of [coffee, tea]) await edit(own, { competitor: false });
+  expect(await shares("Aurora")).toEqual(["1 of 2"]);
+
+  await agency.insert("brands", { name: "Zenith", nearExpiryDays: 40 });
+  const rebrand = { brand: "Zenith", rebrandPastWork: true };
+  await agency.admin.send("PATCH", `/templates/${template.id}`, rebrand);
+  await edit(coffee, { brand: "Zenith" });
+  expect([await shares("Aurora"), await shares("Zenith")]).toEqual([["0 of 1"], ["1 of 1"]]);
+  expect(await found({ brand: "Aurora" })).toMatchObject([{ productName: "Tea" }]);
+  expect(await found({ brand: "Zenith" })).toMatchObject([{ kind: "near_expiry" }]);
+});
+
 test("price jumps are those that the phone's rule gives, in whatever order work arrives or is voided", async () => {
   const { agency, product, audit, decide, found } = await setUp();
   const seed = process.env.SEED ?? "";
