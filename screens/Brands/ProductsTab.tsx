@@ -23,7 +23,7 @@ export default function ProductsTab({
     navigation.navigate("TemplateEditorScreen", { example: "shelfAudit", brand: brand?.name });
 
   const named = ({ name, competitor }: Product, detail?: string) => (
-    <Row>
+    <Row wrap lineGap={4}>
       <Column style={sharedStyles.shrink}>
         <TwoLines bold first={name} second={detail} />
       </Column>

@@ -6,7 +6,7 @@ import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { DateField, Note, NumberField, Row, SelectField } from "../../components";
 import WeekdaysField from "../../components/people/WeekdaysField";
-import { useFormat, useSession, useTexts, useToday } from "../../hooks";
+import { useFormat, useSession, useTexts, useTextScale, useToday } from "../../hooks";
 import type { TermsControl } from "./termsForm";
 
 /** Its children stand between what a visit is and when the line runs. */
@@ -22,36 +22,31 @@ export default function TermsFields({
   const end = useController({ control, name: "endsOn" }).field;
   const startsOn = from ?? first;
   const opening = periodOn({ times: 1, per, startsOn, endsOn: null }, startsOn);
+  const half = { flexGrow: 1, width: 110 * useTextScale() };
 
   return (
     <>
-      <Row top>
-        <NumberField
-          control={control}
-          style={styles.half}
-          whole
-          name="times"
-          label={t("terms.times")}
-        />
+      <Row top wrap>
+        <NumberField control={control} style={half} whole name="times" label={t("terms.times")} />
         <SelectField
           control={control}
-          style={styles.half}
+          style={half}
           name="per"
           label={t("terms.each")}
           options={perSchema.options.map((value) => ({ value, label: t(`terms.per.${value}`) }))}
         />
       </Row>
-      <Row top>
+      <Row top wrap>
         <NumberField
           control={control}
-          style={styles.half}
+          style={half}
           whole
           name="plannedMin"
           label={t("terms.minutes")}
         />
         <NumberField
           control={control}
-          style={styles.half}
+          style={half}
           name="price"
           label={t("terms.price")}
           hint={`${currency}, ${t("common:optional")}`}
@@ -84,6 +79,5 @@ export default function TermsFields({
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
   date: { flexBasis: 180, flexGrow: 1 },
 });

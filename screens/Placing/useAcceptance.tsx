@@ -20,12 +20,14 @@ export function useAcceptance(placing: Placing, forPhones: boolean, onClose: () 
       onClose();
     },
   });
+  // On a phone, the place where a failed suggestion shows is out of view.
+  const fault = error ?? placing.query?.error;
 
   return {
     accept: (body: RequestOf<typeof placeVisits>["body"]) =>
       mutate({ body: { ...body, publishDrafts: publishDrafts && count > 0 } }, { onError() {} }),
     busy: isPending,
-    failure: error ? errorMessage(error) : undefined,
+    failure: fault ? errorMessage(fault) : undefined,
     draftsField: count > 0 && (
       <CheckboxField
         label={t("place.publishDrafts", { count })}

@@ -13,8 +13,11 @@ import {
 } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, radii, spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useTexts, useTextScale } from "../../hooks";
 import { usePhotoWords } from "./usePhotoWords";
+
+/** Every store gets as much room, so that the pictures of a row line up. */
+const TWO_LINES = 32;
 
 interface PhotoRow {
   /** The place of its first photo in the whole gallery. */
@@ -75,6 +78,7 @@ interface Props extends PhotoRow {
 
 export default function GalleryRow({ start, opensDay, photos, columns, onOpen }: Props) {
   const format = useFormat();
+  const scale = useTextScale();
   return (
     <Column gap={spacing.sm} style={opensDay && start > 0 && styles.nextDay}>
       {opensDay && <SectionTitle title={format.nearDay(photos[0].date, "long")} />}
@@ -84,6 +88,22 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
           const width = `${(100 * together.length) / columns}%` as const;
           return (
             <View key={visitId} style={[styles.visit, { width }]}>
+              <View style={styles.heading}>
+                <AppText
+                  variant="caption"
+                  muted
+                  numberOfLines={2}
+                  style={{ minHeight: TWO_LINES * scale }}
+                >
+                  <AppText variant="caption" bold>
+                    {storeName}
+                  </AppText>
+                  {storeBranch && ` ${storeBranch}`}
+                </AppText>
+                <AppText variant="caption" muted numberOfLines={1}>
+                  {promoterName}
+                </AppText>
+              </View>
               <Row top>
                 {together.map((photo, index) => (
                   <Tile
@@ -93,19 +113,6 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
                   />
                 ))}
               </Row>
-              <View style={styles.whose}>
-                {[storeName, storeBranch ?? "–", promoterName].map((line, index) => (
-                  <AppText
-                    key={index}
-                    variant="caption"
-                    bold={index === 0}
-                    muted={index > 0}
-                    numberOfLines={index === 0 ? 3 : 1}
-                  >
-                    {line}
-                  </AppText>
-                ))}
-              </View>
             </View>
           );
         })}
@@ -118,12 +125,7 @@ const styles = StyleSheet.create({
   nextDay: { paddingTop: spacing.sm },
   row: { marginHorizontal: -spacing.sm / 2 },
   visit: { paddingHorizontal: spacing.sm / 2 },
-  whose: {
-    borderColor: colors.line,
-    borderTopWidth: 1,
-    marginTop: spacing.xs,
-    paddingVertical: spacing.xs,
-  },
+  heading: { borderColor: colors.line, borderTopWidth: 2, paddingVertical: spacing.xs },
   picture: {
     aspectRatio: 1,
     borderRadius: radii.thumbnail,

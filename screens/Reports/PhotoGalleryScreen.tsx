@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { PagedList, PhotoViewer, Screen } from "../../components";
 import { sizes } from "../../constants/theme";
-import { useIsWide, usePagedQuery, useTexts } from "../../hooks";
+import { useHasLargeText, useIsWide, usePagedQuery, useTexts, useTextScale } from "../../hooks";
 import type { ScreenProps } from "../../types/navigation";
 import FilterBar from "./FilterBar";
 import GalleryRow, { rowsOf } from "./GalleryRow";
@@ -21,7 +21,10 @@ export default function PhotoGalleryScreen({
   const t = useTexts("reports");
   const words = usePhotoWords();
   const room = useWindowDimensions().width - (useIsWide() ? sizes.rail : 0);
-  const columns = Math.max(2, Math.floor(room / TILE_WIDTH));
+  const columns = Math.max(
+    useHasLargeText() ? 1 : 2,
+    Math.floor(room / (TILE_WIDTH * useTextScale())),
+  );
   const { filter, narrowedBy } = useVisitFilter(route.params);
   const query = usePagedQuery(listPhotos, { query: { ...filter, limit: 60 } });
   const { items, hasNextPage, isFetching, isError, fetchNextPage, data } = query;

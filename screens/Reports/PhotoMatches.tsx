@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ListedVisit, PhotoMatch, VisitDetail } from "@shelftrail/domain/api/history";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, MediaImage, PhotoViewer, Row, Touchable } from "../../components";
-import { sharedStyles } from "../../constants/styles";
+import { AppText, MediaImage, PhotoViewer, Row, Touchable, Words } from "../../components";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useFormat, useTexts } from "../../hooks";
 import { storeLabel } from "./storeLabel";
@@ -39,18 +38,20 @@ function PhotoPair({ here, original }: { here: Use; original: Use }) {
   }));
 
   return (
-    <Row top style={styles.pair}>
+    <Row top wrap style={styles.pair}>
       {uses.map(({ url, heading, caption, detail }, index) => (
-        <Touchable key={index} onPress={() => setOpened(index)} style={sharedStyles.fill}>
-          <AppText variant="caption" bold numberOfLines={1}>
-            {heading}
-          </AppText>
-          <MediaImage thumb whole url={url} label="" style={styles.picture} />
-          <AppText variant="caption">{caption}</AppText>
-          <AppText variant="caption" muted>
-            {detail}
-          </AppText>
-        </Touchable>
+        <Words key={index}>
+          <Touchable onPress={() => setOpened(index)}>
+            <AppText variant="caption" bold numberOfLines={1}>
+              {heading}
+            </AppText>
+            <MediaImage thumb whole url={url} label="" style={styles.picture} />
+            <AppText variant="caption">{caption}</AppText>
+            <AppText variant="caption" muted>
+              {detail}
+            </AppText>
+          </Touchable>
+        </Words>
       ))}
       {opened !== undefined && (
         <PhotoViewer photos={uses} startAt={opened} onClose={() => setOpened(undefined)} />

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { AppText, Card, Column, Row } from "../../components";
-import { sharedStyles } from "../../constants/styles";
+import { AppText, Card, Column, Row, Words } from "../../components";
 import { spacing } from "../../constants/theme";
 
 export interface Heading {
@@ -40,10 +39,10 @@ interface Props extends Heading, PropsWithChildren {
 export default function FigureCard({ amount, onPress, children, ...heading }: Props) {
   return (
     <Card gap={spacing.xs} onPress={onPress}>
-      <Row top>
-        <Column style={sharedStyles.fill}>
+      <Row top wrap lineGap={0}>
+        <Words least={150}>
           <RowHeading {...heading} />
-        </Column>
+        </Words>
         {amount ? (
           <AppText variant="small" bold>
             {amount}

@@ -2,16 +2,16 @@ import { StyleSheet, View } from "react-native";
 import {
   ActionMenu,
   AppText,
-  Column,
   Icon,
   IconButton,
   Row,
   TimeField,
   Touchable,
+  Words,
 } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { sizes, spacing } from "../../constants/theme";
-import { useFormat, useTexts } from "../../hooks";
+import { useFormat, useTexts, useTextScale } from "../../hooks";
 import type { Period } from "./storeForm";
 
 const ALL_DAY: Period = ["00:00", "00:00"];
@@ -30,6 +30,7 @@ interface Props {
 export default function DayHours({ weekday, periods, usual, onChange, onCopy }: Props) {
   const t = useTexts("stores");
   const format = useFormat();
+  const scale = useTextScale();
   const day = format.weekday(weekday);
   const open = periods.length > 0;
   const replace = (index: number, ...by: Period[]) =>
@@ -51,13 +52,13 @@ export default function DayHours({ weekday, periods, usual, onChange, onCopy }: 
   );
 
   return (
-    <Row top gap={0} style={styles.day}>
+    <Row top wrap gap={0} style={styles.day}>
       <Touchable
         role="checkbox"
         label={day}
         aria-checked={open}
         onPress={() => onChange(open ? [] : usual)}
-        style={[sharedStyles.row, styles.name]}
+        style={[sharedStyles.row, styles.name, { width: 76 * scale }]}
       >
         <Icon
           name={open ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -68,7 +69,7 @@ export default function DayHours({ weekday, periods, usual, onChange, onCopy }: 
           {format.weekday(weekday, "short")}
         </AppText>
       </Touchable>
-      <Column fill gap={spacing.xs}>
+      <Words least={190} gap={spacing.xs}>
         {!open && (
           <View style={styles.closed}>
             <AppText muted>{t("hours.closed")}</AppText>
@@ -103,13 +104,13 @@ export default function DayHours({ weekday, periods, usual, onChange, onCopy }: 
             )}
           </Row>
         ))}
-      </Column>
+      </Words>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   day: { marginRight: -spacing.sm },
-  name: { gap: 6, width: 76 },
+  name: { gap: 6 },
   closed: { justifyContent: "center", minHeight: sizes.control },
 });

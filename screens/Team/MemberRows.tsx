@@ -8,6 +8,7 @@ import {
   Pill,
   Row,
   UserPill,
+  Words,
   type TableColumn,
 } from "../../components";
 import { BADGE_LOOKS } from "../../constants/badgeLooks";
@@ -71,11 +72,11 @@ export function MemberCard({ member, onPress }: { member: Member; onPress(member
   const t = useTexts("common");
   return (
     <Card gap={spacing.sm} onPress={() => onPress(member)}>
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Words least={160}>
           <Person member={member} detail={t(`role.${member.role}`)} />
-        </Column>
-        <UserPill status={member.status} />
+        </Words>
+        {member.status !== "active" && <UserPill status={member.status} />}
       </Row>
       <BadgeRemarks member={member} />
     </Card>

@@ -2,10 +2,10 @@ import type { SpeedBand } from "@shelftrail/domain/api/speeds";
 import type { TravelMode } from "@shelftrail/domain/api/users";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { AppText, Column, Icon, IconButton, NumberField, Row } from "../../components";
+import { AppText, Column, Icon, IconButton, NumberField, Row, Words } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, sizes, spacing } from "../../constants/theme";
-import { useTexts } from "../../hooks";
+import { useHasLargeText, useTexts } from "../../hooks";
 import type { CompanyControl } from "./companyForm";
 
 const ICONS = { car: "car", motorcycle: "motorbike", transit: "bus", walk: "walk" } as const;
@@ -30,6 +30,7 @@ export default function SpeedBandsField({
   const error = useFormState({ control, name }).errors.speeds?.[mode];
   const complaint = error?.root?.message ?? error?.message;
   const modeLabel = t(`common:travelMode.${mode}`);
+  const largeText = useHasLargeText();
   const last = fields.length - 1;
 
   return (
@@ -48,8 +49,8 @@ export default function SpeedBandsField({
       {fields.map(({ id }, index) => {
         const row = t("company.band", { mode: modeLabel, number: index + 1 });
         return (
-          <Row key={id} top gap={spacing.xs}>
-            <Row fill top gap={spacing.xs}>
+          <Row key={id} top wrap gap={spacing.xs}>
+            <Words least={110} gap={spacing.xs} style={styles.length}>
               <View style={styles.words}>
                 <AppText variant="small">
                   {t(
@@ -71,14 +72,14 @@ export default function SpeedBandsField({
                   style={sharedStyles.fill}
                 />
               )}
-            </Row>
+            </Words>
             <NumberField
               control={control}
               name={`${name}.${index}.kmh`}
               hideLabel
               label={`${row}: ${t("company.speed")}`}
               unit="km/h"
-              style={styles.speed}
+              style={{ width: largeText ? "75%" : "35%" }}
             />
             <View style={styles.button}>
               {index < last && (
@@ -105,6 +106,6 @@ export default function SpeedBandsField({
 const styles = StyleSheet.create({
   table: { borderColor: colors.faintLine, borderTopWidth: 1 },
   words: { justifyContent: "center", minHeight: sizes.control },
-  speed: { width: "35%" },
+  length: { alignItems: "flex-start", flexDirection: "row" },
   button: { width: sizes.control },
 });

@@ -17,7 +17,7 @@ import {
 } from "../../components";
 import { sharedStyles } from "../../constants/styles";
 import { colors, spacing } from "../../constants/theme";
-import { useTexts } from "../../hooks";
+import { useHasLargeText, useTexts } from "../../hooks";
 import ConditionField from "./ConditionField";
 import HintFields from "./HintFields";
 import { STEP_ICONS } from "./stepIcons";
@@ -45,6 +45,7 @@ export default function StepEditor(props: Props) {
   const step = useWatch({ control, name: path });
   const [unfolded, setUnfolded] = useState(Boolean(step?.hint || step?.hintUrl || step?.showIf));
   const number = index + 1;
+  const largeText = useHasLargeText();
   if (!step) return null;
 
   /** Another type makes it another step, so that reports never mix the two kinds of answer. */
@@ -70,9 +71,9 @@ export default function StepEditor(props: Props) {
           onPress={() => onOpen(!open)}
           style={[sharedStyles.row, styles.summary]}
         >
-          <IconDisc name={STEP_ICONS[step.type]} size={36} />
+          {!largeText && <IconDisc name={STEP_ICONS[step.type]} size={36} />}
           <Column fill gap={0}>
-            <AppText bold muted={!step.label} numberOfLines={2}>
+            <AppText bold muted={!step.label} numberOfLines={3}>
               {number}. {step.label || t("untitled")}
             </AppText>
             <Row gap={4}>

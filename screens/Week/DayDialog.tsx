@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { getRoute } from "@shelftrail/domain/api/routes";
 import { shownStatusOf } from "@shelftrail/domain/rules/routeState";
 import { Dialog, QueryView, RoutePill, SectionTitle, type Action } from "../../components";
-import { useApiQuery, useFormat, useTexts, useToday } from "../../hooks";
+import { useApiQuery, useFormat, useHasLargeText, useTexts, useToday } from "../../hooks";
 import ButtonRow from "../Routes/ButtonRow";
 import { useRouteDialogs } from "../Routes/useRouteDialogs";
 import { ABSENT_ICON, absenceOn, type BoardCell } from "./dayMarks";
@@ -19,6 +19,7 @@ export default function DayDialog({ routeId, row, date, onClose }: Props) {
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
+  const largeText = useHasLargeText();
   const query = useApiQuery(getRoute, { params: { id: routeId } });
   const { move, place, copy, repeat, dialog } = useRouteDialogs(query.data, { onClose });
   if (dialog) return dialog;
@@ -55,7 +56,10 @@ export default function DayDialog({ routeId, row, date, onClose }: Props) {
               hint={`${format.duration(route.plannedMin)} · ${format.km(route.plannedKm)}`}
               trailing={<RoutePill status={shownStatusOf(route, today)} />}
             />
-            <ButtonRow inPairs actions={[move, place, copy, repeat, date >= today && away]} />
+            <ButtonRow
+              inPairs={!largeText}
+              actions={[move, place, copy, repeat, date >= today && away]}
+            />
             <DayStops route={route} />
           </>
         )}

@@ -22,7 +22,7 @@ export default function WeekTotals({ summary, copy, onListUnvisited }: Props) {
     value: format.number(count),
   });
   return (
-    <Row>
+    <Row wrap>
       {wide && (
         <StatTile
           {...tile("routes", routes)}

@@ -43,7 +43,7 @@ function tallies({ words, count }: View, title: string, rows: [Piece, Tally][]) 
 }
 
 async function contractLines(tx: Tx, view: View, lines: TalliedLine[]) {
-  const { asked, words } = view;
+  const { filter, asked, words } = view;
   const page = await pageOfCoverage(tx, lines, { cursor: asked.cursor, limit: LINES_A_PAGE });
   // A template's present name may be that of its next client.
   const versions = await tx.db

@@ -1,7 +1,7 @@
 import { FEED_NAMES, openClientBook, openClientPage } from "@shelftrail/domain/api/clientLinks";
 import { notFound } from "@shelftrail/domain/api/problems";
-import { Problem } from "@shelftrail/domain/problem";
 import type { Tx } from "../db/transaction";
+import { reportedProblem } from "../http/errors";
 import { handlePublic, type Call } from "../http/handler";
 import { html } from "../notices/html";
 import { gatherBook } from "../reports/book/contents";
@@ -61,7 +61,7 @@ async function bodyOf(tx: Tx, view: View) {
     </footer>`;
 }
 
-/** A person reads these addresses in a browser, so a refusal is a page too. */
+/** A person reads these addresses in a browser, so a refusal or a fault is a page too. */
 async function inView<Result>(
   call: Call<typeof openClientPage | typeof openClientBook>,
   show: (view: View) => Promise<Result>,
@@ -71,19 +71,19 @@ async function inView<Result>(
   try {
     return await show(await viewOf(await clientWith(params.token, call), query, language));
   } catch (error) {
-    if (!(error instanceof Problem)) throw error;
+    const problem = reportedProblem(error as Error, call.request);
     const words = WORDS[language];
-    const isGone = error.code === notFound.code;
+    const isGone = problem.code === notFound.code;
     const title = isGone ? words.gone : words.refused;
     const { url } = addressesOf(services.settings, params.token);
     const body = html`<main>
       <div class="card">
         <h1>${title}</h1>
-        <p>${isGone ? words.goneHint : error.text[language]}</p>
+        <p>${isGone ? words.goneHint : problem.text[language]}</p>
       </div>
       ${!isGone && html`<a class="button" href="${url}">${words.back}</a>`}
     </main>`;
-    return clientPage(reply.status(error.status), { language, title, body });
+    return clientPage(reply.status(problem.status), { language, title, body });
   }
 }
 

@@ -25,7 +25,8 @@ function toProblem(error: Error, request: FastifyRequest): Problem {
   return PASSING_FAULT.test(code) ? unavailable() : serverFault();
 }
 
-export function replyWithProblem(error: Error, request: FastifyRequest, reply: FastifyReply) {
+/** What the caller is told of an error. A fault of ours is logged. */
+export function reportedProblem(error: Error, request: FastifyRequest) {
   const problem = toProblem(error, request);
   // The route's pattern and not its URL, which may hold a code or a badge token.
   if (problem.status >= 500 && !request.socket.destroyed) {
@@ -34,6 +35,11 @@ export function replyWithProblem(error: Error, request: FastifyRequest, reply: F
       "A request failed",
     );
   }
+  return problem;
+}
+
+export function replyWithProblem(error: Error, request: FastifyRequest, reply: FastifyReply) {
+  const problem = reportedProblem(error, request);
   return reply
     .status(problem.status)
     .removeHeader("content-disposition")

@@ -9,7 +9,7 @@ import { updateRates } from "@shelftrail/domain/api/statements";
 import { updateTemplate } from "@shelftrail/domain/api/templates";
 import { hidePhoto, voidTask } from "@shelftrail/domain/api/visitsReview";
 import sharp from "sharp";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { handlers } from "../../server/subjects";
 import { sendRow } from "../support/accessRows";
 import { phoneOn } from "../support/changes";
@@ -311,4 +311,14 @@ test("a month's page counts the tasks that its statement bills, also those of a 
     "from Feb 16, 2026",
   ])
     expect(page).toContain(shown);
+});
+
+test("a fault on our side is a page too", async () => {
+  const { url } = (await admin.send("POST", `/brands/${aurora.brandId}/links`, {})).body;
+  const lookUp = vi.spyOn(server.services.database.privileged, "brandOfLink");
+  lookUp.mockRejectedValueOnce(Object.assign(new Error("Staged outage"), { code: "ECONNREFUSED" }));
+  const reply = await fetch(`${url}?language=pt`);
+  lookUp.mockRestore();
+  expect(reply.status).toBe(503);
+  expect(await reply.text()).toMatch(/<html lang="pt[^]*<h1>/);
 });
