@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Tone } from "../../constants/theme";
+import { useTextScale } from "../../hooks";
 import AppText from "../basics/AppText";
 import Card from "./Card";
 
@@ -15,7 +16,7 @@ interface Props {
 
 /** Put several in a `<Row wrap>`: they share its width. */
 export default function StatTile({ label, value, hint, tone, compact, onPress }: Props) {
-  const width = (compact ? 84 : 130) * useWindowDimensions().fontScale;
+  const width = (compact ? 84 : 130) * useTextScale();
   return (
     <Card
       onPress={onPress}

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { sharedStyles } from "../../constants/styles";
 import { colors, mostTextScale, radii, spacing } from "../../constants/theme";
-import { useAskToDiscard, useIsWide, useReloadGuard, useTexts } from "../../hooks";
+import { useAskToDiscard, useHasLargeText, useIsWide, useReloadGuard, useTexts } from "../../hooks";
 import type { Action } from "../../types/ui";
 import AppText from "../basics/AppText";
 import Button from "../basics/Button";
@@ -50,6 +50,7 @@ export default function Dialog({
 }: DialogProps) {
   const t = useTexts("common");
   const wide = useIsWide();
+  const largeText = useHasLargeText();
   const width = Math.min(large ? 1100 : 480, useWindowDimensions().width - 2 * spacing.sm);
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -64,6 +65,23 @@ export default function Dialog({
   const second = secondAction ?? (action && { label: t("cancel"), onPress: close });
   const scrolls = bodyHeight - roomHeight > 1;
   const buttonStyle = wide ? styles.deskButton : styles.shared;
+  // With large text and the keyboard open, a fixed title would leave no room for the fields.
+  const headScrolls = largeText && !tall;
+  const head = (
+    <Row gap={12} style={[styles.head, headScrolls && styles.headInBody]}>
+      {!largeText && leading}
+      <PaperDialog.Title
+        aria-level={2}
+        maxFontSizeMultiplier={mostTextScale.heading}
+        style={styles.title}
+      >
+        {title}
+      </PaperDialog.Title>
+      <View style={styles.close}>
+        <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
+      </View>
+    </Row>
+  );
   const body = (
     <>
       {message ? <AppText>{message}</AppText> : null}
@@ -74,19 +92,7 @@ export default function Dialog({
   const isForm = Boolean(action && children);
   const content = (
     <Layer label={title} onClose={close} style={styles.content}>
-      <Row gap={12} style={styles.head}>
-        {leading}
-        <PaperDialog.Title
-          aria-level={2}
-          maxFontSizeMultiplier={mostTextScale.heading}
-          style={styles.title}
-        >
-          {title}
-        </PaperDialog.Title>
-        <View style={styles.close}>
-          <IconButton icon="close" tone="neutral" label={t("close")} onPress={close} />
-        </View>
-      </Row>
+      {!headScrolls && head}
       {tall ? (
         <PaperDialog.Content style={[styles.body, sharedStyles.fill]}>{body}</PaperDialog.Content>
       ) : (
@@ -95,6 +101,7 @@ export default function Dialog({
           onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setBodyHeight(height)}
         >
+          {headScrolls && head}
           {body}
         </ScrollArea>
       )}
@@ -145,6 +152,7 @@ const styles = StyleSheet.create({
   form: { marginBottom: Platform.OS === "web" ? spacing.md : "auto" },
   content: { flexGrow: 1, flexShrink: 1, marginTop: 0 },
   head: { padding: spacing.sm, paddingLeft: spacing.lg },
+  headInBody: { marginBottom: -spacing.md, marginHorizontal: -spacing.lg },
   title: {
     color: colors.heading,
     flex: 1,

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
 import { Column } from "../../components";
 import { TrailMap } from "../../components/map";
 import { sharedStyles } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { useIsWide, useTexts } from "../../hooks";
+import { useIsWide, useTexts, useTextScale } from "../../hooks";
 import { useStreets } from "../../hooks/useRoads";
 import BasisNote from "../Traffic/BasisNote";
 import DayTotals from "./DayTotals";
@@ -16,7 +15,7 @@ interface Props {
 }
 
 /** On a phone: room for the map, and for the text above it at whatever size the user reads. */
-export const useDayMapHeight = () => 200 + 95 * useWindowDimensions().fontScale ** 1.5;
+export const useDayMapHeight = () => 200 + 95 * useTextScale() ** 1.5;
 
 /** The day's totals over its map. */
 export default function DayMap({ view: { promoter, stops, start, schedule }, onPress }: Props) {

@@ -7,6 +7,20 @@ import { TextField } from "../../components";
 import { renderApp } from "./support/renderApp";
 import { press, see, type } from "./support/user";
 
+jest.mock("../../screens/Account/Lock/PinPad", () => {
+  const PinPad = () => [].none.such;
+  return { __esModule: true, default: PinPad, PinPad };
+});
+
+test("a crash in a dialog takes only its own screen", async () => {
+  await renderApp({ role: "promoter", path: "profile" });
+  const complaints = jest.spyOn(console, "error").mockImplementation(() => {});
+  await press("App lock", "switch");
+  complaints.mockRestore();
+  await press("Try again");
+  await see("Change password");
+});
+
 test("the phone's Back closes a menu or a dialog, and a screen reader finds nothing beneath them", async () => {
   const handlers = new Set();
   jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, handler) => {

@@ -58,9 +58,7 @@ export default function PinPad({ prompt, onEnter, extraKey }: Props) {
       onPress={() => press(digit)}
       style={[sharedStyles.centred, styles.key, styles.digit]}
     >
-      <AppText variant="count" maxFontSizeMultiplier={1.3}>
-        {digit}
-      </AppText>
+      <AppText variant="count">{digit}</AppText>
     </Touchable>
   );
 
