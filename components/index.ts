@@ -58,5 +58,5 @@ export { DataList, PagedList, Table, type TableColumn } from "./lists";
 export { Avatar, MediaImage, PhotoViewer, SourceTiles, ThumbnailGrid } from "./media";
 
 export { default as ActionMenu } from "./overlays/ActionMenu";
-export { default as Dialog } from "./overlays/Dialog";
+export { Dialog } from "./overlays/Dialog";
 export { default as ResultDialog } from "./overlays/ResultDialog";

@@ -6,8 +6,8 @@ import { useIdentity, useIsWide } from "../hooks";
 import { navigationRef, openPlace } from "./navigationRef";
 import { parentOf, screenNamed } from "./addresses";
 import { holds, homeOf, tabsFor } from "./sections";
-import PageTabs from "./PageTabs";
-import SideRail from "./SideRail";
+import { PageTabs } from "./PageTabs";
+import { SideRail } from "./SideRail";
 import TopBar from "./TopBar";
 
 const goBack = () =>

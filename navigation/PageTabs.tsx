@@ -8,7 +8,7 @@ import { holds } from "./sections";
 import { useSections } from "./useSections";
 
 /** The pages of the section that is shown, if it has several. */
-export default function PageTabs({ shown }: { shown: string }) {
+export function PageTabs({ shown }: { shown: string }) {
   const t = useTexts("common");
   const wide = useIsWide();
   const section = useSections().sections.find((each) => holds(each, shown));

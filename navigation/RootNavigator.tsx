@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { APP_NAME } from "../constants/env";
 import { navigationTheme } from "../constants/libraryThemes";
 import { useAppSelector, useIdentity, useServices, useSession } from "../hooks";
-import DeactivatedScreen from "../screens/Account/DeactivatedScreen";
+import { DeactivatedScreen } from "../screens/Account/DeactivatedScreen";
 import type { SessionEnd } from "../services/session/sessionService";
 import AppFrame from "./AppFrame";
 import { Companions } from "./Companions";
@@ -44,6 +44,24 @@ function Sections() {
   );
 }
 
+const Screens = memo(function Screens({ viewer }: { viewer: Viewer }) {
+  return (
+    <Stack.Navigator
+      initialRouteName={viewer ? "Sections" : homeOf(viewer)}
+      screenOptions={NO_HEADER}
+      screenLayout={withBoundary}
+      layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+    >
+      {viewer && <Stack.Screen name="Sections" component={Sections} />}
+      {screensFor(viewer)
+        .filter(({ name }) => !isKeptSection(name))
+        .map(({ name }) => (
+          <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />
+        ))}
+    </Stack.Navigator>
+  );
+});
+
 /** The path that the previous viewer leaves to the next: a link's target, or an interrupted screen. */
 function pathLeftBehind(lastEnd: SessionEnd | null) {
   const state = navigationRef.getRootState();
@@ -80,19 +98,7 @@ function ViewerNavigator({ viewer }: { viewer: Viewer }) {
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
       }}
     >
-      <Stack.Navigator
-        initialRouteName={viewer ? "Sections" : homeOf(viewer)}
-        screenOptions={NO_HEADER}
-        screenLayout={withBoundary}
-        layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
-      >
-        {viewer && <Stack.Screen name="Sections" component={Sections} />}
-        {screensFor(viewer)
-          .filter(({ name }) => !isKeptSection(name))
-          .map(({ name }) => (
-            <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />
-          ))}
-      </Stack.Navigator>
+      <Screens viewer={viewer} />
       {ready && viewer && <Companions inField={viewer === "promoter"} />}
     </NavigationContainer>
   );

@@ -9,7 +9,7 @@ import { holds } from "./sections";
 import { useSections } from "./useSections";
 
 /** `shown` are the open screens, topmost first. The first that the rail holds is marked. */
-export default function SideRail({ shown }: { shown: string[] }) {
+export function SideRail({ shown }: { shown: string[] }) {
   const t = useTexts("common");
   const { sections } = useSections();
   const width = sizes.rail * useTextScale();

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@shelftrail/domain/rules/dates";
 import type { Point } from "@shelftrail/domain/rules/geo";
-import * as Linking from "expo-linking";
+import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
@@ -112,5 +112,5 @@ export const devicePosition: PositionService = {
   locate: () => locate().catch(() => ({ status: "no_fix" })),
   glance,
   isAllowed,
-  openSettings: Platform.OS === "web" ? undefined : () => Linking.openSettings(),
+  openSettings: Platform.OS === "web" ? undefined : () => openSettings(),
 };

@@ -39,7 +39,9 @@ function createFormat(language: Language, zone: string) {
   const numbers = remembered(
     (decimals: number) => new Intl.NumberFormat(locale, { maximumFractionDigits: decimals }),
   );
-  const hundredths = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+  const padded = remembered(
+    (decimals: number) => new Intl.NumberFormat(locale, { minimumFractionDigits: decimals }),
+  );
   const clock = new Intl.DateTimeFormat("en-GB", {
     hour: "2-digit",
     minute: "2-digit",
@@ -93,7 +95,7 @@ function createFormat(language: Language, zone: string) {
     },
     number,
     /** A count or a price: 12, or 12.90. */
-    amount: (value: number) => (Number.isInteger(value) ? number(value) : hundredths.format(value)),
+    amount: (value: number) => (Number.isInteger(value) ? number(value) : padded(2).format(value)),
     km,
     metres: (value: number) => (value < 1000 ? `${number(value, 0)} m` : km(value / 1000)),
     percent: (fraction: number) => `${number(fraction * 100, 0)}%`,

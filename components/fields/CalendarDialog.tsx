@@ -8,7 +8,7 @@ import AppText from "../basics/AppText";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
 import { Row } from "../layout/Flow";
-import Dialog from "../overlays/Dialog";
+import { Dialog } from "../overlays/Dialog";
 
 export interface DayBounds {
   min?: string;

@@ -7,7 +7,7 @@ import { colors, sizes } from "../../constants/theme";
 import { useTexts } from "../../hooks";
 import type { Option } from "../../types/ui";
 import Icon from "../basics/Icon";
-import Dialog from "../overlays/Dialog";
+import { Dialog } from "../overlays/Dialog";
 import Bound, { type Binding, type FieldState } from "./Bound";
 import FieldFrame, { boxStyleOf, type FieldLook } from "./FieldFrame";
 import PickerField from "./PickerField";

@@ -6,7 +6,7 @@ import Icon from "../basics/Icon";
 import { NoMatches } from "../feedback/EmptyState";
 import { SCROLL_HABITS } from "../frame/ScrollArea";
 import ListRow from "../layout/ListRow";
-import Dialog from "../overlays/Dialog";
+import { Dialog } from "../overlays/Dialog";
 import { bindable, type FieldState } from "./Bound";
 import type { FieldLook } from "./FieldFrame";
 import PickerField from "./PickerField";

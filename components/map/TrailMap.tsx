@@ -108,25 +108,27 @@ export default function TrailMap(props: Props) {
             </AppText>
           </View>
         ) : (
-          <>
-            {size.width > 0 && <ScaleBar camera={camera} raised={tiled} />}
-            {scene.lines.some(({ onStreets }) => onStreets) && <StreetsCredit raised={tiled} />}
-            <MapButtons
-              actions={[
-                {
-                  icon: "plus",
-                  label: t("common:media.zoomIn"),
-                  onPress: () => move((now) => zoomed(now, 1)),
-                },
-                {
-                  icon: "minus",
-                  label: t("common:media.zoomOut"),
-                  onPress: () => move((now) => zoomed(now, -1)),
-                },
-                { icon: "fit-to-screen-outline", label: t("map.fit"), onPress: showAll },
-              ]}
-            />
-          </>
+          size.width > 0 && (
+            <>
+              <ScaleBar camera={camera} raised={tiled} />
+              {scene.lines.some(({ onStreets }) => onStreets) && <StreetsCredit raised={tiled} />}
+              <MapButtons
+                actions={[
+                  {
+                    icon: "plus",
+                    label: t("common:media.zoomIn"),
+                    onPress: () => move((now) => zoomed(now, 1)),
+                  },
+                  {
+                    icon: "minus",
+                    label: t("common:media.zoomOut"),
+                    onPress: () => move((now) => zoomed(now, -1)),
+                  },
+                  { icon: "fit-to-screen-outline", label: t("map.fit"), onPress: showAll },
+                ]}
+              />
+            </>
+          )
         )}
       </View>
     </View>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTexts } from "../../hooks";
 import type { Clash } from "../../hooks/useConfirm";
 import { RadioField } from "../fields/ChoiceFields";
-import Dialog from "./Dialog";
+import { Dialog } from "./Dialog";
 
 interface Props {
   clashes: Clash[];

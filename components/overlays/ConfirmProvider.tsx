@@ -3,7 +3,7 @@ import { useTexts } from "../../hooks";
 import { QuestionsContext, type Clash, type Question } from "../../hooks/useConfirm";
 import { useLock } from "../../hooks/useLock";
 import ClashDialog from "./ClashDialog";
-import Dialog from "./Dialog";
+import { Dialog } from "./Dialog";
 import { OnLockScreen } from "./Overlay";
 
 interface Asked {

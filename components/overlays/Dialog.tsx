@@ -34,7 +34,7 @@ export interface DialogProps extends PropsWithChildren {
   tall?: boolean;
 }
 
-export default function Dialog({
+export function Dialog({
   visible = true,
   onClose,
   edited = false,

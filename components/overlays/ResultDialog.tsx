@@ -4,7 +4,7 @@ import IconDisc from "../basics/IconDisc";
 import { TONE_ICONS } from "../feedback/Note";
 import { Row } from "../layout/Flow";
 import StatTile from "../layout/StatTile";
-import Dialog, { type DialogProps } from "./Dialog";
+import { Dialog, type DialogProps } from "./Dialog";
 
 interface Props extends Omit<DialogProps, "leading" | "large"> {
   tone?: Tone;

@@ -10,7 +10,7 @@ import PickerField from "../fields/PickerField";
 import ListRow from "../layout/ListRow";
 import PagedList from "../lists/PagedList";
 import Avatar from "../media/Avatar";
-import Dialog from "../overlays/Dialog";
+import { Dialog } from "../overlays/Dialog";
 import PromoterSearch, { usePromoterSearch } from "./PromoterSearch";
 
 interface Choices {

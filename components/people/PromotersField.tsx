@@ -10,7 +10,7 @@ import PickerField from "../fields/PickerField";
 import { CheckboxField } from "../fields/ToggleFields";
 import { Row } from "../layout/Flow";
 import DataList from "../lists/DataList";
-import Dialog from "../overlays/Dialog";
+import { Dialog } from "../overlays/Dialog";
 import PromoterSearch, { usePromoterSearch } from "./PromoterSearch";
 
 interface DialogProps {

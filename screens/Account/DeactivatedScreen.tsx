@@ -8,7 +8,7 @@ import GuestFrame from "./GuestFrame";
 import ProfileRefresher from "./ProfileRefresher";
 
 /** All that is left after deactivation or "Sign out everywhere". Behind it the outbox goes on sending. */
-export default function DeactivatedScreen() {
+export function DeactivatedScreen() {
   const t = useTexts("account");
   const { user, company, signedOut } = useSession();
   const cause = signedOut ? "signedOut" : "deactivated";

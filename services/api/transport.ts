@@ -3,7 +3,7 @@ import { APP_VERSION_HEADER, pathOf, type Endpoint } from "@shelftrail/domain/ap
 import type { Language } from "@shelftrail/domain/language";
 import { problemBody } from "@shelftrail/domain/problem";
 import { create, isAxiosError, isCancel } from "axios";
-import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from "axios";
+import type { AxiosAdapter, AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 import { APP_VERSION } from "../../constants/env";
 import { NoAnswer, Refusal } from "./errors";
 
@@ -46,7 +46,9 @@ function judge(endpoint: Endpoint, { status, data, headers }: AxiosResponse) {
 /** Sends one request, with no session. It gives our server's reply, or throws `Refusal` or `NoAnswer`. */
 export function createTransport(options: TransportOptions) {
   const { apiUrl, language, cookies = false, adapter, onSilence } = options;
-  const http = create({ baseURL: apiUrl, withCredentials: cookies, validateStatus: null, adapter });
+  const common = { baseURL: apiUrl, withCredentials: cookies, validateStatus: null, adapter };
+  let client: AxiosInstance | undefined;
+  const http = () => (client ??= create(common));
   const target = (endpoint: Endpoint, { params, query }: RequestParts) => ({
     url: pathOf(endpoint, params as Record<string, unknown> | undefined),
     params: query,
@@ -59,7 +61,7 @@ export function createTransport(options: TransportOptions) {
     const last = polled.get(endpoint);
     let reply: AxiosResponse;
     try {
-      reply = await http.request({
+      reply = await http().request({
         ...target(endpoint, parts),
         method: endpoint.method,
         data: endpoint.method === "GET" ? undefined : (parts.body ?? {}),
@@ -89,7 +91,7 @@ export function createTransport(options: TransportOptions) {
   return {
     send,
     language,
-    urlOf: (endpoint: Endpoint, parts: RequestParts) => http.getUri(target(endpoint, parts)),
+    urlOf: (endpoint: Endpoint, parts: RequestParts) => http().getUri(target(endpoint, parts)),
   };
 }
 

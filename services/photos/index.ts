@@ -1,6 +1,12 @@
 import { defineProblem } from "@shelftrail/domain/problem";
 import { CameraView } from "expo-camera";
-import * as ImagePicker from "expo-image-picker";
+import {
+  CameraType,
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
 import { Platform } from "react-native";
 import { originOf } from "./origin";
 import type { Jpeg, Photo } from "./photo";
@@ -47,7 +53,7 @@ function problemOf(error: { code?: string }) {
 
 const shrink = (uri: string) => toJpeg(uri).catch(() => Promise.reject(photoUnreadable()));
 
-type Picked = Awaited<ReturnType<typeof ImagePicker.getPendingResultAsync>>;
+type Picked = Awaited<ReturnType<typeof getPendingResultAsync>>;
 
 async function photosOf(
   picking: Promise<Picked>,
@@ -66,13 +72,13 @@ export const devicePhotos: PhotoService = {
   async pick(source, { limit = 1, selfie = false } = {}) {
     if (source === "library") {
       const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit, exif: true };
-      return photosOf(ImagePicker.launchImageLibraryAsync(options), { limit });
+      return photosOf(launchImageLibraryAsync(options), { limit });
     }
-    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) throw cameraDenied();
-    const cameraType = selfie ? ImagePicker.CameraType.front : ImagePicker.CameraType.back;
-    return photosOf(ImagePicker.launchCameraAsync({ cameraType }), { cameraOpenedAt: Date.now() });
+    if (!(await requestCameraPermissionsAsync()).granted) throw cameraDenied();
+    const cameraType = selfie ? CameraType.front : CameraType.back;
+    return photosOf(launchCameraAsync({ cameraType }), { cameraOpenedAt: Date.now() });
   },
-  recover: () => photosOf(ImagePicker.getPendingResultAsync()),
+  recover: () => photosOf(getPendingResultAsync()),
   shrink,
   hasCamera: async () => Platform.OS !== "web" || CameraView.isAvailableAsync().catch(() => false),
 };

@@ -7,7 +7,7 @@ import { sharedStyles } from "../../../constants/styles";
 import { colors, spacing } from "../../../constants/theme";
 import { useServices, useSignOut, useTexts } from "../../../hooks";
 import { useLock } from "../../../hooks/useLock";
-import PinPad from "./PinPad";
+import { PinPad } from "./PinPad";
 import { usePinCheck } from "./usePinCheck";
 
 function Unlock() {

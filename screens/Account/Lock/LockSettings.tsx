@@ -5,7 +5,7 @@ import { spacing } from "../../../constants/theme";
 import { useServices, useTexts } from "../../../hooks";
 import { useLock } from "../../../hooks/useLock";
 import { GRACE_MINUTES } from "../../../services/lockService";
-import PinPad from "./PinPad";
+import { PinPad } from "./PinPad";
 import { usePinCheck } from "./usePinCheck";
 
 type Step =

@@ -32,7 +32,7 @@ interface Props {
   extraKey?: SideKeyProps;
 }
 
-export default function PinPad({ prompt, onEnter, extraKey }: Props) {
+export function PinPad({ prompt, onEnter, extraKey }: Props) {
   const t = useTexts("account");
   const [digits, setDigits] = useState("");
   const [complaint, setComplaint] = useState<string>();
