@@ -42,7 +42,7 @@ function PromotersDialog({ title, ids, onChange, onClose }: DialogProps) {
       secondAction={false}
     >
       <PromoterSearch {...search} />
-      <Row spread>
+      <Row spread wrap lineGap={0}>
         <Chip
           label={t("picker.chosen", { total: ids.length })}
           selected={onlyChosen}

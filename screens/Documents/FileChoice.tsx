@@ -6,7 +6,6 @@ import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import {
   AppText,
-  Column,
   errorMessage,
   FieldFrame,
   IconButton,
@@ -14,6 +13,7 @@ import {
   MediaImage,
   Row,
   SourceTiles,
+  Words,
 } from "../../components";
 import { radii, spacing, tones } from "../../constants/theme";
 import { useFormat, useIsWide, useServices, useTexts } from "../../hooks";
@@ -69,21 +69,23 @@ export default function FileChoice({ value, onChange, hint, error, disabled }: P
     >
       {value ? (
         <Row gap={12} style={styles.chosen}>
-          {value.mime.startsWith("image/") ? (
-            <MediaImage thumb url={value.uri} label="" style={styles.picture} />
-          ) : (
-            <IconDisc name="file-document-outline" size={PICTURE_PX} />
-          )}
-          <Column fill gap={2}>
-            <AppText variant="small" bold numberOfLines={3}>
-              {value.name}
-            </AppText>
-            {value.bytes ? (
-              <AppText variant="small" muted>
-                {format.bytes(value.bytes)}
+          <Row fill wrap gap={12} lineGap={4}>
+            {value.mime.startsWith("image/") ? (
+              <MediaImage thumb url={value.uri} label="" style={styles.picture} />
+            ) : (
+              <IconDisc name="file-document-outline" size={PICTURE_PX} />
+            )}
+            <Words>
+              <AppText variant="small" bold numberOfLines={3}>
+                {value.name}
               </AppText>
-            ) : null}
-          </Column>
+              {value.bytes ? (
+                <AppText variant="small" muted>
+                  {format.bytes(value.bytes)}
+                </AppText>
+              ) : null}
+            </Words>
+          </Row>
           <IconButton
             icon="close"
             tone="neutral"

@@ -46,6 +46,9 @@ async function writeSheets(file, shots) {
     if (taken.length > 0) await writeSheet(file, taken, viewport, viewport === PHONE ? 5 : 2);
 }
 
+/** A tour's steps are written for the desk layout, which large text needs a wider window for. */
+const STAGE = { ...DESK, width: Math.round(DESK.width * TEXT_SCALE) };
+
 const sizeText = (page) => TEXT_SCALE === 1 || enlargeText(page, TEXT_SCALE);
 
 const noShots = () => new Map([DESK, PHONE].map((viewport) => [viewport, []]));
@@ -117,7 +120,7 @@ export async function photograph(
           for (const flaw of await flawsOf(page)) flaws.add(flaw);
         if (state === "full") scrolled.get(viewport).push(...(await shootScrolled(page)));
       }
-      await page.setViewportSize(DESK);
+      await page.setViewportSize(STAGE);
     }
 
     const viewer = typeof user === "function" ? await user() : user;
@@ -132,7 +135,7 @@ export async function photograph(
     for (state of ["loading", "failing", "full"]) {
       if (state !== "full" && !wanted.includes(state)) continue;
       if (page) await page.reload();
-      else page = await site.open({ user: viewer, path, language, prepare });
+      else page = await site.open({ user: viewer, path, language, viewport: STAGE, prepare });
       await page.getByRole("button").first().waitFor();
       if (state === "full") await act?.(page, language, viewer);
       await shoot(page, state);
