@@ -28,36 +28,33 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
   const named = useBrands().data?.map(({ name }) => name) ?? [];
   const brands = [...new Set([undefined, ...named, filter.brand])];
   const { showAll, unfoldButton } = useFoldedFilters();
-  const narrowed = Boolean(filter.brand ?? filter.chain ?? focus.productId);
 
   const filters = (
     <Column gap={spacing.sm}>
-      <PeriodFilter
-        from={filter.from}
-        to={filter.to}
-        onChange={navigation.setParams}
-        trailing={!narrowed && unfoldButton}
-      />
-      {(showAll || narrowed) && (
-        <Row wrap>
-          {brands.length > 1 && (
-            <SelectField
-              hideLabel
-              label={t("brand")}
-              options={brands.map((value) => ({ value, label: value ?? t("findings.allBrands") }))}
-              value={filter.brand}
-              onChange={(brand) => navigation.setParams({ brand, productId: undefined })}
-              style={styles.field}
-            />
-          )}
+      <PeriodFilter from={filter.from} to={filter.to} onChange={navigation.setParams} />
+      <Row wrap>
+        {brands.length > 1 && (
+          <SelectField
+            hideLabel
+            label={t("brand")}
+            options={brands.map((value) => ({ value, label: value ?? t("findings.allBrands") }))}
+            value={filter.brand}
+            onChange={(brand) => navigation.setParams({ brand, productId: undefined })}
+            style={styles.field}
+          />
+        )}
+        {unfoldButton}
+        {(showAll || filter.chain) && (
           <ChainSelect
             value={filter.chain}
             onChange={(chain) => navigation.setParams({ chain })}
             style={styles.field}
           />
-          {view !== "charts" && <ProductFilter {...focus} kind={view} />}
-        </Row>
-      )}
+        )}
+        {view !== "charts" && (showAll || focus.productId) && (
+          <ProductFilter {...focus} kind={view} />
+        )}
+      </Row>
     </Column>
   );
 
@@ -86,6 +83,6 @@ export default function FindingsScreen({ navigation, route }: ScreenProps<"Findi
 
 const styles = StyleSheet.create({
   views: { maxWidth: 560 },
-  field: { flexBasis: 200, flexGrow: 1, maxWidth: 400 },
+  field: { flexBasis: 175, flexGrow: 1, maxWidth: 400 },
   charts: { gap: spacing.md, paddingBottom: spacing.lg },
 });

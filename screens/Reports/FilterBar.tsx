@@ -24,7 +24,7 @@ const CLEARED: VisitFilterParams = {
   status: undefined,
 };
 
-/** On a phone, those that are not in use are folded away, but for the period. */
+/** On a phone, those that are not in use are folded away, but for the period and the brand. */
 export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
   const t = useTexts("reports");
   const wide = useIsWide();
@@ -43,63 +43,59 @@ export default function FilterBar({ filter, narrowedBy, onChange }: Props) {
 
   return (
     <Column gap={spacing.sm}>
-      <PeriodFilter
-        from={filter.from}
-        to={filter.to}
-        onChange={onChange}
-        trailing={wide ? clear : unfoldButton}
-      />
-      {(showAll || narrowedBy > 0) && (
-        <Row wrap>
-          {brands.size > 1 && (showAll || filter.brand) && (
-            <SelectField
-              hideLabel
-              label={t("filter.brand")}
-              options={[...brands].map((value) => ({
-                value,
-                label: value ?? t("filter.allBrands"),
-              }))}
-              value={filter.brand}
-              onChange={(brand) => onChange({ brand })}
-              style={styles.field}
-            />
-          )}
-          {(showAll || filter.chain) && (
-            <ChainSelect
-              value={filter.chain}
-              onChange={(chain) => onChange({ chain })}
-              style={styles.field}
-            />
-          )}
-          {(showAll || filter.storeId) && (
-            <StoreFilter
-              value={filter.storeId}
-              onChange={(storeId) => onChange({ storeId })}
-              style={styles.field}
-            />
-          )}
-          {(showAll || filter.promoterId) && (
-            <PromoterFilter
-              value={filter.promoterId}
-              onChange={(promoterId) => onChange({ promoterId })}
-              style={[styles.field, styles.longer]}
-            />
-          )}
-          {(showAll || filter.status) && (
-            <SelectField
-              hideLabel
-              label={t("filter.status")}
-              options={[undefined, ...visitStatus.options].map((value) => ({
-                value,
-                label: t(value ? `common:visitStatus.${value}` : "filter.allStatuses"),
-              }))}
-              value={filter.status}
-              onChange={(status) => onChange({ status })}
-              style={[styles.field, styles.longer]}
-            />
-          )}
-        </Row>
-      )}
+      <Row top>
+        <Column fill gap={spacing.sm}>
+          <PeriodFilter from={filter.from} to={filter.to} onChange={onChange} />
+        </Column>
+        {wide && clear}
+      </Row>
+      <Row wrap>
+        {brands.size > 1 && (
+          <SelectField
+            hideLabel
+            label={t("filter.brand")}
+            options={[...brands].map((value) => ({ value, label: value ?? t("filter.allBrands") }))}
+            value={filter.brand}
+            onChange={(brand) => onChange({ brand })}
+            style={styles.field}
+          />
+        )}
+        {unfoldButton}
+        {(showAll || filter.chain) && (
+          <ChainSelect
+            value={filter.chain}
+            onChange={(chain) => onChange({ chain })}
+            style={styles.field}
+          />
+        )}
+        {(showAll || filter.storeId) && (
+          <StoreFilter
+            value={filter.storeId}
+            onChange={(storeId) => onChange({ storeId })}
+            style={styles.field}
+          />
+        )}
+        {(showAll || filter.promoterId) && (
+          <PromoterFilter
+            value={filter.promoterId}
+            onChange={(promoterId) => onChange({ promoterId })}
+            style={[styles.field, styles.longer]}
+          />
+        )}
+        {(showAll || filter.status) && (
+          <SelectField
+            hideLabel
+            label={t("filter.status")}
+            options={[undefined, ...visitStatus.options].map((value) => ({
+              value,
+              label: t(value ? `common:visitStatus.${value}` : "filter.allStatuses"),
+            }))}
+            value={filter.status}
+            onChange={(status) => onChange({ status })}
+            style={[styles.field, styles.longer]}
+          />
+        )}
+      </Row>
       {!wide && narrowedBy > 1 && clear}
     </Column>
   );

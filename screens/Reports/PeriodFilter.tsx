@@ -1,8 +1,8 @@
 import { addDays } from "@shelftrail/domain/rules/dates";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Chip, DateField, Row, SelectField } from "../../components";
-import { useFormat, useIsWide, useTexts, useToday } from "../../hooks";
+import { Chip, DateField, Row } from "../../components";
+import { useFormat, useTexts, useToday } from "../../hooks";
 import { USUAL_DAYS } from "./useVisitFilter";
 
 interface Period {
@@ -12,17 +12,14 @@ interface Period {
 
 const firstOfMonth = (day: string) => `${day.slice(0, 8)}01`;
 
-interface Props extends Period {
-  onChange(period: Period): void;
-  /** Stands beside the choice of a period. */
-  trailing?: ReactNode;
-}
-
-export default function PeriodFilter({ from, to, onChange, trailing }: Props) {
+export default function PeriodFilter({
+  from,
+  to,
+  onChange,
+}: Period & { onChange(period: Period): void }) {
   const t = useTexts("reports");
   const format = useFormat();
   const today = useToday();
-  const wide = useIsWide();
   const [ownDates, setOwnDates] = useState(false);
 
   const months = [today, addDays(firstOfMonth(today), -1)].map((last) => ({
@@ -39,49 +36,27 @@ export default function PeriodFilter({ from, to, onChange, trailing }: Props) {
   const fitting = ownDates
     ? []
     : presets.filter(({ period }) => period.from === from && period.to === to);
-  const otherDates = t("filter.otherDates");
-  const labels = [...presets.map(({ label }) => label), otherDates];
-  const chosen = fitting.length > 0 ? fitting.map(({ label }) => label) : [otherDates];
-
-  function choose(label: string) {
-    const preset = presets.find((each) => each.label === label);
-    setOwnDates(!preset);
-    if (preset) onChange(preset.period);
-  }
 
   return (
     <>
-      <Row wrap>
-        {wide ? (
-          <Row
-            wrap
-            role="group"
-            aria-label={t("filter.period")}
-            gap={6}
-            lineGap={0}
-            style={styles.choice}
-          >
-            {labels.map((label) => (
-              <Chip
-                key={label}
-                icon={label === otherDates ? "calendar-blank-outline" : undefined}
-                label={label}
-                selected={chosen.includes(label)}
-                onPress={() => choose(label)}
-              />
-            ))}
-          </Row>
-        ) : (
-          <SelectField
-            hideLabel
-            label={t("filter.period")}
-            options={labels.map((label) => ({ value: label, label }))}
-            value={chosen[0]}
-            onChange={choose}
-            style={styles.choice}
+      <Row wrap role="group" aria-label={t("filter.period")} gap={6} lineGap={0}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            selected={fitting.includes(preset)}
+            onPress={() => {
+              setOwnDates(false);
+              onChange(preset.period);
+            }}
           />
-        )}
-        {trailing}
+        ))}
+        <Chip
+          icon="calendar-blank-outline"
+          label={t("filter.otherDates")}
+          selected={fitting.length === 0}
+          onPress={() => setOwnDates(true)}
+        />
       </Row>
       {fitting.length === 0 && (
         <Row>
@@ -104,6 +79,5 @@ export default function PeriodFilter({ from, to, onChange, trailing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  choice: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
   date: { flex: 1, maxWidth: 220 },
 });

@@ -25,6 +25,7 @@ interface Props {
   query: ReturnType<typeof usePagedQuery<typeof getBoard>>;
   filtered: boolean;
   /** Above the cards. */
+  controls: ReactNode;
   header?: ReactNode;
   onOpenDay(row: BoardRow, date: string): void;
 }

@@ -131,26 +131,28 @@ export default function SchedulesScreen({
         },
       ]}
     >
-      <Row wrap>
-        <TeamScopeSwitch
-          scope={scope}
-          onChange={(team) => navigation.setParams({ team, promoterId: undefined })}
-        />
-        {(promoterId !== undefined || query.items.length > 0) && (
-          <PromoterField
-            hideLabel
-            withInactive
-            label={t("common:role.promoter")}
-            placeholder={t("schedules.anyPromoter")}
-            value={promoterId}
-            onChange={(chosen) => navigation.setParams({ promoterId: chosen })}
-            onClear={() => navigation.setParams({ promoterId: undefined })}
-            style={wide ? styles.wideFilter : styles.filter}
-          />
-        )}
-      </Row>
       <PagedList<Schedule>
         query={query}
+        controls={
+          <Row wrap>
+            <TeamScopeSwitch
+              scope={scope}
+              onChange={(team) => navigation.setParams({ team, promoterId: undefined })}
+            />
+            {(promoterId !== undefined || query.items.length > 0) && (
+              <PromoterField
+                hideLabel
+                withInactive
+                label={t("common:role.promoter")}
+                placeholder={t("schedules.anyPromoter")}
+                value={promoterId}
+                onChange={(chosen) => navigation.setParams({ promoterId: chosen })}
+                onClear={() => navigation.setParams({ promoterId: undefined })}
+                style={wide ? styles.wideFilter : styles.filter}
+              />
+            )}
+          </Row>
+        }
         keyOf={(schedule) => schedule.id}
         filtered={promoterId !== undefined}
         header={leaver.note}

@@ -100,12 +100,20 @@ export default function WeekBoardScreen({
           : [!wide && actions.optimize, actions.copy, actions.repeat, !wide && absence, importSheet]
       }
     >
-      <Row wrap>
-        <DateStepper week value={from} onChange={(next) => navigation.setParams({ from: next })} />
-        {wide && !nobody && filters}
-      </Row>
-      {wide && totals}
       <Board
+        controls={
+          <>
+            <Row wrap>
+              <DateStepper
+                week
+                value={from}
+                onChange={(next) => navigation.setParams({ from: next })}
+              />
+              {wide && !nobody && filters}
+            </Row>
+            {wide && totals}
+          </>
+        }
         from={from}
         query={board}
         filtered={Boolean(params?.q)}

@@ -16,9 +16,9 @@ nav { display: flex; flex-wrap: wrap; margin-top: 8px }
 nav a { flex: 1 1 auto; max-width: 8rem; padding: 13px 4px 10px; border-bottom: 4px solid transparent; color: inherit;
   text-align: center; text-decoration: none }
 nav [aria-current] { border-color: ${LOOK.card}; font-weight: 600 }
-main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 14px }
+main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 14px; container-type: inline-size }
 .card, details, table, .tiles li, figure { background: ${LOOK.card}; border: 1px solid ${LOOK.line}; border-radius: 8px }
-.card { display: grid; gap: 8px; padding: 16px }
+.card { display: grid; grid-template-columns: minmax(0, 1fr); gap: 8px; padding: 16px }
 .card h1 { color: ${LOOK.heading}; font-size: 1.5rem }
 summary { display: flex; flex-wrap: wrap; gap: 0 12px; align-items: center; justify-content: space-between; min-height: 48px;
   padding: 10px 16px; cursor: pointer }
@@ -58,5 +58,10 @@ figcaption { padding: 8px 10px; font-size: .875rem; font-weight: 600 }
 .address { display: block; min-height: 48px; padding: 14px 0; font: .875rem ${LOOK.monospace}; overflow-wrap: anywhere }
 footer { display: flex; flex-wrap: wrap; gap: 0 12px; align-items: center; justify-content: space-between; padding-top: 0 }
 footer a { padding: 14px 0 }
+@container (max-width: 16rem) {
+  tr { display: flex; flex-wrap: wrap }
+  th:first-child, td:first-child { width: 100%; height: auto }
+  th + th, td + td { flex: 1; height: auto; padding-top: 0; border: 0 }
+}
 @media (min-width: 700px) { main > .button { justify-self: start } }
 `);

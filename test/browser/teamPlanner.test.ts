@@ -76,7 +76,7 @@ test("a brand goes from its sheet to drafts in at most 10 clicks", async () => {
   clicks += 2;
   await press(/^Import 3/);
   await press("Done");
-  await press("Plan next week");
+  await press("Plan what is missing");
   await press("Plan routes");
   await expect(page.getByRole("button", { name: /^Ana/ })).toContainText("3 new visits");
   await press("Accept for these days");

@@ -6,7 +6,7 @@ import { AVENIDA_PAULISTA } from "../support/agency";
 import { startSite } from "../support/browser";
 import { inTurn, photograph, press } from "../support/photograph";
 import { idsOf, stopsAt } from "../support/planning";
-import { escape } from "../support/steps";
+import { escape, fromMenu } from "../support/steps";
 
 const NAMES = ["Ana Souza", "Bruno Lima", "Maria Aparecida dos Santos Albuquerque", "Diego Rocha"];
 const CHAINS = ["Mercado Sol", "Supermercados Boa Compra", "Atacadão do Vale", "Drogaria Ipê"];
@@ -107,7 +107,7 @@ test("what does not fit, and who waits", () =>
     then: [
       inTurn(escape, press(/^(See which|Ver quais)/)),
       (page) => press(/14:00/)(page.getByRole("dialog")),
-      press(/^(Discard|Descartar)/),
+      fromMenu(/(Discard|Descartar)$/),
     ],
   }));
 test("one promoter, accepted", () =>

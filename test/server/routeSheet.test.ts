@@ -299,3 +299,10 @@ test("any repeating days export as a sheet that imports back unchanged", async (
     { numRuns: 12, endOnFailure: true },
   );
 });
+
+test("where the sheet names no task, new stops get the company's only template", async () => {
+  const { admin, templates, schedules, send } = await company();
+  await admin.send("DELETE", `/templates/${templates[1].id}`);
+  await send("promotor;loja;dia\nAna Lima;Sol;segunda");
+  expect(await schedules()).toMatchObject([{ stops: [{ templateIds: [templates[0].id] }] }]);
+});
