@@ -46,7 +46,14 @@ export class Balance {
   /** The seconds of imbalance that one more visit adds to a promoter; negative where it helps. */
   addedToPerson({ index, visitSeconds }: Worker, seconds: number): number {
     const band = this.people[index];
-    return this.share * (outside(band, visitSeconds + seconds) - outside(band, visitSeconds));
+    return this.eased(band, visitSeconds + seconds) - this.eased(band, visitSeconds);
+  }
+
+  /** Only a small excess or lack is eased: regions could not mend a large one later. */
+  private eased(band: Band, load: number): number {
+    const off = outside(band, load);
+    const large = off * Math.min(1, off / (2 * band.most));
+    return large + this.share * (off - large);
   }
 
   addedToDay({ worker, visitSeconds }: Tour, seconds: number): number {

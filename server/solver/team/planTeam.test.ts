@@ -208,6 +208,20 @@ test.each([
   },
 );
 
+test("a region whose promoters live far from the stores gets its share of the work", async () => {
+  const stores = upTo(420).flatMap((i) => storesOf(1, { lat: (i % 20) / 400, lon: i / 8000 }));
+  const promoters = upTo(24).map((i) =>
+    promoter({ home: { lat: i / 500, lon: i % 2 ? 0.02 : 0.3 }, workDays: upTo(6) }),
+  );
+  const needs = needsAt(stores, { times: 3, plannedMin: 30 });
+  const result = await planThoroughly(
+    { days: 6, promoters, stores, needs, balance: true },
+    async (searches) => searches.map((search) => runSearch(search)),
+    { steps: 8000 },
+  );
+  expect(Math.min(...stopsByPromoter(result, 24))).toBeGreaterThan(45);
+});
+
 test("workloads are even unless only distance is to count, and the plan is the same every time", () => {
   const team = [
     promoter(),
