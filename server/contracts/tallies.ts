@@ -43,18 +43,21 @@ interface Visit {
   done: (boolean | undefined)[];
 }
 
+const placeIn = (sortedIds: string[], column: string) =>
+  sql`(width_bucket(${sql.ref(column)}, ${sortedIds}::uuid[]) - 1)`;
+
 /**
  * A month has hundreds of thousands of tasks, so visits with the same ones travel in one row.
- * Their stores go as places in `storeIds`, which is sorted.
+ * A store is its place in the scope. A task is twice its template's, plus one if it is done.
  */
 const visitsAlike = (scope: TaskScope, today: string) =>
-  sql<{ stores: number[]; days: number[]; tasks: [template: number, done: boolean][] | null }>`
-    select stores, days, (
-      select json_agg(json_build_array(array_position(${scope.templateIds}::uuid[], template_id) - 1, done))
+  sql<{ stores: number[]; days: number[]; tasks: number[] }>`
+    select stores, days, array(
+      select 2 * ${placeIn(scope.templateIds, "templateId")} + done::int
       from ${countedTasks(scope)} task) as tasks
     from (
       select status, skip_reason, worked_tasks, case when worked_tasks is null then template_ids end as template_ids,
-        array_agg(width_bucket(store_id, ${scope.storeIds}::uuid[]) - 1) as stores,
+        array_agg(${placeIn(scope.storeIds, "storeId")}) as stores,
         array_agg(date - ${scope.from}::date) as days
       from ${countedVisits(scope, today)} visit group by 1, 2, 3, 4) v`;
 
@@ -67,9 +70,9 @@ async function storesWithVisits({ db }: Tx, scope: TaskScope, today: string) {
 
   const visitsAt = scope.storeIds.map((): Visit[] => []);
   for (const { stores: places, days, tasks } of groups) {
-    if (!tasks) continue;
+    if (tasks.length === 0) continue;
     const done: Visit["done"] = [];
-    for (const [template, isDone] of tasks) done[template] = isDone;
+    for (const task of tasks) done[task >> 1] = task % 2 === 1;
     places.forEach((place, index) => visitsAt[place].push({ day: days[index], done }));
   }
   const visitsOf = new Map(scope.storeIds.map((id, place) => [id, visitsAt[place]]));
@@ -124,7 +127,7 @@ export async function talliedLines(tx: Tx, filter: DayRange & ContractFilter, to
   const all = groups.flatMap(({ lines }) => lines);
   const served = new Set<string>();
   for (const line of all) for (const id of line.storeIds) served.add(id);
-  const templateIds = [...new Set(all.map((line) => line.templateId))];
+  const templateIds = [...new Set(all.map((line) => line.templateId))].sort();
   const scope = { from, to: filter.to, storeIds: [...served].sort(), templateIds };
   const stores = await storesWithVisits(tx, scope, today);
 
