@@ -285,6 +285,24 @@ test("My visits, first opened with no signal, has the past, today's sent work an
   expect(waiting).toHaveTextContent(/^Padaria Lua.*Saved, waiting to send/);
 });
 
+test("My visits lists a day as it was worked, and counts apart what is still to send", async () => {
+  const checkInAt = new Date(Date.now() - MINUTE_MS).toISOString();
+  server.rows.editVisit(visits[1].id, { status: "done", checkInAt });
+  const { setOnline } = await open("my-visits");
+  await screen.findByText("Today · 1 done");
+  await press("Today", "tab");
+  await screen.findByText("Next stop · 1");
+  await setOnline(false);
+  await press("Check in");
+  await press("Shelf is tidy", "checkbox");
+  await type("Shelf price", "3");
+  await press("Check out");
+  await press("My visits", "tab");
+  await screen.findByText("Today · 1 done · 1 to send");
+  const [first] = screen.getAllByRole("button", { name: /Rua Augusta/ });
+  expect(first).toHaveTextContent(/^Padaria Lua/);
+});
+
 test("Try again also asks for the screen's other failed data", async () => {
   server.switches.failWith = 503;
   const { services } = await open("my-visits");

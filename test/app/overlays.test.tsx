@@ -7,10 +7,11 @@ import { TextField } from "../../components";
 import { renderApp } from "./support/renderApp";
 import { press, see, type } from "./support/user";
 
-jest.mock("../../screens/Account/Lock/PinPad", () => {
-  const PinPad = () => [].none.such;
-  return { __esModule: true, default: PinPad, PinPad };
-});
+jest.mock("../../screens/Account/Lock/PinPad", () => ({
+  PinPad() {
+    throw new Error("Broken");
+  },
+}));
 
 test("a crash in a dialog takes only its own screen", async () => {
   await renderApp({ role: "promoter", path: "profile" });
