@@ -97,8 +97,10 @@ export default function GalleryRow({ start, opensDay, photos, columns, onOpen }:
                 >
                   <AppText variant="caption" bold>
                     {storeName}
+                  </AppText>{" "}
+                  <AppText variant="caption" muted>
+                    {storeBranch}
                   </AppText>
-                  {storeBranch && ` ${storeBranch}`}
                 </AppText>
                 <AppText variant="caption" muted numberOfLines={1}>
                   {promoterName}
