@@ -18,14 +18,21 @@ import { clientPage } from "./style";
 import { viewOf, type View } from "./view";
 import { WORDS } from "./words";
 
+/** Keeps a file's name or a query on one line. */
+const unbroken = (text: string) =>
+  text
+    .split(/(\w+\.csv|\?days=\d+)/)
+    .map((part, place) => (place % 2 === 1 ? html`<span class="whole">${part}</span>` : part));
+
 function data(_: Tx, { words, edition, token }: View) {
   const { feeds } = addressesOf(edition.services.settings, token);
   return html`<div class="card">
-    <p>${words.feedsNote}</p>
+    <p>${unbroken(words.feedsNote)}</p>
     ${FEED_NAMES.map(
       (name) =>
         html`<p>
-          <b>${words.feeds[name]}</b><a class="address" href="${feeds[name]}">${feeds[name]}</a>
+          <b>${words.feeds[name]}</b
+          ><a class="address" href="${feeds[name]}">${unbroken(feeds[name])}</a>
         </p>`,
     )}
     <small>${words.private}</small>

@@ -56,6 +56,7 @@ figure { overflow: hidden }
 figure img { display: block; width: 100%; aspect-ratio: 1; object-fit: cover }
 figcaption { padding: 8px 10px; font-size: .875rem; font-weight: 600 }
 .address { display: block; min-height: 48px; padding: 14px 0; font: .875rem ${LOOK.monospace}; overflow-wrap: anywhere }
+.whole { white-space: nowrap }
 footer { display: flex; flex-wrap: wrap; gap: 0 12px; align-items: center; justify-content: space-between; padding-top: 0 }
 footer a { padding: 14px 0 }
 @container (max-width: 16rem) {

@@ -42,8 +42,7 @@ beforeAll(async () => {
           address: `Avenida Central, ${100 + 37 * index}, ${district}`,
           lat: near(lat),
           lon: near(lon),
-          hours:
-            index % 13 === 0 ? "Su 08:00-13:00" : index % 15 === 0 ? "Mo-Sa 14:00-22:00" : null,
+          hours: index % 13 === 0 ? "Su 08:00-13:00" : index % 2 === 0 ? "Mo-Sa 14:00-22:00" : null,
         }),
     ),
   );
