@@ -186,6 +186,7 @@ test("all that a link leads to shows its own brand's work, and no marker", async
     // Other periods and the other language hold nothing more.
     for (const [path] of String(bytes)
       .replaceAll("&#38;", "&")
+      .replaceAll('<span class="whole">', "")
       .matchAll(/\/client\/[^\s"<,]+/g))
       if (!/language=|from=(?!2026-03-01)/.test(path)) addresses.add(server.url + path);
   }
