@@ -5,7 +5,7 @@ import { MIGRATIONS } from "../../server/db/migrations";
 import { createReleasedTables } from "../support/recordReleased";
 import { newDatabaseName } from "../support/testServer";
 
-const MIGRATION = "035_office";
+const MIGRATION = "031_office";
 
 // Two admins each made a link for Ana, on different days. Bia's link was mailed.
 const STORED = `

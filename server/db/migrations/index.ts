@@ -28,7 +28,7 @@ import months from "./027_months";
 import clientLinks from "./028_client_links";
 import roads from "./029_roads";
 import shelves from "./030_shelves";
-import office from "./035_office";
+import office from "./031_office";
 import foundation from "./000_foundation";
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -64,5 +64,5 @@ export const MIGRATIONS: Record<string, string> = {
   "028_client_links": clientLinks,
   "029_roads": roads,
   "030_shelves": shelves,
-  "035_office": office,
+  "031_office": office,
 };
