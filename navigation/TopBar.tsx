@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
-import { ActionMenu, AppText, IconButton, Logo, toast, Touchable } from "../components";
+import { ActionMenu, AppText, IconButton, Logo, Touchable } from "../components";
 import { sharedStyles } from "../constants/styles";
 import { colors, shadows, sizes, spacing } from "../constants/theme";
-import { useIsOnline, useIsWide, useServices, useSession, useSignOut, useTexts } from "../hooks";
-import { useOutboxStatus } from "../hooks/useOutboxStatus";
+import { useIsWide, useSession, useSignOut, useTexts } from "../hooks";
 import { openPlace } from "./navigationRef";
 import { homeOf } from "./sections";
+import SyncButton from "./SyncButton";
 import { useSections } from "./useSections";
 
 export default function TopBar({ onBack }: { onBack?: () => void }) {
@@ -16,19 +15,8 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
   const navigation = useNavigation();
   const signOut = useSignOut();
   const { user, company } = useSession();
-  const { queries, online } = useServices();
-  const { waiting, sendNow } = useOutboxStatus();
   const { account } = useSections();
-  const connected = useIsOnline();
   const inField = user.role === "promoter";
-
-  const sync = useMutation({
-    async mutationFn() {
-      await sendNow();
-      if (online.isOnline()) await queries.invalidate();
-      else toast.error(t("failure.network"));
-    },
-  });
 
   return (
     <View role="banner" style={[styles.bar, wide && styles.wideBar]}>
@@ -60,13 +48,7 @@ export default function TopBar({ onBack }: { onBack?: () => void }) {
             {user.name} · {t(`role.${user.role}`)}
           </AppText>
         )}
-        <IconButton
-          icon="sync"
-          label={t(inField ? "frame.sync" : "frame.refresh")}
-          count={waiting}
-          busy={sync.isPending && connected}
-          onPress={() => sync.mutate()}
-        />
+        <SyncButton label={t(inField ? "frame.sync" : "frame.refresh")} />
         <ActionMenu
           label={t("frame.menu")}
           icon="dots-horizontal-circle-outline"

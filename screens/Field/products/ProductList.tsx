@@ -60,7 +60,7 @@ function ProductList({ products, lastSeen, audit, searched }: Props) {
         )
       }
       initialNumToRender={10}
-      windowSize={5}
+      windowSize={3}
       style={[sharedStyles.card, styles.list]}
       contentContainerStyle={styles.content}
     />

@@ -12,6 +12,19 @@ interface Props {
   isToday: boolean;
 }
 
+function Finished() {
+  const t = useTexts("field");
+  const standing = standingOf(useUnsent());
+  return (
+    <Note
+      tone={standing === "sent" ? "success" : "waiting"}
+      icon="flag-checkered"
+      title={t("today.finished")}
+      message={t(`today.standing.${standing}`)}
+    />
+  );
+}
+
 export default function DayProgress({ route, stops, isToday }: Props) {
   const t = useTexts("field");
   const format = useFormat();
@@ -21,7 +34,6 @@ export default function DayProgress({ route, stops, isToday }: Props) {
   const total = stops.length;
   const finished = count("done") + count("skipped");
   const progress = t("today.progress", { finished, total });
-  const standing = standingOf(useUnsent());
 
   return (
     <>
@@ -47,14 +59,7 @@ export default function DayProgress({ route, stops, isToday }: Props) {
           />
         )}
       </Column>
-      {total > 0 && finished === total && (
-        <Note
-          tone={standing === "sent" ? "success" : "waiting"}
-          icon="flag-checkered"
-          title={t("today.finished")}
-          message={t(`today.standing.${standing}`)}
-        />
-      )}
+      {total > 0 && finished === total && <Finished />}
     </>
   );
 }
