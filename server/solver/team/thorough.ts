@@ -86,7 +86,13 @@ async function byRegions(whole: Model, halvings: number, course: Course, runAll:
   let layout = layoutOf(whole);
   for (let stage = STAGES_AS_A_WHOLE, seed = 0; stage < STAGES; stage += STAGES_A_ROUND, seed++) {
     const level = evenLevel(modelOf(task, layout).workers);
-    const round: Course = { ...course, steps, seed, level, stages: [stage, stage + STAGES_A_ROUND] };
+    const round: Course = {
+      ...course,
+      steps,
+      seed,
+      level,
+      stages: [stage, stage + STAGES_A_ROUND],
+    };
     const regions = cut(task, layout, halvings, seed * GOLDEN_ANGLE);
     const found = await runAll(regions.map((region) => ({ task, layout: region, course: round })));
     layout = merged(found.map((region) => region.layout));
