@@ -144,7 +144,7 @@ test("store questions", () =>
     ...full,
     path: `stores/edit/${busyStore.id}`,
     act: fromMenu(/Delete|Excluir/),
-    then: [inTurn(escape, press(/^Remover? ho/), press(/^(Back|Voltar)$/))],
+    then: [inTurn(escape, press(/^(Clear the hours|Limpar o horário)/), press(/^(Back|Voltar)$/))],
   }));
 test("lists that could not be refreshed", () =>
   photograph(site, "stale-lists", {

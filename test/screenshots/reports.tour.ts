@@ -159,7 +159,7 @@ test.each([
   ["dashboard-stale", "dashboard", shown(goStale("/dashboard"))],
   ["answer-summary", "answers", { emptyUser }],
   ["gallery", "photos", { emptyUser }],
-  ["gallery-photo", "photos", shown(press(/Camila/))],
+  ["gallery-photo", "photos", shown(press(/Photo of the shelf/))],
   ["templates", "templates", { emptyUser }],
   ["template-editor", editor, { act: press(/3\. Stock/) }],
   [

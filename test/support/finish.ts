@@ -76,7 +76,8 @@ function spoiltText() {
   const seen = [];
   const touch = (a, b) =>
     AXES.every(([from, to]) => Math.min(a[to], b[to]) - Math.max(a[from], b[from]) > SLACK);
-  const layer = [...document.querySelectorAll("[aria-modal=true]")].at(-1) ?? document.body;
+  const layer =
+    [...document.querySelectorAll("[aria-modal=true], [role=menu]")].at(-1) ?? document.body;
   const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
